@@ -1,0 +1,106 @@
+import type { z } from 'zod';
+import { defineRefusals, type Refusal } from './refusal';
+
+export const commonRefusals = defineRefusals({
+  required: {
+    status: 400,
+    text: { fr: 'Ce champ est obligatoire.', en: 'This field is required.' },
+  },
+  invalid: {
+    status: 400,
+    text: { fr: 'Cette valeur n’est pas valide.', en: 'This value is not valid.' },
+  },
+  invalid_email: {
+    status: 400,
+    text: {
+      fr: 'Saisissez une adresse comme nom@exemple.fr.',
+      en: 'Enter an address such as name@example.com.',
+    },
+  },
+  too_long: {
+    status: 400,
+    text: ({ max }: { max: number }, format) => ({
+      fr: `${format.number(max)} caractères au plus.`,
+      en: `${format.number(max)} characters at most.`,
+    }),
+  },
+  range_reversed: {
+    status: 422,
+    field: 'to',
+    text: {
+      fr: 'La fin ne peut pas précéder le début.',
+      en: 'The end cannot come before the start.',
+    },
+  },
+  bad_request: {
+    status: 400,
+    text: { fr: 'La demande est illisible.', en: 'The request could not be read.' },
+  },
+  unauthenticated: {
+    status: 401,
+    text: { fr: 'Connectez-vous pour continuer.', en: 'Sign in to continue.' },
+  },
+  agency_key_required: {
+    status: 401,
+    text: { fr: 'Une clé d’agence valide est nécessaire.', en: 'A valid agency key is required.' },
+  },
+  not_linked: {
+    status: 403,
+    text: {
+      fr: 'Demandez à votre agence de relier votre compte',
+      en: 'Ask your agency to link your account',
+    },
+  },
+  not_found: {
+    status: 404,
+    text: { fr: 'Cet élément est introuvable.', en: 'This item could not be found.' },
+  },
+  already_decided: {
+    status: 409,
+    text: {
+      fr: 'Le statut a changé entre-temps : cette action n’est plus possible.',
+      en: 'The status has changed in the meantime, so this can no longer be done.',
+    },
+  },
+  body_too_large: {
+    status: 413,
+    text: { fr: 'La demande est trop volumineuse.', en: 'The request is too large.' },
+  },
+  too_many_requests: {
+    status: 429,
+    text: ({ minutes }: { minutes: number }, format) => ({
+      fr: `Trop de tentatives. Réessayez dans ${format.duration(minutes)}.`,
+      en: `Too many attempts. Try again in ${format.duration(minutes)}.`,
+    }),
+  },
+  server_error: {
+    status: 500,
+    text: {
+      fr: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
+      en: 'Something went wrong on our side. Try again in a moment.',
+    },
+  },
+});
+
+/** Words a schema's complaint the same way in a form and in the server's answer. */
+export function refusalForIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): Refusal {
+  if (issue.input == null || issue.input === '') return commonRefusals.required();
+  if (issue.code === 'too_big' && issue.origin === 'string') {
+    return commonRefusals.too_long({ max: Number(issue.maximum) });
+  }
+  if (issue.code === 'invalid_format' && issue.format === 'email') {
+    return commonRefusals.invalid_email();
+  }
+  return commonRefusals.invalid();
+}
+
+/** Validates, or throws a refusal that names the first field at fault. */
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return result.data;
+  const issue = result.error.issues[0]!;
+  throw refusalForIssue(issue).at(issue.path.join('.') || undefined);
+}

@@ -1,0 +1,3 @@
+import { defineRefusals } from '../api/refusal';
+
+export const assignmentRefusals = defineRefusals({});

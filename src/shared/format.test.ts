@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { formatFor } from './format';
+
+const fr = formatFor('fr', 'America/Guadeloupe');
+const en = formatFor('en', 'Indian/Reunion');
+
+test.each([
+  [fr.money(62_920), '629,20 €'],
+  [fr.money(230_000), '2 300 €'],
+  [en.exactMoney(45_500), '€455.00'],
+  [fr.duration(570), '9 h 30'],
+  [fr.duration(-45), '−45 min'],
+  [fr.distance(5.84), '5,8 km'],
+  [fr.shortDate('2027-02-01'), '1er févr.'],
+  [fr.date('2031-05-03'), '3 mai 2031'],
+  [fr.shortDate('2027-01-05T02:00:00.000Z'), '4 janv.'],
+  [en.weekdayDate('2027-01-04'), 'Monday 4 January'],
+  [fr.time('2027-01-05T10:00:00.000Z'), '6 h 00'],
+])('%s', (shown, expected) => {
+  expect(shown.replace(/\s/g, ' ')).toBe(expected);
+});

@@ -1,0 +1,57 @@
+import { tz, TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A calendar day, `YYYY-MM-DD`. It has no zone, so it never shifts. */
+export type Day = string;
+/** A moment, as `Date.toISOString` writes it. Two of them compare as strings. */
+export type Instant = string;
+
+export const DEFAULT_TIME_ZONE = 'Europe/Paris';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function shiftInstant(instant: Instant, ms: number): Instant {
+  return new Date(Date.parse(instant) + ms).toISOString();
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return shiftInstant(day, days * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Every day from `from` to `to`, both included. */
+export function daysFromTo(from: Day, to: Day): Day[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
+}
+
+export function mondayOf(day: Day): Day {
+  return shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
+/** The day that a calendar in `timeZone` shows at that moment. */
+export function dayIn(timeZone: string, instant: Instant): Day {
+  return lightFormat(tz(timeZone)(instant), 'yyyy-MM-dd');
+}
+
+/** The moment at which clocks in `timeZone` show `time` (`HH:mm`) on that day. */
+export function instantAt(timeZone: string, day: Day, time = '00:00'): Instant {
+  const [year = 0, month = 1, date = 1, hours = 0, minutes = 0] = `${day}-${time}`
+    .split(/[-:]/)
+    .map(Number);
+  return new Date(+new TZDate(year, month - 1, date, hours, minutes, timeZone)).toISOString();
+}
+
+/** Both bounds are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export function rangesOverlap(a: DayRange, b: DayRange): boolean {
+  return a.from <= b.to && b.from <= a.to;
+}
