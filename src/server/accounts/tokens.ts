@@ -1,0 +1,44 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { DAY_MS, shiftInstant } from '@shared/time';
+import type { Context } from '../context';
+import { signal } from '../live/signal';
+import { randomSecret, sha256 } from '../secrets/hash';
+import { profiles, tokens, type ProfileRow } from './tables';
+
+const UNUSED_LIFE_MS = 90 * DAY_MS;
+
+export interface Bearer {
+  profile: ProfileRow;
+  tokenHash: string;
+}
+
+export async function issueToken({ db, now }: Context, profileId: string): Promise<string> {
+  const token = randomSecret('jat');
+  await db
+    .insert(tokens)
+    .values({ tokenHash: sha256(token), profileId, expiresAt: shiftInstant(now, UNUSED_LIFE_MS) });
+  return token;
+}
+
+export async function findBearer({ db, now }: Context, token: string): Promise<Bearer | null> {
+  const tokenHash = sha256(token);
+  const [row] = await db
+    .select({ profile: profiles, expiresAt: tokens.expiresAt })
+    .from(tokens)
+    .innerJoin(profiles, eq(profiles.id, tokens.profileId))
+    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now)));
+  if (!row) return null;
+
+  // Use renews a token, but only once a day, so that reads stay reads.
+  if (row.expiresAt < shiftInstant(now, UNUSED_LIFE_MS - DAY_MS)) {
+    const expiresAt = shiftInstant(now, UNUSED_LIFE_MS);
+    await db.update(tokens).set({ expiresAt }).where(eq(tokens.tokenHash, tokenHash));
+    await db.update(profiles).set({ lastSeenAt: now }).where(eq(profiles.id, row.profile.id));
+  }
+  return { profile: row.profile, tokenHash };
+}
+
+export async function revokeToken(ctx: Context & Bearer): Promise<void> {
+  await ctx.db.delete(tokens).where(eq(tokens.tokenHash, ctx.tokenHash));
+  await signal(ctx, { profileId: ctx.profile.id }, 'revoked');
+}

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import type { Adapters, Services } from './context';
+import { listen } from './db/listen';
+import { ENDPOINTS, JOBS } from './domains';
+import { bindEndpoint } from './http/bind';
+import { createHttpServer } from './http/server';
+import { JOB_CHANNEL } from './jobs/job';
+import { startWorkers } from './jobs/workers';
+import { liveEndpoint } from './live/endpoint';
+import { createHub } from './live/hub';
+import { LIVE_CHANNEL } from './live/signal';
+import { openServices } from './services';
+
+export interface Server {
+  /** Not listening yet. Closing it stops everything. */
+  http: FastifyInstance;
+  services: Services;
+}
+
+export async function buildServer(adapters: Adapters): Promise<Server> {
+  const services = await openServices(adapters);
+  const workers = await startWorkers(services, JOBS);
+  const hub = createHub();
+  const listener = await listen(services, {
+    channels: { [LIVE_CHANNEL]: hub.receive, [JOB_CHANNEL]: workers.wake },
+    // Signals were missed: phones reconnect, prove their token again and catch up.
+    onReconnect: hub.endAll,
+  });
+
+  const http = await createHttpServer(services);
+  for (const endpoint of [...ENDPOINTS, liveEndpoint(hub)]) bindEndpoint(http, services, endpoint);
+
+  http.addHook('preClose', async () => hub.stop());
+  http.addHook('onClose', async () => {
+    await listener.stop();
+    await services.close();
+  });
+  return { http, services };
+}

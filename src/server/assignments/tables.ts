@@ -1,0 +1,32 @@
+import { doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { ChecklistItem } from '@shared/assignments/assignment';
+import { CONTRACT_TYPES } from '@shared/offers/offer';
+import type { PayRules } from '@shared/pay/rules';
+import { day, instant } from '../db/columns';
+import { workerRecordColumns, workerRecordIndexes } from '../workers/tables';
+
+export const assignments = pgTable(
+  'assignments',
+  {
+    ...workerRecordColumns(),
+    proposalRef: text(),
+    title: text().notNull(),
+    client: text().notNull(),
+    address: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    startAt: instant().notNull(),
+    endAt: day().notNull(),
+    contactRole: text().notNull(),
+    sitePhone: text(),
+    contractType: text({ enum: CONTRACT_TYPES }).notNull(),
+    hourlyRateCents: integer().notNull(),
+    payRules: jsonb().$type<Partial<PayRules>>().notNull(),
+    equipment: text().array().notNull(),
+    documentsToBring: text().array().notNull(),
+    checklist: jsonb().$type<ChecklistItem[]>().notNull(),
+    cancelledAt: instant(),
+  },
+  workerRecordIndexes,
+);
+export type AssignmentRow = typeof assignments.$inferSelect;

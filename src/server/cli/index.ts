@@ -1,0 +1,28 @@
+import { Command } from 'commander';
+import { realAdapters } from '../adapters';
+import { contextOf } from '../context';
+import type { RunCommand } from '../domain';
+import { DOMAINS } from '../domains';
+import { rootError } from '../log';
+import { openServices } from '../services';
+import { readSettings } from '../settings';
+
+const run: RunCommand = async (work) => {
+  const services = await openServices(realAdapters(readSettings(process.env)));
+  try {
+    await work(contextOf(services));
+  } finally {
+    await services.close();
+  }
+};
+
+const program = new Command('agency').description("The operator's tool for a Jalon server");
+for (const domain of DOMAINS) domain.commands?.(program, run);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const { message, code } = rootError(error);
+  console.error(message || code);
+  process.exitCode = 1;
+}

@@ -1,0 +1,168 @@
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"first_name" text DEFAULT '' NOT NULL,
+	"last_name" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"city" text,
+	"lat" double precision,
+	"lng" double precision,
+	"language" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"worker_ref" text,
+	"role" text GENERATED ALWAYS AS (case when worker_ref is null then 'candidate' else 'worker' end) STORED NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_seen_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agency_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"revoked_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"position" bigint,
+	"type" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"data" jsonb NOT NULL,
+	CONSTRAINT "events_position_unique" UNIQUE("position")
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"proposal_ref" text,
+	"title" text NOT NULL,
+	"client" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"start_at" timestamp(3) with time zone NOT NULL,
+	"end_at" date NOT NULL,
+	"contact_role" text NOT NULL,
+	"site_phone" text,
+	"contract_type" text NOT NULL,
+	"hourly_rate_cents" integer NOT NULL,
+	"pay_rules" jsonb NOT NULL,
+	"equipment" text[] NOT NULL,
+	"documents_to_bring" text[] NOT NULL,
+	"checklist" jsonb NOT NULL,
+	"cancelled_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "codes" (
+	"slot" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"storage_key" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid,
+	"worker_ref" text,
+	"purpose" text NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"agency_may_read" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"attached_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "stored_answers" (
+	"scope" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid,
+	"sealed" "bytea" NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"link" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"read_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"company" text,
+	"contract_type" text NOT NULL,
+	"working_time" text,
+	"hours" text,
+	"sector" text NOT NULL,
+	"city" text NOT NULL,
+	"city_code" text NOT NULL,
+	"postcode" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"salary_min_cents" integer,
+	"salary_max_cents" integer,
+	"salary_period" text,
+	"start_date" date,
+	"published_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone,
+	"withdrawn_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "data_keys" (
+	"key_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "workers" (
+	"worker_ref" text PRIMARY KEY NOT NULL,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"advance_ceiling_cents" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "profiles_worker_ref_index" ON "profiles" USING btree ("worker_ref");--> statement-breakpoint
+CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
+CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "assignments_worker_ref_ref_index" ON "assignments" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "assignments_updated_at_id_index" ON "assignments" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "files_profile_id_index" ON "files" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "files_worker_ref_index" ON "files" USING btree ("worker_ref");--> statement-breakpoint
+CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");

@@ -1,0 +1,27 @@
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { FilePurpose } from '@shared/files/file';
+import { profiles } from '../accounts/tables';
+import { instant } from '../db/columns';
+import { workers } from '../workers/tables';
+
+/** A file belongs to a profile or to a worker. The agency's has no owner until it is attached. */
+export const files = pgTable(
+  'files',
+  {
+    storageKey: uuid().primaryKey(),
+    // No cascade: an account can only be deleted once its files' bytes are on their way out.
+    profileId: uuid().references(() => profiles.id),
+    workerRef: text().references(() => workers.workerRef),
+    purpose: text().$type<FilePurpose>().notNull(),
+    fileName: text().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    sha256: text().notNull(),
+    agencyMayRead: boolean().notNull(),
+    createdAt: instant().notNull(),
+    /** Null until a record names it. */
+    attachedAt: instant(),
+  },
+  (table) => [index().on(table.profileId), index().on(table.workerRef)],
+);
+export type FileRow = typeof files.$inferSelect;

@@ -1,0 +1,62 @@
+import contentDisposition from 'content-disposition';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { parseOrRefuse } from '@shared/api/refusals';
+import type { Access, Route } from '@shared/api/route';
+import type { Services } from '../context';
+import { writeOnce } from '../idempotency/writeOnce';
+import { authorise, type ContextFor } from './access';
+import { Content, type Endpoint } from './endpoint';
+import { describeRoute } from './openapi';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+export function bindEndpoint(http: FastifyInstance, services: Services, endpoint: Endpoint): void {
+  const { route } = endpoint;
+  const callers = new WeakMap<FastifyRequest, ContextFor<Access>>();
+
+  async function answer(ctx: ContextFor<Access>, input: object): Promise<Content | null> {
+    const result = await endpoint.handle(ctx as never, input as never);
+    if (result instanceof Content) return result;
+    return route.output ? new Content(JSON_TYPE, JSON.stringify(route.output.parse(result))) : null;
+  }
+
+  http.route({
+    method: route.method,
+    url: route.path,
+    schema: describeRoute(route),
+    // Files are compressed already, and an event must not wait in a compressor's buffer.
+    ...(route.produces && { compress: false }),
+    async onRequest(request) {
+      callers.set(request, await authorise(services, route.access, request));
+    },
+    async handler(request, reply) {
+      const caller = callers.get(request)!;
+      const input = parseInput(route, request);
+      if (route.method === 'GET') return send(reply, await answer(caller, input));
+
+      const received = await endpoint.receive?.(request, input as never, caller as never);
+      const write = {
+        route,
+        key: request.headers['idempotency-key'],
+        input: [input, received?.digest],
+      };
+      // The body may have taken minutes to arrive, and a deadline may have passed meanwhile.
+      const ctx = { ...caller, now: services.clock().toISOString() };
+      return send(reply, await writeOnce(ctx, write, (tx) => answer(tx, { ...input, received })));
+    },
+  });
+}
+
+function parseInput({ params, query, body }: Route, request: FastifyRequest): object {
+  return {
+    params: params && parseOrRefuse(params, request.params),
+    query: query && parseOrRefuse(query, request.query),
+    body: body && parseOrRefuse(body, request.body ?? {}),
+  };
+}
+
+function send(reply: FastifyReply, content: Content | null): FastifyReply {
+  if (!content) return reply.code(204).send();
+  if (content.fileName) reply.header('content-disposition', contentDisposition(content.fileName));
+  return reply.type(content.type).send(content.body);
+}

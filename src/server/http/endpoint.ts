@@ -1,0 +1,47 @@
+import type { Readable } from 'node:stream';
+import type { FastifyRequest } from 'fastify';
+import type { ParsedInput, Route, RouteOutput } from '@shared/api/route';
+import type { ContextFor } from './access';
+
+/** An answer sent as it is: a file, a page, a stream, or JSON that is already text. */
+export class Content {
+  constructor(
+    readonly type: string,
+    readonly body: string | Buffer | Readable,
+    /** Makes it a download. */
+    readonly fileName?: string,
+  ) {}
+}
+
+type Answer<R extends Route> = R extends { produces: string } ? Content : RouteOutput<R> | Content;
+
+/**
+ * Takes in a slow body before the transaction opens, so that no database connection waits on a
+ * phone. `digest` then stands for the body in the idempotency key.
+ */
+export type Receive<R extends Route, Received extends { digest: string }> = (
+  request: FastifyRequest,
+  input: ParsedInput<R>,
+  ctx: ContextFor<R['access']>,
+) => Promise<Received>;
+
+export interface Endpoint {
+  route: Route;
+  handle(ctx: never, input: never): Promise<unknown>;
+  receive?(request: FastifyRequest, input: never, ctx: never): Promise<{ digest: string }>;
+}
+
+/**
+ * Gives a route its handler. The caller is authorised and the input valid before it runs. Any
+ * method but GET runs in one transaction, and whatever the output schema omits is left out.
+ */
+export function serve<R extends Route, Received extends { digest: string } = never>(
+  route: R,
+  handle: (
+    ctx: ContextFor<R['access']>,
+    input: ParsedInput<R> & { received: Received },
+  ) => Promise<NoInfer<Answer<R>>>,
+  receive?: Receive<R, Received>,
+): Endpoint {
+  return { route, handle, receive };
+}

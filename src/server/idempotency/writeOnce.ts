@@ -1,0 +1,75 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { Refusal } from '@shared/api/refusal';
+import type { Access, Route } from '@shared/api/route';
+import { DAY_MS, shiftInstant } from '@shared/time';
+import { transact } from '../context';
+import { takeTurn } from '../db/client';
+import type { ContextFor } from '../http/access';
+import { Content } from '../http/endpoint';
+import { storedAnswers } from './tables';
+
+const KEPT_MS = DAY_MS;
+
+type Caller = ContextFor<Access>;
+type Perform = (ctx: Caller) => Promise<Content | null>;
+
+interface Write {
+  route: Route;
+  key: string | string[] | undefined;
+  input: unknown;
+}
+
+/**
+ * Runs a write in one transaction. Its answer is stored in that same transaction, so a retry with
+ * the same key finds either nothing done or the answer, and never does the work twice.
+ */
+export async function writeOnce(
+  caller: Caller,
+  write: Write,
+  perform: Perform,
+): Promise<Content | null> {
+  const outcome = await transact(caller, async (ctx) => {
+    try {
+      return await (write.key && !write.route.secret
+        ? replayOr(ctx, write, perform)
+        : perform(ctx));
+    } catch (error) {
+      if (error instanceof Refusal && error.commits) return error;
+      throw error;
+    }
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+async function replayOr(
+  ctx: Caller,
+  { route, key, input }: Write,
+  perform: Perform,
+): Promise<Content | null> {
+  const { db, keyring, now } = ctx;
+  const profileId = 'profile' in ctx ? ctx.profile.id : null;
+  const who = profileId ?? ('agencyKeyId' in ctx ? ctx.agencyKeyId : 'public');
+  const scope = keyring.digest(who, route.method, route.path, JSON.stringify([key, input]));
+
+  await takeTurn(db, scope);
+  const [stored] = await db
+    .select()
+    .from(storedAnswers)
+    .where(and(eq(storedAnswers.scope, scope), gt(storedAnswers.expiresAt, now)));
+  if (stored) {
+    const replayed = JSON.parse(keyring.open(stored.sealed, scope).toString()) as Content | null;
+    return replayed && new Content(replayed.type, replayed.body);
+  }
+
+  const answer = await perform(ctx);
+  const kept = {
+    sealed: keyring.seal(Buffer.from(JSON.stringify(answer)), scope),
+    expiresAt: shiftInstant(now, KEPT_MS),
+  };
+  await db
+    .insert(storedAnswers)
+    .values({ scope, profileId, ...kept })
+    .onConflictDoUpdate({ target: storedAnswers.scope, set: kept });
+  return answer;
+}

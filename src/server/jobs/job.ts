@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import type PgBoss from 'pg-boss';
+import type { Context } from '../context';
+
+export type JobQueue = PgBoss;
+
+export const JOB_CHANNEL = 'jalon_jobs';
+
+/**
+ * Work done after the request, and tried again until it succeeds, so it must be safe to repeat.
+ * Its data is stored: it holds ids and nothing personal. `ctx` is in no transaction.
+ */
+export interface Job<Data extends object = object> {
+  name: string;
+  /** Also runs on this schedule (UTC), once across all instances. */
+  cron?: string;
+  run(ctx: Context, data: Data): Promise<void>;
+}
+
+/** The job exists if, and only if, the transaction of `ctx` commits. */
+export async function enqueue<Data extends object>(
+  { db, queue }: Pick<Context, 'db' | 'queue'>,
+  job: Job<Data>,
+  data: Data,
+  { delaySeconds = 0 }: { delaySeconds?: number } = {},
+): Promise<void> {
+  await queue.send(job.name, data, {
+    startAfter: delaySeconds,
+    db: { executeSql: (text, values) => db.$client.query(text, values) },
+  });
+  if (delaySeconds === 0) await db.execute(sql`select pg_notify(${JOB_CHANNEL}, ${job.name})`);
+}

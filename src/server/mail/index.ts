@@ -1,0 +1,4 @@
+import type { Domain } from '../domain';
+import { mailJob } from './outbox';
+
+export const mailDomain: Domain = { jobs: [mailJob] };

@@ -1,0 +1,32 @@
+import { formatFor, type Format } from '@shared/format';
+import type { Translated } from '@shared/language';
+import type { Topic } from '@shared/notifications/topics';
+import { profiles } from '../accounts/tables';
+import type { Context } from '../context';
+import { isAudience, signal, type Audience } from '../live/signal';
+import { notifications, type Wording } from './tables';
+
+/** It may be read on a lock screen or in a shared mailbox, so it holds no pay figure. */
+export interface Notice {
+  topic: Topic;
+  /** The screen that it opens, as a deep link's path: `contracts/<id>`. */
+  link: string;
+  wording(format: Format): Translated<Wording>;
+  /** Urgent enough to go by SMS too. */
+  sms?: true;
+}
+
+/** Tells someone, if the transaction commits. A worker with no account yet is told nothing. */
+export async function notify(ctx: Context, audience: Audience, notice: Notice): Promise<void> {
+  const [profile] = await ctx.db.select().from(profiles).where(isAudience(audience));
+  if (!profile) return;
+  const wording = {
+    fr: notice.wording(formatFor('fr', profile.timeZone)).fr,
+    en: notice.wording(formatFor('en', profile.timeZone)).en,
+  };
+  const { topic, link } = notice;
+  await ctx.db
+    .insert(notifications)
+    .values({ profileId: profile.id, topic, link, wording, createdAt: ctx.now });
+  await signal(ctx, audience);
+}

@@ -1,0 +1,3 @@
+import { pgTable, text } from 'drizzle-orm/pg-core';
+
+export const dataKeys = pgTable('data_keys', { keyId: text().primaryKey() });

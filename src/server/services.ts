@@ -1,0 +1,38 @@
+import type { Adapters, Services } from './context';
+import { databaseOn, openPool } from './db/client';
+import { migrateUnderLock } from './db/migrate';
+import { JOBS } from './domains';
+import { createQueue, declareQueues } from './jobs/queue';
+import { createLog } from './log';
+import { checkKeyFingerprint } from './secrets/fingerprint';
+import { createKeyring } from './secrets/keyring';
+
+export interface OpenServices extends Services {
+  close(): Promise<void>;
+}
+
+/** Connects, migrates and checks the key: what the server and the operator's tool both need. */
+export async function openServices(adapters: Adapters): Promise<OpenServices> {
+  const { settings } = adapters;
+  const log = createLog(settings.LOG_LEVEL);
+  const pool = openPool(settings, log);
+  const db = databaseOn(pool);
+  const keyring = createKeyring(settings.DATA_KEY);
+  const queue = createQueue(pool, log);
+
+  async function close(): Promise<void> {
+    await queue.stop();
+    await pool.end();
+  }
+
+  try {
+    await migrateUnderLock(pool, async () => {
+      await checkKeyFingerprint(db, keyring);
+      await declareQueues(queue, JOBS);
+    });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { ...adapters, db, queue, keyring, log, close };
+}

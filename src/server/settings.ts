@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+function urlWith(protocol: RegExp, example: string): z.ZodType<string> {
+  return z
+    .string()
+    .refine((value) => protocol.test(value) && URL.canParse(value), `must be like ${example}`);
+}
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be like postgres://user@host/database'),
+  HOST: z.string(),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535),
+  PUBLIC_URL: urlWith(/^https?:\/\//, 'https://jalon.example').transform((url) =>
+    url.replace(/\/$/, ''),
+  ),
+  SMTP_URL: urlWith(/^smtps?:\/\//, 'smtps://user:password@host'),
+  MAIL_FROM: z.string().regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an e-mail address'),
+  SUPPORT_EMAIL: z.email('must be an e-mail address'),
+  FILES_DIR: z.string(),
+  DATA_KEY: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64'),
+  /** How many proxies stand in front, and so how much of X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Throws one error that names every missing or bad setting, and never shows a value. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const result = settingsSchema.safeParse(given);
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `${name}: ${message}` : `${name} is not set`;
+  });
+  throw new Error(faults.join('\n'));
+}

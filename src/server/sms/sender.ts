@@ -1,0 +1,8 @@
+export interface Sms {
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  send(sms: Sms): Promise<void>;
+}
