@@ -1,0 +1,40 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashNotice } from './src/components/CrashNotice';
+import { PAPER_ICONS } from './src/components/Icon';
+import { Toasts } from './src/components/Toasts';
+import { queryClient } from './src/data/cache';
+import { persistOptions } from './src/data/persistence';
+import { useStartup } from './src/hooks/useStartup';
+import { Navigation } from './src/navigation/Navigation';
+import { ServicesContext, type Services } from './src/services';
+import { useTheme } from './src/theme';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const theme = useTheme();
+  const ready = useStartup(services);
+  if (!ready) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <PaperProvider theme={theme.paper} settings={PAPER_ICONS}>
+              <StatusBar style={theme.dark ? 'light' : 'dark'} />
+              <ErrorBoundary FallbackComponent={CrashNotice}>
+                <Navigation />
+              </ErrorBoundary>
+            </PaperProvider>
+            <Toasts />
+          </PersistQueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { App } from './App';
+import { deviceServices } from './src/services/device';
+
+const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+if (typeof apiUrl !== 'string') throw new Error('This app was built without API_URL.');
+
+const services = deviceServices(apiUrl);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACE, themedStyles, TOUCH } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  icon?: IconName;
+  /** `button` opens something, `checkbox` toggles, `radio` is one of a choice. */
+  role?: 'button' | 'checkbox' | 'radio';
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  role = 'button',
+}: Props): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} ink={ink} />}
+        <Text variant={selected ? 'label' : 'secondary'} ink={ink}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips, which scrolls out to the edges of the screen. */
+export function ChipRail({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={styles.railContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ChoiceProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Value[];
+  labelOf(option: Value): string;
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** One choice among a few. It wraps, unless it is put in a `ChipRail`. */
+export function ChipChoice<Value extends string | number>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label} style={useStyles().choice}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={labelOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.background,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  selected: { borderColor: theme.accent, backgroundColor: theme.accentTint },
+  rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg, marginVertical: -6 },
+  railContent: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
+  choice: { rowGap: 0 },
+}));

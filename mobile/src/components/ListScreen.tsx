@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../data/connection';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import type { PagedRead, Read } from '../hooks/useRead';
+import { SPACE } from '../theme';
+import { Button } from './Button';
+import { Frame, type FrameProps } from './Frame';
+import { Column } from './Layout';
+import { Skeleton, StaleBanner, Unavailable } from './ReadStates';
+
+interface Props<Item> extends FrameProps {
+  read: Read<Item[]> & Partial<Pick<PagedRead<Item>, 'hasMore' | 'loadMore'>>;
+  /** Rows are recycled, so a row keeps no state of its own. */
+  row(item: Item, index: number): ReactElement;
+  /** Above the rows, in every state. It scrolls with them. */
+  header?: ReactNode;
+  empty: ReactElement;
+  offlineText?: string;
+}
+
+const FROM_THE_TOP = { disabled: true };
+
+/** A virtual list, with its paging and its loading, empty, error and offline states. */
+export function ListScreen<Item extends { id: string }>({
+  read,
+  row,
+  header,
+  empty,
+  offlineText,
+  footer,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { data, error, hasMore, loadMore = () => undefined } = read;
+  const troubled = !online || error !== null;
+  const more = troubled ? (
+    <Button kind="outlined" label={t('common.loadMore')} disabled={!online} onPress={loadMore} />
+  ) : (
+    <Skeleton cards={1} />
+  );
+  return (
+    <Frame footer={footer}>
+      <FlashList
+        data={data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => <View style={styles.spaced}>{row(item, index)}</View>}
+        ListHeaderComponent={
+          <Column style={(Boolean(header) || troubled) && styles.spaced}>
+            <StaleBanner read={read} offlineText={offlineText} />
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={data ? empty : <Unavailable read={read} />}
+        ListFooterComponent={hasMore ? more : null}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        refreshControl={usePullToRefresh()}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: SPACE.lg }, spaced: { paddingBottom: 10 } });

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { SPACE, TOUCH } from '../theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MARKS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+} as const;
+
+interface Props {
+  label: string;
+  detail?: string | null;
+  checked: boolean;
+  onChange(checked: boolean): void;
+  disabled?: boolean;
+}
+
+function Wording({ label, detail }: Pick<Props, 'label' | 'detail'>): ReactNode {
+  return (
+    <Column grow gap="none">
+      <Text>{label}</Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </Column>
+  );
+}
+
+/** A checkbox or a radio button, whose whole line can be tapped. */
+export function OptionRow({
+  role,
+  checked,
+  onChange,
+  disabled,
+  ...wording
+}: Props & { role: keyof typeof MARKS }): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+    >
+      <Row gap="md" style={styles.row}>
+        <Icon
+          name={MARKS[role][checked ? 'on' : 'off']}
+          size={24}
+          ink={checked ? 'accent' : 'muted'}
+        />
+        <Wording {...wording} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ checked, onChange, disabled, ...wording }: Props): ReactNode {
+  return (
+    <Row gap="md" style={styles.row}>
+      <Wording {...wording} />
+      <Switch
+        aria-label={wording.label}
+        hitSlop={SPACE.md}
+        value={checked}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH, paddingVertical: SPACE.xs } });

@@ -1,0 +1,129 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Page } from '@shared/api/list';
+import type { Refusal } from '@shared/api/refusal';
+import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
+import { asRefusal, call, networkRefusals } from '../data/api';
+import { keyOf, queryClient } from '../data/cache';
+import { isOnline } from '../data/connection';
+import { useSession } from '../data/session';
+import { useInView } from './useInView';
+
+/** Data, once there has been any, stays through a failed refresh. Neither data nor error is loading. */
+export interface Read<Data> {
+  data: Data | undefined;
+  error: Refusal | null;
+  /** `data` stands in for an answer that is on its way. */
+  provisional: boolean;
+  refresh(): Promise<void>;
+}
+
+export interface PagedRead<Item, First = Page<Item>> extends Read<Item[]> {
+  firstPage: First | undefined;
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** False for what is not worth room on the phone, such as suggestions. */
+  keep?: boolean;
+  /** Shows the answer to the previous input until this one's arrives. */
+  holdPrevious?: boolean;
+}
+
+type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : never;
+
+/** Reads a route: from the phone at once if it was seen before, then from the server. */
+export function useRead<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: ReadOptions & { seed?: () => RouteOutput<R> | undefined } = {},
+): Read<RouteOutput<R>> {
+  const query = useQuery<RouteOutput<R>>({
+    ...useSharedOptions(route, options),
+    queryKey: keyOf(route, input),
+    queryFn: ({ signal }) => call(route, input, { signal }),
+    meta: { keep: options.keep },
+    initialData: options.seed,
+    initialDataUpdatedAt: 0,
+  });
+  return readOf(query, query.data);
+}
+
+/** Reads a list route, page after page. */
+export function usePages<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: ReadOptions = {},
+): PagedRead<ItemOf<R>, RouteOutput<R>> {
+  const query = useInfiniteQuery({
+    ...useSharedOptions(route, options),
+    queryKey: [...keyOf(route, input), 'pages'],
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const paged = { ...input, query: { ...(input as { query?: object }).query, cursor } };
+      return call(route, paged, { signal }) as Promise<RouteOutput<R> & Page<ItemOf<R>>>;
+    },
+    meta: { keep: options.keep, paged: true },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  return {
+    ...readOf(query, items),
+    firstPage: pages?.[0],
+    hasMore: query.hasNextPage,
+    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+  };
+}
+
+/** A `seed` for a detail screen: its record as a list already brought it, so it opens with no wait. */
+export function seenInList<R extends Route>(list: R, id: string): () => ItemOf<R> | undefined {
+  type Seen = Page<ItemOf<R> & { id: string }>;
+  return () =>
+    queryClient
+      .getQueriesData<Seen | { pages: Seen[] }>({ queryKey: keyOf(list) })
+      .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
+      .flatMap((page) => page.items)
+      .find((item) => item.id === id);
+}
+
+function useSharedOptions(
+  { access }: Route,
+  { enabled = true, holdPrevious }: ReadOptions,
+): { enabled: boolean; subscribed: boolean; placeholderData?: never } {
+  const allowed = useSession(({ profile }) =>
+    access === 'worker' ? profile?.workerRef != null : access === 'public' || profile !== null,
+  );
+  return {
+    enabled: enabled && allowed,
+    subscribed: useInView(),
+    placeholderData: holdPrevious ? (keepPreviousData as never) : undefined,
+  };
+}
+
+function readOf<Data>(
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isPlaceholderData'> & {
+    refetch(): Promise<unknown>;
+  },
+  data: Data | undefined,
+): Read<Data> {
+  const failure = query.error && asRefusal(query.error);
+  return {
+    // What the server says is gone is not shown from the phone's copy.
+    data: failure?.status === 404 ? undefined : data,
+    error: query.isPaused ? networkRefusals.offline() : failure,
+    provisional: query.isPlaceholderData,
+    async refresh() {
+      const refreshing = query.refetch();
+      // Offline, it waits for the network, and a spinner must not wait with it.
+      if (isOnline()) await refreshing;
+    },
+  };
+}

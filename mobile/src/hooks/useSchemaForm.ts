@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import type { Refusal } from '@shared/api/refusal';
+import { refusalForIssue } from '@shared/api/refusals';
+import { useFormat } from './useFormat';
+
+export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & {
+  /** Puts a rule's or the server's refusal at its field. False if there is none, or no such field. */
+  showRefusal(refusal: Refusal | null): boolean;
+};
+
+/** A form checked by a schema of the contract, in the words that the server would use. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): SchemaForm<Input, Output> {
+  const format = useFormat();
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: (issue) => refusalForIssue(issue).worded(format) }),
+  });
+  return {
+    ...form,
+    showRefusal(refusal) {
+      if (!refusal?.field || get(form.getValues(), refusal.field) === undefined) return false;
+      form.setError(refusal.field as Path<Input>, {
+        type: refusal.code,
+        message: refusal.worded(format),
+      });
+      return true;
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { connectApi, probeServer } from '../data/api';
+import { watchConnection } from '../data/connection';
+import { restoreSession } from '../data/session';
+import { storesLoaded } from '../data/storage';
+import { startTranslations } from '../i18n';
+import type { Services } from '../services';
+import { useForeground } from './useForeground';
+
+/** Reads what the phone has stored. It never waits for the network. */
+export function useStartup(services: Services): boolean {
+  const [ready, setReady] = useState(false);
+  const foreground = useForeground();
+
+  useEffect(() => {
+    connectApi(services.apiUrl);
+    void storesLoaded()
+      .then(() => Promise.all([restoreSession(services), startTranslations()]))
+      .then(() => setReady(true));
+  }, [services]);
+
+  useEffect(() => {
+    focusManager.setFocused(foreground);
+    return foreground ? watchConnection(probeServer) : undefined;
+  }, [foreground]);
+
+  return ready;
+}

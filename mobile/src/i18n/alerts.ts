@@ -1,0 +1,3 @@
+import { defineTexts } from './texts';
+
+export const alerts = defineTexts({ en: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineTexts } from './texts';
+
+export const availability = defineTexts({ en: {}, fr: {} });

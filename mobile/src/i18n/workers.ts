@@ -1,0 +1,3 @@
+import { defineTexts } from './texts';
+
+export const workers = defineTexts({ en: {}, fr: {} });

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../data/session';
+import { TABS } from './destinations';
+import type { TabParams } from './feature';
+import { Header } from './Header';
+import { TabBar } from './TabBar';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  const [linked] = useState(() => Boolean(useSession.getState().profile?.workerRef));
+  return (
+    <Navigator
+      initialRouteName={TABS.find(({ name }) => linked && name === 'Work')?.name}
+      backBehavior="initialRoute"
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ name, component, title, icon }) => (
+        <Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(title),
+            header: ({ options }) => (
+              <Header title={options.title} icon={icon.active}>
+                {options.headerRight?.({ canGoBack: false })}
+              </Header>
+            ),
+          }}
+        />
+      ))}
+    </Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Feature } from '../../navigation/feature';
+
+declare module '../../navigation/feature' {
+  interface StackScreens {
+    Cvs: undefined;
+    CvBuilder: undefined;
+  }
+}
+
+export const cvs: Feature = {};

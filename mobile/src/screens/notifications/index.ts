@@ -1,0 +1,10 @@
+import type { Feature } from '../../navigation/feature';
+
+declare module '../../navigation/feature' {
+  interface StackScreens {
+    Inbox: undefined;
+    NotificationSettings: undefined;
+  }
+}
+
+export const notifications: Feature = {};
