@@ -1,0 +1,66 @@
+import type { RefusalBody } from '@shared/api/refusal';
+import { pathOf, type Route, type RouteInput, type RouteOutput } from '@shared/api/route';
+
+interface Extras {
+  file?: { name: string; content: Uint8Array; type?: string };
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+}
+
+/** A call that was not answered with a 2xx. */
+export class CallError extends Error {
+  constructor(
+    readonly status: number,
+    body: RefusalBody,
+  ) {
+    super();
+    Object.assign(this, body);
+  }
+}
+
+/** Calls the real API over HTTP, as the pretend agency, a test or a benchmark. */
+export interface Client {
+  bearer: string | undefined;
+  /** Gives the answer, or throws a `CallError` with `status`, `code`, `field` and `message`. */
+  call<R extends Route>(route: R, input?: RouteInput<R> & Extras): Promise<RouteOutput<R>>;
+  /** Gives the response, whatever its status. */
+  fetch<R extends Route>(route: R, input?: RouteInput<R> & Extras): Promise<Response>;
+}
+
+export function createClient(baseUrl: string, bearer?: string): Client {
+  function send(route: Route, input: object = {}): Promise<Response> {
+    const { params, query, body, file, headers, signal } = input as Extras &
+      Partial<Record<'params' | 'query' | 'body', Record<string, unknown>>>;
+    const url = new URL(baseUrl + pathOf(route, params));
+    for (const [name, given] of Object.entries(query ?? {})) {
+      for (const value of [given ?? []].flat()) url.searchParams.append(name, String(value));
+    }
+    return fetch(url, {
+      method: route.method,
+      headers: {
+        ...(bearer && { authorization: `Bearer ${bearer}` }),
+        ...(body && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: file ? formWith(file) : JSON.stringify(body),
+      signal,
+    });
+  }
+
+  return {
+    bearer,
+    fetch: send,
+    async call(route, input) {
+      const response = await send(route, input);
+      if (!response.ok)
+        throw new CallError(response.status, (await response.json()) as RefusalBody);
+      return (response.status === 204 ? undefined : await response.json()) as never;
+    },
+  };
+}
+
+function formWith({ name, content, type }: NonNullable<Extras['file']>): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([content], { type }), name);
+  return form;
+}

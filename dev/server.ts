@@ -1,0 +1,27 @@
+import cors from '@fastify/cors';
+import { realAdapters } from '@server/adapters';
+import { buildServer, type Server } from '@server/app';
+import type { Adapters } from '@server/context';
+import { readSettings } from '@server/settings';
+
+export type Environment = Record<string, string>;
+
+/** The settings that are the same for every server run on a developer's machine. */
+export const LOCAL_SETTINGS: Environment = {
+  HOST: '127.0.0.1',
+  MAIL_FROM: 'Jalon <jalon@agence.example>',
+  SUPPORT_EMAIL: 'aide@agence.example',
+  LOG_LEVEL: 'error',
+};
+
+/** The real server, with stand-ins handed in, and open to the browser preview's origin. */
+export async function startLocalServer(
+  env: Environment,
+  standIns: Partial<Adapters>,
+): Promise<Server & { url: string }> {
+  const settings = readSettings(env);
+  const server = await buildServer({ ...realAdapters(settings), ...standIns });
+  await server.http.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
+  const url = await server.http.listen({ host: settings.HOST, port: settings.PORT });
+  return { ...server, url };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { profiles } from '@server/accounts/tables';
+import { createAgencyKey } from '@server/agency/keys';
+import { contextOf, type Adapters } from '@server/context';
+import type { Sms } from '@server/sms/sender';
+import { workers } from '@server/workers/tables';
+import { accountRoutes } from '@shared/accounts/routes';
+import { createClient } from '../../dev/client';
+import { startLocalServer } from '../../dev/server';
+import { peopleAt } from './people';
+import { createSite } from './site';
+import { until } from '../../dev/until';
+
+/** It keeps running from wherever it is put. */
+function movableClock() {
+  let offset = 0;
+  return {
+    now: () => new Date(Date.now() + offset),
+    set: (instant: string) => void (offset = Date.parse(instant) - Date.now()),
+    advance: (ms: number) => void (offset += ms),
+    reset: () => void (offset = 0),
+  };
+}
+
+export async function startTestServer(standIns: Partial<Adapters> = {}) {
+  const site = await createSite();
+  const clock = movableClock();
+  const texts: Sms[] = [];
+  const sms = { send: async (text: Sms) => void texts.push(text) };
+  const { http, services, url } = await startLocalServer(site.env, {
+    clock: clock.now,
+    sms,
+    ...standIns,
+  });
+  const people = peopleAt(url, site.inbox);
+  const ctx = () => contextOf(services);
+  const agency = createClient(url, await createAgencyKey(ctx(), 'tests'));
+
+  return {
+    ...people,
+    url,
+    clock,
+    texts,
+    ctx,
+    agency,
+    env: site.env,
+    db: services.db,
+    mails: site.inbox.mails,
+    stranger: createClient(url),
+
+    async signUpWorker({ advanceCeilingCents = 30_000, ...details } = {}) {
+      const user = await people.signUp(details);
+      const workerRef = `W-${randomUUID().slice(0, 8)}`;
+      const { firstName, lastName, createdAt } = user.profile;
+      await services.db
+        .insert(workers)
+        .values({
+          workerRef,
+          firstName,
+          lastName,
+          advanceCeilingCents,
+          createdAt,
+          updatedAt: createdAt,
+        });
+      await services.db.update(profiles).set({ workerRef }).where(eq(profiles.id, user.profile.id));
+      return { ...user, workerRef, profile: await user.call(accountRoutes.read) };
+    },
+
+    /** Waits until no job is due or running. */
+    settle: () =>
+      until('the jobs to finish', async () => {
+        const { rowCount } = await services.db.execute(sql`
+          select from pgboss.job
+          where state < 'completed' and start_after <= now() and name not like '%pgboss%'`);
+        return rowCount === 0;
+      }),
+
+    async stop() {
+      const closing = http.close();
+      http.server.closeAllConnections();
+      await closing;
+      await site.remove();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

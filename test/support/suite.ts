@@ -1,0 +1,11 @@
+import { afterAll, afterEach } from 'vitest';
+import type { Adapters } from '@server/context';
+import { startTestServer } from './server';
+
+/** One server for a whole test file: `const server = await serverForSuite();` */
+export async function serverForSuite(standIns?: Partial<Adapters>) {
+  const server = await startTestServer(standIns);
+  afterEach(server.clock.reset);
+  afterAll(server.stop);
+  return server;
+}
