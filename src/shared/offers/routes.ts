@@ -1,9 +1,21 @@
 import { z } from 'zod';
-import { refField } from '../api/fields';
+import { changesRoute } from '../agency/routes';
+import { instantField, refField } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { offerSchema } from './offer';
+import { offerCardSchema, offerSchema } from './offer';
+import { postingSchema } from './posting';
+
+export const MAX_SAVED_OFFERS = 200;
 
 export const offerParams = z.object({ id: refField });
+
+export const savedOfferSchema = offerCardSchema.extend({
+  savedAt: instantField,
+  /** It has expired or been withdrawn, and can no longer be opened. */
+  closed: z.boolean(),
+});
+export type SavedOffer = z.infer<typeof savedOfferSchema>;
 
 export const offerRoutes = defineRoutes({
   read: {
@@ -14,4 +26,64 @@ export const offerRoutes = defineRoutes({
     params: offerParams,
     output: offerSchema,
   },
+});
+
+export const savedOfferRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/saved-offers',
+    access: 'account',
+    summary: 'List my saved offers, latest first',
+    query: pageQuery,
+    output: pageOf(savedOfferSchema),
+  },
+  ids: {
+    method: 'GET',
+    path: '/v1/saved-offer-ids',
+    access: 'account',
+    summary: `List the ids of all my saved offers, ${MAX_SAVED_OFFERS} at most`,
+    output: z.object({ ids: z.array(z.string()) }),
+  },
+  save: {
+    method: 'PUT',
+    path: '/v1/saved-offers/:id',
+    access: 'account',
+    summary: 'Save an open offer',
+    params: offerParams,
+    output: savedOfferSchema,
+  },
+  unsave: {
+    method: 'DELETE',
+    path: '/v1/saved-offers/:id',
+    access: 'account',
+    summary: 'Remove an offer from my saved ones',
+    params: offerParams,
+  },
+});
+
+const agencyOfferSchema = offerSchema.extend({
+  /** The import that last wrote it. Null if it only ever came through the API. */
+  source: z.string().nullable(),
+  withdrawnAt: instantField.nullable(),
+  createdAt: instantField,
+  updatedAt: instantField,
+});
+
+const oneOffer = {
+  path: '/agency/v1/offers/:id',
+  access: 'agency',
+  params: offerParams,
+  output: agencyOfferSchema,
+} as const;
+
+export const agencyOfferRoutes = defineRoutes({
+  put: {
+    ...oneOffer,
+    method: 'PUT',
+    summary: 'Publish or update an offer. A withdrawn one is published again.',
+    body: postingSchema,
+  },
+  withdraw: { ...oneOffer, method: 'DELETE', summary: 'Withdraw an offer' },
+  read: { ...oneOffer, method: 'GET', summary: 'Read an offer, open or not' },
+  list: changesRoute('offers', agencyOfferSchema),
 });
