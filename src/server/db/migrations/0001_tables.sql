@@ -72,6 +72,28 @@ CREATE TABLE "codes" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contracts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"title" text,
+	"pdf_key" uuid NOT NULL,
+	"pdf_sha256" text NOT NULL,
+	"status" text DEFAULT 'toSign' NOT NULL,
+	"opened_at" timestamp(3) with time zone,
+	"opened_by" uuid,
+	"code_sent_at" timestamp(3) with time zone,
+	"signed_at" timestamp(3) with time zone,
+	"signer" jsonb,
+	"signature_hash" text,
+	"certificate_key" uuid,
+	CONSTRAINT "contracts_signed_with_evidence" CHECK ((status = 'signed') = (num_nulls(opened_at, code_sent_at, signed_at, signer, signature_hash, certificate_key) = 0))
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"storage_key" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid,
@@ -138,6 +160,29 @@ CREATE TABLE "data_keys" (
 	"key_id" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payslip_objections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"objects" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vault_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"period" text NOT NULL,
+	"title" text,
+	"file_key" uuid NOT NULL,
+	"contract_id" uuid,
+	"retraction" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "workers" (
 	"worker_ref" text PRIMARY KEY NOT NULL,
 	"first_name" text NOT NULL,
@@ -150,19 +195,40 @@ CREATE TABLE "workers" (
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_pdf_key_files_storage_key_fk" FOREIGN KEY ("pdf_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_certificate_key_files_storage_key_fk" FOREIGN KEY ("certificate_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslip_objections" ADD CONSTRAINT "payslip_objections_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_file_key_files_storage_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_contract_id_contracts_id_fk" FOREIGN KEY ("contract_id") REFERENCES "public"."contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_worker_ref_index" ON "profiles" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "assignments_worker_ref_ref_index" ON "assignments" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "assignments_updated_at_id_index" ON "assignments" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contracts_worker_ref_ref_index" ON "contracts" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "contracts_updated_at_id_index" ON "contracts" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "contracts_worker_ref_status_created_at_id_index" ON "contracts" USING btree ("worker_ref","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "contracts_pdf_sha256_index" ON "contracts" USING btree ("pdf_sha256");--> statement-breakpoint
+CREATE INDEX "contracts_pdf_key_index" ON "contracts" USING btree ("pdf_key");--> statement-breakpoint
+CREATE INDEX "contracts_certificate_key_index" ON "contracts" USING btree ("certificate_key");--> statement-breakpoint
 CREATE INDEX "files_profile_id_index" ON "files" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "files_worker_ref_index" ON "files" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");
+CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payslip_objections_worker_ref_index" ON "payslip_objections" USING btree ("worker_ref");--> statement-breakpoint
+CREATE INDEX "payslip_objections_updated_at_id_index" ON "payslip_objections" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "vault_items_worker_ref_ref_index" ON "vault_items" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "vault_items_updated_at_id_index" ON "vault_items" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "vault_items_worker_ref_period_created_at_id_index" ON "vault_items" USING btree ("worker_ref","period","created_at","id");--> statement-breakpoint
+CREATE INDEX "vault_items_file_key_index" ON "vault_items" USING btree ("file_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "vault_items_contract_id_kind_index" ON "vault_items" USING btree ("contract_id","kind");

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { centsField, dayField, idField, instantField, line, refField } from '../api/fields';
+import { storageKeyField } from '../files/file';
+import { workerRecordSchema } from '../workers/recordRoutes';
+
+export const CONTRACT_STATUSES = ['toSign', 'signed', 'withdrawn'] as const;
+export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
+
+export const contractInputSchema = z.object({
+  assignmentRef: refField,
+  pdfKey: storageKeyField,
+  /** Tells it from the assignment's other contracts: "Avenant du 18 au 29 janvier". */
+  title: line(120).nullable().default(null),
+});
+
+export const contractSchema = workerRecordSchema.extend({
+  assignmentId: idField,
+  assignmentRef: refField,
+  assignment: z.object({
+    title: z.string(),
+    client: z.string(),
+    address: z.string(),
+    startAt: instantField,
+    endAt: dayField,
+    hourlyRateCents: centsField,
+    cancelledAt: instantField.nullable(),
+  }),
+  title: z.string().nullable(),
+  pdfKey: storageKeyField,
+  pdfSha256: z.string(),
+  status: z.enum(CONTRACT_STATUSES),
+  openedAt: instantField.nullable(),
+  signedAt: instantField.nullable(),
+  signatureHash: z.string().nullable(),
+  certificateKey: storageKeyField.nullable(),
+});
+export type Contract = z.infer<typeof contractSchema>;

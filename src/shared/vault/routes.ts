@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { changesRoute } from '../agency/routes';
+import { line, monthField } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { workerParams, workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
+import {
+  agencyVaultItemSchema,
+  payslipObjectionSchema,
+  VAULT_KINDS,
+  vaultItemInputSchema,
+  vaultItemSchema,
+} from './vaultItem';
+
+const yearField = z.string().regex(/^\d{4}$/);
+
+export const vaultRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/vault-items',
+    access: 'worker',
+    summary: 'List my vault, latest period first',
+    query: pageQuery.extend({
+      year: yearField.optional(),
+      period: monthField.optional(),
+      kind: z.enum(VAULT_KINDS).optional(),
+    }),
+    output: pageOf(vaultItemSchema).extend({
+      /** Every year that holds something, whatever the filters, latest first. */
+      years: z.array(yearField),
+    }),
+  },
+  archive: {
+    method: 'GET',
+    path: '/v1/vault-archives/:year',
+    access: 'worker',
+    summary: 'Download a year of my vault as a ZIP',
+    params: z.object({ year: yearField }),
+    produces: 'application/zip',
+  },
+  readObjection: {
+    method: 'GET',
+    path: '/v1/payslip-objection',
+    access: 'worker',
+    summary: 'Read whether I object to electronic payslips',
+    output: payslipObjectionSchema,
+  },
+  setObjection: {
+    method: 'PUT',
+    path: '/v1/payslip-objection',
+    access: 'worker',
+    summary: 'Object to electronic payslips, or accept them again',
+    body: payslipObjectionSchema.pick({ objects: true }),
+    output: payslipObjectionSchema,
+  },
+});
+
+export const agencyVaultRoutes = defineRoutes({
+  ...workerRecordRoutes('vault-items', vaultItemInputSchema, agencyVaultItemSchema),
+  retract: {
+    method: 'POST',
+    path: '/agency/v1/workers/:workerRef/vault-items/:ref/retraction',
+    access: 'agency',
+    summary: 'Take a misdirected item out of a vault, and log who did and why',
+    params: workerRecordParams,
+    body: z.object({ reason: line(500) }),
+    output: agencyVaultItemSchema,
+  },
+  readObjection: {
+    method: 'GET',
+    path: '/agency/v1/workers/:workerRef/payslip-objection',
+    access: 'agency',
+    summary: 'Read whether a worker objects to electronic payslips',
+    params: workerParams,
+    output: payslipObjectionSchema,
+  },
+  listObjections: changesRoute('payslip-objections', payslipObjectionSchema),
+});
