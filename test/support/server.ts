@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
-import { profiles } from '@server/accounts/tables';
+import { sql } from 'drizzle-orm';
 import { createAgencyKey } from '@server/agency/keys';
 import { contextOf, type Adapters } from '@server/context';
 import type { Sms } from '@server/sms/sender';
-import { workers } from '@server/workers/tables';
 import { accountRoutes } from '@shared/accounts/routes';
+import { agencyWorkerRoutes } from '@shared/workers/routes';
 import { createClient } from '../../dev/client';
 import { startLocalServer } from '../../dev/server';
 import { peopleAt } from './people';
@@ -52,18 +51,13 @@ export async function startTestServer(standIns: Partial<Adapters> = {}) {
     async signUpWorker({ advanceCeilingCents = 30_000, ...details } = {}) {
       const user = await people.signUp(details);
       const workerRef = `W-${randomUUID().slice(0, 8)}`;
-      const { firstName, lastName, createdAt } = user.profile;
-      await services.db
-        .insert(workers)
-        .values({
-          workerRef,
-          firstName,
-          lastName,
-          advanceCeilingCents,
-          createdAt,
-          updatedAt: createdAt,
-        });
-      await services.db.update(profiles).set({ workerRef }).where(eq(profiles.id, user.profile.id));
+      const { id: profileId, email, firstName, lastName } = user.profile;
+      const params = { workerRef };
+      await agency.call(agencyWorkerRoutes.put, {
+        params,
+        body: { firstName, lastName, advanceCeilingCents },
+      });
+      await agency.call(agencyWorkerRoutes.link, { params, body: { profileId, email } });
       return { ...user, workerRef, profile: await user.call(accountRoutes.read) };
     },
 

@@ -1,3 +1,21 @@
+import { assignmentSchema } from '@shared/assignments/assignment';
+import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { workerRowsAs } from '../workers/personalData';
+import { serveWorkerRecordReads } from '../workers/records';
+import { cancelAssignment, putAssignment } from './agency';
+import { listMyAssignments, myAssignment, tickChecklist } from './mine';
+import { assignments } from './tables';
 
-export const assignmentsDomain: Domain = {};
+export const assignmentsDomain: Domain = {
+  endpoints: [
+    serve(assignmentRoutes.list, listMyAssignments),
+    serve(assignmentRoutes.read, (ctx, { params }) => myAssignment(ctx, params.id)),
+    serve(assignmentRoutes.tick, tickChecklist),
+    serve(agencyAssignmentRoutes.put, (ctx, { params, body }) => putAssignment(ctx, params, body)),
+    serve(agencyAssignmentRoutes.cancel, (ctx, { params }) => cancelAssignment(ctx, params)),
+    ...serveWorkerRecordReads(agencyAssignmentRoutes, assignments, (_ctx, rows) => rows),
+  ],
+  personalData: workerRowsAs('assignments', assignments, assignmentSchema),
+};

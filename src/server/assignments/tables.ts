@@ -1,4 +1,4 @@
-import { doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { ChecklistItem } from '@shared/assignments/assignment';
 import { CONTRACT_TYPES } from '@shared/offers/offer';
 import type { PayRules } from '@shared/pay/rules';
@@ -13,6 +13,7 @@ export const assignments = pgTable(
     title: text().notNull(),
     client: text().notNull(),
     address: text().notNull(),
+    city: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     startAt: instant().notNull(),
@@ -27,6 +28,10 @@ export const assignments = pgTable(
     checklist: jsonb().$type<ChecklistItem[]>().notNull(),
     cancelledAt: instant(),
   },
-  workerRecordIndexes,
+  (table) => [
+    ...workerRecordIndexes(table),
+    index().on(table.workerRef, table.startAt, table.id),
+    index().on(table.workerRef, table.endAt),
+  ],
 );
 export type AssignmentRow = typeof assignments.$inferSelect;

@@ -1,3 +1,34 @@
+import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
+import { workerSchema } from '@shared/workers/worker';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { createLinkCode, linkByCode } from './linkCodes';
+import { linkByProfile, unlinkAccount } from './linking';
+import { listWorkers, putWorker, readWorker } from './workers';
 
-export const workersDomain: Domain = {};
+export const workersDomain: Domain = {
+  endpoints: [
+    serve(workerRoutes.link, (ctx, { body }) => linkByCode(ctx, body.code)),
+    serve(agencyWorkerRoutes.put, async (ctx, { params, body }) => {
+      await putWorker(ctx, params.workerRef, body);
+      return readWorker(ctx, params.workerRef);
+    }),
+    serve(agencyWorkerRoutes.read, (ctx, { params }) => readWorker(ctx, params.workerRef)),
+    serve(agencyWorkerRoutes.list, (ctx, { query }) => listWorkers(ctx, query)),
+    serve(agencyWorkerRoutes.createLinkCode, (ctx, { params }) =>
+      createLinkCode(ctx, params.workerRef),
+    ),
+    serve(agencyWorkerRoutes.link, async (ctx, { params, body }) => {
+      await linkByProfile(ctx, params.workerRef, body);
+      return readWorker(ctx, params.workerRef);
+    }),
+    serve(agencyWorkerRoutes.unlink, async (ctx, { params }) => {
+      await unlinkAccount(ctx, params.workerRef);
+      return readWorker(ctx, params.workerRef);
+    }),
+  ],
+  async personalData(ctx) {
+    const { workerRef } = ctx.profile;
+    return workerRef ? { worker: workerSchema.parse(await readWorker(ctx, workerRef)) } : {};
+  },
+};

@@ -7,16 +7,33 @@ import {
   type ExtraConfigColumn,
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
-import { randomId, timestamps } from '../db/columns';
+import { instant, randomId, timestamps } from '../db/columns';
 
-export const workers = pgTable('workers', {
-  workerRef: text().primaryKey(),
-  firstName: text().notNull(),
-  lastName: text().notNull(),
-  advanceCeilingCents: integer().notNull(),
-  ...timestamps(),
-});
+export const workers = pgTable(
+  'workers',
+  {
+    workerRef: text().primaryKey(),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    advanceCeilingCents: integer().notNull(),
+    branchName: text(),
+    branchPhone: text(),
+    branchEmail: text(),
+    ...timestamps(),
+  },
+  (table) => [index().on(table.updatedAt, table.workerRef)],
+);
 export type WorkerRow = typeof workers.$inferSelect;
+
+export const linkCodes = pgTable(
+  'link_codes',
+  {
+    workerRef: ownerWorker().primaryKey(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.codeHash)],
+);
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers column types from the builder chain. */
 

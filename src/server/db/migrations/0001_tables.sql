@@ -50,6 +50,7 @@ CREATE TABLE "assignments" (
 	"title" text NOT NULL,
 	"client" text NOT NULL,
 	"address" text NOT NULL,
+	"city" text,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"start_at" timestamp(3) with time zone NOT NULL,
@@ -156,6 +157,32 @@ CREATE TABLE "offers" (
 	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "proposals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"offer_id" text,
+	"title" text NOT NULL,
+	"description" text,
+	"client" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"contract_type" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"weekly_minutes" integer NOT NULL,
+	"hourly_rate_cents" integer NOT NULL,
+	"pay_rules" jsonb NOT NULL,
+	"respond_by" timestamp(3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decline_reason" text,
+	"answered_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "data_keys" (
 	"key_id" text PRIMARY KEY NOT NULL
 );
@@ -183,11 +210,20 @@ CREATE TABLE "vault_items" (
 	"retraction" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "link_codes" (
+	"worker_ref" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "workers" (
 	"worker_ref" text PRIMARY KEY NOT NULL,
 	"first_name" text NOT NULL,
 	"last_name" text NOT NULL,
 	"advance_ceiling_cents" integer NOT NULL,
+	"branch_name" text,
+	"branch_phone" text,
+	"branch_email" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL
 );
@@ -203,16 +239,20 @@ ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payslip_objections" ADD CONSTRAINT "payslip_objections_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_file_key_files_storage_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_contract_id_contracts_id_fk" FOREIGN KEY ("contract_id") REFERENCES "public"."contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_worker_ref_index" ON "profiles" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "assignments_worker_ref_ref_index" ON "assignments" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "assignments_updated_at_id_index" ON "assignments" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "assignments_worker_ref_start_at_id_index" ON "assignments" USING btree ("worker_ref","start_at","id");--> statement-breakpoint
+CREATE INDEX "assignments_worker_ref_end_at_index" ON "assignments" USING btree ("worker_ref","end_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "contracts_worker_ref_ref_index" ON "contracts" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "contracts_updated_at_id_index" ON "contracts" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "contracts_worker_ref_status_created_at_id_index" ON "contracts" USING btree ("worker_ref","status","created_at","id");--> statement-breakpoint
@@ -225,10 +265,15 @@ CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree (
 CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "proposals_worker_ref_ref_index" ON "proposals" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "proposals_updated_at_id_index" ON "proposals" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "proposals_worker_ref_respond_by_id_index" ON "proposals" USING btree ("worker_ref","respond_by","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payslip_objections_worker_ref_index" ON "payslip_objections" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "payslip_objections_updated_at_id_index" ON "payslip_objections" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vault_items_worker_ref_ref_index" ON "vault_items" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "vault_items_updated_at_id_index" ON "vault_items" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "vault_items_worker_ref_period_created_at_id_index" ON "vault_items" USING btree ("worker_ref","period","created_at","id");--> statement-breakpoint
 CREATE INDEX "vault_items_file_key_index" ON "vault_items" USING btree ("file_key");--> statement-breakpoint
-CREATE UNIQUE INDEX "vault_items_contract_id_kind_index" ON "vault_items" USING btree ("contract_id","kind");
+CREATE UNIQUE INDEX "vault_items_contract_id_kind_index" ON "vault_items" USING btree ("contract_id","kind");--> statement-breakpoint
+CREATE UNIQUE INDEX "link_codes_code_hash_index" ON "link_codes" USING btree ("code_hash");--> statement-breakpoint
+CREATE INDEX "workers_updated_at_worker_ref_index" ON "workers" USING btree ("updated_at","worker_ref");

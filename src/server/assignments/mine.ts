@@ -1,0 +1,56 @@
+import { and, eq, gte } from 'drizzle-orm';
+import type { Page } from '@shared/api/list';
+import type { ParsedInput } from '@shared/api/route';
+import type { assignmentRoutes } from '@shared/assignments/routes';
+import { dayIn } from '@shared/time';
+import { readPage } from '../db/page';
+import { found, only } from '../db/rows';
+import type { WorkerContext } from '../http/access';
+import { lockWorker } from '../workers/records';
+import { assignments, type AssignmentRow } from './tables';
+
+export function listMyAssignments(
+  { db, workerRef, profile, now }: WorkerContext,
+  { query }: ParsedInput<typeof assignmentRoutes.list>,
+): Promise<Page<AssignmentRow>> {
+  return readPage(db.select().from(assignments).$dynamic(), {
+    where: and(
+      eq(assignments.workerRef, workerRef),
+      query.when && gte(assignments.endAt, dayIn(profile.timeZone, now)),
+    ),
+    by: { startAt: assignments.startAt, id: assignments.id },
+    cursor: query.cursor,
+  });
+}
+
+export async function myAssignment(
+  { db, workerRef }: WorkerContext,
+  id: string,
+): Promise<AssignmentRow> {
+  return found(
+    await db
+      .select()
+      .from(assignments)
+      .where(and(eq(assignments.id, id), eq(assignments.workerRef, workerRef))),
+  );
+}
+
+export async function tickChecklist(
+  ctx: WorkerContext,
+  { params, body }: ParsedInput<typeof assignmentRoutes.tick>,
+): Promise<AssignmentRow> {
+  await lockWorker(ctx, ctx.workerRef);
+  const held = await myAssignment(ctx, params.id);
+  const ticked = found(
+    held.checklist.filter(({ label }) => label === body.label),
+    'label',
+  );
+  const checklist = held.checklist.map((item) => (item === ticked ? body : item));
+  return only(
+    await ctx.db
+      .update(assignments)
+      .set({ checklist, updatedAt: ctx.now })
+      .where(eq(assignments.id, held.id))
+      .returning(),
+  );
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { idParams } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { cancellationRoute } from '../workers/cancellationRoute';
+import { workerRecordRoutes } from '../workers/recordRoutes';
+import { assignmentInputSchema, assignmentSchema, checklistItemSchema } from './assignment';
+
+export const assignmentRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/assignments',
+    access: 'worker',
+    summary: 'List my assignments, latest start first; `when=ahead` leaves out those that are over',
+    query: pageQuery.extend({ when: z.literal('ahead').optional() }),
+    output: pageOf(assignmentSchema),
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/assignments/:id',
+    access: 'worker',
+    summary: 'Read one of my assignments',
+    params: idParams,
+    output: assignmentSchema,
+  },
+  tick: {
+    method: 'PATCH',
+    path: '/v1/assignments/:id/checklist',
+    access: 'worker',
+    summary: "Tick or untick one item of an assignment's checklist",
+    params: idParams,
+    body: checklistItemSchema,
+    output: assignmentSchema,
+  },
+});
+
+export const agencyAssignmentRoutes = defineRoutes({
+  ...workerRecordRoutes('assignments', assignmentInputSchema, assignmentSchema),
+  cancel: cancellationRoute('assignments', assignmentSchema),
+});
