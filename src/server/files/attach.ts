@@ -1,9 +1,11 @@
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { UploadPurpose } from '@shared/files/file';
+import { fileRefusals } from '@shared/files/refusals';
 import type { Context } from '../context';
 import { found } from '../db/rows';
 import type { AccountContext } from '../http/access';
-import { files, type FileRow } from './tables';
+import { discardFiles } from './files';
+import { files, removedUploads, type FileRow } from './tables';
 
 interface Attachment {
   storageKey: string;
@@ -25,14 +27,29 @@ export async function attachUpload(
     eq(files.profileId, profile.id),
     eq(files.purpose, purpose),
   );
-  return found(
-    await db
-      .update(files)
-      .set({ ...changes, attachedAt: now })
-      .where(own)
-      .returning(),
-    field,
+  const rows = await db
+    .update(files)
+    .set({ ...changes, attachedAt: now })
+    .where(own)
+    .returning();
+  const removed = and(
+    eq(removedUploads.storageKey, storageKey),
+    eq(removedUploads.profileId, profile.id),
   );
+  if ((await db.$count(removedUploads, removed)) > 0) {
+    throw fileRefusals.file_removed().at(field);
+  }
+  return found(rows, field);
+}
+
+/** Discards the upload of a record that the caller has deleted, if it meets `condition`. */
+export async function removeUpload(
+  ctx: AccountContext,
+  storageKey: string,
+  condition?: SQL,
+): Promise<void> {
+  await ctx.db.insert(removedUploads).values({ storageKey, profileId: ctx.profile.id });
+  await discardFiles(ctx, and(eq(files.storageKey, storageKey), condition)!);
 }
 
 /** Lets a worker read one of the agency's files. A file never serves two workers. */

@@ -1,6 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { FilePurpose } from '@shared/files/file';
-import { profiles } from '../accounts/tables';
+import { ownerProfile, profiles } from '../accounts/tables';
 import { instant } from '../db/columns';
 import { workers } from '../workers/tables';
 
@@ -22,6 +23,32 @@ export const files = pgTable(
     /** Null until a record names it. */
     attachedAt: instant(),
   },
-  (table) => [index().on(table.profileId), index().on(table.workerRef)],
+  (table) => [
+    index().on(table.profileId),
+    index().on(table.workerRef),
+    index('files_unattached')
+      .on(table.createdAt)
+      .where(sql`attached_at is null`),
+  ],
 );
 export type FileRow = typeof files.$inferSelect;
+
+/** Uploads that were attached, then deleted: a phone that missed the answer must not send them again. */
+export const removedUploads = pgTable(
+  'removed_uploads',
+  { storageKey: uuid().primaryKey(), profileId: ownerProfile() },
+  (table) => [index().on(table.profileId)],
+);
+
+/** The columns of a record that stands for one file, and goes with it. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+export function storedFileColumns() {
+  return {
+    storageKey: uuid()
+      .notNull()
+      .references(() => files.storageKey, { onDelete: 'cascade' }),
+    fileName: text().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+  };
+}

@@ -7,7 +7,19 @@ export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
 /** `agency` is what the back office sends or the server makes for a worker: a contract, a payslip. */
 export type FilePurpose = UploadPurpose | 'agency';
 
-export const storageKeyField = idField;
+/** By usual extension. */
+export const MIMES = {
+  pdf: 'application/pdf',
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  heic: 'image/heic',
+  heif: 'image/heif',
+  doc: 'application/msword',
+  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+} as const;
+
+/** PostgreSQL ignores a UUID's case, and a disk does not. */
+export const storageKeyField = idField.toLowerCase();
 
 export const storedFileSchema = z.object({
   storageKey: storageKeyField,

@@ -95,6 +95,17 @@ CREATE TABLE "contracts" (
 	CONSTRAINT "contracts_signed_with_evidence" CHECK ((status = 'signed') = (num_nulls(opened_at, code_sent_at, signed_at, signer, signature_hash, certificate_key) = 0))
 );
 --> statement-breakpoint
+CREATE TABLE "cvs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"is_default" boolean NOT NULL,
+	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"storage_key" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid,
@@ -107,6 +118,11 @@ CREATE TABLE "files" (
 	"agency_may_read" boolean NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"attached_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "removed_uploads" (
+	"storage_key" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "stored_answers" (
@@ -235,8 +251,11 @@ ALTER TABLE "contracts" ADD CONSTRAINT "contracts_worker_ref_workers_worker_ref_
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_pdf_key_files_storage_key_fk" FOREIGN KEY ("pdf_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_certificate_key_files_storage_key_fk" FOREIGN KEY ("certificate_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_uploads" ADD CONSTRAINT "removed_uploads_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -259,8 +278,13 @@ CREATE INDEX "contracts_worker_ref_status_created_at_id_index" ON "contracts" US
 CREATE INDEX "contracts_pdf_sha256_index" ON "contracts" USING btree ("pdf_sha256");--> statement-breakpoint
 CREATE INDEX "contracts_pdf_key_index" ON "contracts" USING btree ("pdf_key");--> statement-breakpoint
 CREATE INDEX "contracts_certificate_key_index" ON "contracts" USING btree ("certificate_key");--> statement-breakpoint
+CREATE INDEX "cvs_profile_id_index" ON "cvs" USING btree ("profile_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cvs_storage_key_index" ON "cvs" USING btree ("storage_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "cvs_one_default" ON "cvs" USING btree ("profile_id") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "files_profile_id_index" ON "files" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "files_worker_ref_index" ON "files" USING btree ("worker_ref");--> statement-breakpoint
+CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
+CREATE INDEX "removed_uploads_profile_id_index" ON "removed_uploads" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint

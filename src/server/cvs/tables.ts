@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import { ownerProfile } from '../accounts/tables';
+import { instant, randomId } from '../db/columns';
+import { storedFileColumns } from '../files/tables';
+
+export const cvs = pgTable(
+  'cvs',
+  {
+    id: randomId(),
+    profileId: ownerProfile(),
+    ...storedFileColumns(),
+    isDefault: boolean().notNull(),
+    uploadedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.profileId),
+    uniqueIndex().on(table.storageKey),
+    uniqueIndex('cvs_one_default')
+      .on(table.profileId)
+      .where(sql`is_default`),
+  ],
+);
+export type CvRow = typeof cvs.$inferSelect;

@@ -1,0 +1,62 @@
+import { and, eq, ne, or, sum, type SQL } from 'drizzle-orm';
+import { enforce } from '@shared/api/refusal';
+import type { UploadPurpose } from '@shared/files/file';
+import { fileNameFor } from '@shared/files/names';
+import { checkQuota } from '@shared/files/rules';
+import { lockProfile } from '../accounts/profiles';
+import type { ProfileRow } from '../accounts/tables';
+import type { Context } from '../context';
+import { found, only } from '../db/rows';
+import type { AccountContext } from '../http/access';
+import { Content } from '../http/endpoint';
+import { readFileContent, storeFile } from './files';
+import { files, type FileRow } from './tables';
+
+export interface Upload {
+  name: string;
+  mime: string;
+  content: Uint8Array;
+}
+
+/** The files of a profile, and those of the worker that it is linked to. */
+export function belongsTo({ id, workerRef }: ProfileRow): SQL {
+  const own = eq(files.profileId, id);
+  return workerRef === null ? own : or(own, eq(files.workerRef, workerRef))!;
+}
+
+/** Stores a file within the caller's quota, which what the agency sends does not use up. */
+export async function storeUpload(
+  ctx: AccountContext,
+  purpose: UploadPurpose,
+  { name, mime, content }: Upload,
+): Promise<FileRow> {
+  const profile = await lockProfile(ctx, ctx.profile.id);
+  const { used } = only(
+    await ctx.db
+      .select({ used: sum(files.sizeBytes) })
+      .from(files)
+      .where(and(belongsTo(profile), ne(files.purpose, 'agency'))),
+  );
+  enforce(checkQuota(Number(used) + content.length));
+  const fileName = fileNameFor(name, mime);
+  return storeFile(ctx, { purpose, fileName, mime, profileId: profile.id }, content);
+}
+
+export function storeAgencyUpload(ctx: Context, { name, mime, content }: Upload): Promise<FileRow> {
+  const fileName = fileNameFor(name, mime);
+  return storeFile(ctx, { purpose: 'agency', fileName, mime, profileId: null }, content);
+}
+
+export async function downloadFile(
+  ctx: Context,
+  storageKey: string,
+  allowed: SQL,
+): Promise<Content> {
+  const { mime, fileName } = found(
+    await ctx.db
+      .select()
+      .from(files)
+      .where(and(eq(files.storageKey, storageKey), allowed)),
+  );
+  return new Content(mime, await readFileContent(ctx, storageKey), fileName);
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { defineRoutes } from '../api/route';
+import { storageKeyField, storedFileSchema, UPLOAD_PURPOSES } from './file';
+
+const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
+
+const download = {
+  method: 'GET',
+  params: z.object({ storageKey: storageKeyField }),
+  produces: 'application/octet-stream',
+} as const;
+
+export const fileRoutes = defineRoutes({
+  upload: {
+    ...upload,
+    path: '/v1/files',
+    access: 'account',
+    summary: 'Upload a file, to be attached within a day',
+    query: z.object({ purpose: z.enum(UPLOAD_PURPOSES) }),
+  },
+  download: {
+    ...download,
+    path: '/v1/files/:storageKey',
+    access: 'account',
+    summary: 'Download one of my files',
+  },
+});
+
+export const agencyFileRoutes = defineRoutes({
+  upload: {
+    ...upload,
+    path: '/agency/v1/files',
+    access: 'agency',
+    summary: 'Upload a file, to be attached within a day. A PDF is kept byte for byte',
+  },
+  download: {
+    ...download,
+    path: '/agency/v1/files/:storageKey',
+    access: 'agency',
+    summary: "Download one of the agency's files, or one that a user has sent to it",
+  },
+});
