@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ContractType } from '../offers/offer';
 
 const percent = z.number().min(0).max(200).multipleOf(0.01);
 const minutes = z
@@ -32,3 +33,23 @@ export const LEGAL_PAY_RULES: PayRules = {
   maxDayMinutes: 10 * 60, // L3121-18
   maxWeekMinutes: 48 * 60, // L3121-20
 };
+
+/** Open-ended and training contracts end with neither IFM nor ICCP (L1251-58-4, L1243-10). */
+const WITHOUT_ALLOWANCES: readonly ContractType[] = [
+  'CDI',
+  'CDI_INT',
+  'ALTERNANCE',
+  'APPRENTISSAGE',
+];
+
+/** The rules of an assignment or a proposal: the law's for its contract, then the agency's. */
+export function payRulesOf(terms: {
+  contractType: ContractType;
+  payRules?: Partial<PayRules>;
+}): PayRules {
+  return {
+    ...LEGAL_PAY_RULES,
+    ...(WITHOUT_ALLOWANCES.includes(terms.contractType) && { ifmPercent: 0, iccpPercent: 0 }),
+    ...terms.payRules,
+  };
+}

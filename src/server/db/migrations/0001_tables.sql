@@ -199,8 +199,49 @@ CREATE TABLE "proposals" (
 	"answered_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "salaries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"period" text NOT NULL,
+	"period_from" date NOT NULL,
+	"period_to" date NOT NULL,
+	"minutes" integer NOT NULL,
+	"gross_cents" integer NOT NULL,
+	"premiums_cents" integer NOT NULL,
+	"ifm_cents" integer NOT NULL,
+	"iccp_cents" integer NOT NULL,
+	"savings_cents" integer NOT NULL,
+	"advances_cents" integer NOT NULL,
+	"advance_ids" uuid[],
+	"net_cents" integer NOT NULL,
+	"paid_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "data_keys" (
 	"key_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "statements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"assignment_ref" text NOT NULL,
+	"week_start" date NOT NULL,
+	"days" jsonb NOT NULL,
+	"hourly_rate_cents" integer NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"signed_at" timestamp(3) with time zone,
+	"dispute" jsonb,
+	"earlier_versions" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payslip_objections" (
@@ -259,6 +300,9 @@ ALTER TABLE "removed_uploads" ADD CONSTRAINT "removed_uploads_profile_id_profile
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "salaries" ADD CONSTRAINT "salaries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payslip_objections" ADD CONSTRAINT "payslip_objections_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_file_key_files_storage_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +336,14 @@ CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at",
 CREATE UNIQUE INDEX "proposals_worker_ref_ref_index" ON "proposals" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "proposals_updated_at_id_index" ON "proposals" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "proposals_worker_ref_respond_by_id_index" ON "proposals" USING btree ("worker_ref","respond_by","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "salaries_worker_ref_ref_index" ON "salaries" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "salaries_updated_at_id_index" ON "salaries" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "salaries_worker_ref_period_to_id_index" ON "salaries" USING btree ("worker_ref","period_to","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "statements_worker_ref_ref_index" ON "statements" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "statements_updated_at_id_index" ON "statements" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "statements_worker_ref_week_start_id_index" ON "statements" USING btree ("worker_ref","week_start","id");--> statement-breakpoint
+CREATE INDEX "statements_assignment_id_week_start_index" ON "statements" USING btree ("assignment_id","week_start");--> statement-breakpoint
+CREATE INDEX "statements_to_sign" ON "statements" USING btree ("worker_ref","week_start") WHERE status = 'toSign';--> statement-breakpoint
 CREATE UNIQUE INDEX "payslip_objections_worker_ref_index" ON "payslip_objections" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "payslip_objections_updated_at_id_index" ON "payslip_objections" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vault_items_worker_ref_ref_index" ON "vault_items" USING btree ("worker_ref","ref");--> statement-breakpoint

@@ -1,0 +1,63 @@
+import { decisionRoutes } from '../agency/routes';
+import { idParams } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { workerRecordRoutes } from '../workers/recordRoutes';
+import {
+  disputeInputSchema,
+  reviewedStatementSchema,
+  shownVersionSchema,
+  statementInputSchema,
+  statementSchema,
+} from './statement';
+
+export const statementRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/activity-statements',
+    access: 'worker',
+    summary: 'List my weekly statements, latest week first',
+    query: pageQuery,
+    output: pageOf(reviewedStatementSchema),
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/activity-statements/:id',
+    access: 'worker',
+    summary: 'Read a statement, with what it earns and where my diary differs',
+    params: idParams,
+    output: reviewedStatementSchema,
+  },
+  sign: {
+    method: 'POST',
+    path: '/v1/activity-statements/:id/signature',
+    access: 'worker',
+    summary: 'Sign the version of a statement that was shown',
+    params: idParams,
+    body: shownVersionSchema,
+    output: reviewedStatementSchema,
+  },
+  dispute: {
+    method: 'POST',
+    path: '/v1/activity-statements/:id/dispute',
+    access: 'worker',
+    summary: 'Dispute given days of a statement',
+    params: idParams,
+    body: disputeInputSchema,
+    output: reviewedStatementSchema,
+  },
+});
+
+export const agencyStatementRoutes = workerRecordRoutes(
+  'activity-statements',
+  statementInputSchema,
+  statementSchema,
+);
+
+const { read, decide } = decisionRoutes('activity-statements', ['refused'], statementSchema);
+
+/** The agency accepts a dispute by putting the corrected statement. */
+export const agencyDisputeRoutes = defineRoutes({
+  read,
+  decide: { ...decide, summary: 'Turn down the dispute of a statement, with a reason' },
+});
