@@ -20,6 +20,16 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email('must be an e-mail address'),
   FILES_DIR: z.string(),
   DATA_KEY: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64'),
+  /** The scheme that the app was built with, by which a link in a mail opens it. */
+  APP_SCHEME: z
+    .string()
+    .regex(/^[a-z][a-z\d+.-]*$/, 'must be like jalon')
+    .default('jalon'),
+  /** An older app is asked to update. */
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+(\.\d+){0,2}$/, 'must be like 1.4.0')
+    .optional(),
   /** How many proxies stand in front, and so how much of X-Forwarded-For is believed. */
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -8,6 +8,11 @@ import { revokeToken } from './tokens';
 
 export const accountsDomain: Domain = {
   endpoints: [
+    serve(accountRoutes.serverSettings, async ({ settings, sms }) => ({
+      supportEmail: settings.SUPPORT_EMAIL,
+      smsAvailable: sms !== null,
+      minimumAppVersion: settings.MINIMUM_APP_VERSION ?? null,
+    })),
     serve(accountRoutes.requestCode, requestSignInCode),
     serve(accountRoutes.signIn, signIn),
     serve(accountRoutes.signOut, revokeToken),

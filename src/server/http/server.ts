@@ -8,6 +8,7 @@ import { answerError } from './errors';
 import { serveOpenApi } from './openapi';
 
 const MAX_JSON_BYTES = 256 * 1024;
+const FORM_TYPE = 'application/x-www-form-urlencoded';
 
 const SAFE_HEADERS = {
   'cache-control': 'no-store',
@@ -34,6 +35,8 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
   http.setValidatorCompiler(() => () => true);
   http.setSerializerCompiler(() => (data) => JSON.stringify(data));
   acceptEmptyJson(http);
+  // An unsubscription is posted as a form. It stays text, so a route that wants JSON refuses it.
+  http.addContentTypeParser(FORM_TYPE, { parseAs: 'string' }, http.defaultTextParser);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler((request, reply) =>
     answerError(commonRefusals.not_found(), request, reply),

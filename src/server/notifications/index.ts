@@ -1,3 +1,25 @@
+import { linkRoutes, notificationRoutes } from '@shared/notifications/routes';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { mailNotificationJob, textNotificationJob } from './delivery';
+import { countUnread, exportNotifications, listNotifications, markRead } from './inbox';
+import { askToUnsubscribe, openAppPage, unsubscribe } from './pages';
+import { readToggles, setToggles } from './toggles';
 
-export const notificationsDomain: Domain = {};
+export const notificationsDomain: Domain = {
+  endpoints: [
+    serve(notificationRoutes.list, (ctx, { query }) => listNotifications(ctx, query.cursor)),
+    serve(notificationRoutes.unread, countUnread),
+    serve(notificationRoutes.markRead, (ctx, { body }) => markRead(ctx, body.until)),
+    serve(notificationRoutes.toggles, (ctx) => readToggles(ctx, ctx.profile)),
+    serve(notificationRoutes.setToggles, (ctx, { body }) => setToggles(ctx, ctx.profile, body)),
+    serve(linkRoutes.open, async (ctx, { query }) => openAppPage(ctx, query.to)),
+    serve(linkRoutes.askToUnsubscribe, (ctx, { params }) => askToUnsubscribe(ctx, params)),
+    serve(linkRoutes.unsubscribe, (ctx, { params }) => unsubscribe(ctx, params)),
+  ],
+  jobs: [mailNotificationJob, textNotificationJob],
+  personalData: async (ctx) => ({
+    notifications: await exportNotifications(ctx),
+    notificationToggles: await readToggles(ctx, ctx.profile),
+  }),
+};

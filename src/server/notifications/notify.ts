@@ -1,10 +1,14 @@
 import { formatFor, type Format } from '@shared/format';
 import type { Translated } from '@shared/language';
+import type { Wording } from '@shared/notifications/notification';
 import type { Topic } from '@shared/notifications/topics';
 import { profiles } from '../accounts/tables';
 import type { Context } from '../context';
+import { only } from '../db/rows';
+import { enqueue } from '../jobs/job';
 import { isAudience, signal, type Audience } from '../live/signal';
-import { notifications, type Wording } from './tables';
+import { mailNotificationJob, textNotificationJob } from './delivery';
+import { notifications } from './tables';
 
 /** It may be read on a lock screen or in a shared mailbox, so it holds no pay figure. */
 export interface Notice {
@@ -18,15 +22,25 @@ export interface Notice {
 
 /** Tells someone, if the transaction commits. A worker with no account yet is told nothing. */
 export async function notify(ctx: Context, audience: Audience, notice: Notice): Promise<void> {
-  const [profile] = await ctx.db.select().from(profiles).where(isAudience(audience));
+  // The lock waits out a deletion that is under way, which then leaves nobody to tell.
+  const [profile] = await ctx.db
+    .select()
+    .from(profiles)
+    .where(isAudience(audience))
+    .for('key share');
   if (!profile) return;
   const wording = {
     fr: notice.wording(formatFor('fr', profile.timeZone)).fr,
     en: notice.wording(formatFor('en', profile.timeZone)).en,
   };
   const { topic, link } = notice;
-  await ctx.db
-    .insert(notifications)
-    .values({ profileId: profile.id, topic, link, wording, createdAt: ctx.now });
+  const delivery = only(
+    await ctx.db
+      .insert(notifications)
+      .values({ profileId: profile.id, topic, link, wording, createdAt: ctx.now })
+      .returning({ notificationId: notifications.id }),
+  );
+  await enqueue(ctx, mailNotificationJob, delivery);
+  if (notice.sms) await enqueue(ctx, textNotificationJob, delivery);
   await signal(ctx, audience);
 }

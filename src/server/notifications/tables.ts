@@ -1,13 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { Translated } from '@shared/language';
+import type { Toggles, Wording } from '@shared/notifications/notification';
 import { TOPICS } from '@shared/notifications/topics';
 import { ownerProfile } from '../accounts/tables';
 import { instant, randomId } from '../db/columns';
-
-export interface Wording {
-  title: string;
-  body: string;
-}
 
 export const notifications = pgTable(
   'notifications',
@@ -20,5 +17,17 @@ export const notifications = pgTable(
     createdAt: instant().notNull(),
     readAt: instant(),
   },
-  (table) => [index().on(table.profileId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.profileId, table.createdAt, table.id),
+    index('notifications_unread')
+      .on(table.profileId)
+      .where(sql`${table.readAt} is null`),
+  ],
 );
+export type NotificationRow = typeof notifications.$inferSelect;
+
+export const notificationToggles = pgTable('notification_toggles', {
+  profileId: ownerProfile().primaryKey(),
+  /** Only those that the user has touched. */
+  chosen: jsonb().$type<Partial<Toggles>>().notNull(),
+});

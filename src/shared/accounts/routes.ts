@@ -7,6 +7,17 @@ import { profileInputSchema, profileSchema } from './profile';
 const { language, timeZone } = profileInputSchema.partial().shape;
 
 export const accountRoutes = defineRoutes({
+  serverSettings: {
+    method: 'GET',
+    path: '/v1/server-settings',
+    access: 'public',
+    summary: 'Read what the app needs to know of this server',
+    output: z.object({
+      supportEmail: z.string(),
+      smsAvailable: z.boolean(),
+      minimumAppVersion: z.string().nullable(),
+    }),
+  },
   requestCode: {
     method: 'POST',
     path: '/v1/auth/codes',

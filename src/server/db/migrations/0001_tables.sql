@@ -138,6 +138,11 @@ CREATE TABLE "rate_windows" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_toggles" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"chosen" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -298,6 +303,7 @@ ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_uploads" ADD CONSTRAINT "removed_uploads_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_toggles" ADD CONSTRAINT "notification_toggles_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salaries" ADD CONSTRAINT "salaries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +338,7 @@ CREATE INDEX "removed_uploads_profile_id_index" ON "removed_uploads" USING btree
 CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_worker_ref_ref_index" ON "proposals" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "proposals_updated_at_id_index" ON "proposals" USING btree ("updated_at","id");--> statement-breakpoint

@@ -1,0 +1,7 @@
+import { onWipe } from '../../data/session';
+import { persistedStore } from '../../data/storage';
+
+/** The server knows nothing of push, so the choice is this phone's. */
+export const usePushChoice = persistedStore('push', { enabled: false });
+
+onWipe(() => usePushChoice.setState({ enabled: false }));
