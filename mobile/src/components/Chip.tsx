@@ -89,6 +89,37 @@ export function ChipChoice<Value extends string | number>({
   );
 }
 
+interface ChoicesProps<Value> extends Omit<ChoiceProps<Value>, 'value' | 'onChange'> {
+  values: Value[];
+  onChange(values: Value[]): void;
+}
+
+/** Any number of choices, given back in the order of `options`. */
+export function ChipChoices<Value extends string>({
+  label,
+  options,
+  labelOf,
+  values,
+  onChange,
+}: ChoicesProps<Value>): ReactNode {
+  const toggle = (tapped: Value): void =>
+    onChange(options.filter((option) => values.includes(option) !== (option === tapped)));
+  return (
+    <Row wrap role="group" aria-label={label} style={useStyles().choice}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="checkbox"
+          label={labelOf(option)}
+          icon={values.includes(option) ? 'checkmark' : undefined}
+          selected={values.includes(option)}
+          onPress={() => toggle(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = themedStyles((theme) => ({
   target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   chip: {

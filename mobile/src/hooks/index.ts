@@ -1,3 +1,4 @@
+export * from './useDebounced';
 export * from './useForeground';
 export * from './useFormat';
 export * from './useInView';

@@ -1,3 +1,20 @@
 import { defineTexts } from './texts';
 
-export const cities = defineTexts({ en: {}, fr: {} });
+export const cities = defineTexts({
+  en: {
+    placeholder: 'City or postcode',
+    clear: 'Clear the city',
+    nearMe: 'Near me',
+    locating: 'Finding where you are…',
+    typeInstead: 'Your location is not available. Type a city instead.',
+    unknown: 'No city has this name. Check the spelling, or try its postcode.',
+  },
+  fr: {
+    placeholder: 'Ville ou code postal',
+    clear: 'Effacer la ville',
+    nearMe: 'Autour de moi',
+    locating: 'Recherche de votre position…',
+    typeInstead: 'Votre position n’est pas disponible. Saisissez plutôt une ville.',
+    unknown: 'Aucune ville ne porte ce nom. Vérifiez l’orthographe ou essayez le code postal.',
+  },
+});
