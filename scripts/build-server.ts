@@ -2,7 +2,10 @@ import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
 /** Files that the code opens beside itself. */
-const ASSETS = { migrations: 'src/server/db/migrations' };
+const ASSETS = {
+  migrations: 'src/server/db/migrations',
+  'communes.tsv': 'src/server/cities/communes.tsv',
+};
 
 await rm('dist', { recursive: true, force: true });
 await build({

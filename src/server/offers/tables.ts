@@ -1,5 +1,6 @@
-import { doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { CONTRACT_TYPES, SALARY_PERIODS, SECTORS, WORKING_TIMES } from '@shared/offers/offer';
+import { ownerProfile } from '../accounts/tables';
 import { day, instant, timestamps } from '../db/columns';
 
 export const offers = pgTable(
@@ -24,9 +25,23 @@ export const offers = pgTable(
     startDate: day(),
     publishedAt: instant().notNull(),
     expiresAt: instant(),
+    /** The import that last wrote it, and whose `--replace` may withdraw it. */
+    source: text(),
     withdrawnAt: instant(),
     ...timestamps(),
   },
   (table) => [index().on(table.updatedAt, table.id)],
 );
 export type OfferRow = typeof offers.$inferSelect;
+
+export const savedOffers = pgTable(
+  'saved_offers',
+  {
+    userId: ownerProfile(),
+    offerId: text()
+      .notNull()
+      .references(() => offers.id),
+    savedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.offerId] })],
+);
