@@ -19,3 +19,12 @@ test.each([
 ])('%s', (shown, expected) => {
   expect(shown.replace(/\s/g, ' ')).toBe(expected);
 });
+
+test.each([
+  ['2031-05-01', '2031-05-01', '1er mai 2031'],
+  ['2031-05-01', '2031-05-05', '1er\u00a0– 5 mai 2031'],
+  ['2031-04-28', '2031-05-05', '28 avr.\u00a0– 5 mai 2031'],
+  ['2030-05-05', '2031-05-05', '5 mai 2030\u00a0– 5 mai 2031'],
+])('the range from %s to %s says its month and year once', (from, to, expected) => {
+  expect(formatFor('fr').range({ from, to })).toBe(expected);
+});

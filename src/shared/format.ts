@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import type { Language } from './language';
-import { DEFAULT_TIME_ZONE, type Day, type Instant } from './time';
+import { DEFAULT_TIME_ZONE, type Day, type DayRange, type Instant } from './time';
 
 const NBSP = '\u00a0';
 
@@ -31,6 +31,8 @@ export interface Format {
   shortDate(value: Day | Instant): string;
   /** "lundi 4 janvier". */
   weekdayDate(value: Day | Instant): string;
+  /** "1er – 5 mai 2031", "28 avr. – 5 mai 2031". */
+  range(days: DayRange): string;
   /** "janvier 2027", from `YYYY-MM`. */
   month(period: string): string;
   /** "6 h 00". */
@@ -62,11 +64,20 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
     return format(new Date(value), wanted, { locale, in: tz(zone) });
   }
 
+  function range({ from, to }: DayRange): string {
+    const end = pattern(to, `${date} MMM y`);
+    const share = (part: string): boolean => pattern(from, part) === pattern(to, part);
+    if (share('y M d')) return end;
+    const start = share('y M') ? date : share('y') ? `${date} MMM` : `${date} MMM y`;
+    return `${pattern(from, start)}${NBSP}– ${end}`;
+  }
+
   return {
     language,
     timeZone,
     pattern,
     duration,
+    range,
     number: (value, maximumFractionDigits = 0) => figure(value, { maximumFractionDigits }),
     money: (cents) => euros(cents, cents % 100 === 0 ? 0 : 2),
     exactMoney: (cents) => euros(cents, 2),

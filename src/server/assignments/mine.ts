@@ -2,7 +2,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import type { ParsedInput } from '@shared/api/route';
 import type { assignmentRoutes } from '@shared/assignments/routes';
-import { dayIn } from '@shared/time';
+import { todayOf } from '../accounts/today';
 import { readPage } from '../db/page';
 import { found, only } from '../db/rows';
 import type { WorkerContext } from '../http/access';
@@ -10,13 +10,13 @@ import { lockWorker } from '../workers/records';
 import { assignments, type AssignmentRow } from './tables';
 
 export function listMyAssignments(
-  { db, workerRef, profile, now }: WorkerContext,
+  ctx: WorkerContext,
   { query }: ParsedInput<typeof assignmentRoutes.list>,
 ): Promise<Page<AssignmentRow>> {
-  return readPage(db.select().from(assignments).$dynamic(), {
+  return readPage(ctx.db.select().from(assignments).$dynamic(), {
     where: and(
-      eq(assignments.workerRef, workerRef),
-      query.when && gte(assignments.endAt, dayIn(profile.timeZone, now)),
+      eq(assignments.workerRef, ctx.workerRef),
+      query.when && gte(assignments.endAt, todayOf(ctx)),
     ),
     by: { startAt: assignments.startAt, id: assignments.id },
     cursor: query.cursor,

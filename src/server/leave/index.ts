@@ -1,3 +1,23 @@
+import { leaveRequestSchema } from '@shared/leave/leave';
+import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { workerRowsAs } from '../workers/personalData';
+import { decideLeave, readLeave } from './agency';
+import { cancelLeave, listMyLeave, requestLeave } from './mine';
+import { leaveRequests } from './tables';
 
-export const leaveDomain: Domain = {};
+export const leaveDomain: Domain = {
+  endpoints: [
+    serve(leaveRoutes.list, (ctx, { query }) => listMyLeave(ctx, query.cursor)),
+    serve(leaveRoutes.request, (ctx, { body }) => requestLeave(ctx, body)),
+    serve(leaveRoutes.cancel, (ctx, { params }) => cancelLeave(ctx, params.id)),
+    serve(agencyLeaveRoutes.list, ({ db }, { query }) =>
+      readChanges(db.select().from(leaveRequests).$dynamic(), leaveRequests, query),
+    ),
+    serve(agencyLeaveRoutes.read, (ctx, { params }) => readLeave(ctx, params.id)),
+    serve(agencyLeaveRoutes.decide, (ctx, { params, body }) => decideLeave(ctx, params.id, body)),
+  ],
+  personalData: workerRowsAs('leaveRequests', leaveRequests, leaveRequestSchema),
+};

@@ -1,14 +1,23 @@
 import { proposalSchema } from '@shared/proposals/proposal';
-import { agencyProposalRoutes } from '@shared/proposals/routes';
+import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { cancelProposal, presentProposal, putProposal } from './agency';
+import { answerProposal, listMyProposals, readMyProposal } from './mine';
 import { proposals } from './tables';
 
 export const proposalsDomain: Domain = {
   endpoints: [
+    serve(proposalRoutes.list, (ctx, { query }) => listMyProposals(ctx, query.cursor)),
+    serve(proposalRoutes.read, (ctx, { params }) => readMyProposal(ctx, params.id)),
+    serve(proposalRoutes.accept, (ctx, { params, body }) =>
+      answerProposal(ctx, params.id, { status: 'accepted' }, body.updatedAt),
+    ),
+    serve(proposalRoutes.decline, (ctx, { params, body }) =>
+      answerProposal(ctx, params.id, { status: 'declined', declineReason: body.reason }),
+    ),
     serve(agencyProposalRoutes.put, (ctx, { params, body }) => putProposal(ctx, params, body)),
     serve(agencyProposalRoutes.cancel, (ctx, { params }) => cancelProposal(ctx, params)),
     ...serveWorkerRecordReads(agencyProposalRoutes, proposals, (ctx, rows) =>

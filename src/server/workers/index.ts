@@ -2,8 +2,10 @@ import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
 import { workerSchema } from '@shared/workers/worker';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { sweepJob } from '../jobs/sweep';
 import { createLinkCode, linkByCode } from './linkCodes';
 import { linkByProfile, unlinkAccount } from './linking';
+import { linkCodes } from './tables';
 import { listWorkers, putWorker, readWorker } from './workers';
 
 export const workersDomain: Domain = {
@@ -27,6 +29,7 @@ export const workersDomain: Domain = {
       return readWorker(ctx, params.workerRef);
     }),
   ],
+  jobs: [sweepJob(linkCodes)],
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     return workerRef ? { worker: workerSchema.parse(await readWorker(ctx, workerRef)) } : {};

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { DayRange } from '../time';
 import { defineRefusals, type Refusal } from './refusal';
 
 export const commonRefusals = defineRefusals({
@@ -81,6 +82,10 @@ export const commonRefusals = defineRefusals({
     },
   },
 });
+
+export function checkRange({ from, to }: DayRange): Refusal | null {
+  return from <= to ? null : commonRefusals.range_reversed();
+}
 
 /** Words a schema's complaint the same way in a form and in the server's answer. */
 export function refusalForIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): Refusal {

@@ -12,6 +12,7 @@ import {
 import type { Refusal } from '../api/refusal';
 import { commonRefusals } from '../api/refusals';
 import { assignmentInputSchema } from '../assignments/assignment';
+import { calendarEntrySchema } from '../availability/calendar';
 import { LEGAL_PAY_RULES, payRulesSchema } from '../pay/rules';
 import type { Instant } from '../time';
 import { workerRecordSchema } from '../workers/recordRoutes';
@@ -58,6 +59,8 @@ export type Proposal = z.infer<typeof proposalSchema>;
 export const myProposalSchema = proposalSchema.extend({
   /** The assignment that names this proposal, by which the agency confirms it. */
   assignment: z.object({ id: idField, cancelledAt: instantField.nullable() }).nullable(),
+  /** What already holds some of its days, while it awaits an answer. */
+  clashes: z.array(calendarEntrySchema),
 });
 export type MyProposal = z.infer<typeof myProposalSchema>;
 

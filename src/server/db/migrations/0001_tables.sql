@@ -66,6 +66,14 @@ CREATE TABLE "assignments" (
 	"cancelled_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "availability" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"kind" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "codes" (
 	"slot" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -130,6 +138,19 @@ CREATE TABLE "stored_answers" (
 	"profile_id" uuid,
 	"sealed" "bytea" NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leave_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"type" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"attachment_key" uuid,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_windows" (
@@ -301,6 +322,7 @@ CREATE TABLE "workers" (
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availability" ADD CONSTRAINT "availability_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_pdf_key_files_storage_key_fk" FOREIGN KEY ("pdf_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,6 +333,8 @@ ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_uploads" ADD CONSTRAINT "removed_uploads_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_answers" ADD CONSTRAINT "stored_answers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_attachment_key_files_storage_key_fk" FOREIGN KEY ("attachment_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_toggles" ADD CONSTRAINT "notification_toggles_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +356,7 @@ CREATE UNIQUE INDEX "assignments_worker_ref_ref_index" ON "assignments" USING bt
 CREATE INDEX "assignments_updated_at_id_index" ON "assignments" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_worker_ref_start_at_id_index" ON "assignments" USING btree ("worker_ref","start_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_worker_ref_end_at_index" ON "assignments" USING btree ("worker_ref","end_at");--> statement-breakpoint
+CREATE INDEX "availability_worker_ref_to_index" ON "availability" USING btree ("worker_ref","to");--> statement-breakpoint
 CREATE UNIQUE INDEX "contracts_worker_ref_ref_index" ON "contracts" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "contracts_updated_at_id_index" ON "contracts" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "contracts_worker_ref_status_created_at_id_index" ON "contracts" USING btree ("worker_ref","status","created_at","id");--> statement-breakpoint
@@ -347,6 +372,9 @@ CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE atta
 CREATE INDEX "removed_uploads_profile_id_index" ON "removed_uploads" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_profile_id_index" ON "stored_answers" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "leave_requests_worker_ref_to_id_index" ON "leave_requests" USING btree ("worker_ref","to","id");--> statement-breakpoint
+CREATE INDEX "leave_requests_updated_at_id_index" ON "leave_requests" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "leave_requests_attachment_key_index" ON "leave_requests" USING btree ("attachment_key");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint

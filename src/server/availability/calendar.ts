@@ -1,0 +1,74 @@
+import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
+import type { RouteOutput } from '@shared/api/route';
+import type { CalendarEntry } from '@shared/availability/calendar';
+import type { availabilityRoutes } from '@shared/availability/routes';
+import { STANDING_LEAVE_STATUSES } from '@shared/leave/leave';
+import { dayIn, shiftDay, type Day } from '@shared/time';
+import { todayOf } from '../accounts/today';
+import { assignments } from '../assignments/tables';
+import type { WorkerContext } from '../http/access';
+import { leaveRequests } from '../leave/tables';
+import { availability } from './tables';
+
+export async function readCalendar(
+  ctx: WorkerContext,
+): Promise<RouteOutput<typeof availabilityRoutes.calendar>> {
+  const from = firstOfMonth(shiftDay(firstOfMonth(todayOf(ctx)), -1));
+  return { from, entries: await entriesSince(ctx, from) };
+}
+
+/** Whatever ends on that day or later, earliest first. */
+export async function entriesSince(
+  { db, workerRef, profile }: WorkerContext,
+  day: Day,
+): Promise<CalendarEntry[]> {
+  const [ranges, work, leave] = await Promise.all([
+    db
+      .select()
+      .from(availability)
+      .where(and(eq(availability.workerRef, workerRef), gte(availability.to, day))),
+    db
+      .select()
+      .from(assignments)
+      .where(
+        and(
+          eq(assignments.workerRef, workerRef),
+          gte(assignments.endAt, day),
+          isNull(assignments.cancelledAt),
+        ),
+      ),
+    db
+      .select()
+      .from(leaveRequests)
+      .where(
+        and(
+          eq(leaveRequests.workerRef, workerRef),
+          gte(leaveRequests.to, day),
+          inArray(leaveRequests.status, STANDING_LEAVE_STATUSES),
+        ),
+      ),
+  ]);
+  return [
+    ...ranges.map((range): CalendarEntry => ({ ...range, title: null, pending: false })),
+    ...work.map(({ id, title, startAt, endAt }): CalendarEntry => ({
+      id,
+      title,
+      kind: 'assignment',
+      from: dayIn(profile.timeZone, startAt),
+      to: endAt,
+      pending: false,
+    })),
+    ...leave.map(({ id, from, to, status }): CalendarEntry => ({
+      id,
+      from,
+      to,
+      kind: 'leave',
+      title: null,
+      pending: status === 'pending',
+    })),
+  ].sort((a, b) => a.from.localeCompare(b.from));
+}
+
+function firstOfMonth(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}

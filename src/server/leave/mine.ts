@@ -1,0 +1,89 @@
+import { and, eq, gte, lte } from 'drizzle-orm';
+import type { Page } from '@shared/api/list';
+import { enforce } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
+import type { LeaveInput } from '@shared/leave/leave';
+import { checkLeave } from '@shared/leave/rules';
+import { DAY_MS } from '@shared/time';
+import { recordEvent } from '../agency/events';
+import { readPage } from '../db/page';
+import { found, only } from '../db/rows';
+import { attachUpload } from '../files/attach';
+import type { WorkerContext } from '../http/access';
+import { spend, type RateLimit } from '../limits/spend';
+import { signal } from '../live/signal';
+import { lockWorker } from '../workers/records';
+import { leaveRequests, type LeaveRow } from './tables';
+
+const REQUESTS: RateLimit = { name: 'leave requests in a day', max: 100, windowMs: DAY_MS };
+
+export function listMyLeave(
+  { db, workerRef }: WorkerContext,
+  cursor: string | undefined,
+): Promise<Page<LeaveRow>> {
+  return readPage(db.select().from(leaveRequests).$dynamic(), {
+    where: eq(leaveRequests.workerRef, workerRef),
+    by: { to: leaveRequests.to, id: leaveRequests.id },
+    cursor,
+  });
+}
+
+export async function requestLeave(ctx: WorkerContext, input: LeaveInput): Promise<LeaveRow> {
+  const { db, workerRef, now } = ctx;
+  await lockWorker(ctx, workerRef);
+  const overlapping = await db
+    .select()
+    .from(leaveRequests)
+    .where(
+      and(
+        eq(leaveRequests.workerRef, workerRef),
+        gte(leaveRequests.to, input.from),
+        lte(leaveRequests.from, input.to),
+      ),
+    );
+  enforce(checkLeave(input, overlapping));
+  await spend(ctx, REQUESTS, workerRef);
+
+  if (input.attachmentKey) {
+    await attachUpload(
+      ctx,
+      { storageKey: input.attachmentKey, field: 'attachmentKey', purpose: 'leave' },
+      { profileId: null, workerRef, agencyMayRead: true },
+    );
+  }
+  const request = only(
+    await db
+      .insert(leaveRequests)
+      .values({ ...input, workerRef, createdAt: now, updatedAt: now })
+      .returning(),
+  );
+  return announce(ctx, 'leave.requested', request);
+}
+
+export async function cancelLeave(ctx: WorkerContext, id: string): Promise<LeaveRow> {
+  const { db, workerRef, now } = ctx;
+  await lockWorker(ctx, workerRef);
+  const isNamed = and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef));
+  const { status } = found(await db.select().from(leaveRequests).where(isNamed));
+  if (status !== 'pending') throw commonRefusals.already_decided();
+
+  const request = only(
+    await db
+      .update(leaveRequests)
+      .set({ status: 'cancelled', updatedAt: now })
+      .where(isNamed)
+      .returning(),
+  );
+  return announce(ctx, 'leave.cancelled', request);
+}
+
+async function announce(
+  ctx: WorkerContext,
+  type: `leave.${string}`,
+  request: LeaveRow,
+): Promise<LeaveRow> {
+  const { id: leaveRequestId, workerRef } = request;
+  await recordEvent(ctx, type, { leaveRequestId, workerRef });
+  await signal(ctx, { workerRef });
+  return request;
+}

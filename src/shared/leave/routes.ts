@@ -1,0 +1,38 @@
+import { decisionRoutes } from '../agency/routes';
+import { idParams } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { LEAVE_DECISIONS, leaveInputSchema, leaveRequestSchema } from './leave';
+
+export const leaveRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/leave-requests',
+    access: 'worker',
+    summary: 'List my leave requests, latest dates first',
+    query: pageQuery,
+    output: pageOf(leaveRequestSchema),
+  },
+  request: {
+    method: 'POST',
+    path: '/v1/leave-requests',
+    access: 'worker',
+    summary: 'Request leave, both days included; sick leave needs an attachment',
+    body: leaveInputSchema,
+    output: leaveRequestSchema,
+  },
+  cancel: {
+    method: 'POST',
+    path: '/v1/leave-requests/:id/cancellation',
+    access: 'worker',
+    summary: 'Cancel a pending leave request',
+    params: idParams,
+    output: leaveRequestSchema,
+  },
+});
+
+export const agencyLeaveRoutes = decisionRoutes(
+  'leave-requests',
+  LEAVE_DECISIONS,
+  leaveRequestSchema,
+);
