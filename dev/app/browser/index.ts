@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { API_PORT } from '../../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
+import { browserFiles } from './files';
 import { browserTokenStore } from './tokenStore';
 import { browserUnlock } from './unlock';
 
@@ -11,6 +12,7 @@ export const browserServices: Services = {
   apiUrl: localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
   tokenStore: browserTokenStore,
   unlock: browserUnlock,
+  files: browserFiles,
   push: null,
   PinMap: BrowserMap,
   DatePicker: BrowserDatePicker,

@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { DatePickerProps } from './datePicker';
+import type { FileService } from './files';
 import type { PinMapProps } from './map';
 import type { PushService } from './push';
 import type { TokenStore } from './tokenStore';
@@ -11,6 +12,7 @@ export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
   unlock: Unlock;
+  files: FileService;
   /** Null where no push service is plugged in. */
   push: PushService | null;
   /** Null where the app was built without a map key. */

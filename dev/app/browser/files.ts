@@ -1,0 +1,35 @@
+import type { FileContent, FileService } from '@jalon/mobile/src/services/files';
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+const outbox = createStore('jalon', 'uploads');
+
+function blobOf(bytes: Uint8Array, fileName: string, type: string): File {
+  return new File([bytes as Uint8Array<ArrayBuffer>], fileName, { type });
+}
+
+function download({ fileName, mime, bytes }: FileContent): void {
+  const href = URL.createObjectURL(blobOf(bytes, fileName, mime));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
+/** Sharing and saving are both a download, and uploads wait in IndexedDB. */
+export const browserFiles: FileService = {
+  share: async (file) => download(file),
+  async save(file) {
+    download(file);
+    return true;
+  },
+  clearTemporary: async () => undefined,
+
+  read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  discard: async (uri) => URL.revokeObjectURL(uri),
+
+  keep: (id, bytes) => set(id, bytes, outbox),
+  keptIds: () => keys<string>(outbox),
+  async formPart(id, { fileName, mime }) {
+    const bytes = await get<Uint8Array>(id, outbox);
+    return bytes ? blobOf(bytes, fileName, mime) : null;
+  },
+  forget: (id) => del(id, outbox),
+};
