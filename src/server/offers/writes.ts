@@ -2,6 +2,7 @@ import { and, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { offerSchema, type Offer } from '@shared/offers/offer';
 import { transact, type Context } from '../context';
+import { indexOffers, unindexOffers } from '../search/indexing';
 import type { PutOutcome } from '../workers/records';
 import { offers } from './tables';
 
@@ -52,6 +53,10 @@ export function writeOffers(
         outcome: sql<PutOutcome>`case when xmax = 0 then 'created' else 'updated' end`,
       });
     const outcomes = new Map(written.map(({ id, outcome }) => [id, outcome]));
+    await indexOffers(
+      tx.db,
+      batch.filter(({ id }) => outcomes.has(id)),
+    );
     return batch.map(({ id }) => outcomes.get(id) ?? 'unchanged');
   });
 }
@@ -62,5 +67,6 @@ export function withdrawOffers(ctx: Context, ids: string[]): Promise<void> {
       .update(offers)
       .set({ withdrawnAt: tx.now, updatedAt: tx.now })
       .where(and(sql`${offers.id} = any(${sql.param(ids)})`, isNull(offers.withdrawnAt)));
+    await unindexOffers(tx.db, ids);
   });
 }

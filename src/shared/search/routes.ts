@@ -8,6 +8,9 @@ export const RADII_KM = [5, 10, 25, 50] as const;
 export type RadiusKm = (typeof RADII_KM)[number];
 export const DEFAULT_RADIUS_KM: RadiusKm = 25;
 
+/** Counting stops here: a `total` above it means "more than this many". `newToday` is always exact. */
+export const MAX_TOTAL = 1000;
+
 export const PUBLISHED_WINDOWS = ['today', 'week'] as const;
 
 export const SORTS = ['relevance', 'newest', 'distance'] as const;

@@ -255,6 +255,28 @@ CREATE TABLE "salaries" (
 	"paid_on" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"published" double precision NOT NULL,
+	"expires" double precision NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"z" double precision NOT NULL,
+	"traits" integer NOT NULL,
+	"offer_id" text PRIMARY KEY NOT NULL,
+	"keys" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"stem" text PRIMARY KEY NOT NULL,
+	"id" integer GENERATED ALWAYS AS IDENTITY (sequence name "search_terms_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"term_id" integer NOT NULL,
+	"uses" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "data_keys" (
 	"key_id" text PRIMARY KEY NOT NULL
 );
@@ -384,6 +406,8 @@ CREATE INDEX "proposals_worker_ref_respond_by_id_index" ON "proposals" USING btr
 CREATE UNIQUE INDEX "salaries_worker_ref_ref_index" ON "salaries" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "salaries_updated_at_id_index" ON "salaries" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "salaries_worker_ref_period_to_id_index" ON "salaries" USING btree ("worker_ref","period_to","id");--> statement-breakpoint
+CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys") WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "statements_worker_ref_ref_index" ON "statements" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "statements_updated_at_id_index" ON "statements" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "statements_worker_ref_week_start_id_index" ON "statements" USING btree ("worker_ref","week_start","id");--> statement-breakpoint
