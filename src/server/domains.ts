@@ -1,5 +1,6 @@
 import type { Domain } from './domain';
 import { accountsDomain } from './accounts';
+import { exportEndpoint } from './accounts/export';
 import { advancesDomain } from './advances';
 import { agencyDomain } from './agency';
 import { alertsDomain } from './alerts';
@@ -61,5 +62,8 @@ export const DOMAINS: Domain[] = [
   workersDomain,
 ];
 
-export const ENDPOINTS = DOMAINS.flatMap((domain) => domain.endpoints ?? []);
+export const ENDPOINTS = [
+  ...DOMAINS.flatMap((domain) => domain.endpoints ?? []),
+  exportEndpoint(DOMAINS),
+];
 export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);

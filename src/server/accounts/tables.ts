@@ -25,6 +25,8 @@ export const profiles = pgTable(
     createdAt: instant().notNull(),
     /** To the day. */
     lastSeenAt: instant().notNull(),
+    /** When its deletion for inactivity was announced. A later visit voids the warning. */
+    warnedAt: instant(),
   },
   (table) => [uniqueIndex().on(table.workerRef)],
 );

@@ -42,3 +42,8 @@ export async function revokeToken(ctx: Context & Bearer): Promise<void> {
   await ctx.db.delete(tokens).where(eq(tokens.tokenHash, ctx.tokenHash));
   await signal(ctx, { profileId: ctx.profile.id }, 'revoked');
 }
+
+export async function revokeAllTokens(ctx: Context & Bearer): Promise<void> {
+  await ctx.db.delete(tokens).where(eq(tokens.profileId, ctx.profile.id));
+  await signal(ctx, { profileId: ctx.profile.id }, 'revoked');
+}

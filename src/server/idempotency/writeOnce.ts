@@ -1,7 +1,8 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { Refusal } from '@shared/api/refusal';
 import type { Access, Route } from '@shared/api/route';
 import { DAY_MS, shiftInstant } from '@shared/time';
+import { profiles } from '../accounts/tables';
 import { transact } from '../context';
 import { takeTurn } from '../db/client';
 import type { ContextFor } from '../http/access';
@@ -9,6 +10,7 @@ import { Content } from '../http/endpoint';
 import { storedAnswers } from './tables';
 
 const KEPT_MS = DAY_MS;
+const IDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 type Caller = ContextFor<Access>;
 type Perform = (ctx: Caller) => Promise<Content | null>;
@@ -48,8 +50,8 @@ async function replayOr(
   perform: Perform,
 ): Promise<Content | null> {
   const { db, keyring, now } = ctx;
-  const profileId = 'profile' in ctx ? ctx.profile.id : null;
-  const who = profileId ?? ('agencyKeyId' in ctx ? ctx.agencyKeyId : 'public');
+  const callerId = 'profile' in ctx ? ctx.profile.id : null;
+  const who = callerId ?? ('agencyKeyId' in ctx ? ctx.agencyKeyId : 'public');
   const scope = keyring.digest(who, route.method, route.path, JSON.stringify([key, input]));
 
   await takeTurn(db, scope);
@@ -63,8 +65,13 @@ async function replayOr(
   }
 
   const answer = await perform(ctx);
+  const plain = JSON.stringify(answer);
+  // An answer goes away with the account that it is about: its caller's, or else one that it names.
+  const profileId = await firstProfileAmong(ctx, callerId ? [callerId] : (plain.match(IDS) ?? []));
+  if (callerId && !profileId) return answer;
+
   const kept = {
-    sealed: keyring.seal(Buffer.from(JSON.stringify(answer)), scope),
+    sealed: keyring.seal(Buffer.from(plain), scope),
     expiresAt: shiftInstant(now, KEPT_MS),
   };
   await db
@@ -72,4 +79,14 @@ async function replayOr(
     .values({ scope, profileId, ...kept })
     .onConflictDoUpdate({ target: storedAnswers.scope, set: kept });
   return answer;
+}
+
+async function firstProfileAmong({ db }: Caller, ids: string[]): Promise<string | null> {
+  if (ids.length === 0) return null;
+  const [profile] = await db
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(inArray(profiles.id, ids))
+    .for('key share');
+  return profile?.id ?? null;
 }

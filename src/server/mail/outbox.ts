@@ -1,25 +1,40 @@
-import type { Instant } from '@shared/time';
+import { eq } from 'drizzle-orm';
+import { DAY_MS, shiftInstant, type Instant } from '@shared/time';
 import type { Context } from '../context';
+import { only } from '../db/rows';
 import { enqueue, type Job } from '../jobs/job';
 import type { Mail } from './sender';
+import { outbox } from './tables';
 
 const LABEL = 'mail';
+/** Longer than a job is tried. */
+const KEPT_MS = 7 * DAY_MS;
 
-export const mailJob: Job<{ sealed: string; uselessAfter: Instant | null }> = {
+export const mailJob: Job<{ mailId: string }> = {
   name: 'send-mail',
-  async run({ keyring, mail, now }, { sealed, uselessAfter }) {
-    if (uselessAfter !== null && uselessAfter < now) return;
-    const plain = keyring.open(Buffer.from(sealed, 'base64'), LABEL);
-    await mail.send(JSON.parse(plain.toString()) as Mail);
+  async run({ db, keyring, mail, now }, { mailId }) {
+    const [waiting] = await db.select().from(outbox).where(eq(outbox.id, mailId));
+    if (waiting && waiting.expiresAt >= now) {
+      await mail.send(JSON.parse(keyring.open(waiting.sealed, LABEL).toString()) as Mail);
+    }
+    await db.delete(outbox).where(eq(outbox.id, mailId));
   },
 };
 
-/** Sends once the transaction commits. It waits encrypted: it holds an address, often a code. */
-export function queueMail(
+/** Sends once the transaction commits, unless it has expired by the time that it can be. */
+export async function queueMail(
   ctx: Context,
   mail: Mail,
-  uselessAfter: Instant | null = null,
+  expiresAt: Instant = shiftInstant(ctx.now, KEPT_MS),
 ): Promise<void> {
-  const sealed = ctx.keyring.seal(Buffer.from(JSON.stringify(mail)), LABEL).toString('base64');
-  return enqueue(ctx, mailJob, { sealed, uselessAfter });
+  const sealed = ctx.keyring.seal(Buffer.from(JSON.stringify(mail)), LABEL);
+  const queued = await ctx.db
+    .insert(outbox)
+    .values({ recipient: ctx.keyring.digest(LABEL, mail.to), sealed, expiresAt })
+    .returning({ mailId: outbox.id });
+  await enqueue(ctx, mailJob, only(queued));
+}
+
+export async function cancelMailTo({ db, keyring }: Context, address: string): Promise<void> {
+  await db.delete(outbox).where(eq(outbox.recipient, keyring.digest(LABEL, address)));
 }

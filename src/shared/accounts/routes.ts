@@ -41,6 +41,12 @@ export const accountRoutes = defineRoutes({
     access: 'account',
     summary: 'Revoke the token that makes this call',
   },
+  signOutEverywhere: {
+    method: 'DELETE',
+    path: '/v1/auth/tokens',
+    access: 'account',
+    summary: 'Revoke all of my tokens',
+  },
   read: {
     method: 'GET',
     path: '/v1/me',
@@ -55,5 +61,34 @@ export const accountRoutes = defineRoutes({
     summary: 'Change my profile',
     body: profileInputSchema.partial(),
     output: profileSchema,
+  },
+  requestEmailCode: {
+    method: 'POST',
+    path: '/v1/me/email/codes',
+    access: 'account',
+    summary: 'Send a code to the address that I want to use',
+    body: z.object({ email: emailField }),
+    output: sentCodeSchema,
+  },
+  changeEmail: {
+    method: 'PUT',
+    path: '/v1/me/email',
+    access: 'account',
+    summary: 'Confirm my new address with its code; the old one is told',
+    body: z.object({ email: emailField, code: codeField }),
+    output: profileSchema,
+  },
+  export: {
+    method: 'GET',
+    path: '/v1/me/export',
+    access: 'account',
+    summary: 'Download all of my data and files',
+    produces: 'application/zip',
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/v1/me',
+    access: 'account',
+    summary: 'Delete my account; payroll records stay with the agency',
   },
 });

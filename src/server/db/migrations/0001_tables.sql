@@ -13,6 +13,7 @@ CREATE TABLE "profiles" (
 	"role" text GENERATED ALWAYS AS (case when worker_ref is null then 'candidate' else 'worker' end) STORED NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"last_seen_at" timestamp(3) with time zone NOT NULL,
+	"warned_at" timestamp(3) with time zone,
 	CONSTRAINT "profiles_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -156,6 +157,13 @@ CREATE TABLE "leave_requests" (
 CREATE TABLE "rate_windows" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -397,6 +405,7 @@ CREATE INDEX "stored_answers_expires_at_index" ON "stored_answers" USING btree (
 CREATE INDEX "leave_requests_worker_ref_to_id_index" ON "leave_requests" USING btree ("worker_ref","to","id");--> statement-breakpoint
 CREATE INDEX "leave_requests_updated_at_id_index" ON "leave_requests" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "leave_requests_attachment_key_index" ON "leave_requests" USING btree ("attachment_key");--> statement-breakpoint
+CREATE INDEX "outbox_recipient_index" ON "outbox" USING btree ("recipient");--> statement-breakpoint
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint
