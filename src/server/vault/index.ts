@@ -1,3 +1,40 @@
+import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
+import { vaultItemSchema } from '@shared/vault/vaultItem';
+import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { serveWorkerRecordReads } from '../workers/records';
+import { agencyPdfHash } from './agencyPdf';
+import { putVaultItem } from './deposit';
+import { listVault, myVaultItem, wholeVault } from './items';
+import { readObjection, setObjection } from './objection';
+import { retractVaultItem } from './retraction';
+import { payslipObjections, vaultItems } from './tables';
 
-export const vaultDomain: Domain = {};
+export const vaultDomain: Domain = {
+  endpoints: [
+    serve(vaultRoutes.list, listVault),
+    serve(vaultRoutes.read, (ctx, { params }) => myVaultItem(ctx, params.id)),
+    serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
+    serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),
+    serve(agencyVaultRoutes.put, async (ctx, { params, body }) => {
+      const sha256 = await agencyPdfHash(ctx, body.fileKey, 'fileKey');
+      const pdf = { sha256, store: async () => ({ storageKey: body.fileKey }) };
+      return (await putVaultItem(ctx, params, body, pdf)).row;
+    }),
+    ...serveWorkerRecordReads(agencyVaultRoutes, vaultItems, (_ctx, rows) => rows),
+    serve(agencyVaultRoutes.retract, retractVaultItem),
+    serve(agencyVaultRoutes.readObjection, (ctx, { params }) => readObjection(ctx, params.workerRef)),
+    serve(agencyVaultRoutes.listObjections, ({ db }, { query }) =>
+      readChanges(db.select().from(payslipObjections).$dynamic(), payslipObjections, query),
+    ),
+  ],
+  async personalData(ctx) {
+    const { workerRef } = ctx.profile;
+    if (workerRef === null) return {};
+    return {
+      vault: vaultItemSchema.array().parse(await wholeVault(ctx, workerRef)),
+      payslipObjection: await readObjection(ctx, workerRef),
+    };
+  },
+};

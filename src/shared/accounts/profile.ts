@@ -41,3 +41,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export function isNamed(profile: Pick<Profile, 'firstName' | 'lastName'>): boolean {
   return profile.firstName !== '' && profile.lastName !== '';
 }
+
+export function fullName(person: Pick<Profile, 'firstName' | 'lastName'>): string {
+  return `${person.firstName} ${person.lastName}`.trim();
+}

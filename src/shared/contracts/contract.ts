@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { centsField, dayField, idField, instantField, line, refField } from '../api/fields';
+import type { Refusal } from '../api/refusal';
 import { storageKeyField } from '../files/file';
 import { workerRecordSchema } from '../workers/recordRoutes';
+import { contractRefusals } from './refusals';
 
 export const CONTRACT_STATUSES = ['toSign', 'signed', 'withdrawn'] as const;
-export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
 
 export const contractInputSchema = z.object({
   assignmentRef: refField,
@@ -35,3 +36,7 @@ export const contractSchema = workerRecordSchema.extend({
   certificateKey: storageKeyField.nullable(),
 });
 export type Contract = z.infer<typeof contractSchema>;
+
+export function checkUnsigned({ status }: Pick<Contract, 'status'>): Refusal | null {
+  return status === 'toSign' ? null : contractRefusals[`contract_${status}`]();
+}

@@ -8,6 +8,11 @@ export const contractRefusals = defineRefusals({
       en: 'Open the contract before you sign it.',
     },
   },
+  contract_code_not_sent: {
+    status: 409,
+    field: 'code',
+    text: { fr: 'Demandez d’abord un code pour ce contrat.', en: 'Ask for a code for this contract first.' },
+  },
   contract_signed: {
     status: 409,
     text: { fr: 'Ce contrat est déjà signé.', en: 'This contract is already signed.' },

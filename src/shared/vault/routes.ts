@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { changesRoute } from '../agency/routes';
-import { line, monthField } from '../api/fields';
+import { idParams, line, monthField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { workerParams, workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
@@ -29,6 +29,14 @@ export const vaultRoutes = defineRoutes({
       /** Every year that holds something, whatever the filters, latest first. */
       years: z.array(yearField),
     }),
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/vault-items/:id',
+    access: 'worker',
+    summary: 'Read one item of my vault',
+    params: idParams,
+    output: vaultItemSchema,
   },
   archive: {
     method: 'GET',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField, instantField, line, monthField, refField } from '../api/fields';
-import { storageKeyField } from '../files/file';
+import { MIMES, storageKeyField } from '../files/file';
+import { fileNameFor } from '../files/names';
 import type { Language, Translated } from '../language';
 import { workerRecordSchema } from '../workers/recordRoutes';
 
@@ -45,11 +46,10 @@ export const payslipObjectionSchema = z.object({
 });
 export type PayslipObjection = z.infer<typeof payslipObjectionSchema>;
 
-/** "2027-01 Bulletin de paie.pdf", which sorts by date and which any file system takes. */
+/** "2027-01 Bulletin de paie.pdf", which sorts by date. */
 export function vaultFileName(
   { kind, period, title }: Pick<VaultItem, 'kind' | 'period' | 'title'>,
   language: Language,
 ): string {
-  const words = title?.slice(0, 60).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[period, VAULT_KIND_NAMES[kind][language], ...words].join(' ')}.pdf`;
+  return fileNameFor(`${period} ${VAULT_KIND_NAMES[kind][language]} ${title ?? ''}`, MIMES.pdf);
 }

@@ -1,0 +1,51 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Page } from '@shared/api/list';
+import type { RouteOutput } from '@shared/api/route';
+import type { Contract } from '@shared/contracts/contract';
+import { differencesBetween } from '@shared/contracts/differences';
+import type { contractRoutes } from '@shared/contracts/routes';
+import { assignments, type AssignmentRow } from '../assignments/tables';
+import type { Context } from '../context';
+import { readPage } from '../db/page';
+import { found } from '../db/rows';
+import type { WorkerContext } from '../http/access';
+import { proposals } from '../proposals/tables';
+import { hasKey } from '../workers/records';
+import { contracts, type ContractRow } from './tables';
+
+export type FullContract = ContractRow & { assignmentRef: string; assignment: AssignmentRow };
+
+export async function withAssignments({ db }: Context, rows: ContractRow[]): Promise<FullContract[]> {
+  const named = await db
+    .select()
+    .from(assignments)
+    .where(inArray(assignments.id, rows.map((row) => row.assignmentId)));
+  const byId = new Map(named.map((assignment) => [assignment.id, assignment]));
+  return rows.map((row) => {
+    const assignment = byId.get(row.assignmentId)!;
+    return { ...row, assignment, assignmentRef: assignment.ref };
+  });
+}
+
+export async function myContract(ctx: WorkerContext, id: string): Promise<FullContract> {
+  const mine = and(eq(contracts.workerRef, ctx.workerRef), eq(contracts.id, id));
+  return found(await withAssignments(ctx, await ctx.db.select().from(contracts).where(mine)));
+}
+
+export async function listMyContracts(ctx: WorkerContext, cursor: string | undefined): Promise<Page<Contract>> {
+  const page = await readPage(ctx.db.select().from(contracts).$dynamic(), {
+    where: and(eq(contracts.workerRef, ctx.workerRef), ne(contracts.status, 'withdrawn')),
+    // In descending order, `toSign` comes before `signed`.
+    by: { status: contracts.status, createdAt: contracts.createdAt, id: contracts.id },
+    cursor,
+  });
+  return { ...page, items: await withAssignments(ctx, page.items) };
+}
+
+export async function readMyContract(ctx: WorkerContext, id: string): Promise<RouteOutput<typeof contractRoutes.read>> {
+  const contract = await myContract(ctx, id);
+  const { workerRef, proposalRef: ref } = contract.assignment;
+  const [proposal] = ref ? await ctx.db.select().from(proposals).where(hasKey(proposals, { workerRef, ref })) : [];
+  const differences = proposal?.status === 'accepted' ? differencesBetween(proposal, contract.assignment) : [];
+  return { ...contract, differences };
+}

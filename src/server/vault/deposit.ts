@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { vaultRefusals } from '@shared/vault/refusals';
+import type { VaultItemInput } from '@shared/vault/vaultItem';
+import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { Context } from '../context';
+import { attachAgencyFile } from '../files/attach';
+import { notify } from '../notifications/notify';
+import { putWorkerRecord, type Put } from '../workers/records';
+import { agencyPdfHash } from './agencyPdf';
+import { depositNotice } from './notices';
+import { vaultItems, type VaultItemRow } from './tables';
+
+const FIELD = 'fileKey';
+
+/** `store` is called for a new item only, so a repeated import writes no file. */
+interface Pdf {
+  sha256: string;
+  store(): Promise<{ storageKey: string }>;
+}
+
+/** The agency's upsert. An item's kind, period and title can be corrected, and its bytes cannot. */
+export async function putVaultItem(
+  ctx: Context,
+  key: WorkerRecordKey,
+  { kind, period, title }: Omit<VaultItemInput, 'fileKey'>,
+  pdf: Pdf,
+): Promise<Put<VaultItemRow>> {
+  const { workerRef } = key;
+  const sent = [kind, period, title, pdf.sha256];
+  const put = await putWorkerRecord(ctx, vaultItems, { ...key, sent }, async (previous) => {
+    if (previous?.contractId || previous?.retraction) throw vaultRefusals.vault_item_final();
+    if (previous && (await agencyPdfHash(ctx, previous.fileKey, FIELD)) !== pdf.sha256) {
+      throw vaultRefusals.pdf_differs().at(FIELD);
+    }
+    const fileKey = previous?.fileKey ?? (await pdf.store()).storageKey;
+    await attachAgencyFile(ctx, { storageKey: fileKey, field: FIELD }, workerRef);
+    return { kind, period, title, fileKey };
+  });
+  if (put.outcome === 'created') await notify(ctx, { workerRef }, depositNotice(put.row));
+  return put;
+}
+
+/** Adds a signed contract, or its certificate. Its reference is random, so none of the agency's can be in the way. */
+export async function depositSigned(
+  { db, now }: Context,
+  item: VaultItemInput & { workerRef: string; contractId: string },
+): Promise<void> {
+  await db
+    .insert(vaultItems)
+    .values({ ...item, ref: randomUUID(), fingerprint: '', createdAt: now, updatedAt: now });
+}
