@@ -3,18 +3,21 @@ import { TextInput } from 'react-native';
 import { API_PORT } from '../../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
+import { BrowserPdfView } from './BrowserPdfView';
 import { browserFiles } from './files';
 import { browserTokenStore } from './tokenStore';
-import { browserUnlock } from './unlock';
+import { browserUnlock, setPretendLock } from './unlock';
 
 export const browserServices: Services = {
   // Tests run their own server on a free port, and say where.
   apiUrl: localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
   tokenStore: browserTokenStore,
   unlock: browserUnlock,
+  openLockSettings: setPretendLock,
   files: browserFiles,
   push: null,
   PinMap: BrowserMap,
+  PdfView: BrowserPdfView,
   DatePicker: BrowserDatePicker,
   SheetInput: TextInput,
 };

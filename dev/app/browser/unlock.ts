@@ -5,3 +5,7 @@ export const browserUnlock: Unlock = async ({ message }) => {
   if (localStorage.getItem('dev.noLock')) return 'noLock';
   return confirm(message) ? 'unlocked' : 'refused';
 };
+
+export function setPretendLock(): void {
+  localStorage.removeItem('dev.noLock');
+}

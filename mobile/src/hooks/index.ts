@@ -1,6 +1,7 @@
 export * from './useDebounced';
 export * from './useForeground';
 export * from './useFormat';
+export * from './useHandOver';
 export * from './useInView';
 export * from './useNow';
 export * from './useRead';

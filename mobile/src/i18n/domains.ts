@@ -22,4 +22,5 @@ export { savings } from './savings';
 export { search } from './search';
 export { statements } from './statements';
 export { vault } from './vault';
+export { viewer } from './viewer';
 export { workers } from './workers';

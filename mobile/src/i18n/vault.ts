@@ -1,3 +1,80 @@
 import { defineTexts } from './texts';
 
-export const vault = defineTexts({ en: {}, fr: {} });
+export const vault = defineTexts({
+  en: {
+    title: 'Vault',
+    document: 'Document',
+    lock: {
+      prompt: 'Unlock your vault',
+      title: 'Your vault is locked',
+      body: 'Your payslips and signed contracts open with your fingerprint, your face or your phone’s passcode.',
+      action: 'Unlock',
+    },
+    noLock: {
+      title: 'Set a screen lock first',
+      body: 'Without one, anyone holding this phone could read your payslips. Add a passcode or a fingerprint in its settings, then come back.',
+      action: 'Open settings',
+    },
+    year: 'Year',
+    allYears: 'All years',
+    kind: 'Kind of document',
+    kinds: { all: 'All', payslip: 'Payslips', contract: 'Contracts', certificate: 'Certificates' },
+    archive: 'Whole year (ZIP)',
+    archiveOf: 'Whole year (ZIP), {{year}}',
+    empty: {
+      title: 'Your vault is empty',
+      body: 'Your payslips, signed contracts and certificates will be kept here.',
+      action: 'See my contracts',
+    },
+    noMatch: { title: 'No such document', action: 'Show the whole vault' },
+    noPayslip: {
+      title: 'No payslip for {{month}} yet',
+      body: 'You will be told as soon as the agency sends it.',
+    },
+    objection: {
+      title: 'Paper payslips',
+      body: 'You may object to electronic payslips at any time. Your agency is told, and has three months at most to switch to paper. What is in your vault stays there.',
+      toggle: 'I want my payslips on paper',
+      since: 'Agency told on {{date}}',
+      done: 'Your agency has been told.',
+    },
+  },
+  fr: {
+    title: 'Coffre',
+    document: 'Document',
+    lock: {
+      prompt: 'Déverrouillez votre coffre',
+      title: 'Votre coffre est verrouillé',
+      body: 'Vos bulletins et vos contrats signés s’ouvrent avec votre empreinte, votre visage ou le code du téléphone.',
+      action: 'Déverrouiller',
+    },
+    noLock: {
+      title: 'Protégez d’abord votre téléphone',
+      body: 'Sans verrouillage d’écran, toute personne qui le tient pourrait lire vos bulletins. Ajoutez un code ou une empreinte dans ses réglages, puis revenez.',
+      action: 'Ouvrir les réglages',
+    },
+    year: 'Année',
+    allYears: 'Toutes les années',
+    kind: 'Type de document',
+    kinds: { all: 'Tout', payslip: 'Bulletins', contract: 'Contrats', certificate: 'Attestations' },
+    archive: 'Toute l’année (ZIP)',
+    archiveOf: 'Toute l’année (ZIP), {{year}}',
+    empty: {
+      title: 'Votre coffre est vide',
+      body: 'Vos bulletins de paie, contrats signés et attestations seront conservés ici.',
+      action: 'Voir mes contrats',
+    },
+    noMatch: { title: 'Aucun document de ce type', action: 'Voir tout le coffre' },
+    noPayslip: {
+      title: 'Pas encore de bulletin pour {{month}}',
+      body: 'Vous recevrez un message dès que l’agence l’aura déposé.',
+    },
+    objection: {
+      title: 'Bulletins sur papier',
+      body: 'Vous pouvez vous opposer à tout moment au bulletin électronique. Votre agence est prévenue et a trois mois au plus pour passer au papier. Ce qui est dans votre coffre y reste.',
+      toggle: 'Je veux mes bulletins sur papier',
+      since: 'Agence prévenue le {{date}}',
+      done: 'Votre agence est prévenue.',
+    },
+  },
+});

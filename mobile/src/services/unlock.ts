@@ -1,4 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { Linking, Platform } from 'react-native';
 
 export type UnlockOutcome = 'unlocked' | 'refused' | 'noLock';
 
@@ -10,3 +11,10 @@ export const deviceUnlock: Unlock = async ({ message, cancel }) => {
   const { success } = await authenticateAsync({ promptMessage: message, cancelLabel: cancel });
   return success ? 'unlocked' : 'refused';
 };
+
+/** iOS has no public link to its passcode page, only to the app's own page in Settings. */
+export function openLockSettings(): Promise<void> {
+  return Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.SECURITY_SETTINGS')
+    : Linking.openSettings();
+}

@@ -28,14 +28,19 @@ export async function putContract(
   const { workerRef } = params;
   const pdfSha256 = await agencyPdfHash(ctx, pdfKey, FIELD);
   const sent = [assignmentRef, title, pdfSha256];
-  const { row, outcome } = await putWorkerRecord(ctx, contracts, { ...params, sent }, async (previous) => {
-    if (previous && previous.pdfSha256 !== pdfSha256) throw vaultRefusals.pdf_differs().at(FIELD);
-    if (previous) enforce(checkUnsigned(previous));
-    const assignment = await namedAssignment(ctx, workerRef, assignmentRef);
-    const storageKey = previous?.pdfKey ?? pdfKey;
-    await attachAgencyFile(ctx, { storageKey, field: FIELD }, workerRef);
-    return { assignmentId: assignment.id, title, pdfKey: storageKey, pdfSha256 };
-  });
+  const { row, outcome } = await putWorkerRecord(
+    ctx,
+    contracts,
+    { ...params, sent },
+    async (previous) => {
+      if (previous && previous.pdfSha256 !== pdfSha256) throw vaultRefusals.pdf_differs().at(FIELD);
+      if (previous) enforce(checkUnsigned(previous));
+      const assignment = await namedAssignment(ctx, workerRef, assignmentRef);
+      const storageKey = previous?.pdfKey ?? pdfKey;
+      await attachAgencyFile(ctx, { storageKey, field: FIELD }, workerRef);
+      return { assignmentId: assignment.id, title, pdfKey: storageKey, pdfSha256 };
+    },
+  );
   const contract = only(await withAssignments(ctx, [row]));
   if (outcome === 'created') await notify(ctx, { workerRef }, toSignNotice(contract));
   return contract;
@@ -44,7 +49,9 @@ export async function putContract(
 export async function withdrawContract(ctx: Context, key: WorkerRecordKey): Promise<Contract> {
   const { db } = ctx;
   const { workerRef } = await lockWorker(ctx, key.workerRef);
-  const contract = found(await withAssignments(ctx, await db.select().from(contracts).where(hasKey(contracts, key))));
+  const contract = found(
+    await withAssignments(ctx, await db.select().from(contracts).where(hasKey(contracts, key))),
+  );
   if (contract.status === 'withdrawn') return contract;
   enforce(checkUnsigned(contract));
 

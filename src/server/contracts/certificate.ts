@@ -53,7 +53,11 @@ export const CERTIFICATE_WORDS = {
   },
 };
 
-export function writeCertificate(evidence: Evidence, subject: string, language: Language): Promise<Uint8Array> {
+export function writeCertificate(
+  evidence: Evidence,
+  subject: string,
+  language: Language,
+): Promise<Uint8Array> {
   const { signer } = evidence;
   const words = CERTIFICATE_WORDS[language];
   const format = formatFor(language, signer.timeZone);

@@ -3,7 +3,10 @@ import { sha256 } from '../secrets/hash';
 import type { ContractRow, Signer } from './tables';
 
 /** What a signature rests on. */
-export interface Evidence extends Pick<ContractRow, 'workerRef' | 'ref' | 'pdfSha256' | 'createdAt'> {
+export interface Evidence extends Pick<
+  ContractRow,
+  'workerRef' | 'ref' | 'pdfSha256' | 'createdAt'
+> {
   signer: Signer;
   openedAt: Instant;
   codeSentAt: Instant;

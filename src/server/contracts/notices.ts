@@ -6,8 +6,14 @@ export function toSignNotice({ id, assignment: { title, client } }: Contract): N
     topic: 'contracts',
     link: `contracts/${id}`,
     wording: () => ({
-      fr: { title: 'Contrat à signer', body: `Votre contrat pour la mission ${title}, chez ${client}, attend votre signature.` },
-      en: { title: 'Contract to sign', body: `Your contract for ${title} at ${client} is waiting for your signature.` },
+      fr: {
+        title: 'Contrat à signer',
+        body: `Votre contrat pour la mission ${title}, chez ${client}, attend votre signature.`,
+      },
+      en: {
+        title: 'Contract to sign',
+        body: `Your contract for ${title} at ${client} is waiting for your signature.`,
+      },
     }),
   };
 }
@@ -17,8 +23,14 @@ export function withdrawalNotice({ id, assignment: { title, client } }: Contract
     topic: 'contracts',
     link: `contracts/${id}`,
     wording: () => ({
-      fr: { title: 'Contrat retiré', body: `L’agence a retiré le contrat de la mission ${title}, chez ${client}.` },
-      en: { title: 'Contract withdrawn', body: `The agency withdrew the contract for ${title} at ${client}.` },
+      fr: {
+        title: 'Contrat retiré',
+        body: `L’agence a retiré le contrat de la mission ${title}, chez ${client}.`,
+      },
+      en: {
+        title: 'Contract withdrawn',
+        body: `The agency withdrew the contract for ${title} at ${client}.`,
+      },
     }),
   };
 }

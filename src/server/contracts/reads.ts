@@ -15,11 +15,19 @@ import { contracts, type ContractRow } from './tables';
 
 export type FullContract = ContractRow & { assignmentRef: string; assignment: AssignmentRow };
 
-export async function withAssignments({ db }: Context, rows: ContractRow[]): Promise<FullContract[]> {
+export async function withAssignments(
+  { db }: Context,
+  rows: ContractRow[],
+): Promise<FullContract[]> {
   const named = await db
     .select()
     .from(assignments)
-    .where(inArray(assignments.id, rows.map((row) => row.assignmentId)));
+    .where(
+      inArray(
+        assignments.id,
+        rows.map((row) => row.assignmentId),
+      ),
+    );
   const byId = new Map(named.map((assignment) => [assignment.id, assignment]));
   return rows.map((row) => {
     const assignment = byId.get(row.assignmentId)!;
@@ -32,7 +40,10 @@ export async function myContract(ctx: WorkerContext, id: string): Promise<FullCo
   return found(await withAssignments(ctx, await ctx.db.select().from(contracts).where(mine)));
 }
 
-export async function listMyContracts(ctx: WorkerContext, cursor: string | undefined): Promise<Page<Contract>> {
+export async function listMyContracts(
+  ctx: WorkerContext,
+  cursor: string | undefined,
+): Promise<Page<Contract>> {
   const page = await readPage(ctx.db.select().from(contracts).$dynamic(), {
     where: and(eq(contracts.workerRef, ctx.workerRef), ne(contracts.status, 'withdrawn')),
     // In descending order, `toSign` comes before `signed`.
@@ -42,10 +53,16 @@ export async function listMyContracts(ctx: WorkerContext, cursor: string | undef
   return { ...page, items: await withAssignments(ctx, page.items) };
 }
 
-export async function readMyContract(ctx: WorkerContext, id: string): Promise<RouteOutput<typeof contractRoutes.read>> {
+export async function readMyContract(
+  ctx: WorkerContext,
+  id: string,
+): Promise<RouteOutput<typeof contractRoutes.read>> {
   const contract = await myContract(ctx, id);
   const { workerRef, proposalRef: ref } = contract.assignment;
-  const [proposal] = ref ? await ctx.db.select().from(proposals).where(hasKey(proposals, { workerRef, ref })) : [];
-  const differences = proposal?.status === 'accepted' ? differencesBetween(proposal, contract.assignment) : [];
+  const [proposal] = ref
+    ? await ctx.db.select().from(proposals).where(hasKey(proposals, { workerRef, ref }))
+    : [];
+  const differences =
+    proposal?.status === 'accepted' ? differencesBetween(proposal, contract.assignment) : [];
   return { ...contract, differences };
 }

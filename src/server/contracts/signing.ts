@@ -23,7 +23,11 @@ export async function openContract(ctx: WorkerContext, id: string): Promise<Cont
   enforce(checkUnsigned(contract));
   if (contract.openedBy === ctx.profile.id) return contract;
   await tellAgency(ctx, 'opened', contract);
-  return updateContract(ctx, contract, { openedAt: ctx.now, openedBy: ctx.profile.id, codeSentAt: null });
+  return updateContract(ctx, contract, {
+    openedAt: ctx.now,
+    openedBy: ctx.profile.id,
+    codeSentAt: null,
+  });
 }
 
 export async function requestSigningCode(ctx: WorkerContext, id: string): Promise<SentCode> {
@@ -33,11 +37,18 @@ export async function requestSigningCode(ctx: WorkerContext, id: string): Promis
   await updateContract(ctx, contract, { codeSentAt: ctx.now });
   return sendCode(ctx, codeUse(contract, ctx.profile), {
     language: ctx.profile.language,
-    action: { fr: `signer votre contrat de mission chez ${client}`, en: `sign your contract for ${client}` },
+    action: {
+      fr: `signer votre contrat de mission chez ${client}`,
+      en: `sign your contract for ${client}`,
+    },
   });
 }
 
-export async function signContract(ctx: WorkerContext, id: string, code: string): Promise<Contract> {
+export async function signContract(
+  ctx: WorkerContext,
+  id: string,
+  code: string,
+): Promise<Contract> {
   const { profile, ip, now: signedAt } = ctx;
   const worker = await lockWorker(ctx, ctx.workerRef);
   const contract = await openedContract(ctx, id);
@@ -46,7 +57,13 @@ export async function signContract(ctx: WorkerContext, id: string, code: string)
   await redeemCode(ctx, codeUse(contract, profile), code);
 
   const { email, timeZone } = profile;
-  const signer = { name: fullName(worker).normalize(), accountName: fullName(profile), email, ip, timeZone };
+  const signer = {
+    name: fullName(worker).normalize(),
+    accountName: fullName(profile),
+    email,
+    ip,
+    timeZone,
+  };
   const evidence = { ...contract, signer, openedAt, codeSentAt, signedAt };
   await tellAgency(ctx, 'signed', contract);
   return updateContract(ctx, contract, {
@@ -80,19 +97,40 @@ async function openedContract(ctx: WorkerContext, id: string): Promise<FullContr
 }
 
 /** Puts the contract and a new certificate in the vault, and gives the certificate's key. */
-async function fileInVault(ctx: WorkerContext, contract: FullContract, evidence: Evidence): Promise<string> {
+async function fileInVault(
+  ctx: WorkerContext,
+  contract: FullContract,
+  evidence: Evidence,
+): Promise<string> {
   const { language } = ctx.profile;
   const { id: contractId, workerRef, assignment } = contract;
   const subject = `${contract.title ?? assignment.title}, ${assignment.client}`;
   const { title } = CERTIFICATE_WORDS[language];
-  const { storageKey } = await storeAgencyPdf(ctx, `${title}.pdf`, await writeCertificate(evidence, subject, language));
+  const { storageKey } = await storeAgencyPdf(
+    ctx,
+    `${title}.pdf`,
+    await writeCertificate(evidence, subject, language),
+  );
 
-  const item = { contractId, workerRef, period: dayIn(DEFAULT_TIME_ZONE, evidence.signedAt).slice(0, 7) };
+  const item = {
+    contractId,
+    workerRef,
+    period: dayIn(DEFAULT_TIME_ZONE, evidence.signedAt).slice(0, 7),
+  };
   await depositSigned(ctx, { ...item, kind: 'contract', title: subject, fileKey: contract.pdfKey });
-  await depositSigned(ctx, { ...item, kind: 'certificate', title: `${title} · ${subject}`, fileKey: storageKey });
+  await depositSigned(ctx, {
+    ...item,
+    kind: 'certificate',
+    title: `${title} · ${subject}`,
+    fileKey: storageKey,
+  });
   return storageKey;
 }
 
-function tellAgency(ctx: Context, step: 'opened' | 'signed', { id, workerRef, ref }: ContractRow): Promise<void> {
+function tellAgency(
+  ctx: Context,
+  step: 'opened' | 'signed',
+  { id, workerRef, ref }: ContractRow,
+): Promise<void> {
   return recordEvent(ctx, `contract.${step}`, { contractId: id, workerRef, contractRef: ref });
 }

@@ -13,7 +13,9 @@ export function addContractCommands(program: Command, run: RunCommand): void {
     .description('Check signed contracts')
     .command('verify <file>')
     .description('Say who signed exactly this PDF and when, or fail')
-    .action((file: string) => run(async (ctx) => console.log(await verifyContract(ctx, await readFile(file)))));
+    .action((file: string) =>
+      run(async (ctx) => console.log(await verifyContract(ctx, await readFile(file)))),
+    );
 }
 
 /** Describes each signature of exactly these bytes. Throws if there is none, or if one does not hold. */
@@ -21,7 +23,9 @@ export async function verifyContract({ db }: Context, pdf: Uint8Array): Promise<
   const pdfSha256 = sha256(pdf);
   const rows = await db.select().from(contracts).where(eq(contracts.pdfSha256, pdfSha256));
   if (rows.length === 0) {
-    throw new Error(`No contract has the SHA-256 ${pdfSha256}: the file was altered, or is another document.`);
+    throw new Error(
+      `No contract has the SHA-256 ${pdfSha256}: the file was altered, or is another document.`,
+    );
   }
   const signed = rows.filter((row): row is ContractRow & Evidence => row.status === 'signed');
   if (signed.length === 0) throw new Error('This PDF is a contract that was never signed.');
@@ -31,7 +35,9 @@ export async function verifyContract({ db }: Context, pdf: Uint8Array): Promise<
 function describeSignature(contract: ContractRow & Evidence): string {
   const { ref, workerRef, signer, signatureHash } = contract;
   if (signatureHashOf(contract) !== signatureHash) {
-    throw new Error(`The stored evidence of contract ${ref} (worker ${workerRef}) does not match its signature hash.`);
+    throw new Error(
+      `The stored evidence of contract ${ref} (worker ${workerRef}) does not match its signature hash.`,
+    );
   }
   return [
     `Verified: contract ${ref} of worker ${workerRef}`,

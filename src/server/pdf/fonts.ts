@@ -34,7 +34,9 @@ export function firstUnprintable(text: string): string | null {
 export function printable(text: string): string {
   return [...tidy(text)]
     .map((character) =>
-      isPrintable(character) ? character : `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`,
+      isPrintable(character)
+        ? character
+        : `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`,
     )
     .join('');
 }

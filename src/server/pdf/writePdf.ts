@@ -50,7 +50,12 @@ interface Cell {
 }
 
 /** Lays blocks out on A4 pages. The same content always gives the same bytes. */
-export async function writePdf({ title, language, createdAt, blocks }: PdfContent): Promise<Uint8Array> {
+export async function writePdf({
+  title,
+  language,
+  createdAt,
+  blocks,
+}: PdfContent): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(title, { showInWindowTitleBar: true });
   pdf.setLanguage(language);
@@ -82,7 +87,11 @@ function cellsOf(block: Block): Cell[] {
   ];
 }
 
-function drawRows(pdf: PDFDocument, fonts: Record<keyof typeof FONT_FILES, PDFFont>, rows: Cell[][]): void {
+function drawRows(
+  pdf: PDFDocument,
+  fonts: Record<keyof typeof FONT_FILES, PDFFont>,
+  rows: Cell[][],
+): void {
   let page = pdf.addPage(PageSizes.A4);
   let y = PAGE_HEIGHT - MARGIN;
 
@@ -91,7 +100,13 @@ function drawRows(pdf: PDFDocument, fonts: Record<keyof typeof FONT_FILES, PDFFo
       const style = STYLES[cell.style];
       const font = fonts[style.font];
       const slack = (line: string): number => cell.width - font.widthOfTextAtSize(line, style.size);
-      return { ...cell, ...style, font, slack, lines: wrap(printable(cell.text), (line) => slack(line) >= 0) };
+      return {
+        ...cell,
+        ...style,
+        font,
+        slack,
+        lines: wrap(printable(cell.text), (line) => slack(line) >= 0),
+      };
     });
     const { style, size, above, keep } = cells[0]!;
     const lineCount = Math.max(...cells.map(({ lines }) => lines.length));

@@ -7,13 +7,21 @@ import { storeFile } from '../files/files';
 import { files, type FileRow } from '../files/tables';
 
 /** The SHA-256 of one of the agency's PDFs. Files compare by it, since each upload has a new key. */
-export async function agencyPdfHash({ db }: Context, storageKey: string, field: string): Promise<string> {
+export async function agencyPdfHash(
+  { db }: Context,
+  storageKey: string,
+  field: string,
+): Promise<string> {
   const ofAgency = and(eq(files.storageKey, storageKey), eq(files.purpose, 'agency'));
   const file = found(await db.select().from(files).where(ofAgency), field);
   if (file.mime !== MIMES.pdf) throw vaultRefusals.pdf_required().at(field);
   return file.sha256;
 }
 
-export function storeAgencyPdf(ctx: Context, fileName: string, content: Uint8Array): Promise<FileRow> {
+export function storeAgencyPdf(
+  ctx: Context,
+  fileName: string,
+  content: Uint8Array,
+): Promise<FileRow> {
   return storeFile(ctx, { purpose: 'agency', mime: MIMES.pdf, fileName, profileId: null }, content);
 }

@@ -24,7 +24,9 @@ export const vaultDomain: Domain = {
     }),
     ...serveWorkerRecordReads(agencyVaultRoutes, vaultItems, (_ctx, rows) => rows),
     serve(agencyVaultRoutes.retract, retractVaultItem),
-    serve(agencyVaultRoutes.readObjection, (ctx, { params }) => readObjection(ctx, params.workerRef)),
+    serve(agencyVaultRoutes.readObjection, (ctx, { params }) =>
+      readObjection(ctx, params.workerRef),
+    ),
     serve(agencyVaultRoutes.listObjections, ({ db }, { query }) =>
       readChanges(db.select().from(payslipObjections).$dynamic(), payslipObjections, query),
     ),

@@ -31,17 +31,32 @@ export async function listVault(
       by: { period: vaultItems.period, createdAt: vaultItems.createdAt, id: vaultItems.id },
       cursor,
     }),
-    db.selectDistinct({ year: itsYear }).from(vaultItems).where(isInVaultOf(workerRef)).orderBy(desc(itsYear)),
+    db
+      .selectDistinct({ year: itsYear })
+      .from(vaultItems)
+      .where(isInVaultOf(workerRef))
+      .orderBy(desc(itsYear)),
   ]);
   return { ...page, years: years.map((row) => row.year) };
 }
 
-export async function myVaultItem({ db, workerRef }: WorkerContext, id: string): Promise<VaultItemRow> {
+export async function myVaultItem(
+  { db, workerRef }: WorkerContext,
+  id: string,
+): Promise<VaultItemRow> {
   const mine = and(isInVaultOf(workerRef), eq(vaultItems.id, id));
   return found(await db.select().from(vaultItems).where(mine));
 }
 
 /** A whole vault, or one year of it, oldest first. */
-export function wholeVault({ db }: Context, workerRef: string, year?: string): Promise<VaultItemRow[]> {
-  return db.select().from(vaultItems).where(isInVaultOf(workerRef, year)).orderBy(vaultItems.period, vaultItems.createdAt);
+export function wholeVault(
+  { db }: Context,
+  workerRef: string,
+  year?: string,
+): Promise<VaultItemRow[]> {
+  return db
+    .select()
+    .from(vaultItems)
+    .where(isInVaultOf(workerRef, year))
+    .orderBy(vaultItems.period, vaultItems.createdAt);
 }

@@ -11,8 +11,14 @@ export function depositNotice(item: VaultItemRow): Notice {
   return {
     ...about(item),
     wording: (format) => ({
-      fr: { title: `${name.fr} disponible`, body: `Votre coffre a reçu un document pour ${format.month(item.period)}.` },
-      en: { title: `${name.en} available`, body: `Your vault has a new document for ${format.month(item.period)}.` },
+      fr: {
+        title: `${name.fr} disponible`,
+        body: `Votre coffre a reçu un document pour ${format.month(item.period)}.`,
+      },
+      en: {
+        title: `${name.en} available`,
+        body: `Your vault has a new document for ${format.month(item.period)}.`,
+      },
     }),
   };
 }

@@ -19,13 +19,18 @@ export async function readObjection({ db }: Context, workerRef: string): Promise
   return { workerRef, objects: objects ?? false, updatedAt };
 }
 
-export async function setObjection(ctx: WorkerContext, objects: boolean): Promise<PayslipObjection> {
+export async function setObjection(
+  ctx: WorkerContext,
+  objects: boolean,
+): Promise<PayslipObjection> {
   const { db, now, workerRef } = ctx;
   await lockWorker(ctx, workerRef);
   const current = await readObjection(ctx, workerRef);
   if (current.objects === objects) return current;
 
-  await recordEvent(ctx, objects ? 'payslip-objection.raised' : 'payslip-objection.lifted', { workerRef });
+  await recordEvent(ctx, objects ? 'payslip-objection.raised' : 'payslip-objection.lifted', {
+    workerRef,
+  });
   return only(
     await db
       .insert(payslipObjections)

@@ -33,7 +33,10 @@ export async function retractVaultItem(
 }
 
 /** Closes the file to this worker and frees it for the right one, unless another of their records holds it. */
-async function releaseFile({ db }: AgencyContext, { fileKey, workerRef }: VaultItemRow): Promise<void> {
+async function releaseFile(
+  { db }: AgencyContext,
+  { fileKey, workerRef }: VaultItemRow,
+): Promise<void> {
   const inVault = and(isInVaultOf(workerRef), eq(vaultItems.fileKey, fileKey));
   await db
     .update(files)

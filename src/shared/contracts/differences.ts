@@ -17,14 +17,24 @@ export const differenceSchema = z.discriminatedUnion('term', [
 ]);
 export type Difference = z.infer<typeof differenceSchema>;
 
-type Accepted = Pick<ProposalTerms, 'hourlyRateCents' | 'startDate' | 'endDate' | 'city' | 'lat' | 'lng'>;
-type Written = Pick<Assignment, 'hourlyRateCents' | 'startAt' | 'endAt' | 'address' | 'lat' | 'lng'>;
+type Accepted = Pick<
+  ProposalTerms,
+  'hourlyRateCents' | 'startDate' | 'endDate' | 'city' | 'lat' | 'lng'
+>;
+type Written = Pick<
+  Assignment,
+  'hourlyRateCents' | 'startAt' | 'endAt' | 'address' | 'lat' | 'lng'
+>;
 
 /** Where a contract's assignment departs from the proposal that the worker said yes to. */
 export function differencesBetween(proposal: Accepted, assignment: Written): Difference[] {
   const terms: Difference[] = [
     { term: 'rate', accepted: proposal.hourlyRateCents, written: assignment.hourlyRateCents },
-    { term: 'start', accepted: proposal.startDate, written: dayIn(DEFAULT_TIME_ZONE, assignment.startAt) },
+    {
+      term: 'start',
+      accepted: proposal.startDate,
+      written: dayIn(DEFAULT_TIME_ZONE, assignment.startAt),
+    },
     // A proposal with no end promised none.
     { term: 'end', accepted: proposal.endDate ?? assignment.endAt, written: assignment.endAt },
   ];
@@ -34,7 +44,8 @@ export function differencesBetween(proposal: Accepted, assignment: Written): Dif
 }
 
 function isSamePlace({ city, lat, lng }: Accepted, site: Written): boolean {
-  const spaced = (text: string): string => ` ${plainWords(text)} `.replace(/ st(e?) /g, ' saint$1 ');
+  const spaced = (text: string): string =>
+    ` ${plainWords(text)} `.replace(/ st(e?) /g, ' saint$1 ');
   const namesCity = spaced(site.address).includes(spaced(city));
   if (lat === null || lng === null) return namesCity;
   return haversineKm({ lat, lng }, site) <= (namesCity ? SAME_CITY_KM : SAME_SITE_KM);

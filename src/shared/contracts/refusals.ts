@@ -11,7 +11,10 @@ export const contractRefusals = defineRefusals({
   contract_code_not_sent: {
     status: 409,
     field: 'code',
-    text: { fr: 'Demandez d’abord un code pour ce contrat.', en: 'Ask for a code for this contract first.' },
+    text: {
+      fr: 'Demandez d’abord un code pour ce contrat.',
+      en: 'Ask for a code for this contract first.',
+    },
   },
   contract_signed: {
     status: 409,

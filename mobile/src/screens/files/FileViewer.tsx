@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Bar } from 'react-native-progress';
+import type { StoredFile } from '@shared/files/file';
+import { EmptyState, Screen, Unavailable } from '../../components';
+import { useTheme } from '../../theme';
+import { OpenFile, type ViewerOptions } from './OpenFile';
+import { useStoredBytes } from './useStoredBytes';
+
+interface Props extends ViewerOptions {
+  file: Omit<StoredFile, 'sizeBytes'>;
+}
+
+/**
+ * Fills a screen with one of the user's files, to read, share or download. It has no link of its
+ * own: a screen takes the file from a record that it has read, so no link can name a vault file.
+ */
+export function FileViewer(props: Props): ReactNode {
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <Attempt
+      key={`${props.file.storageKey} ${attempt}`}
+      {...props}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  );
+}
+
+function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const download = useStoredBytes(file.storageKey);
+
+  if ('bytes' in download)
+    return <OpenFile file={{ ...file, ...download }} onRetry={onRetry} {...options} />;
+  if ('error' in download) {
+    return (
+      <Screen>
+        <Unavailable
+          read={{
+            ...download,
+            data: undefined,
+            provisional: false,
+            refresh: async () => onRetry(),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <EmptyState icon="document-text" title={t('viewer.loading')} />
+      <Bar
+        progress={download.progress}
+        width={null}
+        borderWidth={0}
+        color={theme.accent}
+        unfilledColor={theme.border}
+      />
+    </Screen>
+  );
+}

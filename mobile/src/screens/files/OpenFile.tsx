@@ -1,0 +1,115 @@
+import { fromByteArray } from 'base64-js';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { MIMES } from '@shared/files/file';
+import { Button, EmptyState, Frame, Screen } from '../../components';
+import { useHandOver } from '../../hooks';
+import type { FileContent } from '../../services/files';
+import { PdfReader } from './PdfReader';
+
+export interface ViewerOptions {
+  /** Called once a PDF's first page has been drawn. */
+  onRendered?(): void;
+  /** Takes the place of "Share" in the footer, for as long as the file has not failed to show. */
+  mainAction?(rendered: boolean): ReactNode;
+}
+
+interface Props extends ViewerOptions {
+  file: FileContent;
+  onRetry(): void;
+}
+
+export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { fileName, mime, bytes } = file;
+  const [state, setState] = useState<'drawing' | 'rendered' | 'failed'>('drawing');
+  const base64 = useMemo(() => fromByteArray(bytes), [bytes]);
+  const share = useHandOver('share');
+  const save = useHandOver('save');
+
+  const sharing = {
+    icon: 'share-outline',
+    busy: share.pending,
+    onPress: () => share.start(file),
+  } as const;
+  const footer = (
+    <>
+      <Button
+        grow
+        kind="outlined"
+        icon="download-outline"
+        label={t('viewer.download')}
+        busy={save.pending}
+        onPress={() => save.start(file)}
+      />
+      {mainAction && state !== 'failed' ? (
+        mainAction(state === 'rendered')
+      ) : (
+        <Button grow label={t('viewer.share')} {...sharing} />
+      )}
+    </>
+  );
+
+  function succeed(): void {
+    setState('rendered');
+    onRendered?.();
+  }
+
+  if (state === 'failed') {
+    const retry = { label: t('common.retry'), kind: 'outlined', onPress: onRetry } as const;
+    return (
+      <Screen footer={footer}>
+        <EmptyState
+          icon="warning"
+          title={t('viewer.unreadable.title')}
+          body={t('viewer.unreadable.body')}
+          action={retry}
+        />
+      </Screen>
+    );
+  }
+  if (mime === MIMES.pdf) {
+    return (
+      <Frame footer={footer}>
+        <PdfReader
+          base64={base64}
+          label={fileName}
+          onRendered={succeed}
+          onFailed={() => setState('failed')}
+        />
+      </Frame>
+    );
+  }
+  if (mime.startsWith('image/')) {
+    return (
+      <Frame footer={footer}>
+        <Image
+          accessible
+          aria-label={fileName}
+          source={{ uri: `data:${mime};base64,${base64}` }}
+          resizeMode="contain"
+          onError={() => setState('failed')}
+          style={styles.picture}
+        />
+      </Frame>
+    );
+  }
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        icon="document-text"
+        title={t('viewer.foreign.title')}
+        body={t('viewer.foreign.body')}
+        action={{
+          ...sharing,
+          kind: 'outlined',
+          icon: 'open-outline',
+          label: t('viewer.foreign.action'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { flex: 1 } });
