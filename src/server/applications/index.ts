@@ -1,3 +1,24 @@
+import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import {
+  apply,
+  findApplications,
+  listApplications,
+  readApplication,
+  withdrawApplication,
+} from './applications';
+import { decide, listReceived, readReceived } from './decisions';
 
-export const applicationsDomain: Domain = {};
+export const applicationsDomain: Domain = {
+  endpoints: [
+    serve(applicationRoutes.list, listApplications),
+    serve(applicationRoutes.create, (ctx, { body }) => apply(ctx, body)),
+    serve(applicationRoutes.read, (ctx, { params }) => readApplication(ctx, params.id)),
+    serve(applicationRoutes.withdraw, (ctx, { params }) => withdrawApplication(ctx, params.id)),
+    serve(agencyApplicationRoutes.list, (ctx, { query }) => listReceived(ctx, query)),
+    serve(agencyApplicationRoutes.read, (ctx, { params }) => readReceived(ctx, params.id)),
+    serve(agencyApplicationRoutes.decide, (ctx, { params, body }) => decide(ctx, params.id, body)),
+  ],
+  personalData: async (ctx) => ({ applications: await findApplications(ctx) }),
+};

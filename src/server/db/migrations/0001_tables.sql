@@ -40,6 +40,25 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_position_unique" UNIQUE("position")
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"offer_id" text NOT NULL,
+	"cv_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"message" text,
+	"status" text NOT NULL,
+	"reason" text,
+	"history" jsonb NOT NULL,
+	"offer_snapshot" jsonb NOT NULL,
+	"consented_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"worker_ref" text NOT NULL,
@@ -351,6 +370,8 @@ CREATE TABLE "workers" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "availability_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -382,6 +403,10 @@ CREATE UNIQUE INDEX "profiles_worker_ref_index" ON "profiles" USING btree ("work
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "applications_profile_id_offer_id_index" ON "applications" USING btree ("profile_id","offer_id");--> statement-breakpoint
+CREATE INDEX "applications_profile_id_created_at_id_index" ON "applications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_updated_at_id_index" ON "applications" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "applications_storage_key_index" ON "applications" USING btree ("storage_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "assignments_worker_ref_ref_index" ON "assignments" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "assignments_updated_at_id_index" ON "assignments" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_worker_ref_start_at_id_index" ON "assignments" USING btree ("worker_ref","start_at","id");--> statement-breakpoint

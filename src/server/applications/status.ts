@@ -1,0 +1,34 @@
+import { and, eq } from 'drizzle-orm';
+import type { Decision } from '@shared/agency/routes';
+import { commonRefusals } from '@shared/api/refusals';
+import { canMove, type ApplicationStatus } from '@shared/applications/application';
+import { lockProfile } from '../accounts/profiles';
+import type { Context } from '../context';
+import { found, only } from '../db/rows';
+import { applications, type ApplicationRow } from './tables';
+
+/** The lock is the account's, so a decision also takes turns with the account's deletion. */
+export async function lockApplication(
+  ctx: Context,
+  { id, profileId }: Pick<ApplicationRow, 'id' | 'profileId'>,
+): Promise<ApplicationRow> {
+  await lockProfile(ctx, profileId);
+  const wanted = and(eq(applications.id, id), eq(applications.profileId, profileId));
+  return found(await ctx.db.select().from(applications).where(wanted));
+}
+
+export async function moveApplication(
+  { db, now }: Context,
+  locked: ApplicationRow,
+  { status, reason }: Decision<ApplicationStatus>,
+): Promise<ApplicationRow> {
+  if (!canMove(locked.status, status)) throw commonRefusals.already_decided();
+  const history = [...locked.history, { status, at: now }];
+  return only(
+    await db
+      .update(applications)
+      .set({ status, reason: reason || null, history, updatedAt: now })
+      .where(eq(applications.id, locked.id))
+      .returning(),
+  );
+}
