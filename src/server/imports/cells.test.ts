@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatFor } from '@shared/format';
+import { LANGUAGES } from '@shared/language';
+import { shiftDay } from '@shared/time';
+import { cells, RowError } from '.';
+
+test.each([
+  ['day', '01/02/2027', '2027-02-01'],
+  ['day', '1.2.27', '2027-02-01'],
+  ['day', '20270201', '2027-02-01'],
+  ['day', 'Feb 1, 2027', '2027-02-01'],
+  ['day', '2027-02-01 00:00:00', '2027-02-01'],
+  ['instant', '01/07/2027 08:30', '2027-07-01T06:30:00.000Z'],
+  ['instant', '01/02/2027', '2027-01-31T23:00:00.000Z'],
+  ['instant', '2027-02-01 8:30:15 PM', '2027-02-01T19:30:15.000Z'],
+  ['instant', '2027-02-01 08:30:15.250+04', '2027-02-01T04:30:15.250Z'],
+  ['deadline', '01/02/2027', '2027-02-01T23:00:00.000Z'],
+  ['month', '02/2027', '2027-02'],
+  ['month', 'févr.-27', '2027-02'],
+  ['month', '01/02/2027', '2027-02'],
+  ['duration', '7,5', 450],
+  ['duration', '07:30:00', 450],
+  ['duration', '151,67', 9100],
+  ['duration', '-7h30', -450],
+  ['placeCode', '6560.0', '06560'],
+  ['placeCode', '2a004', '2A004'],
+])('%s reads %s', (reader, cell, value) => {
+  expect(cells[reader](cell, 'header')).toBe(value);
+});
+
+test.each([
+  ['day', '12/31/2027'],
+  ['day', '29/02/2027'],
+  ['day', '1 jui 2027'],
+  ['day', '46419'],
+  ['instant', '01/02/2027 25:00'],
+  ['month', '03/04'],
+  ['duration', '7,30'],
+  ['duration', '7h75'],
+  ['money', '1.200'],
+  ['integer', '1.000'],
+  ['placeCode', '69'],
+])('%s does not guess at %s', (reader, cell) => {
+  expect(() => cells[reader](cell, 'header')).toThrow(RowError);
+});
+
+test('a header can give the unit', () => {
+  expect(cells.duration('450', 'Minutes')).toBe(450);
+  expect(cells.money('450', 'Montant (centimes)')).toBe(450);
+});
+
+test('what Jalon writes, in either language, reads back the same', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...LANGUAGES), fc.nat(20_000), (language, figure) => {
+      const format = formatFor(language);
+      const day = shiftDay('2000-01-01', figure);
+      expect(cells.day(format.date(day))).toBe(day);
+      expect(cells.day(format.pattern(day, 'EEEE d MMM yy'))).toBe(day);
+      expect(cells.month(format.month(day.slice(0, 7)))).toBe(day.slice(0, 7));
+      expect(cells.duration(format.duration(figure + 60), 'hours')).toBe(figure + 60);
+    }),
+  );
+});
