@@ -20,6 +20,13 @@ export function shiftDay(day: Day, days: number): Day {
   return shiftInstant(day, days * DAY_MS).slice(0, 10);
 }
 
+/** A month is `YYYY-MM`. */
+export function shiftMonth(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, 7);
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

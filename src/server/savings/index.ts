@@ -1,3 +1,21 @@
+import { agencySavingsRoutes, savingsRoutes } from '@shared/savings/routes';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { serveWorkerRecordReads } from '../workers/records';
+import { readSavings } from './account';
+import { putMovement, reverseMovement } from './movements';
+import { movements } from './tables';
 
-export const savingsDomain: Domain = {};
+export const savingsDomain: Domain = {
+  endpoints: [
+    serve(savingsRoutes.list, (ctx, { query }) => readSavings(ctx, query.cursor)),
+    serve(
+      agencySavingsRoutes.put,
+      async (ctx, { params, body }) => (await putMovement(ctx, params, body)).row,
+    ),
+    serve(agencySavingsRoutes.reverse, (ctx, { params, body }) =>
+      reverseMovement(ctx, params, body.reason),
+    ),
+    ...serveWorkerRecordReads(agencySavingsRoutes, movements, (_ctx, rows) => rows),
+  ],
+};

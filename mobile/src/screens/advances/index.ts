@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { AdvancesScreen } from './AdvancesScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,13 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const advances: Feature = {};
+export const advances: Feature = {
+  screens: {
+    Advances: {
+      component: AdvancesScreen,
+      path: 'advances',
+      title: 'advances.title',
+      access: 'worker',
+    },
+  },
+};

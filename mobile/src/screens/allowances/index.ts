@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { AllowancesScreen } from './AllowancesScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,13 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const allowances: Feature = {};
+export const allowances: Feature = {
+  screens: {
+    Allowances: {
+      component: AllowancesScreen,
+      path: 'allowances',
+      title: 'allowances.title',
+      access: 'worker',
+    },
+  },
+};

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { SavingsScreen } from './SavingsScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,13 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const savings: Feature = {};
+export const savings: Feature = {
+  screens: {
+    Savings: {
+      component: SavingsScreen,
+      path: 'savings',
+      title: 'savings.title',
+      access: 'worker',
+    },
+  },
+};

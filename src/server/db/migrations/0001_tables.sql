@@ -23,6 +23,20 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "advances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"ceiling_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"paid_on" date,
+	"decided_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "advances_within_ceiling" CHECK ("advances"."amount_cents" between 1 and "advances"."ceiling_cents")
+);
+--> statement-breakpoint
 CREATE TABLE "agency_keys" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -38,6 +52,19 @@ CREATE TABLE "events" (
 	"at" timestamp(3) with time zone NOT NULL,
 	"data" jsonb NOT NULL,
 	CONSTRAINT "events_position_unique" UNIQUE("position")
+);
+--> statement-breakpoint
+CREATE TABLE "allowances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"choice" text DEFAULT 'pending' NOT NULL,
+	"decided_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "applications" (
@@ -282,6 +309,22 @@ CREATE TABLE "salaries" (
 	"paid_on" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "savings_movements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"ref" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"minutes" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"label" text NOT NULL,
+	"origin" text NOT NULL,
+	"source_id" uuid,
+	"reversed_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "search_entries" (
 	"published" double precision NOT NULL,
 	"expires" double precision NOT NULL,
@@ -370,6 +413,9 @@ CREATE TABLE "workers" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advances" ADD CONSTRAINT "advances_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowances" ADD CONSTRAINT "allowances_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowances" ADD CONSTRAINT "allowances_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -392,6 +438,7 @@ ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_user_id_profiles_id_fk" 
 ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salaries" ADD CONSTRAINT "salaries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "savings_movements" ADD CONSTRAINT "savings_movements_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statements" ADD CONSTRAINT "statements_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statements" ADD CONSTRAINT "statements_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payslip_objections" ADD CONSTRAINT "payslip_objections_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -401,8 +448,13 @@ ALTER TABLE "vault_items" ADD CONSTRAINT "vault_items_contract_id_contracts_id_f
 ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_worker_ref_index" ON "profiles" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "advances_one_requested" ON "advances" USING btree ("worker_ref") WHERE "advances"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "advances_worker_ref_created_at_id_index" ON "advances" USING btree ("worker_ref","created_at","id");--> statement-breakpoint
+CREATE INDEX "advances_updated_at_id_index" ON "advances" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "allowances_worker_ref_ref_index" ON "allowances" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "allowances_updated_at_id_index" ON "allowances" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_profile_id_offer_id_index" ON "applications" USING btree ("profile_id","offer_id");--> statement-breakpoint
 CREATE INDEX "applications_profile_id_created_at_id_index" ON "applications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_updated_at_id_index" ON "applications" USING btree ("updated_at","id");--> statement-breakpoint
@@ -440,6 +492,10 @@ CREATE INDEX "proposals_worker_ref_respond_by_id_index" ON "proposals" USING btr
 CREATE UNIQUE INDEX "salaries_worker_ref_ref_index" ON "salaries" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "salaries_updated_at_id_index" ON "salaries" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "salaries_worker_ref_period_to_id_index" ON "salaries" USING btree ("worker_ref","period_to","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "savings_movements_worker_ref_ref_index" ON "savings_movements" USING btree ("worker_ref","ref");--> statement-breakpoint
+CREATE INDEX "savings_movements_updated_at_id_index" ON "savings_movements" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "savings_movements_source_id_index" ON "savings_movements" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "savings_movements_worker_ref_date_index" ON "savings_movements" USING btree ("worker_ref","date");--> statement-breakpoint
 CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys") WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "statements_worker_ref_ref_index" ON "statements" USING btree ("worker_ref","ref");--> statement-breakpoint

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Advance } from '@shared/advances/advance';
+import { advanceRoutes } from '@shared/advances/routes';
+import { Badge, Button, Card, Column, ConfirmDialog, Row, Text } from '../../components';
+import { useFormat, useWrite } from '../../hooks';
+
+const MOODS = {
+  requested: 'warning',
+  approved: 'info',
+  paid: 'success',
+  refused: 'danger',
+  cancelled: 'neutral',
+  deducted: 'neutral',
+} as const;
+
+export function AdvanceCard({ advance }: { advance: Advance }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, reason } = advance;
+  const stage = advance.deducted ? 'deducted' : status;
+  const decided = advance.paidOn ?? advance.decidedAt;
+  return (
+    <Card>
+      <Row spread wrap>
+        <Text variant="header">{format.money(advance.amountCents)}</Text>
+        <Badge mood={MOODS[stage]} label={t(`advances.status.${stage}`)} />
+      </Row>
+      <Column gap="none">
+        <Text variant="secondary">
+          {t('advances.dated.requested', { date: format.date(advance.createdAt) })}
+        </Text>
+        {decided && (
+          <Text variant="secondary">
+            {t(`advances.dated.${status}`, { date: format.date(decided) })}
+          </Text>
+        )}
+      </Column>
+      {reason && <Text>{t('advances.reason', { reason })}</Text>}
+      {status === 'requested' && <Cancellation key={advance.id} advance={advance} />}
+    </Card>
+  );
+}
+
+function Cancellation({ advance: { id, amountCents } }: { advance: Advance }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [asking, setAsking] = useState(false);
+  const cancel = useWrite(advanceRoutes.cancel, { about: id, done: t('advances.cancel.done') });
+  return (
+    <>
+      <Button
+        kind="outlined"
+        label={t('advances.cancel.action')}
+        busy={cancel.pending}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={t('advances.cancel.title')}
+        body={t('advances.cancel.body', { amount: format.money(amountCents) })}
+        confirm={t('advances.cancel.action')}
+        cancel={t('advances.cancel.keep')}
+        onConfirm={() => cancel.send({ params: { id } })}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkAdvance, type AdvanceBalance } from '@shared/advances/advance';
+import { advanceRoutes } from '@shared/advances/routes';
+import type { Refusal } from '@shared/api/refusal';
+import { parseEuros } from '@shared/money';
+import { Button, Sheet, TextField } from '../../components';
+import { useFormat, useWrite } from '../../hooks';
+
+interface Props {
+  visible: boolean;
+  balance: AdvanceBalance;
+  onClose(): void;
+}
+
+export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const amountCents = parseEuros(typed);
+
+  function type(text: string): void {
+    setTyped(text);
+    setError(undefined);
+  }
+
+  function showRefusal(refusal: Refusal | null): boolean {
+    if (refusal?.field !== 'amountCents') return false;
+    setError(refusal.worded(format));
+    return true;
+  }
+
+  const request = useWrite(advanceRoutes.request, {
+    done: t('advances.sent'),
+    onRefusal: showRefusal,
+    onSuccess() {
+      type('');
+      onClose();
+    },
+  });
+
+  function submit(): void {
+    if (amountCents === null) return setError(t('advances.unreadable'));
+    if (!showRefusal(checkAdvance(amountCents, balance))) request.send({ body: { amountCents } });
+  }
+
+  return (
+    <Sheet visible={visible} title={t('advances.ask')} onClose={onClose}>
+      <TextField
+        autoFocus
+        inputMode="decimal"
+        maxLength={20}
+        label={t('advances.amount')}
+        hint={t('advances.upTo', { amount: format.money(balance.availableCents) })}
+        error={error}
+        value={typed}
+        onChangeText={type}
+        onSubmitEditing={submit}
+      />
+      <Button
+        label={
+          amountCents
+            ? t('advances.sendAmount', { amount: format.money(amountCents) })
+            : t('advances.send')
+        }
+        busy={request.pending}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

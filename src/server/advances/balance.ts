@@ -1,0 +1,63 @@
+import { and, between, eq, exists, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { balanceOf, type AdvanceBalance } from '@shared/advances/advance';
+import { commonRefusals } from '@shared/api/refusals';
+import type { Context } from '../context';
+import { found } from '../db/rows';
+import { salaries } from '../salaries/tables';
+import { workers } from '../workers/tables';
+import { advances } from './tables';
+
+/**
+ * A salary summary deducts the advances that it names or, if it names none, those paid within its
+ * period. This is read from the summaries and never stored, so it follows their corrections, and
+ * does not depend on whether the payment or the summary was reported first.
+ */
+export const isDeducted: SQL<boolean> = exists(
+  new QueryBuilder()
+    .select({ id: salaries.id })
+    .from(salaries)
+    .where(
+      and(
+        eq(salaries.workerRef, advances.workerRef),
+        or(
+          sql`${advances.id} = any(${salaries.advanceIds})`,
+          and(
+            isNull(salaries.advanceIds),
+            between(advances.paidOn, salaries.periodFrom, salaries.periodTo),
+          ),
+        ),
+      ),
+    ),
+).mapWith(Boolean);
+
+export async function advanceBalance({ db }: Context, workerRef: string): Promise<AdvanceBalance> {
+  const open = and(inArray(advances.status, ['requested', 'approved', 'paid']), not(isDeducted));
+  const rows = await db
+    .select({
+      ceilingCents: workers.advanceCeilingCents,
+      advance: { status: advances.status, amountCents: advances.amountCents },
+    })
+    .from(workers)
+    .leftJoin(advances, and(eq(advances.workerRef, workers.workerRef), open))
+    .where(eq(workers.workerRef, workerRef));
+  return balanceOf(
+    found(rows).ceilingCents,
+    rows.flatMap(({ advance }) => advance ?? []),
+  );
+}
+
+/** A salary summary can only deduct advances that the agency has granted to that worker. */
+export async function checkDeductible(
+  { db }: Context,
+  workerRef: string,
+  advanceIds: string[],
+): Promise<void> {
+  if (advanceIds.length === 0) return;
+  const granted = and(
+    eq(advances.workerRef, workerRef),
+    inArray(advances.status, ['approved', 'paid']),
+  );
+  const count = await db.$count(advances, and(granted, inArray(advances.id, advanceIds)));
+  if (count !== new Set(advanceIds).size) throw commonRefusals.not_found().at('advanceIds');
+}

@@ -1,0 +1,48 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Advance } from '@shared/advances/advance';
+import type { advanceRoutes } from '@shared/advances/routes';
+import type { ChangesQuery } from '@shared/agency/routes';
+import type { Page } from '@shared/api/list';
+import type { RouteOutput } from '@shared/api/route';
+import type { Context } from '../context';
+import { readChanges, readPage } from '../db/page';
+import { found } from '../db/rows';
+import type { WorkerContext } from '../http/access';
+import { advanceBalance, isDeducted } from './balance';
+import { advances } from './tables';
+
+const COLUMNS = { ...getTableColumns(advances), deducted: isDeducted };
+
+/** With `workerRef`, it must be that worker's. */
+export async function readAdvance(
+  { db }: Context,
+  id: string,
+  workerRef?: string,
+): Promise<Advance> {
+  const owned = workerRef === undefined ? undefined : eq(advances.workerRef, workerRef);
+  return found(
+    await db
+      .select(COLUMNS)
+      .from(advances)
+      .where(and(eq(advances.id, id), owned)),
+  );
+}
+
+export async function listAdvances(
+  ctx: WorkerContext,
+  cursor: string | undefined,
+): Promise<RouteOutput<typeof advanceRoutes.list>> {
+  const [page, balance] = await Promise.all([
+    readPage(ctx.db.select(COLUMNS).from(advances).$dynamic(), {
+      where: eq(advances.workerRef, ctx.workerRef),
+      by: { createdAt: advances.createdAt, id: advances.id },
+      cursor,
+    }),
+    advanceBalance(ctx, ctx.workerRef),
+  ]);
+  return { ...page, balance };
+}
+
+export function listAdvanceChanges({ db }: Context, query: ChangesQuery): Promise<Page<Advance>> {
+  return readChanges(db.select(COLUMNS).from(advances).$dynamic(), advances, query);
+}

@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import { checkAdvance, type Advance } from '@shared/advances/advance';
+import { enforce } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
+import { recordEvent } from '../agency/events';
+import { only } from '../db/rows';
+import type { WorkerContext } from '../http/access';
+import { lockWorker } from '../workers/records';
+import { advanceBalance } from './balance';
+import { readAdvance } from './reads';
+import { advances } from './tables';
+
+export async function requestAdvance(ctx: WorkerContext, amountCents: number): Promise<Advance> {
+  const { db, workerRef, now } = ctx;
+  await lockWorker(ctx, workerRef);
+  const balance = await advanceBalance(ctx, workerRef);
+  enforce(checkAdvance(amountCents, balance));
+
+  const asked = { workerRef, amountCents, ceilingCents: balance.ceilingCents };
+  const advance = only(
+    await db
+      .insert(advances)
+      .values({ ...asked, status: 'requested', createdAt: now, updatedAt: now })
+      .returning(),
+  );
+  await recordEvent(ctx, 'advance.requested', { advanceId: advance.id, workerRef });
+  return { ...advance, deducted: false };
+}
+
+export async function cancelAdvance(ctx: WorkerContext, id: string): Promise<Advance> {
+  const { db, workerRef, now } = ctx;
+  await lockWorker(ctx, workerRef);
+  const advance = await readAdvance(ctx, id, workerRef);
+  if (advance.status === 'cancelled') return advance;
+  if (advance.status !== 'requested') throw commonRefusals.already_decided();
+
+  const changes = { status: 'cancelled', decidedAt: now, updatedAt: now } as const;
+  await db.update(advances).set(changes).where(eq(advances.id, id));
+  await recordEvent(ctx, 'advance.cancelled', { advanceId: id, workerRef });
+  return { ...advance, ...changes };
+}
