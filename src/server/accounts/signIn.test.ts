@@ -71,6 +71,14 @@ test('signing out revokes that token alone', async () => {
   expect((await tablet.fetch(accountRoutes.read)).status).toBe(200);
 });
 
+test('signing out everywhere revokes every token of that account alone', async () => {
+  const [phone, other] = [await server.signUp(), await server.signUp()];
+  const tablet = await server.signUp({ email: phone.email });
+  await phone.call(accountRoutes.signOutEverywhere);
+  const answers = await Promise.all([phone, tablet, other].map((one) => one.fetch(accountRoutes.read)));
+  expect(answers.map(({ status }) => status)).toEqual([401, 401, 200]);
+});
+
 test('a user cannot make themselves a worker', async () => {
   const { workerRef } = await server.signUpWorker();
   const user = await server.signUp();

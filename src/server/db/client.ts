@@ -51,3 +51,11 @@ export async function inTransaction<T>(
 export async function takeTurn(db: Database, name: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
+
+/** Like `takeTurn`, but gives false rather than wait. */
+export async function tryTurn(db: Database, name: string): Promise<boolean> {
+  const { rowCount } = await db.execute(
+    sql`select where pg_try_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+  return rowCount === 1;
+}

@@ -1,6 +1,7 @@
 import { and, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { offerSchema, type Offer } from '@shared/offers/offer';
+import { submitToAlerts } from '../alerts/matching';
 import { transact, type Context } from '../context';
 import { indexOffers, unindexOffers } from '../search/indexing';
 import type { PutOutcome } from '../workers/records';
@@ -57,6 +58,7 @@ export function writeOffers(
       tx.db,
       batch.filter(({ id }) => outcomes.has(id)),
     );
+    await submitToAlerts(tx, [...outcomes.keys()]);
     return batch.map(({ id }) => outcomes.get(id) ?? 'unchanged');
   });
 }

@@ -1,0 +1,105 @@
+import { readdir } from 'node:fs/promises';
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { accountRoutes } from '@shared/accounts/routes';
+import { agencyRoutes } from '@shared/agency/routes';
+import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
+import { assignmentRoutes } from '@shared/assignments/routes';
+import { addAlert } from '../../../test/support/alerts';
+import { addCv, uploadFile } from '../../../test/support/files';
+import { publishOffer } from '../../../test/support/offers';
+import { serverForSuite } from '../../../test/support/suite';
+import { putAssignment } from '../../../test/support/workers';
+import { transact } from '../context';
+import { storedAnswers } from '../idempotency/tables';
+import { queueMail } from '../mail/outbox';
+import { outbox } from '../mail/tables';
+import { linkAccount } from '../workers/linking';
+import { deleteAccount } from './deletion';
+
+const server = await serverForSuite();
+const headers = { 'idempotency-key': 'one' };
+
+/** Every row of every table, the job queue's included, and the stored answers decrypted. */
+async function dumpDatabase() {
+  const { db, keyring } = server.ctx();
+  const { rows } = await db.execute(sql`
+    select query_to_xml(format('table %I.%I', schemaname, tablename), false, true, '')::text as xml
+    from pg_tables where schemaname in ('public', 'pgboss')`);
+  const answers = await db.select().from(storedAnswers);
+  return [
+    ...rows.map(({ xml }) => xml),
+    ...answers.map(({ sealed, scope }) => keyring.open(sealed, scope)),
+  ].join('\n');
+}
+
+const filesOnDisk = async () =>
+  (await readdir(server.env.FILES_DIR, { recursive: true, withFileTypes: true })).filter((entry) =>
+    entry.isFile(),
+  );
+
+test('a deleted account leaves nothing personal in any table, job or event, and no file', async () => {
+  const details = { firstName: 'Zéphyrine', lastName: 'Kerbrat', phone: '06 39 98 77 66' };
+  const user = await server.signUp(details);
+  await user.call(accountRoutes.update, { body: { city: 'Plouzévédé' }, headers });
+  await addAlert(user, { name: 'Mon alerte à moi' });
+  const offer = await publishOffer(server);
+  const cv = await addCv(user, 'Parcours secret.pdf');
+  await uploadFile(user, 'document', undefined, 'Jamais joint.pdf');
+  const { id } = await user.call(applicationRoutes.create, {
+    body: { offerId: offer.id, cvId: cv.id, consent: true, message: 'Libre dès lundi' },
+    headers,
+  });
+  await server.agency.call(agencyApplicationRoutes.decide, {
+    params: { id },
+    body: { status: 'rejected', reason: 'Licence périmée' },
+    headers,
+  });
+  await server.settle();
+
+  const personal = [
+    ...Object.values(details),
+    user.email,
+    'Plouzévédé',
+    'Mon alerte à moi',
+    'Parcours secret',
+    'Jamais joint',
+    'Libre dès lundi',
+    'Licence périmée',
+  ];
+  const traces = (dump) => personal.filter((text) => dump.includes(text));
+  expect(traces(await dumpDatabase())).toEqual(personal);
+  expect(await filesOnDisk()).not.toEqual([]);
+
+  await user.call(accountRoutes.remove, { headers });
+  await server.settle();
+  expect(traces(await dumpDatabase())).toEqual([]);
+  expect(await server.db.$count(outbox)).toBe(0);
+  expect(await filesOnDisk()).toEqual([]);
+  expect((await user.fetch(accountRoutes.read)).status).toBe(401);
+  expect((await server.agency.call(agencyRoutes.events)).items.at(-1)).toMatchObject({
+    type: 'account.deleted',
+    data: { profileId: user.profile.id },
+  });
+});
+
+test('mail that has not left yet goes with the account', async () => {
+  const { email, profile } = await server.signUp();
+  await transact(server.ctx(), async (ctx) => {
+    await queueMail(ctx, { to: email, subject: 'Late', text: '' });
+    await deleteAccount(ctx, profile);
+  });
+  await server.settle();
+  expect(server.mails.filter(({ subject }) => subject === 'Late')).toEqual([]);
+});
+
+test('payroll records outlive the account, and come back with a new one', async () => {
+  const worker = await server.signUpWorker();
+  const { id } = await putAssignment(server, worker.workerRef);
+  await worker.call(accountRoutes.remove);
+
+  const again = await server.signUp({ email: worker.email });
+  expect(again.profile).toMatchObject({ role: 'candidate' });
+  await transact(server.ctx(), (ctx) => linkAccount(ctx, worker.workerRef, again.profile.id));
+  expect(await again.call(assignmentRoutes.read, { params: { id } })).toMatchObject({ id });
+});
