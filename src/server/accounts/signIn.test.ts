@@ -75,7 +75,9 @@ test('signing out everywhere revokes every token of that account alone', async (
   const [phone, other] = [await server.signUp(), await server.signUp()];
   const tablet = await server.signUp({ email: phone.email });
   await phone.call(accountRoutes.signOutEverywhere);
-  const answers = await Promise.all([phone, tablet, other].map((one) => one.fetch(accountRoutes.read)));
+  const answers = await Promise.all(
+    [phone, tablet, other].map((one) => one.fetch(accountRoutes.read)),
+  );
   expect(answers.map(({ status }) => status)).toEqual([401, 401, 200]);
 });
 

@@ -15,7 +15,11 @@ function isOwn({ profile }: AccountContext, id: string): SQL | undefined {
 }
 
 export function listAlerts({ db, profile }: AccountContext): Promise<AlertRow[]> {
-  return db.select().from(alerts).where(eq(alerts.profileId, profile.id)).orderBy(desc(alerts.number));
+  return db
+    .select()
+    .from(alerts)
+    .where(eq(alerts.profileId, profile.id))
+    .orderBy(desc(alerts.number));
 }
 
 export async function readAlert(ctx: AccountContext, id: string): Promise<AlertRow> {
@@ -47,7 +51,11 @@ export async function updateAlert(
   const own = await listAlerts(ctx);
   const before = found(own.filter((alert) => alert.id === id));
   const others = own.filter((alert) => alert !== before);
-  const changes = { ...body, ...placeIn(body), activeSince: before.active ? before.activeSince : now };
+  const changes = {
+    ...body,
+    ...placeIn(body),
+    activeSince: before.active ? before.activeSince : now,
+  };
   const after = { ...before, ...changes };
   enforce(checkCriteria(after) ?? checkRoom(after, others));
 

@@ -158,7 +158,9 @@ test('after days of downtime, two instances send one daily message between them'
   await server.settle();
   await twin.http.close();
   expect(await user.told()).toEqual(['Soudeur B · Lyon\nSoudeur A · Lyon']);
-  const mails = server.mails.filter(({ to, subject }) => to === user.email && /offers/.test(subject));
+  const mails = server.mails.filter(
+    ({ to, subject }) => to === user.email && /offers/.test(subject),
+  );
   expect(mails).toHaveLength(1);
 });
 

@@ -129,7 +129,9 @@ async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
 async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
   await db
     .insert(offerMatches)
-    .values([...arrivals].map(([offerId, { foundBy }]) => ({ offerId, alertNumbers: [...foundBy] })))
+    .values(
+      [...arrivals].map(([offerId, { foundBy }]) => ({ offerId, alertNumbers: [...foundBy] })),
+    )
     .onConflictDoUpdate({
       target: offerMatches.offerId,
       set: { alertNumbers: sql`excluded.alert_numbers` },

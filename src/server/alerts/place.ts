@@ -21,7 +21,11 @@ export function placeIn({
   if (!named) return { location: '', lat: null, lng: null };
   try {
     const commune = cityByCode(named) ?? resolveCity(named);
-    return { location: `${commune.name} (${commune.department})`, lat: commune.lat, lng: commune.lng };
+    return {
+      location: `${commune.name} (${commune.department})`,
+      lat: commune.lat,
+      lng: commune.lng,
+    };
   } catch (error) {
     throw error instanceof Refusal ? error.at(city ? 'city' : 'location') : error;
   }

@@ -5,7 +5,9 @@ import { alertInputSchema, alertSchema } from './alert';
 
 const changesSchema = alertInputSchema
   .extend({
-    city: text(100).describe('An INSEE code. With no `lat` and `lng`, it or `location` is looked up.'),
+    city: text(100).describe(
+      'An INSEE code. With no `lat` and `lng`, it or `location` is looked up.',
+    ),
   })
   .partial();
 

@@ -54,6 +54,44 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_position_unique" UNIQUE("position")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_finds" (
+	"alert_id" uuid NOT NULL,
+	"offer_ids" text[] NOT NULL,
+	"found_at" timestamp(3) with time zone NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "alerts_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"keywords" text NOT NULL,
+	"location" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"radius_km" integer NOT NULL,
+	"contract_types" text[] NOT NULL,
+	"sectors" text[] NOT NULL,
+	"working_time" text,
+	"frequency" text NOT NULL,
+	"active" boolean NOT NULL,
+	"active_since" timestamp(3) with time zone NOT NULL,
+	"last_sent_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "alerts_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "offer_matches" (
+	"offer_id" text PRIMARY KEY NOT NULL,
+	"alert_numbers" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers_to_match" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "offers_to_match_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"offer_id" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"worker_ref" text NOT NULL,
@@ -414,6 +452,8 @@ CREATE TABLE "workers" (
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advances" ADD CONSTRAINT "advances_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_finds" ADD CONSTRAINT "alert_finds_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowances" ADD CONSTRAINT "allowances_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowances" ADD CONSTRAINT "allowances_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -453,6 +493,9 @@ CREATE INDEX "advances_worker_ref_created_at_id_index" ON "advances" USING btree
 CREATE INDEX "advances_updated_at_id_index" ON "advances" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
+CREATE INDEX "alert_finds_alert_id_index" ON "alert_finds" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "alert_finds_due_at_index" ON "alert_finds" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "alerts_profile_id_index" ON "alerts" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "allowances_worker_ref_ref_index" ON "allowances" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "allowances_updated_at_id_index" ON "allowances" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_profile_id_offer_id_index" ON "applications" USING btree ("profile_id","offer_id");--> statement-breakpoint
