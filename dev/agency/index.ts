@@ -1,3 +1,4 @@
 import type { Desk } from './desk';
+import { offersDesk } from './offers';
 
-export const DESKS: Desk[] = [];
+export const DESKS: Desk[] = [offersDesk];

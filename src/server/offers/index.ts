@@ -7,6 +7,7 @@ import {
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { addOfferCommands } from './import/command';
 import { readOffer, readOpenOffer } from './offers';
 import { offerFrom } from './posting';
 import { listSavedOffers, savedOfferIds, saveOffer, unsaveOffer } from './saved';
@@ -35,6 +36,7 @@ export const offersDomain: Domain = {
       readChanges(db.select().from(offers).$dynamic(), offers, query),
     ),
   ],
+  commands: addOfferCommands,
   personalData: async (ctx) => ({
     savedOffers: (await listSavedOffers(ctx, { size: MAX_SAVED_OFFERS })).items,
   }),
