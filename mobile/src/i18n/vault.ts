@@ -3,7 +3,6 @@ import { defineTexts } from './texts';
 export const vault = defineTexts({
   en: {
     title: 'Vault',
-    document: 'Document',
     lock: {
       prompt: 'Unlock your vault',
       title: 'Your vault is locked',
@@ -28,11 +27,12 @@ export const vault = defineTexts({
     },
     noMatch: { title: 'No such document', action: 'Show the whole vault' },
     noPayslip: {
-      title: 'No payslip for {{month}} yet',
+      title: 'No payslip for this month yet',
       body: 'You will be told as soon as the agency sends it.',
     },
     objection: {
       title: 'Paper payslips',
+      short: 'On paper',
       body: 'You may object to electronic payslips at any time. Your agency is told, and has three months at most to switch to paper. What is in your vault stays there.',
       toggle: 'I want my payslips on paper',
       since: 'Agency told on {{date}}',
@@ -41,7 +41,6 @@ export const vault = defineTexts({
   },
   fr: {
     title: 'Coffre',
-    document: 'Document',
     lock: {
       prompt: 'Déverrouillez votre coffre',
       title: 'Votre coffre est verrouillé',
@@ -66,11 +65,12 @@ export const vault = defineTexts({
     },
     noMatch: { title: 'Aucun document de ce type', action: 'Voir tout le coffre' },
     noPayslip: {
-      title: 'Pas encore de bulletin pour {{month}}',
+      title: 'Pas encore de bulletin pour ce mois',
       body: 'Vous recevrez un message dès que l’agence l’aura déposé.',
     },
     objection: {
       title: 'Bulletins sur papier',
+      short: 'Sur papier',
       body: 'Vous pouvez vous opposer à tout moment au bulletin électronique. Votre agence est prévenue et a trois mois au plus pour passer au papier. Ce qui est dans votre coffre y reste.',
       toggle: 'Je veux mes bulletins sur papier',
       since: 'Agence prévenue le {{date}}',

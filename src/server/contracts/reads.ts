@@ -1,9 +1,7 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
-import type { RouteOutput } from '@shared/api/route';
-import type { Contract } from '@shared/contracts/contract';
+import type { ComparedContract, Contract } from '@shared/contracts/contract';
 import { differencesBetween } from '@shared/contracts/differences';
-import type { contractRoutes } from '@shared/contracts/routes';
 import { assignments, type AssignmentRow } from '../assignments/tables';
 import type { Context } from '../context';
 import { readPage } from '../db/page';
@@ -53,10 +51,7 @@ export async function listMyContracts(
   return { ...page, items: await withAssignments(ctx, page.items) };
 }
 
-export async function readMyContract(
-  ctx: WorkerContext,
-  id: string,
-): Promise<RouteOutput<typeof contractRoutes.read>> {
+export async function readMyContract(ctx: WorkerContext, id: string): Promise<ComparedContract> {
   const contract = await myContract(ctx, id);
   const { workerRef, proposalRef: ref } = contract.assignment;
   const [proposal] = ref

@@ -5,6 +5,7 @@ import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { serveWorkerRecordReads } from '../workers/records';
 import { agencyPdfHash } from './agencyPdf';
+import { archiveYear } from './archive';
 import { putVaultItem } from './deposit';
 import { listVault, myVaultItem, wholeVault } from './items';
 import { readObjection, setObjection } from './objection';
@@ -15,6 +16,7 @@ export const vaultDomain: Domain = {
   endpoints: [
     serve(vaultRoutes.list, listVault),
     serve(vaultRoutes.read, (ctx, { params }) => myVaultItem(ctx, params.id)),
+    serve(vaultRoutes.archive, (ctx, { params }) => archiveYear(ctx, params.year)),
     serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
     serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),
     serve(agencyVaultRoutes.put, async (ctx, { params, body }) => {

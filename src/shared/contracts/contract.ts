@@ -3,6 +3,7 @@ import { centsField, dayField, idField, instantField, line, refField } from '../
 import type { Refusal } from '../api/refusal';
 import { storageKeyField } from '../files/file';
 import { workerRecordSchema } from '../workers/recordRoutes';
+import { differenceSchema } from './differences';
 import { contractRefusals } from './refusals';
 
 export const CONTRACT_STATUSES = ['toSign', 'signed', 'withdrawn'] as const;
@@ -36,6 +37,11 @@ export const contractSchema = workerRecordSchema.extend({
   certificateKey: storageKeyField.nullable(),
 });
 export type Contract = z.infer<typeof contractSchema>;
+
+export const comparedContractSchema = contractSchema.extend({
+  differences: z.array(differenceSchema),
+});
+export type ComparedContract = z.infer<typeof comparedContractSchema>;
 
 export function checkUnsigned({ status }: Pick<Contract, 'status'>): Refusal | null {
   return status === 'toSign' ? null : contractRefusals[`contract_${status}`]();

@@ -4,8 +4,7 @@ import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { codeField, sentCodeSchema } from '../codes/code';
 import { workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
-import { contractInputSchema, contractSchema } from './contract';
-import { differenceSchema } from './differences';
+import { comparedContractSchema, contractInputSchema, contractSchema } from './contract';
 
 export const contractRoutes = defineRoutes({
   list: {
@@ -22,7 +21,7 @@ export const contractRoutes = defineRoutes({
     access: 'worker',
     summary: 'Read a contract, and how it differs from the proposal that I accepted',
     params: idParams,
-    output: contractSchema.extend({ differences: z.array(differenceSchema) }),
+    output: comparedContractSchema,
   },
   open: {
     method: 'POST',

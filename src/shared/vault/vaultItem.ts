@@ -53,3 +53,7 @@ export function vaultFileName(
 ): string {
   return fileNameFor(`${period} ${VAULT_KIND_NAMES[kind][language]} ${title ?? ''}`, MIMES.pdf);
 }
+
+export function archiveFileName(year: string): string {
+  return `Jalon ${year}.zip`;
+}

@@ -7,8 +7,10 @@ import { useTheme } from '../../theme';
 import { OpenFile, type ViewerOptions } from './OpenFile';
 import { useStoredBytes } from './useStoredBytes';
 
+export type ViewedFile = Omit<StoredFile, 'sizeBytes'>;
+
 interface Props extends ViewerOptions {
-  file: Omit<StoredFile, 'sizeBytes'>;
+  file: ViewedFile;
 }
 
 /**

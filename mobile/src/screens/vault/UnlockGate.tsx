@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../../components';
 import { useServices } from '../../services';
@@ -50,4 +50,16 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
       />
     </Screen>
   );
+}
+
+export function behindUnlock<Props extends object>(
+  Content: ComponentType<Props>,
+): ComponentType<Props> {
+  return function Locked(props: Props): ReactNode {
+    return (
+      <UnlockGate>
+        <Content {...props} />
+      </UnlockGate>
+    );
+  };
 }

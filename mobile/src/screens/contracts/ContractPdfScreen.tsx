@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { contractRoutes } from '@shared/contracts/routes';
+import { MIMES } from '@shared/files/file';
+import { fileNameFor } from '@shared/files/names';
+import { EmptyState, Screen, Unavailable } from '../../components';
+import { useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { FileViewer } from '../files/FileViewer';
+import { UnlockGate } from '../vault/UnlockGate';
+import { Signing } from './Signing';
+
+export function ContractPdfScreen({ route, navigation }: ScreenProps<'ContractPdf'>): ReactNode {
+  const { t } = useTranslation();
+  const params = { id: route.params.id };
+  const read = useRead(contractRoutes.read, { params });
+  const contract = read.data;
+
+  if (!contract) {
+    return (
+      <Screen>
+        <Unavailable read={read} />
+      </Screen>
+    );
+  }
+  if (contract.status === 'withdrawn') {
+    const action = { label: t('contracts.seeAll'), onPress: () => navigation.popTo('Contracts') };
+    return (
+      <Screen>
+        <EmptyState
+          icon="close-circle"
+          title={t('contracts.status.withdrawn')}
+          body={t('contracts.withdrawn')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  const fileName = fileNameFor(`${t('contracts.one')} ${contract.assignment.client}`, MIMES.pdf);
+  const file = { storageKey: contract.pdfKey, fileName, mime: MIMES.pdf };
+  if (contract.status === 'toSign')
+    return (
+      <Signing
+        contract={contract}
+        file={file}
+        onSigned={() => navigation.popTo('Contract', params)}
+      />
+    );
+  return (
+    <UnlockGate>
+      <FileViewer file={file} />
+    </UnlockGate>
+  );
+}

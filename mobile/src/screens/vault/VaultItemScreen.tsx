@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { vaultRoutes } from '@shared/vault/routes';
+import { Screen, Unavailable } from '../../components';
+import { seenInList, useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { VaultFile } from './VaultFile';
+
+export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode {
+  const { id } = route.params;
+  const read = useRead(
+    vaultRoutes.read,
+    { params: { id } },
+    { seed: seenInList(vaultRoutes.list, id), keep: false },
+  );
+  if (read.data) return <VaultFile item={read.data} />;
+  return (
+    <Screen>
+      <Unavailable read={read} />
+    </Screen>
+  );
+}
