@@ -1,3 +1,21 @@
+import { documentSchema } from '@shared/documents/document';
+import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { decideDocument, listChangedDocuments, readDocument } from './agency';
+import { addDocument, listDocuments, removeDocument, setExpiry } from './documents';
+import { expiryJob } from './expiry';
 
-export const documentsDomain: Domain = {};
+export const documentsDomain: Domain = {
+  endpoints: [
+    serve(documentRoutes.list, async (ctx) => ({ items: await listDocuments(ctx), nextCursor: null })),
+    serve(documentRoutes.create, addDocument),
+    serve(documentRoutes.update, setExpiry),
+    serve(documentRoutes.remove, removeDocument),
+    serve(agencyDocumentRoutes.list, listChangedDocuments),
+    serve(agencyDocumentRoutes.read, readDocument),
+    serve(agencyDocumentRoutes.decide, decideDocument),
+  ],
+  jobs: [expiryJob],
+  personalData: async (ctx) => ({ documents: documentSchema.array().parse(await listDocuments(ctx)) }),
+};

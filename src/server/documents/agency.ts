@@ -1,0 +1,58 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { ChangesQuery } from '@shared/agency/routes';
+import type { Page } from '@shared/api/list';
+import { enforce } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
+import type { ParsedInput, RouteOutput } from '@shared/api/route';
+import type { agencyDocumentRoutes } from '@shared/documents/routes';
+import { asOf, checkDecision } from '@shared/documents/rules';
+import { profiles } from '../accounts/tables';
+import type { Context } from '../context';
+import { mapPage, readChanges } from '../db/page';
+import { found } from '../db/rows';
+import { notify } from '../notifications/notify';
+import { changeDocument } from './documents';
+import { documentNotice } from './notices';
+import { documents } from './tables';
+
+type AgencyDocument = RouteOutput<typeof agencyDocumentRoutes.read>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function withOwners({ db }: Context) {
+  const { email, firstName, lastName, workerRef } = profiles;
+  return db
+    .select({ ...getTableColumns(documents), owner: { email, firstName, lastName, workerRef } })
+    .from(documents)
+    .innerJoin(profiles, eq(profiles.id, documents.profileId))
+    .$dynamic();
+}
+
+export async function listChangedDocuments(
+  ctx: Context,
+  { query }: { query: ChangesQuery },
+): Promise<Page<AgencyDocument>> {
+  return mapPage(await readChanges(withOwners(ctx), documents, query), (row) => asOf(row, ctx.now));
+}
+
+export async function readDocument(
+  ctx: Context,
+  { params }: ParsedInput<typeof agencyDocumentRoutes.read>,
+): Promise<AgencyDocument> {
+  return asOf(found(await withOwners(ctx).where(eq(documents.id, params.id))), ctx.now);
+}
+
+export async function decideDocument(
+  ctx: Context,
+  { params, body: { status, reason } }: ParsedInput<typeof agencyDocumentRoutes.decide>,
+): Promise<AgencyDocument> {
+  const locked = withOwners(ctx).where(eq(documents.id, params.id)).for('update', { of: documents });
+  const document = asOf(found(await locked), ctx.now);
+  if (document.status === status) return document;
+
+  enforce(checkDecision(document.status));
+  if (status === 'rejected' && !reason) throw commonRefusals.required().at('reason');
+  const rejectReason = status === 'rejected' ? reason : null;
+  const row = await changeDocument(ctx, document.id, { status, rejectReason });
+  await notify(ctx, { profileId: row.profileId }, documentNotice(status, row));
+  return { ...document, ...row };
+}

@@ -1,0 +1,107 @@
+import { and, eq } from 'drizzle-orm';
+import { enforce } from '@shared/api/refusal';
+import type { ParsedInput } from '@shared/api/route';
+import type { documentRoutes } from '@shared/documents/routes';
+import { asOf, checkSlot, isSameSlot, prolongs } from '@shared/documents/rules';
+import { lockProfile } from '../accounts/profiles';
+import { recordEvent } from '../agency/events';
+import type { Context } from '../context';
+import { found, only } from '../db/rows';
+import { attachUpload, removeUpload } from '../files/attach';
+import type { AccountContext } from '../http/access';
+import { documents, type DocumentRow } from './tables';
+
+export async function listDocuments({ db, profile, now }: AccountContext): Promise<DocumentRow[]> {
+  const rows = await db
+    .select()
+    .from(documents)
+    .where(eq(documents.profileId, profile.id))
+    .orderBy(documents.type, documents.label);
+  return rows.map((row) => asOf(row, now));
+}
+
+export async function addDocument(
+  ctx: AccountContext,
+  { body }: ParsedInput<typeof documentRoutes.create>,
+): Promise<DocumentRow> {
+  const { db, profile, now } = ctx;
+  await lockProfile(ctx, profile.id);
+  const file = await attachUpload(
+    ctx,
+    { storageKey: body.storageKey, field: 'storageKey', purpose: 'document' },
+    { agencyMayRead: true },
+  );
+  const mine = await listDocuments(ctx);
+  const made = mine.find(({ storageKey }) => storageKey === file.storageKey);
+  if (made) return made;
+
+  enforce(checkSlot(body, mine));
+  const replaced = mine.find((other) => isSameSlot(other, body));
+  if (replaced) await dropDocument(ctx, replaced, 'replaced');
+
+  const fresh = { profileId: profile.id, status: 'uploaded', createdAt: now, updatedAt: now } as const;
+  const row = only(await db.insert(documents).values({ ...file, ...body, ...fresh }).returning());
+  await recordDocumentEvent(ctx, 'uploaded', row);
+  return asOf(row, now);
+}
+
+export async function setExpiry(
+  ctx: AccountContext,
+  { params, body: { expiresOn } }: ParsedInput<typeof documentRoutes.update>,
+): Promise<DocumentRow> {
+  const before = await lockOwnDocument(ctx, params.id);
+  if (before.expiresOn === expiresOn) return asOf(before, ctx.now);
+
+  const row = await changeDocument(ctx, before.id, {
+    expiresOn,
+    remindedAt: null,
+    ...(prolongs(before.expiresOn, expiresOn) && { status: 'uploaded', rejectReason: null }),
+  });
+  await recordDocumentEvent(ctx, 'updated', row);
+  return asOf(row, ctx.now);
+}
+
+export async function removeDocument(
+  ctx: AccountContext,
+  { params }: ParsedInput<typeof documentRoutes.remove>,
+): Promise<void> {
+  await dropDocument(ctx, await lockOwnDocument(ctx, params.id), 'deleted');
+}
+
+export async function changeDocument(
+  { db, now }: Context,
+  id: string,
+  changes: Partial<DocumentRow>,
+): Promise<DocumentRow> {
+  return only(
+    await db
+      .update(documents)
+      .set({ ...changes, updatedAt: now })
+      .where(eq(documents.id, id))
+      .returning(),
+  );
+}
+
+export function recordDocumentEvent(
+  ctx: Context,
+  what: 'uploaded' | 'updated' | 'replaced' | 'deleted' | 'expired',
+  { id, profileId }: DocumentRow,
+): Promise<void> {
+  return recordEvent(ctx, `document.${what}`, { documentId: id, profileId });
+}
+
+async function lockOwnDocument(ctx: AccountContext, id: string): Promise<DocumentRow> {
+  await lockProfile(ctx, ctx.profile.id);
+  const own = and(eq(documents.id, id), eq(documents.profileId, ctx.profile.id));
+  return found(await ctx.db.select().from(documents).where(own).for('update'));
+}
+
+async function dropDocument(
+  ctx: AccountContext,
+  row: DocumentRow,
+  why: 'replaced' | 'deleted',
+): Promise<void> {
+  await ctx.db.delete(documents).where(eq(documents.id, row.id));
+  await removeUpload(ctx, row.storageKey);
+  await recordDocumentEvent(ctx, why, row);
+}

@@ -1,0 +1,53 @@
+import { decisionRoutes } from '../agency/routes';
+import { dayField, idField, idParams } from '../api/fields';
+import { pageOf } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { profileSchema } from '../accounts/profile';
+import { storageKeyField } from '../files/file';
+import { documentSchema, slotSchema } from './document';
+
+export const documentRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/documents',
+    access: 'account',
+    summary: 'List my documents',
+    output: pageOf(documentSchema),
+  },
+  create: {
+    method: 'POST',
+    path: '/v1/documents',
+    access: 'account',
+    summary: 'Put an upload in a slot, as a new document that replaces the one there',
+    body: slotSchema.extend({
+      storageKey: storageKeyField,
+      expiresOn: dayField.nullable().default(null),
+    }),
+    output: documentSchema,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/v1/documents/:id',
+    access: 'account',
+    summary: 'Set the expiry date. Putting it off sends the document back for checking',
+    params: idParams,
+    body: documentSchema.pick({ expiresOn: true }),
+    output: documentSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/v1/documents/:id',
+    access: 'account',
+    summary: 'Delete a document and its file',
+    params: idParams,
+  },
+});
+
+export const agencyDocumentRoutes = decisionRoutes(
+  'documents',
+  ['validated', 'rejected'],
+  documentSchema.extend({
+    profileId: idField,
+    owner: profileSchema.pick({ email: true, firstName: true, lastName: true, workerRef: true }),
+  }),
+);
