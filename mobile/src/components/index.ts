@@ -15,6 +15,7 @@ export * from './ListScreen';
 export * from './MenuRow';
 export * from './OptionRow';
 export * from './PlaceMap';
+export * from './ProgressBar';
 export * from './ReadStates';
 export * from './Screen';
 export * from './SearchBox';

@@ -7,6 +7,7 @@ import {
 import { useMemo } from 'react';
 import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import { asRefusal, call, networkRefusals } from '../data/api';
 import { keyOf, queryClient } from '../data/cache';
@@ -92,6 +93,15 @@ export function seenInList<R extends Route>(list: R, id: string): () => ItemOf<R
       .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
       .flatMap((page) => page.items)
       .find((item) => item.id === id);
+}
+
+/** One record of a list that comes whole. It is gone once the list no longer holds it. */
+export function itemOf<Item extends { id: string }>(
+  list: Read<Page<Item>>,
+  id: string,
+): Read<Item> {
+  const data = list.data?.items.find((item) => item.id === id);
+  return { ...list, data, error: list.data && !data ? commonRefusals.not_found() : list.error };
 }
 
 function useSharedOptions(

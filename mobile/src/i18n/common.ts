@@ -18,6 +18,7 @@ export const common = defineTexts({
     offlineBanner: 'Offline. This is what you last saw.',
     staleBanner: 'This could not be refreshed. Pull down to try again.',
     offline: { title: 'No connection', body: 'This will load by itself when the signal is back.' },
+    findSettings: 'Open your phone’s settings, then Jalon.',
     failed: 'This could not be loaded',
     gone: { title: 'No longer available', body: 'It may have expired or been removed.' },
     crash: {
@@ -52,6 +53,7 @@ export const common = defineTexts({
       title: 'Pas de connexion',
       body: 'Le chargement reprendra dès le retour du réseau.',
     },
+    findSettings: 'Ouvrez les réglages du téléphone, puis Jalon.',
     failed: 'Chargement impossible',
     gone: { title: 'Plus disponible', body: 'Cet élément a peut-être expiré ou été retiré.' },
     crash: {

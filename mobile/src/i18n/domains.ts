@@ -21,6 +21,7 @@ export { salaries } from './salaries';
 export { savings } from './savings';
 export { search } from './search';
 export { statements } from './statements';
+export { uploads } from './uploads';
 export { vault } from './vault';
 export { viewer } from './viewer';
 export { workers } from './workers';

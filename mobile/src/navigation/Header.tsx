@@ -13,7 +13,7 @@ interface Props {
   icon?: IconName;
   onBack?(): void;
   /** What the screen gave as `headerRight`. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Header({ title, icon, onBack, children }: Props): ReactNode {

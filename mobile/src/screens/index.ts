@@ -19,5 +19,6 @@ export { salaries } from './salaries';
 export { savings } from './savings';
 export { search } from './search';
 export { statements } from './statements';
+export { uploads } from './uploads';
 export { vault } from './vault';
 export { workers } from './workers';

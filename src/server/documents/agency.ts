@@ -45,7 +45,9 @@ export async function decideDocument(
   ctx: Context,
   { params, body: { status, reason } }: ParsedInput<typeof agencyDocumentRoutes.decide>,
 ): Promise<AgencyDocument> {
-  const locked = withOwners(ctx).where(eq(documents.id, params.id)).for('update', { of: documents });
+  const locked = withOwners(ctx)
+    .where(eq(documents.id, params.id))
+    .for('update', { of: documents });
   const document = asOf(found(await locked), ctx.now);
   if (document.status === status) return document;
 

@@ -39,8 +39,18 @@ export async function addDocument(
   const replaced = mine.find((other) => isSameSlot(other, body));
   if (replaced) await dropDocument(ctx, replaced, 'replaced');
 
-  const fresh = { profileId: profile.id, status: 'uploaded', createdAt: now, updatedAt: now } as const;
-  const row = only(await db.insert(documents).values({ ...file, ...body, ...fresh }).returning());
+  const fresh = {
+    profileId: profile.id,
+    status: 'uploaded',
+    createdAt: now,
+    updatedAt: now,
+  } as const;
+  const row = only(
+    await db
+      .insert(documents)
+      .values({ ...file, ...body, ...fresh })
+      .returning(),
+  );
   await recordDocumentEvent(ctx, 'uploaded', row);
   return asOf(row, now);
 }

@@ -16,8 +16,15 @@ export const expiryJob: Job = {
   async run(ctx) {
     const { now } = ctx;
     const { expiresOn, remindedAt, status } = documents;
-    await announce(ctx, 'expired', lt(expiresOn, agencyDay(now)), { status: 'expired', updatedAt: now });
-    const due = and(lte(expiresOn, renewalHorizon(now)), isNull(remindedAt), ne(status, 'rejected'));
+    await announce(ctx, 'expired', lt(expiresOn, agencyDay(now)), {
+      status: 'expired',
+      updatedAt: now,
+    });
+    const due = and(
+      lte(expiresOn, renewalHorizon(now)),
+      isNull(remindedAt),
+      ne(status, 'rejected'),
+    );
     await announce(ctx, 'expiring', due, { remindedAt: now });
   },
 };
@@ -36,7 +43,11 @@ async function announce(
       .where(and(ne(documents.status, 'expired'), where))
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true });
-    const rows = await tx.db.update(documents).set(mark).where(inArray(documents.id, batch)).returning();
+    const rows = await tx.db
+      .update(documents)
+      .set(mark)
+      .where(inArray(documents.id, batch))
+      .returning();
     for (const row of rows) {
       await notify(tx, { profileId: row.profileId }, documentNotice(news, row));
       if (news === 'expired') await recordDocumentEvent(tx, news, row);

@@ -8,7 +8,10 @@ import { expiryJob } from './expiry';
 
 export const documentsDomain: Domain = {
   endpoints: [
-    serve(documentRoutes.list, async (ctx) => ({ items: await listDocuments(ctx), nextCursor: null })),
+    serve(documentRoutes.list, async (ctx) => ({
+      items: await listDocuments(ctx),
+      nextCursor: null,
+    })),
     serve(documentRoutes.create, addDocument),
     serve(documentRoutes.update, setExpiry),
     serve(documentRoutes.remove, removeDocument),
@@ -17,5 +20,7 @@ export const documentsDomain: Domain = {
     serve(agencyDocumentRoutes.decide, decideDocument),
   ],
   jobs: [expiryJob],
-  personalData: async (ctx) => ({ documents: documentSchema.array().parse(await listDocuments(ctx)) }),
+  personalData: async (ctx) => ({
+    documents: documentSchema.array().parse(await listDocuments(ctx)),
+  }),
 };

@@ -1,7 +1,7 @@
 import { slotName } from '@shared/documents/document';
 import type { Translated } from '@shared/language';
+import type { Wording } from '@shared/notifications/notification';
 import type { Notice } from '../notifications/notify';
-import type { Wording } from '../notifications/tables';
 import type { DocumentRow } from './tables';
 
 type News = 'validated' | 'rejected' | 'expiring' | 'expired';
@@ -13,7 +13,10 @@ const WORDINGS: Record<News, (name: string, date: string) => Translated<Wording>
     en: { title: `Document validated: ${name}`, body: 'Your agency has checked it.' },
   }),
   rejected: (name) => ({
-    fr: { title: `Document refusé\u00a0: ${name}`, body: 'Consultez le motif et envoyez-en un autre.' },
+    fr: {
+      title: `Document refusé\u00a0: ${name}`,
+      body: 'Consultez le motif et envoyez-en un autre.',
+    },
     en: { title: `Document rejected: ${name}`, body: 'See why, and send another.' },
   }),
   expiring: (name, date) => ({
@@ -31,6 +34,9 @@ export function documentNotice(news: News, document: DocumentRow): Notice {
     topic: 'documents',
     link: 'documents',
     wording: ({ language, date }) =>
-      WORDINGS[news](slotName(document, language), document.expiresOn ? date(document.expiresOn) : ''),
+      WORDINGS[news](
+        slotName(document, language),
+        document.expiresOn ? date(document.expiresOn) : '',
+      ),
   };
 }

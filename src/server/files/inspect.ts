@@ -22,7 +22,9 @@ export async function inspect(content: Buffer, purpose: FilePurpose): Promise<In
       const found = type?.ext.toUpperCase() ?? null;
       throw fileRefusals.file_type_refused({ found, word: accepted.includes(MIMES.doc) });
     }
-    return type.mime.startsWith('image/') ? await cleanPhoto(content) : { mime: type.mime, content };
+    return type.mime.startsWith('image/')
+      ? await cleanPhoto(content)
+      : { mime: type.mime, content };
   } catch (error) {
     throw error instanceof Refusal ? error : fileRefusals.file_damaged();
   }

@@ -35,7 +35,9 @@ export async function cleanPhoto(content: Buffer): Promise<Inspected> {
   if (width * height > megapixels * 1e6) throw fileRefusals.photo_too_large({ megapixels });
 
   const photo =
-    format === 'heif' ? await decodeHeic(content) : sharp(content, { autoOrient: true, failOn: 'error' });
+    format === 'heif'
+      ? await decodeHeic(content)
+      : sharp(content, { autoOrient: true, failOn: 'error' });
   photo.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
   return format === 'png'
     ? { mime: MIMES.png, content: await photo.png({ adaptiveFiltering: true }).toBuffer() }

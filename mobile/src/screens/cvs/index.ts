@@ -1,10 +1,23 @@
 import type { Feature } from '../../navigation/feature';
+import { CvFileScreen } from './CvFileScreen';
+import { CvsScreen } from './CvsScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
     Cvs: undefined;
+    CvFile: { id: string };
     CvBuilder: undefined;
   }
 }
 
-export const cvs: Feature = {};
+export const cvs: Feature = {
+  screens: {
+    Cvs: { component: CvsScreen, path: 'cvs', title: 'cvs.title', access: 'account' },
+    CvFile: {
+      component: CvFileScreen,
+      path: 'cvs/:id/file',
+      title: 'cvs.title',
+      access: 'account',
+    },
+  },
+};

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bar } from 'react-native-progress';
 import type { StoredFile } from '@shared/files/file';
-import { EmptyState, Screen, Unavailable } from '../../components';
-import { useTheme } from '../../theme';
+import { EmptyState, ProgressBar, Screen, Unavailable } from '../../components';
 import { OpenFile, type ViewerOptions } from './OpenFile';
 import { useStoredBytes } from './useStoredBytes';
 
@@ -30,7 +28,6 @@ export function FileViewer(props: Props): ReactNode {
 
 function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
   const download = useStoredBytes(file.storageKey);
 
   if ('bytes' in download)
@@ -52,13 +49,7 @@ function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): Re
   return (
     <Screen>
       <EmptyState icon="document-text" title={t('viewer.loading')} />
-      <Bar
-        progress={download.progress}
-        width={null}
-        borderWidth={0}
-        color={theme.accent}
-        unfilledColor={theme.border}
-      />
+      <ProgressBar label={t('viewer.loading')} progress={download.progress} />
     </Screen>
   );
 }

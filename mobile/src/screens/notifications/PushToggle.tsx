@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button, Callout, SwitchRow } from '../../components';
+import { openPhoneSettings } from '../../lib/phoneSettings';
 import type { PushService } from '../../services/push';
 import { usePushChoice } from './pushChoice';
 
@@ -24,7 +24,7 @@ export function PushToggle({ push }: { push: PushService }): ReactNode {
           <Button
             kind="outlined"
             label={t('notifications.settings.openSettings')}
-            onPress={() => Linking.openSettings()}
+            onPress={openPhoneSettings}
           />
         </Callout>
       )}

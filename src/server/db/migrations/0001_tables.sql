@@ -199,6 +199,23 @@ CREATE TABLE "cvs" (
 	"uploaded_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"label" text,
+	"storage_key" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"expires_on" date,
+	"status" text NOT NULL,
+	"reject_reason" text,
+	"reminded_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"storage_key" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid,
@@ -466,6 +483,8 @@ ALTER TABLE "contracts" ADD CONSTRAINT "contracts_pdf_key_files_storage_key_fk" 
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_certificate_key_files_storage_key_fk" FOREIGN KEY ("certificate_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_uploads" ADD CONSTRAINT "removed_uploads_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -516,6 +535,10 @@ CREATE INDEX "contracts_certificate_key_index" ON "contracts" USING btree ("cert
 CREATE INDEX "cvs_profile_id_index" ON "cvs" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cvs_storage_key_index" ON "cvs" USING btree ("storage_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "cvs_one_default" ON "cvs" USING btree ("profile_id") WHERE is_default;--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_one_per_slot" ON "documents" USING btree ("profile_id","type",coalesce(label, ''));--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_storage_key_index" ON "documents" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "documents_updated_at_id_index" ON "documents" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "documents_running" ON "documents" USING btree ("expires_on") WHERE status <> 'expired';--> statement-breakpoint
 CREATE INDEX "files_profile_id_index" ON "files" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "files_worker_ref_index" ON "files" USING btree ("worker_ref");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint

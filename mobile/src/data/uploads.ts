@@ -1,0 +1,143 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Refusal, RefusalBody } from '@shared/api/refusal';
+import { cvRoutes } from '@shared/cvs/routes';
+import type { Slot } from '@shared/documents/document';
+import { documentRoutes } from '@shared/documents/routes';
+import { formatFor } from '@shared/format';
+import type { FileContent, FileLabel, FileService } from '../services/files';
+import { asRefusal, call, isTransient } from './api';
+import { refreshPersonalData } from './cache';
+import { onWipe, useProfile } from './session';
+import { persistedStore } from './storage';
+import { uploadKept } from './transfers';
+
+export type UploadTarget = { purpose: 'cv' } | { purpose: 'document'; slot: Slot };
+
+export type Upload = UploadTarget &
+  FileLabel & {
+    id: string;
+    profileId: string;
+    idempotencyKey: string;
+    /** Set once the server has the bytes. */
+    storageKey: string | null;
+    refusal: (RefusalBody & { status: number }) | null;
+  };
+
+interface Line {
+  token: string;
+  signal: AbortSignal;
+}
+
+const useQueue = persistedStore<{ uploads: Upload[] }>('uploads', { uploads: [] });
+
+/** How the upload in hand is doing. Each new `attempt` sends it again. */
+export const useSending = create<{
+  id: string | null;
+  progress: number;
+  failed: boolean;
+  attempt: number;
+}>(() => ({ id: null, progress: 0, failed: false, attempt: 0 }));
+
+onWipe(() => useQueue.setState({ uploads: [] }));
+
+/** The signed-in user's unfinished uploads, oldest first. Signing out would lose them. */
+export function useUploads<Purpose extends Upload['purpose']>(
+  purpose?: Purpose,
+): Extract<Upload, { purpose: Purpose }>[] {
+  const profileId = useProfile()?.id;
+  const wanted = (upload: Upload): upload is Extract<Upload, { purpose: Purpose }> =>
+    upload.profileId === profileId && upload.purpose === (purpose ?? upload.purpose);
+  return useQueue(useShallow(({ uploads }) => uploads.filter(wanted)));
+}
+
+export async function queueUpload(
+  files: FileService,
+  target: UploadTarget & { profileId: string },
+  { bytes, ...label }: FileContent,
+): Promise<void> {
+  const id = randomUUID();
+  await files.keep(id, bytes);
+  const upload = { ...target, ...label, id, idempotencyKey: id, storageKey: null, refusal: null };
+  await save((uploads) => [...uploads, upload]);
+}
+
+export async function dropUpload(files: FileService, id: string): Promise<void> {
+  await save((uploads) => uploads.filter((upload) => upload.id !== id));
+  await files.forget(id);
+}
+
+export function retryUpload({ id, refusal }: Upload): void {
+  if (refusal) void amend(id, { refusal: null });
+  else useSending.setState(({ attempt }) => ({ attempt: attempt + 1 }));
+}
+
+/** At start-up: bytes that were kept for an upload which the app did not live to list or to clear. */
+export async function forgetStrayFiles(files: FileService): Promise<void> {
+  for (const id of await files.keptIds()) if (!find(id)) await files.forget(id);
+}
+
+/** Makes one attempt, and says whether the CV or the document now exists. */
+export async function sendUpload(files: FileService, id: string, line: Line): Promise<boolean> {
+  const upload = find(id);
+  if (!upload) return false;
+  useSending.setState({ id, progress: upload.storageKey ? 1 : 0, failed: false });
+  try {
+    await attach(upload, upload.storageKey ?? (await sendBytes(files, upload, line)), line);
+  } catch (error) {
+    if (!line.signal.aborted) await heed(files, id, asRefusal(error));
+    return false;
+  }
+  await refreshPersonalData();
+  await dropUpload(files, id);
+  return true;
+}
+
+async function sendBytes(files: FileService, upload: Upload, line: Line): Promise<string> {
+  const { storageKey } = await uploadKept(files, upload.purpose, upload, {
+    ...line,
+    idempotencyKey: upload.idempotencyKey,
+    onProgress: (progress) => useSending.setState({ progress }),
+  });
+  // The server makes one record of a key, however often it is asked. So the key is saved first.
+  await amend(upload.id, { storageKey });
+  return storageKey;
+}
+
+function attach(upload: Upload, storageKey: string, line: Line): Promise<unknown> {
+  return upload.purpose === 'cv'
+    ? call(cvRoutes.create, { body: { storageKey } }, line)
+    : call(documentRoutes.create, { body: { ...upload.slot, storageKey } }, line);
+}
+
+async function heed(files: FileService, id: string, refusal: Refusal): Promise<void> {
+  const { code, status, field } = refusal;
+  // An earlier attempt went through unheard, and its record has been deleted since.
+  if (code === 'file_removed') return dropUpload(files, id);
+
+  const keyUnknown = code === 'not_found' && field === 'storageKey';
+  if (keyUnknown) await amend(id, { storageKey: null, idempotencyKey: randomUUID() });
+
+  const mayPass = ['unauthenticated', 'too_many_requests'].includes(code) || isTransient(refusal);
+  if (keyUnknown || mayPass) useSending.setState({ failed: true });
+  else await amend(id, { refusal: { ...refusal.body(formatFor('en')), status } });
+}
+
+function find(id: string): Upload | undefined {
+  return useQueue.getState().uploads.find((upload) => upload.id === id);
+}
+
+function amend(
+  id: string,
+  changes: Partial<Pick<Upload, 'idempotencyKey' | 'storageKey' | 'refusal'>>,
+): Promise<void> {
+  return save((uploads) =>
+    uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
+  );
+}
+
+/** A persisted store's `setState` resolves once the phone has written it. */
+async function save(change: (uploads: Upload[]) => Upload[]): Promise<void> {
+  return useQueue.setState(({ uploads }) => ({ uploads: change(uploads) }));
+}

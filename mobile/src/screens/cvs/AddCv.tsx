@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkRoomForCv } from '@shared/cvs/cv';
+import { Callout, Column, Text } from '../../components';
+import { useProfile } from '../../data/session';
+import { useUploads } from '../../data/uploads';
+import { useFormat } from '../../hooks';
+import { QueueSources } from '../uploads/QueueSources';
+import { UploadRow } from '../uploads/UploadRow';
+
+interface Props {
+  /** How many CVs the user has. */
+  count: number;
+  /** Any other way to add one. */
+  children?: ReactNode;
+}
+
+/** The CVs that are on their way and, while there is room, the ways to add one. */
+export function AddCv({ count, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const profile = useProfile();
+  const uploads = useUploads('cv');
+  const full = checkRoomForCv(count + uploads.filter((upload) => !upload.refusal).length);
+  const name = ['CV', profile?.firstName, profile?.lastName].join(' ').trim();
+
+  return (
+    <Column>
+      {uploads.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} />
+      ))}
+      {full ? (
+        <Callout mood="info" text={full.worded(format)} />
+      ) : (
+        <Column gap="sm">
+          <QueueSources target={{ purpose: 'cv' }} name={name} />
+          <Text center variant="caption">
+            {t('uploads.cvFormats')}
+          </Text>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cvRoutes } from '@shared/cvs/routes';
+import { Badge, Button, EmptyState, MenuRow, ReadScreen } from '../../components';
+import { useUploads } from '../../data/uploads';
+import { useFormat, useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { AddCv } from './AddCv';
+import { CvSheet } from './CvSheet';
+import { usableOffline } from '../uploads/usableOffline';
+
+export function CvsScreen({ navigation }: ScreenProps<'Cvs'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const list = useRead(cvRoutes.list, {});
+  const uploads = useUploads('cv');
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = list.data?.items.find((cv) => cv.id === chosenId);
+
+  return (
+    <ReadScreen read={usableOffline(list)} offlineText={t('uploads.offline')}>
+      {({ items }) => (
+        <>
+          {list.data?.items.length === 0 && uploads.length === 0 && (
+            <EmptyState
+              icon="document-text"
+              title={t('cvs.empty.title')}
+              body={t('cvs.empty.body')}
+            />
+          )}
+          {items.map((cv) => (
+            <MenuRow
+              key={cv.id}
+              icon="document-text"
+              title={cv.fileName}
+              subtitle={t('cvs.added', { date: format.date(cv.uploadedAt) })}
+              onPress={() => setChosenId(cv.id)}
+            >
+              {cv.isDefault && <Badge mood="success" label={t('cvs.default')} />}
+            </MenuRow>
+          ))}
+          <AddCv count={items.length}>
+            <Button
+              kind="plain"
+              icon="create-outline"
+              label={t('cvs.build')}
+              onPress={() => navigation.navigate('CvBuilder')}
+            />
+          </AddCv>
+          {chosen && <CvSheet key={chosen.id} cv={chosen} onClose={() => setChosenId(null)} />}
+        </>
+      )}
+    </ReadScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { documentRoutes } from '@shared/documents/routes';
+import { itemOf, useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { RecordFile } from '../files/RecordFile';
+
+export function DocumentFileScreen({ route }: ScreenProps<'DocumentFile'>): ReactNode {
+  return <RecordFile read={itemOf(useRead(documentRoutes.list, {}), route.params.id)} />;
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '../../navigation/feature';
+import { UploadRunner } from './UploadRunner';
+
+export const uploads: Feature = { Background: UploadRunner };
