@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import type { Position } from '@shared/geo';
 import { useServices } from '../services';
 import { RADIUS, themedStyles } from '../theme';
+import { GuardedMap } from './GuardedMap';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -15,18 +15,15 @@ export function PlaceMap({ lat, lng, address }: Position & { address: string }):
   const { PinMap } = useServices();
   const styles = useStyles();
   const [failed, setFailed] = useState(false);
-  const fail = (): void => setFailed(true);
   return (
     <Column gap="sm">
       {PinMap && !failed && (
         <View aria-hidden style={styles.map}>
-          <ErrorBoundary fallback={null} onError={fail}>
-            <PinMap
+            <GuardedMap
               frame={{ lat, lng, ...NEIGHBOURHOOD }}
               pins={[{ id: 'place', lat, lng, label: address }]}
-              onFail={fail}
+              onFail={() => setFailed(true)}
             />
-          </ErrorBoundary>
         </View>
       )}
       <Row top>

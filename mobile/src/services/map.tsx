@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Position } from '@shared/geo';
@@ -29,7 +29,7 @@ export function hasMapKey(): boolean {
 }
 
 export function GooglePinMap({
-  frame,
+  frame: { lat, lng, latSpan, lngSpan },
   pins,
   selectedId,
   onSelect,
@@ -37,37 +37,50 @@ export function GooglePinMap({
 }: PinMapProps): ReactNode {
   const theme = useTheme();
   const [loaded, setLoaded] = useState(false);
+  const map = useRef<MapView>(null);
+  const region = useMemo(
+    () => ({ latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan }),
+    [lat, lng, latSpan, lngSpan],
+  );
+
+  // `initialRegion` is read once, so a new search has to move the map.
+  const framed = useRef(region);
+  useEffect(() => {
+    if (!loaded || framed.current === region) return;
+    framed.current = region;
+    map.current?.animateToRegion(region);
+  }, [loaded, region]);
 
   // The library reports no error: a map whose tiles do not come has failed.
+  const fail = useEffectEvent(onFail);
   useEffect(() => {
     if (loaded) return;
-    const timer = setTimeout(onFail, LOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => fail(), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [loaded, onFail]);
+  }, [loaded]);
 
   return (
     <MapView
+      ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialRegion={{
-        latitude: frame.lat,
-        longitude: frame.lng,
-        latitudeDelta: frame.latSpan,
-        longitudeDelta: frame.lngSpan,
-      }}
+      initialRegion={region}
       scrollEnabled={Boolean(onSelect)}
       zoomEnabled={Boolean(onSelect)}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      userInterfaceStyle={theme.dark ? 'dark' : 'light'}
       onMapLoaded={() => setLoaded(true)}
     >
-      {pins.map(({ id, lat, lng, label }) => (
+      {pins.map(({ id, label, ...pin }) => (
         <Marker
           key={id}
-          coordinate={{ latitude: lat, longitude: lng }}
-          accessibilityLabel={label}
+          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+          title={label}
           pinColor={id === selectedId ? theme.highlight : theme.accent}
+          zIndex={id === selectedId ? 1 : 0}
           onPress={() => onSelect?.(id)}
         />
       ))}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components';
+import { useFormat } from '../../hooks';
+import { widen } from './search';
+import { editSearch, useSearch } from './store';
+
+export function NoResults(): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const wider = widen(search);
+  const radius = useFormat().distance(wider?.changes.radiusKm ?? search.radiusKm);
+  const action = wider && {
+    label: t(`search.empty.${wider.what}`, { radius }),
+    onPress: () => editSearch(wider.changes),
+  };
+  return (
+    <EmptyState
+      icon="search"
+      title={t('search.empty.title')}
+      body={t('search.empty.body')}
+      action={action ?? undefined}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { encodeCriteria } from '@shared/search/criteria';
+import { Button, Row, Text } from '../../components';
+import { SPACE, useTheme } from '../../theme';
+import { ChoiceButton } from './ChoiceButton';
+import { sortOf } from './search';
+import { useSearch } from './store';
+import type { Results } from './useResults';
+
+interface Props {
+  results: Results;
+  onOpenSort(): void;
+}
+
+export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { accent } = useTheme();
+  const search = useSearch();
+  const choice = t(`search.sortedBy.${sortOf(search)}`);
+  const searching = results.provisional && results.data && !results.error;
+  return (
+    <Row spread wrap style={styles.bar}>
+      <Row>
+        {searching ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={accent} />
+        ) : (
+          <Text variant="title" aria-live="polite">
+            {results.count}
+          </Text>
+        )}
+        <ChoiceButton choice={choice} label={t('search.sortIs', { choice })} onPress={onOpenSort} />
+      </Row>
+      <Button
+        kind="plain"
+        label={t('search.createAlert')}
+        onPress={() => navigation.navigate('AlertForm', { criteria: encodeCriteria(search) })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { rowGap: 0, marginTop: -6, marginBottom: -SPACE.md } });

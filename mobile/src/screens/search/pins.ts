@@ -1,0 +1,38 @@
+import type { Position } from '@shared/geo';
+import type { SearchHit } from '@shared/search/routes';
+import type { PinMapProps } from '../../services/map';
+
+const MAINLAND_FRANCE = { lat: 46.6, lng: 2.4, latSpan: 11, lngSpan: 15 };
+const MARGIN = 1.3;
+const MIN_SPAN = 0.06;
+
+/** Many offers give only their town, and so share one position. */
+export interface Spot extends Position {
+  id: string;
+  city: string;
+  offers: SearchHit[];
+}
+
+export function spotsOf(offers: SearchHit[]): Spot[] {
+  const spots = new Map<string, Spot>();
+  for (const offer of offers) {
+    const { lat, lng, city } = offer;
+    const id = `${lat.toFixed(3)} ${lng.toFixed(3)}`;
+    const spot = spots.get(id) ?? { id, lat, lng, city, offers: [] };
+    spot.offers.push(offer);
+    spots.set(id, spot);
+  }
+  return [...spots.values()];
+}
+
+export function frameAround(positions: Position[]): PinMapProps['frame'] {
+  if (positions.length === 0) return MAINLAND_FRANCE;
+  const [lat, latSpan] = middleAndSpan(positions.map((position) => position.lat));
+  const [lng, lngSpan] = middleAndSpan(positions.map((position) => position.lng));
+  return { lat, lng, latSpan, lngSpan };
+}
+
+function middleAndSpan(degrees: number[]): [number, number] {
+  const [low, high] = [Math.min(...degrees), Math.max(...degrees)];
+  return [(low + high) / 2, Math.max(MIN_SPAN, (high - low) * MARGIN)];
+}
