@@ -2,7 +2,7 @@ import { Icon, IconButton, Text, Touchable } from '@jalon/mobile/src/components'
 import type { PinMapProps } from '@jalon/mobile/src/services/map';
 import { RADIUS, SPACE, themedStyles } from '@jalon/mobile/src/theme';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type PointerEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MapGround } from './MapGround';
 import { project, type Point } from './projection';
 
@@ -22,8 +22,10 @@ function FramedMap({ frame, pins, selectedId, onSelect }: PinMapProps): ReactNod
   const { pointOf, pixelsPerKm } = project(frame, size, camera);
   const placed = pins.map((pin) => ({ ...pin, ...pointOf(pin) })).sort((a, b) => a.y - b.y);
 
-  function drag({ nativeEvent: { buttons, movementX, movementY } }: PointerEvent): void {
-    if (buttons === 1) setCamera(({ zoom, x, y }) => ({ zoom, x: x + movementX, y: y + movementY }));
+  function drag({ nativeEvent }: { nativeEvent: object }): void {
+    const { buttons, movementX, movementY } = nativeEvent as PointerEvent;
+    if (buttons === 1)
+      setCamera(({ zoom, x, y }) => ({ zoom, x: x + movementX, y: y + movementY }));
   }
 
   function zoomBy(factor: number): void {
@@ -52,7 +54,11 @@ function FramedMap({ frame, pins, selectedId, onSelect }: PinMapProps): ReactNod
           aria-label={pin.label}
           disabled={!onSelect}
           onPress={() => onSelect?.(pin.id)}
-          style={[styles.pin, { left: pin.x, top: pin.y }, pin.id === selectedId && styles.selected]}
+          style={[
+            styles.pin,
+            { left: pin.x, top: pin.y },
+            pin.id === selectedId && styles.selected,
+          ]}
         >
           <Icon name="location" size={PIN} ink={pin.id === selectedId ? 'warning' : 'accent'} />
           {onSelect && hasRoomBelow(pin) && (

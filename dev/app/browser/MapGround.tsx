@@ -24,7 +24,12 @@ export function MapGround({ size, centre, pixelsPerKm }: Props): ReactNode {
   return (
     <svg aria-hidden {...size} fontFamily="system-ui, sans-serif" fontSize={11}>
       <pattern id={grid} {...centre} width={step} height={step} patternUnits="userSpaceOnUse">
-        <path d={`M ${step} 0 H 0 V ${step}`} fill="none" stroke={theme.background} strokeWidth={2} />
+        <path
+          d={`M ${step} 0 H 0 V ${step}`}
+          fill="none"
+          stroke={theme.background}
+          strokeWidth={2}
+        />
       </pattern>
       <rect {...size} fill={theme.accentTint} opacity={0.6} />
       <rect {...size} fill={`url(#${grid})`} />
@@ -33,7 +38,11 @@ export function MapGround({ size, centre, pixelsPerKm }: Props): ReactNode {
           <circle key={ring} cx={centre.x} cy={centre.y} r={ring * step} strokeDasharray="3 4" />
         ))}
       </g>
-      <path d={`M ${SPACE.md} ${baseline - 5} v 5 h ${step} v -5`} fill="none" stroke={theme.text} />
+      <path
+        d={`M ${SPACE.md} ${baseline - 5} v 5 h ${step} v -5`}
+        fill="none"
+        stroke={theme.text}
+      />
       <text x={SPACE.lg} y={baseline - 6} fill={theme.text}>
         {format.distance(stepKm)}
       </text>

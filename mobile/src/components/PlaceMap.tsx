@@ -19,11 +19,11 @@ export function PlaceMap({ lat, lng, address }: Position & { address: string }):
     <Column gap="sm">
       {PinMap && !failed && (
         <View aria-hidden style={styles.map}>
-            <GuardedMap
-              frame={{ lat, lng, ...NEIGHBOURHOOD }}
-              pins={[{ id: 'place', lat, lng, label: address }]}
-              onFail={() => setFailed(true)}
-            />
+          <GuardedMap
+            frame={{ lat, lng, ...NEIGHBOURHOOD }}
+            pins={[{ id: 'place', lat, lng, label: address }]}
+            onFail={() => setFailed(true)}
+          />
         </View>
       )}
       <Row top>

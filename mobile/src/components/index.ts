@@ -9,6 +9,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './Figures';
 export * from './Frame';
+export * from './GuardedMap';
 export * from './Icon';
 export * from './Layout';
 export * from './ListScreen';

@@ -45,10 +45,6 @@ export const offers = defineTexts({
     workplace: 'Workplace',
     save: 'Save {{title}}',
     closed: 'Closed',
-    saved: {
-      title: 'No saved offer',
-      body: 'Tap the bookmark on an offer to find it here later.',
-    },
   },
   fr: {
     title: 'Offre',
@@ -94,9 +90,5 @@ export const offers = defineTexts({
     workplace: 'Lieu de travail',
     save: 'Enregistrer {{title}}',
     closed: 'Clôturée',
-    saved: {
-      title: 'Aucune offre enregistrée',
-      body: 'Touchez le marque-page d’une offre pour la retrouver ici.',
-    },
   },
 });

@@ -39,7 +39,6 @@ export const search = defineTexts({
     map: {
       show: 'Map',
       hide: 'List',
-      hint: 'Tap a pin to see its offers.',
       partial: '{{shown}} of {{offers}}',
       failed: 'The map could not be loaded. Here is the list.',
     },
@@ -82,7 +81,6 @@ export const search = defineTexts({
     map: {
       show: 'Carte',
       hide: 'Liste',
-      hint: 'Touchez un repère pour voir ses offres.',
       partial: '{{shown}} sur {{offers}}',
       failed: 'La carte n’a pas pu être chargée. Voici la liste.',
     },

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { OfferScreen } from './OfferScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,8 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const offers: Feature = {};
+export const offers: Feature = {
+  screens: {
+    Offer: { component: OfferScreen, path: 'offers/:id', title: 'offers.title', access: 'public' },
+  },
+};

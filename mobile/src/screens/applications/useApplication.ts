@@ -1,0 +1,8 @@
+import type { Application } from '@shared/applications/application';
+import { applicationRoutes } from '@shared/applications/routes';
+import { seenInList, useRead, type Read } from '../../hooks';
+
+export function useApplication(id: string): Read<Application> {
+  const seed = seenInList(applicationRoutes.list, id);
+  return useRead(applicationRoutes.read, { params: { id } }, { seed });
+}
