@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { Read } from '../hooks/useRead';
 import { SPACE } from '../theme';
@@ -10,7 +10,7 @@ import { StaleBanner, Unavailable } from './ReadStates';
 export function Screen({
   footer,
   ...scroll
-}: FrameProps & Pick<ScrollViewProps, 'children' | 'refreshControl'>): ReactNode {
+}: FrameProps & Pick<ComponentPropsWithRef<typeof ScrollView>, 'ref' | 'children' | 'refreshControl'>): ReactNode {
   return (
     <Frame footer={footer}>
       <ScrollView

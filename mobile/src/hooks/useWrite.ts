@@ -11,6 +11,8 @@ export interface Write<R extends Route> {
   /** Does nothing while the same write is in flight, so a double tap sends once. */
   send(input: RouteInput<R>): void;
   pending: boolean;
+  /** What is in flight, for a switch that moves before the answer comes. */
+  sending: RouteInput<R> | null;
   /** Why the last attempt failed. It is still here after leaving the screen and coming back. */
   refusal: Refusal | null;
 }
@@ -59,6 +61,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   return {
     send: (input) => void (queryClient.isMutating({ mutationKey }) === 0 && mutate(input)),
     pending: latest?.status === 'pending',
+    sending: latest?.status === 'pending' ? (latest.variables as RouteInput<R>) : null,
     refusal: latest?.error ? asRefusal(latest.error) : null,
   };
 }

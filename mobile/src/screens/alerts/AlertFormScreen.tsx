@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { alertInputSchema, MAX_ALERT_NAME_LENGTH } from '@shared/alerts/alert';
+import { decodeCriteria, type Criteria } from '@shared/search/criteria';
+import { Screen, Unavailable } from '../../components';
+import { useProfile } from '../../data/session';
+import type { ScreenProps } from '../../navigation/feature';
+import { HeaderOptions } from '../../navigation/HeaderOptions';
+import { SignInPrompt } from '../accounts/SignInPrompt';
+import { AlertForm } from './AlertForm';
+import { useAlert } from './seenAlerts';
+
+function nameFor({ keywords, location }: Criteria): string {
+  const [first = '', ...rest] = [keywords, location].filter(Boolean).join(', ');
+  const name = first.toUpperCase() + rest.join('');
+  return name.length > MAX_ALERT_NAME_LENGTH ? '' : name;
+}
+
+function SavedAlertForm({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const read = useAlert(id);
+  if (!useProfile()) return <SignInPrompt />;
+  return (
+    <>
+      <HeaderOptions title={t('alerts.form.edit')} />
+      {read.data ? (
+        <AlertForm id={id} initial={alertInputSchema.parse(read.data)} />
+      ) : (
+        <Screen>
+          <Unavailable read={read} />
+        </Screen>
+      )}
+    </>
+  );
+}
+
+export function AlertFormScreen({ route: { params } }: ScreenProps<'AlertForm'>): ReactNode {
+  if (params?.id) return <SavedAlertForm id={params.id} />;
+  const criteria = decodeCriteria(params?.criteria);
+  return (
+    <AlertForm
+      id={null}
+      initial={{ ...criteria, name: nameFor(criteria), frequency: 'daily', active: true }}
+    />
+  );
+}

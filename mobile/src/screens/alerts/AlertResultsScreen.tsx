@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Alert } from '@shared/alerts/alert';
+import { alertRoutes } from '@shared/alerts/routes';
+import { queryOf } from '@shared/search/criteria';
+import { searchRoutes } from '@shared/search/routes';
+import {
+  Button,
+  Callout,
+  Column,
+  ConfirmDialog,
+  EmptyState,
+  ListScreen,
+  Screen,
+  Text,
+  Unavailable,
+} from '../../components';
+import { keyOf, queryClient } from '../../data/cache';
+import { usePages, useWrite } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { HeaderOptions } from '../../navigation/HeaderOptions';
+import { OfferCard } from '../offers/OfferCard';
+import { useCriteriaSummary } from '../search/useCriteriaSummary';
+import { useOfferCount } from '../search/useOfferCount';
+import { useAlert } from './seenAlerts';
+
+function AlertActions({ alert: { id, name } }: { alert: Alert }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const removal = useWrite(alertRoutes.remove, {
+    about: id,
+    done: t('alerts.deletion.done'),
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <>
+      <Button
+        grow
+        kind="danger"
+        label={t('common.delete')}
+        busy={removal.pending}
+        onPress={() => setAsking(true)}
+      />
+      <Button
+        grow
+        kind="outlined"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('AlertForm', { id })}
+      />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={t('alerts.deletion.title', { name })}
+        body={t('alerts.deletion.body')}
+        confirm={t('alerts.deletion.confirm')}
+        onConfirm={() => removal.send({ params: { id } })}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+function AlertResults({ alert }: { alert: Alert }): ReactNode {
+  const { t } = useTranslation();
+  const summaryOf = useCriteriaSummary();
+  const read = usePages(searchRoutes.offers, { query: { ...queryOf(alert), sort: 'newest' } });
+  const count = useOfferCount(read.firstPage?.total);
+
+  // Results that were read a moment ago may lack the offer that has just been announced.
+  useEffect(() => {
+    const searches = { queryKey: keyOf(searchRoutes.offers) };
+    void queryClient.invalidateQueries(searches, { cancelRefetch: false });
+  }, [alert.lastSentAt]);
+
+  return (
+    <>
+      <HeaderOptions title={alert.name} />
+      <ListScreen
+        read={read}
+        header={
+          <>
+            {!alert.active && <Callout mood="neutral" text={t('alerts.results.off')} />}
+            <Column gap="none">
+              {count !== null && <Text variant="title">{count}</Text>}
+              <Text variant="secondary">{summaryOf(alert)}</Text>
+            </Column>
+          </>
+        }
+        row={(offer) => <OfferCard offer={offer} />}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('alerts.results.empty.title')}
+            body={t('alerts.results.empty.body')}
+          />
+        }
+        footer={<AlertActions alert={alert} />}
+      />
+    </>
+  );
+}
+
+export function AlertResultsScreen({ route }: ScreenProps<'AlertResults'>): ReactNode {
+  const read = useAlert(route.params.id);
+  if (read.data) return <AlertResults alert={read.data} />;
+  return (
+    <Screen>
+      <Unavailable read={read} />
+    </Screen>
+  );
+}
