@@ -12,6 +12,7 @@ import { queryClient } from './src/data/cache';
 import { persistOptions } from './src/data/persistence';
 import { useStartup } from './src/hooks/useStartup';
 import { Navigation } from './src/navigation/Navigation';
+import { UpdateGate } from './src/screens/accounts/UpdateGate';
 import { ServicesContext, type Services } from './src/services';
 import { useTheme } from './src/theme';
 
@@ -28,7 +29,7 @@ export function App({ services }: { services: Services }): ReactNode {
             <PaperProvider theme={theme.paper} settings={PAPER_ICONS}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
               <ErrorBoundary FallbackComponent={CrashNotice}>
-                <Navigation />
+                <UpdateGate><Navigation /></UpdateGate>
               </ErrorBoundary>
             </PaperProvider>
             <Toasts />

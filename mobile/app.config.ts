@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: { bundleIdentifier: appId, appStoreUrl: process.env.APP_STORE_URL },
   android: {
     package: appId,
     adaptiveIcon: {

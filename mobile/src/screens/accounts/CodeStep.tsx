@@ -1,37 +1,43 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@shared/accounts/routes';
+import type { RouteInput, RouteOutput } from '@shared/api/route';
 import { CODE_MINUTES } from '@shared/codes/code';
 import { Button, FormCode, Screen, Text } from '../../components';
-import { openSession } from '../../data/session';
 import { useFormat, useSchemaForm, useWrite } from '../../hooks';
-import { useServices } from '../../services';
+import type { CodeRequestRoute } from './EmailStep';
 
-export function CodeStep({
-  email,
-  onChangeEmail,
-}: {
+type CodeRoute = (typeof accountRoutes)['signIn' | 'changeEmail'];
+
+interface Props<Redeem extends CodeRoute> {
+  request: CodeRequestRoute;
+  redeem: Redeem;
   email: string;
+  onAnswer(answer: RouteOutput<Redeem>): void | Promise<void>;
   onChangeEmail(): void;
-}): ReactNode {
+}
+
+export function CodeStep<Redeem extends CodeRoute>({
+  request,
+  redeem,
+  email,
+  onAnswer,
+  onChangeEmail,
+}: Props<Redeem>): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const { language, timeZone } = useFormat();
   const form = useSchemaForm(accountRoutes.signIn.body, { email, code: '', language, timeZone });
-  const signIn = useWrite(accountRoutes.signIn, {
-    onRefusal: form.showRefusal,
-    onAnswer: ({ token, profile }) => openSession(services, token, profile),
-  });
-  const resend = useWrite(accountRoutes.requestCode, {
+  const confirm = useWrite(redeem, { onRefusal: form.showRefusal, onAnswer });
+  const resend = useWrite(request, {
     done: t('accounts.signIn.resent'),
     onSuccess: () => form.reset(),
   });
-  const submit = form.handleSubmit((body) => signIn.send({ body }));
+  const submit = form.handleSubmit((body) => confirm.send({ body } as RouteInput<Redeem>));
 
   return (
     <Screen
       footer={
-        <Button grow label={t('accounts.signIn.confirm')} busy={signIn.pending} onPress={submit} />
+        <Button grow label={t('accounts.signIn.confirm')} busy={confirm.pending} onPress={submit} />
       }
     >
       <Text variant="figure">{t('accounts.signIn.codeTitle')}</Text>

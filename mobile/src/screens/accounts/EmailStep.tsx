@@ -4,21 +4,25 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { Button, FormText, Screen, Text } from '../../components';
 import { useFormat, useSchemaForm, useWrite } from '../../hooks';
 
-export function EmailStep({
-  email,
-  onSent,
-}: {
+export type CodeRequestRoute = (typeof accountRoutes)['requestCode' | 'requestEmailCode'];
+
+interface Props {
+  request: CodeRequestRoute;
+  title: string;
+  body: string;
   email: string;
   onSent(email: string): void;
-}): ReactNode {
+}
+
+export function EmailStep({ request, title, body, email, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const form = useSchemaForm(accountRoutes.requestCode.body, { email, language });
-  const request = useWrite(accountRoutes.requestCode, {
+  const sending = useWrite(request, {
     onRefusal: form.showRefusal,
     onSuccess: () => onSent(form.getValues('email').trim()),
   });
-  const submit = form.handleSubmit((body) => request.send({ body }));
+  const submit = form.handleSubmit((values) => sending.send({ body: values }));
 
   return (
     <Screen
@@ -26,13 +30,13 @@ export function EmailStep({
         <Button
           grow
           label={t('accounts.signIn.sendCode')}
-          busy={request.pending}
+          busy={sending.pending}
           onPress={submit}
         />
       }
     >
-      <Text variant="figure">{t('accounts.signIn.emailTitle')}</Text>
-      <Text ink="muted">{t('accounts.signIn.emailBody')}</Text>
+      <Text variant="figure">{title}</Text>
+      <Text ink="muted">{body}</Text>
       <FormText
         control={form.control}
         name="email"

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileInputSchema } from '@shared/accounts/profile';
 import { accountRoutes } from '@shared/accounts/routes';
-import { Button, FormText, Screen, Text } from '../../components';
+import { Button, Screen, Text } from '../../components';
 import { adoptProfile } from '../../data/session';
 import { useSchemaForm, useWrite } from '../../hooks';
+import { ContactFields } from './ContactFields';
 
 const nameSchema = profileInputSchema.pick({ firstName: true, lastName: true, phone: true });
 
@@ -30,30 +31,7 @@ export function NameStep(): ReactNode {
     >
       <Text variant="figure">{t('accounts.signIn.nameTitle')}</Text>
       <Text ink="muted">{t('accounts.signIn.nameBody')}</Text>
-      <FormText
-        control={control}
-        name="firstName"
-        label={t('accounts.firstName')}
-        autoFocus
-        autoComplete="given-name"
-        autoCapitalize="words"
-      />
-      <FormText
-        control={control}
-        name="lastName"
-        label={t('accounts.lastName')}
-        autoComplete="family-name"
-        autoCapitalize="words"
-      />
-      <FormText
-        control={control}
-        name="phone"
-        nullable
-        label={t('accounts.phone')}
-        hint={t('accounts.phoneHint')}
-        inputMode="tel"
-        autoComplete="tel"
-      />
+      <ContactFields autoFocus control={control} />
     </Screen>
   );
 }

@@ -1,13 +1,18 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isNamed } from '@shared/accounts/profile';
+import { accountRoutes } from '@shared/accounts/routes';
 import { usePreferences } from '../../data/preferences';
-import { useLapsedEmail, useProfile } from '../../data/session';
+import { openSession, useLapsedEmail, useProfile } from '../../data/session';
 import type { ScreenProps } from '../../navigation/feature';
+import { useServices } from '../../services';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
   const profile = useProfile();
   const [attempt, setAttempt] = useState({ email: useLapsedEmail() ?? '', sent: false });
   const finished = profile !== null && isNamed(profile);
@@ -22,8 +27,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   if (finished) return null;
   if (profile) return <NameStep />;
   return attempt.sent ? (
-    <CodeStep email={attempt.email} onChangeEmail={() => setAttempt({ ...attempt, sent: false })} />
+    <CodeStep request={accountRoutes.requestCode} redeem={accountRoutes.signIn} email={attempt.email} onAnswer={(answer) => openSession(services, answer.token, answer.profile)} onChangeEmail={() => setAttempt({ ...attempt, sent: false })} />
   ) : (
-    <EmailStep email={attempt.email} onSent={(email) => setAttempt({ email, sent: true })} />
+    <EmailStep request={accountRoutes.requestCode} title={t('accounts.signIn.emailTitle')} body={t('accounts.signIn.emailBody')} email={attempt.email} onSent={(email) => setAttempt({ email, sent: true })} />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@shared/accounts/routes';
 import type { Toggle, Toggles } from '@shared/notifications/notification';
@@ -21,21 +21,13 @@ interface ToggleRowProps {
 }
 
 function ToggleRow({ name, toggles, ...wording }: ToggleRowProps): ReactNode {
-  const [wanted, setWanted] = useState(toggles[name]);
   const write = useWrite(notificationRoutes.setToggles, {
     about: name,
     onAnswer: (answer) =>
       void queryClient.setQueryData(keyOf(notificationRoutes.toggles, {}), answer),
   });
-
-  function change(checked: boolean): void {
-    if (write.pending) return;
-    setWanted(checked);
-    write.send({ body: { [name]: checked } });
-  }
-
   return (
-    <SwitchRow {...wording} checked={write.pending ? wanted : toggles[name]} onChange={change} />
+    <SwitchRow {...wording} checked={write.sending?.body[name] ?? toggles[name]} onChange={(checked) => write.send({ body: { [name]: checked } })} />
   );
 }
 

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { accountRoutes } from '@shared/accounts/routes';
+import { Button, Callout, ConfirmDialog, OptionRow } from '../../components';
+import { useUploads } from '../../data/uploads';
+import { useServices } from '../../services';
+import { signOutHere } from './signOut';
+import { useLastWrite } from './useLastWrite';
+
+export function SignOutButton(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const uploads = useUploads().length;
+  const [asking, setAsking] = useState(false);
+  const [everywhere, setEverywhere] = useState(false);
+  const revokeAll = useLastWrite(accountRoutes.signOutEverywhere, t('accounts.signOut.doneEverywhere'));
+
+  return (
+    <>
+      <Button
+        kind="outlined"
+        icon="log-out-outline"
+        label={t('accounts.signOut.action')}
+        busy={revokeAll.pending}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        destructive={uploads > 0}
+        title={t('accounts.signOut.title')}
+        body={t('accounts.signOut.body')}
+        confirm={t('accounts.signOut.action')}
+        onConfirm={everywhere ? revokeAll.send : () => signOutHere(services)}
+        onClose={() => setAsking(false)}
+      >
+        {uploads > 0 && (
+          <Callout mood="warning" text={t('accounts.signOut.uploads', { count: uploads })} />
+        )}
+        <OptionRow
+          role="checkbox"
+          label={t('accounts.signOut.everywhere')}
+          detail={t('accounts.signOut.everywhereHint')}
+          checked={everywhere}
+          onChange={setEverywhere}
+        />
+      </ConfirmDialog>
+    </>
+  );
+}
