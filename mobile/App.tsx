@@ -29,7 +29,9 @@ export function App({ services }: { services: Services }): ReactNode {
             <PaperProvider theme={theme.paper} settings={PAPER_ICONS}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
               <ErrorBoundary FallbackComponent={CrashNotice}>
-                <UpdateGate><Navigation /></UpdateGate>
+                <UpdateGate>
+                  <Navigation />
+                </UpdateGate>
               </ErrorBoundary>
             </PaperProvider>
             <Toasts />

@@ -5,6 +5,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserFiles } from './files';
+import { browserPush } from './push';
 import { browserTokenStore } from './tokenStore';
 import { browserUnlock, setPretendLock } from './unlock';
 
@@ -15,7 +16,7 @@ export const browserServices: Services = {
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
   files: browserFiles,
-  push: null,
+  push: browserPush,
   PinMap: BrowserMap,
   PdfView: BrowserPdfView,
   DatePicker: BrowserDatePicker,

@@ -10,7 +10,11 @@ import { StaleBanner, Unavailable } from './ReadStates';
 export function Screen({
   footer,
   ...scroll
-}: FrameProps & Pick<ComponentPropsWithRef<typeof ScrollView>, 'ref' | 'children' | 'refreshControl'>): ReactNode {
+}: FrameProps &
+  Pick<
+    ComponentPropsWithRef<typeof ScrollView>,
+    'ref' | 'children' | 'refreshControl'
+  >): ReactNode {
   return (
     <Frame footer={footer}>
       <ScrollView

@@ -36,7 +36,10 @@ export const accounts = defineTexts({
     lastName: 'Last name',
     phone: 'Phone (optional)',
     phoneHint: 'So that a recruiter can call you back.',
-    guest: { title: 'Your Jalon account', body: 'To apply, get alerts and follow your assignments.' },
+    guest: {
+      title: 'Your Jalon account',
+      body: 'To apply, get alerts and follow your assignments.',
+    },
     sections: { file: 'My file', settings: 'Settings', data: 'My data' },
     menu: {
       Cvs: { title: 'My CVs', hint: 'Import, photograph or write one' },
@@ -51,7 +54,8 @@ export const accounts = defineTexts({
     email: {
       title: 'Change my e-mail',
       newTitle: 'Your new address',
-      newBody: 'We will send a code there. Once it is confirmed, you sign in with this address, and the old one is told.',
+      newBody:
+        'We will send a code there. Once it is confirmed, you sign in with this address, and the old one is told.',
       done: 'Your address has been changed.',
     },
     display: {
@@ -102,7 +106,8 @@ export const accounts = defineTexts({
       first: 'Keep a copy first',
       action: 'Delete my account',
       confirmTitle: 'Delete your account?',
-      confirmBody: 'The account {{email}}, its CVs, documents and applications cannot be brought back.',
+      confirmBody:
+        'The account {{email}}, its CVs, documents and applications cannot be brought back.',
       confirm: 'Delete for good',
       done: 'Your account is deleted.',
     },
@@ -153,22 +158,33 @@ export const accounts = defineTexts({
     lastName: 'Nom',
     phone: 'Téléphone (facultatif)',
     phoneHint: 'Pour qu’un recruteur puisse vous rappeler.',
-    guest: { title: 'Votre compte Jalon', body: 'Pour postuler, recevoir des alertes et suivre vos missions.' },
+    guest: {
+      title: 'Votre compte Jalon',
+      body: 'Pour postuler, recevoir des alertes et suivre vos missions.',
+    },
     sections: { file: 'Mon dossier', settings: 'Réglages', data: 'Mes données' },
     menu: {
       Cvs: { title: 'Mes CV', hint: 'Importer, photographier ou créer' },
       Documents: { title: 'Mes documents', hint: 'Identité, RIB, permis' },
       Inbox: { title: 'Mes notifications', hint: 'Tout ce que Jalon vous a envoyé' },
-      NotificationSettings: { title: 'Réglage des notifications', hint: 'Choisir ce que vous recevez' },
+      NotificationSettings: {
+        title: 'Réglage des notifications',
+        hint: 'Choisir ce que vous recevez',
+      },
       Display: { title: 'Langue et apparence', hint: 'Français, English, clair ou sombre' },
       Export: { title: 'Exporter mes données', hint: 'Tout dans un fichier ZIP' },
       DeleteAccount: { title: 'Supprimer le compte', hint: 'Effacer vos données pour de bon' },
     },
-    profile: { title: 'Mon profil', city: 'Ville de résidence (facultatif)', saved: 'Votre profil est enregistré.' },
+    profile: {
+      title: 'Mon profil',
+      city: 'Ville de résidence (facultatif)',
+      saved: 'Votre profil est enregistré.',
+    },
     email: {
       title: 'Changer d’e-mail',
       newTitle: 'Votre nouvelle adresse',
-      newBody: 'Nous y envoyons un code. Une fois confirmée, elle servira à vous connecter, et un message préviendra l’ancienne.',
+      newBody:
+        'Nous y envoyons un code. Une fois confirmée, elle servira à vous connecter, et un message préviendra l’ancienne.',
       done: 'Votre adresse a été changée.',
     },
     display: {
@@ -192,7 +208,10 @@ export const accounts = defineTexts({
       intro: 'Gardez une copie de tout ce que Jalon conserve à votre sujet.',
       records: { title: 'Vos informations', body: 'Profil, candidatures, alertes, notifications' },
       files: { title: 'Vos fichiers', body: 'CV et documents' },
-      payroll: { title: 'Vos missions et votre coffre', body: 'Heures, salaires, bulletins et contrats' },
+      payroll: {
+        title: 'Vos missions et votre coffre',
+        body: 'Heures, salaires, bulletins et contrats',
+      },
       care: 'Ce fichier n’a pas de mot de passe. Rangez-le là où personne d’autre ne peut l’ouvrir.',
       action: 'Télécharger le ZIP',
     },
@@ -205,7 +224,8 @@ export const accounts = defineTexts({
       everywhere: 'Sur tous mes appareils',
       everywhereHint: 'Si vous avez perdu ou prêté un téléphone',
       doneEverywhere: 'Tous vos appareils sont déconnectés.',
-      unconfirmed: 'Votre connexion a pris fin avant la confirmation. Reconnectez-vous pour vérifier.',
+      unconfirmed:
+        'Votre connexion a pris fin avant la confirmation. Reconnectez-vous pour vérifier.',
     },
     deletion: {
       lost: {
@@ -219,7 +239,8 @@ export const accounts = defineTexts({
       first: 'Gardez d’abord une copie',
       action: 'Supprimer mon compte',
       confirmTitle: 'Supprimer votre compte ?',
-      confirmBody: 'Le compte {{email}}, ses CV, documents et candidatures ne pourront pas être récupérés.',
+      confirmBody:
+        'Le compte {{email}}, ses CV, documents et candidatures ne pourront pas être récupérés.',
       confirm: 'Supprimer définitivement',
       done: 'Votre compte est supprimé.',
     },

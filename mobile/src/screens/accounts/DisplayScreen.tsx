@@ -16,7 +16,13 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-function Choice<Value>({ title, options, labelOf, value, onChange }: ChoiceProps<Value>): ReactNode {
+function Choice<Value>({
+  title,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   return (
     <Section title={title}>
       <Card>

@@ -36,7 +36,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   }
 
   return (
-    <Screen footer={<Button grow label={t('common.save')} busy={update.pending} onPress={submit} />}>
+    <Screen
+      footer={<Button grow label={t('common.save')} busy={update.pending} onPress={submit} />}
+    >
       <ContactFields control={form.control} />
       <CityField label={t('accounts.profile.city')} value={home} onChange={move} />
       <MenuRow

@@ -27,8 +27,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   if (finished) return null;
   if (profile) return <NameStep />;
   return attempt.sent ? (
-    <CodeStep request={accountRoutes.requestCode} redeem={accountRoutes.signIn} email={attempt.email} onAnswer={(answer) => openSession(services, answer.token, answer.profile)} onChangeEmail={() => setAttempt({ ...attempt, sent: false })} />
+    <CodeStep
+      request={accountRoutes.requestCode}
+      redeem={accountRoutes.signIn}
+      email={attempt.email}
+      onAnswer={(answer) => openSession(services, answer.token, answer.profile)}
+      onChangeEmail={() => setAttempt({ ...attempt, sent: false })}
+    />
   ) : (
-    <EmailStep request={accountRoutes.requestCode} title={t('accounts.signIn.emailTitle')} body={t('accounts.signIn.emailBody')} email={attempt.email} onSent={(email) => setAttempt({ email, sent: true })} />
+    <EmailStep
+      request={accountRoutes.requestCode}
+      title={t('accounts.signIn.emailTitle')}
+      body={t('accounts.signIn.emailBody')}
+      email={attempt.email}
+      onSent={(email) => setAttempt({ email, sent: true })}
+    />
   );
 }

@@ -13,7 +13,10 @@ export function SignOutButton(): ReactNode {
   const uploads = useUploads().length;
   const [asking, setAsking] = useState(false);
   const [everywhere, setEverywhere] = useState(false);
-  const revokeAll = useLastWrite(accountRoutes.signOutEverywhere, t('accounts.signOut.doneEverywhere'));
+  const revokeAll = useLastWrite(
+    accountRoutes.signOutEverywhere,
+    t('accounts.signOut.doneEverywhere'),
+  );
 
   return (
     <>

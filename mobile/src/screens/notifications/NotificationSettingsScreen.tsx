@@ -27,7 +27,11 @@ function ToggleRow({ name, toggles, ...wording }: ToggleRowProps): ReactNode {
       void queryClient.setQueryData(keyOf(notificationRoutes.toggles, {}), answer),
   });
   return (
-    <SwitchRow {...wording} checked={write.sending?.body[name] ?? toggles[name]} onChange={(checked) => write.send({ body: { [name]: checked } })} />
+    <SwitchRow
+      {...wording}
+      checked={write.sending?.body[name] ?? toggles[name]}
+      onChange={(checked) => write.send({ body: { [name]: checked } })}
+    />
   );
 }
 
