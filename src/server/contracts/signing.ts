@@ -8,6 +8,7 @@ import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import { recordEvent } from '../agency/events';
 import { redeemCode, sendCode, type CodeUse } from '../codes/codes';
 import type { Context } from '../context';
+import { attachAgencyFile } from '../files/attach';
 import type { WorkerContext } from '../http/access';
 import { storeAgencyPdf } from '../vault/agencyPdf';
 import { depositSigned } from '../vault/deposit';
@@ -111,6 +112,7 @@ async function fileInVault(
     `${title}.pdf`,
     await writeCertificate(evidence, subject, language),
   );
+  await attachAgencyFile(ctx, { storageKey, field: 'certificateKey' }, workerRef);
 
   const item = {
     contractId,
