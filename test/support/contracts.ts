@@ -13,14 +13,20 @@ interface Sent {
 
 /** By default, the PDF reads "Document <ref>". */
 async function upload(server: TestServer, ref: string, pdf?: Uint8Array) {
-  return (await uploadFile(server.agency, 'agency', pdf ?? (await makePdf(`Document ${ref}`)))).storageKey;
+  return (await uploadFile(server.agency, 'agency', pdf ?? (await makePdf(`Document ${ref}`))))
+    .storageKey;
 }
 
 /** By default, for a new assignment. */
 export async function putContract(
   server: TestServer,
   workerRef: string,
-  { ref = newRef('C'), pdf, assignmentRef, title }: Sent & { assignmentRef?: string; title?: string } = {},
+  {
+    ref = newRef('C'),
+    pdf,
+    assignmentRef,
+    title,
+  }: Sent & { assignmentRef?: string; title?: string } = {},
 ) {
   return server.agency.call(agencyContractRoutes.put, {
     params: { workerRef, ref },
@@ -40,7 +46,12 @@ export async function putVaultItem(
 ) {
   return server.agency.call(agencyVaultRoutes.put, {
     params: { workerRef, ref },
-    body: { kind: 'payslip', period: '2027-01', ...item, fileKey: item.fileKey ?? (await upload(server, ref, pdf)) },
+    body: {
+      kind: 'payslip',
+      period: '2027-01',
+      ...item,
+      fileKey: item.fileKey ?? (await upload(server, ref, pdf)),
+    },
   });
 }
 

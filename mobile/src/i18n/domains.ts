@@ -8,6 +8,7 @@ export { availability } from './availability';
 export { cities } from './cities';
 export { common } from './common';
 export { contracts } from './contracts';
+export { cvBuilder } from './cvBuilder';
 export { cvs } from './cvs';
 export { diary } from './diary';
 export { documents } from './documents';

@@ -29,7 +29,9 @@ async function toSign(details = {}) {
 
 test('the order is opened, code, signed', async () => {
   const { worker, params, sign } = await toSign();
-  await expect(worker.call(contractRoutes.requestCode, { params })).rejects.toMatchObject({ code: 'contract_not_opened' });
+  await expect(worker.call(contractRoutes.requestCode, { params })).rejects.toMatchObject({
+    code: 'contract_not_opened',
+  });
   await expect(sign('123456')).rejects.toMatchObject({ code: 'contract_not_opened' });
   await worker.call(contractRoutes.open, { params });
   await expect(sign('123456')).rejects.toMatchObject({ code: 'contract_code_not_sent' });
@@ -48,14 +50,20 @@ test('simultaneous right codes sign once', async () => {
   const code = await signingCode(server, worker, id);
   expect(await race(10, () => sign(code))).toEqual({ ok: 1, contract_signed: 9 });
   expect((await vault()).map(({ kind }) => kind).sort()).toEqual(['certificate', 'contract']);
-  const events = (await server.agency.call(agencyRoutes.events)).items.filter(({ data }) => data.contractId === id);
+  const events = (await server.agency.call(agencyRoutes.events)).items.filter(
+    ({ data }) => data.contractId === id,
+  );
   expect(events.map(({ type }) => type)).toEqual(['contract.opened', 'contract.signed']);
 });
 
 test('a code for another contract, for sign-in or over ten minutes old signs nothing', async () => {
   const { worker, id, sign } = await toSign();
   const own = await signingCode(server, worker, id);
-  const forAnother = await signingCode(server, worker, (await putContract(server, worker.workerRef)).id);
+  const forAnother = await signingCode(
+    server,
+    worker,
+    (await putContract(server, worker.workerRef)).id,
+  );
   await server.stranger.call(accountRoutes.requestCode, { body: { email: worker.email } });
   for (const code of [forAnother, await server.nextCode(worker.email)]) {
     await expect(sign(code)).rejects.toMatchObject({ code: 'code_wrong' });
@@ -66,7 +74,10 @@ test('a code for another contract, for sign-in or over ten minutes old signs not
 
 test('Łukasz Nguyễn opens on Monday, signs on Tuesday, and gets a certificate that says so', async () => {
   server.clock.set('2026-11-30T17:00:00Z');
-  const { worker, id, params, pdf, vault } = await toSign({ firstName: 'Łukasz', lastName: 'Nguyễn' });
+  const { worker, id, params, pdf, vault } = await toSign({
+    firstName: 'Łukasz',
+    lastName: 'Nguyễn',
+  });
   await worker.call(contractRoutes.open, { params });
   server.clock.set('2026-11-30T23:30:00Z');
   const signed = await signContract(server, worker, id);
@@ -74,14 +85,25 @@ test('Łukasz Nguyễn opens on Monday, signs on Tuesday, and gets a certificate
   expect(signed.openedAt).toMatch(/^2026-11-30T17:0/);
   expect(signed.signedAt).toMatch(/^2026-11-30T23:3/);
   expect((await vault()).map(({ period }) => period)).toEqual(['2026-12', '2026-12']);
-  expect(signed.signatureHash).toBe(sha256([sha256(pdf), worker.workerRef, 'Łukasz Nguyễn', worker.email, signed.signedAt].join('\n')));
+  expect(signed.signatureHash).toBe(
+    sha256(
+      [sha256(pdf), worker.workerRef, 'Łukasz Nguyễn', worker.email, signed.signedAt].join('\n'),
+    ),
+  );
 
-  const download = (storageKey: string) => worker.fetch(fileRoutes.download, { params: { storageKey } });
+  const download = (storageKey: string) =>
+    worker.fetch(fileRoutes.download, { params: { storageKey } });
   expect(Buffer.from(await (await download(signed.pdfKey)).arrayBuffer())).toEqual(pdf);
   const [certificate] = await pdfPages(await download(signed.certificateKey!));
   expect(certificate).toMatch(/Opened Monday 30 November 2026, 18:0\d:\d\d \(Europe\/Paris\)/);
   expect(certificate).toMatch(/Signed with that code Tuesday 1 December 2026, 00:3/);
-  for (const fact of ['Name Łukasz Nguyễn', worker.email, sha256(pdf), signed.signatureHash, `${signed.signedAt} (UTC)`]) {
+  for (const fact of [
+    'Name Łukasz Nguyễn',
+    worker.email,
+    sha256(pdf),
+    signed.signatureHash,
+    `${signed.signedAt} (UTC)`,
+  ]) {
     expect(certificate).toContain(fact);
   }
 });
@@ -111,6 +133,9 @@ test('verifying accepts the signed bytes, and nothing unsigned, altered or redat
   await signContract(server, worker, id);
   expect(await verify(pdf)).toContain(`Verified: contract ${ref} of worker ${worker.workerRef}`);
   await expect(verify(Buffer.concat([pdf, Buffer.from('\n')]))).rejects.toThrow('altered');
-  await server.db.update(contracts).set({ signedAt: '2020-01-01T00:00:00.000Z' }).where(eq(contracts.id, id));
+  await server.db
+    .update(contracts)
+    .set({ signedAt: '2020-01-01T00:00:00.000Z' })
+    .where(eq(contracts.id, id));
   await expect(verify(pdf)).rejects.toThrow('does not match its signature hash');
 });

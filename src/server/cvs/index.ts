@@ -1,8 +1,11 @@
+import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { cvSchema } from '@shared/cvs/cv';
 import { cvRoutes } from '@shared/cvs/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { buildCv } from './builder';
 import { addCv, listCvs, removeCv, updateCv } from './cvs';
+import { draftCv } from './draft';
 
 export const cvsDomain: Domain = {
   endpoints: [
@@ -10,6 +13,8 @@ export const cvsDomain: Domain = {
     serve(cvRoutes.create, (ctx, { body }) => addCv(ctx, body.storageKey)),
     serve(cvRoutes.update, updateCv),
     serve(cvRoutes.remove, removeCv),
+    serve(cvBuilderRoutes.draft, draftCv),
+    serve(cvBuilderRoutes.build, (ctx, { body }) => buildCv(ctx, body)),
   ],
   personalData: async (ctx) => ({ cvs: cvSchema.array().parse(await listCvs(ctx)) }),
 };

@@ -5,12 +5,15 @@ import { pdfPages } from '../../../test/support/pdfText';
 import { wrap } from './wrap';
 import { writePdf, type Block } from './writePdf';
 
-const write = (blocks: Block[]) => writePdf({ title: 'Essai', language: 'fr', createdAt: '2027-01-04T08:00:00.000Z', blocks });
+const write = (blocks: Block[]) =>
+  writePdf({ title: 'Essai', language: 'fr', createdAt: '2027-01-04T08:00:00.000Z', blocks });
 const paragraph = (text: string) => write([{ style: 'body', text }]);
 
 test('names, French amounts and decomposed accents are read back as they were written', async () => {
   const text = `Łukasz ${'Nguyễn'.normalize('NFD')} Şahin Ольга, qualifié : ${formatFor('fr').money(123_456)}`;
-  expect(await pdfPages(await paragraph(text))).toEqual(['Łukasz Nguyễn Şahin Ольга, qualifié : 1 234,56 €']);
+  expect(await pdfPages(await paragraph(text))).toEqual([
+    'Łukasz Nguyễn Şahin Ольга, qualifié : 1 234,56 €',
+  ]);
 });
 
 test('a character that the font lacks is given by its number', async () => {

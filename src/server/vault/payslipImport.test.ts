@@ -14,17 +14,26 @@ const root = await mkdtemp(join(tmpdir(), 'jalon-payslips-'));
 const folder = join(root, 'paie');
 afterAll(() => rm(root, { recursive: true }));
 await mkdir(join(folder, 'janvier'), { recursive: true });
-for (const name of ['paie/a.pdf', 'paie/janvier/b.pdf', 'paie-secret.pdf']) await writeFile(join(root, name), await makePdf(name));
+for (const name of ['paie/a.pdf', 'paie/janvier/b.pdf', 'paie-secret.pdf'])
+  await writeFile(join(root, name), await makePdf(name));
 await writeFile(join(folder, 'notes.pdf'), 'Not a PDF');
 await symlink(join(root, 'paie-secret.pdf'), join(folder, 'link.pdf'));
 
 const run = (rows: string[], options = {}) =>
-  importText(server, payslipImport({ folder }), ['Matricule;Période;Fichier', ...rows, ''].join('\r\n'), options);
+  importText(
+    server,
+    payslipImport({ folder }),
+    ['Matricule;Période;Fichier', ...rows, ''].join('\r\n'),
+    options,
+  );
 const storedFiles = () => readdir(server.env.FILES_DIR, { recursive: true });
 
 test('a manifest fills the vault once, and neither a dry run nor a repeat stores a file', async () => {
   const worker = await server.signUpWorker();
-  const rows = [`${worker.workerRef};01/2027;a.pdf`, `${worker.workerRef};janv. 2027;janvier\\b.pdf`];
+  const rows = [
+    `${worker.workerRef};01/2027;a.pdf`,
+    `${worker.workerRef};janv. 2027;janvier\\b.pdf`,
+  ];
   expect(await run(rows, { dryRun: true })).toMatchObject({ created: 2, rejected: [] });
   expect(await storedFiles()).toEqual([]);
 
@@ -36,16 +45,19 @@ test('a manifest fills the vault once, and neither a dry run nor a repeat stores
   expect((await worker.call(vaultRoutes.list)).items).toMatchObject([payslip, payslip]);
 });
 
-test.each(['../paie-secret.pdf', join(root, 'paie-secret.pdf'), 'link.pdf', 'janvier', 'missing.pdf'])(
-  'a path that is not a file inside the folder is rejected (%#)',
-  async (path) => {
-    const { workerRef } = await server.signUpWorker();
-    expect(await run([`${workerRef};2027-01;${path}`])).toMatchObject({
-      created: 0,
-      rejected: [{ row: 2, reason: expect.stringContaining('is not a file inside the folder') }],
-    });
-  },
-);
+test.each([
+  '../paie-secret.pdf',
+  join(root, 'paie-secret.pdf'),
+  'link.pdf',
+  'janvier',
+  'missing.pdf',
+])('a path that is not a file inside the folder is rejected (%#)', async (path) => {
+  const { workerRef } = await server.signUpWorker();
+  expect(await run([`${workerRef};2027-01;${path}`])).toMatchObject({
+    created: 0,
+    rejected: [{ row: 2, reason: expect.stringContaining('is not a file inside the folder') }],
+  });
+});
 
 test('an unknown worker, a file that is no PDF and a file named twice are rejected alone', async () => {
   const [one, other] = [await server.signUpWorker(), await server.signUpWorker()];

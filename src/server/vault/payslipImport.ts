@@ -5,7 +5,14 @@ import { refField } from '@shared/api/fields';
 import { parseOrRefuse } from '@shared/api/refusals';
 import { vaultFileName, vaultItemInputSchema } from '@shared/vault/vaultItem';
 import type { RunCommand } from '../domain';
-import { addImportCommand, cells, defineImport, optional, required, type ImportKind } from '../imports';
+import {
+  addImportCommand,
+  cells,
+  defineImport,
+  optional,
+  required,
+  type ImportKind,
+} from '../imports';
 import { sha256 } from '../secrets/hash';
 import { storeAgencyPdf } from './agencyPdf';
 import { putVaultItem } from './deposit';
@@ -20,7 +27,13 @@ export function payslipImport({ folder }: { folder?: string }): ImportKind {
     columns: {
       workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker'),
       period: required(cells.month, 'période', 'mois', 'month'),
-      file: required((cell) => posix.normalize(cell.replaceAll('\\', '/')), 'fichier', 'file name', 'path', 'pdf'),
+      file: required(
+        (cell) => posix.normalize(cell.replaceAll('\\', '/')),
+        'fichier',
+        'file name',
+        'path',
+        'pdf',
+      ),
       ref: optional(cells.text, 'référence'),
       title: optional(cells.text, 'titre', 'libellé'),
     },
@@ -43,5 +56,8 @@ export function payslipImport({ folder }: { folder?: string }): ImportKind {
 
 export function addPayslipCommands(program: Command, run: RunCommand): void {
   const payslips = program.command('payslips').description("Put payslips in workers' vaults");
-  addImportCommand(payslips, run, payslipImport).option('--folder <path>', "where the PDFs are (default: the manifest's own folder)");
+  addImportCommand(payslips, run, payslipImport).option(
+    '--folder <path>',
+    "where the PDFs are (default: the manifest's own folder)",
+  );
 }

@@ -15,11 +15,13 @@ export async function readPdfIn(folder: string, name: string): Promise<Buffer> {
   });
   const path = await realpath(resolve(root, name)).catch(() => null);
   const stats = path && isInside(root, path) && (await stat(path));
-  if (!stats || !stats.isFile()) return cells.reject(name, 'is not a file inside the folder of PDFs');
+  if (!stats || !stats.isFile())
+    return cells.reject(name, 'is not a file inside the folder of PDFs');
 
   enforce(checkFileSize('agency', stats.size));
   const content = await readFile(path).catch(() => cells.reject(name, 'cannot be read'));
-  if ((await fileTypeFromBuffer(content))?.mime !== MIMES.pdf) throw vaultRefusals.pdf_required().at('file');
+  if ((await fileTypeFromBuffer(content))?.mime !== MIMES.pdf)
+    throw vaultRefusals.pdf_required().at('file');
   return (await inspect(content, 'agency')).content;
 }
 

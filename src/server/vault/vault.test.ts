@@ -13,43 +13,64 @@ import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
 
-const download = (user: TestUser, storageKey: string) => user.fetch(fileRoutes.download, { params: { storageKey } });
+const download = (user: TestUser, storageKey: string) =>
+  user.fetch(fileRoutes.download, { params: { storageKey } });
 const retract = (params: { workerRef: string; ref: string }) =>
   server.agency.call(agencyVaultRoutes.retract, { params, body: { reason: 'Mauvais matricule' } });
 
 async function contents(user: TestUser) {
   const { items } = await user.call(vaultRoutes.list);
-  return Promise.all(items.map(async (item) => ({ ...item, pdf: await (await download(user, item.fileKey)).text() })));
+  return Promise.all(
+    items.map(async (item) => ({
+      ...item,
+      pdf: await (await download(user, item.fileKey)).text(),
+    })),
+  );
 }
 
 test('the vault is listed by year, kind and month, and a month holds several payslips', async () => {
   const worker = await server.signUpWorker();
-  for (const period of ['2026-12', '2027-01', '2027-01']) await putVaultItem(server, worker.workerRef, { period });
+  for (const period of ['2026-12', '2027-01', '2027-01'])
+    await putVaultItem(server, worker.workerRef, { period });
   await putVaultItem(server, worker.workerRef, { kind: 'certificate', period: '2026-03' });
-  const periods = async (query: object) => (await worker.call(vaultRoutes.list, { query })).items.map(({ period }) => period);
+  const periods = async (query: object) =>
+    (await worker.call(vaultRoutes.list, { query })).items.map(({ period }) => period);
 
   expect(await periods({})).toEqual(['2027-01', '2027-01', '2026-12', '2026-03']);
   expect(await periods({ year: '2026', kind: 'payslip' })).toEqual(['2026-12']);
   expect(await periods({ period: '2027-01' })).toHaveLength(2);
-  expect((await worker.call(vaultRoutes.list, { query: { year: '2026' } })).years).toEqual(['2027', '2026']);
+  expect((await worker.call(vaultRoutes.list, { query: { year: '2026' } })).years).toEqual([
+    '2027',
+    '2026',
+  ]);
 });
 
 test('an item sent again changes nothing and tells nobody, and another PDF is refused', async () => {
   const worker = await server.signUpWorker();
   const item = await putVaultItem(server, worker.workerRef, { ref: 'B1' });
   expect(await putVaultItem(server, worker.workerRef, { ref: 'B1' })).toEqual(item);
-  expect((await worker.call(notificationRoutes.list)).items.filter(({ topic }) => topic === 'pay')).toHaveLength(1);
-  await expect(putVaultItem(server, worker.workerRef, { ref: 'B1', pdf: await makePdf('Autre') })).rejects.toMatchObject({ status: 409 });
+  expect(
+    (await worker.call(notificationRoutes.list)).items.filter(({ topic }) => topic === 'pay'),
+  ).toHaveLength(1);
+  await expect(
+    putVaultItem(server, worker.workerRef, { ref: 'B1', pdf: await makePdf('Autre') }),
+  ).rejects.toMatchObject({ status: 409 });
 });
 
 test('a misdirected payslip is retracted for good, logged, and free for the right worker', async () => {
   const [wrong, right] = [await server.signUpWorker(), await server.signUpWorker()];
   const item = await putVaultItem(server, wrong.workerRef);
   const { ref, fileKey } = item;
-  await expect(putVaultItem(server, right.workerRef, { fileKey })).rejects.toMatchObject({ status: 404 });
+  await expect(putVaultItem(server, right.workerRef, { fileKey })).rejects.toMatchObject({
+    status: 404,
+  });
 
   const retracted = await retract(item);
-  expect(retracted.retraction).toEqual({ at: retracted.updatedAt, agencyKeyId: expect.any(String), reason: 'Mauvais matricule' });
+  expect(retracted.retraction).toEqual({
+    at: retracted.updatedAt,
+    agencyKeyId: expect.any(String),
+    reason: 'Mauvais matricule',
+  });
   await putVaultItem(server, right.workerRef, { fileKey });
   expect(await retract(item)).toEqual(retracted);
   expect(await putVaultItem(server, wrong.workerRef, { ref, fileKey })).toEqual(retracted);
@@ -76,12 +97,20 @@ test('what a signature put in the vault cannot be retracted, even through a seco
 
 test('a year’s ZIP holds that year’s files, each under a name of its own', async () => {
   const worker = await server.signUpWorker();
-  const [first, second, older] = await Promise.all([makePdf('Un'), makePdf('Deux'), makePdf('Trois')]);
-  for (const pdf of [first, second]) await putVaultItem(server, worker.workerRef, { pdf, title: '1/2' });
+  const [first, second, older] = await Promise.all([
+    makePdf('Un'),
+    makePdf('Deux'),
+    makePdf('Trois'),
+  ]);
+  for (const pdf of [first, second])
+    await putVaultItem(server, worker.workerRef, { pdf, title: '1/2' });
   await putVaultItem(server, worker.workerRef, { pdf: older, period: '2026-12' });
 
-  const zip = Buffer.from(await (await worker.fetch(vaultRoutes.archive, { params: { year: '2027' } })).arrayBuffer());
-  for (const part of [first, second, '2027-01 Payslip 1 2.pdf', '2027-01 Payslip 1 2 (2).pdf']) expect(zip.includes(part)).toBe(true);
+  const zip = Buffer.from(
+    await (await worker.fetch(vaultRoutes.archive, { params: { year: '2027' } })).arrayBuffer(),
+  );
+  for (const part of [first, second, '2027-01 Payslip 1 2.pdf', '2027-01 Payslip 1 2 (2).pdf'])
+    expect(zip.includes(part)).toBe(true);
   expect(zip.includes(older)).toBe(false);
 });
 
@@ -93,9 +122,14 @@ test('an objection to electronic payslips reaches the agency once, and can be li
     await worker.call(vaultRoutes.setObjection, { body: { objects } });
     expect(await read()).toMatchObject({ objects });
   }
-  expect((await server.agency.call(agencyVaultRoutes.listObjections)).items).toEqual([await read()]);
+  expect((await server.agency.call(agencyVaultRoutes.listObjections)).items).toEqual([
+    await read(),
+  ]);
   const types = (await server.agency.call(agencyRoutes.events)).items.map(({ type }) => type);
-  expect(types.filter((type) => type.startsWith('payslip'))).toEqual(['payslip-objection.raised', 'payslip-objection.lifted']);
+  expect(types.filter((type) => type.startsWith('payslip'))).toEqual([
+    'payslip-objection.raised',
+    'payslip-objection.lifted',
+  ]);
 });
 
 test('delete a linked account, link a new one, and the vault is whole', async () => {
@@ -114,5 +148,7 @@ test('delete a linked account, link a new one, and the vault is whole', async ()
   await heir.call(workerRoutes.link, { body });
 
   expect(await contents(heir)).toEqual(before);
-  await expect(heir.call(contractRoutes.requestCode, { params: unsigned })).rejects.toMatchObject({ code: 'contract_not_opened' });
+  await expect(heir.call(contractRoutes.requestCode, { params: unsigned })).rejects.toMatchObject({
+    code: 'contract_not_opened',
+  });
 });

@@ -8,4 +8,11 @@ export const cvRefusals = defineRefusals({
       en: `You already have ${max} CVs. Delete one to add another.`,
     }),
   },
+  cv_unprintable: {
+    status: 422,
+    text: ({ character }: { character: string }) => ({
+      fr: `Le caractère ${character} ne peut pas être imprimé sur le CV. Retirez-le ou remplacez-le.`,
+      en: `The character ${character} cannot be printed on the CV. Remove or replace it.`,
+    }),
+  },
 });

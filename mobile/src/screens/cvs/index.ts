@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { CvBuilderScreen } from './CvBuilderScreen';
 import { CvFileScreen } from './CvFileScreen';
 import { CvsScreen } from './CvsScreen';
 
@@ -13,6 +14,12 @@ declare module '../../navigation/feature' {
 export const cvs: Feature = {
   screens: {
     Cvs: { component: CvsScreen, path: 'cvs', title: 'cvs.title', access: 'account' },
+    CvBuilder: {
+      component: CvBuilderScreen,
+      path: 'cv-builder',
+      title: 'cvBuilder.title',
+      access: 'account',
+    },
     CvFile: {
       component: CvFileScreen,
       path: 'cvs/:id/file',

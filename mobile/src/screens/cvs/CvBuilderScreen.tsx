@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cvBuilderRoutes } from '@shared/cvs/builder';
+import { checkRoomForCv } from '@shared/cvs/cv';
+import { cvRoutes } from '@shared/cvs/routes';
+import { Callout, Screen, Text, Unavailable } from '../../components';
+import { useFormat, useRead } from '../../hooks';
+import { CvForm } from './CvForm';
+
+export function CvBuilderScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const draft = useRead(cvBuilderRoutes.draft, {}, { keep: false });
+  const full = checkRoomForCv(useRead(cvRoutes.list, {}).data?.items.length ?? 0);
+
+  if (!draft.data) {
+    return (
+      <Screen>
+        <Unavailable read={draft} />
+      </Screen>
+    );
+  }
+  return (
+    <CvForm draft={draft.data}>
+      {full ? (
+        <Callout mood="warning" text={full.worded(format)} />
+      ) : (
+        <Text ink="muted">{t('cvBuilder.intro')}</Text>
+      )}
+    </CvForm>
+  );
+}

@@ -1,0 +1,71 @@
+import type { CvContent } from '@shared/cvs/builder';
+import { cvRefusals } from '@shared/cvs/refusals';
+import type { Language } from '@shared/language';
+import type { AccountContext } from '../http/access';
+import { firstUnprintable } from '../pdf/fonts';
+import { writePdf, type Block } from '../pdf/writePdf';
+import { addGeneratedCv } from './cvs';
+import type { CvRow } from './tables';
+
+const HEADINGS = {
+  jobs: { fr: 'Expérience', en: 'Experience' },
+  certificates: { fr: 'Habilitations et permis', en: 'Certificates and licences' },
+  education: { fr: 'Formation', en: 'Education' },
+  skills: { fr: 'Compétences et langues', en: 'Skills and languages' },
+};
+
+export async function buildCv(ctx: AccountContext, content: CvContent): Promise<CvRow> {
+  refuseUnprintable(content, []);
+  const { language } = ctx.profile;
+  const title = `CV ${content.name}`;
+  const pdf = await writePdf({
+    title,
+    language,
+    createdAt: ctx.now,
+    blocks: blocksOf(content, language),
+  });
+  return addGeneratedCv(ctx, title, pdf);
+}
+
+/** A recruiter must not be the first to see that a character could not be drawn. */
+function refuseUnprintable(value: unknown, path: string[]): void {
+  if (typeof value === 'string') {
+    const character = firstUnprintable(value);
+    if (character) throw cvRefusals.cv_unprintable({ character }).at(path.join('.'));
+    return;
+  }
+  for (const [key, inner] of Object.entries(value ?? {})) refuseUnprintable(inner, [...path, key]);
+}
+
+function blocksOf(content: CvContent, language: Language): Block[] {
+  const { name, headline, city, phone, email, jobs } = content;
+
+  function section(part: keyof typeof HEADINGS, blocks: Block[]): Block[] {
+    return blocks.length > 0
+      ? [{ style: 'heading', text: HEADINGS[part][language] }, ...blocks]
+      : [];
+  }
+
+  return [
+    { style: 'title', text: name },
+    { style: 'subtitle', text: headline },
+    { style: 'label', text: [city, phone, email].filter(Boolean).join(' · ') },
+    ...section('jobs', jobs.flatMap(jobBlocks)),
+    ...(['certificates', 'education', 'skills'] as const).flatMap((part) =>
+      section(part, bullets(content[part])),
+    ),
+  ];
+}
+
+function jobBlocks({ title, employer, dates, tasks }: CvContent['jobs'][number]): Block[] {
+  const where: Block[] = employer ? [{ style: 'note', text: employer }] : [];
+  return [{ style: 'strong', text: title, aside: dates }, ...where, ...bullets(tasks)];
+}
+
+function bullets(lines: string): Block[] {
+  return lines
+    .split('\n')
+    .map((line) => line.replace(/^\s*[-–•*]/, '').trim())
+    .filter(Boolean)
+    .map((line) => ({ style: 'body', text: `• ${line}` }));
+}
