@@ -27,6 +27,8 @@ export interface Format {
   distance(km: number): string;
   /** "3 mai 2031". */
   date(value: Day | Instant): string;
+  /** "4 janvier". */
+  dayAndMonth(value: Day | Instant): string;
   /** "4 janv." */
   shortDate(value: Day | Instant): string;
   /** "lundi 4 janvier". */
@@ -83,6 +85,7 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
     exactMoney: (cents) => euros(cents, 2),
     distance: (km) => `${figure(km, { maximumFractionDigits: km < 10 ? 1 : 0 })}${NBSP}km`,
     date: (value) => pattern(value, `${date} MMMM y`),
+    dayAndMonth: (value) => pattern(value, `${date} MMMM`),
     shortDate: (value) => pattern(value, `${date} MMM`),
     weekdayDate: (value) => pattern(value, `EEEE ${date} MMMM`),
     month: (period) => pattern(`${period}-01`, 'LLLL y'),
@@ -97,4 +100,9 @@ function duration(minutes: number): string {
   if (rest === 0) return `${hours}${NBSP}h`;
   if (hours === 0) return `${rest}${NBSP}min`;
   return `${hours}${NBSP}h${NBSP}${String(rest).padStart(2, '0')}`;
+}
+
+/** For a French day or month that starts a line. */
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -3,6 +3,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 /** A calendar day, `YYYY-MM-DD`. It has no zone, so it never shifts. */
 export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
 /** A moment, as `Date.toISOString` writes it. Two of them compare as strings. */
 export type Instant = string;
 
@@ -20,11 +22,14 @@ export function shiftDay(day: Day, days: number): Day {
   return shiftInstant(day, days * DAY_MS).slice(0, 10);
 }
 
-/** A month is `YYYY-MM`. */
-export function shiftMonth(month: string, months: number): string {
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function shiftMonth(month: Month, months: number): Month {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 7);
+  return monthOf(first.toISOString());
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -61,4 +66,12 @@ export interface DayRange {
 
 export function rangesOverlap(a: DayRange, b: DayRange): boolean {
   return a.from <= b.to && b.from <= a.to;
+}
+
+export function isWithin({ from, to }: DayRange, day: Day): boolean {
+  return from <= day && day <= to;
+}
+
+export function monthRange(month: Month): DayRange {
+  return { from: `${month}-01`, to: shiftDay(`${shiftMonth(month, 1)}-01`, -1) };
 }

@@ -1,3 +1,48 @@
+import {
+  agencyDisputeRoutes,
+  agencyStatementRoutes,
+  statementRoutes,
+} from '@shared/statements/routes';
+import { statementSchema } from '@shared/statements/statement';
 import type { Domain } from '../domain';
+import { serve } from '../http/endpoint';
+import { addImportCommand } from '../imports';
+import { workerRowsAs } from '../workers/personalData';
+import { serveWorkerRecordReads } from '../workers/records';
+import { disputeStatement, signStatement, turnDownDispute } from './answers';
+import { statementImport } from './import';
+import { findStatement, listStatements } from './reads';
+import { reviewStatement } from './review';
+import { statements } from './tables';
+import { putStatement } from './versions';
 
-export const statementsDomain: Domain = {};
+export const statementsDomain: Domain = {
+  endpoints: [
+    serve(statementRoutes.list, (ctx, { query }) => listStatements(ctx, query.cursor)),
+    serve(statementRoutes.read, async (ctx, { params }) =>
+      reviewStatement(ctx, await findStatement(ctx, params.id, ctx.workerRef)),
+    ),
+    serve(statementRoutes.sign, async (ctx, { params, body }) =>
+      reviewStatement(ctx, await signStatement(ctx, params.id, body.version)),
+    ),
+    serve(statementRoutes.dispute, async (ctx, { params, body }) =>
+      reviewStatement(ctx, await disputeStatement(ctx, params.id, body)),
+    ),
+    serve(
+      agencyStatementRoutes.put,
+      async (ctx, { params, body }) => (await putStatement(ctx, params, body)).row,
+    ),
+    ...serveWorkerRecordReads(agencyStatementRoutes, statements, (_, rows) => rows),
+    serve(agencyDisputeRoutes.read, (ctx, { params }) => findStatement(ctx, params.id)),
+    serve(agencyDisputeRoutes.decide, (ctx, { params, body }) =>
+      turnDownDispute(ctx, params.id, body.reason),
+    ),
+  ],
+  commands: (program, run) =>
+    addImportCommand(
+      program.command('statements').description('Weekly activity statements'),
+      run,
+      statementImport,
+    ),
+  personalData: workerRowsAs('statements', statements, statementSchema),
+};

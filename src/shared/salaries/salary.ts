@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { centsField, dayField, idField, monthField } from '../api/fields';
+import type { Refusal } from '../api/refusal';
+import { commonRefusals } from '../api/refusals';
+import { daysBetween, monthOf, shiftDay, type Month } from '../time';
 import { workerRecordSchema } from '../workers/recordRoutes';
+import { salaryRefusals } from './refusals';
 
-export const MAX_PERIOD_DAYS = 62;
+const MAX_PERIOD_DAYS = 62;
 
 export const salaryInputSchema = z.object({
   period: monthField
@@ -36,3 +40,13 @@ export const salarySchema = workerRecordSchema.extend({
   period: monthField,
 });
 export type Salary = z.infer<typeof salarySchema>;
+
+export function checkPayPeriod({ periodFrom, periodTo }: SalaryInput): Refusal | null {
+  if (periodTo < periodFrom) return commonRefusals.range_reversed().at('periodTo');
+  if (daysBetween(periodFrom, periodTo) < MAX_PERIOD_DAYS) return null;
+  return salaryRefusals.pay_period_too_long({ days: MAX_PERIOD_DAYS });
+}
+
+export function payslipMonth({ period, periodFrom, periodTo }: SalaryInput): Month {
+  return period ?? monthOf(shiftDay(periodFrom, Math.ceil(daysBetween(periodFrom, periodTo) / 2)));
+}

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { centsField, dayField, idField, instantField, refField, text } from '../api/fields';
+import { assignmentInputSchema } from '../assignments/assignment';
 import { earningsSchema } from '../pay/calculation';
 import { payRulesSchema } from '../pay/rules';
 import { workerRecordSchema } from '../workers/recordRoutes';
 
 export const STATEMENT_STATUSES = ['toSign', 'disputed', 'signed'] as const;
 export type StatementStatus = (typeof STATEMENT_STATUSES)[number];
+
+export const MAX_COMMENT_LENGTH = 1000;
 
 const workedDaySchema = z.object({
   date: dayField,
@@ -22,7 +25,7 @@ export const statementInputSchema = z.object({
   assignmentRef: refField,
   weekStart: dayField.describe('A Monday.'),
   days: daysField,
-  hourlyRateCents: centsField
+  hourlyRateCents: assignmentInputSchema.shape.hourlyRateCents
     .nullish()
     .describe('By default, the rate that the assignment had when the week was first sent.'),
 });
@@ -34,7 +37,7 @@ export const shownVersionSchema = z.object({ version: z.int().min(1) });
 export const disputeInputSchema = shownVersionSchema.extend({
   /** The disputed days, with the time that the worker says they worked. */
   days: daysField,
-  comment: text(1000).min(1),
+  comment: text(MAX_COMMENT_LENGTH).min(1),
 });
 export type DisputeInput = z.infer<typeof disputeInputSchema>;
 

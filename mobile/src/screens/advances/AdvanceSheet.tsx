@@ -4,8 +4,10 @@ import { checkAdvance, type AdvanceBalance } from '@shared/advances/advance';
 import { advanceRoutes } from '@shared/advances/routes';
 import type { Refusal } from '@shared/api/refusal';
 import { parseEuros } from '@shared/money';
+import { payRoutes } from '@shared/pay/routes';
 import { Button, Sheet, TextField } from '../../components';
-import { useFormat, useWrite } from '../../hooks';
+import { useFormat, useRead, useWrite } from '../../hooks';
+import { NextPayCard } from '../pay/NextPayCard';
 
 interface Props {
   visible: boolean;
@@ -19,6 +21,7 @@ export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const amountCents = parseEuros(typed);
+  const nextPay = useRead(payRoutes.nextPay, {}).data?.nextPay;
 
   function type(text: string): void {
     setTyped(text);
@@ -58,6 +61,7 @@ export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
         onChangeText={type}
         onSubmitEditing={submit}
       />
+      {nextPay && <NextPayCard nextPay={nextPay} advanceCents={Math.max(0, amountCents ?? 0)} />}
       <Button
         label={
           amountCents

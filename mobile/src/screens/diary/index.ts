@@ -1,4 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { DiaryScreen } from './DiaryScreen';
+import { DraftSender } from './drafts';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +8,9 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const diary: Feature = {};
+export const diary: Feature = {
+  screens: {
+    Diary: { component: DiaryScreen, path: 'diary', title: 'diary.title', access: 'account' },
+  },
+  Background: DraftSender,
+};

@@ -1,4 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { DeclarationScreen } from './DeclarationScreen';
+import { PayCheckScreen } from './PayCheckScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -7,4 +9,19 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const pay: Feature = {};
+export const pay: Feature = {
+  screens: {
+    PayCheck: {
+      component: PayCheckScreen,
+      path: 'pay-check',
+      title: 'pay.title',
+      access: 'worker',
+    },
+    Declaration: {
+      component: DeclarationScreen,
+      path: 'declaration',
+      title: 'pay.declaration.title',
+      access: 'worker',
+    },
+  },
+};

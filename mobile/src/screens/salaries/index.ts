@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { SalaryScreen } from './SalaryScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,13 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const salaries: Feature = {};
+export const salaries: Feature = {
+  screens: {
+    Salary: {
+      component: SalaryScreen,
+      path: 'salaries/:id',
+      title: 'salaries.title',
+      access: 'worker',
+    },
+  },
+};

@@ -1,4 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { ActivityScreen } from './ActivityScreen';
+import { StatementScreen } from './StatementScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -7,4 +9,19 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const statements: Feature = {};
+export const statements: Feature = {
+  screens: {
+    Activity: {
+      component: ActivityScreen,
+      path: 'activity',
+      title: 'statements.activity',
+      access: 'worker',
+    },
+    Statement: {
+      component: StatementScreen,
+      path: 'statements/:id',
+      title: 'statements.title',
+      access: 'worker',
+    },
+  },
+};

@@ -199,6 +199,17 @@ CREATE TABLE "cvs" (
 	"uploaded_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diary_entries" (
+	"profile_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start" text NOT NULL,
+	"end" text NOT NULL,
+	"break_minutes" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"minutes" integer NOT NULL,
+	CONSTRAINT "diary_entries_profile_id_date_pk" PRIMARY KEY("profile_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -314,6 +325,21 @@ CREATE TABLE "saved_offers" (
 	"offer_id" text NOT NULL,
 	"saved_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "saved_offers_user_id_offer_id_pk" PRIMARY KEY("user_id","offer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_queries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"worker_ref" text NOT NULL,
+	"salary_id" uuid NOT NULL,
+	"salary_ref" text NOT NULL,
+	"period" text NOT NULL,
+	"message" text NOT NULL,
+	"check" jsonb,
+	"status" text NOT NULL,
+	"answer" text,
+	"answered_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "proposals" (
@@ -483,6 +509,7 @@ ALTER TABLE "contracts" ADD CONSTRAINT "contracts_pdf_key_files_storage_key_fk" 
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_certificate_key_files_storage_key_fk" FOREIGN KEY ("certificate_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -495,6 +522,8 @@ ALTER TABLE "notification_toggles" ADD CONSTRAINT "notification_toggles_profile_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_queries" ADD CONSTRAINT "pay_queries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_queries" ADD CONSTRAINT "pay_queries_salary_id_salaries_id_fk" FOREIGN KEY ("salary_id") REFERENCES "public"."salaries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salaries" ADD CONSTRAINT "salaries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "savings_movements" ADD CONSTRAINT "savings_movements_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -552,6 +581,10 @@ CREATE INDEX "outbox_recipient_index" ON "outbox" USING btree ("recipient");--> 
 CREATE INDEX "notifications_profile_id_created_at_id_index" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "offers_updated_at_id_index" ON "offers" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pay_queries_one_open" ON "pay_queries" USING btree ("salary_id") WHERE "pay_queries"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "pay_queries_salary_id_index" ON "pay_queries" USING btree ("salary_id");--> statement-breakpoint
+CREATE INDEX "pay_queries_worker_ref_created_at_id_index" ON "pay_queries" USING btree ("worker_ref","created_at","id");--> statement-breakpoint
+CREATE INDEX "pay_queries_updated_at_id_index" ON "pay_queries" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_worker_ref_ref_index" ON "proposals" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "proposals_updated_at_id_index" ON "proposals" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "proposals_worker_ref_respond_by_id_index" ON "proposals" USING btree ("worker_ref","respond_by","id");--> statement-breakpoint

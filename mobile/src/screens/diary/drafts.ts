@@ -1,0 +1,93 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Page } from '@shared/api/list';
+import type { DiaryEntry } from '@shared/diary/entry';
+import { diaryRoutes } from '@shared/diary/routes';
+import type { Day } from '@shared/time';
+import { asRefusal, call, isTransient } from '../../data/api';
+import { keyOf, queryClient, refreshPersonalData } from '../../data/cache';
+import { useOnline } from '../../data/connection';
+import { onWipe, useSession } from '../../data/session';
+import { persistedStore } from '../../data/storage';
+
+const RETRY_EVERY_MS = 30_000;
+
+/** What the server has not taken yet, by day. Null erases the day. */
+type Drafts = Record<Day, DiaryEntry | null>;
+
+export const useDrafts = persistedStore<Drafts>('diaryDrafts', {});
+
+onWipe(() => useDrafts.setState({}, true));
+
+/** How many days signing out would lose. */
+export function useDraftCount(): number {
+  return useDrafts((drafts) => Object.keys(drafts).length);
+}
+
+/** Every change starts as a draft, so it takes the same path with or without a signal. */
+export function noteDay(date: Day, entry: DiaryEntry | null): void {
+  useDrafts.setState({ [date]: entry });
+}
+
+/** Latest day first. */
+export function withDrafts(saved: readonly DiaryEntry[], drafts: Drafts): DiaryEntry[] {
+  const byDay: Drafts = {
+    ...Object.fromEntries(saved.map((entry) => [entry.date, entry])),
+    ...drafts,
+  };
+  return Object.values(byDay)
+    .filter((entry) => entry !== null)
+    .sort((a, b) => (a.date < b.date ? 1 : -1));
+}
+
+export function DraftSender(): null {
+  const drafts = useDrafts();
+  const online = useOnline();
+  const token = useSession((session) => session.token);
+
+  useEffect(() => {
+    if (!token || !online || Object.keys(drafts).length === 0) return;
+    // One round at a time, so that an older version of a day cannot overtake a newer one.
+    const send = (): void => void (round = round.then(() => sendDrafts(token)));
+    send();
+    const timer = setInterval(send, RETRY_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [drafts, online, token]);
+  return null;
+}
+
+let round = Promise.resolve();
+
+async function sendDrafts(token: string): Promise<void> {
+  const isSameSession = (): boolean => useSession.getState().token === token;
+  for (const [date, entry] of Object.entries(useDrafts.getState())) {
+    if (!isSameSession()) return;
+    try {
+      const params = { date };
+      if (entry) await call(diaryRoutes.put, { params, body: entry }, { token });
+      else await call(diaryRoutes.remove, { params }, { token });
+      if (isSameSession()) markSaved(date, entry);
+    } catch (error) {
+      // The draft stays either way, but one that is refused must not hold up the others.
+      if (isTransient(asRefusal(error))) return;
+    }
+  }
+}
+
+function markSaved(date: Day, entry: DiaryEntry | null): void {
+  // The signal may drop before the list is read again, and the day must not vanish meanwhile.
+  queryClient.setQueriesData<InfiniteData<Page<DiaryEntry>>>(
+    { queryKey: keyOf(diaryRoutes.list) },
+    (seen) =>
+      seen && {
+        ...seen,
+        pages: seen.pages.map((page) => ({
+          ...page,
+          items: withDrafts(page.items, { [date]: entry }),
+        })),
+      },
+  );
+  const { [date]: latest, ...others } = useDrafts.getState();
+  if (latest === entry) useDrafts.setState(others, true);
+  void refreshPersonalData();
+}

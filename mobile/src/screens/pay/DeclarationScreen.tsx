@@ -1,0 +1,110 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { capitalised } from '@shared/format';
+import { figuresToCopy, monthToDeclare, type Declaration } from '@shared/pay/declaration';
+import { payRoutes } from '@shared/pay/routes';
+import { monthOf, shiftMonth } from '@shared/time';
+import {
+  Button,
+  Callout,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Screen,
+  StaleBanner,
+  Text,
+  Unavailable,
+} from '../../components';
+import { useFormat, useRead, useToday } from '../../hooks';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { confirmDone } from '../../lib/feedback';
+import type { ScreenProps } from '../../navigation/feature';
+
+export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => monthToDeclare(today));
+  const read = useRead(payRoutes.declaration, { params: { period } });
+
+  return (
+    <Screen
+      refreshControl={usePullToRefresh()}
+      footer={
+        <Button
+          grow
+          icon="share-outline"
+          label={t('pay.declaration.payslips')}
+          onPress={() => navigation.navigate('Payslips', { period })}
+        />
+      }
+    >
+      <StaleBanner read={read} />
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t('pay.declaration.previous')}
+          onPress={() => setPeriod(shiftMonth(period, -1))}
+        />
+        <Text grow center variant="header" aria-live="polite">
+          {capitalised(format.month(period))}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('pay.declaration.next')}
+          disabled={period >= monthOf(today)}
+          onPress={() => setPeriod(shiftMonth(period, 1))}
+        />
+      </Row>
+      {read.data ? <MonthFigures declaration={read.data} /> : <Unavailable read={read} />}
+    </Screen>
+  );
+}
+
+function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, minutes, grossCents, unstatedMinutes } = declaration;
+  const shown = { hours: format.duration(minutes), gross: format.exactMoney(grossCents) };
+  const copied = figuresToCopy(declaration);
+
+  async function copy(figure: string): Promise<void> {
+    if (await setStringAsync(figure)) confirmDone(t('pay.declaration.copied', { figure }));
+  }
+
+  return (
+    <>
+      <Callout
+        mood={status === 'final' ? 'success' : 'info'}
+        title={t(`pay.declaration.${status}.title`)}
+        text={t(grossCents > 0 ? `pay.declaration.${status}.body` : 'pay.declaration.nothing')}
+      />
+      {(['hours', 'gross'] as const).map((name) => (
+        <Card key={name}>
+          <Row wrap spread>
+            <Column gap="none">
+              <Text variant="figure">{shown[name]}</Text>
+              <Text variant="secondary">{t(`pay.declaration.${name}.label`)}</Text>
+            </Column>
+            <Button
+              kind="outlined"
+              icon="copy-outline"
+              label={t('pay.declaration.copy')}
+              aria-label={t(`pay.declaration.${name}.copy`)}
+              onPress={() => void copy(copied[name])}
+            />
+          </Row>
+        </Card>
+      ))}
+      {unstatedMinutes > 0 && (
+        <Callout
+          mood="warning"
+          text={t('pay.declaration.unstated', { hours: format.duration(unstatedMinutes) })}
+        />
+      )}
+      <Text variant="secondary">{t('pay.declaration.help')}</Text>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { capitalised } from '@shared/format';
+import { salaryRoutes, type CheckedSalary } from '@shared/salaries/routes';
+import { Button, Card, Column, Divider, FigureLine, ReadScreen, Text } from '../../components';
+import { seenInList, useFormat, useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { HeaderOptions } from '../../navigation/HeaderOptions';
+import { QueryCard } from '../pay/QueryCard';
+import { Comparison } from './Comparison';
+import { QuerySheet } from './QuerySheet';
+import { VerdictBadge, VerdictCallout } from './Verdict';
+
+const ADDED = ['premiumsCents', 'ifmCents', 'iccpCents', 'savingsCents'] as const;
+
+export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id } = route.params;
+  const read = useRead(
+    salaryRoutes.read,
+    { params: { id } },
+    { seed: seenInList(salaryRoutes.list, id) },
+  );
+  const [asking, setAsking] = useState(false);
+
+  function actions({ period, check, queries }: CheckedSalary): ReactNode {
+    const toClaim = check?.verdict === 'short' && queries.length === 0;
+    return (
+      <>
+        {queries.every(({ status }) => status !== 'open') && (
+          <Button
+            grow
+            kind={toClaim ? 'filled' : 'outlined'}
+            label={t(toClaim ? 'salaries.query.claim' : 'salaries.query.ask')}
+            onPress={() => setAsking(true)}
+          />
+        )}
+        <Button
+          grow
+          kind={toClaim ? 'outlined' : 'filled'}
+          label={t('salaries.payslip')}
+          onPress={() => navigation.navigate('Payslips', { period })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ReadScreen read={read} footer={actions}>
+      {(salary) => (
+        <>
+          <HeaderOptions title={capitalised(format.month(salary.period))}>
+            {salary.check && <VerdictBadge check={salary.check} />}
+          </HeaderOptions>
+          {salary.check && <VerdictCallout check={salary.check} />}
+          {salary.queries.map((query) => (
+            <QueryCard key={query.id} query={query} />
+          ))}
+          <SummaryCard salary={salary} />
+          {salary.check && <Comparison check={salary.check} />}
+          <QuerySheet key={id} visible={asking} salary={salary} onClose={() => setAsking(false)} />
+        </>
+      )}
+    </ReadScreen>
+  );
+}
+
+function SummaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { periodFrom, periodTo, paidOn, minutes, grossCents, advancesCents, netCents } = salary;
+  const period = format.range({ from: periodFrom, to: periodTo });
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="figure">
+          {t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
+        </Text>
+        <Text variant="secondary">{`${period} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}</Text>
+      </Column>
+      <Divider />
+      <FigureLine
+        label={t('salaries.lines.grossCents', { hours: format.duration(minutes) })}
+        value={format.exactMoney(grossCents)}
+      />
+      {ADDED.filter((line) => salary[line] > 0).map((line) => (
+        <FigureLine
+          key={line}
+          label={t(`salaries.lines.${line}`)}
+          value={format.exactMoney(salary[line])}
+        />
+      ))}
+      {advancesCents > 0 && (
+        <FigureLine
+          label={t('salaries.lines.advancesCents')}
+          value={format.exactMoney(-advancesCents)}
+        />
+      )}
+    </Card>
+  );
+}

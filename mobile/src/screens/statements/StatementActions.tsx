@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { statementRoutes } from '@shared/statements/routes';
+import type { ReviewedStatement } from '@shared/statements/statement';
+import { Button, Callout, ConfirmDialog } from '../../components';
+import { useFormat, useWrite } from '../../hooks';
+import { DisputeSheet } from './DisputeSheet';
+
+/** Sign or dispute. Disputing leads when the diary shows missing hours. */
+export function StatementActions({ statement }: { statement: ReviewedStatement }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, version, weekStart, earnings, differences } = statement;
+  const [step, setStep] = useState<'sign' | 'dispute' | null>(null);
+  const sign = useWrite(statementRoutes.sign, { about: id, done: t('statements.sign.done') });
+  const short = differences.some((day) => day.notedMinutes > day.statedMinutes);
+
+  return (
+    <>
+      <Button
+        grow
+        kind={short ? 'filled' : 'outlined'}
+        label={t(short ? 'statements.dispute.fromDiary' : 'statements.dispute.action')}
+        onPress={() => setStep('dispute')}
+      />
+      <Button
+        grow
+        kind={short ? 'outlined' : 'filled'}
+        label={t('statements.sign.action')}
+        busy={sign.pending}
+        onPress={() => setStep('sign')}
+      />
+      <DisputeSheet
+        visible={step === 'dispute'}
+        statement={statement}
+        onClose={() => setStep(null)}
+      />
+      <ConfirmDialog
+        visible={step === 'sign'}
+        title={t('statements.sign.title')}
+        body={t('statements.sign.body', {
+          hours: format.duration(earnings.minutes),
+          date: format.dayAndMonth(weekStart),
+        })}
+        confirm={t('statements.sign.confirm')}
+        onConfirm={() => sign.send({ params: { id }, body: { version } })}
+        onClose={() => setStep(null)}
+      >
+        {short && <Callout mood="warning" text={t('statements.sign.short')} />}
+      </ConfirmDialog>
+    </>
+  );
+}

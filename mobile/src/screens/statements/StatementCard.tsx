@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReviewedStatement, StatementStatus } from '@shared/statements/statement';
+import { Badge, Card, Column, Icon, Row, Text } from '../../components';
+import { useFormat } from '../../hooks';
+
+const MOODS = { toSign: 'warning', disputed: 'info', signed: 'success' } as const;
+
+export function StatementBadge({ status }: { status: StatementStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge mood={MOODS[status]} label={t(`statements.status.${status}`)} />;
+}
+
+export function StatementCard({ statement }: { statement: ReviewedStatement }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, weekStart, status, title, client, earnings, differences } = statement;
+  return (
+    <Card onPress={() => navigation.navigate('Statement', { id })}>
+      <Row top>
+        <Column grow gap="none">
+          <Text variant="title">{t('statements.weekOf', { date: format.date(weekStart) })}</Text>
+          <Text variant="secondary">{`${title} · ${client}`}</Text>
+        </Column>
+        <StatementBadge status={status} />
+      </Row>
+      <Row spread wrap>
+        <Text variant="header">{format.duration(earnings.minutes)}</Text>
+        {status === 'toSign' && differences.length > 0 && (
+          <Row gap="xs">
+            <Icon name="alert-circle-outline" size={18} ink="warning" />
+            <Text variant="secondary" ink="warning">
+              {t('statements.differing', { count: differences.length })}
+            </Text>
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import type { RouteOutput } from '@shared/api/route';
+import { checkRuns } from '@shared/pay/check';
+import type { Ledger } from '@shared/pay/ledger';
+import type { CheckedSalary, salaryRoutes } from '@shared/salaries/routes';
+import { advanceBalance } from '../advances/balance';
+import { readPage } from '../db/page';
+import { found, only } from '../db/rows';
+import type { WorkerContext } from '../http/access';
+import { readLedger } from '../pay/ledger';
+import { nextPayOf } from '../pay/outlook';
+import { payQueries } from '../pay/tables';
+import { salaries, type SalaryRow } from './tables';
+
+const SALARIES_A_PAGE = 12;
+
+export async function listSalaries(
+  ctx: WorkerContext,
+  cursor: string | undefined,
+): Promise<RouteOutput<typeof salaryRoutes.list>> {
+  const [page, ledger, balance] = await Promise.all([
+    readPage(ctx.db.select().from(salaries).$dynamic(), {
+      where: eq(salaries.workerRef, ctx.workerRef),
+      by: { periodTo: salaries.periodTo, id: salaries.id },
+      cursor,
+      size: SALARIES_A_PAGE,
+    }),
+    readLedger(ctx),
+    advanceBalance(ctx, ctx.workerRef),
+  ]);
+  return {
+    ...page,
+    items: await withChecks(ctx, ledger, page.items),
+    nextPay: nextPayOf(ctx, ledger, balance),
+  };
+}
+
+export async function readSalary(ctx: WorkerContext, id: string): Promise<CheckedSalary> {
+  const owned = and(eq(salaries.id, id), eq(salaries.workerRef, ctx.workerRef));
+  const salary = found(await ctx.db.select().from(salaries).where(owned));
+  return only(await withChecks(ctx, await readLedger(ctx), [salary]));
+}
+
+async function withChecks(
+  { db }: WorkerContext,
+  ledger: Ledger,
+  rows: SalaryRow[],
+): Promise<CheckedSalary[]> {
+  const queries = await db
+    .select()
+    .from(payQueries)
+    .where(
+      inArray(
+        payQueries.salaryId,
+        rows.map(({ id }) => id),
+      ),
+    )
+    .orderBy(desc(payQueries.createdAt));
+  const runs = checkRuns(ledger);
+  return rows.map((row) => ({
+    ...row,
+    check: runs.find((run) => run.salaries.some(({ id }) => id === row.id))?.check ?? null,
+    queries: queries.filter(({ salaryId }) => salaryId === row.id),
+  }));
+}

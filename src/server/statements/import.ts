@@ -1,0 +1,45 @@
+import { parseOrRefuse } from '@shared/api/refusals';
+import { minutesOf } from '@shared/pay/calculation';
+import { statementInputSchema } from '@shared/statements/statement';
+import { mondayOf, type Day } from '@shared/time';
+import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { cells, defineImport, optional, required, RowError } from '../imports';
+import { putStatement } from './versions';
+
+/** A file with no references gets one statement for each assignment and week. */
+function refOf(row: { ref: string | null; assignmentRef: string; date: Day }): string {
+  return row.ref ?? `${row.assignmentRef}-${mondayOf(row.date)}`;
+}
+
+/** One row for each worked day. */
+export const statementImport = defineImport({
+  columns: {
+    workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker'),
+    ref: optional(cells.text, 'référence', 'relevé', 'statement'),
+    assignmentRef: required(cells.text, 'mission', 'référence mission', 'assignment'),
+    date: required(cells.day, 'jour', 'day'),
+    minutes: required(cells.duration, 'heures', 'durée', 'heures travaillées', 'hours'),
+    hourlyRateCents: optional(cells.money, 'taux horaire', 'taux', 'rate'),
+  },
+  key: ['workerRef', refOf],
+  fromRows(rows) {
+    const [first] = rows;
+    const [hourlyRateCents, otherRate] = new Set(rows.flatMap((row) => row.hourlyRateCents ?? []));
+    if (otherRate !== undefined || rows.some((row) => row.assignmentRef !== first.assignmentRef)) {
+      throw new RowError(
+        'A statement has one assignment and one rate. Give each its own reference.',
+      );
+    }
+    return {
+      key: parseOrRefuse(workerRecordParams, { workerRef: first.workerRef, ref: refOf(first) }),
+      sent: parseOrRefuse(statementInputSchema, {
+        assignmentRef: first.assignmentRef,
+        weekStart: mondayOf(first.date),
+        days: rows.toSorted((a, b) => a.date.localeCompare(b.date)),
+        hourlyRateCents,
+      }),
+    };
+  },
+  write: (ctx, { key, sent }) => putStatement(ctx, key, sent),
+  totals: { minutes: ({ sent }) => minutesOf(sent.days) },
+});

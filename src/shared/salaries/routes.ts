@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { idParams } from '../api/fields';
+import { pageOf, pageQuery } from '../api/list';
+import { defineRoutes } from '../api/route';
+import { salaryCheckSchema } from '../pay/figures';
+import { nextPaySchema } from '../pay/nextPay';
+import { payQuerySchema } from '../pay/query';
+import { workerRecordRoutes } from '../workers/recordRoutes';
+import { salaryInputSchema, salarySchema } from './salary';
+
+const checkedSalarySchema = salarySchema.extend({
+  /** Null once it is too old for a claim. */
+  check: salaryCheckSchema.nullable(),
+  queries: z.array(payQuerySchema),
+});
+export type CheckedSalary = z.infer<typeof checkedSalarySchema>;
+
+export const salaryRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/salary-summaries',
+    access: 'worker',
+    summary: 'List my salaries, latest first, each checked against my statements',
+    query: pageQuery,
+    output: pageOf(checkedSalarySchema).extend({ nextPay: nextPaySchema.nullable() }),
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/salary-summaries/:id',
+    access: 'worker',
+    summary: 'Read a salary, with the expected figures beside the paid ones',
+    params: idParams,
+    output: checkedSalarySchema,
+  },
+});
+
+export const agencySalaryRoutes = workerRecordRoutes(
+  'salary-summaries',
+  salaryInputSchema,
+  salarySchema,
+);
