@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { agencyRoutes } from '@shared/agency/routes';
 import type { RouteInput } from '@shared/api/route';
 import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyProposalRoutes } from '@shared/proposals/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
+import type { Client } from '../../dev/client';
 import type { TestServer } from './server';
 
 type Overrides<Body> = Partial<Body> & { ref?: string };
@@ -56,4 +59,16 @@ export function putProposal(
       ...overrides,
     },
   });
+}
+
+/** Oldest first. */
+export async function inboxTitles(user: Client) {
+  const { items } = await user.call(notificationRoutes.list);
+  return items.map(({ wording }) => wording.en.title).reverse();
+}
+
+/** The types of the events about a worker, in order. */
+export async function eventsAbout(server: TestServer, workerRef: string) {
+  const { items } = await server.agency.call(agencyRoutes.events);
+  return items.filter(({ data }) => data.workerRef === workerRef).map(({ type }) => type);
 }

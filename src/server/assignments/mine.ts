@@ -19,6 +19,7 @@ export function listMyAssignments(
       query.when && gte(assignments.endAt, todayOf(ctx)),
     ),
     by: { startAt: assignments.startAt, id: assignments.id },
+    direction: query.when ? 'asc' : 'desc',
     cursor: query.cursor,
   });
 }

@@ -11,6 +11,7 @@ import { listWorkers, putWorker, readWorker } from './workers';
 export const workersDomain: Domain = {
   endpoints: [
     serve(workerRoutes.link, (ctx, { body }) => linkByCode(ctx, body.code)),
+    serve(workerRoutes.branch, (ctx) => readWorker(ctx, ctx.workerRef)),
     serve(agencyWorkerRoutes.put, async (ctx, { params, body }) => {
       await putWorker(ctx, params.workerRef, body);
       return readWorker(ctx, params.workerRef);

@@ -74,3 +74,8 @@ export function keepTicks(sent: { label: string }[], held: ChecklistItem[]): Che
     done: held.some((item) => item.label === label && item.done),
   }));
 }
+
+/** "3/5". */
+export function checklistProgress(checklist: ChecklistItem[]): string {
+  return `${checklist.filter(({ done }) => done).length}/${checklist.length}`;
+}

@@ -11,7 +11,7 @@ export const assignmentRoutes = defineRoutes({
     method: 'GET',
     path: '/v1/assignments',
     access: 'worker',
-    summary: 'List my assignments, latest start first; `when=ahead` leaves out those that are over',
+    summary: 'List my assignments, latest first, or with `when=ahead` those not over, soonest first',
     query: pageQuery.extend({ when: z.literal('ahead').optional() }),
     output: pageOf(assignmentSchema),
   },

@@ -5,7 +5,7 @@ import { emailField, idField, instantField } from '../api/fields';
 import { defineRoutes } from '../api/route';
 import { linkCodeField } from './linkCode';
 import { workerParams } from './recordRoutes';
-import { workerInputSchema, workerSchema } from './worker';
+import { branchSchema, workerInputSchema, workerSchema } from './worker';
 
 export const workerRoutes = defineRoutes({
   link: {
@@ -16,6 +16,7 @@ export const workerRoutes = defineRoutes({
     body: z.object({ code: linkCodeField }),
     output: profileSchema,
   },
+  branch: { method: 'GET', path: '/v1/me/branch', access: 'worker', summary: 'Read how to reach my branch', output: branchSchema },
 });
 
 const path = '/agency/v1/workers/:workerRef';
