@@ -14,6 +14,7 @@ export * from './Icon';
 export * from './Layout';
 export * from './ListScreen';
 export * from './MenuRow';
+export * from './MonthStepper';
 export * from './OptionRow';
 export * from './PlaceMap';
 export * from './ProgressBar';

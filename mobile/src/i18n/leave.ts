@@ -1,3 +1,74 @@
 import { defineTexts } from './texts';
 
-export const leave = defineTexts({ en: {}, fr: {} });
+export const leave = defineTexts({
+  en: {
+    title: 'Leave and absences',
+    empty: {
+      title: 'No request yet',
+      body: 'Ask for leave or report an absence, and follow the agency’s answer here.',
+    },
+    request: 'New request',
+    type: 'Type',
+    types: { paid: 'Paid leave', sick: 'Sickness', other: 'Other' },
+    statuses: {
+      pending: 'Pending',
+      approved: 'Approved',
+      refused: 'Refused',
+      cancelled: 'Cancelled',
+    },
+    reason: 'The agency says: {{reason}}',
+    sickNote:
+      'Send only the employer’s part of your sick note (volet 3). Parts 1 and 2 are for your health insurance.',
+    attachment: {
+      name: 'Attachment',
+      required: 'Sick note (required)',
+      optional: 'Attachment (optional)',
+      ready: 'Ready to go with the request',
+      remove: 'Remove the attachment',
+    },
+    send: 'Send the request',
+    sent: 'Your request has been sent.',
+    cancel: {
+      title: 'Cancel this request?',
+      body: 'The agency will be told that you no longer need these days ({{dates}}).',
+      confirm: 'Cancel the request',
+      keep: 'Keep it',
+      done: 'Your request is withdrawn.',
+    },
+  },
+  fr: {
+    title: 'Congés et absences',
+    empty: {
+      title: 'Aucune demande',
+      body: 'Demandez un congé ou signalez une absence, puis suivez ici la réponse de l’agence.',
+    },
+    request: 'Nouvelle demande',
+    type: 'Motif',
+    types: { paid: 'Congés payés', sick: 'Maladie', other: 'Autre' },
+    statuses: {
+      pending: 'En attente',
+      approved: 'Acceptée',
+      refused: 'Refusée',
+      cancelled: 'Annulée',
+    },
+    reason: 'Réponse de l’agence : {{reason}}',
+    sickNote:
+      'N’envoyez que le volet 3 de l’arrêt, celui de l’employeur. Les volets 1 et 2 sont pour l’Assurance maladie.',
+    attachment: {
+      name: 'Justificatif',
+      required: 'Arrêt de travail (obligatoire)',
+      optional: 'Justificatif (facultatif)',
+      ready: 'Prêt à partir avec la demande',
+      remove: 'Retirer le justificatif',
+    },
+    send: 'Envoyer la demande',
+    sent: 'Votre demande est envoyée.',
+    cancel: {
+      title: 'Annuler cette demande ?',
+      body: 'L’agence saura que vous n’avez plus besoin de ces jours ({{dates}}).',
+      confirm: 'Annuler la demande',
+      keep: 'La garder',
+      done: 'Votre demande est annulée.',
+    },
+  },
+});

@@ -40,8 +40,6 @@ export const pay = defineTexts({
     },
     declaration: {
       title: 'Monthly declaration',
-      previous: 'Previous month',
-      next: 'Next month',
       hours: { label: 'Hours worked', copy: 'Copy the hours' },
       gross: { label: 'Gross pay', copy: 'Copy the gross pay' },
       copy: 'Copy',
@@ -102,8 +100,6 @@ export const pay = defineTexts({
     },
     declaration: {
       title: 'Actualisation France Travail',
-      previous: 'Mois précédent',
-      next: 'Mois suivant',
       hours: { label: 'Heures travaillées', copy: 'Copier les heures' },
       gross: { label: 'Salaire brut', copy: 'Copier le salaire brut' },
       copy: 'Copier',

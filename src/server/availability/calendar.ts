@@ -3,7 +3,7 @@ import type { RouteOutput } from '@shared/api/route';
 import type { CalendarEntry } from '@shared/availability/calendar';
 import type { availabilityRoutes } from '@shared/availability/routes';
 import { STANDING_LEAVE_STATUSES } from '@shared/leave/leave';
-import { dayIn, shiftDay, type Day } from '@shared/time';
+import { dayIn, monthOf, monthRange, shiftMonth, type Day } from '@shared/time';
 import { todayOf } from '../accounts/today';
 import { assignments } from '../assignments/tables';
 import type { WorkerContext } from '../http/access';
@@ -13,7 +13,7 @@ import { availability } from './tables';
 export async function readCalendar(
   ctx: WorkerContext,
 ): Promise<RouteOutput<typeof availabilityRoutes.calendar>> {
-  const from = firstOfMonth(shiftDay(firstOfMonth(todayOf(ctx)), -1));
+  const { from } = monthRange(shiftMonth(monthOf(todayOf(ctx)), -1));
   return { from, entries: await entriesSince(ctx, from) };
 }
 
@@ -67,8 +67,4 @@ export async function entriesSince(
       pending: status === 'pending',
     })),
   ].sort((a, b) => a.from.localeCompare(b.from));
-}
-
-function firstOfMonth(day: Day): Day {
-  return `${day.slice(0, 7)}-01`;
 }

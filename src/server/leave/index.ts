@@ -5,13 +5,14 @@ import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';
 import { decideLeave, readLeave } from './agency';
-import { cancelLeave, listMyLeave, requestLeave } from './mine';
+import { cancelLeave, listMyLeave, readAttachment, requestLeave } from './mine';
 import { leaveRequests } from './tables';
 
 export const leaveDomain: Domain = {
   endpoints: [
     serve(leaveRoutes.list, (ctx, { query }) => listMyLeave(ctx, query.cursor)),
     serve(leaveRoutes.request, (ctx, { body }) => requestLeave(ctx, body)),
+    serve(leaveRoutes.attachment, (ctx, { params }) => readAttachment(ctx, params.id)),
     serve(leaveRoutes.cancel, (ctx, { params }) => cancelLeave(ctx, params.id)),
     serve(agencyLeaveRoutes.list, ({ db }, { query }) =>
       readChanges(db.select().from(leaveRequests).$dynamic(), leaveRequests, query),

@@ -9,6 +9,7 @@ import { recordEvent } from '../agency/events';
 import { readPage } from '../db/page';
 import { found, only } from '../db/rows';
 import { attachUpload } from '../files/attach';
+import { files, type FileRow } from '../files/tables';
 import type { WorkerContext } from '../http/access';
 import { spend, type RateLimit } from '../limits/spend';
 import { signal } from '../live/signal';
@@ -58,6 +59,18 @@ export async function requestLeave(ctx: WorkerContext, input: LeaveInput): Promi
       .returning(),
   );
   return announce(ctx, 'leave.requested', request);
+}
+
+export async function readAttachment(
+  { db, workerRef }: WorkerContext,
+  id: string,
+): Promise<FileRow> {
+  const rows = await db
+    .select({ file: files })
+    .from(leaveRequests)
+    .innerJoin(files, eq(files.storageKey, leaveRequests.attachmentKey))
+    .where(and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef)));
+  return found(rows).file;
 }
 
 export async function cancelLeave(ctx: WorkerContext, id: string): Promise<LeaveRow> {

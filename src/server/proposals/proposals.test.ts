@@ -5,7 +5,12 @@ import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
 import { DAY_MS } from '@shared/time';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { eventsAbout, inboxTitles, putAssignment, putProposal } from '../../../test/support/workers';
+import {
+  eventsAbout,
+  inboxTitles,
+  putAssignment,
+  putProposal,
+} from '../../../test/support/workers';
 
 const server = await serverForSuite();
 beforeEach(() => server.clock.set('2027-01-01T09:00:00Z'));
@@ -17,7 +22,8 @@ async function proposed() {
     ...params,
     worker,
     read: () => worker.call(proposalRoutes.read, { params }),
-    accept: (updatedAt?: string) => worker.call(proposalRoutes.accept, { params, body: { updatedAt } }),
+    accept: (updatedAt?: string) =>
+      worker.call(proposalRoutes.accept, { params, body: { updatedAt } }),
     decline: (reason: string) => worker.call(proposalRoutes.decline, { params, body: { reason } }),
   };
 }
@@ -35,19 +41,26 @@ test('declining takes a reason, which the agency reads', async () => {
   const { workerRef, ref, decline } = await proposed();
   await expect(decline('  ')).rejects.toMatchObject({ field: 'reason' });
   await decline('Trop loin');
-  expect(await server.agency.call(agencyProposalRoutes.read, { params: { workerRef, ref } })).toMatchObject({ status: 'declined', declineReason: 'Trop loin' });
+  expect(
+    await server.agency.call(agencyProposalRoutes.read, { params: { workerRef, ref } }),
+  ).toMatchObject({ status: 'declined', declineReason: 'Trop loin' });
 });
 
 test('twenty answers at once count as one', async () => {
   const { accept, decline } = await proposed();
-  expect(await race(20, (index) => (index % 2 ? accept() : decline('Non')))).toEqual({ ok: 1, already_decided: 19 });
+  expect(await race(20, (index) => (index % 2 ? accept() : decline('Non')))).toEqual({
+    ok: 1,
+    already_decided: 19,
+  });
 });
 
 test('past its deadline a proposal is expired, until the agency gives more time', async () => {
   const { workerRef, ref, accept, read } = await proposed();
   server.clock.advance(3 * DAY_MS);
   expect((await read()).status).toBe('expired');
-  expect((await server.agency.call(agencyProposalRoutes.read, { params: { workerRef, ref } })).status).toBe('expired');
+  expect(
+    (await server.agency.call(agencyProposalRoutes.read, { params: { workerRef, ref } })).status,
+  ).toBe('expired');
   await expect(accept()).rejects.toMatchObject({ status: 409, code: 'proposal_expired' });
   await putProposal(server, workerRef, { ref });
   expect((await accept()).status).toBe('accepted');
@@ -58,8 +71,14 @@ test('the terms that are accepted are those that were shown, and they then stay'
   const lowered = await putProposal(server, workerRef, { ref, hourlyRateCents: 1250 });
   await expect(accept(updatedAt)).rejects.toMatchObject({ code: 'proposal_changed' });
   await accept(lowered.updatedAt);
-  await expect(putProposal(server, workerRef, { ref, hourlyRateCents: 1200 })).rejects.toMatchObject({ status: 409, code: 'proposal_answered' });
-  const reworded = await putProposal(server, workerRef, { ref, hourlyRateCents: 1250, description: 'En 2×8.' });
+  await expect(
+    putProposal(server, workerRef, { ref, hourlyRateCents: 1200 }),
+  ).rejects.toMatchObject({ status: 409, code: 'proposal_answered' });
+  const reworded = await putProposal(server, workerRef, {
+    ref,
+    hourlyRateCents: 1250,
+    description: 'En 2×8.',
+  });
   expect(reworded.status).toBe('accepted');
 });
 
@@ -80,7 +99,10 @@ test('a proposal names the assignment and the unavailability that it clashes wit
   ] as const) {
     await worker.call(availabilityRoutes.add, { body: { kind, from, to } });
   }
-  expect((await read()).clashes).toMatchObject([{ kind: 'assignment' }, { kind: 'unavailable', from: '2027-01-29' }]);
+  expect((await read()).clashes).toMatchObject([
+    { kind: 'assignment' },
+    { kind: 'unavailable', from: '2027-01-29' },
+  ]);
 });
 
 test('a proposal goes by SMS to a worker who opted in, without its rate', async () => {

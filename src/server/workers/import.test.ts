@@ -5,7 +5,8 @@ import { serverForSuite } from '../../../test/support/suite';
 import { workerImport } from './import';
 
 const server = await serverForSuite();
-const read = (workerRef: string) => server.agency.call(agencyWorkerRoutes.read, { params: { workerRef } });
+const read = (workerRef: string) =>
+  server.agency.call(agencyWorkerRoutes.read, { params: { workerRef } });
 
 const STAFF = [
   'Matricule;Nom;Prénom;Plafond d’acompte (€);Agence;Téléphone agence',
@@ -22,5 +23,10 @@ test('workers are imported from a payroll export, once, and a later file of ceil
 
   const ceilings = 'workerRef,firstName,lastName,advanceCeilingCents\n0042,Łukasz,Nguyễn,50000';
   expect(await importText(server, workerImport, ceilings)).toMatchObject({ updated: 1 });
-  expect(await read('0042')).toMatchObject({ lastName: 'Nguyễn', advanceCeilingCents: 50_000, branchName: 'Lyon Sud', branchPhone: '0465710000' });
+  expect(await read('0042')).toMatchObject({
+    lastName: 'Nguyễn',
+    advanceCeilingCents: 50_000,
+    branchName: 'Lyon Sud',
+    branchPhone: '0465710000',
+  });
 });

@@ -16,14 +16,26 @@ export const workerImport = defineImport({
     workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker', 'ref', 'référence'),
     firstName: required(cells.text, 'prénom'),
     lastName: required(cells.text, 'nom', 'nom de famille'),
-    advanceCeilingCents: required(cells.money, 'plafond d’acompte', 'plafond acompte', 'plafond', 'ceiling'),
+    advanceCeilingCents: required(
+      cells.money,
+      'plafond d’acompte',
+      'plafond acompte',
+      'plafond',
+      'ceiling',
+    ),
     branchName: optional(cells.text, 'agence', 'branch'),
     branchPhone: optional(phone, 'téléphone agence', 'téléphone de l’agence', 'tél agence'),
     branchEmail: optional(cells.text, 'e-mail agence', 'e-mail de l’agence', 'courriel agence'),
   },
   key: ['workerRef'],
   // A file of new ceilings alone must not erase everyone's branch.
-  fromRow: (row) => parseOrRefuse(rowSchema, Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null))),
-  write: async (ctx, { workerRef, ...worker }) => ({ outcome: await putWorker(ctx, workerRef, worker) }),
+  fromRow: (row) =>
+    parseOrRefuse(
+      rowSchema,
+      Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)),
+    ),
+  write: async (ctx, { workerRef, ...worker }) => ({
+    outcome: await putWorker(ctx, workerRef, worker),
+  }),
   totals: { advanceCeilingCents: (worker) => worker.advanceCeilingCents },
 });

@@ -2,7 +2,10 @@ import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
 import { workerSchema } from '@shared/workers/worker';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { addImportCommand } from '../imports';
 import { sweepJob } from '../jobs/sweep';
+import { readHome } from './home';
+import { workerImport } from './import';
 import { createLinkCode, linkByCode } from './linkCodes';
 import { linkByProfile, unlinkAccount } from './linking';
 import { linkCodes } from './tables';
@@ -11,6 +14,7 @@ import { listWorkers, putWorker, readWorker } from './workers';
 export const workersDomain: Domain = {
   endpoints: [
     serve(workerRoutes.link, (ctx, { body }) => linkByCode(ctx, body.code)),
+    serve(workerRoutes.home, readHome),
     serve(workerRoutes.branch, (ctx) => readWorker(ctx, ctx.workerRef)),
     serve(agencyWorkerRoutes.put, async (ctx, { params, body }) => {
       await putWorker(ctx, params.workerRef, body);
@@ -31,6 +35,13 @@ export const workersDomain: Domain = {
     }),
   ],
   jobs: [sweepJob(linkCodes)],
+  commands(program, run) {
+    addImportCommand(
+      program.command('workers').description('Load worker records'),
+      run,
+      workerImport,
+    );
+  },
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     return workerRef ? { worker: workerSchema.parse(await readWorker(ctx, workerRef)) } : {};

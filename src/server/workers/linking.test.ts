@@ -25,20 +25,28 @@ test('a code links one account, however it is typed, and the agency is told', as
   const user = await server.signUp();
   const typed = ` ${code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o').replaceAll('1', 'l')} `;
   expect(await link(user, typed)).toMatchObject({ role: 'worker', ...params });
-  expect(await agency.call(agencyWorkerRoutes.read, { params })).toMatchObject({ profileId: user.profile.id });
+  expect(await agency.call(agencyWorkerRoutes.read, { params })).toMatchObject({
+    profileId: user.profile.id,
+  });
   expect(await eventsAbout(server, params.workerRef)).toEqual(['worker.linked']);
 });
 
 test('of several accounts that type one code at once, one is linked', async () => {
   const { code } = await unlinkedWorker();
   const users = await Promise.all(Array.from({ length: 4 }, () => server.signUp()));
-  expect(await race(4, (index) => link(users[index]!, code))).toEqual({ ok: 1, link_code_wrong: 3 });
+  expect(await race(4, (index) => link(users[index]!, code))).toEqual({
+    ok: 1,
+    link_code_wrong: 3,
+  });
 });
 
 test('after five tries even the right code has to wait', async () => {
   const { code } = await unlinkedWorker();
   const user = await server.signUp();
-  expect(await race(20, () => link(user, 'AAAA-AAAA-AAAA'))).toEqual({ link_code_wrong: 5, too_many_requests: 15 });
+  expect(await race(20, () => link(user, 'AAAA-AAAA-AAAA'))).toEqual({
+    link_code_wrong: 5,
+    too_many_requests: 15,
+  });
   await expect(link(user, code)).rejects.toMatchObject({ status: 429 });
   server.clock.advance(16 * MINUTE_MS);
   expect((await link(user, code)).role).toBe('worker');
@@ -58,16 +66,23 @@ test.each([
 test('linking by profile takes both its id and its address', async () => {
   const { params } = await unlinkedWorker();
   const { profile } = await server.signUp();
-  const linkTo = (email: string) => agency.call(agencyWorkerRoutes.link, { params, body: { profileId: profile.id, email } });
+  const linkTo = (email: string) =>
+    agency.call(agencyWorkerRoutes.link, { params, body: { profileId: profile.id, email } });
   await expect(linkTo('other@exemple.test')).rejects.toMatchObject({ status: 404 });
   expect((await linkTo(profile.email.toUpperCase())).profileId).toBe(profile.id);
 });
 
 test('a worker has one account, and an account one worker', async () => {
   const worker = await server.signUpWorker();
-  const second = await agency.call(agencyWorkerRoutes.createLinkCode, { params: { workerRef: worker.workerRef } });
-  await expect(link(await server.signUp(), second.code)).rejects.toMatchObject({ code: 'worker_already_linked' });
-  await expect(link(worker, (await unlinkedWorker()).code)).rejects.toMatchObject({ code: 'account_already_linked' });
+  const second = await agency.call(agencyWorkerRoutes.createLinkCode, {
+    params: { workerRef: worker.workerRef },
+  });
+  await expect(link(await server.signUp(), second.code)).rejects.toMatchObject({
+    code: 'worker_already_linked',
+  });
+  await expect(link(worker, (await unlinkedWorker()).code)).rejects.toMatchObject({
+    code: 'account_already_linked',
+  });
 });
 
 test('unlinking ends access at once, and the records wait for the next account', async () => {
@@ -77,8 +92,14 @@ test('unlinking ends access at once, and the records wait for the next account',
   expect(await inboxTitles(worker)).toEqual(['Assignment confirmed']);
 
   await agency.call(agencyWorkerRoutes.unlink, { params });
-  await expect(worker.call(assignmentRoutes.list)).rejects.toMatchObject({ status: 403, code: 'not_linked' });
-  expect(await worker.call(accountRoutes.read)).toMatchObject({ role: 'candidate', workerRef: null });
+  await expect(worker.call(assignmentRoutes.list)).rejects.toMatchObject({
+    status: 403,
+    code: 'not_linked',
+  });
+  expect(await worker.call(accountRoutes.read)).toMatchObject({
+    role: 'candidate',
+    workerRef: null,
+  });
   expect(await inboxTitles(worker)).toEqual([]);
 
   const next = await server.signUp();
@@ -90,8 +111,13 @@ test('a change to a worker keeps the branch that it leaves out, and shows in the
   const params = { workerRef: newRef('W') };
   await agency.call(agencyWorkerRoutes.put, { params, body: { ...AWA, branchName: 'Lyon Sud' } });
   server.clock.advance(30 * DAY_MS);
-  const changed = await agency.call(agencyWorkerRoutes.put, { params, body: { ...AWA, advanceCeilingCents: 0 } });
+  const changed = await agency.call(agencyWorkerRoutes.put, {
+    params,
+    body: { ...AWA, advanceCeilingCents: 0 },
+  });
   expect(changed).toMatchObject({ advanceCeilingCents: 0, branchName: 'Lyon Sud' });
-  const { items } = await agency.call(agencyWorkerRoutes.list, { query: { updatedSince: changed.updatedAt } });
+  const { items } = await agency.call(agencyWorkerRoutes.list, {
+    query: { updatedSince: changed.updatedAt },
+  });
   expect(items).toEqual([changed]);
 });

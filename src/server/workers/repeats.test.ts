@@ -6,7 +6,12 @@ import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
 import { HOUR_MS } from '@shared/time';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
 import { serverForSuite } from '../../../test/support/suite';
-import { eventsAbout, inboxTitles, putAssignment, putProposal } from '../../../test/support/workers';
+import {
+  eventsAbout,
+  inboxTitles,
+  putAssignment,
+  putProposal,
+} from '../../../test/support/workers';
 
 const server = await serverForSuite();
 const { agency } = server;
@@ -17,11 +22,16 @@ test('the agency sending everything a second time changes nothing and notifies n
   const { workerRef, email, profile } = worker;
   const params = { workerRef };
   await worker.call(notificationRoutes.setToggles, { body: { sms: true } });
-  const leave = await worker.call(leaveRoutes.request, { body: { type: 'paid', from: '2027-05-01', to: '2027-05-05' } });
+  const leave = await worker.call(leaveRoutes.request, {
+    body: { type: 'paid', from: '2027-05-01', to: '2027-05-05' },
+  });
 
   async function sendEverything() {
     const respondBy = '2027-01-03T12:00:00+01:00';
-    await agency.call(agencyWorkerRoutes.put, { params, body: { firstName: 'Awa', lastName: 'Diallo', advanceCeilingCents: 100 } });
+    await agency.call(agencyWorkerRoutes.put, {
+      params,
+      body: { firstName: 'Awa', lastName: 'Diallo', advanceCeilingCents: 100 },
+    });
     await agency.call(agencyWorkerRoutes.link, { params, body: { profileId: profile.id, email } });
     await putAssignment(server, workerRef, { ref: 'dropped' });
     await agency.call(agencyAssignmentRoutes.cancel, { params: { workerRef, ref: 'dropped' } });
@@ -29,7 +39,10 @@ test('the agency sending everything a second time changes nothing and notifies n
     await agency.call(agencyProposalRoutes.cancel, { params: { workerRef, ref: 'dropped' } });
     await agency.call(agencyLeaveRoutes.decide, { params: leave, body: { status: 'approved' } });
     return {
-      assignment: await putAssignment(server, workerRef, { ref: 'kept', checklist: [{ label: 'Badge' }] }),
+      assignment: await putAssignment(server, workerRef, {
+        ref: 'kept',
+        checklist: [{ label: 'Badge' }],
+      }),
       proposal: await putProposal(server, workerRef, { ref: 'kept', respondBy }),
     };
   }
@@ -49,7 +62,10 @@ test('the agency sending everything a second time changes nothing and notifies n
   }
 
   const { assignment, proposal } = await sendEverything();
-  await worker.call(assignmentRoutes.tick, { params: assignment, body: { label: 'Badge', done: true } });
+  await worker.call(assignmentRoutes.tick, {
+    params: assignment,
+    body: { label: 'Badge', done: true },
+  });
   await worker.call(proposalRoutes.accept, { params: proposal, body: {} });
   const before = await everything();
   expect(before).toMatchObject({ inbox: { length: 7 }, texts: 2 });

@@ -11,7 +11,8 @@ export const assignmentRoutes = defineRoutes({
     method: 'GET',
     path: '/v1/assignments',
     access: 'worker',
-    summary: 'List my assignments, latest first, or with `when=ahead` those not over, soonest first',
+    summary:
+      'List my assignments, latest first, or with `when=ahead` those not over, soonest first',
     query: pageQuery.extend({ when: z.literal('ahead').optional() }),
     output: pageOf(assignmentSchema),
   },

@@ -2,6 +2,7 @@ import { decisionRoutes } from '../agency/routes';
 import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
+import { storedFileSchema } from '../files/file';
 import { LEAVE_DECISIONS, leaveInputSchema, leaveRequestSchema } from './leave';
 
 export const leaveRoutes = defineRoutes({
@@ -20,6 +21,14 @@ export const leaveRoutes = defineRoutes({
     summary: 'Request leave, both days included; sick leave needs an attachment',
     body: leaveInputSchema,
     output: leaveRequestSchema,
+  },
+  attachment: {
+    method: 'GET',
+    path: '/v1/leave-requests/:id/attachment',
+    access: 'worker',
+    summary: "Read the name and the key of a leave request's attachment",
+    params: idParams,
+    output: storedFileSchema,
   },
   cancel: {
     method: 'POST',

@@ -3,6 +3,7 @@ import { profileSchema } from '../accounts/profile';
 import { changesRoute } from '../agency/routes';
 import { emailField, idField, instantField } from '../api/fields';
 import { defineRoutes } from '../api/route';
+import { homeSchema } from './home';
 import { linkCodeField } from './linkCode';
 import { workerParams } from './recordRoutes';
 import { branchSchema, workerInputSchema, workerSchema } from './worker';
@@ -16,7 +17,20 @@ export const workerRoutes = defineRoutes({
     body: z.object({ code: linkCodeField }),
     output: profileSchema,
   },
-  branch: { method: 'GET', path: '/v1/me/branch', access: 'worker', summary: 'Read how to reach my branch', output: branchSchema },
+  home: {
+    method: 'GET',
+    path: '/v1/work',
+    access: 'worker',
+    summary: 'Read my assignment, what needs doing and my pay figures',
+    output: homeSchema,
+  },
+  branch: {
+    method: 'GET',
+    path: '/v1/me/branch',
+    access: 'worker',
+    summary: 'Read how to reach my branch',
+    output: branchSchema,
+  },
 });
 
 const path = '/agency/v1/workers/:workerRef';

@@ -1,4 +1,7 @@
 import type { Feature } from '../../navigation/feature';
+import { AssignmentScreen } from './AssignmentScreen';
+import { AssignmentsScreen } from './AssignmentsScreen';
+import { FetchAhead } from './FetchAhead';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -7,4 +10,20 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const assignments: Feature = {};
+export const assignments: Feature = {
+  screens: {
+    Assignments: {
+      component: AssignmentsScreen,
+      path: 'assignments',
+      title: 'assignments.title',
+      access: 'worker',
+    },
+    Assignment: {
+      component: AssignmentScreen,
+      path: 'assignments/:id',
+      title: 'assignments.going',
+      access: 'worker',
+    },
+  },
+  Background: FetchAhead,
+};

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { AvailabilityScreen } from './AvailabilityScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -6,4 +7,13 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const availability: Feature = {};
+export const availability: Feature = {
+  screens: {
+    Availability: {
+      component: AvailabilityScreen,
+      path: 'availability',
+      title: 'availability.title',
+      access: 'worker',
+    },
+  },
+};

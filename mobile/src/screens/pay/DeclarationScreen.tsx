@@ -1,16 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { capitalised } from '@shared/format';
 import { figuresToCopy, monthToDeclare, type Declaration } from '@shared/pay/declaration';
 import { payRoutes } from '@shared/pay/routes';
-import { monthOf, shiftMonth } from '@shared/time';
+import { monthOf } from '@shared/time';
 import {
   Button,
   Callout,
   Card,
   Column,
-  IconButton,
+  MonthStepper,
   Row,
   Screen,
   StaleBanner,
@@ -24,7 +23,6 @@ import type { ScreenProps } from '../../navigation/feature';
 
 export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
   const [period, setPeriod] = useState(() => monthToDeclare(today));
   const read = useRead(payRoutes.declaration, { params: { period } });
@@ -42,22 +40,7 @@ export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): R
       }
     >
       <StaleBanner read={read} />
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('pay.declaration.previous')}
-          onPress={() => setPeriod(shiftMonth(period, -1))}
-        />
-        <Text grow center variant="header" aria-live="polite">
-          {capitalised(format.month(period))}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('pay.declaration.next')}
-          disabled={period >= monthOf(today)}
-          onPress={() => setPeriod(shiftMonth(period, 1))}
-        />
-      </Row>
+      <MonthStepper month={period} max={monthOf(today)} onChange={setPeriod} />
       {read.data ? <MonthFigures declaration={read.data} /> : <Unavailable read={read} />}
     </Screen>
   );

@@ -1,4 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { ProposalScreen } from './ProposalScreen';
+import { ProposalsScreen } from './ProposalsScreen';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -7,4 +9,19 @@ declare module '../../navigation/feature' {
   }
 }
 
-export const proposals: Feature = {};
+export const proposals: Feature = {
+  screens: {
+    Proposals: {
+      component: ProposalsScreen,
+      path: 'proposals',
+      title: 'proposals.title',
+      access: 'worker',
+    },
+    Proposal: {
+      component: ProposalScreen,
+      path: 'proposals/:id',
+      title: 'proposals.single',
+      access: 'worker',
+    },
+  },
+};

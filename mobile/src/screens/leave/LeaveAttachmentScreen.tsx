@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { leaveRoutes } from '@shared/leave/routes';
+import { useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { RecordFile } from '../files/RecordFile';
+
+export function LeaveAttachmentScreen({ route }: ScreenProps<'LeaveAttachment'>): ReactNode {
+  return <RecordFile read={useRead(leaveRoutes.attachment, { params: route.params })} />;
+}

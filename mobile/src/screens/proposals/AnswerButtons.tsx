@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkAnswerable, type MyProposal } from '@shared/proposals/proposal';
+import { proposalRoutes } from '@shared/proposals/routes';
+import type { Instant } from '@shared/time';
+import { Button, ConfirmDialog } from '../../components';
+import { keyOf, queryClient } from '../../data/cache';
+import { useWrite } from '../../hooks';
+import { ClashWarning } from './ClashWarning';
+import { DeclineSheet } from './DeclineSheet';
+
+export function AnswerButtons({
+  proposal,
+  now,
+}: {
+  proposal: MyProposal;
+  now: Instant;
+}): ReactNode {
+  const { t } = useTranslation();
+  // The version on screen at the tap, which a live update behind the dialog must not replace.
+  const [accepting, setAccepting] = useState<Instant>();
+  const [declining, setDeclining] = useState(false);
+  const params = { id: proposal.id };
+  const options = {
+    about: proposal.id,
+    onAnswer: (answered: MyProposal) =>
+      void queryClient.setQueryData(keyOf(proposalRoutes.read, { params }), answered),
+  };
+  const accept = useWrite(proposalRoutes.accept, { ...options, done: t('proposals.sent') });
+  const decline = useWrite(proposalRoutes.decline, { ...options, done: t('proposals.sent') });
+  const closed = checkAnswerable(proposal, now) !== null;
+
+  return (
+    <>
+      <Button
+        grow
+        kind="outlined"
+        label={t('proposals.decline.action')}
+        disabled={closed || accept.pending}
+        onPress={() => setDeclining(true)}
+      />
+      <Button
+        grow
+        label={t('proposals.accept.action')}
+        disabled={closed || decline.pending}
+        busy={accept.pending}
+        onPress={() => setAccepting(proposal.updatedAt)}
+      />
+      <ConfirmDialog
+        visible={accepting !== undefined}
+        title={t('proposals.accept.title')}
+        body={t('proposals.accept.body')}
+        confirm={t('proposals.accept.confirm')}
+        onConfirm={() => accept.send({ params, body: { updatedAt: accepting } })}
+        onClose={() => setAccepting(undefined)}
+      >
+        <ClashWarning clashes={proposal.clashes} />
+      </ConfirmDialog>
+      <DeclineSheet
+        visible={declining}
+        busy={decline.pending}
+        onSubmit={(body) => decline.send({ params, body })}
+        onClose={() => setDeclining(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MyProposal } from '@shared/proposals/proposal';
+import type { Instant } from '@shared/time';
+import { Badge, Card, Row, Text } from '../../components';
+import { useFormat } from '../../hooks';
+import { siteOf } from '../assignments/siteOf';
+import { STANDING_MOODS, standingOf } from './standing';
+import { useProposalFacts } from './useProposalFacts';
+
+export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Instant }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { dates, distance, timeLeft } = useProposalFacts(proposal, now);
+  const standing = standingOf(proposal, now);
+  return (
+    <Card onPress={() => navigation.navigate('Proposal', { id: proposal.id })}>
+      <Row top>
+        <Text grow variant="title">
+          {proposal.title}
+        </Text>
+        <Badge mood={STANDING_MOODS[standing]} label={t(`proposals.standings.${standing}`)} />
+      </Row>
+      <Text variant="secondary">{[siteOf(proposal), distance].filter(Boolean).join(' · ')}</Text>
+      <Row spread wrap>
+        <Text>{dates}</Text>
+        <Text variant="label">
+          {t('assignments.rate', { rate: format.exactMoney(proposal.hourlyRateCents) })}
+        </Text>
+      </Row>
+      {standing === 'pending' && (
+        <Text variant="label" ink="warning">
+          {timeLeft}
+        </Text>
+      )}
+      {standing === 'accepted' && (
+        <Text variant="label" ink="info">
+          {t('proposals.outcomes.accepted')}
+        </Text>
+      )}
+    </Card>
+  );
+}

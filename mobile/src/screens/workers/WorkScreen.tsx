@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Home } from '@shared/workers/home';
+import { workerRoutes } from '@shared/workers/routes';
+import { FigureTile, FigureTiles, ReadScreen, Section } from '../../components';
+import { useFormat, useRead } from '../../hooks';
+import { HeaderOptions } from '../../navigation/HeaderOptions';
+import { InboxButton } from '../notifications/InboxButton';
+import { AssignmentCard, NoAssignmentCard } from './AssignmentCard';
+import { BranchCard } from './BranchCard';
+import { ChoreRow } from './ChoreRow';
+import { WorkMenu } from './WorkMenu';
+
+export function WorkScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <HeaderOptions>
+        <InboxButton />
+      </HeaderOptions>
+      <ReadScreen read={useRead(workerRoutes.home, {})}>
+        {({ assignment, chores, freeFrom, branch, ...figures }) => (
+          <>
+            {assignment ? <AssignmentCard assignment={assignment} /> : <NoAssignmentCard />}
+            {chores.length > 0 && (
+              <Section title={t('workers.toDo')}>
+                {chores.map((chore) => (
+                  <ChoreRow key={chore.kind} chore={chore} />
+                ))}
+              </Section>
+            )}
+            <PayTiles {...figures} />
+            <WorkMenu freeFrom={freeFrom} />
+            <BranchCard {...branch} />
+          </>
+        )}
+      </ReadScreen>
+    </>
+  );
+}
+
+function PayTiles({
+  availableAdvanceCents,
+  nextPay,
+}: Pick<Home, 'availableAdvanceCents' | 'nextPay'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  return (
+    <FigureTiles>
+      <FigureTile
+        value={format.money(availableAdvanceCents)}
+        label={t('workers.advance')}
+        onPress={() => navigation.navigate('Advances')}
+      />
+      {nextPay && (
+        <FigureTile
+          value={format.money(nextPay.afterAdvancesCents)}
+          label={
+            nextPay.expectedOn
+              ? t('workers.nextPayOn', { date: format.shortDate(nextPay.expectedOn) })
+              : t('workers.nextPay')
+          }
+          onPress={() => navigation.navigate('PayCheck')}
+        />
+      )}
+    </FigureTiles>
+  );
+}

@@ -1,0 +1,93 @@
+import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
+import type { Ledger } from '@shared/pay/ledger';
+import { DAY_MS, shiftInstant } from '@shared/time';
+import type { Chore } from '@shared/workers/home';
+import { todayOf } from '../accounts/today';
+import { allowances } from '../allowances/tables';
+import { assignments } from '../assignments/tables';
+import { contracts } from '../contracts/tables';
+import { listDocuments } from '../documents/documents';
+import type { WorkerContext } from '../http/access';
+import { openShortfalls } from '../pay/outlook';
+import { proposals } from '../proposals/tables';
+import { statements } from '../statements/tables';
+
+/** How long a cancelled assignment stays in view, past its start or its cancellation. */
+const CANCELLATION_SHOWN_MS = 3 * DAY_MS;
+
+export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Chore[]> {
+  const { db, workerRef, now } = ctx;
+  const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
+    db
+      .select({ id: assignments.id, title: assignments.title })
+      .from(assignments)
+      .where(
+        and(
+          eq(assignments.workerRef, workerRef),
+          gte(assignments.endAt, todayOf(ctx)),
+          isNotNull(assignments.cancelledAt),
+          gte(
+            sql`greatest(${assignments.startAt}, ${assignments.cancelledAt})`,
+            shiftInstant(now, -CANCELLATION_SHOWN_MS),
+          ),
+        ),
+      )
+      .orderBy(assignments.startAt),
+    db
+      .select({
+        id: contracts.id,
+        title: sql<string>`coalesce(${contracts.title}, ${assignments.title})`,
+        dueAt: assignments.startAt,
+      })
+      .from(contracts)
+      .innerJoin(assignments, eq(assignments.id, contracts.assignmentId))
+      .where(and(eq(contracts.workerRef, workerRef), eq(contracts.status, 'toSign')))
+      .orderBy(assignments.startAt),
+    db
+      .select({ id: proposals.id, respondBy: proposals.respondBy, dueAt: proposals.respondBy })
+      .from(proposals)
+      .where(
+        and(
+          eq(proposals.workerRef, workerRef),
+          eq(proposals.status, 'pending'),
+          gte(proposals.respondBy, now),
+        ),
+      )
+      .orderBy(proposals.respondBy),
+    db
+      .select({ id: statements.id, weekStart: statements.weekStart })
+      .from(statements)
+      .where(and(eq(statements.workerRef, workerRef), eq(statements.status, 'toSign')))
+      .orderBy(statements.weekStart),
+    db
+      .select({ id: allowances.id, amountCents: allowances.amountCents })
+      .from(allowances)
+      .where(and(eq(allowances.workerRef, workerRef), eq(allowances.choice, 'pending')))
+      .orderBy(allowances.createdAt),
+    openShortfalls(ctx, ledger),
+    listDocuments(ctx),
+  ]);
+
+  const withDeadline = [...choreOf('contract', toSign), ...choreOf('proposal', toAnswer)];
+  return [
+    ...choreOf('cancellation', cancelled),
+    ...withDeadline.sort((a, b) => a.dueAt.localeCompare(b.dueAt)),
+    ...choreOf('statement', weeks),
+    ...choreOf(
+      'shortfall',
+      shortfalls.map((shortfall) => ({ ...shortfall, id: shortfall.salaryId })),
+    ),
+    ...choreOf(
+      'document',
+      documents.filter(({ status }) => status === 'rejected' || status === 'expired'),
+    ),
+    ...choreOf('allowance', toPlace),
+  ];
+}
+
+function choreOf<Kind extends Chore['kind'], Row>(
+  kind: Kind,
+  rows: Row[],
+): (Row & { kind: Kind; count: number })[] {
+  return rows.slice(0, 1).map((first) => ({ ...first, kind, count: rows.length }));
+}

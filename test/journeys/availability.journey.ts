@@ -1,0 +1,34 @@
+import { agencyAvailabilityRoutes } from '@shared/availability/routes';
+import { expect, test } from '../support/workerJourney';
+import { putAssignment } from '../support/workers';
+
+test('a range is drawn on the calendar, cut by another, edited and deleted', async ({
+  app,
+  server,
+  worker,
+}) => {
+  await putAssignment(server, worker.workerRef, { endAt: '2027-01-08' });
+  await app.open('availability', worker);
+  await expect(app.button('Friday 8 January, Assignment')).toBeVisible();
+
+  await app.button('Monday 11 January').click();
+  await app.button('Friday 22 January').click();
+  await app.button('Save').click();
+  await app.button('Friday 15 January, Available').click();
+  await app.button('Add a period').click();
+  await app.role('radio', 'Unavailable').click();
+  await app.button('Save').click();
+
+  await app.button(/^Unavailable 15 Jan/).click();
+  await app.field('Last day').fill('2027-01-17');
+  await app.button('Save').click();
+  await app.button(/^Available 18 – 22 Jan/).click();
+  await app.button('Delete this period').click();
+  await expect(app.button('Monday 18 January')).toBeVisible();
+  expect(
+    (await server.agency.call(agencyAvailabilityRoutes.list, { params: worker })).items,
+  ).toMatchObject([
+    { kind: 'unavailable', from: '2027-01-15', to: '2027-01-17' },
+    { kind: 'available', from: '2027-01-11', to: '2027-01-14' },
+  ]);
+});
