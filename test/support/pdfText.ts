@@ -1,3 +1,5 @@
+import 'core-js/stable/array-buffer/transfer-to-fixed-length.js';
+import 'core-js/stable/promise/with-resolvers.js';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** The text of each page, as another reader than our own writer finds it. */

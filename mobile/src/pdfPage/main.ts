@@ -1,4 +1,5 @@
 // This runs inside the web view, not in the app. After a change, run `npm run generate:pdf-page`.
+import 'core-js/stable';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {
   AnnotationEditorType,
@@ -93,11 +94,14 @@ window.addEventListener(
   ({ data }) => void obey(JSON.parse(data) as PdfCommand).catch(() => report('failed')),
   { capture: true },
 );
-report('ready');
 
-// Last, because it throws in a web view older than iOS 17.4, which then still zooms by the buttons.
-new TouchManager({
-  container,
-  signal: new AbortController().signal,
-  onPinching: (origin: number[], before: number, after: number) => zoomBy(after / before, origin),
-});
+// Before iOS 17.4 a web view lacks what this needs, and zooms by the buttons alone.
+if ('any' in AbortSignal) {
+  new TouchManager({
+    container,
+    signal: new AbortController().signal,
+    onPinching: (origin: number[], before: number, after: number) => zoomBy(after / before, origin),
+  });
+}
+
+report('ready');
