@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { decodeFromBase64, PageSizes, PDFDocument } from 'pdf-lib';
+// Its ES build imports a tslib wrapper that only Node can load, and crashes under Metro.
+import { decodeFromBase64, PageSizes, PDFDocument } from 'pdf-lib/cjs';
 import type { FileService } from '../../services/files';
 
 /** 150 dots an inch on an A4 page. */
