@@ -20,6 +20,9 @@ interface Pixels {
   data: Uint8ClampedArray;
 }
 
+// No photo is seen twice, and the cache would hold on to its pixels.
+sharp.cache(false);
+
 // sharp's binary has no HEIC decoder. This one takes seconds, so it gets a thread, which ends when idle.
 const heicDecoder = new Piscina<{ buffer: Buffer }, Pixels>({
   filename: createRequire(import.meta.url).resolve('heic-decode'),
