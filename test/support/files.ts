@@ -1,6 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
+import type { RouteInput } from '@shared/api/route';
 import { cvRoutes } from '@shared/cvs/routes';
+import { documentRoutes } from '@shared/documents/routes';
 import type { FilePurpose } from '@shared/files/file';
 import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
 import type { Client } from '../../dev/client';
@@ -33,4 +35,9 @@ export async function uploadFile(
 export async function addCv(user: Client, name = 'CV.pdf', content?: Uint8Array) {
   const { storageKey } = await uploadFile(user, 'cv', content, name);
   return user.call(cvRoutes.create, { body: { storageKey } });
+}
+
+export async function addDocument(user: Client, details: Omit<RouteInput<typeof documentRoutes.create>['body'], 'storageKey'>) {
+  const { storageKey } = await uploadFile(user, 'document');
+  return user.call(documentRoutes.create, { body: { ...details, storageKey } });
 }
