@@ -29,7 +29,15 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: ACCENT },
     ],
-    ['expo-camera', { cameraPermission: 'Jalon utilise l’appareil photo pour vos documents et votre CV.', microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Jalon utilise l’appareil photo pour vos documents et votre CV.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
   ],
   extra: {

@@ -37,7 +37,10 @@ export async function addCv(user: Client, name = 'CV.pdf', content?: Uint8Array)
   return user.call(cvRoutes.create, { body: { storageKey } });
 }
 
-export async function addDocument(user: Client, details: Omit<RouteInput<typeof documentRoutes.create>['body'], 'storageKey'>) {
+export async function addDocument(
+  user: Client,
+  details: Omit<RouteInput<typeof documentRoutes.create>['body'], 'storageKey'>,
+) {
   const { storageKey } = await uploadFile(user, 'document');
   return user.call(documentRoutes.create, { body: { ...details, storageKey } });
 }

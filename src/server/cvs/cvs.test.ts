@@ -7,7 +7,8 @@ import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
 const cvsOf = async (user: TestUser) => (await user.call(cvRoutes.list)).items;
-const defaultsOf = async (user: TestUser) => (await cvsOf(user)).filter((cv) => cv.isDefault).map((cv) => cv.fileName);
+const defaultsOf = async (user: TestUser) =>
+  (await cvsOf(user)).filter((cv) => cv.isDefault).map((cv) => cv.fileName);
 
 test('there is always one default CV: the first, the chosen one, then the latest left', async () => {
   const user = await server.signUp();
@@ -29,11 +30,15 @@ test('there is always one default CV: the first, the chosen one, then the latest
 test('twenty simultaneous requests make neither a sixth CV nor a second default', async () => {
   const user = await server.signUp();
   const uploads = await Promise.all(Array.from({ length: 20 }, () => uploadFile(user, 'cv')));
-  expect(await race(20, (index) => user.call(cvRoutes.create, { body: uploads[index]! }))).toEqual({ ok: 5, cv_limit: 15 });
+  expect(await race(20, (index) => user.call(cvRoutes.create, { body: uploads[index]! }))).toEqual({
+    ok: 5,
+    cv_limit: 15,
+  });
   expect(await defaultsOf(user)).toHaveLength(1);
 
   const cvs = await cvsOf(user);
-  const choose = (index: number) => user.call(cvRoutes.update, { params: cvs[index % 5]!, body: { isDefault: true } });
+  const choose = (index: number) =>
+    user.call(cvRoutes.update, { params: cvs[index % 5]!, body: { isDefault: true } });
   expect(await race(20, choose)).toEqual({ ok: 20 });
   expect(await defaultsOf(user)).toHaveLength(1);
 });
@@ -46,7 +51,9 @@ test('with no idempotency key, one upload makes one CV, and never brings it back
   expect(cvs).toHaveLength(1);
 
   await user.call(cvRoutes.remove, { params: cvs[0]! });
-  await expect(user.call(cvRoutes.create, { body })).rejects.toMatchObject({ code: 'file_removed' });
+  await expect(user.call(cvRoutes.create, { body })).rejects.toMatchObject({
+    code: 'file_removed',
+  });
 });
 
 test('a file sent for another purpose, with its higher limit, cannot become a CV', async () => {
@@ -58,6 +65,8 @@ test('a file sent for another purpose, with its higher limit, cannot become a CV
 test('someone else’s CV is a 404', async () => {
   const params = await addCv(await server.signUp());
   const other = await server.signUp();
-  expect((await other.fetch(cvRoutes.update, { params, body: { fileName: 'x' } })).status).toBe(404);
+  expect((await other.fetch(cvRoutes.update, { params, body: { fileName: 'x' } })).status).toBe(
+    404,
+  );
   expect((await other.fetch(cvRoutes.remove, { params })).status).toBe(404);
 });

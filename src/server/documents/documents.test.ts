@@ -17,7 +17,9 @@ const documentsOf = async (user: TestUser) => (await user.call(documentRoutes.li
 const decide = (params: { id: string }, status: 'validated' | 'rejected', reason?: string) =>
   agency.call(agencyDocumentRoutes.decide, { params, body: { status, reason } });
 const noticesOf = async (user: TestUser) =>
-  (await user.call(notificationRoutes.list)).items.map((notice) => notice.wording.en.title).reverse();
+  (await user.call(notificationRoutes.list)).items
+    .map((notice) => notice.wording.en.title)
+    .reverse();
 const eventsOf = async (user: TestUser) =>
   (await agency.call(agencyRoutes.events)).items
     .filter(({ data }) => data.documentId && data.profileId === user.profile.id)
@@ -26,7 +28,10 @@ const eventsOf = async (user: TestUser) =>
 test('the agency reads a document and decides, and the user is told once', async () => {
   const user = await server.signUp();
   const params = await addDocument(user, { type: 'identity' });
-  expect(await agency.call(agencyDocumentRoutes.read, { params })).toMatchObject({ status: 'uploaded', owner: { email: user.email } });
+  expect(await agency.call(agencyDocumentRoutes.read, { params })).toMatchObject({
+    status: 'uploaded',
+    owner: { email: user.email },
+  });
   expect((await agency.fetch(agencyFileRoutes.download, { params })).status).toBe(200);
 
   expect(await race(5, () => decide(params, 'validated'))).toEqual({ ok: 5 });
@@ -34,9 +39,16 @@ test('the agency reads a document and decides, and the user is told once', async
   const { updatedAt } = await decide(params, 'rejected', 'Illisible');
   await expect(decide(params, 'validated')).rejects.toMatchObject({ status: 409 });
 
-  expect(await documentsOf(user)).toMatchObject([{ status: 'rejected', rejectReason: 'Illisible' }]);
-  expect(await noticesOf(user)).toEqual(['Document validated: Identity', 'Document rejected: Identity']);
-  const changes = await agency.call(agencyDocumentRoutes.list, { query: { updatedSince: updatedAt } });
+  expect(await documentsOf(user)).toMatchObject([
+    { status: 'rejected', rejectReason: 'Illisible' },
+  ]);
+  expect(await noticesOf(user)).toEqual([
+    'Document validated: Identity',
+    'Document rejected: Identity',
+  ]);
+  const changes = await agency.call(agencyDocumentRoutes.list, {
+    query: { updatedSince: updatedAt },
+  });
   expect(changes.items.map(({ id }) => id)).toContain(params.id);
 });
 
@@ -46,10 +58,16 @@ test('a decision never applies to a newer file than the one that the agency saw'
   const newer = await addDocument(user, { type: 'bank' });
 
   await expect(decide(seen, 'validated')).rejects.toMatchObject({ status: 404 });
-  await expect(user.call(documentRoutes.create, { body: seen })).rejects.toMatchObject({ code: 'file_removed' });
+  await expect(user.call(documentRoutes.create, { body: seen })).rejects.toMatchObject({
+    code: 'file_removed',
+  });
   expect(await documentsOf(user)).toEqual([newer]);
   expect((await agency.fetch(agencyFileRoutes.download, { params: seen })).status).toBe(404);
-  expect(await eventsOf(user)).toEqual(['document.uploaded', 'document.replaced', 'document.uploaded']);
+  expect(await eventsOf(user)).toEqual([
+    'document.uploaded',
+    'document.replaced',
+    'document.uploaded',
+  ]);
 });
 
 test('one upload makes one document, and a slot holds one, whatever the race', async () => {
@@ -66,10 +84,15 @@ test('certificates are named, replaced by name, and at most twenty', async () =>
   const user = await server.signUp();
   const add = (label?: string) => addDocument(user, { type: 'certificate', label });
   await expect(add()).rejects.toMatchObject({ code: 'required', field: 'label' });
-  await expect(addDocument(user, { type: 'bank', label: 'Second' })).rejects.toMatchObject({ field: 'label' });
+  await expect(addDocument(user, { type: 'bank', label: 'Second' })).rejects.toMatchObject({
+    field: 'label',
+  });
 
   await add('caces r489');
-  expect(await race(20, (index) => add(`Habilitation ${index}`))).toEqual({ ok: 19, certificate_limit: 1 });
+  expect(await race(20, (index) => add(`Habilitation ${index}`))).toEqual({
+    ok: 19,
+    certificate_limit: 1,
+  });
   await add('CACES R489');
   expect(await documentsOf(user)).toHaveLength(20);
 });
@@ -77,7 +100,8 @@ test('certificates are named, replaced by name, and at most twenty', async () =>
 test('a later expiry date goes back to the agency, and an earlier one does not', async () => {
   const user = await server.signUp();
   const params = await decide(await addDocument(user, { type: 'residencePermit' }), 'validated');
-  const statusWith = async (expiresOn: string | null) => (await user.call(documentRoutes.update, { params, body: { expiresOn } })).status;
+  const statusWith = async (expiresOn: string | null) =>
+    (await user.call(documentRoutes.update, { params, body: { expiresOn } })).status;
 
   expect(await statusWith('2031-01-01')).toBe('validated');
   expect(await statusWith('2030-02-28')).toBe('expired');
@@ -107,7 +131,9 @@ test('the user is reminded once, 30 days before, and told once when it has expir
 test('only its owner changes or deletes a document', async () => {
   const [user, other] = [await server.signUp(), await server.signUp()];
   const params = await addDocument(user, { type: 'healthCard' });
-  expect((await other.fetch(documentRoutes.update, { params, body: { expiresOn: null } })).status).toBe(404);
+  expect(
+    (await other.fetch(documentRoutes.update, { params, body: { expiresOn: null } })).status,
+  ).toBe(404);
   expect((await other.fetch(documentRoutes.remove, { params })).status).toBe(404);
 
   await user.call(documentRoutes.remove, { params });

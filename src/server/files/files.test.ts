@@ -20,11 +20,18 @@ const server = await serverForSuite();
 const pdf = await makePdf();
 const pdfOfSize = (bytes: number) => Buffer.concat([pdf], bytes);
 const isOnDisk = ({ storageKey }: { storageKey: string }) =>
-  server.ctx().files.read(storageKey).then(() => true, () => false);
+  server
+    .ctx()
+    .files.read(storageKey)
+    .then(
+      () => true,
+      () => false,
+    );
 
 const UPLOAD_URL = `${server.url}/v1/files?purpose=document`;
 const FORM_TYPE = 'multipart/form-data; boundary=b';
-const partNamed = (name: string) => `--b\r\nContent-Disposition: form-data; name="${name}"; filename="a.pdf"\r\n\r\n`;
+const partNamed = (name: string) =>
+  `--b\r\nContent-Disposition: form-data; name="${name}"; filename="a.pdf"\r\n\r\n`;
 
 test('an upload is typed by its content, encrypted on disk, and read by its owner alone', async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
@@ -41,7 +48,9 @@ test('an upload is typed by its content, encrypted on disk, and read by its owne
   expect((await server.stranger.fetch(fileRoutes.download, { params })).status).toBe(401);
   expect((await other.fetch(fileRoutes.download, { params })).status).toBe(404);
   expect((await server.agency.fetch(agencyFileRoutes.download, { params })).status).toBe(404);
-  await expect(other.call(cvRoutes.create, { body: params })).rejects.toMatchObject({ status: 404 });
+  await expect(other.call(cvRoutes.create, { body: params })).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test('the agency’s PDF reaches its worker byte for byte, once it is attached', async () => {
@@ -66,7 +75,11 @@ test.each([
   expect((await send(limit)).sizeBytes).toBe(limit);
   await expect(send(0)).rejects.toMatchObject({ code: 'file_empty', field: 'file' });
   for (const bytes of [limit + 1, 3 * limit]) {
-    await expect(send(bytes)).rejects.toMatchObject({ status: 413, code: 'file_too_large', values: { megabytes } });
+    await expect(send(bytes)).rejects.toMatchObject({
+      status: 413,
+      code: 'file_too_large',
+      values: { megabytes },
+    });
   }
 });
 
@@ -82,7 +95,9 @@ test('a 1 GB body is refused, then cut off long before its end', async () => {
   // An HTTP client would stop by itself once it is answered.
   const socket = connect(Number(port), hostname);
   let answer = '';
-  Readable.from(request()).pipe(socket).on('data', (chunk) => (answer += chunk));
+  Readable.from(request())
+    .pipe(socket)
+    .on('data', (chunk) => (answer += chunk));
   await new Promise((resolve) => socket.on('error', resolve).on('close', resolve));
 
   expect(answer).toContain('file_too_large');
@@ -105,8 +120,14 @@ test.each([
 test('simultaneous uploads cannot pass the quota, and deleting makes room', async () => {
   const user = await server.signUp();
   const cv = await addCv(user);
-  await server.db.update(files).set({ sizeBytes: QUOTA_BYTES - 2 * pdf.length }).where(eq(files.storageKey, cv.storageKey));
-  expect(await race(20, () => uploadFile(user, 'document', pdf))).toEqual({ ok: 2, storage_full: 18 });
+  await server.db
+    .update(files)
+    .set({ sizeBytes: QUOTA_BYTES - 2 * pdf.length })
+    .where(eq(files.storageKey, cv.storageKey));
+  expect(await race(20, () => uploadFile(user, 'document', pdf))).toEqual({
+    ok: 2,
+    storage_full: 18,
+  });
 
   await user.call(cvRoutes.remove, { params: cv });
   await expect(uploadFile(user, 'document')).resolves.toHaveProperty('storageKey');
@@ -116,7 +137,11 @@ test('the sweep erases what was never committed or never attached, and nothing e
   const user = await server.signUp();
   const [attached, loose] = [await addCv(user), await uploadFile(user, 'cv')];
   const rolledBack = await transact(server.ctx(), async (ctx) => {
-    throw await storeFile(ctx, { purpose: 'agency', fileName: 'a.pdf', mime: MIMES.pdf, profileId: null }, pdf);
+    throw await storeFile(
+      ctx,
+      { purpose: 'agency', fileName: 'a.pdf', mime: MIMES.pdf, profileId: null },
+      pdf,
+    );
   }).catch((file) => file);
 
   async function keptAfter(ms: number) {
@@ -128,7 +153,10 @@ test('the sweep erases what was never committed or never attached, and nothing e
   expect(await keptAfter(0)).toEqual([true, true, true]);
   expect(await keptAfter(2 * HOUR_MS)).toEqual([true, true, false]);
   expect(await keptAfter(DAY_MS)).toEqual([true, false, false]);
-  await expect(user.call(cvRoutes.create, { body: loose })).rejects.toMatchObject({ code: 'not_found', field: 'storageKey' });
+  await expect(user.call(cvRoutes.create, { body: loose })).rejects.toMatchObject({
+    code: 'not_found',
+    field: 'storageKey',
+  });
 
   // As after restoring an older database.
   await server.db.delete(files).where(eq(files.storageKey, attached.storageKey));

@@ -9,7 +9,10 @@ import { blankImage, makeJpeg, makePdf } from '../../../test/support/files';
 import { inspect } from './inspect';
 
 /** A gradient of 64 by 96 pixels. sharp cannot write one. */
-const HEIC = Buffer.from('AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAT9tZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFjAAEAAAAAAAAARAAAACNpaW5mAAAAAAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAv2lwcnAAAAChaXBjbwAAAHVodmNDAQNwAAAAAAAAAAAAHvAA/P34+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQAoQgEBA3AAAAMAkAAAAwAAAwAeoCCBhZbqSSmubAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAAAwgICAAAABZpcG1hAAAAAAAAAAEAAQOBAoMAAABMbWRhdAAAAEAoAa8TgOV75rjpvEA0//LCHFZ8ttGy8o+f/6RdalqQ/qFQhcnqmiAIoijbsSWsdFBsibYegFCiCIhzp4iiGmdg', 'base64');
+const HEIC = Buffer.from(
+  'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAT9tZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFjAAEAAAAAAAAARAAAACNpaW5mAAAAAAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAv2lwcnAAAAChaXBjbwAAAHVodmNDAQNwAAAAAAAAAAAAHvAA/P34+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQAoQgEBA3AAAAMAkAAAAwAAAwAeoCCBhZbqSSmubAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAAAwgICAAAABZpcG1hAAAAAAAAAAEAAQOBAoMAAABMbWRhdAAAAEAoAa8TgOV75rjpvEA0//LCHFZ8ttGy8o+f/6RdalqQ/qFQhcnqmiAIoijbsSWsdFBsibYegFCiCIhzp4iiGmdg',
+  'base64',
+);
 
 function wordPackage(mainType: string) {
   const zip = new ZipFile();
@@ -22,7 +25,9 @@ function wordPackage(mainType: string) {
 function compoundFile(...streams: string[]) {
   const file = Buffer.alloc(2048);
   file.write('d0cf11e0a1b11ae1', 'hex');
-  ['Root Entry', ...streams].forEach((name, index) => file.write(name, 512 + 128 * index, 'utf16le'));
+  ['Root Entry', ...streams].forEach((name, index) =>
+    file.write(name, 512 + 128 * index, 'utf16le'),
+  );
   return file;
 }
 
@@ -50,23 +55,30 @@ test.each([
   await expect(inspect(content, 'cv')).rejects.toThrow(cause);
 });
 
-test.each(['jpeg', 'png'] as const)('a %s loses its position, and stays upright', async (format) => {
-  const photo = await blankImage(60, 40)
-    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '45/1 45/1 0/1' } })
-    .withMetadata({ orientation: 6 })
-    .toFormat(format)
-    .toBuffer();
-  expect(await sharp(photo).metadata()).toHaveProperty('exif');
+test.each(['jpeg', 'png'] as const)(
+  'a %s loses its position, and stays upright',
+  async (format) => {
+    const photo = await blankImage(60, 40)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '45/1 45/1 0/1' } })
+      .withMetadata({ orientation: 6 })
+      .toFormat(format)
+      .toBuffer();
+    expect(await sharp(photo).metadata()).toHaveProperty('exif');
 
-  const stored = await sharp((await inspect(photo, 'document')).content).metadata();
-  expect(stored).toMatchObject({ format, width: 40, height: 60 });
-  expect(stored).not.toHaveProperty('exif');
-});
+    const stored = await sharp((await inspect(photo, 'document')).content).metadata();
+    expect(stored).toMatchObject({ format, width: 40, height: 60 });
+    expect(stored).not.toHaveProperty('exif');
+  },
+);
 
 test('HEICs that arrive together are each stored as a JPEG', async () => {
   for (const { mime, content } of await Promise.all([1, 2, 3].map(() => inspect(HEIC, 'leave')))) {
     expect(mime).toBe(MIMES.jpg);
-    expect(await sharp(content).metadata()).toMatchObject({ format: 'jpeg', width: 64, height: 96 });
+    expect(await sharp(content).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 64,
+      height: 96,
+    });
   }
 });
 
@@ -79,10 +91,18 @@ test('a picture of too many pixels is refused from its header', async () => {
 });
 
 test('a file that is cut short is either taken or refused', async () => {
-  const whole = fc.constantFrom<Buffer>(doc, docx, await makePdf(), await makeJpeg(), await blankImage().png().toBuffer());
+  const whole = fc.constantFrom<Buffer>(
+    doc,
+    docx,
+    await makePdf(),
+    await makeJpeg(),
+    await blankImage().png().toBuffer(),
+  );
   await fc.assert(
     fc.asyncProperty(whole, fc.nat(), async (content, cut) => {
-      const outcome = await inspect(content.subarray(0, cut % content.length), 'cv').catch((error) => error);
+      const outcome = await inspect(content.subarray(0, cut % content.length), 'cv').catch(
+        (error) => error,
+      );
       expect(outcome instanceof Refusal || Object.values(MIMES).includes(outcome.mime)).toBe(true);
     }),
   );

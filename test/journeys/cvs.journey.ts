@@ -1,0 +1,69 @@
+import { cvRoutes } from '@shared/cvs/routes';
+import { fileRoutes } from '@shared/files/routes';
+import { addCv } from '../support/files';
+import { expect, test } from '../support/journey';
+import { importFile, takePhoto } from '../support/uploading';
+
+test('a fifth CV is imported, renamed, made the default, opened and deleted', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  for (const name of ['A', 'B', 'C', 'D']) await addCv(user, name);
+  await app.open('cvs', user);
+  await importFile(page, 'CV', 'trop lourd.pdf', Buffer.alloc(6_000_000));
+  await expect(app.text('This file is too large: 5 MB at most.')).toBeVisible();
+  await importFile(page, 'CV', 'scan.pdf');
+  await expect(app.text('You already have 5 CVs.')).toBeVisible();
+
+  await app.button(/^scan\.pdf/).click();
+  await app.field('Name').fill('Cariste');
+  await app.button('Save the name').click();
+  await app.button(/^Cariste\.pdf/).click();
+  await app.button('Set as default').click();
+  await app.button(/^Cariste\.pdf.*Default/).click();
+  await app.button('Open').click();
+  await expect(app.button('Share')).toBeVisible();
+
+  await app.button('Back').click();
+  await app.button('Delete').click();
+  await app.button('Delete the CV').click();
+  await expect(app.button(/^D\.pdf.*Default/)).toBeVisible();
+  await expect(app.button(/^Import/)).toBeVisible();
+});
+
+test('photographed pages are retaken, reordered and removed, and become one PDF', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  const thumbnail = (number: number) => app.role('radio', `Page ${number}`);
+  const photoOf = async (number: number) =>
+    (await thumbnail(number).locator('img').getAttribute('src'))!.split(',')[1]!;
+  await page.context().grantPermissions(['camera']);
+  await app.open('cvs', user);
+  await app.button(/^Take a photo/).click();
+  for (let count = 0; count < 3; count++) await takePhoto(page);
+  const [first, third] = [await photoOf(1), await photoOf(3)];
+
+  await thumbnail(1).click();
+  await app.button('Retake').click();
+  await takePhoto(page);
+  await expect.poll(() => photoOf(1)).not.toBe(first);
+  const retaken = await photoOf(1);
+  await thumbnail(2).click();
+  await app.button('Remove this page').click();
+  await thumbnail(2).click();
+  await app.button('Move this page earlier').click();
+  await app.button('Use these 2 pages').click();
+  await expect(app.button(/^CV Camille Durand\.pdf.*Default/)).toBeVisible();
+
+  const { items } = await user.call(cvRoutes.list);
+  const pdf = Buffer.from(
+    await (await user.fetch(fileRoutes.download, { params: items[0]! })).arrayBuffer(),
+  );
+  expect(pdf.indexOf(third, 0, 'base64')).toBeGreaterThan(0);
+  expect(pdf.lastIndexOf(retaken, -1, 'base64')).toBeGreaterThan(pdf.indexOf(third, 0, 'base64'));
+});

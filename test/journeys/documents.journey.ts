@@ -1,0 +1,74 @@
+import { PDFDocument } from 'pdf-lib';
+import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import { fileRoutes } from '@shared/files/routes';
+import { addDocument } from '../support/files';
+import { expect, test } from '../support/journey';
+import { importFile, takePhoto } from '../support/uploading';
+
+test('acceptance 6: Document upload', async ({ app, page, server }) => {
+  const user = await server.signUp();
+  await page.context().grantPermissions(['camera']);
+  await app.open('documents', user);
+  await expect(app.text('Missing')).toHaveCount(7);
+
+  await app.button('Take a photo, Identity').click();
+  await takePhoto(page);
+  await takePhoto(page);
+  await app.button('Use these 2 pages').click();
+  await expect(app.button(/^Identity.*Uploaded/)).toBeVisible();
+
+  const { items } = await user.call(documentRoutes.list);
+  const file = await user.fetch(fileRoutes.download, { params: items[0]! });
+  expect((await PDFDocument.load(await file.arrayBuffer())).getPageCount()).toBe(2);
+});
+
+test('a refused camera leads to import and to the settings', async ({ app, page, server }) => {
+  await page.context().grantPermissions([]);
+  await app.open('documents', await server.signUp());
+  await app.button('Take a photo, Bank details').click();
+  await expect(app.text('Jalon is not allowed to use the camera')).toBeVisible();
+  await app.button('Open settings').click();
+
+  await importFile(page, 'Bank details');
+  await expect(app.button(/^Bank details.*Uploaded/)).toBeVisible();
+});
+
+test('a rejection shows its reason at once, and a new file answers it', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  const params = await addDocument(user, { type: 'address' });
+  await app.open('documents', user);
+  await expect(app.button(/^Proof of address.*Uploaded/)).toBeVisible();
+
+  await server.agency.call(agencyDocumentRoutes.decide, {
+    params,
+    body: { status: 'rejected', reason: 'Too old' },
+  });
+  await app.button(/^Proof of address.*Too old.*Rejected/).click();
+  await importFile(page, 'Proof of address');
+  await expect(app.button(/^Proof of address.*Uploaded/)).toBeVisible();
+});
+
+test('a named certificate is added, reads as expired past its date, and is deleted', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open('documents', await server.signUp());
+  await app.button('Add a certificate').click();
+  await app.role('radio', 'CACES R489').click();
+  await importFile(page, 'CACES R489');
+  await app.button(/^CACES R489.*Uploaded/).click();
+
+  await app.field('Expiry date').fill('2020-05-03');
+  await app.button('Save the date').click();
+  await expect(app.text('This document has expired.')).toBeVisible();
+
+  await app.button('Delete').click();
+  await app.button('Delete the document').click();
+  await expect(app.button('Add a certificate')).toBeVisible();
+  await expect(app.button(/^CACES R489/)).toHaveCount(0);
+});

@@ -1,0 +1,148 @@
+import { agencyRoutes } from '@shared/agency/routes';
+import { cvRoutes } from '@shared/cvs/routes';
+import { DAY_MS } from '@shared/time';
+import { tokens } from '@server/accounts/tables';
+import { sweepFilesJob } from '@server/files/sweep';
+import { files } from '@server/files/tables';
+import type { Page } from '@playwright/test';
+import { expect, test, type DrivenApp } from '../support/journey';
+import type { TestServer } from '../support/server';
+import { importFile } from '../support/uploading';
+
+const UPLOAD = '**/v1/files?*';
+
+const keptFiles = (page: Page) =>
+  page.evaluate(`new Promise((resolve) => {
+    indexedDB.open('jalon').onsuccess = ({ target }) => {
+      const counting = target.result.transaction('uploads').objectStore('uploads').count();
+      counting.onsuccess = () => resolve(counting.result);
+    };
+  })`);
+
+const eventCount = async (server: TestServer, type: string) =>
+  (await server.agency.call(agencyRoutes.events)).items.filter((event) => event.type === type)
+    .length;
+
+test('a document added while cut off survives a restart, and is uploaded once', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open('documents', await server.signUp());
+  await app.stored('/v1/documents');
+  await app.cutOff();
+  await importFile(page, 'Bank details');
+  await expect(app.text('Waiting for a connection')).toBeVisible();
+  await page.reload();
+  await expect(app.text('Waiting for a connection')).toBeVisible();
+  expect(await keptFiles(page)).toBe(1);
+
+  await app.reconnect();
+  await expect(app.button(/^Bank details.*Uploaded/)).toBeVisible();
+  expect(await server.db.$count(files)).toBe(1);
+  expect(await eventCount(server, 'document.uploaded')).toBe(1);
+  await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
+for (const [outcome, arrives] of [
+  ['a CV whose answer was lost is not made again two days later', true],
+  ['a file that the server has swept is uploaded again', false],
+] as const) {
+  test(outcome, async ({ app, page, server }) => {
+    const user = await server.signUp();
+    await app.open('cvs', user);
+    await page.route('**/v1/cvs', async (route) => {
+      if (route.request().method() !== 'POST') return route.fallback();
+      if (arrives) await route.fetch();
+      await app.cutOff();
+      await route.abort();
+    });
+    await importFile(page, 'CV');
+    await expect(app.text('Waiting for a connection')).toBeVisible();
+    await page.unrouteAll({ behavior: 'wait' });
+    await page.reload();
+
+    server.clock.advance(2 * DAY_MS);
+    await sweepFilesJob.run(server.ctx(), {});
+    expect(await server.db.$count(files)).toBe(arrives ? 1 : 0);
+    await app.reconnect();
+    await expect(app.text('File sent')).toBeVisible();
+    expect((await user.call(cvRoutes.list)).items).toHaveLength(1);
+    expect(await eventCount(server, 'cv.added')).toBe(1);
+  });
+}
+
+test('a refusal is shown, is not retried, and holds up nothing else', async ({
+  app,
+  page,
+  server,
+}) => {
+  let sent = 0;
+  await page.route(UPLOAD, (route) => route.continue().finally(() => sent++));
+  await app.open('documents', await server.signUp());
+  await importFile(page, 'Identity', 'carte.pdf', Buffer.from('Not a PDF'));
+  await app.stored('file_type_refused');
+  await page.reload();
+  await importFile(page, 'Bank details');
+  await expect(app.button(/^Bank details.*Uploaded/)).toBeVisible();
+  await expect(app.text('This type of file is not accepted.')).toBeVisible();
+  expect(sent).toBe(2);
+
+  await app.button('Dismiss Identity').click();
+  await expect(app.button('Import, Identity')).toBeVisible();
+});
+
+test('an upload that stands still for 30 seconds is sent again, and can be cancelled', async ({
+  app,
+  page,
+  server,
+}) => {
+  let sent = 0;
+  await page.clock.install();
+  await page.route(UPLOAD, () => void sent++);
+  await app.open('cvs', await server.signUp());
+  await importFile(page, 'CV');
+  await expect(app.role('progressbar', 'scan.pdf')).toBeVisible();
+  await expect.poll(() => sent).toBe(1);
+  await page.clock.fastForward(31_000);
+  await expect.poll(() => sent).toBe(2);
+
+  await app.button('Cancel sending scan.pdf').click();
+  await app.button('Cancel the upload').click();
+  await expect(app.text('No CV yet')).toBeVisible();
+  await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
+test.describe('when the token expires with an upload waiting', () => {
+  const owner = 'awa@exemple.test';
+
+  async function signIn(app: DrivenApp, server: TestServer, email: string) {
+    server.clock.advance(DAY_MS);
+    await app.button('Sign in').click();
+    await app.field('E-mail').fill(email);
+    await app.button('Send me a code').click();
+    await app.field('6-digit code').fill(await server.nextCode(email));
+    await app.button('Continue').click();
+  }
+
+  test.beforeEach(async ({ app, page, server }) => {
+    await app.cutOff();
+    await app.open('documents', await server.signUp({ email: owner }));
+    await importFile(page, 'Identity');
+    await expect(app.text('Waiting for a connection')).toBeVisible();
+    await server.db.delete(tokens);
+    await app.reconnect();
+  });
+
+  test('it goes out once its owner is back', async ({ app, server }) => {
+    await signIn(app, server, owner);
+    await expect(app.button(/^Identity.*Uploaded/)).toBeVisible();
+  });
+
+  test('it never goes out under another account', async ({ app, page, server }) => {
+    await signIn(app, server, (await server.signUp()).email);
+    await expect(app.text('Missing')).toHaveCount(7);
+    expect(await keptFiles(page)).toBe(0);
+    expect(await server.db.$count(files)).toBe(0);
+  });
+});
