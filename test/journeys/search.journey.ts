@@ -134,6 +134,7 @@ test('titles are suggested, and recent searches are kept until sign-out', async 
 
   await app.role('tab', 'Account').click();
   await app.button('Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await app.role('tab', 'Offers').click();
   await app.field('Job title or keyword').click();
   await expect(cards(app)).toHaveCount(5);
