@@ -1,5 +1,5 @@
 import { DAY_MS, shiftInstant } from '@shared/time';
-import { expect, test, type DrivenApp } from '../support/journey';
+import { driveApp, expect, test, type DrivenApp } from '../support/journey';
 import { publishOffer } from '../support/offers';
 
 const NOON = '2027-03-10T11:00:00.000Z';
@@ -76,10 +76,10 @@ test('filters, the New today chip and the sort each act on the list', async ({ a
   await app.open('offers');
   await searchNearLyon(app, 'soudeur');
 
-  await app.button(/^Sorted/).click();
+  await app.button(/^Sort:/).click();
   await app.role('radio', 'Distance').click();
   await expect.poll(lyonIsFirst).toBe(true);
-  await app.button(/^Sorted/).click();
+  await app.button(/^Sort:/).click();
   await app.role('radio', 'Newest').click();
   await expect.poll(lyonIsFirst).toBe(false);
 
@@ -112,6 +112,32 @@ test('a pin holds every offer at its position', async ({ app }) => {
   await expect(cards(app)).toHaveCount(2);
   await app.button(/^Tuyauteur soudeur/).click();
   await expect(app.text('69200 Vénissieux')).toBeVisible();
+});
+
+test('a map that fails leaves the list and the address', async ({ page, server }) => {
+  // The `app` fixture would object to the crash, which React logs.
+  const app = driveApp(page, server.url);
+  await app.open('offers');
+  await expect(cards(app)).toHaveCount(5);
+  await page.evaluate('document.createElementNS = null');
+  await app.button('Map').click();
+  await expect(app.text('The map could not be loaded.')).toBeVisible();
+  await app.button(/^Soudeur naval/).click();
+  await expect(app.text('29200 Brest')).toBeVisible();
+});
+
+test('an alert starts from the search, or from an offer', async ({ app, server }) => {
+  await publishOffer(server, { title: 'Chaudronnier (H/F)', city: 'Bron' });
+  await app.open('offers');
+  await searchNearLyon(app, 'chaudronnier');
+  await app.button('Create alert').click();
+  await expect(app.role('radio', '10 km')).toBeChecked();
+
+  await app.button('Back').click();
+  await app.button(/^Chaudronnier/).click();
+  await app.button('Create alert').click();
+  await expect(app.field('Job title or keyword')).toHaveValue('Chaudronnier');
+  await expect(app.field('Location')).toHaveValue('Bron');
 });
 
 test('titles are suggested, and recent searches are kept until sign-out', async ({

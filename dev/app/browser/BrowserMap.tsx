@@ -7,8 +7,9 @@ import { MapGround } from './MapGround';
 import { project, type Point } from './projection';
 
 const PIN = 32;
-const LABEL = { width: 150, height: 18 };
-const AT_REST = { zoom: 1, x: 0, y: 0 };
+const LABEL = { width: 130, height: 16 };
+/** A pin stands above its position, so the view starts a little lower. */
+const AT_REST = { zoom: 1, x: 0, y: PIN / 3 };
 
 /** A map with no tiles: pins in their true places, on distance rings. It can be dragged and zoomed. */
 export function BrowserMap(props: PinMapProps): ReactNode {
@@ -36,7 +37,7 @@ function FramedMap({ frame, pins, selectedId, onSelect }: PinMapProps): ReactNod
     !placed.some(
       (other) =>
         other !== pin &&
-        Math.abs(other.x - pin.x) < LABEL.width * 0.8 &&
+        Math.abs(other.x - pin.x) < LABEL.width / 2 &&
         other.y >= pin.y &&
         other.y - pin.y < PIN + LABEL.height,
     );

@@ -22,7 +22,7 @@ export function MapGround({ size, centre, pixelsPerKm }: Props): ReactNode {
   const step = stepKm * pixelsPerKm;
   const baseline = size.height - SPACE.md;
   return (
-    <svg aria-hidden {...size} fontFamily="system-ui, sans-serif" fontSize={11}>
+    <svg aria-hidden {...size} fontFamily="Roboto, Helvetica, Arial, sans-serif" fontSize={11}>
       <pattern id={grid} {...centre} width={step} height={step} patternUnits="userSpaceOnUse">
         <path
           d={`M ${step} 0 H 0 V ${step}`}

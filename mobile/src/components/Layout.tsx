@@ -17,9 +17,9 @@ interface RowProps extends Props {
 }
 
 export function Column({ gap = 'md', grow, style, ...props }: Props): ReactNode {
-  return (
-    <View {...props} style={[gap !== 'none' && { gap: SPACE[gap] }, grow && styles.grow, style]} />
-  );
+  // In a browser, the `gap` shorthand would win over a `rowGap` in `style`.
+  const spacing = gap !== 'none' && { rowGap: SPACE[gap], columnGap: SPACE[gap] };
+  return <View {...props} style={[spacing, grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', spread, wrap, top, style, ...props }: RowProps): ReactNode {

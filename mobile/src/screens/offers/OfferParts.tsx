@@ -1,8 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer, OfferCard } from '@shared/offers/offer';
-import { Badge, Card, Column, PlaceMap, Row, Section, Summary, Text } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  PlaceMap,
+  Row,
+  Section,
+  Summary,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks';
+import { openDirections } from '../../lib/handoff';
 import { useOfferWording } from './useOfferWording';
 
 /** What a list already knows of an offer, so it needs no network. */
@@ -52,6 +63,12 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
       </Section>
       <Section title={t('offers.workplace')}>
         <PlaceMap lat={offer.lat} lng={offer.lng} address={`${offer.postcode} ${offer.city}`} />
+        <Button
+          kind="outlined"
+          icon="navigate-outline"
+          label={t('offers.commute')}
+          onPress={() => openDirections(offer)}
+        />
       </Section>
     </Column>
   );

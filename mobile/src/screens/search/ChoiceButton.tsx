@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable } from '../../components';
+import { Icon, Row, Text, Touchable } from '../../components';
 import { SPACE, TOUCH } from '../../theme';
 
 interface Props {
@@ -8,14 +8,19 @@ interface Props {
   /** Says what the choice is about, for a screen reader. */
   label: string;
   onPress(): void;
+  /** Comes before the choice, which goes under it where there is no room. */
+  children?: ReactNode;
 }
 
 /** Shows the current choice, and opens the others. */
-export function ChoiceButton({ choice, label, onPress }: Props): ReactNode {
+export function ChoiceButton({ choice, label, onPress, children }: Props): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Text variant="secondary">{choice}</Text>
-      <Icon name="chevron-down" size={14} />
+      {children}
+      <Row gap="xs">
+        <Text variant="secondary">{choice}</Text>
+        <Icon name="chevron-down" size={14} />
+      </Row>
     </Touchable>
   );
 }
@@ -26,6 +31,9 @@ const styles = StyleSheet.create({
     minWidth: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: SPACE.sm,
   },
 });

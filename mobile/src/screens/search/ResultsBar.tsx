@@ -23,8 +23,12 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
   const choice = t(`search.sortedBy.${sortOf(search)}`);
   const searching = results.provisional && results.data && !results.error;
   return (
-    <Row spread wrap style={styles.bar}>
-      <Row>
+    <Row spread style={styles.bar}>
+      <ChoiceButton
+        choice={choice}
+        label={t('search.sortIs', { choice, offers: results.count ?? '' })}
+        onPress={onOpenSort}
+      >
         {searching ? (
           <ActivityIndicator aria-label={t('common.loading')} color={accent} />
         ) : (
@@ -32,8 +36,7 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
             {results.count}
           </Text>
         )}
-        <ChoiceButton choice={choice} label={t('search.sortIs', { choice })} onPress={onOpenSort} />
-      </Row>
+      </ChoiceButton>
       <Button
         kind="plain"
         label={t('search.createAlert')}
@@ -43,4 +46,4 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { rowGap: 0, marginTop: -6, marginBottom: -SPACE.md } });
+const styles = StyleSheet.create({ bar: { marginTop: -6, marginBottom: -SPACE.md } });
