@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { advanceSchema } from '@shared/advances/advance';
 import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { workerRowsAs } from '../workers/personalData';
 import { decideAdvance } from './decisions';
 import { listAdvanceChanges, listAdvances, readAdvance } from './reads';
 import { cancelAdvance, requestAdvance } from './requests';
@@ -16,8 +17,5 @@ export const advancesDomain: Domain = {
     serve(agencyAdvanceRoutes.read, (ctx, { params }) => readAdvance(ctx, params.id)),
     serve(agencyAdvanceRoutes.decide, decideAdvance),
   ],
-  personalData: async ({ db, profile: { workerRef } }) =>
-    workerRef
-      ? { advances: await db.select().from(advances).where(eq(advances.workerRef, workerRef)) }
-      : {},
+  personalData: workerRowsAs('advances', advances, advanceSchema.omit({ deducted: true })),
 };

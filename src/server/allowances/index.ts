@@ -1,9 +1,13 @@
+import { allowanceSchema } from '@shared/allowances/allowance';
 import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
 import { only } from '../db/rows';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { addImportCommand } from '../imports';
+import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { placeAllowance, putAllowance } from './allowances';
+import { allowanceImport } from './import';
 import { listAllowances, presentAllowances } from './reads';
 import { allowances } from './tables';
 
@@ -17,4 +21,11 @@ export const allowancesDomain: Domain = {
     }),
     ...serveWorkerRecordReads(agencyAllowanceRoutes, allowances, presentAllowances),
   ],
+  commands: (program, run) =>
+    addImportCommand(
+      program.command('allowances').description('End-of-assignment allowances'),
+      run,
+      allowanceImport,
+    ),
+  personalData: workerRowsAs('allowances', allowances, allowanceSchema.partial()),
 };

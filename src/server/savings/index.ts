@@ -1,8 +1,12 @@
+import { movementSchema } from '@shared/savings/movement';
 import { agencySavingsRoutes, savingsRoutes } from '@shared/savings/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
+import { addImportCommand } from '../imports';
+import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { readSavings } from './account';
+import { movementImport } from './import';
 import { putMovement, reverseMovement } from './movements';
 import { movements } from './tables';
 
@@ -18,4 +22,11 @@ export const savingsDomain: Domain = {
     ),
     ...serveWorkerRecordReads(agencySavingsRoutes, movements, (_ctx, rows) => rows),
   ],
+  commands: (program, run) =>
+    addImportCommand(
+      program.command('savings').description('Time-savings movements'),
+      run,
+      movementImport,
+    ),
+  personalData: workerRowsAs('savings', movements, movementSchema),
 };

@@ -1,0 +1,23 @@
+import { parseOrRefuse } from '@shared/api/refusals';
+import { movementInputSchema } from '@shared/savings/movement';
+import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { cells, defineImport, required } from '../imports';
+import { RECORD_COLUMNS } from '../workers/importColumns';
+import { putMovement } from './movements';
+
+export const movementImport = defineImport({
+  columns: {
+    ...RECORD_COLUMNS,
+    date: required(cells.day, 'jour'),
+    minutes: required(cells.duration, 'heures', 'hours'),
+    amountCents: required(cells.money, 'montant'),
+    label: required(cells.text, 'libellé'),
+  },
+  key: ['workerRef', 'ref'],
+  fromRow: (row) => ({
+    key: parseOrRefuse(workerRecordParams, row),
+    sent: parseOrRefuse(movementInputSchema, row),
+  }),
+  write: (ctx, { key, sent }) => putMovement(ctx, key, sent),
+  totals: { minutes: ({ sent }) => sent.minutes, amountCents: ({ sent }) => sent.amountCents },
+});
