@@ -17,6 +17,11 @@ export function text(cell: string): string {
   return cell.normalize();
 }
 
+/** Text on one line, however it was wrapped in its cell. */
+export function line(cell: string): string {
+  return text(cell).replace(/\s+/g, ' ');
+}
+
 export function day(cell: string): Day {
   return parseDay(cell) ?? reject(cell, 'is not a date such as 31/01/2027 or 2027-01-31');
 }

@@ -33,6 +33,9 @@ export interface Layout {
   read(row: SourceRow): { values: Record<string, unknown>; problem: string | null };
 }
 
+/** How exports from databases and data tools write an empty cell. */
+const NO_VALUE = /^(NULL|null|NaN|N\/?A|n\/a)$/;
+
 function headerKey(header: string): string {
   return plainWords(header.replace(/[([][^([]*[)\]]\s*$/, '')).replaceAll(' ', '');
 }
@@ -67,7 +70,7 @@ export function layoutOf(columns: Columns): Layout {
       for (const [index, header] of headers.entries()) {
         const name = nameOf(header);
         const cell = name && cells[index]?.trim();
-        if (!name || !cell) continue;
+        if (!name || !cell || (!columns[name]!.required && NO_VALUE.test(cell))) continue;
         try {
           const value = columns[name]!.read(cell, header);
           if (name in values && values[name] !== value) {

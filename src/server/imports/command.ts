@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import type { RunCommand } from '../domain';
 import { importFile, type ImportOptions } from './importFile';
 import type { ImportKind } from './kind';
-import { describeReport, type ImportReport } from './report';
+import { acceptedIn, describeReport, type ImportReport } from './report';
 
 const PROGRESS_EVERY_MS = 1000;
 
@@ -53,6 +53,5 @@ export function optionsFor({ dryRun }: ImportFlags): ImportOptions {
 export function printReport(report: ImportReport, { dryRun, json }: ImportFlags): void {
   if (dryRun) console.error('Dry run: nothing was changed.');
   console.log(json ? JSON.stringify(report) : describeReport(report));
-  const { created, updated, unchanged, rejected } = report;
-  if (rejected.length > 0 && created + updated + unchanged === 0) process.exitCode = 1;
+  if (report.rejected.length > 0 && acceptedIn(report) === 0) process.exitCode = 1;
 }

@@ -50,7 +50,7 @@ export async function* readCsv(text: TextFile, header: CsvHeader): AsyncGenerato
       // Files that were joined end to end repeat their header.
       if (cells.every((cell, column) => cell.trim() === headers[column]?.trim())) continue;
       const quoted = !errors.some(({ row }) => row === index);
-      yield { number, headers, cells, damage: damageOf(cells, quoted, unended) };
+      yield { number, headers, cells, unended, damage: damageOf(cells, quoted, unended) };
       ragged ||= cells.length < width;
     }
   }
@@ -60,7 +60,6 @@ function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
 
-/** `unended` marks a last row that no line end follows. */
 type Chunk = Papa.ParseResult<string[]> & { unended: boolean };
 
 function parseChunks(text: TextFile, delimiter: string): AsyncIterable<Chunk> {

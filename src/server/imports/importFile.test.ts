@@ -38,7 +38,7 @@ describe('a file as people save it', () => {
   const excel = 'Référence;Prénom;Montant (€)\r\nA;Hélène;1 200,50 €\r\nB;;3\r\n';
   test.each([
     ['clean', 'ref,name,amount\nA,Hélène,1200.50\nB,,3'],
-    ['in cents', 'ref|name|amountCents\nA|Hélène|120050\nB||300\n'],
+    ['in cents', 'ref|name|amountCents\nA|Hélène|120050\nB|NULL|300\n'],
     ['by French Excel', iconv.encode(excel, 'windows-1252')],
     ['with a byte-order mark', `\ufeff${excel}`],
     ['as Unicode text', iconv.encode(excel.replaceAll(';', '\t'), 'utf-16')],
@@ -103,6 +103,7 @@ test.each([
   ['is empty', ' \n'],
   ['lacks these columns: amountCents (or "montant")', 'ref,name\nA,Ann\n'],
   ['neither JSON nor CSV', Buffer.from([0x50, 0x4b, 3, 4, 0, 0x9c, 0xff])],
+  ['month first (2/15/2027 on row 3)', 'ref,amount,date\nA,1,1/4/2027\nB,1,2/15/2027\n'],
   ['holds no record', '{"message":"quota exceeded"}'],
   ['cut short or malformed', '[{"ref":"A","amount":1},{"ref":'],
   ['cut short or malformed', `[{"ref":${'['.repeat(100)}${']'.repeat(100)}}]`],

@@ -1,10 +1,12 @@
 import { stat } from 'node:fs/promises';
 import type { Context } from '../context';
+import { rootError } from '../log';
 import { findHeader, readCsv } from './csv';
+import { hasDateInFigures, refuseMonthFirst } from './dateOrder';
 import { isJson, readJson } from './json';
 import type { ImportKind } from './kind';
 import { collectorFor, keyText, type FirstRows } from './records';
-import type { ImportReport } from './report';
+import { acceptedIn, type ImportReport } from './report';
 import type { SourceRow } from './rows';
 import { openText } from './text';
 import { writerFor } from './writer';
@@ -51,14 +53,21 @@ export async function importFile<Kind extends ImportKind>(
     for await (const row of rows) {
       rowsRead += 1;
       if (rowsRead > MAX_ROWS) throw new Error('The file has over a million rows. Split it.');
-      if (row.damage) damagedRow ??= row.number;
-      for (const entry of collector.add(row)) await writer.add(entry);
+      for (const entry of collector.add(row)) {
+        if ('reason' in entry && (row.damage || row.unended)) damagedRow ??= row.number;
+        await writer.add(entry);
+      }
       onProgress?.(rowsRead);
     }
     for (const entry of collector.end()) await writer.add(entry);
-  } finally {
+  } catch (error) {
     await writer.end();
+    const kept = dryRun ? 0 : acceptedIn(report);
+    throw new Error(
+      `${rootError(error).message} Rows read before that: ${rowsRead}. Records kept: ${kept}.`,
+    );
   }
+  await writer.end();
   report.rejected.sort((a, b) => a.row - b.row);
   return { report, kind, damagedRow, mentions: (...key) => firstRows.has(keyText(key)) };
 }
@@ -94,6 +103,7 @@ async function openRows<Kind extends ImportKind>(
     );
   }
   if (missing) throw new Error(`${file} lacks these columns: ${missing}.`);
+  if (hasDateInFigures(text.start)) await refuseMonthFirst(readCsv(text, header));
   return { kind, rows: readCsv(text, header) };
 }
 

@@ -14,6 +14,10 @@ export interface ImportReport extends Record<PutOutcome, number> {
   withdrawn?: number;
 }
 
+export function acceptedIn({ created, updated, unchanged }: ImportReport): number {
+  return created + updated + unchanged;
+}
+
 /** What is the row's fault becomes its rejection. Anything else stops the import. */
 export function rejectionFor(error: unknown): Rejected {
   if (error instanceof RowError) return { reason: error.message };

@@ -6,6 +6,8 @@ export interface SourceRow {
   cells: string[];
   /** Why its cells cannot be trusted. Such a row may have swallowed others, or be the last of a cut file. */
   damage: string | null;
+  /** The last row of a CSV file, if no line end follows it. */
+  unended?: boolean;
 }
 
 /** Rejects a row, and lets the import go on. A `Refusal` does the same. */

@@ -10,7 +10,9 @@ export const postingSchema = z.object({
   description: text(20_000).min(1),
   contractType: z.enum(CONTRACT_TYPES),
   city: line(100),
-  postcode: text(10).nullish(),
+  postcode: text(5)
+    .regex(/^(\d{5})?$/)
+    .nullish(),
   publishedAt: instantField,
   company: text(200).nullish(),
   workingTime: z.enum(WORKING_TIMES).nullish(),

@@ -20,7 +20,7 @@ export function cleanText(text: string): string {
       .replace(/ \n ?|\n /g, '\n')
       .replace(/\n{3,}/g, '\n\n')
       .trim()
-      .replace(/^("{1,3})(.*)\1$/s, '$2')
+      .replace(/^"""(.*)"""$|^"([^"]*)"$/s, '$1$2')
   );
 }
 

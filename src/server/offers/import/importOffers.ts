@@ -4,6 +4,7 @@ import { contextOf, type Context } from '../../context';
 import { defineImport, importFile, type ImportKind, type RowOf } from '../../imports';
 import type { Columns } from '../../imports/columns';
 import type { ImportOptions, ImportResult } from '../../imports/importFile';
+import { acceptedIn } from '../../imports/report';
 import { isOpen } from '../offers';
 import { offers } from '../tables';
 import { withdrawOffers, writeOffers } from '../writes';
@@ -48,7 +49,7 @@ export function importOffers(
  */
 export async function withdrawAbsent(
   ctx: Context,
-  { kind: { source }, mentions, damagedRow }: OfferImport,
+  { kind: { source }, mentions, damagedRow, report }: OfferImport,
   { dryRun, force }: { dryRun?: boolean; force?: boolean },
 ): Promise<number> {
   if (damagedRow) {
@@ -56,6 +57,7 @@ export async function withdrawAbsent(
       `Nothing was withdrawn: the file is cut short or damaged at row ${damagedRow}.`,
     );
   }
+  if (acceptedIn(report) === 0) throw new Error('Nothing was withdrawn: the file holds no offer.');
   const open = await ctx.db
     .select({ id: offers.id })
     .from(offers)

@@ -5,7 +5,7 @@ import { offerParams } from '@shared/offers/routes';
 import { cells, optional, required } from '../../imports';
 import { offerFrom } from '../posting';
 
-export const contractTypeCell = cells.choice<ContractType>({
+const contractTypeCell = cells.choice<ContractType>({
   CDI: ['permanent'],
   CDD: ['fixed-term', 'saisonnier'],
   CDI_INT: ['CDI intérimaire', 'CDII', 'permanent-temporary'],
@@ -47,13 +47,13 @@ const sectorCell = cells.choice<Sector>({
 /** The fields of `PUT /agency/v1/offers/:id`. */
 export const OWN_COLUMNS = {
   id: required(cells.text, 'référence', 'réf', 'identifiant'),
-  title: required(cells.text, 'intitulé', 'titre', 'poste'),
+  title: required(cells.line, 'intitulé', 'titre', 'poste'),
   description: required(cells.text, 'descriptif'),
   contractType: required(contractTypeCell, 'contrat', 'type de contrat', 'contract'),
   city: required(cells.text, 'ville', 'commune'),
   postcode: optional(cells.placeCode, 'code postal', 'CP'),
   publishedAt: required(cells.instant, 'date de publication', 'publiée le', 'published'),
-  company: optional(cells.text, 'entreprise', 'société'),
+  company: optional(cells.line, 'entreprise', 'société'),
   workingTime: optional(workingTimeCell, 'temps de travail'),
   hours: optional(cells.text, 'horaires'),
   sector: optional(sectorCell, 'secteur'),
