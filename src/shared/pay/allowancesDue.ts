@@ -1,11 +1,9 @@
 import { sumOf } from '../lists';
 import { isWithin, shiftDay, type Day } from '../time';
+import { minutesOf } from './calculation';
 import { ALLOWANCE_LINES, type AllowanceAmounts } from './figures';
-import { weeksIn } from './hoursDue';
+import { roundingCents } from './hoursDue';
 import { earnedIn, payoutDay, totalOf, type PayRun, type Work } from './ledger';
-
-/** A tenth of what rounding may do to the hours. */
-const ROUNDING_CENTS_A_WEEK = 3;
 
 /** What one run hands to the next. */
 export interface AllowanceCarry {
@@ -44,7 +42,7 @@ export function allowancesDue(work: readonly Work[], run: PayRun, before: Before
   const ended = work.filter((one) => isWithin(run, one.to));
   const released = before.carry.postponed.filter(({ dueOn }) => isWithin(run, dueOn));
   const owed = [...ended.map((one) => earnedIn([one], one)), ...released];
-  const toleranceCents = ROUNDING_CENTS_A_WEEK * sumOf(ended, weeksIn);
+  const toleranceCents = sumOf(ended, toleranceOf);
 
   const paid = totalOf(run.salaries);
   const ahead = paidAhead(work, run, before);
@@ -111,13 +109,18 @@ function paidAhead(
   const accrued = totalOf(
     running.map((one) => earnedIn([one], { from: one.from, to: shiftDay(run.from, -1) })),
   );
-  const toleranceCents = ROUNDING_CENTS_A_WEEK * sumOf(running, weeksIn);
+  const toleranceCents = sumOf(running, toleranceOf);
   return amounts((line) => {
     const spare = carry.onAccount[line] + surplus[line];
     const monthly =
       expected[line] === 0 || carry.onAccount[line] > 0 || spare + toleranceCents >= accrued[line];
     return monthly ? Math.min(spare, accrued[line]) : 0;
   });
+}
+
+/** The allowances inherit a little over a tenth of what rounding did to the hours. */
+function toleranceOf({ stretches }: Work): number {
+  return Math.ceil(roundingCents(minutesOf(stretches)) / 8);
 }
 
 function amounts(of: (line: keyof AllowanceAmounts) => number): AllowanceAmounts {

@@ -1,9 +1,9 @@
-import { daysBetween, mondayOf, shiftDay, type DayRange } from '../time';
+import { mondayOf, shiftDay, type DayRange } from '../time';
 import { NO_PAY, type PayFigures } from './figures';
 import { earnedIn, totalOf, type PayRun, type Work } from './ledger';
 
-/** Payroll software rounds hours and rates in its own way. This is about a minute's pay. */
-const ROUNDING_CENTS_A_WEEK = 20;
+/** Payroll software rounds hours and rates in its own way. A rate one cent too low still shows. */
+const ROUNDING_CENTS_AN_HOUR = 0.6;
 
 type Hours = Pick<PayFigures, 'minutes' | 'grossCents'>;
 
@@ -26,11 +26,11 @@ interface Before {
  */
 export function hoursDue(work: readonly Work[], run: PayRun, before: Before): HoursDue {
   const paid = totalOf(run.salaries);
-  const toleranceCents = ROUNDING_CENTS_A_WEEK * weeksIn(run);
   const own = earnedIn(work, run);
   const prepaid = { minutes: 0, grossCents: prepaidOvertime(work, run, before.surplus) };
   const due = less(totalOf([own, { ...NO_PAY, ...before.deferred }]), prepaid);
 
+  const toleranceCents = roundingCents(due.minutes);
   const gap = due.grossCents - paid.grossCents;
   const explainsGap = ({ grossCents }: Hours): boolean =>
     paid.grossCents > 0 && gap > toleranceCents && Math.abs(gap - grossCents) <= toleranceCents;
@@ -45,8 +45,8 @@ export function hoursDue(work: readonly Work[], run: PayRun, before: Before): Ho
   return { expected, toleranceCents, broughtForwardCents, deferred };
 }
 
-export function weeksIn({ from, to }: DayRange): number {
-  return Math.ceil((daysBetween(from, to) + 1) / 7);
+export function roundingCents(minutes: number): number {
+  return Math.ceil((minutes / 60) * ROUNDING_CENTS_AN_HOUR) + 2;
 }
 
 /** Of the cut week: the overtime's extra, the overtime, or all of it if the week is not over. */

@@ -63,8 +63,9 @@ export function workOf(
   const from = stretches[0]?.date;
   const lastWorked = stretches.at(-1)?.date;
   if (!from || !lastWorked) return null;
-  const to = cancelledAt || lastWorked > endAt ? lastWorked : endAt;
-  return { from, to, rules, stretches, allowances };
+  const cancelledOn = cancelledAt ? dayIn(DEFAULT_TIME_ZONE, cancelledAt) : endAt;
+  const end = cancelledOn < endAt ? cancelledOn : endAt;
+  return { from, to: lastWorked > end ? lastWorked : end, rules, stretches, allowances };
 }
 
 export function payRunsOf(salaries: readonly LedgerSalary[]): PayRun[] {

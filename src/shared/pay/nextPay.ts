@@ -11,7 +11,6 @@ import {
 } from '../time';
 import { checkRuns } from './check';
 import { centsOf, NO_PAY } from './figures';
-import { weeksIn } from './hoursDue';
 import { workedDays, type Ledger, type PayRun } from './ledger';
 
 export const nextPaySchema = z.object({
@@ -79,5 +78,5 @@ function payMonthOf(day: Day, lastRun: PayRun | undefined): Month {
 
 /** Pay by the week or by the assignment comes before the month is over, and sets no pay day. */
 function isMonthly(run: PayRun): boolean {
-  return weeksIn(run) >= 4 || run.salaries.some(({ paidOn, period }) => monthOf(paidOn) > period);
+  return daysBetween(run.from, run.to) >= 21 || run.salaries.some(({ paidOn, period }) => monthOf(paidOn) > period);
 }

@@ -1,0 +1,52 @@
+import { accountRoutes } from '@shared/accounts/routes';
+import { diaryRoutes } from '@shared/diary/routes';
+import { expect, test } from '../support/journey';
+import { noteShift } from '../support/pay';
+
+test.use({ timezoneId: 'Europe/Paris' });
+
+// The clocks go back that night.
+test.beforeEach(({ page }) => page.clock.setSystemTime('2027-10-30T18:00:00Z'));
+
+test('with no signal, "same as yesterday" stays a draft through a restart, and is then saved', async ({ app, page, server }) => {
+  const worker = await server.signUpWorker();
+  await noteShift(worker, '2027-10-29', '20:00', '06:00', 0);
+  await app.open('diary', worker);
+  await app.stored('2027-10-29');
+  await app.cutOff();
+  await app.button('Same as yesterday').click();
+  await app.stored('"date":"2027-10-30"');
+  await page.reload();
+  await expect(app.button(/Saturday 30 October Draft.*11\sh/)).toBeVisible();
+  await expect(app.text('Saturday: 11 h, past the legal maximum of 10 h a day.')).toBeVisible();
+
+  await app.reconnect();
+  await expect(app.text('Draft')).toBeHidden();
+  expect((await worker.call(diaryRoutes.list)).items).toMatchObject([{ minutes: 660 }, { minutes: 600 }]);
+
+  await app.button(/Friday 29 October/).click();
+  await app.button('Erase').click();
+  await app.button('Erase the day').click();
+  await expect.poll(async () => (await worker.call(diaryRoutes.list)).items).toHaveLength(1);
+});
+
+test('a draft is never sent under another account', async ({ app, page, server }) => {
+  const [first, second] = [await server.signUpWorker(), await server.signUpWorker()];
+  await noteShift(first, '2027-10-29');
+  await app.open('diary', first);
+  await app.stored('2027-10-29');
+  await app.cutOff();
+  await app.button('Same as yesterday').click();
+  await expect(app.text('Draft')).toBeVisible();
+  await first.call(accountRoutes.signOut);
+  await app.reconnect();
+  await page.reload();
+
+  await app.button('Sign in').click();
+  await app.field('E-mail').fill(second.email);
+  await app.button('Send me a code').click();
+  await app.field('6-digit code').fill(await server.nextCode(second.email));
+  await app.button('Continue').click();
+  await expect(app.text('Nothing noted yet')).toBeVisible();
+  expect((await second.call(diaryRoutes.list)).items).toEqual([]);
+});
