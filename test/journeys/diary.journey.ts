@@ -8,7 +8,11 @@ test.use({ timezoneId: 'Europe/Paris' });
 // The clocks go back that night.
 test.beforeEach(({ page }) => page.clock.setSystemTime('2027-10-30T18:00:00Z'));
 
-test('with no signal, "same as yesterday" stays a draft through a restart, and is then saved', async ({ app, page, server }) => {
+test('with no signal, "same as yesterday" stays a draft through a restart, and is then saved', async ({
+  app,
+  page,
+  server,
+}) => {
   const worker = await server.signUpWorker();
   await noteShift(worker, '2027-10-29', '20:00', '06:00', 0);
   await app.open('diary', worker);
@@ -22,7 +26,10 @@ test('with no signal, "same as yesterday" stays a draft through a restart, and i
 
   await app.reconnect();
   await expect(app.text('Draft')).toBeHidden();
-  expect((await worker.call(diaryRoutes.list)).items).toMatchObject([{ minutes: 660 }, { minutes: 600 }]);
+  expect((await worker.call(diaryRoutes.list)).items).toMatchObject([
+    { minutes: 660 },
+    { minutes: 600 },
+  ]);
 
   await app.button(/Friday 29 October/).click();
   await app.button('Erase').click();
@@ -30,7 +37,11 @@ test('with no signal, "same as yesterday" stays a draft through a restart, and i
   await expect.poll(async () => (await worker.call(diaryRoutes.list)).items).toHaveLength(1);
 });
 
-test('a draft is never sent under another account', async ({ app, page, server }) => {
+test('signing out warns of a draft, and it is never sent under another account', async ({
+  app,
+  page,
+  server,
+}) => {
   const [first, second] = [await server.signUpWorker(), await server.signUpWorker()];
   await noteShift(first, '2027-10-29');
   await app.open('diary', first);
@@ -38,10 +49,13 @@ test('a draft is never sent under another account', async ({ app, page, server }
   await app.cutOff();
   await app.button('Same as yesterday').click();
   await expect(app.text('Draft')).toBeVisible();
+  await page.goto('/account');
+  await app.button('Sign out').click();
+  await expect(app.text('1 day of your hours diary is not saved yet')).toBeVisible();
+
   await first.call(accountRoutes.signOut);
   await app.reconnect();
-  await page.reload();
-
+  await page.goto('/diary');
   await app.button('Sign in').click();
   await app.field('E-mail').fill(second.email);
   await app.button('Send me a code').click();

@@ -10,7 +10,11 @@ test.beforeEach(async ({ page, server }) => {
   await page.clock.setSystemTime(THURSDAY_EVENING);
 });
 
-test('note 9 h 30, dispute a statement of 8 h, sign the correction, query a short salary and read the answer', async ({ app, server }) => {
+test('note 9 h 30, dispute a statement of 8 h, sign the correction, query a short salary and read the answer', async ({
+  app,
+  page,
+  server,
+}) => {
   const { worker, putStatement, putSalary } = await workerOnAssignment(server);
   await app.open('activity', worker);
   await app.button('Hours diary').click();
@@ -52,9 +56,14 @@ test('note 9 h 30, dispute a statement of 8 h, sign the correction, query a shor
   const answer = 'You are right. It will be paid in February.';
   await server.agency.call(agencyPayQueryRoutes.answer, { params: query!, body: { answer } });
   await expect(app.text(answer)).toBeVisible();
+  await app.button('See the payslip').click();
+  await expect(page).toHaveURL(/payslips\/2027-01/);
 });
 
-test('a day is disputed with no diary, and the agency’s reason for turning it down is shown', async ({ app, server }) => {
+test('a day is disputed with no diary, and the agency’s reason for turning it down is shown', async ({
+  app,
+  server,
+}) => {
   const { worker, putStatement } = await workerOnAssignment(server);
   const params = await putStatement();
   await app.open(`statements/${params.id}`, worker);
@@ -67,7 +76,10 @@ test('a day is disputed with no diary, and the agency’s reason for turning it 
   await app.button('Send to the agency').click();
   await expect(app.text('Saturday: 4 h 15 instead of 0 h')).toBeVisible();
 
-  await server.agency.call(agencyDisputeRoutes.decide, { params, body: { status: 'refused', reason: 'The site was shut.' } });
+  await server.agency.call(agencyDisputeRoutes.decide, {
+    params,
+    body: { status: 'refused', reason: 'The site was shut.' },
+  });
   await expect(app.text('The site was shut.')).toBeVisible();
   await expect(app.button('Sign')).toBeEnabled();
 });
@@ -82,7 +94,12 @@ test('the advance form shows what the next pay would be', async ({ app, server }
   await expect(app.text('€478.70')).toBeVisible();
 });
 
-test('the month’s declaration is estimated, then final, and its figures are copied', async ({ app, context, page, server }) => {
+test('the month’s declaration is estimated, then final, and its figures are copied', async ({
+  app,
+  context,
+  page,
+  server,
+}) => {
   const { worker, putStatement, putSalary } = await workerOnAssignment(server);
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await putStatement();

@@ -12,7 +12,10 @@ type StatementBody = RouteInput<typeof agencyStatementRoutes.put>['body'];
 type SalaryBody = RouteInput<typeof agencySalaryRoutes.put>['body'];
 
 /** A worker on assignment `A`, and the agency's ways to send them hours and pay. */
-export async function workerOnAssignment(server: TestServer, terms: Parameters<typeof putAssignment>[2] = {}) {
+export async function workerOnAssignment(
+  server: TestServer,
+  terms: Parameters<typeof putAssignment>[2] = {},
+) {
   const worker = await server.signUpWorker();
   const { workerRef } = worker;
   return {
@@ -20,7 +23,10 @@ export async function workerOnAssignment(server: TestServer, terms: Parameters<t
     assignment: await putAssignment(server, workerRef, { ref: 'A', ...terms }),
 
     /** 39 h in the week of 4 January 2027, unless told otherwise. */
-    putStatement(hours = [8, 8, 8, 8, 7], { weekStart = '2027-01-04', ref = weekStart, ...overrides }: Overrides<StatementBody> = {}) {
+    putStatement(
+      hours = [8, 8, 8, 8, 7],
+      { weekStart = '2027-01-04', ref = weekStart, ...overrides }: Overrides<StatementBody> = {},
+    ) {
       return server.agency.call(agencyStatementRoutes.put, {
         params: { workerRef, ref },
         body: { assignmentRef: 'A', weekStart, days: weekOf(weekStart, hours).days, ...overrides },
@@ -47,6 +53,12 @@ export async function workerOnAssignment(server: TestServer, terms: Parameters<t
   };
 }
 
-export function noteShift(user: Client, date: string, start = '08:00', end = '18:00', breakMinutes = 30) {
+export function noteShift(
+  user: Client,
+  date: string,
+  start = '08:00',
+  end = '18:00',
+  breakMinutes = 30,
+) {
   return user.call(diaryRoutes.put, { params: { date }, body: { start, end, breakMinutes } });
 }

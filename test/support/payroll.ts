@@ -3,7 +3,10 @@ import { isWithin, mondayOf, monthRange, shiftDay, shiftMonth } from '@shared/ti
 
 /** `hours` runs from Monday. */
 export function weekOf(weekStart: string, hours: number[], hourlyRateCents = 1300) {
-  const days = hours.map((count, index) => ({ date: shiftDay(weekStart, index), minutes: Math.round(count * 60) }));
+  const days = hours.map((count, index) => ({
+    date: shiftDay(weekStart, index),
+    minutes: Math.round(count * 60),
+  }));
   return { weekStart, hourlyRateCents, days: days.filter(({ minutes }) => minutes > 0) };
 }
 
@@ -27,7 +30,11 @@ export const HABITS = ['byDay', 'extraWithSunday', 'overtimeWithSunday', 'wholeW
  * A correct payroll for 2027, which shares no code with the check. It works in fractions of a
  * cent and rounds once a month, and counts premiums towards IFM and ICCP.
  */
-export function runPayroll(postings: Posting[], habit: (typeof HABITS)[number] = 'byDay', dailyPremiumCents = 450) {
+export function runPayroll(
+  postings: Posting[],
+  habit: (typeof HABITS)[number] = 'byDay',
+  dailyPremiumCents = 450,
+) {
   const items = postings.flatMap(({ weeks, endAt }) => {
     const earned = weeks.flatMap(({ weekStart, days, hourlyRateCents }) => {
       const sunday = [shiftDay(weekStart, 6), endAt].sort()[0]!;
@@ -39,7 +46,12 @@ export function runPayroll(postings: Posting[], habit: (typeof HABITS)[number] =
         const overtimeOn = habit === 'overtimeWithSunday' ? sunday : date;
         const extraOn = habit === 'extraWithSunday' ? sunday : overtimeOn;
         return [
-          { on: date, minutes: minutes - past(35), gross: (minutes - past(35)) * perMinute, premiums: dailyPremiumCents },
+          {
+            on: date,
+            minutes: minutes - past(35),
+            gross: (minutes - past(35)) * perMinute,
+            premiums: dailyPremiumCents,
+          },
           { on: overtimeOn, minutes: past(35), gross: past(35) * perMinute, premiums: 0 },
           { on: extraOn, minutes: 0, gross: (past(35) + past(43)) * 0.25 * perMinute, premiums: 0 },
         ].map((item) => ({ ...item, base: 0 }));

@@ -6,6 +6,8 @@ export const salaries = defineTexts({
     netAmount: '{{amount}} net',
     paidOn: 'pay day {{date}}',
     payslip: 'See the payslip',
+    unstated:
+      'Your diary has {{hours}} on days that are on no statement. If you worked them for the agency, ask about them.',
     expected: 'Expected',
     paid: 'Paid',
     empty: {
@@ -60,6 +62,8 @@ export const salaries = defineTexts({
     netAmount: '{{amount}} net',
     paidOn: 'versement le {{date}}',
     payslip: 'Voir le bulletin',
+    unstated:
+      'Votre carnet compte {{hours}} sur des jours absents de vos relevés. Si c’était pour l’agence, posez-lui la question.',
     expected: 'Attendu',
     paid: 'Payé',
     empty: {

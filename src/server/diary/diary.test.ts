@@ -18,9 +18,14 @@ test('a day is noted, changed and erased by its owner alone, and goes with the a
   await noteShift(user, params.date);
   await noteShift(user, params.date, '21:00', '05:00', 20);
   await other.call(diaryRoutes.remove, { params });
-  expect((await user.call(diaryRoutes.list)).items).toMatchObject([{ minutes: 520 }, { minutes: 570 }]);
+  expect((await user.call(diaryRoutes.list)).items).toMatchObject([
+    { minutes: 520 },
+    { minutes: 570 },
+  ]);
   expect((await other.call(diaryRoutes.list)).items).toEqual([]);
-  await expect(noteShift(user, params.date, '08:00', '08:20')).rejects.toMatchObject({ field: 'breakMinutes' });
+  await expect(noteShift(user, params.date, '08:00', '08:20')).rejects.toMatchObject({
+    field: 'breakMinutes',
+  });
 
   await user.call(diaryRoutes.remove, { params });
   expect((await user.call(diaryRoutes.list)).items).toHaveLength(1);
@@ -48,9 +53,11 @@ test('a statement shows its worker where the diary differs, and shows the agency
 test('a day that belongs on another statement is no difference', async () => {
   server.clock.set('2027-01-07T09:00:00Z');
   const { worker, putStatement } = await workerOnAssignment(server);
-  const differences = async () => (await worker.call(statementRoutes.list)).items.flatMap((one) => one.differences);
+  const differences = async () =>
+    (await worker.call(statementRoutes.list)).items.flatMap((one) => one.differences);
   await putAssignment(server, worker.workerRef, { ref: 'B', endAt: '2027-01-05' });
-  for (const day of ['04', '05', '06', '07']) await noteShift(worker, `2027-01-${day}`, '08:00', '16:00', 0);
+  for (const day of ['04', '05', '06', '07'])
+    await noteShift(worker, `2027-01-${day}`, '08:00', '16:00', 0);
   await putStatement([5, 0, 8]);
   await putStatement([3], { ref: 'other', assignmentRef: 'B' });
   expect(await differences()).toEqual([]);

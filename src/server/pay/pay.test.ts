@@ -12,15 +12,26 @@ const server = await serverForSuite();
 test.each([
   ['INTERIM', { grossCents: 52_000, ifmCents: 5200, iccpCents: 5720, totalCents: 62_920 }],
   ['CDI_INT', { grossCents: 52_000, ifmCents: 0, iccpCents: 0, totalCents: 52_000 }],
-] as const)('an assignment on an %s earns what its current statements say', async (contractType, earnings) => {
-  const { worker, assignment: params, putStatement } = await workerOnAssignment(server, { contractType });
-  expect((await worker.call(payRoutes.earnings, { params })).totalCents).toBe(0);
-  await putStatement([7]);
-  await putStatement();
-  expect(await worker.call(payRoutes.earnings, { params })).toMatchObject(earnings);
-  expect((await worker.call(payRoutes.listEarnings)).items).toMatchObject([{ id: params.id, earnings }]);
-  expect((await (await server.signUpWorker()).fetch(payRoutes.earnings, { params })).status).toBe(404);
-});
+] as const)(
+  'an assignment on an %s earns what its current statements say',
+  async (contractType, earnings) => {
+    const {
+      worker,
+      assignment: params,
+      putStatement,
+    } = await workerOnAssignment(server, { contractType });
+    expect((await worker.call(payRoutes.earnings, { params })).totalCents).toBe(0);
+    await putStatement([7]);
+    await putStatement();
+    expect(await worker.call(payRoutes.earnings, { params })).toMatchObject(earnings);
+    expect((await worker.call(payRoutes.listEarnings)).items).toMatchObject([
+      { id: params.id, earnings },
+    ]);
+    expect((await (await server.signUpWorker()).fetch(payRoutes.earnings, { params })).status).toBe(
+      404,
+    );
+  },
+);
 
 test('the next pay and the declaration follow statements, advances and salaries', async () => {
   server.clock.set('2027-02-02T09:00:00Z');
@@ -32,8 +43,17 @@ test('the next pay and the declaration follow statements, advances and salaries'
   await putStatement();
   await noteShift(worker, '2027-01-12');
   await worker.call(advanceRoutes.request, { body: { amountCents: 10_000 } });
-  expect(await nextPay()).toMatchObject({ period: '2027-01', grossCents: 62_920, afterAdvancesCents: 52_920 });
-  expect(await declaration()).toMatchObject({ status: 'estimated', minutes: 2340, grossCents: 62_920, unstatedMinutes: 570 });
+  expect(await nextPay()).toMatchObject({
+    period: '2027-01',
+    grossCents: 62_920,
+    afterAdvancesCents: 52_920,
+  });
+  expect(await declaration()).toMatchObject({
+    status: 'estimated',
+    minutes: 2340,
+    grossCents: 62_920,
+    unstatedMinutes: 570,
+  });
 
   await putSalary({ premiumsCents: 2000 });
   expect(await nextPay()).toBeNull();
@@ -45,10 +65,17 @@ test('a query reaches the agency once, with its figures, and its answer comes ba
   await putStatement();
   const salary = await putSalary({ ifmCents: 0 });
   const body = { salaryId: salary.id, message: 'Où est mon IFM ?' };
-  expect((await (await server.signUpWorker()).fetch(payRoutes.sendQuery, { body })).status).toBe(404);
-  expect(await race(20, () => worker.call(payRoutes.sendQuery, { body }))).toEqual({ ok: 1, pay_query_open: 19 });
+  expect((await (await server.signUpWorker()).fetch(payRoutes.sendQuery, { body })).status).toBe(
+    404,
+  );
+  expect(await race(20, () => worker.call(payRoutes.sendQuery, { body }))).toEqual({
+    ok: 1,
+    pay_query_open: 19,
+  });
 
-  const events = (await server.agency.call(agencyRoutes.events)).items.filter(({ data }) => data.payQueryId);
+  const events = (await server.agency.call(agencyRoutes.events)).items.filter(
+    ({ data }) => data.payQueryId,
+  );
   expect(events).toHaveLength(1);
   const params = { id: events[0]!.data.payQueryId! };
   await putSalary();
@@ -58,9 +85,12 @@ test('a query reaches the agency once, with its figures, and its answer comes ba
 
   const unread = async () => (await worker.call(notificationRoutes.unread)).count;
   const before = await unread();
-  const reply = (answer: string) => server.agency.call(agencyPayQueryRoutes.answer, { params, body: { answer } });
+  const reply = (answer: string) =>
+    server.agency.call(agencyPayQueryRoutes.answer, { params, body: { answer } });
   expect(await race(5, () => reply('Corrigé.'))).toEqual({ ok: 5 });
   await expect(reply('Non.')).rejects.toMatchObject({ status: 409 });
   expect(await unread()).toBe(before + 1);
-  expect((await worker.call(payRoutes.listQueries)).items).toMatchObject([{ status: 'answered', answer: 'Corrigé.' }]);
+  expect((await worker.call(payRoutes.listQueries)).items).toMatchObject([
+    { status: 'answered', answer: 'Corrigé.' },
+  ]);
 });

@@ -1,11 +1,13 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { RouteOutput } from '@shared/api/route';
+import { minutesOf } from '@shared/pay/calculation';
 import { checkRuns } from '@shared/pay/check';
-import type { Ledger } from '@shared/pay/ledger';
+import { unstatedDays, type Ledger } from '@shared/pay/ledger';
 import type { CheckedSalary, salaryRoutes } from '@shared/salaries/routes';
 import { advanceBalance } from '../advances/balance';
 import { readPage } from '../db/page';
 import { found, only } from '../db/rows';
+import { notedDays } from '../diary/entries';
 import type { WorkerContext } from '../http/access';
 import { readLedger } from '../pay/ledger';
 import { nextPayOf } from '../pay/outlook';
@@ -42,11 +44,18 @@ export async function readSalary(ctx: WorkerContext, id: string): Promise<Checke
 }
 
 async function withChecks(
-  { db }: WorkerContext,
+  ctx: WorkerContext,
   ledger: Ledger,
   rows: SalaryRow[],
 ): Promise<CheckedSalary[]> {
-  const queries = await db
+  const bounds = rows.flatMap((row) => [row.periodFrom, row.periodTo]).sort();
+  const [from] = bounds;
+  if (!from) return [];
+  const unstated = unstatedDays(
+    ledger.work,
+    await notedDays(ctx, { from, to: bounds.at(-1) ?? from }),
+  );
+  const queries = await ctx.db
     .select()
     .from(payQueries)
     .where(
@@ -60,6 +69,9 @@ async function withChecks(
   return rows.map((row) => ({
     ...row,
     check: runs.find((run) => run.salaries.some(({ id }) => id === row.id))?.check ?? null,
+    unstatedMinutes: minutesOf(
+      unstated.filter(({ date }) => row.periodFrom <= date && date <= row.periodTo),
+    ),
     queries: queries.filter(({ salaryId }) => salaryId === row.id),
   }));
 }

@@ -5,7 +5,7 @@ import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/route
 import { notificationRoutes } from '@shared/notifications/routes';
 import { salaryRoutes } from '@shared/salaries/routes';
 import { importText } from '../../../test/support/imports';
-import { workerOnAssignment } from '../../../test/support/pay';
+import { noteShift, workerOnAssignment } from '../../../test/support/pay';
 import { postingsOf, runPayroll } from '../../../test/support/payroll';
 import { serverForSuite } from '../../../test/support/suite';
 import { putAssignment } from '../../../test/support/workers';
@@ -18,47 +18,87 @@ test('a salary is checked against the current statements, and announced once wit
   await putStatement();
   const params = await putSalary();
   expect(await putSalary()).toEqual(params);
-  expect(await worker.call(salaryRoutes.read, { params })).toMatchObject({ period: '2027-01', check: { verdict: 'right' } });
+  expect(await worker.call(salaryRoutes.read, { params })).toMatchObject({
+    period: '2027-01',
+    check: { verdict: 'right' },
+  });
 
   await putStatement([8, 8, 8, 9.5, 7]);
   expect((await worker.call(salaryRoutes.read, { params })).check).toMatchObject({
     shortfallCents: 2950,
     missing: { minutes: 90, grossCents: 2438, ifmCents: 244, iccpCents: 268 },
   });
-  const notices = (await worker.call(notificationRoutes.list)).items.filter(({ link }) => link === `salaries/${params.id}`);
+  const notices = (await worker.call(notificationRoutes.list)).items.filter(
+    ({ link }) => link === `salaries/${params.id}`,
+  );
   expect(notices).toHaveLength(1);
   expect(JSON.stringify(notices)).not.toContain('€');
-  expect((await (await server.signUpWorker()).fetch(salaryRoutes.read, { params })).status).toBe(404);
+  expect((await (await server.signUpWorker()).fetch(salaryRoutes.read, { params })).status).toBe(
+    404,
+  );
+});
+
+test('noted days that never reached a statement are pointed out', async () => {
+  const { worker, putStatement, putSalary } = await workerOnAssignment(server);
+  await putStatement();
+  for (const date of ['2027-01-07', '2027-01-12', '2027-02-01']) await noteShift(worker, date);
+  expect(
+    (await worker.call(salaryRoutes.read, { params: await putSalary() })).unstatedMinutes,
+  ).toBe(570);
 });
 
 test('a period that is reversed or too long is refused, and so is an unknown advance', async () => {
   const { putSalary } = await workerOnAssignment(server);
-  await expect(putSalary({ periodTo: '2026-12-31' })).rejects.toMatchObject({ code: 'range_reversed', field: 'periodTo' });
-  await expect(putSalary({ periodTo: '2028-01-31' })).rejects.toMatchObject({ code: 'pay_period_too_long' });
-  await expect(putSalary({ advanceIds: [randomUUID()] })).rejects.toMatchObject({ field: 'advanceIds' });
+  await expect(putSalary({ periodTo: '2026-12-31' })).rejects.toMatchObject({
+    code: 'range_reversed',
+    field: 'periodTo',
+  });
+  await expect(putSalary({ periodTo: '2028-01-31' })).rejects.toMatchObject({
+    code: 'pay_period_too_long',
+  });
+  await expect(putSalary({ advanceIds: [randomUUID()] })).rejects.toMatchObject({
+    field: 'advanceIds',
+  });
 });
 
 test('a salary more than three years before the latest is listed, and not checked', async () => {
   const { worker, putSalary } = await workerOnAssignment(server);
   await putSalary();
   await putSalary({ ref: 'old', periodFrom: '2023-01-01', periodTo: '2023-01-31' });
-  expect((await worker.call(salaryRoutes.list)).items).toMatchObject([{ check: { verdict: 'partial' } }, { check: null }]);
+  expect((await worker.call(salaryRoutes.list)).items).toMatchObject([
+    { check: { verdict: 'partial' } },
+    { check: null },
+  ]);
 });
 
 test('a correct year of pay, with straddling weeks, premiums, advances and savings, raises no warning', async () => {
   const { worker, putStatement, putSalary } = await workerOnAssignment(server);
   const { workerRef } = worker;
-  const patterns = [[8, 8, 8, 8, 7], [7, 7, 7, 7, 7], [9.5, 9, 10, 9, 8.25], [7 + 1 / 3, 8, 0, 8, 8, 6]];
-  const hours = [13, 1, 22, 15].map((length) => Array.from({ length }, (_, week) => patterns[week % 4]!));
+  const patterns = [
+    [8, 8, 8, 8, 7],
+    [7, 7, 7, 7, 7],
+    [9.5, 9, 10, 9, 8.25],
+    [7 + 1 / 3, 8, 0, 8, 8, 6],
+  ];
+  const hours = [13, 1, 22, 15].map((length) =>
+    Array.from({ length }, (_, week) => patterns[week % 4]!),
+  );
   const postings = postingsOf(hours, (week) => (week < 26 ? 1237 : 1311));
   for (const { endAt, weeks } of postings) {
-    await putAssignment(server, workerRef, { ref: endAt, startAt: `${weeks[0]!.weekStart}T06:00:00Z`, endAt });
+    await putAssignment(server, workerRef, {
+      ref: endAt,
+      startAt: `${weeks[0]!.weekStart}T06:00:00Z`,
+      endAt,
+    });
     for (const week of weeks) await putStatement([], { ...week, assignmentRef: endAt });
   }
 
   for (const summary of runPayroll(postings)) {
     const advance = await worker.call(advanceRoutes.request, { body: { amountCents: 20_000 } });
-    await server.agency.call(agencyAdvanceRoutes.decide, { params: advance, body: { status: 'paid', paidOn: summary.periodFrom } });
+    await server.agency.call(agencyAdvanceRoutes.decide, {
+      params: advance,
+      body: { status: 'paid', paidOn: summary.periodFrom },
+    });
     const savingsCents = summary.period === '2027-09' ? summary.ifmCents : 0;
     if (savingsCents > 0) {
       const allowance = await server.agency.call(agencyAllowanceRoutes.put, {
@@ -67,7 +107,13 @@ test('a correct year of pay, with straddling weeks, premiums, advances and savin
       });
       await worker.call(allowanceRoutes.choose, { params: allowance, body: { choice: 'savings' } });
     }
-    await putSalary({ ...summary, ref: summary.period, advancesCents: 20_000, savingsCents, ifmCents: summary.ifmCents - savingsCents });
+    await putSalary({
+      ...summary,
+      ref: summary.period,
+      advancesCents: 20_000,
+      savingsCents,
+      ifmCents: summary.ifmCents - savingsCents,
+    });
   }
 
   const { items } = await worker.call(salaryRoutes.list);
@@ -83,7 +129,11 @@ test('summaries are imported with a dry run and control totals', async () => {
     `${worker.workerRef};P2;01/02/2027;28/02/2027;39;520;;52;57,20;;490,78;12/03/2027`,
     'nobody;P3;01/02/2027;28/02/2027;39;520;;;;;400;12/03/2027',
   ].join('\n');
-  const report = { created: 2, rejected: [{ row: 4 }], totals: { minutes: 11_440, grossCents: 249_171, netCents: 191_381 } };
+  const report = {
+    created: 2,
+    rejected: [{ row: 4 }],
+    totals: { minutes: 11_440, grossCents: 249_171, netCents: 191_381 },
+  };
 
   expect(await importText(server, salaryImport, file, { dryRun: true })).toMatchObject(report);
   expect((await worker.call(salaryRoutes.list)).items).toEqual([]);

@@ -4,7 +4,8 @@ import { clockText, DAY_MINUTES, parseClock } from './clock';
 import { entryOf, readShift, repeatOf, spansClockChange } from './entry';
 
 const PARIS = 'Europe/Paris';
-const night = (date: string, timeZone = PARIS) => entryOf(date, { start: '21:00', end: '05:00', breakMinutes: 0, timeZone });
+const night = (date: string, timeZone = PARIS) =>
+  entryOf(date, { start: '21:00', end: '05:00', breakMinutes: 0, timeZone });
 
 test.each([
   ['2027-01-09', PARIS, 8],
@@ -18,9 +19,11 @@ test.each([
 });
 
 test('a time is read as people type it', () => {
-  for (const typed of ['830', '0830', '8:30', '8.30', '8h30', ' 8 H 30 ']) expect(parseClock(typed)).toBe(510);
+  for (const typed of ['830', '0830', '8:30', '8.30', '8h30', ' 8 H 30 '])
+    expect(parseClock(typed)).toBe(510);
   expect(['8', '17', '17h', '0', '24'].map(parseClock)).toEqual([480, 1020, 1020, 0, 1440]);
-  for (const typed of ['', '25', '870', '8,5', '2401', 'huit', '-8']) expect(parseClock(typed)).toBeNull();
+  for (const typed of ['', '25', '870', '8,5', '2401', 'huit', '-8'])
+    expect(parseClock(typed)).toBeNull();
 });
 
 test('any time reads back, with or without its colon', () => {
@@ -45,7 +48,10 @@ test.each([
 
 test('a shift is repeated for today, or for last night on the morning after', () => {
   const repeat = (date: string, now: string) => repeatOf(night(date), PARIS, now);
-  expect(repeat('2027-03-26', '2027-03-27T19:00:00.000Z')).toMatchObject({ date: '2027-03-27', minutes: 420 });
+  expect(repeat('2027-03-26', '2027-03-27T19:00:00.000Z')).toMatchObject({
+    date: '2027-03-27',
+    minutes: 420,
+  });
   expect(repeat('2027-03-26', '2027-03-28T03:10:00.000Z')).toMatchObject({ date: '2027-03-27' });
   expect(repeat('2027-03-27', '2027-03-27T21:00:00.000Z')).toBeNull();
   expect(repeat('2027-03-01', '2027-03-27T21:00:00.000Z')).toBeNull();

@@ -35,7 +35,11 @@ test.each([
 
 test('overtime is counted week by week, and takes 50% past 43 h', () => {
   const { lines } = earn(weekOf(MONDAY, [9, 9, 9, 9, 9]), weekOf('2027-01-11', [5, 5, 5, 5, 5]));
-  expect(lines.map((line) => [line.minutes / 60, line.cents])).toEqual([[60, 78_000], [8, 13_000], [2, 3900]]);
+  expect(lines.map((line) => [line.minutes / 60, line.cents])).toEqual([
+    [60, 78_000],
+    [8, 13_000],
+    [2, 3900],
+  ]);
 });
 
 test('a week in two statements is one week, with overtime at the rate of its last days', () => {
@@ -50,8 +54,22 @@ test('half a cent rounds up, in each week', () => {
 });
 
 const anyWeeks = fc
-  .array(fc.tuple(fc.array(fc.integer({ min: 1, max: 800 }), { minLength: 1, maxLength: 7 }), fc.integer({ min: 1, max: 9999 })), { minLength: 1 })
-  .map((weeks) => weeks.map(([days, rate], index) => weekOf(shiftDay(MONDAY, 7 * index), days.map((minutes) => minutes / 60), rate)));
+  .array(
+    fc.tuple(
+      fc.array(fc.integer({ min: 1, max: 800 }), { minLength: 1, maxLength: 7 }),
+      fc.integer({ min: 1, max: 9999 }),
+    ),
+    { minLength: 1 },
+  )
+  .map((weeks) =>
+    weeks.map(([days, rate], index) =>
+      weekOf(
+        shiftDay(MONDAY, 7 * index),
+        days.map((minutes) => minutes / 60),
+        rate,
+      ),
+    ),
+  );
 
 test('lines add up to the totals', () => {
   fc.assert(
@@ -88,7 +106,8 @@ test.each([
 });
 
 test('a day past 10 h and a week past 48 h are flagged, and the maxima themselves are not', () => {
-  const flagged = (hours: number[]) => excessesOf(weekOf(MONDAY, hours).days, LEGAL_PAY_RULES).map(({ date }) => date);
+  const flagged = (hours: number[]) =>
+    excessesOf(weekOf(MONDAY, hours).days, LEGAL_PAY_RULES).map(({ date }) => date);
   expect(flagged([10, 10, 10, 10, 8])).toEqual([]);
   expect(flagged([10, 10.25, 10, 10, 8])).toEqual(['2027-01-05', null]);
 });

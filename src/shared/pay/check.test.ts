@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { HABITS, postingsOf, runPayroll, weekOf, type Posting } from '../../../test/support/payroll';
+import {
+  HABITS,
+  postingsOf,
+  runPayroll,
+  weekOf,
+  type Posting,
+} from '../../../test/support/payroll';
 import { monthRange, shiftDay } from '../time';
 import { checkRuns } from './check';
 import { declarationOf, figuresToCopy, monthToDeclare } from './declaration';
@@ -12,24 +18,53 @@ type Summary = Partial<LedgerSalary> & { period: string };
 
 function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
   const work = assignments.flatMap(
-    (one) => workOf({ contractType: 'INTERIM', payRules: {}, cancelledAt: null, ...one }, one.weeks, one.allowances ?? []) ?? [],
+    (one) =>
+      workOf(
+        { contractType: 'INTERIM', payRules: {}, cancelledAt: null, ...one },
+        one.weeks,
+        one.allowances ?? [],
+      ) ?? [],
   );
   const salaries = summaries.map((summary, index) => {
     const { from, to } = monthRange(summary.period);
-    const zeros = { minutes: 0, grossCents: 0, premiumsCents: 0, ifmCents: 0, iccpCents: 0, savingsCents: 0 };
-    return { id: String(index), periodFrom: from, periodTo: to, paidOn: shiftDay(to, 12), ...zeros, ...summary };
+    const zeros = {
+      minutes: 0,
+      grossCents: 0,
+      premiumsCents: 0,
+      ifmCents: 0,
+      iccpCents: 0,
+      savingsCents: 0,
+    };
+    return {
+      id: String(index),
+      periodFrom: from,
+      periodTo: to,
+      paidOn: shiftDay(to, 12),
+      ...zeros,
+      ...summary,
+    };
   });
   return { work, runs: payRunsOf(salaries) };
 }
 
-const checks = (assignments: Assignment[], ...summaries: Summary[]) => checkRuns(ledgerOf(assignments, summaries)).map((run) => run.check);
-const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) => checks(assignments, ...summaries).map((check) => check.shortfallCents);
-const pay = (month: string, hours: number, grossCents: number, rest: Partial<Summary> = {}) => ({ period: `2027-${month}`, minutes: hours * 60, grossCents, ...rest });
+const checks = (assignments: Assignment[], ...summaries: Summary[]) =>
+  checkRuns(ledgerOf(assignments, summaries)).map((run) => run.check);
+const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) =>
+  checks(assignments, ...summaries).map((check) => check.shortfallCents);
+const pay = (month: string, hours: number, grossCents: number, rest: Partial<Summary> = {}) => ({
+  period: `2027-${month}`,
+  minutes: hours * 60,
+  grossCents,
+  ...rest,
+});
 
 const HOURS_39 = [8, 8, 8, 8, 7];
 const ALLOWANCES = { ifmCents: 5200, iccpCents: 5720 };
 const ENDED = { endAt: '2027-01-08', weeks: [weekOf('2027-01-04', HOURS_39)] };
-const RUNNING = { endAt: '2027-12-31', weeks: ['2027-01-11', '2027-02-08', '2027-03-08'].map((monday) => weekOf(monday, HOURS_39)) };
+const RUNNING = {
+  endAt: '2027-12-31',
+  weeks: ['2027-01-11', '2027-02-08', '2027-03-08'].map((monday) => weekOf(monday, HOURS_39)),
+};
 const TWO_MONTHS = { endAt: '2027-02-12', weeks: RUNNING.weeks.slice(0, 2) };
 // March ends on this week's Wednesday.
 const STRADDLING = { endAt: '2027-12-31', weeks: [weekOf('2027-03-29', HOURS_39)] };
@@ -42,23 +77,31 @@ describe('hours', () => {
   });
 
   test('a lower rate or unpaid overtime is a shortfall, and rounding is not', () => {
-    expect(checks([RUNNING], pay('01', 39, 39 * 1300))).toMatchObject([{ missing: { minutes: 0, grossCents: 1300 } }]);
+    expect(checks([RUNNING], pay('01', 39, 39 * 1300))).toMatchObject([
+      { missing: { minutes: 0, grossCents: 1300 } },
+    ]);
     expect(checks([RUNNING], pay('01', 39, 51_996))).toMatchObject([{ verdict: 'right' }]);
     expect(shortfalls([RUNNING], pay('01', 39, 40 * 1299))).toEqual([40]);
   });
 
   test('a straddling week is split by day, with its overtime at its end', () => {
     expect(shortfalls([STRADDLING], pay('03', 24, 31_200), pay('04', 15, 20_800))).toEqual([0, 0]);
-    expect(shortfalls([STRADDLING], pay('03', 24, 31_200), pay('04', 15, 19_500))).toEqual([0, 1300]);
+    expect(shortfalls([STRADDLING], pay('03', 24, 31_200), pay('04', 15, 19_500))).toEqual([
+      0, 1300,
+    ]);
   });
 
   test('its overtime may be shared between the two months', () => {
     expect(shortfalls([STRADDLING], pay('03', 24, 32_000), pay('04', 15, 20_000))).toEqual([0, 0]);
-    expect(shortfalls([STRADDLING], pay('03', 24, 32_000), pay('04', 15, 19_500))).toEqual([0, 500]);
+    expect(shortfalls([STRADDLING], pay('03', 24, 32_000), pay('04', 15, 19_500))).toEqual([
+      0, 500,
+    ]);
   });
 
   test('overtime put off to the month in which its week ends is owed by that month', () => {
-    const work = [{ endAt: '2027-12-31', weeks: [weekOf('2027-04-26', HOURS_39), weekOf('2027-05-03', [7])] }];
+    const work = [
+      { endAt: '2027-12-31', weeks: [weekOf('2027-04-26', HOURS_39), weekOf('2027-05-03', [7])] },
+    ];
     const april = pay('04', 39, 50_700);
     expect(checks(work, april)).toMatchObject([{ verdict: 'right', deferredCents: 1300 }]);
     expect(shortfalls(work, april, pay('05', 7, 10_400))).toEqual([0, 0]);
@@ -71,7 +114,12 @@ describe('hours', () => {
   });
 
   test('back pay makes up one shortfall, once', () => {
-    const verdicts = checks([RUNNING], pay('01', 37, 48_750), pay('02', 41, 55_250), pay('03', 37, 48_750));
+    const verdicts = checks(
+      [RUNNING],
+      pay('01', 37, 48_750),
+      pay('02', 41, 55_250),
+      pay('03', 37, 48_750),
+    );
     expect(verdicts.map(({ verdict }) => verdict)).toEqual(['madeUp', 'right', 'short']);
   });
 
@@ -81,7 +129,9 @@ describe('hours', () => {
 
   test('two assignments in a week have their own overtime, and may have a summary each', () => {
     const work = [RUNNING, { ...RUNNING, weeks: [weekOf('2027-01-11', [0, 0, 0, 0, 0, 6], 1500)] }];
-    expect(checks(work, pay('01', 39, 52_000), pay('01', 6, 9000))).toMatchObject([{ verdict: 'right', summaries: 2 }]);
+    expect(checks(work, pay('01', 39, 52_000), pay('01', 6, 9000))).toMatchObject([
+      { verdict: 'right', summaries: 2 },
+    ]);
     expect(shortfalls(work, pay('01', 39, 52_000))).toEqual([9000]);
   });
 });
@@ -95,7 +145,9 @@ describe('IFM and ICCP', () => {
   });
 
   test('they are due at the end, on the whole assignment, and never on a CDI intérimaire', () => {
-    expect(shortfalls([TWO_MONTHS], january(), february({ ifmCents: 10_400, iccpCents: 11_440 }))).toEqual([0, 0]);
+    expect(
+      shortfalls([TWO_MONTHS], january(), february({ ifmCents: 10_400, iccpCents: 11_440 })),
+    ).toEqual([0, 0]);
     expect(shortfalls([TWO_MONTHS], january(), february(ALLOWANCES))).toEqual([0, 10_920]);
     expect(shortfalls([{ ...ENDED, contractType: 'CDI_INT' }], january())).toEqual([0]);
   });
@@ -107,12 +159,17 @@ describe('IFM and ICCP', () => {
 
   test('they may be paid month by month, or made up late', () => {
     expect(shortfalls([TWO_MONTHS], january(ALLOWANCES), february(ALLOWANCES))).toEqual([0, 0]);
-    expect(checks([ENDED], january(), pay('02', 0, 0, ALLOWANCES))).toMatchObject([{ verdict: 'madeUp' }, { verdict: 'right' }]);
+    expect(checks([ENDED], january(), pay('02', 0, 0, ALLOWANCES))).toMatchObject([
+      { verdict: 'madeUp' },
+      { verdict: 'right' },
+    ]);
   });
 
   test('what premiums add to one assignment’s does not hide a gap in the next one’s', () => {
     const both = pay('01', 78, 104_000, { premiumsCents: 10_000, ifmCents: 6200, iccpCents: 6820 });
-    expect(shortfalls([ENDED, TWO_MONTHS], both, february({ ifmCents: 9400, iccpCents: 11_440 }))).toEqual([0, 1000]);
+    expect(
+      shortfalls([ENDED, TWO_MONTHS], both, february({ ifmCents: 9400, iccpCents: 11_440 })),
+    ).toEqual([0, 1000]);
   });
 
   test.each([
@@ -128,26 +185,44 @@ describe('IFM and ICCP', () => {
   });
 
   test('an allowance that is pending or saved is not missing, whichever summary reports it', () => {
-    expect(checks([placed('pending')], january({ iccpCents: 5720 }))).toMatchObject([{ verdict: 'right', setAsideCents: 5200 }]);
+    expect(checks([placed('pending')], january({ iccpCents: 5720 }))).toMatchObject([
+      { verdict: 'right', setAsideCents: 5200 },
+    ]);
     const saved = placed('savings', '2027-02-20T09:00:00.000Z');
     expect(shortfalls([saved], january({ savingsCents: 5200 }))).toEqual([5720]);
     const next = { endAt: '2027-02-12', weeks: [weekOf('2027-02-08', HOURS_39)] };
-    expect(shortfalls([saved, next], january({ iccpCents: 5720 }), february({ iccpCents: 5720, savingsCents: 5200 }))).toEqual([0, 5200]);
+    expect(
+      shortfalls(
+        [saved, next],
+        january({ iccpCents: 5720 }),
+        february({ iccpCents: 5720, savingsCents: 5200 }),
+      ),
+    ).toEqual([0, 5200]);
   });
 
   test('a payout chosen late is owed by the salary of that month, unless it was paid already', () => {
     const work = [placed('payout', '2027-02-03T09:00:00.000Z')];
     expect(shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0))).toEqual([0, 5200]);
-    expect(shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0, { ifmCents: 5200 }))).toEqual([0, 0]);
+    expect(
+      shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0, { ifmCents: 5200 })),
+    ).toEqual([0, 0]);
     expect(shortfalls(work, january(ALLOWANCES), pay('02', 0, 0))).toEqual([0, 0]);
   });
 });
 
 describe('any year', () => {
   const day = fc.integer({ min: 240, max: 600 }).map((minutes) => minutes / 60);
-  const weeks = fc.array(fc.array(day, { minLength: 3, maxLength: 6 }), { minLength: 1, maxLength: 12 });
+  const weeks = fc.array(fc.array(day, { minLength: 3, maxLength: 6 }), {
+    minLength: 1,
+    maxLength: 12,
+  });
   const year = fc
-    .tuple(fc.array(weeks, { minLength: 3, maxLength: 8 }), fc.integer({ min: 1188, max: 2500 }), fc.constantFrom(...HABITS), fc.nat(1500))
+    .tuple(
+      fc.array(weeks, { minLength: 3, maxLength: 8 }),
+      fc.integer({ min: 1188, max: 2500 }),
+      fc.constantFrom(...HABITS),
+      fc.nat(1500),
+    )
     .map(([hours, rate, habit, premium]) => {
       const postings = postingsOf(hours, (week) => rate + (week > 20 ? 37 : 0));
       return { postings, summaries: runPayroll(postings, habit, premium) };
@@ -156,25 +231,36 @@ describe('any year', () => {
   test('of correct pay raises no warning', () => {
     fc.assert(
       fc.property(year, ({ postings, summaries }) => {
-        expect(checks(postings, ...summaries).filter(({ verdict }) => verdict !== 'right')).toEqual([]);
+        expect(checks(postings, ...summaries).filter(({ verdict }) => verdict !== 'right')).toEqual(
+          [],
+        );
       }),
     );
   });
 
   test('with one month short raises one', () => {
     fc.assert(
-      fc.property(year, fc.nat(10), fc.integer({ min: 200, max: 4000 }), ({ postings, summaries }, month, cents) => {
-        fc.pre(summaries[month]!.grossCents > cents);
-        const short = summaries.map((one, index) => (index === month ? { ...one, grossCents: one.grossCents - cents } : one));
-        expect(Math.max(...shortfalls(postings, ...short))).toBeGreaterThan(cents - 120);
-      }),
+      fc.property(
+        year,
+        fc.nat(10),
+        fc.integer({ min: 200, max: 4000 }),
+        ({ postings, summaries }, month, cents) => {
+          fc.pre(summaries[month]!.grossCents > cents);
+          const short = summaries.map((one, index) =>
+            index === month ? { ...one, grossCents: one.grossCents - cents } : one,
+          );
+          expect(Math.max(...shortfalls(postings, ...short))).toBeGreaterThan(cents - 120);
+        },
+      ),
     );
   });
 });
 
 describe('next pay', () => {
   test('is the unpaid statements with the allowances that fall due, less open advances', () => {
-    expect(estimateNextPay(ledgerOf([TWO_MONTHS], [pay('01', 39, 52_000)]), 15_000, '2027-02-20')).toEqual({
+    expect(
+      estimateNextPay(ledgerOf([TWO_MONTHS], [pay('01', 39, 52_000)]), 15_000, '2027-02-20'),
+    ).toEqual({
       period: '2027-02',
       expectedOn: '2027-03-12',
       minutes: 2340,
@@ -185,35 +271,63 @@ describe('next pay', () => {
   });
 
   test('is last month’s until that is paid, and nothing once all is', () => {
-    expect(estimateNextPay(ledgerOf([RUNNING], []), 0, '2027-02-10')).toMatchObject({ period: '2027-01', expectedOn: null, grossCents: 52_000 });
-    expect(estimateNextPay(ledgerOf([ENDED], [pay('01', 39, 52_000, ALLOWANCES)]), 0, '2027-02-20')).toBeNull();
+    expect(estimateNextPay(ledgerOf([RUNNING], []), 0, '2027-02-10')).toMatchObject({
+      period: '2027-01',
+      expectedOn: null,
+      grossCents: 52_000,
+    });
+    expect(
+      estimateNextPay(ledgerOf([ENDED], [pay('01', 39, 52_000, ALLOWANCES)]), 0, '2027-02-20'),
+    ).toBeNull();
   });
 
   test('takes in the days that a period ending on a Sunday left out', () => {
     const march = pay('03', 0, 0, { periodTo: '2027-03-28' });
-    expect(estimateNextPay(ledgerOf([STRADDLING], [march]), 0, '2027-05-03')).toMatchObject({ period: '2027-04', grossCents: 52_000 });
+    expect(estimateNextPay(ledgerOf([STRADDLING], [march]), 0, '2027-05-03')).toMatchObject({
+      period: '2027-04',
+      grossCents: 52_000,
+    });
   });
 });
 
 describe('the monthly declaration', () => {
-  const declare = (work: Assignment[], summaries: Summary[], period: string, noted = weekOf('2027-01-04', []).days) =>
-    declarationOf(ledgerOf(work, summaries), period, noted, '2027-06-01');
+  const declare = (
+    work: Assignment[],
+    summaries: Summary[],
+    period: string,
+    noted = weekOf('2027-01-04', []).days,
+  ) => declarationOf(ledgerOf(work, summaries), period, noted, '2027-06-01');
 
   test('is estimated from the days of the calendar month', () => {
-    expect(declare([STRADDLING], [], '2027-03')).toMatchObject({ status: 'estimated', minutes: 1440, grossCents: 31_200 });
+    expect(declare([STRADDLING], [], '2027-03')).toMatchObject({
+      status: 'estimated',
+      minutes: 1440,
+      grossCents: 31_200,
+    });
     const noted = weekOf('2027-01-04', [0, 0, 0, 0, 9, 4]).days;
-    expect(declare([ENDED], [], '2027-01', noted)).toMatchObject({ grossCents: 62_920, unstatedMinutes: 240 });
+    expect(declare([ENDED], [], '2027-01', noted)).toMatchObject({
+      grossCents: 62_920,
+      unstatedMinutes: 240,
+    });
   });
 
   test('is final once a salary covers it, with its premiums', () => {
-    const declaration = declare([ENDED], [pay('01', 39, 52_000, { ...ALLOWANCES, premiumsCents: 3000 })], '2027-01');
+    const declaration = declare(
+      [ENDED],
+      [pay('01', 39, 52_000, { ...ALLOWANCES, premiumsCents: 3000 })],
+      '2027-01',
+    );
     expect(declaration.status).toBe('final');
     expect(figuresToCopy(declaration)).toEqual({ hours: '39', gross: '659,20' });
   });
 
   test('does not take another month’s days from a salary', () => {
     const april = pay('04', 39, 52_000, { periodFrom: '2027-03-29', periodTo: '2027-04-25' });
-    expect(declare([STRADDLING], [april], '2027-04')).toMatchObject({ status: 'estimated', minutes: 900, grossCents: 20_800 });
+    expect(declare([STRADDLING], [april], '2027-04')).toMatchObject({
+      status: 'estimated',
+      minutes: 900,
+      grossCents: 20_800,
+    });
   });
 
   test('is about last month until the 15th', () => {

@@ -4,7 +4,7 @@ import { sumOf } from '../lists';
 import { isWithin, monthOf, monthRange, shiftMonth, type Day, type Month } from '../time';
 import { minutesOf } from './calculation';
 import { centsOf } from './figures';
-import { earnedIn, totalOf, workedDays, type Ledger, type PayRun } from './ledger';
+import { earnedIn, totalOf, unstatedDays, workedDays, type Ledger, type PayRun } from './ledger';
 
 /** France Travail takes a month's update until the 15th of the next. */
 const LAST_DAY_TO_DECLARE = 15;
@@ -56,9 +56,7 @@ export function declarationOf(
     minutes,
     grossCents:
       centsOf({ ...allowances, grossCents }) + sumOf(salaries, (salary) => salary.premiumsCents),
-    unstatedMinutes: minutesOf(
-      noted.filter(({ date }) => !worked.includes(date) && !covers(runs, date)),
-    ),
+    unstatedMinutes: minutesOf(unstatedDays(work, noted).filter(({ date }) => !covers(runs, date))),
   };
 }
 

@@ -115,3 +115,12 @@ export function workedDays(work: readonly Work[]): Day[] {
 export function payoutDay({ choice, decidedAt }: Placement): Day | null {
   return choice === 'payout' && decidedAt ? dayIn(DEFAULT_TIME_ZONE, decidedAt) : null;
 }
+
+/** The noted days that no statement has. A week that was never sent shows nowhere else. */
+export function unstatedDays<Noted extends { date: Day }>(
+  work: readonly Work[],
+  noted: readonly Noted[],
+): Noted[] {
+  const worked = new Set(workedDays(work));
+  return noted.filter(({ date }) => !worked.has(date));
+}

@@ -20,6 +20,8 @@ export const nextPaySchema = z.object({
   minutes: z.int(),
   /** The statements so far, with the allowances that fall due. */
   grossCents: z.int(),
+  /** The part of it that is IFM and ICCP. */
+  allowancesCents: z.int(),
   /** The open advances. */
   advancesCents: z.int(),
   /** Still before contributions. */
@@ -59,6 +61,7 @@ export function estimateNextPay(
         : null,
     minutes: expected.minutes,
     grossCents,
+    allowancesCents: grossCents - expected.grossCents,
     advancesCents,
     afterAdvancesCents: afterAdvance(grossCents, advancesCents),
   };
@@ -78,5 +81,8 @@ function payMonthOf(day: Day, lastRun: PayRun | undefined): Month {
 
 /** Pay by the week or by the assignment comes before the month is over, and sets no pay day. */
 function isMonthly(run: PayRun): boolean {
-  return daysBetween(run.from, run.to) >= 21 || run.salaries.some(({ paidOn, period }) => monthOf(paidOn) > period);
+  return (
+    daysBetween(run.from, run.to) >= 21 ||
+    run.salaries.some(({ paidOn, period }) => monthOf(paidOn) > period)
+  );
 }

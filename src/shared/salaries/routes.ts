@@ -11,6 +11,8 @@ import { salaryInputSchema, salarySchema } from './salary';
 const checkedSalarySchema = salarySchema.extend({
   /** Null once it is too old for a claim. */
   check: salaryCheckSchema.nullable(),
+  /** In the diary, on days of the period that no statement has. It stays out of a query. */
+  unstatedMinutes: z.int(),
   queries: z.array(payQuerySchema),
 });
 export type CheckedSalary = z.infer<typeof checkedSalarySchema>;

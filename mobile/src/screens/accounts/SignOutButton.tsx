@@ -4,6 +4,7 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { Button, Callout, ConfirmDialog, OptionRow } from '../../components';
 import { useUploads } from '../../data/uploads';
 import { useServices } from '../../services';
+import { useDraftCount } from '../diary/drafts';
 import { signOutHere } from './signOut';
 import { useLastWrite } from './useLastWrite';
 
@@ -11,6 +12,7 @@ export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const uploads = useUploads().length;
+  const drafts = useDraftCount();
   const [asking, setAsking] = useState(false);
   const [everywhere, setEverywhere] = useState(false);
   const revokeAll = useLastWrite(
@@ -29,7 +31,7 @@ export function SignOutButton(): ReactNode {
       />
       <ConfirmDialog
         visible={asking}
-        destructive={uploads > 0}
+        destructive={uploads + drafts > 0}
         title={t('accounts.signOut.title')}
         body={t('accounts.signOut.body')}
         confirm={t('accounts.signOut.action')}
@@ -39,6 +41,7 @@ export function SignOutButton(): ReactNode {
         {uploads > 0 && (
           <Callout mood="warning" text={t('accounts.signOut.uploads', { count: uploads })} />
         )}
+        {drafts > 0 && <Callout mood="warning" text={t('diary.unsaved', { count: drafts })} />}
         <OptionRow
           role="checkbox"
           label={t('accounts.signOut.everywhere')}

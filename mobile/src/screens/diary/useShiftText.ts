@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import type { DiaryEntry } from '@shared/diary/entry';
-import { formatFor } from '@shared/format';
+import type { Shift } from '@shared/diary/entry';
 import { useFormat } from '../../hooks';
 
-/** "8 h 00 – 18 h 00 · pause 30 min", as the clocks showed where it was worked. */
-export function useShiftText(): (entry: DiaryEntry) => string {
+/** "08:00 – 18:00 · pause 30 min". */
+export function useShiftText(): (shift: Shift) => string {
   const { t } = useTranslation();
-  const format = formatFor(useFormat().language, 'UTC');
-  return ({ date, start, end, breakMinutes }) => {
-    const times = [start, end].map((time) => format.time(`${date}T${time}Z`)).join(' – ');
+  const format = useFormat();
+  return ({ start, end, breakMinutes }) => {
+    const times = `${start} – ${end}`;
     return breakMinutes > 0
       ? t('diary.withBreak', { times, pause: format.duration(breakMinutes) })
       : times;

@@ -13,7 +13,15 @@ interface Props {
 export function NextPayCard({ nextPay, advanceCents = 0 }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { period, expectedOn, minutes, grossCents, advancesCents, afterAdvancesCents } = nextPay;
+  const {
+    period,
+    expectedOn,
+    minutes,
+    grossCents,
+    allowancesCents,
+    advancesCents,
+    afterAdvancesCents,
+  } = nextPay;
   return (
     <Card>
       <Text variant="title">
@@ -23,8 +31,11 @@ export function NextPayCard({ nextPay, advanceCents = 0 }: Props): ReactNode {
       </Text>
       <FigureLine
         label={t('pay.next.soFar', { hours: format.duration(minutes) })}
-        value={format.exactMoney(grossCents)}
+        value={format.exactMoney(grossCents - allowancesCents)}
       />
+      {allowancesCents > 0 && (
+        <FigureLine label={t('pay.next.allowances')} value={format.exactMoney(allowancesCents)} />
+      )}
       {advancesCents > 0 && (
         <FigureLine label={t('pay.next.advances')} value={format.exactMoney(-advancesCents)} />
       )}

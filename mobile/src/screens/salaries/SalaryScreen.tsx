@@ -2,7 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { salaryRoutes, type CheckedSalary } from '@shared/salaries/routes';
-import { Button, Card, Column, Divider, FigureLine, ReadScreen, Text } from '../../components';
+import {
+  Button,
+  Callout,
+  Card,
+  Column,
+  Divider,
+  FigureLine,
+  ReadScreen,
+  Text,
+} from '../../components';
 import { seenInList, useFormat, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -54,6 +63,12 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
             {salary.check && <VerdictBadge check={salary.check} />}
           </HeaderOptions>
           {salary.check && <VerdictCallout check={salary.check} />}
+          {salary.unstatedMinutes > 0 && salary.check && salary.check.verdict !== 'partial' && (
+            <Callout
+              mood="info"
+              text={t('salaries.unstated', { hours: format.duration(salary.unstatedMinutes) })}
+            />
+          )}
           {salary.queries.map((query) => (
             <QueryCard key={query.id} query={query} />
           ))}

@@ -56,7 +56,8 @@ export function WeekChart({ statement }: { statement: ReviewedStatement }): Reac
             >
               {(minutes > 0 || isMarked) && (
                 <Text center variant="caption" ink={isMarked ? 'warning' : 'text'}>
-                  {format.duration(minutes)}
+                  {/* Seven times "7 h 30" would not fit a narrow phone. */}
+                  {format.duration(minutes).replace(/\sh\s/, 'h')}
                 </Text>
               )}
               <View style={[styles.bar, isMarked && styles.marked, { height }]} />
