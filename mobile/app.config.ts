@@ -38,6 +38,15 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Jalon utilise votre position pour les offres autour de vous.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
   ],
   extra: {
