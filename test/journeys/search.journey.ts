@@ -158,6 +158,9 @@ test('titles are suggested, and recent searches are kept until sign-out', async 
   await recent.click();
   await expect(cards(app)).toHaveCount(1);
 
+  await app.field('Location').fill('brest');
+  await app.field('Location').press('Enter');
+  await expect(cards(app)).toHaveCount(0);
   await app.role('tab', 'Account').click();
   await app.button('Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -165,6 +168,7 @@ test('titles are suggested, and recent searches are kept until sign-out', async 
   await app.field('Job title or keyword').click();
   await expect(cards(app)).toHaveCount(5);
   await expect(recent).toBeHidden();
+  await expect(app.field('Location')).toBeEmpty();
 });
 
 test('typing on cancels the search that is under way', async ({ app, page }) => {

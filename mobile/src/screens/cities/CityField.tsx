@@ -51,6 +51,9 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
     if (answered) adopt(best);
   }, [answered, best]);
 
+  // Once it has become the value, what was typed must not come back over a later one.
+  if (!open && best && placeOf(best).location === value.location) setTyped('');
+
   function choose(place: Place): void {
     setTyped('');
     onChange(place);
@@ -64,7 +67,7 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
 
   function toggle(opened: boolean): void {
     setOpen(opened);
-    if (opened && (best || value.location !== '')) setTyped('');
+    if (opened && value.location !== '') setTyped('');
   }
 
   function findMe(): void {
@@ -73,7 +76,7 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
     });
   }
 
-  const unresolved = typed !== '' && (open || (!best && value.location === ''));
+  const unresolved = typed !== '' && (open || value.location === '');
   const trouble = answered && !best ? t('cities.unknown') : read.error?.worded(format);
   return (
     <Column gap="sm">
