@@ -136,6 +136,14 @@ test("the agency's decisions show on the open screen by themselves", async ({ ap
   await decideApplication(server.agency, id, 'interview', 'Mardi à 10 h, à l’agence.');
   await expect(app.text('Mardi à 10 h')).toBeVisible();
   await expect(app.button('Withdraw my application')).toBeHidden();
+
+  await app.button('Back').click();
+  await app.role('radio', 'Finished').click();
+  await decideApplication(server.agency, id, 'hired');
+  await expect(card(app)).toContainText('Hired');
+  await app.cutOff();
+  await card(app).click();
+  await expect(app.text('Congratulations!')).toBeVisible();
 });
 
 test('an application is readable offline, and what was decided meanwhile is not missed', async ({

@@ -89,8 +89,11 @@ export function seenInList<R extends Route>(list: R, id: string): () => ItemOf<R
   type Seen = Page<ItemOf<R> & { id: string }>;
   return () =>
     queryClient
-      .getQueriesData<Seen | { pages: Seen[] }>({ queryKey: keyOf(list) })
-      .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
+      .getQueryCache()
+      .findAll({ queryKey: keyOf(list) })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .map(({ state }) => state.data as Seen | { pages: Seen[] } | undefined)
+      .flatMap((data) => (data && 'pages' in data ? data.pages : (data ?? [])))
       .flatMap((page) => page.items)
       .find((item) => item.id === id);
 }
