@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { accountRoutes } from '@shared/accounts/routes';
 import { agencyRoutes } from '@shared/agency/routes';
 import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import { agencyFileRoutes } from '@shared/files/routes';
@@ -139,5 +140,15 @@ test('only its owner changes or deletes a document', async () => {
   await user.call(documentRoutes.remove, { params });
   expect(await eventsOf(user)).toEqual(['document.uploaded', 'document.deleted']);
   await server.settle();
+  await expect(server.ctx().files.read(params.storageKey)).rejects.toThrow('ENOENT');
+});
+
+test('documents and their files go with the account', async () => {
+  const user = await server.signUp();
+  await addDocument(user, { type: 'identity' });
+  const params = await addDocument(user, { type: 'identity' });
+  await user.call(accountRoutes.remove);
+  await server.settle();
+  expect((await agency.fetch(agencyDocumentRoutes.read, { params })).status).toBe(404);
   await expect(server.ctx().files.read(params.storageKey)).rejects.toThrow('ENOENT');
 });
