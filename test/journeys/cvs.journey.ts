@@ -1,6 +1,7 @@
+import sharp from 'sharp';
 import { cvRoutes } from '@shared/cvs/routes';
 import { fileRoutes } from '@shared/files/routes';
-import { addCv } from '../support/files';
+import { addCv, blankImage } from '../support/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';
 
@@ -66,4 +67,23 @@ test('photographed pages are retaken, reordered and removed, and become one PDF'
   );
   expect(pdf.indexOf(third, 0, 'base64')).toBeGreaterThan(0);
   expect(pdf.lastIndexOf(retaken, -1, 'base64')).toBeGreaterThan(pdf.indexOf(third, 0, 'base64'));
+});
+
+test('a photo over the limit is made smaller on the phone, and stays upright', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  const photo = await blankImage(4000, 2000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  await app.open('cvs', user);
+  await importFile(page, 'CV', 'IMG_1.jpg', Buffer.concat([photo], 6_000_000));
+  await expect(app.button(/^IMG_1\.jpg/)).toBeVisible();
+
+  const { items } = await user.call(cvRoutes.list);
+  const stored = await user.fetch(fileRoutes.download, { params: items[0]! });
+  expect(await sharp(await stored.arrayBuffer()).metadata()).toMatchObject({
+    width: 877,
+    height: 1754,
+  });
 });

@@ -5,6 +5,7 @@ import { tokens } from '@server/accounts/tables';
 import { sweepFilesJob } from '@server/files/sweep';
 import { files } from '@server/files/tables';
 import type { Page } from '@playwright/test';
+import { addCv } from '../support/files';
 import { expect, test, type DrivenApp } from '../support/journey';
 import type { TestServer } from '../support/server';
 import { importFile } from '../support/uploading';
@@ -111,6 +112,24 @@ test('an upload that stands still for 30 seconds is sent again, and can be cance
   await app.button('Cancel the upload').click();
   await expect(app.text('No CV yet')).toBeVisible();
   await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
+test('a CV refused for lack of room is sent on request, once there is some', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  const [first] = await Promise.all(['A', 'B', 'C', 'D', 'E'].map((name) => addCv(user, name)));
+  await app.cutOff();
+  await app.open('cvs', user);
+  await importFile(page, 'CV');
+  await app.reconnect();
+  await expect(app.text('scan.pdf could not be sent.')).toBeVisible();
+
+  await user.call(cvRoutes.remove, { params: first! });
+  await app.button('Try again').click();
+  await expect(app.button(/^scan\.pdf/)).toBeVisible();
 });
 
 test.describe('when the token expires with an upload waiting', () => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MIMES } from '@shared/files/file';
 import { makePdf } from './files';
 
 /** Taps Import on `what`, and picks a file: a small PDF unless told otherwise. */
@@ -7,7 +8,11 @@ export async function importFile(page: Page, what: string, name = 'scan.pdf', co
   await page.getByRole('button', { name: `Import, ${what}` }).click();
   await (
     await choosing
-  ).setFiles({ name, mimeType: 'application/pdf', buffer: content ?? (await makePdf()) });
+  ).setFiles({
+    name,
+    mimeType: name.endsWith('.jpg') ? MIMES.jpg : MIMES.pdf,
+    buffer: content ?? (await makePdf()),
+  });
 }
 
 /** Presses the shutter, once Chromium's pretend camera shows a picture. */

@@ -78,20 +78,24 @@ export async function forgetStrayFiles(files: FileService): Promise<void> {
   for (const id of await files.keptIds()) if (!find(id)) await files.forget(id);
 }
 
-/** Makes one attempt, and says whether the CV or the document now exists. */
-export async function sendUpload(files: FileService, id: string, line: Line): Promise<boolean> {
+/** Makes one attempt, and says how the upload ended. Null if it was cancelled or has not ended. */
+export async function sendUpload(
+  files: FileService,
+  id: string,
+  line: Line,
+): Promise<{ outcome: 'done' | 'failed'; name: string } | null> {
   const upload = find(id);
-  if (!upload) return false;
+  if (!upload) return null;
   useSending.setState({ id, progress: upload.storageKey ? 1 : 0, failed: false });
   try {
     await attach(upload, upload.storageKey ?? (await sendBytes(files, upload, line)), line);
   } catch (error) {
     if (!line.signal.aborted) await heed(files, id, asRefusal(error));
-    return false;
+    return find(id)?.refusal ? { outcome: 'failed', name: upload.fileName } : null;
   }
   await refreshPersonalData();
   await dropUpload(files, id);
-  return true;
+  return { outcome: 'done', name: upload.fileName };
 }
 
 async function sendBytes(files: FileService, upload: Upload, line: Line): Promise<string> {

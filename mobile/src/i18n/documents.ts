@@ -30,6 +30,7 @@ export const documents = defineTexts({
     open: 'View the file',
     expiry: {
       label: 'Expiry date',
+      wanted: 'Add its expiry date',
       hint: 'We remind you 30 days before.',
       goesBack: 'Your agency will check the document again.',
       none: 'It has no expiry date',
@@ -81,6 +82,7 @@ export const documents = defineTexts({
     open: 'Voir le fichier',
     expiry: {
       label: 'Date d’expiration',
+      wanted: 'Ajoutez sa date de fin',
       hint: 'Nous vous prévenons 30 jours avant.',
       goesBack: 'Votre agence vérifiera de nouveau le document.',
       none: 'Il n’a pas de date d’expiration',

@@ -14,6 +14,7 @@ export const uploads = defineTexts({
     interrupted: 'Interrupted. It will try again shortly.',
     refused: 'Not sent',
     done: 'File sent',
+    failed: '{{name}} could not be sent.',
     dismiss: 'Dismiss {{name}}',
     cancel: {
       of: 'Cancel sending {{name}}',
@@ -58,6 +59,7 @@ export const uploads = defineTexts({
     interrupted: 'Envoi interrompu. Il reprendra tout seul.',
     refused: 'Non envoyé',
     done: 'Fichier envoyé',
+    failed: '{{name}} n’a pas pu être envoyé.',
     dismiss: 'Retirer {{name}}',
     cancel: {
       of: 'Annuler l’envoi : {{name}}',

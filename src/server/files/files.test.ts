@@ -135,7 +135,10 @@ test('simultaneous uploads cannot pass the quota, and deleting makes room', asyn
 
 test('a user may try 120 uploads an hour, refused ones included', async () => {
   const user = await server.signUp();
-  expect(await race(121, () => uploadFile(user, 'cv', pdfOfSize(0)))).toEqual({ file_empty: 120, too_many_requests: 1 });
+  expect(await race(121, () => uploadFile(user, 'cv', pdfOfSize(0)))).toEqual({
+    file_empty: 120,
+    too_many_requests: 1,
+  });
 });
 
 test('the sweep erases what was never committed or never attached, and nothing else', async () => {

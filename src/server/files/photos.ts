@@ -34,7 +34,10 @@ const heicDecoder = new Piscina<{ buffer: Buffer }, Pixels>({
 /** Draws a photo again, upright. No metadata is carried over, and so no position. */
 export async function cleanPhoto(content: Buffer): Promise<Inspected> {
   // The first picture of a HEIC is the one decoded, even where another is marked as primary.
-  const { format, width, height } = await sharp(content, { limitInputPixels: false, page: 0 }).metadata();
+  const { format, width, height } = await sharp(content, {
+    limitInputPixels: false,
+    page: 0,
+  }).metadata();
   const megapixels = format === 'heif' ? MAX_HEIC_MEGAPIXELS : MAX_MEGAPIXELS;
   if (width * height > megapixels * 1e6) throw fileRefusals.photo_too_large({ megapixels });
 

@@ -8,7 +8,7 @@ import { useUploads } from '../../data/uploads';
 import { useFormat, useNow } from '../../hooks';
 import { QueueSources } from '../uploads/QueueSources';
 import { UploadRow } from '../uploads/UploadRow';
-import { SLOT_ICONS } from './slots';
+import { SLOT_ICONS, UNDATED_TYPES } from './slots';
 import { StatusBadge } from './StatusBadge';
 
 interface Props {
@@ -28,7 +28,11 @@ export function SlotCard({ slot, documents }: Props): ReactNode {
 
   function noteOn({ status, rejectReason, expiresOn, createdAt }: Document): string | null {
     if (status === 'rejected') return rejectReason;
-    if (expiresOn === null) return t('documents.received', { date: format.shortDate(createdAt) });
+    if (expiresOn === null) {
+      return status === 'uploaded' && !UNDATED_TYPES.includes(slot.type)
+        ? t('documents.expiry.wanted')
+        : t('documents.received', { date: format.shortDate(createdAt) });
+    }
     const date = format.date(expiresOn);
     if (status === 'expired') return t('documents.expiredOn', { date });
     return t(expiresOn <= renewalHorizon(now) ? 'documents.renewBy' : 'documents.expiresOn', {

@@ -13,6 +13,9 @@ export const SLOT_ICONS: Record<DocumentType, IconName> = {
   certificate: 'ribbon',
 };
 
+/** The others usually carry an expiry date. */
+export const UNDATED_TYPES: DocumentType[] = ['address', 'bank', 'healthCard'];
+
 export const FIXED_SLOTS: Slot[] = SLOT_TYPES.map((type) => ({ type, label: null }));
 
 /** Each certificate once, whether it is with the agency, on its way, or both. */

@@ -10,7 +10,7 @@ import {
   useSending,
   useUploads,
 } from '../../data/uploads';
-import { confirmDone } from '../../lib/feedback';
+import { confirmDone, showToast } from '../../lib/feedback';
 import { useServices } from '../../services';
 
 const FIRST_RETRY_MS = 1000;
@@ -38,9 +38,10 @@ export function UploadRunner(): ReactNode {
   useEffect(() => {
     if (!id || !token) return;
     const line = new AbortController();
-    void sendUpload(files, id, { token, signal: line.signal }).then(
-      (done) => done && confirmDone(t('uploads.done')),
-    );
+    void sendUpload(files, id, { token, signal: line.signal }).then((end) => {
+      if (end?.outcome === 'done') confirmDone(t('uploads.done'));
+      else if (end) showToast('danger', t('uploads.failed', { name: end.name }));
+    });
     return () => line.abort();
   }, [files, id, token, attempt]);
 
