@@ -101,7 +101,7 @@ export const accounts = defineTexts({
       },
       kept: {
         title: 'What the agency keeps',
-        body: 'Your contracts, hours and payslips. You get them back by linking a new account.',
+        body: 'Your contracts, hours and payslips. You get them back by linking a new account. Your hours diary is yours alone, and will be erased.',
       },
       first: 'Keep a copy first',
       action: 'Delete my account',
@@ -234,7 +234,7 @@ export const accounts = defineTexts({
       },
       kept: {
         title: 'Ce que l’agence conserve',
-        body: 'Vos contrats, relevés d’heures et bulletins. Vous les retrouverez en reliant un nouveau compte.',
+        body: 'Vos contrats, relevés d’heures et bulletins. Vous les retrouverez en reliant un nouveau compte. Votre carnet d’heures, lui, sera effacé.',
       },
       first: 'Gardez d’abord une copie',
       action: 'Supprimer mon compte',

@@ -39,7 +39,7 @@ export const alerts = defineTexts({
   fr: {
     tab: 'Alertes',
     create: 'Créer une alerte',
-    signIn: 'Se connecter pour voir ses alertes',
+    signIn: 'Me connecter pour voir mes alertes',
     active_one: '{{count}} alerte active sur {{max}} possibles',
     active_other: '{{count}} alertes actives sur {{max}} possibles',
     frequencies: { instant: 'Immédiate', daily: 'Chaque jour à 8 h' },

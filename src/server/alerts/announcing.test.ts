@@ -66,13 +66,16 @@ test('an instant alert sends at once, then at most every five minutes', async ()
   expect(await user.told()).toEqual(['Soudeur C · Lyon\nSoudeuse B · Lyon', 'Soudeur A · Lyon']);
 });
 
-test('an import is one message', async () => {
+test.each([
+  ['instant', 300, 'and 297 more'],
+  ['daily', 1200, 'and 1,197 more'],
+])('%s: an import of %i offers is one message', async (frequency, length, ending) => {
   const model = await publish({ title: 'Tuyauteur' });
-  const user = await subscriber({ keywords: 'tuyauteur' });
-  const batch = Array.from({ length: 1200 }, (_, index) => ({ ...model, id: `T-${index}` }));
+  const user = await subscriber({ keywords: 'tuyauteur', frequency });
+  const batch = Array.from({ length }, (_, index) => ({ ...model, id: `${frequency}-${index}` }));
   await writeOffers(server.ctx(), batch, null);
-  await tick();
-  expect(await user.told()).toEqual([expect.stringMatching(/and 1,197 more$/)]);
+  await tick('2027-03-27T07:00:00Z');
+  expect(await user.told()).toEqual([expect.stringContaining(ending)]);
 });
 
 test('an alert announces exactly what the same search finds', async () => {

@@ -36,7 +36,7 @@ export const matchJob: Job = {
   // For offers whose own job stood aside just as another instance was finishing.
   cron: '* * * * *',
   async run(ctx) {
-    // Nothing is announced until the queue is empty, so that an import makes one message.
+    // Announcing comes after the last batch, so that one message covers them all.
     let batches = 0;
     while (await transact(ctx, matchBatch)) batches += 1;
     if (batches > 0) await enqueue(ctx, announceJob, {});

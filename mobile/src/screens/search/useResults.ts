@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
-import { MAX_TOTAL, searchRoutes, type SearchHit } from '@shared/search/routes';
+import { searchRoutes, type SearchHit } from '@shared/search/routes';
 import { useDebounced, useFormat, usePages, type PagedRead } from '../../hooks';
 import { searchQueryOf, type Search } from './search';
 import { usePastSearches } from './store';
 import { useCriteriaSummary } from './useCriteriaSummary';
+import { useOfferCount } from './useOfferCount';
 
 export interface Results extends PagedRead<SearchHit, RouteOutput<typeof searchRoutes.offers>> {
   /** The search that they answer, which lags behind the one being typed. */
@@ -38,15 +39,14 @@ export function useResults(search: Search): Results {
 
   const provisional = !current.data && (!current.error || current.error.code === 'offline');
   const { data, firstPage } = provisional ? earlier : current;
-  const total = firstPage?.total ?? 0;
-  const figure = total > MAX_TOTAL ? `${format.number(MAX_TOTAL)}+` : format.number(total);
+  const count = useOfferCount(firstPage?.total);
   return {
     ...current,
     data,
     firstPage,
     provisional,
     answered,
-    count: firstPage ? t('search.count', { count: total, figure }) : null,
+    count,
     offlineText: provisional
       ? t('search.offlineEarlier', { criteria: summaryOf(answered) })
       : t('search.offline'),
