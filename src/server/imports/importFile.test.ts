@@ -112,6 +112,25 @@ test.each([
   await expect(importText(server, tips, content)).rejects.toThrow(cause);
 });
 
+test('a failing database stops the import, and is not blamed on a row', async () => {
+  let batches = 0;
+  const failing = defineImport({
+    columns: { ref: required(cells.text) },
+    key: ['ref'],
+    fromRow: (row) => row,
+    async writeBatch({ db }, rows) {
+      batches += 1;
+      if (batches === 2) await db.execute(sql`select 1 / 0`);
+      return rows.map(() => 'created');
+    },
+  });
+  const csv = ['ref', ...Array(10_000).keys()].join('\n');
+  await expect(importText(server, failing, csv)).rejects.toMatchObject({
+    cause: { code: '22012' },
+  });
+  expect(batches).toBeLessThanOrEqual(3);
+});
+
 describe('records of several rows', () => {
   const weeks = defineImport({
     columns: {

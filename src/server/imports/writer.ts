@@ -6,9 +6,10 @@ import type { ImportContext, ImportKind } from './kind';
 import type { Entry } from './records';
 import { rejectionFor, type ImportReport, type Rejected } from './report';
 
-const BULK_SIZE = 1000;
+/** With two at once, PostgreSQL writes one while the other is being prepared. */
+const BULK = { size: 1000, atOnce: 2 };
 /** Past 64 savepoints in one transaction, PostgreSQL slows every other session. */
-const ONE_BY_ONE_SIZE = 50;
+const ONE_BY_ONE = { size: 50, atOnce: 1 };
 
 type Result = { outcome: PutOutcome } | Rejected;
 type Accepted = Extract<Entry, { record: unknown }>;
@@ -18,11 +19,11 @@ export interface Writer {
   end(): Promise<void>;
 }
 
-/** Writes entries in short transactions, one while the next is being read, and fills in the report. */
+/** Writes entries in short transactions while the file is being read, and fills in the report. */
 export function writerFor(ctx: ImportContext, kind: ImportKind, report: ImportReport): Writer {
-  const size = 'writeBatch' in kind ? BULK_SIZE : ONE_BY_ONE_SIZE;
+  const { size, atOnce } = 'writeBatch' in kind ? BULK : ONE_BY_ONE;
   const waiting: Accepted[] = [];
-  let writing = Promise.resolve();
+  const writing: Promise<void>[] = [];
 
   function reject(rows: number[], { reason }: Rejected): void {
     // A copy, since a piece of a cell would keep a whole chunk of the file in memory.
@@ -41,15 +42,17 @@ export function writerFor(ctx: ImportContext, kind: ImportKind, report: ImportRe
   }
 
   async function flush(): Promise<void> {
-    await writing;
+    // A batch that failed stays first in line, so that nothing more is written.
+    if (writing.length === atOnce) await writing[0]!.then(() => void writing.shift());
     const batch = waiting.splice(0);
     if (batch.length === 0) return;
     const records = batch.map(({ record }) => record);
-    writing = writeRecords(ctx, kind, records).then((results) =>
+    const written = writeRecords(ctx, kind, records).then((results) =>
       results.forEach((result, index) => count(batch[index]!, result)),
     );
-    // A failure is thrown where `writing` is next awaited.
-    writing.catch(() => undefined);
+    // Its failure is thrown where it is awaited.
+    written.catch(() => undefined);
+    writing.push(written);
   }
 
   return {
@@ -59,7 +62,7 @@ export function writerFor(ctx: ImportContext, kind: ImportKind, report: ImportRe
     },
     async end() {
       await flush();
-      await writing;
+      await Promise.all(writing);
     },
   };
 }
