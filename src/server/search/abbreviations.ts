@@ -1,6 +1,6 @@
 import { stemOf, wordsOf } from './french';
 
-const MEANINGS: [short: string, long: string][] = [
+export const MEANINGS: [short: string, long: string][] = [
   ['spl', 'super poids lourd'],
   ['spl', 'super lourd'],
   ['pl', 'poids lourd'],

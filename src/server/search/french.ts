@@ -1,4 +1,4 @@
-const STOP_WORDS = new Set(
+export const STOP_WORDS = new Set(
   `a au aux avec chez dans de des du en est et etes la le les nos notre nous ou par pour que qui
   sur un une vos votre vous`.split(/\s+/),
 );

@@ -8,6 +8,8 @@ export const RADII_KM = [5, 10, 25, 50] as const;
 export type RadiusKm = (typeof RADII_KM)[number];
 export const DEFAULT_RADIUS_KM: RadiusKm = 25;
 
+export const SEARCH_PAGE_SIZE = 20;
+
 /** Counting stops here: a `total` above it means "more than this many". `newToday` is always exact. */
 export const MAX_TOTAL = 1000;
 
