@@ -5,10 +5,8 @@ import type { Access, Route } from '@shared/api/route';
 import type { Services } from '../context';
 import { writeOnce } from '../idempotency/writeOnce';
 import { authorise, type ContextFor } from './access';
-import { Content, type Endpoint } from './endpoint';
+import { Content, JSON_TYPE, type Endpoint } from './endpoint';
 import { describeRoute } from './openapi';
-
-const JSON_TYPE = 'application/json; charset=utf-8';
 
 export function bindEndpoint(http: FastifyInstance, services: Services, endpoint: Endpoint): void {
   const { route } = endpoint;

@@ -3,6 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import type { ParsedInput, Route, RouteOutput } from '@shared/api/route';
 import type { ContextFor } from './access';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 /** An answer sent as it is: a file, a page, a stream, or JSON that is already text. */
 export class Content {
   constructor(

@@ -52,7 +52,13 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
   });
 
   await http.register(multipart);
-  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // For a page of JSON, setting up a stream costs more than compressing it on the spot.
+    syncThreshold: 32 * 1024,
+    zlibOptions: { level: 1 },
+  });
   await serveOpenApi(http, settings.PUBLIC_URL);
 
   http.get('/health', async (_request, reply) => {

@@ -27,40 +27,52 @@ export const MEANINGS: [short: string, long: string][] = [
   ['eje', 'éducateur de jeunes enfants'],
 ];
 
-const ABBREVIATIONS = MEANINGS.map(([short, long]) => ({
-  short: stemOf(short),
-  long: wordsOf(long).map(stemOf),
-}));
-
-function positionOf(phrase: string[], stems: string[]): number {
-  let at = stems.indexOf(phrase[0]!);
-  while (at >= 0 && !phrase.every((stem, offset) => stems[at + offset] === stem)) {
-    at = stems.indexOf(phrase[0]!, at + 1);
-  }
-  return at;
+interface Abbreviation {
+  short: string;
+  long: string[];
 }
 
-/** An offer's stems, with the long form of each abbreviation and the short form of each phrase. */
-export function withBothForms(stems: string[]): string[] {
-  const spelt = stems.concat(
-    ABBREVIATIONS.flatMap(({ short, long }) => (stems.includes(short) ? long : [])),
+/** Each under its short form, and under the first stem of its long one. */
+const BY_FIRST_STEM = new Map<string, Abbreviation[]>();
+for (const [short, phrase] of MEANINGS) {
+  const long = wordsOf(phrase).map(stemOf);
+  for (const stem of [short, long[0]!]) {
+    BY_FIRST_STEM.set(stem, [...(BY_FIRST_STEM.get(stem) ?? []), { short, long }]);
+  }
+}
+
+function phraseAt(stems: string[], at: number): Abbreviation | undefined {
+  return BY_FIRST_STEM.get(stems[at]!)?.find(({ long }) =>
+    long.every((stem, offset) => stems[at + offset] === stem),
   );
-  return spelt.concat(
-    ABBREVIATIONS.flatMap(({ short, long }) => (positionOf(long, spelt) >= 0 ? short : [])),
-  );
+}
+
+export function longFormOf(word: string): string[] | undefined {
+  return BY_FIRST_STEM.get(word)?.find(({ short }) => short === word)?.long;
+}
+
+/** The short form of each phrase among an offer's stems, and the long form of each abbreviation. */
+export function otherFormsOf(stems: string[]): string[] {
+  const forms: string[] = [];
+  stems.forEach((stem, at) => {
+    if (!BY_FIRST_STEM.has(stem)) return;
+    const phrase = phraseAt(stems, at);
+    const long = longFormOf(stem) ?? [];
+    // A long form may hold another phrase: an SPL is a poids lourd, so it is a PL too.
+    const phrases = [phrase, ...long.map((_, offset) => phraseAt(long, offset))];
+    forms.push(...long, ...phrases.flatMap((found) => found?.short ?? []));
+  });
+  return forms;
 }
 
 /** A query's words with each phrase shortened, so that both spellings find the same offers. */
 export function abbreviate(words: string[]): string[] {
-  const result = [...words];
   const stems = words.map(stemOf);
-  for (const { short, long } of ABBREVIATIONS) {
-    const at = long.length > 1 ? positionOf(long, stems) : -1;
-    if (at >= 0) for (const list of [result, stems]) list.splice(at, long.length, short);
+  const result: string[] = [];
+  for (let at = 0; at < words.length;) {
+    const phrase = phraseAt(stems, at);
+    result.push(phrase?.short ?? words[at]!);
+    at += phrase?.long.length ?? 1;
   }
   return result;
-}
-
-export function isAbbreviation(word: string): boolean {
-  return ABBREVIATIONS.some(({ short }) => short === word);
 }

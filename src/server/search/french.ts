@@ -1,3 +1,7 @@
+import { unaccented } from '@shared/plainWords';
+
+type Rewrite = [from: RegExp, to: string];
+
 export const STOP_WORDS = new Set(
   `a au aux avec chez dans de des du en est et etes la le les nos notre nous ou par pour que qui
   sur un une vos votre vous`.split(/\s+/),
@@ -5,43 +9,47 @@ export const STOP_WORDS = new Set(
 
 /** "H/F", "(F-H)", "h/f/x": the law asks for it in every title, so it says nothing. */
 export const GENDER_NOTICE =
-  /(?<![\p{L}\d])(?:[hm] ?[/.-]? ?f|f ?[/.-]? ?[hm])(?: ?\/ ?(?:x|d|nb?))?(?![\p{L}\d])/giu;
+  /\b(?=[hfm])(?<![À-ÿ])(?:h ?[/.-]? ?f|f ?[/.-]? ?h|m\/f|f\/m)(?: ?\/ ?(?:x|d|nb?))?(?![\wÀ-ÿ])/gi;
+
+/** An elision typed without its apostrophe ("agent d entretien"), and a verb that is no AS. */
+const FILLER = /(?<!permis) [dl] (?=[aeéèêiouh])|\btu as\b|\bas-tu\b/gi;
 
 const FEMININE = '(?:e|[nlstfv]e|i?ere|t?euse|t?rice|t?ive|i?enne|e?sse)s?';
 
-/** Applied in order to text that has lost its case and its accents. */
-const RESPELLINGS: [RegExp, string][] = [
-  [/œ/g, 'oe'],
-  [/æ/g, 'ae'],
-  [GENDER_NOTICE, ' '],
+/** Applied in order to a piece that has lost its case and its accents. */
+const RESPELLINGS: Rewrite[] = [
+  // S.A.V.
   [/(?<=\b[a-z])\.(?=[a-z]\b(?!['’]))/g, ''],
   [/\bc\+\+/g, ' cplusplus '],
   [/\bc#/g, ' csharp '],
   [/(?<![a-z\d.])(asp|vb|ado)?\.net\b/g, '$1 dotnet'],
-  // Inclusive endings: vendeur(se), vendeur·se, conducteur/trice, employé.e.s.
-  [
-    new RegExp(
-      `(?<=[a-z]{3})(?: ?\\(-?(?:${FEMININE}|elle|re|s)\\)|[·•⋅./-](?:${FEMININE}|s)(?![a-z\\d'’]))`,
-      'g',
-    ),
-    '',
-  ],
-  [/\b(?:[cdjlmnst]|[a-z]*qu)['’`´]/g, ' '],
-  // The same elision with its apostrophe left out: "agent d entretien".
-  [/\b(?<!permis )[dl] (?=[aeiouh])/g, ' '],
-  // The verb, which is no aide-soignant.
-  [/\btu as\b|\bas-tu\b/g, ' '],
+  // Inclusive endings: vendeur(se), then vendeur·se, conducteur/trice and employé.e.s.
+  [new RegExp(`\\(-?(?:${FEMININE}|elle|re|s)\\)`, 'g'), ''],
+  [new RegExp(`(?<=[a-z]{3}|[·.]e)[·•⋅./-](?:${FEMININE}|s)(?![a-z\\d'’])`, 'g'), ''],
+  [/\b(?:[cdjlmnst]|[a-z]*qu)['’`]/g, ' '],
 ];
 
-/** The words of a text that carry meaning, without case, accents or inclusive endings. */
+function rewrite(text: string, rules: Rewrite[]): string {
+  return rules.reduce((result, [from, to]) => result.replace(from, to), text);
+}
+
+/** What stands between a text's spaces. A piece gives the same words wherever it stands. */
+export function piecesOf(text: string): string[] {
+  return text.replace(GENDER_NOTICE, ' ').replace(FILLER, ' ').match(/\S+/g) ?? [];
+}
+
+/** The words that carry meaning, without case, accents or inclusive endings. */
+export function wordsIn(piece: string): string[] {
+  const words = rewrite(unaccented(piece), RESPELLINGS).match(/[\p{L}\d]{1,40}/gu) ?? [];
+  return words.filter((word) => !STOP_WORDS.has(word));
+}
+
 export function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-  const respelt = RESPELLINGS.reduce((result, [from, to]) => result.replace(from, to), plain);
-  return (respelt.match(/[\p{L}\d]{1,40}/gu) ?? []).filter((word) => !STOP_WORDS.has(word));
+  return piecesOf(text).flatMap(wordsIn);
 }
 
 /** Applied in order. They undo number and gender only, so soudeur and soudure stay apart. */
-const ENDINGS: [RegExp, string][] = [
+const ENDINGS: Rewrite[] = [
   [/^travaux$/, 'travail'],
   [/(eau|eu|ou)x$/, '$1'],
   [/(?<=..[^e])aux$/, 'al'],
@@ -62,5 +70,5 @@ const ENDINGS: [RegExp, string][] = [
 
 /** What the masculine, the feminine and their plurals have in common. */
 export function stemOf(word: string): string {
-  return ENDINGS.reduce((stem, [from, to]) => stem.replace(from, to), word);
+  return rewrite(word, ENDINGS);
 }

@@ -1,15 +1,21 @@
 import { searchRoutes } from '@shared/search/routes';
 import type { Domain } from '../domain';
-import { serve } from '../http/endpoint';
+import { Content, JSON_TYPE, serve } from '../http/endpoint';
+import { sweepJob } from '../jobs/sweep';
 import { searchOffers } from './search';
+import { searchEntries } from './tables';
 import { suggestTitles } from './titles';
 
 export const searchDomain: Domain = {
   endpoints: [
-    serve(searchRoutes.offers, (ctx, { query }) => searchOffers(ctx, query)),
+    serve(
+      searchRoutes.offers,
+      async (ctx, { query }) => new Content(JSON_TYPE, await searchOffers(ctx, query)),
+    ),
     serve(searchRoutes.titles, async (ctx, { query }) => ({
       items: (await suggestTitles(ctx, query.q)).map((title) => ({ title })),
       nextCursor: null,
     })),
   ],
+  jobs: [sweepJob(searchEntries)],
 };

@@ -1,44 +1,22 @@
 import type { Offer } from '@shared/offers/offer';
 import type { Database } from '../db/client';
-
-import { withBothForms } from './abbreviations';
-import { stemOf, wordsOf } from './french';
-import { learn } from './lexicon';
-import { pointAt } from './sphere';
+import { cellKey, dayKey, titleKey } from './keys';
+import { createLexicon, type Lexicon } from './lexicon';
+import { cellAt, pointAt } from './sphere';
 import { traitsOf } from './traits';
+
+/** People search for trades, so a word in a title counts as this many uses. */
+const TITLE_USES = 10;
 
 /** Makes search find these offers as they now read. Call it in the transaction that wrote them. */
 export async function indexOffers(db: Database, offers: Offer[]): Promise<void> {
   if (offers.length === 0) return;
-  const words = new Map<string, { word: string; stem: string; uses: number }>();
-  function stemsOf(text: string): string[] {
-    return withBothForms(
-      wordsOf(text).map((word) => {
-        const known = words.get(word) ?? { word, stem: stemOf(word), uses: 0 };
-        if (known.uses++ === 0) words.set(word, known);
-        return known.stem;
-      }),
-    );
-  }
-  const texts = offers.map(({ title, company, city, description }) => ({
-    title: stemsOf(title),
-    rest: stemsOf([company, city, description].join('\n')),
-  }));
-  const stems = new Set(texts.flatMap(({ title, rest }) => [...title, ...rest]));
-  const ids = await learn(db, [...stems], [...words.values()]);
+  const lexicon = createLexicon();
+  // In the order of their titles, so that the offers of one trade share pages on disk.
+  const entries = offers
+    .toSorted((a, b) => (a.title < b.title ? -1 : 1))
+    .map((offer) => entryOf(offer, lexicon));
 
-  const entries = offers.map((offer, at) => {
-    const title = texts[at]!.title.map((stem) => ids.get(stem)!);
-    const rest = texts[at]!.rest.map((stem) => ids.get(stem)!);
-    return {
-      offer_id: offer.id,
-      published: Date.parse(offer.publishedAt),
-      expires: offer.expiresAt ? Date.parse(offer.expiresAt) : 'Infinity',
-      ...pointAt(offer),
-      traits: traitsOf(offer),
-      keys: `{${[...new Set([...title.map((id) => -id), ...title, ...rest])]}}`,
-    };
-  });
   await unindexOffers(
     db,
     offers.map(({ id }) => id),
@@ -47,8 +25,33 @@ export async function indexOffers(db: Database, offers: Offer[]): Promise<void> 
     'insert into search_entries select * from json_populate_recordset(null::search_entries, $1)',
     [JSON.stringify(entries)],
   );
+  // Until they are filed, GIN keeps new keys in a list that every search has to read through.
+  await db.$client.query("select gin_clean_pending_list('search_entries_keys_index')");
+  // Last, since it locks words that every writer needs.
+  await lexicon.save(db);
 }
 
 export async function unindexOffers(db: Database, ids: string[]): Promise<void> {
   await db.$client.query('delete from search_entries where offer_id = any($1)', [ids]);
+}
+
+function entryOf(offer: Offer, lexicon: Lexicon): object {
+  const title = lexicon.read(offer.title, TITLE_USES);
+  const rest = lexicon.read([offer.company, offer.city, offer.description].join('\n'), 1);
+  const cell = cellAt(offer);
+  return {
+    offer_id: offer.id,
+    published_at: offer.publishedAt,
+    expires_at: offer.expiresAt ?? 'infinity',
+    ...pointAt(offer),
+    cell,
+    traits: traitsOf(offer),
+    keys: [
+      ...title,
+      ...rest,
+      ...title.map(titleKey),
+      cellKey(cell),
+      dayKey(offer.publishedAt),
+    ].join(' '),
+  };
 }

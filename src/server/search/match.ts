@@ -1,10 +1,15 @@
-import { and, gt, sql } from 'drizzle-orm';
 import { queryOf, type Criteria } from '@shared/search/criteria';
 import type { Context } from '../context';
-import { keywordsOf, lookUp } from './lexicon';
-import { gapAt, gapBetween, pointAt } from './sphere';
-import { searchEntries, type SearchEntry } from './tables';
+import type { Database } from '../db/client';
+import { keywordsOf, type Keyword } from './keywords';
+import { gapAt, gapBetween, pointAt, type Point } from './sphere';
 import { unwantedTraits } from './traits';
+
+interface Entry extends Point {
+  offerId: string;
+  traits: number;
+  keys: string[];
+}
 
 /** For each of the criteria, in order: which of these offers the same search finds, newest first. */
 export async function matchOffers(
@@ -12,37 +17,24 @@ export async function matchOffers(
   criteria: Criteria[],
   offerIds: string[],
 ): Promise<string[][]> {
-  const entries = await db
-    .select()
-    .from(searchEntries)
-    .where(
-      and(
-        sql`${searchEntries.offerId} = any(${sql.param(offerIds)})`,
-        gt(searchEntries.expires, Date.parse(now)),
-      ),
-    )
-    .orderBy(sql`published desc, offer_id desc`);
-  const phrases = new Map(
-    [...new Set(criteria.map(({ keywords }) => keywords))].map((q) => [q, keywordsOf(q)]),
+  const { rows: entries } = await db.$client.query<Entry>(
+    `select offer_id as "offerId", x, y, z, traits, to_json(tsvector_to_array(keys)) as keys
+     from search_entries where offer_id = any($1) and expires_at > $2
+     order by published_at desc, offer_id desc`,
+    [offerIds, now],
   );
-  const terms = await lookUp(db, [...new Set([...phrases.values()].flat())]);
-  const keys = entries.map((entry) => new Set(entry.keys));
-  const worded = new Map<string, SearchEntry[]>();
-  for (const [q, words] of phrases) {
-    worded.set(
-      q,
-      entries.filter((_, at) =>
-        words.every((word) => terms.get(word)!.some((id) => keys[at]!.has(id))),
-      ),
-    );
-  }
+  const byText = await matchTexts(
+    db,
+    [...new Set(criteria.map(({ keywords }) => keywords))],
+    entries,
+  );
 
   return criteria.map((wanted) => {
     const { keywords, lat, lng, radiusKm } = wanted;
     const unwanted = unwantedTraits(queryOf(wanted));
     const centre = lat !== null && lng !== null ? pointAt({ lat, lng }) : null;
     const reach = gapAt(radiusKm);
-    return worded
+    return byText
       .get(keywords)!
       .filter(
         (entry) =>
@@ -50,4 +42,49 @@ export async function matchOffers(
       )
       .map(({ offerId }) => offerId);
   });
+}
+
+/** The entries that hold every keyword of each text. */
+async function matchTexts(
+  db: Database,
+  texts: string[],
+  entries: Entry[],
+): Promise<Map<string, Entry[]>> {
+  const parsed = texts.map((text) => ({ text, keywords: keywordsOf(text) }));
+  const holdersOf = await matchKeywords(
+    db,
+    parsed.flatMap(({ keywords }) => keywords),
+    entries,
+  );
+  return new Map(
+    parsed.map(({ text, keywords }) => {
+      const [first = entries, ...others] = keywords.map(holdersOf);
+      return [text, [...first].filter((entry) => others.every((holders) => holders.has(entry)))];
+    }),
+  );
+}
+
+/** Looks each distinct keyword up once. Its holders keep the order of `entries`. */
+async function matchKeywords(
+  db: Database,
+  keywords: Keyword[],
+  entries: Entry[],
+): Promise<(keyword: Keyword) => Set<Entry>> {
+  const nameOf = ({ word, stem }: Keyword): string => `${stem} ${word ?? ''}`;
+  const distinct = new Map(keywords.map((keyword) => [nameOf(keyword), keyword]));
+  const { rows } = await db.$client.query<Keyword & { meant: string[] }>(
+    `select word, stem, search_stems(word, stem, false) as meant
+     from json_to_recordset($1) keyword (word text, stem text)`,
+    [JSON.stringify([...distinct.values()])],
+  );
+
+  const places = new Map(rows.flatMap(({ meant }) => meant.map((stem) => [stem, [] as number[]])));
+  entries.forEach(({ keys }, place) => keys.forEach((key) => places.get(key)?.push(place)));
+  const holders = new Map(
+    rows.map((row) => {
+      const found = row.meant.flatMap((stem) => places.get(stem)!).sort((a, b) => a - b);
+      return [nameOf(row), new Set(found.map((place) => entries[place]!))];
+    }),
+  );
+  return (keyword) => holders.get(nameOf(keyword))!;
 }

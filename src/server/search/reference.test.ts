@@ -7,6 +7,7 @@ import {
   MAX_TOTAL,
   PUBLISHED_WINDOWS,
   RADII_KM,
+  searchRoutes,
   SORTS,
   type SearchQuery,
 } from '@shared/search/routes';
@@ -151,7 +152,8 @@ async function expectAsReference(query: SearchQuery, pages: number) {
   };
   let cursor: string | undefined;
   for (let page = 0; page === 0 || (page < pages && cursor); page++) {
-    const { items, nextCursor, ...answer } = await searchOffers(ctx, { ...query, cursor });
+    const json = await searchOffers(ctx, { ...query, cursor });
+    const { items, nextCursor, ...answer } = searchRoutes.offers.output.parse(JSON.parse(json));
     expect(idsOf(items)).toEqual(idsOf(expected.splice(0, 20)));
     expect(answer).toEqual(counts);
     expect(nextCursor === null).toBe(expected.length === 0);

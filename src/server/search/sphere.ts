@@ -26,3 +26,34 @@ export function gapBetween(a: Point, b: Point): number {
 export function gapAt(km: number): number {
   return 4 * Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
 }
+
+/** A cell is about 55 km by 38 in France. */
+const CELL_DEGREES = 0.5;
+const COLUMNS = 360 / CELL_DEGREES;
+
+export function cellAt({ lat, lng }: Position): number {
+  return cellOf(stepOf(lat), stepOf(lng));
+}
+
+/** Cells that together cover a circle. */
+export function cellsAround({ lat, lng }: Position, km: number): number[] {
+  const angle = km / EARTH_RADIUS_KM;
+  const sine = Math.sin(angle) / Math.cos(lat * RADIANS);
+  const height = angle / RADIANS;
+  const width = sine < 1 ? Math.asin(sine) / RADIANS : 180;
+  const cells = new Set<number>();
+  for (let row = stepOf(lat - height); row <= stepOf(lat + height); row += 1) {
+    for (let column = stepOf(lng - width); column <= stepOf(lng + width); column += 1) {
+      cells.add(cellOf(row, column));
+    }
+  }
+  return [...cells];
+}
+
+function stepOf(degrees: number): number {
+  return Math.floor(degrees / CELL_DEGREES);
+}
+
+function cellOf(row: number, column: number): number {
+  return row * COLUMNS + ((column + COLUMNS) % COLUMNS);
+}

@@ -1,35 +1,44 @@
-import { bigint, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../db/columns';
 
-/** Every stem that an offer has held, numbered. */
-export const searchTerms = pgTable('search_terms', {
-  stem: text().primaryKey(),
-  id: integer().notNull().generatedAlwaysAsIdentity(),
-});
+/** Sorted by code point, so the words that share a prefix are one range of an index. */
+const spelling = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+const keySet = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-/** Every spelling that an offer has held: what a prefix or a typo is compared with. */
+/** Every word that an offer has held: what a prefix or a typo is compared with. */
 export const searchWords = pgTable(
   'search_words',
   {
-    word: text().primaryKey(),
-    termId: integer().notNull(),
+    word: spelling().primaryKey(),
+    stem: spelling().notNull(),
     uses: bigint({ mode: 'number' }).notNull(),
   },
-  (table) => [index().on(table.word.op('text_pattern_ops'))],
+  (table) => [index().on(table.stem), index('search_words_ending_index').on(sql`reverse(stem)`)],
 );
 
-/** One narrow row for each offer that is not withdrawn. Times are in milliseconds since 1970. */
+/** What search needs of each offer that is not withdrawn. `0002_search.sql` adds two indexes. */
 export const searchEntries = pgTable(
   'search_entries',
   {
-    published: doublePrecision().notNull(),
-    expires: doublePrecision().notNull(),
+    publishedAt: instant().notNull(),
+    /** Infinity for an offer that never expires. */
+    expiresAt: instant().notNull(),
     x: doublePrecision().notNull(),
     y: doublePrecision().notNull(),
     z: doublePrecision().notNull(),
+    cell: integer().notNull(),
     traits: integer().notNull(),
     offerId: text().primaryKey(),
-    keys: integer().array().notNull(),
+    keys: keySet().notNull(),
   },
-  (table) => [index().using('gin', table.keys).with({ gin_pending_list_limit: 512 })],
+  (table) => [index().using('gin', table.keys)],
 );
-export type SearchEntry = typeof searchEntries.$inferSelect;

@@ -26,7 +26,8 @@ function repeatable<const Value extends string>(
   return z.union([one.transform((value) => [value]), z.array(one).max(50)]);
 }
 
-const figure = z.coerce.number<number>();
+/** Coercion alone would read an empty parameter as 0, a place in the Atlantic. */
+const figure = z.union([z.number(), z.string().trim().min(1).transform(Number)]);
 
 export const searchQuerySchema = pageQuery
   .extend({

@@ -407,24 +407,20 @@ CREATE TABLE "savings_movements" (
 );
 --> statement-breakpoint
 CREATE TABLE "search_entries" (
-	"published" double precision NOT NULL,
-	"expires" double precision NOT NULL,
+	"published_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
 	"x" double precision NOT NULL,
 	"y" double precision NOT NULL,
 	"z" double precision NOT NULL,
+	"cell" integer NOT NULL,
 	"traits" integer NOT NULL,
 	"offer_id" text PRIMARY KEY NOT NULL,
-	"keys" integer[] NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "search_terms" (
-	"stem" text PRIMARY KEY NOT NULL,
-	"id" integer GENERATED ALWAYS AS IDENTITY (sequence name "search_terms_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+	"keys" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "search_words" (
-	"word" text PRIMARY KEY NOT NULL,
-	"term_id" integer NOT NULL,
+	"word" text collate "C" PRIMARY KEY NOT NULL,
+	"stem" text collate "C" NOT NULL,
 	"uses" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -595,8 +591,9 @@ CREATE UNIQUE INDEX "savings_movements_worker_ref_ref_index" ON "savings_movemen
 CREATE INDEX "savings_movements_updated_at_id_index" ON "savings_movements" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "savings_movements_source_id_index" ON "savings_movements" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "savings_movements_worker_ref_date_index" ON "savings_movements" USING btree ("worker_ref","date");--> statement-breakpoint
-CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys") WITH (gin_pending_list_limit=512);--> statement-breakpoint
-CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys");--> statement-breakpoint
+CREATE INDEX "search_words_stem_index" ON "search_words" USING btree ("stem");--> statement-breakpoint
+CREATE INDEX "search_words_ending_index" ON "search_words" USING btree (reverse(stem));--> statement-breakpoint
 CREATE UNIQUE INDEX "statements_worker_ref_ref_index" ON "statements" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "statements_updated_at_id_index" ON "statements" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "statements_worker_ref_week_start_id_index" ON "statements" USING btree ("worker_ref","week_start","id");--> statement-breakpoint

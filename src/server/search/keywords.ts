@@ -1,0 +1,20 @@
+import { abbreviate, longFormOf } from './abbreviations';
+import { stemOf, wordsOf } from './french';
+
+/** Words past these are ignored. The longest official job title has about as many. */
+const MAX_KEYWORDS = 12;
+
+export interface Keyword {
+  /** What may be a prefix or hold a typo. Null if only the stem counts. */
+  word: string | null;
+  stem: string;
+}
+
+export function keywordsOf(q: string): Keyword[] {
+  const words = abbreviate(wordsOf(q)).slice(0, MAX_KEYWORDS);
+  return words.map((word, at) => {
+    const shortest = at === words.length - 1 ? 2 : 4;
+    const isWhole = word.length < shortest || longFormOf(word) || /\d/.test(word);
+    return { word: isWhole ? null : word, stem: stemOf(word) };
+  });
+}
