@@ -1,3 +1,4 @@
+import { alertRoutes } from '@shared/alerts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { driveApp, expect, test, type DrivenApp } from '../support/journey';
 import { publishOffer } from '../support/offers';
@@ -138,6 +139,24 @@ test('an alert starts from the search, or from an offer', async ({ app, server }
   await app.button('Create alert').click();
   await expect(app.field('Job title or keyword')).toHaveValue('Chaudronnier');
   await expect(app.field('Location')).toHaveValue('Bron');
+});
+
+test('a city counts in an alert that is saved before the suggestions come', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  await app.open('offers', user);
+  await searchNearLyon(app, 'soudeur');
+  await app.button('Create alert').click();
+  await page.route(/\/v1\/cities/, () => undefined);
+  await app.field('Alert name').fill('Brittany');
+  await app.field('Location').fill('brest');
+  await app.button('Save').click();
+  await expect
+    .poll(() => user.call(alertRoutes.list))
+    .toMatchObject({ items: [{ location: 'Brest (29)' }] });
 });
 
 test('titles are suggested, and recent searches are kept until sign-out', async ({

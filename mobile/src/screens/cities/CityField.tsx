@@ -9,8 +9,6 @@ import { locate } from './locate';
 
 export type Place = Pick<Criteria, 'location' | 'lat' | 'lng'>;
 
-export const NO_PLACE: Place = { location: '', lat: null, lng: null };
-
 function placeOf({ name, department, lat, lng }: City): Place {
   return { location: `${name} (${department})`, lat, lng };
 }
@@ -19,6 +17,7 @@ interface Props {
   label: string;
   hideLabel?: boolean;
   value: Place;
+  /** Until it has been recognised, what was typed comes with no position. */
   onChange(place: Place): void;
   /** Also offers the phone's position. */
   nearMe?: boolean;
@@ -46,13 +45,13 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
   const best = answered ? cities[0] : undefined;
 
   // Someone who types "Lyon" and moves on means Lyon, so the best match counts without a tap.
-  const adopt = useEffectEvent((city?: City) => onChange(city ? placeOf(city) : NO_PLACE));
+  const adopt = useEffectEvent((city: City) => onChange(placeOf(city)));
   useEffect(() => {
-    if (answered) adopt(best);
-  }, [answered, best]);
+    if (best) adopt(best);
+  }, [best]);
 
   // Once it has become the value, what was typed must not come back over a later one.
-  if (!open && best && placeOf(best).location === value.location) setTyped('');
+  if (!open && best && best.lat === value.lat && best.lng === value.lng) setTyped('');
 
   function choose(place: Place): void {
     setTyped('');
@@ -62,12 +61,12 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
   function type(text: string): void {
     locating.reset();
     setTyped(text);
-    if (text.trim() === '') onChange(NO_PLACE);
+    onChange({ location: text.trim(), lat: null, lng: null });
   }
 
   function toggle(opened: boolean): void {
     setOpen(opened);
-    if (opened && value.location !== '') setTyped('');
+    if (opened && value.lat !== null) setTyped('');
   }
 
   function findMe(): void {
@@ -76,7 +75,7 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
     });
   }
 
-  const unresolved = typed !== '' && (open || value.location === '');
+  const unresolved = typed !== '' && (open || value.lat === null);
   const trouble = answered && !best ? t('cities.unknown') : read.error?.worded(format);
   return (
     <Column gap="sm">

@@ -2,11 +2,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Suggestion } from '../../components';
 import { useFormat } from '../../hooks';
-import { CityField } from '../cities/CityField';
+import { CityField, type Place } from '../cities/CityField';
 import { ChoiceButton } from './ChoiceButton';
 import { KeywordField } from './KeywordField';
 import { editSearch, rememberSearch, usePastSearches, useSearch } from './store';
 import { useCriteriaSummary } from './useCriteriaSummary';
+
+/** A name that is still being typed must not set off a search of the whole country. */
+function move(place: Place): void {
+  if (place.lat !== null || place.location === '') editSearch(place);
+}
 
 /** What and where. */
 export function SearchFields({ onOpenRadius }: { onOpenRadius(): void }): ReactNode {
@@ -42,7 +47,7 @@ export function SearchFields({ onOpenRadius }: { onOpenRadius(): void }): ReactN
         shortcuts={recent.length > 0 ? [...shortcuts, forget] : []}
         onToggle={setTyping}
       />
-      <CityField nearMe hideLabel label={t('search.place')} value={search} onChange={editSearch}>
+      <CityField nearMe hideLabel label={t('search.place')} value={search} onChange={move}>
         {search.lat !== null && (
           <ChoiceButton
             choice={radius}
