@@ -2,17 +2,18 @@ import { parseOrRefuse } from '@shared/api/refusals';
 import { salaryInputSchema } from '@shared/salaries/salary';
 import { workerRecordParams } from '@shared/workers/recordRoutes';
 import { cells, defineImport, optional, required } from '../imports';
+import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putSalary } from './summaries';
 
 export const salaryImport = defineImport({
   columns: {
-    workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker'),
-    ref: required(cells.text, 'référence', 'bulletin'),
+    ...RECORD_COLUMNS,
     period: optional(cells.month, 'mois', 'période', 'month'),
     periodFrom: required(cells.day, 'du', 'début', 'début de période', 'from'),
     periodTo: required(cells.day, 'au', 'fin', 'fin de période', 'to'),
     minutes: required(cells.duration, 'heures', 'heures payées', 'hours'),
-    grossCents: required(cells.money, 'brut des heures', 'brut heures', 'brut'),
+    // Not "brut" alone, which on a payslip includes premiums and would hide missing hours.
+    grossCents: required(cells.money, 'brut des heures', 'brut heures'),
     premiumsCents: optional(cells.money, 'primes'),
     ifmCents: optional(cells.money, 'indemnité de fin de mission'),
     iccpCents: optional(cells.money, 'congés payés', 'icp'),

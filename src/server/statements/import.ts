@@ -1,20 +1,26 @@
 import { parseOrRefuse } from '@shared/api/refusals';
 import { minutesOf } from '@shared/pay/calculation';
 import { statementInputSchema } from '@shared/statements/statement';
-import { mondayOf, type Day } from '@shared/time';
+import { mondayOf, monthOf, monthRange, type Day } from '@shared/time';
 import { workerRecordParams } from '@shared/workers/recordRoutes';
 import { cells, defineImport, optional, required, RowError } from '../imports';
+import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putStatement } from './versions';
 
-/** A file with no references gets one statement for each assignment and week. */
+/**
+ * A file with no references gets one statement for each assignment and week. A week is cut at a
+ * month's end, so that one month's file does not replace the days sent in the previous one's.
+ */
 function refOf(row: { ref: string | null; assignmentRef: string; date: Day }): string {
-  return row.ref ?? `${row.assignmentRef}-${mondayOf(row.date)}`;
+  const monday = mondayOf(row.date);
+  const { from } = monthRange(monthOf(row.date));
+  return row.ref ?? `${row.assignmentRef}-${monday > from ? monday : from}`;
 }
 
 /** One row for each worked day. */
 export const statementImport = defineImport({
   columns: {
-    workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker'),
+    workerRef: RECORD_COLUMNS.workerRef,
     ref: optional(cells.text, 'référence', 'relevé', 'statement'),
     assignmentRef: required(cells.text, 'mission', 'référence mission', 'assignment'),
     date: required(cells.day, 'jour', 'day'),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { agencyRoutes } from '@shared/agency/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
+import { payRoutes } from '@shared/pay/routes';
 import {
   agencyDisputeRoutes,
   agencyStatementRoutes,
@@ -166,4 +167,12 @@ test('a file of days becomes weekly statements, and one bad day rejects its whol
     { date: '2027-01-04', minutes: 495 },
     { date: '2027-01-05', minutes: 450 },
   ]);
+});
+
+test('two monthly files that share a week add up', async () => {
+  const { worker, assignment: params } = await workerOnAssignment(server);
+  for (const day of ['31/03/2027', '01/04/2027']) {
+    await importText(server, statementImport, `Matricule;Mission;Jour;Heures\n${worker.workerRef};A;${day};7`);
+  }
+  expect((await worker.call(payRoutes.earnings, { params })).minutes).toBe(14 * 60);
 });
