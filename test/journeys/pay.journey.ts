@@ -105,12 +105,12 @@ test('the month’s declaration is estimated, then final, and its figures are co
   await putStatement();
   await app.open('declaration', worker);
   await app.button('Next month').click();
-  await expect(app.text('€629.20')).toBeVisible();
+  await expect(app.text('€577.20')).toBeVisible();
   await expect(app.text(/^Estimated$/)).toBeVisible();
 
   await putSalary({ premiumsCents: 2000 });
   await expect(app.text(/^Final$/)).toBeVisible();
   await app.button('Copy the gross pay').click();
-  await expect(app.text('649,20 copied')).toBeVisible();
-  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('649,20');
+  await expect(app.text('597,20 copied')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('597,20');
 });

@@ -51,13 +51,13 @@ test('the next pay and the declaration follow statements, advances and salaries'
   expect(await declaration()).toMatchObject({
     status: 'estimated',
     minutes: 2340,
-    grossCents: 62_920,
+    grossCents: 57_720,
     unstatedMinutes: 570,
   });
 
   await putSalary({ premiumsCents: 2000 });
   expect(await nextPay()).toBeNull();
-  expect(await declaration()).toMatchObject({ status: 'final', minutes: 2340, grossCents: 64_920 });
+  expect(await declaration()).toMatchObject({ status: 'final', minutes: 2340, grossCents: 59_720 });
 });
 
 test('a query reaches the agency once, with its figures, and its answer comes back once', async () => {

@@ -172,7 +172,11 @@ test('a file of days becomes weekly statements, and one bad day rejects its whol
 test('two monthly files that share a week add up', async () => {
   const { worker, assignment: params } = await workerOnAssignment(server);
   for (const day of ['31/03/2027', '01/04/2027']) {
-    await importText(server, statementImport, `Matricule;Mission;Jour;Heures\n${worker.workerRef};A;${day};7`);
+    await importText(
+      server,
+      statementImport,
+      `Matricule;Mission;Jour;Heures\n${worker.workerRef};A;${day};7`,
+    );
   }
   expect((await worker.call(payRoutes.earnings, { params })).minutes).toBe(14 * 60);
 });

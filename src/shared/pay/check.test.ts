@@ -265,6 +265,7 @@ describe('next pay', () => {
       expectedOn: '2027-03-12',
       minutes: 2340,
       grossCents: 73_840,
+      allowancesCents: 21_840,
       advancesCents: 15_000,
       afterAdvancesCents: 58_840,
     });
@@ -306,7 +307,8 @@ describe('the monthly declaration', () => {
     });
     const noted = weekOf('2027-01-04', [0, 0, 0, 0, 9, 4]).days;
     expect(declare([ENDED], [], '2027-01', noted)).toMatchObject({
-      grossCents: 62_920,
+      grossCents: 57_720,
+      ifmCents: 5200,
       unstatedMinutes: 240,
     });
   });
@@ -318,7 +320,7 @@ describe('the monthly declaration', () => {
       '2027-01',
     );
     expect(declaration.status).toBe('final');
-    expect(figuresToCopy(declaration)).toEqual({ hours: '39', gross: '659,20' });
+    expect(figuresToCopy(declaration)).toEqual({ hours: '39', gross: '607,20' });
   });
 
   test('does not take another month’s days from a salary', () => {

@@ -3,7 +3,6 @@ import { monthField } from '../api/fields';
 import { sumOf } from '../lists';
 import { isWithin, monthOf, monthRange, shiftMonth, type Day, type Month } from '../time';
 import { minutesOf } from './calculation';
-import { centsOf } from './figures';
 import { earnedIn, totalOf, unstatedDays, workedDays, type Ledger, type PayRun } from './ledger';
 
 /** France Travail takes a month's update until the 15th of the next. */
@@ -14,8 +13,10 @@ export const declarationSchema = z.object({
   /** `final` once the figures all come from salary summaries. */
   status: z.enum(['estimated', 'final']),
   minutes: z.int(),
-  /** With premiums, IFM and ICCP. */
+  /** With premiums and ICCP. */
   grossCents: z.int(),
+  /** Given apart: it is paid for a contract's end, and is not part of the pay to declare. */
+  ifmCents: z.int(),
   /** In the diary, on days that neither a statement nor a salary covers. They are not counted. */
   unstatedMinutes: z.int(),
 });
@@ -55,7 +56,8 @@ export function declarationOf(
     status: final ? 'final' : 'estimated',
     minutes,
     grossCents:
-      centsOf({ ...allowances, grossCents }) + sumOf(salaries, (salary) => salary.premiumsCents),
+      grossCents + allowances.iccpCents + sumOf(salaries, (salary) => salary.premiumsCents),
+    ifmCents: allowances.ifmCents,
     unstatedMinutes: minutesOf(unstatedDays(work, noted).filter(({ date }) => !covers(runs, date))),
   };
 }
@@ -70,7 +72,7 @@ export function figuresToCopy({
   grossCents,
 }: Declaration): Record<'hours' | 'gross', string> {
   return {
-    hours: String(Math.round(minutes / 60)),
+    hours: String(Math.floor(minutes / 60)),
     gross: (grossCents / 100).toFixed(2).replace('.', ','),
   };
 }

@@ -49,7 +49,7 @@ export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): R
 function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, minutes, grossCents, unstatedMinutes } = declaration;
+  const { status, minutes, grossCents, ifmCents, unstatedMinutes } = declaration;
   const shown = { hours: format.duration(minutes), gross: format.exactMoney(grossCents) };
   const copied = figuresToCopy(declaration);
 
@@ -81,6 +81,12 @@ function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode 
           </Row>
         </Card>
       ))}
+      {ifmCents > 0 && (
+        <Callout
+          mood="neutral"
+          text={t('pay.declaration.ifm', { amount: format.exactMoney(ifmCents) })}
+        />
+      )}
       {unstatedMinutes > 0 && (
         <Callout
           mood="warning"

@@ -39,6 +39,9 @@ export function NextPayCard({ nextPay, advanceCents = 0 }: Props): ReactNode {
       {advancesCents > 0 && (
         <FigureLine label={t('pay.next.advances')} value={format.exactMoney(-advancesCents)} />
       )}
+      {advanceCents > 0 && (
+        <FigureLine label={t('pay.next.thisAdvance')} value={format.exactMoney(-advanceCents)} />
+      )}
       {advancesCents + advanceCents > 0 && (
         <>
           <Divider />
