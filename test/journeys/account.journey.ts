@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { accountRoutes } from '@shared/accounts/routes';
 import { addCv, makePdf } from '../support/files';
-import { expect, test } from '../support/journey';
+import { driveApp, expect, test } from '../support/journey';
 import { newEmail } from '../support/people';
+import { startTestServer } from '../support/server';
 
 const onThePhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const confirmSignOut = (page: Page) =>
@@ -138,4 +139,20 @@ test('an app below the minimum version is asked to update', async ({ app, server
   await app.open('account');
   await expect(app.text('Update Jalon to continue')).toBeVisible();
   await expect(app.role('tab', 'Account')).toBeHidden();
+});
+
+test('push and SMS are offered only where they exist', async ({ app, page, server }) => {
+  const channels = app.role('switch', /^(Push notifications|Proposals by SMS)$/);
+  await app.open('notification-settings', await server.signUpWorker());
+  await expect(channels).toHaveCount(2);
+
+  const bare = await startTestServer({ sms: null });
+  try {
+    await page.addInitScript('delete window.Notification');
+    await driveApp(page, bare.url).open('notification-settings', await bare.signUpWorker());
+    await expect(app.role('switch', 'Contracts')).toBeVisible();
+    await expect(channels).toHaveCount(0);
+  } finally {
+    await bare.stop();
+  }
 });

@@ -16,7 +16,7 @@ export const browserServices: Services = {
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
   files: browserFiles,
-  push: browserPush,
+  push: 'Notification' in window ? browserPush : null,
   PinMap: BrowserMap,
   PdfView: BrowserPdfView,
   DatePicker: BrowserDatePicker,

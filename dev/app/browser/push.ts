@@ -3,8 +3,7 @@ import { localPush } from '../localPush';
 const listeners = new Set<(link: string) => void>();
 
 export const browserPush = localPush({
-  askPermission: async () =>
-    'Notification' in window && (await Notification.requestPermission()) === 'granted',
+  askPermission: async () => (await Notification.requestPermission()) === 'granted',
   show({ title, body }, link) {
     new Notification(title, { body }).addEventListener('click', () => {
       window.focus();

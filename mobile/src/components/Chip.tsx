@@ -57,7 +57,7 @@ export function ChipRail({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface ChoiceProps<Value> {
+export interface ChoiceProps<Value> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly Value[];

@@ -5,6 +5,8 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { agencyRoutes } from '@shared/agency/routes';
 import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import { assignmentRoutes } from '@shared/assignments/routes';
+import { notificationRoutes } from '@shared/notifications/routes';
+import { until } from '../../../dev/until';
 import { addAlert } from '../../../test/support/alerts';
 import { addCv, uploadFile } from '../../../test/support/files';
 import { publishOffer } from '../../../test/support/offers';
@@ -91,6 +93,22 @@ test('mail that has not left yet goes with the account', async () => {
   });
   await server.settle();
   expect(server.mails.filter(({ subject }) => subject === 'Late')).toEqual([]);
+});
+
+test('a write that a deletion overtakes is refused', async () => {
+  const user = await server.signUp();
+  const { late } = await transact(server.ctx(), async (ctx) => {
+    await deleteAccount(ctx, user.profile);
+    const answer = user.fetch(notificationRoutes.setToggles, { body: { pay: false } });
+    await until('the write to wait', async () => {
+      const { rowCount } = await server.db.execute(sql`
+        select from pg_stat_activity where datname = current_database()
+          and wait_event_type = 'Lock' and query like '%notification_toggles%'`);
+      return rowCount;
+    });
+    return { late: answer };
+  });
+  expect((await late).status).toBe(404);
 });
 
 test('payroll records outlive the account, and come back with a new one', async () => {

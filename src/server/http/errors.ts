@@ -7,6 +7,8 @@ import { languageOf } from './access';
 
 /** PostgreSQL's class for a value that a column cannot hold, such as a forged cursor's. */
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
+/** The constraint that a write breaks when its account has been deleted meanwhile. */
+const OWNER_KEY = /_profile_id_profiles_id_fk$/;
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
@@ -23,11 +25,17 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  const { code = '', statusCode = 500 } = rootError(error) as {
+  const {
+    code = '',
+    constraint = '',
+    statusCode = 500,
+  } = rootError(error) as {
     code?: string;
+    constraint?: string;
     statusCode?: number;
   };
   if (DATA_EXCEPTION.test(code)) return commonRefusals.invalid();
+  if (OWNER_KEY.test(constraint)) return commonRefusals.not_found();
   if (statusCode === 413) return commonRefusals.body_too_large();
   return statusCode < 500 ? commonRefusals.bad_request() : commonRefusals.server_error();
 }

@@ -2,31 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LANGUAGES, type Translated } from '@shared/language';
-import { Card, OptionRow, Screen, Section } from '../../components';
+import { Card, OptionRow, Screen, Section, type ChoiceProps } from '../../components';
 import { APPEARANCES, usePreferences } from '../../data/preferences';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Translated = { fr: 'Français', en: 'English' };
 
-interface ChoiceProps<Value> {
-  title: string;
-  options: readonly Value[];
-  labelOf(option: Value): string;
-  value: Value;
-  onChange(value: Value): void;
-}
-
 function Choice<Value>({
-  title,
+  label,
   options,
   labelOf,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <Section title={title}>
+    <Section title={label}>
       <Card>
-        <View role="radiogroup" aria-label={title}>
+        <View role="radiogroup" aria-label={label}>
           {options.map((option) => (
             <OptionRow
               key={String(option)}
@@ -48,14 +40,14 @@ export function DisplayScreen(): ReactNode {
   return (
     <Screen>
       <Choice
-        title={t('accounts.display.language')}
+        label={t('accounts.display.language')}
         options={[null, ...LANGUAGES]}
         labelOf={(language) => (language ? LANGUAGE_NAMES[language] : t('accounts.display.system'))}
         value={preferences.language}
         onChange={(language) => usePreferences.setState({ language })}
       />
       <Choice
-        title={t('accounts.display.appearance')}
+        label={t('accounts.display.appearance')}
         options={APPEARANCES}
         labelOf={(appearance) => t(`accounts.display.${appearance}`)}
         value={preferences.appearance}
