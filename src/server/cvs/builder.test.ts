@@ -48,13 +48,14 @@ test('the draft holds the profile, valid certificates and work done, and becomes
   ]);
 });
 
-test('a character that cannot be printed is refused at its field', async () => {
+test('a character that cannot be printed, or a line too many, is refused at its field', async () => {
   const user = await server.signUp();
   const body = { ...least, jobs: [{ title: 'Soudeuse', tasks: 'TIG 🔥' }] };
   await expect(user.call(cvBuilderRoutes.build, { body })).rejects.toMatchObject({
     field: 'jobs.0.tasks',
     message: expect.stringContaining('🔥'),
   });
+  await expect(user.call(cvBuilderRoutes.build, { body: { ...least, skills: 'TIG\n'.repeat(31) } })).rejects.toMatchObject({ field: 'skills', message: '30 lines at most.' });
   expect((await user.call(cvRoutes.list)).items).toEqual([]);
 });
 

@@ -1,11 +1,18 @@
+import { enforce } from '@shared/api/refusal';
 import type { CvContent } from '@shared/cvs/builder';
+import { checkRoomForCv } from '@shared/cvs/cv';
 import { cvRefusals } from '@shared/cvs/refusals';
 import type { Language } from '@shared/language';
+import { HOUR_MS } from '@shared/time';
 import type { AccountContext } from '../http/access';
+import { spend, type RateLimit } from '../limits/spend';
 import { firstUnprintable } from '../pdf/fonts';
 import { writePdf, type Block } from '../pdf/writePdf';
-import { addGeneratedCv } from './cvs';
+import { addGeneratedCv, lockCvs } from './cvs';
 import type { CvRow } from './tables';
+
+const MAX_LINES = 30;
+const BUILDS: RateLimit = { name: 'built CVs', max: 20, windowMs: HOUR_MS };
 
 const HEADINGS = {
   jobs: { fr: 'Expérience', en: 'Experience' },
@@ -15,7 +22,11 @@ const HEADINGS = {
 };
 
 export async function buildCv(ctx: AccountContext, content: CvContent): Promise<CvRow> {
+  // Laying a PDF out is costly, so whatever can refuse it comes first.
+  enforce(checkRoomForCv((await lockCvs(ctx)).length));
+  await spend(ctx, BUILDS, ctx.profile.id);
   refuseUnprintable(content, []);
+
   const { language } = ctx.profile;
   const title = `CV ${content.name}`;
   const pdf = await writePdf({
@@ -32,6 +43,9 @@ function refuseUnprintable(value: unknown, path: string[]): void {
   if (typeof value === 'string') {
     const character = firstUnprintable(value);
     if (character) throw cvRefusals.cv_unprintable({ character }).at(path.join('.'));
+    if (bullets(value).length > MAX_LINES) {
+throw cvRefusals.cv_too_many_lines({ max: MAX_LINES }).at(path.join('.'));
+}
     return;
   }
   for (const [key, inner] of Object.entries(value ?? {})) refuseUnprintable(inner, [...path, key]);

@@ -10,7 +10,16 @@ function roboto(weight: string): Buffer {
 /** PDF's standard fonts stop at Western Europe. Roboto has all of Latin, Greek and Cyrillic. */
 export const FONT_FILES = { regular: roboto('400Regular'), bold: roboto('700Bold') };
 
-const COVERED = new Set(fontkit.create(FONT_FILES.regular).characterSet);
+export type FontName = keyof typeof FONT_FILES;
+
+const FACES = { regular: fontkit.create(FONT_FILES.regular), bold: fontkit.create(FONT_FILES.bold) };
+
+/** pdf-lib draws without kerning, so this sum is exact, and far cheaper than its own measure. */
+export function widthOf(text: string, { font, size }: { font: FontName; size: number }): number {
+  const face = FACES[font];
+  const units = face.glyphsForString(text).reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
+  return (units * size) / face.unitsPerEm;
+}
 
 /** Composed accents, one kind of line break, two kinds of space, and nothing invisible. */
 function tidy(text: string): string {
@@ -23,7 +32,7 @@ function tidy(text: string): string {
 }
 
 function isPrintable(character: string): boolean {
-  return character === '\n' || COVERED.has(character.codePointAt(0)!);
+  return character === '\n' || FACES.regular.hasGlyphForCodePoint(character.codePointAt(0)!);
 }
 
 export function firstUnprintable(text: string): string | null {

@@ -35,7 +35,7 @@ test('wrapped lines fit, and hold every character in order', () => {
   const texts = fc.string({ unit: fc.constantFrom('a', 'b', 'é', ' ', '\n'), size: 'medium' });
   fc.assert(
     fc.property(texts, fc.integer({ min: 1, max: 12 }), (text, width) => {
-      const lines = wrap(text, (line) => line.length <= width);
+      const lines = wrap(text, width, (piece) => piece.length);
       expect(lines.every((line) => line.length <= width)).toBe(true);
       expect(lines.join('').replaceAll(' ', '')).toBe(text.replace(/\s/g, ''));
     }),

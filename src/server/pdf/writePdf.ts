@@ -2,7 +2,7 @@ import fontkit from '@pdf-lib/fontkit';
 import { PageSizes, PDFDocument, rgb, type PDFFont } from 'pdf-lib';
 import type { Language } from '@shared/language';
 import type { Instant } from '@shared/time';
-import { FONT_FILES, printable } from './fonts';
+import { FONT_FILES, printable, widthOf, type FontName } from './fonts';
 import { wrap } from './wrap';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -89,7 +89,7 @@ function cellsOf(block: Block): Cell[] {
 
 function drawRows(
   pdf: PDFDocument,
-  fonts: Record<keyof typeof FONT_FILES, PDFFont>,
+  fonts: Record<FontName, PDFFont>,
   rows: Cell[][],
 ): void {
   let page = pdf.addPage(PageSizes.A4);
@@ -98,15 +98,8 @@ function drawRows(
   for (const row of rows) {
     const cells = row.map((cell) => {
       const style = STYLES[cell.style];
-      const font = fonts[style.font];
-      const slack = (line: string): number => cell.width - font.widthOfTextAtSize(line, style.size);
-      return {
-        ...cell,
-        ...style,
-        font,
-        slack,
-        lines: wrap(printable(cell.text), (line) => slack(line) >= 0),
-      };
+      const lines = wrap(printable(cell.text), cell.width, (text) => widthOf(text, style));
+      return { ...cell, ...style, lines };
     });
     const { style, size, above, keep } = cells[0]!;
     const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
@@ -118,11 +111,11 @@ function drawRows(
         y = PAGE_HEIGHT - MARGIN;
       }
       y -= size * LEADING;
-      for (const { lines, left, flushRight, slack, font, color } of cells) {
+      for (const { lines, left, width, flushRight, font, color } of cells) {
         const line = lines[index];
         if (!line) continue;
-        const x = MARGIN + left + (flushRight ? slack(line) : 0);
-        page.drawText(line, { x, y, size, font, color });
+        const x = MARGIN + left + (flushRight ? width - widthOf(line, { font, size }) : 0);
+        page.drawText(line, { x, y, size, font: fonts[font], color });
       }
     }
     if (style === 'heading') {

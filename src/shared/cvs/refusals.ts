@@ -8,6 +8,10 @@ export const cvRefusals = defineRefusals({
       en: `You already have ${max} CVs. Delete one to add another.`,
     }),
   },
+  cv_too_many_lines: {
+    status: 422,
+    text: ({ max }: { max: number }) => ({ fr: `${max} lignes au plus.`, en: `${max} lines at most.` }),
+  },
   cv_unprintable: {
     status: 422,
     text: ({ character }: { character: string }) => ({

@@ -1,57 +1,48 @@
-import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { MAX_JOBS, type cvContentSchema } from '@shared/cvs/builder';
-import {
-  Button,
-  Card,
-  FormText,
-  IconButton,
-  Row,
-  Section,
-  Text,
-  type Bound,
-} from '../../components';
+import { Button, Card, FormText, MenuRow, Section, type Bound } from '../../components';
 
 const PARTS = ['title', 'employer', 'dates', 'tasks'] as const;
 
-export function JobFields({
-  control,
-}: Pick<Bound<z.input<typeof cvContentSchema>>, 'control'>): ReactNode {
+/** A job that came filled in stays folded until it is tapped, which keeps the form short. */
+export function JobFields({ control }: Pick<Bound<z.input<typeof cvContentSchema>>, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
+  const { errors } = useFormState({ control });
+  const [unfolded, setUnfolded] = useState<number[]>([]);
+
+  function unfold(index: number): void {
+    setUnfolded([...unfolded, index]);
+  }
+
+  function add(): void {
+    unfold(fields.length);
+    append({ title: '', employer: '', dates: '', tasks: '' });
+  }
+
+  function drop(index: number): void {
+    setUnfolded(unfolded.filter((other) => other !== index).map((other) => (other > index ? other - 1 : other)));
+    remove(index);
+  }
+
   return (
     <Section title={t('cvBuilder.jobs')}>
-      {fields.map(({ id }, index) => (
-        <Card key={id}>
-          <Row spread>
-            <Text variant="title">{t('cvBuilder.job.numbered', { number: index + 1 })}</Text>
-            <IconButton
-              icon="trash-outline"
-              label={t('cvBuilder.job.remove', { number: index + 1 })}
-              onPress={() => remove(index)}
-            />
-          </Row>
-          {PARTS.map((part) => (
-            <FormText
-              key={part}
-              control={control}
-              name={`jobs.${index}.${part}`}
-              label={t(`cvBuilder.job.${part}`)}
-              multiline={part === 'tasks'}
-            />
-          ))}
-        </Card>
-      ))}
-      {fields.length < MAX_JOBS && (
-        <Button
-          kind="outlined"
-          icon="add"
-          label={t('cvBuilder.job.add')}
-          onPress={() => append({ title: '', employer: '', dates: '', tasks: '' })}
-        />
+      {fields.map(({ id, title, employer, dates }, index) =>
+        unfolded.includes(index) || errors.jobs?.[index] ? (
+          <Card key={id}>
+            {PARTS.map((part) => (
+              <FormText key={part} control={control} name={`jobs.${index}.${part}`} label={t(`cvBuilder.job.${part}`)} multiline={part === 'tasks'} onFocus={() => unfold(index)} />
+            ))}
+            <Button kind="plain" icon="trash-outline" label={t('cvBuilder.job.remove')} onPress={() => drop(index)} />
+          </Card>
+        ) : (
+          <MenuRow key={id} icon="briefcase" title={title} subtitle={`${employer} · ${dates}`} onPress={() => unfold(index)} />
+        ),
       )}
+      {fields.length < MAX_JOBS && <Button kind="outlined" icon="add" label={t('cvBuilder.job.add')} onPress={add} />}
     </Section>
   );
 }
