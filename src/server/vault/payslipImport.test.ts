@@ -14,7 +14,7 @@ const root = await mkdtemp(join(tmpdir(), 'jalon-payslips-'));
 const folder = join(root, 'paie');
 afterAll(() => rm(root, { recursive: true }));
 await mkdir(join(folder, 'janvier'), { recursive: true });
-for (const name of ['paie/a.pdf', 'paie/janvier/b.pdf', 'paie-secret.pdf'])
+for (const name of ['paie/a.pdf', 'paie/janvier/é.pdf', 'paie-secret.pdf'])
   await writeFile(join(root, name), await makePdf(name));
 await writeFile(join(folder, 'notes.pdf'), 'Not a PDF');
 await symlink(join(root, 'paie-secret.pdf'), join(folder, 'link.pdf'));
@@ -32,7 +32,7 @@ test('a manifest fills the vault once, and neither a dry run nor a repeat stores
   const worker = await server.signUpWorker();
   const rows = [
     `${worker.workerRef};01/2027;a.pdf`,
-    `${worker.workerRef};janv. 2027;janvier\\b.pdf`,
+    `${worker.workerRef};janv. 2027;janvier\\e\u0301.pdf`,
   ];
   expect(await run(rows, { dryRun: true })).toMatchObject({ created: 2, rejected: [] });
   expect(await storedFiles()).toEqual([]);
@@ -62,7 +62,7 @@ test.each([
 test('an unknown worker, a file that is no PDF and a file named twice are rejected alone', async () => {
   const [one, other] = [await server.signUpWorker(), await server.signUpWorker()];
   const { created, rejected } = await run([
-    'nobody;2027-01;janvier/b.pdf',
+    'nobody;2027-01;janvier/é.pdf',
     `${one.workerRef};2027-01;notes.pdf`,
     `${one.workerRef};2027-01;a.pdf`,
     `${other.workerRef};2027-01;./a.pdf`,

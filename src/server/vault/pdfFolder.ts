@@ -13,7 +13,9 @@ export async function readPdfIn(folder: string, name: string): Promise<Buffer> {
   const root = await realpath(folder).catch(() => {
     throw new Error(`There is no folder at ${folder}.`);
   });
-  const path = await realpath(resolve(root, name)).catch(() => null);
+  // macOS and Windows spell an accent differently.
+  const spellings = ['NFC', 'NFD'].map((form) => realpath(resolve(root, name.normalize(form))));
+  const path = await Promise.any(spellings).catch(() => null);
   const stats = path && isInside(root, path) && (await stat(path));
   if (!stats || !stats.isFile())
     return cells.reject(name, 'is not a file inside the folder of PDFs');
