@@ -5,10 +5,16 @@ import { publishOffer } from '../support/offers';
 import { pdfPages } from '../support/pdfText';
 import { putAssignment } from '../support/workers';
 
-test('someone with no CV builds one from the Apply sheet, and comes back to find it chosen', async ({ app, server }) => {
+test('someone with no CV builds one from the Apply sheet, and comes back to find it chosen', async ({
+  app,
+  server,
+}) => {
   const offer = await publishOffer(server);
   const worker = await server.signUpWorker();
-  await putAssignment(server, worker.workerRef, { startAt: '2020-03-02T05:00:00Z', endAt: '2020-03-27' });
+  await putAssignment(server, worker.workerRef, {
+    startAt: '2020-03-02T05:00:00Z',
+    endAt: '2020-03-27',
+  });
   await app.open(`offers/${offer.id}`, worker);
   await app.button('Apply').click();
   await app.button('No CV? Create one here').click();

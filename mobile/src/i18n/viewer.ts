@@ -11,7 +11,7 @@ export const viewer = defineTexts({
     loading: 'Loading the document',
     unreadable: {
       title: 'This document cannot be shown',
-      body: 'It may be damaged, or protected by a password.',
+      body: 'It may be damaged or protected by a password, or your phone may need an update.',
     },
     foreign: {
       title: 'Word document',
@@ -30,7 +30,7 @@ export const viewer = defineTexts({
     loading: 'Chargement du document',
     unreadable: {
       title: 'Impossible d’afficher ce document',
-      body: 'Il est peut-être abîmé, ou protégé par un mot de passe.',
+      body: 'Il est peut-être abîmé ou protégé par un mot de passe, ou votre téléphone doit être mis à jour.',
     },
     foreign: {
       title: 'Document Word',

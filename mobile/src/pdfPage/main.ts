@@ -1,5 +1,5 @@
 // This runs inside the web view, not in the app. After a change, run `npm run generate:pdf-page`.
-import 'core-js/stable';
+import './polyfills';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {
   AnnotationEditorType,
@@ -95,13 +95,11 @@ window.addEventListener(
   { capture: true },
 );
 
-// Before iOS 17.4 a web view lacks what this needs, and zooms by the buttons alone.
-if ('any' in AbortSignal) {
-  new TouchManager({
-    container,
-    signal: new AbortController().signal,
-    onPinching: (origin: number[], before: number, after: number) => zoomBy(after / before, origin),
-  });
-}
+new TouchManager({
+  container,
+  signal: new AbortController().signal,
+  onPinching: (origin: number[], before: number, after: number) => zoomBy(after / before, origin),
+});
 
-report('ready');
+// pdf.js sizes pages with `round()`, which Android's web view has from version 125.
+report(CSS.supports('width', 'round(1px, 1px)') ? 'ready' : 'failed');

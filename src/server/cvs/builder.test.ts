@@ -55,7 +55,9 @@ test('a character that cannot be printed, or a line too many, is refused at its 
     field: 'jobs.0.tasks',
     message: expect.stringContaining('🔥'),
   });
-  await expect(user.call(cvBuilderRoutes.build, { body: { ...least, skills: 'TIG\n'.repeat(31) } })).rejects.toMatchObject({ field: 'skills', message: '30 lines at most.' });
+  await expect(
+    user.call(cvBuilderRoutes.build, { body: { ...least, skills: 'TIG\n'.repeat(31) } }),
+  ).rejects.toMatchObject({ field: 'skills', message: '30 lines at most.' });
   expect((await user.call(cvRoutes.list)).items).toEqual([]);
 });
 

@@ -44,8 +44,8 @@ function refuseUnprintable(value: unknown, path: string[]): void {
     const character = firstUnprintable(value);
     if (character) throw cvRefusals.cv_unprintable({ character }).at(path.join('.'));
     if (bullets(value).length > MAX_LINES) {
-throw cvRefusals.cv_too_many_lines({ max: MAX_LINES }).at(path.join('.'));
-}
+      throw cvRefusals.cv_too_many_lines({ max: MAX_LINES }).at(path.join('.'));
+    }
     return;
   }
   for (const [key, inner] of Object.entries(value ?? {})) refuseUnprintable(inner, [...path, key]);

@@ -12,7 +12,10 @@ export const FONT_FILES = { regular: roboto('400Regular'), bold: roboto('700Bold
 
 export type FontName = keyof typeof FONT_FILES;
 
-const FACES = { regular: fontkit.create(FONT_FILES.regular), bold: fontkit.create(FONT_FILES.bold) };
+const FACES = {
+  regular: fontkit.create(FONT_FILES.regular),
+  bold: fontkit.create(FONT_FILES.bold),
+};
 
 /** pdf-lib draws without kerning, so this sum is exact, and far cheaper than its own measure. */
 export function widthOf(text: string, { font, size }: { font: FontName; size: number }): number {

@@ -87,11 +87,7 @@ function cellsOf(block: Block): Cell[] {
   ];
 }
 
-function drawRows(
-  pdf: PDFDocument,
-  fonts: Record<FontName, PDFFont>,
-  rows: Cell[][],
-): void {
+function drawRows(pdf: PDFDocument, fonts: Record<FontName, PDFFont>, rows: Cell[][]): void {
   let page = pdf.addPage(PageSizes.A4);
   let y = PAGE_HEIGHT - MARGIN;
 

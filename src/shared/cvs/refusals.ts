@@ -10,7 +10,10 @@ export const cvRefusals = defineRefusals({
   },
   cv_too_many_lines: {
     status: 422,
-    text: ({ max }: { max: number }) => ({ fr: `${max} lignes au plus.`, en: `${max} lines at most.` }),
+    text: ({ max }: { max: number }) => ({
+      fr: `${max} lignes au plus.`,
+      en: `${max} lines at most.`,
+    }),
   },
   cv_unprintable: {
     status: 422,

@@ -8,7 +8,9 @@ import { Button, Card, FormText, MenuRow, Section, type Bound } from '../../comp
 const PARTS = ['title', 'employer', 'dates', 'tasks'] as const;
 
 /** A job that came filled in stays folded until it is tapped, which keeps the form short. */
-export function JobFields({ control }: Pick<Bound<z.input<typeof cvContentSchema>>, 'control'>): ReactNode {
+export function JobFields({
+  control,
+}: Pick<Bound<z.input<typeof cvContentSchema>>, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
   const { errors } = useFormState({ control });
@@ -24,7 +26,11 @@ export function JobFields({ control }: Pick<Bound<z.input<typeof cvContentSchema
   }
 
   function drop(index: number): void {
-    setUnfolded(unfolded.filter((other) => other !== index).map((other) => (other > index ? other - 1 : other)));
+    setUnfolded(
+      unfolded
+        .filter((other) => other !== index)
+        .map((other) => (other > index ? other - 1 : other)),
+    );
     remove(index);
   }
 
@@ -34,15 +40,35 @@ export function JobFields({ control }: Pick<Bound<z.input<typeof cvContentSchema
         unfolded.includes(index) || errors.jobs?.[index] ? (
           <Card key={id}>
             {PARTS.map((part) => (
-              <FormText key={part} control={control} name={`jobs.${index}.${part}`} label={t(`cvBuilder.job.${part}`)} multiline={part === 'tasks'} onFocus={() => unfold(index)} />
+              <FormText
+                key={part}
+                control={control}
+                name={`jobs.${index}.${part}`}
+                label={t(`cvBuilder.job.${part}`)}
+                multiline={part === 'tasks'}
+                onFocus={() => unfold(index)}
+              />
             ))}
-            <Button kind="plain" icon="trash-outline" label={t('cvBuilder.job.remove')} onPress={() => drop(index)} />
+            <Button
+              kind="plain"
+              icon="trash-outline"
+              label={t('cvBuilder.job.remove')}
+              onPress={() => drop(index)}
+            />
           </Card>
         ) : (
-          <MenuRow key={id} icon="briefcase" title={title} subtitle={`${employer} · ${dates}`} onPress={() => unfold(index)} />
+          <MenuRow
+            key={id}
+            icon="briefcase"
+            title={title}
+            subtitle={`${employer} · ${dates}`}
+            onPress={() => unfold(index)}
+          />
         ),
       )}
-      {fields.length < MAX_JOBS && <Button kind="outlined" icon="add" label={t('cvBuilder.job.add')} onPress={add} />}
+      {fields.length < MAX_JOBS && (
+        <Button kind="outlined" icon="add" label={t('cvBuilder.job.add')} onPress={add} />
+      )}
     </Section>
   );
 }

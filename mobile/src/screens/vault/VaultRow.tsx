@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { VAULT_KIND_NAMES, type VaultItem, type VaultKind } from '@shared/vault/vaultItem';
-import { MenuRow, Text, type IconName } from '../../components';
+import { MenuRow, type IconName } from '../../components';
 import { useFormat } from '../../hooks';
 
 const ICONS: Record<VaultKind, IconName> = {
@@ -16,11 +16,9 @@ export function VaultRow({ item: { id, kind, period, title } }: { item: VaultIte
   return (
     <MenuRow
       icon={ICONS[kind]}
-      title={VAULT_KIND_NAMES[kind][format.language]}
+      title={`${VAULT_KIND_NAMES[kind][format.language]} · ${format.pattern(`${period}-01`, 'LLLL')}`}
       subtitle={title}
       onPress={() => navigation.navigate('VaultItem', { id })}
-    >
-      <Text variant="secondary">{format.pattern(`${period}-01`, 'LLLL')}</Text>
-    </MenuRow>
+    />
   );
 }
