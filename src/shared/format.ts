@@ -70,8 +70,9 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
     const end = pattern(to, `${date} MMM y`);
     const share = (part: string): boolean => pattern(from, part) === pattern(to, part);
     if (share('y M d')) return end;
-    const start = share('y M') ? date : share('y') ? `${date} MMM` : `${date} MMM y`;
-    return `${pattern(from, start)}${NBSP}– ${end}`;
+    const start = pattern(from, share('y') ? `${date} MMM` : `${date} MMM y`);
+    // With no month in its pattern, `do` would give "4ème".
+    return `${share('y M') ? start.split(' ')[0] : start}${NBSP}– ${end}`;
   }
 
   return {

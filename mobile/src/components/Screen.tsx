@@ -18,6 +18,8 @@ export function Screen({
   return (
     <Frame footer={footer}>
       <ScrollView
+        // A keyboard can then scroll a page that holds no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...scroll}

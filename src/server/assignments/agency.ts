@@ -10,7 +10,7 @@ import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
 import { assignmentNotice } from './notices';
 import { assignments, type AssignmentRow } from './tables';
 
-/** The site's zone is not known, and an evening shift here starts on the next day in Paris. */
+/** The site's zone is not known, and an evening in the Antilles is already tomorrow in Paris. */
 const WESTERNMOST_ZONE = 'America/Guadeloupe';
 
 /** A change to one of these is worth a message. */

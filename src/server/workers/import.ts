@@ -2,6 +2,7 @@ import { parseOrRefuse } from '@shared/api/refusals';
 import { workerParams } from '@shared/workers/recordRoutes';
 import { workerInputSchema } from '@shared/workers/worker';
 import { cells, defineImport, optional, required } from '../imports';
+import { RECORD_COLUMNS } from './importColumns';
 import { putWorker } from './workers';
 
 const rowSchema = workerParams.extend(workerInputSchema.shape);
@@ -13,7 +14,7 @@ function phone(cell: string): string {
 
 export const workerImport = defineImport({
   columns: {
-    workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker', 'ref', 'référence'),
+    workerRef: RECORD_COLUMNS.workerRef,
     firstName: required(cells.text, 'prénom'),
     lastName: required(cells.text, 'nom', 'nom de famille'),
     advanceCeilingCents: required(

@@ -35,7 +35,9 @@ export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   const ink = selected ? 'onAccent' : (mark?.mood ?? (past ? 'muted' : 'text'));
   return (
     <Touchable
-      aria-label={format.weekdayDate(day) + (kind ? `, ${t(`availability.kinds.${kind}`)}` : '')}
+      aria-label={
+        format.pattern(day, 'EEEE d MMMM') + (kind ? `, ${t(`availability.kinds.${kind}`)}` : '')
+      }
       disabled={past}
       onPress={() => days.onSelect(day)}
       style={styles.target}

@@ -57,11 +57,11 @@ function PayTiles({
       {nextPay && (
         <FigureTile
           value={format.money(nextPay.afterAdvancesCents)}
-          label={
-            nextPay.expectedOn
+          label={t(nextPay.advancesCents > 0 ? 'workers.afterAdvances' : 'workers.estimate', {
+            pay: nextPay.expectedOn
               ? t('workers.nextPayOn', { date: format.shortDate(nextPay.expectedOn) })
-              : t('workers.nextPay')
-          }
+              : t('workers.nextPay'),
+          })}
           onPress={() => navigation.navigate('PayCheck')}
         />
       )}
