@@ -1,3 +1,4 @@
+import type { Page } from '@shared/api/list';
 import type { RefusalBody } from '@shared/api/refusal';
 import { pathOf, type Route, type RouteInput, type RouteOutput } from '@shared/api/route';
 
@@ -57,6 +58,33 @@ export function createClient(baseUrl: string, bearer?: string): Client {
       return (response.status === 204 ? undefined : await response.json()) as never;
     },
   };
+}
+
+type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : never;
+
+/** Reads every page of a list. */
+export async function everyItem<R extends Route>(
+  client: Client,
+  route: R,
+  params?: object,
+): Promise<ItemOf<R>[]> {
+  const items: ItemOf<R>[] = [];
+  let cursor: string | null = null;
+  do {
+    const input = { params, query: { cursor } } as never;
+    const page = (await client.call(route, input)) as Page<ItemOf<R>>;
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** Gives null for a 404. */
+export function orNull<T>(call: Promise<T>): Promise<T | null> {
+  return call.catch((error: unknown) => {
+    if (error instanceof CallError && error.status === 404) return null;
+    throw error;
+  });
 }
 
 function formWith({ name, content, type }: NonNullable<Extras['file']>): FormData {

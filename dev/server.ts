@@ -1,8 +1,10 @@
 import cors from '@fastify/cors';
+import { sql } from 'drizzle-orm';
 import { realAdapters } from '@server/adapters';
 import { buildServer, type Server } from '@server/app';
-import type { Adapters } from '@server/context';
+import type { Adapters, Services } from '@server/context';
 import { readSettings } from '@server/settings';
+import { until } from './until';
 
 export type Environment = Record<string, string>;
 
@@ -24,4 +26,14 @@ export async function startLocalServer(
   await server.http.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
   const url = await server.http.listen({ host: settings.HOST, port: settings.PORT });
   return { ...server, url };
+}
+
+/** Waits until no job is due or running. */
+export async function jobsDone({ db }: Services): Promise<void> {
+  await until('the jobs to finish', async () => {
+    const { rowCount } = await db.execute(sql`
+      select from pgboss.job
+      where state < 'completed' and start_after <= now() and name not like '%pgboss%'`);
+    return rowCount === 0;
+  });
 }

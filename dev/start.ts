@@ -4,8 +4,9 @@ import { createAgencyKey } from '@server/agency/keys';
 import { contextOf } from '@server/context';
 import type { SmsSender } from '@server/sms/sender';
 import { DESKS } from './agency';
-import type { DeskTools } from './agency/desk';
+import { seedDemo, type Stage } from './agency/demo';
 import { createClient } from './client';
+import { movableClock } from './clock';
 import { buildConsole } from './console';
 import { runExpo } from './expo';
 import { startInbox, type ReceivedMail } from './inbox';
@@ -38,12 +39,16 @@ async function start(): Promise<void> {
   };
   const inbox = await startInbox({ onMail: show });
 
-  const server = await startLocalServer(await prepareSettings(inbox.url, lan), { sms });
+  const clock = movableClock();
+  const settings = await prepareSettings(inbox.url, lan);
+  const server = await startLocalServer(settings, { sms, clock: clock.now });
   const url = `http://127.0.0.1:${API_PORT}`;
-  const tools: DeskTools = {
+  const stage: Stage = {
+    clock,
     agency: createClient(url, await createAgencyKey(contextOf(server.services), 'dev console')),
     ctx: () => contextOf(server.services),
     signIn: (email) => signInByMail(url, inbox, email),
+    nextCode: inbox.nextCode,
   };
 
   const expo = runExpo(
@@ -54,9 +59,9 @@ async function start(): Promise<void> {
   process.on('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
 
-  for (const desk of DESKS) await desk.seed?.(tools);
+  await seedDemo(stage);
   seeded = true;
-  await buildConsole(DESKS, tools, messages).listen({ host: '127.0.0.1', port: CONSOLE_PORT });
+  await buildConsole(DESKS, stage, messages).listen({ host: '127.0.0.1', port: CONSOLE_PORT });
 
   console.log(`
 Jalon is running. Ctrl-C stops it.

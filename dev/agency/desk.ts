@@ -6,8 +6,6 @@ export interface DeskTools {
   agency: Client;
   /** What `npm run agency` works with, for the importers. */
   ctx(): Context;
-  /** Signs a test login in, by the code in its mail. */
-  signIn(email: string): Promise<Client>;
 }
 
 export interface DeskRow {
@@ -17,10 +15,8 @@ export interface DeskRow {
   actions: Record<string, () => Promise<unknown>>;
 }
 
-/** One desk of the pretend agency: its demo data, and its part of the dev console. */
+/** One desk of the pretend agency, on the dev console. */
 export interface Desk {
   title: string;
-  /** Runs at every start, on a database that may already hold its work. */
-  seed?(tools: DeskTools): Promise<void>;
   rows(tools: DeskTools): Promise<DeskRow[]>;
 }

@@ -39,7 +39,7 @@ const CONTRACT_SHARES: Record<ContractType, number> = {
 };
 
 /** A catalogue opens with welders around Lyon, the first search that anyone tries. */
-const SHOWCASE = { count: 30, title: 'Soudeur', cityCode: '69123', radiusKm: 20 };
+export const SHOWCASE = { count: 30, title: 'Soudeur', cityCode: '69123', radiusKm: 20 };
 
 export interface Catalogue {
   count: number;

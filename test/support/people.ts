@@ -6,18 +6,19 @@ import { signInByMail } from '../../dev/logins';
 export const newEmail = () => `${randomUUID().slice(0, 8)}@exemple.test`;
 
 export function peopleAt(url: string, inbox: Inbox) {
-  async function signUp({ email = newEmail(), ...details }: Record<string, string> = {}) {
+  async function signIn(email: string) {
     const client = await signInByMail(url, inbox, email);
-    const body = { firstName: 'Camille', lastName: 'Durand', language: 'en' as const, ...details };
-    return {
-      ...client,
-      token: client.bearer!,
-      email,
-      profile: await client.call(accountRoutes.update, { body }),
-    };
+    const profile = await client.call(accountRoutes.read);
+    return { ...client, token: client.bearer!, email, profile };
   }
 
-  return { nextMail: inbox.nextMail, nextCode: inbox.nextCode, signUp };
+  async function signUp({ email = newEmail(), ...details }: Record<string, string> = {}) {
+    const user = await signIn(email);
+    const body = { firstName: 'Camille', lastName: 'Durand', language: 'en' as const, ...details };
+    return { ...user, profile: await user.call(accountRoutes.update, { body }) };
+  }
+
+  return { nextMail: inbox.nextMail, nextCode: inbox.nextCode, signIn, signUp };
 }
 
 export type TestUser = Awaited<ReturnType<ReturnType<typeof peopleAt>['signUp']>>;

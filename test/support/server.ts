@@ -1,26 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { createAgencyKey } from '@server/agency/keys';
 import { contextOf, type Adapters } from '@server/context';
 import type { Sms } from '@server/sms/sender';
 import { accountRoutes } from '@shared/accounts/routes';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
 import { createClient } from '../../dev/client';
-import { startLocalServer } from '../../dev/server';
+import { movableClock } from '../../dev/clock';
+import { jobsDone, startLocalServer } from '../../dev/server';
 import { peopleAt } from './people';
 import { createSite } from './site';
-import { until } from '../../dev/until';
-
-/** It keeps running from wherever it is put. */
-function movableClock() {
-  let offset = 0;
-  return {
-    now: () => new Date(Date.now() + offset),
-    set: (instant: string) => void (offset = Date.parse(instant) - Date.now()),
-    advance: (ms: number) => void (offset += ms),
-    reset: () => void (offset = 0),
-  };
-}
 
 export async function startTestServer(standIns: Partial<Adapters> = {}) {
   const site = await createSite();
@@ -61,14 +49,7 @@ export async function startTestServer(standIns: Partial<Adapters> = {}) {
       return { ...user, workerRef, profile: await user.call(accountRoutes.read) };
     },
 
-    /** Waits until no job is due or running. */
-    settle: () =>
-      until('the jobs to finish', async () => {
-        const { rowCount } = await services.db.execute(sql`
-          select from pgboss.job
-          where state < 'completed' and start_after <= now() and name not like '%pgboss%'`);
-        return rowCount === 0;
-      }),
+    settle: () => jobsDone(services),
 
     async stop() {
       const closing = http.close();

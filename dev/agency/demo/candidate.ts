@@ -1,0 +1,129 @@
+import { alertRoutes } from '@shared/alerts/routes';
+import {
+  canMove,
+  type Application,
+  type ApplicationDecision,
+} from '@shared/applications/application';
+import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
+import { cvBuilderRoutes } from '@shared/cvs/builder';
+import { cvRoutes } from '@shared/cvs/routes';
+import { agencyDay } from '@shared/documents/rules';
+import type { Offer } from '@shared/offers/offer';
+import { savedOfferRoutes } from '@shared/offers/routes';
+import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
+import { generateOffers, SHOWCASE } from '../../offers/generate';
+import { sendDocument } from './documents';
+import type { Person, Story } from './story';
+
+export const CAMILLE = {
+  firstName: 'Camille',
+  lastName: 'Durand',
+  phone: '06 39 98 41 27',
+  city: 'Villeurbanne',
+  lat: 45.771,
+  lng: 4.89,
+};
+
+const CV = {
+  headline: 'Soudeuse TIG et MIG',
+  jobs: [
+    {
+      title: 'Soudeuse TIG',
+      employer: 'Chaudronnerie Vallet, Vénissieux',
+      dates: '4 ans',
+      tasks: 'Cuves et tuyauteries en inox, lecture de plans, contrôle des cordons.',
+    },
+    {
+      title: 'Apprentie métallière',
+      employer: 'Serrurerie Besson, Bron',
+      dates: '2 ans',
+      tasks: 'Débit, pliage et assemblage de garde-corps et d’escaliers.',
+    },
+  ],
+  certificates: 'Qualification de soudage TIG 141\nPermis B',
+  education: 'CAP Réalisations industrielles en chaudronnerie ou soudage',
+  skills: 'Inox, acier et aluminium\nLecture de plans isométriques',
+};
+
+/** What the agency decided on each application, oldest first, one decision every two days. */
+const OUTCOMES: ApplicationDecision[][] = [
+  ['viewed', 'rejected'],
+  ['viewed', 'interview'],
+  ['viewed'],
+  [],
+];
+
+export const APPLICATION_REASONS: Partial<Record<ApplicationDecision, string>> = {
+  interview: 'Votre profil nous intéresse. Appelez l’agence pour convenir d’un rendez-vous.',
+  rejected: 'Le poste a été pourvu. Nous gardons votre CV pour les prochaines missions.',
+};
+
+/** A welder who has been looking for work for three weeks. */
+export function candidateStory(story: Story, camille: Person): void {
+  const { today, on } = story;
+  const ago = (days: number): Day => shiftDay(today, -days);
+
+  on(ago(20), '18:30', async () => {
+    if ((await camille.call(cvRoutes.list)).items.length > 0) return;
+    const draft = await camille.call(cvBuilderRoutes.draft);
+    await camille.call(cvBuilderRoutes.build, { body: { ...draft, ...CV } });
+  });
+
+  on(ago(20), '18:45', async () => {
+    if ((await camille.call(alertRoutes.list)).items.length > 0) return;
+    const criteria = { keywords: 'soudeur', city: SHOWCASE.cityCode };
+    await camille.call(alertRoutes.create, {
+      body: { name: 'Soudure autour de Lyon', frequency: 'instant', ...criteria },
+    });
+  });
+
+  sendDocument(story, camille, ago(20), { type: 'identity', expiresOn: shiftDay(today, 2100) });
+  sendDocument(story, camille, ago(20), { type: 'medicalCheck', expiresOn: ago(6) });
+  sendDocument(story, camille, ago(19), {
+    type: 'certificate',
+    label: 'Soudage TIG 141',
+    expiresOn: shiftDay(today, 410),
+  });
+  sendDocument(story, camille, ago(3), {
+    type: 'address',
+    rejectedFor: 'Le justificatif date de plus de trois mois.',
+  });
+  sendDocument(story, camille, ago(1), { type: 'bank' });
+
+  const now = instantAt(DEFAULT_TIME_ZONE, today);
+  const offers = [...generateOffers({ count: SHOWCASE.count, now })]
+    .filter(({ contractType }) => ['INTERIM', 'CDD', 'CDI'].includes(contractType))
+    .filter(({ publishedAt }) => agencyDay(publishedAt) < ago(2))
+    .sort((a, b) => a.publishedAt.localeCompare(b.publishedAt));
+  for (const [index, decisions] of OUTCOMES.entries()) {
+    apply(story, camille, ago(13 - 4 * index), offers[index]!, decisions);
+  }
+  for (const params of offers.slice(-3)) {
+    on(ago(2), '12:40', () => camille.call(savedOfferRoutes.save, { params }));
+  }
+}
+
+function apply(
+  { agency, on }: Story,
+  camille: Person,
+  day: Day,
+  { id: offerId }: Offer,
+  decisions: ApplicationDecision[],
+): void {
+  let application: Application;
+  on(day, '20:15', async () => {
+    const [sent] = (await camille.call(applicationRoutes.list, { query: { offerId } })).items;
+    const [cv] = (await camille.call(cvRoutes.list)).items;
+    const message = 'Bonjour, je suis disponible tout de suite et véhiculée.';
+    const body = { offerId, cvId: cv!.id, message, consent: true };
+    application = sent ?? (await camille.call(applicationRoutes.create, { body }));
+  });
+
+  for (const [index, status] of decisions.entries()) {
+    on(shiftDay(day, 2 * (index + 1)), '10:35', async () => {
+      if (!canMove(application.status, status)) return;
+      const body = { status, reason: APPLICATION_REASONS[status] };
+      await agency.call(agencyApplicationRoutes.decide, { params: application, body });
+    });
+  }
+}

@@ -1,0 +1,48 @@
+import { fullName } from '@shared/accounts/profile';
+import { slotName, type DocumentType } from '@shared/documents/document';
+import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import { isSameSlot } from '@shared/documents/rules';
+import { fileRoutes } from '@shared/files/routes';
+import { shiftDay, type Day } from '@shared/time';
+import { paper } from '../papers';
+import type { Person, Story } from './story';
+
+interface Sent {
+  type: DocumentType;
+  label?: string;
+  expiresOn?: Day;
+  rejectedFor?: string;
+}
+
+/** The agency checks a document on the morning after it is sent. */
+export function sendDocument(
+  { agency, on }: Story,
+  person: Person,
+  day: Day,
+  { type, label, expiresOn, rejectedFor }: Sent,
+): void {
+  const slot = { type, label: label ?? null };
+  let id: string | undefined;
+
+  on(day, '19:10', async () => {
+    const { items } = await person.call(documentRoutes.list);
+    id = items.find((held) => isSameSlot(held, slot))?.id;
+    if (id) return;
+    const { storageKey } = await person.call(fileRoutes.upload, {
+      query: { purpose: 'document' },
+      file: await paper(slotName(slot, 'fr'), day, [
+        { style: 'subtitle', text: fullName(person.profile) },
+      ]),
+    });
+    ({ id } = await person.call(documentRoutes.create, {
+      body: { ...slot, storageKey, expiresOn },
+    }));
+  });
+
+  on(shiftDay(day, 1), '09:20', () =>
+    agency.call(agencyDocumentRoutes.decide, {
+      params: { id: id! },
+      body: { status: rejectedFor ? 'rejected' : 'validated', reason: rejectedFor },
+    }),
+  );
+}

@@ -1,0 +1,118 @@
+import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
+import type { Assignment } from '@shared/assignments/assignment';
+import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
+import type { Contract } from '@shared/contracts/contract';
+import { contractRoutes } from '@shared/contracts/routes';
+import { formatFor } from '@shared/format';
+import type { Proposal } from '@shared/proposals/proposal';
+import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
+import { agencyStatementRoutes, statementRoutes } from '@shared/statements/routes';
+import type { Statement } from '@shared/statements/statement';
+import { daysFromTo, mondayOf, shiftDay } from '@shared/time';
+import { sendContract } from '../papers';
+import { wagesOf } from '../payroll';
+import { assignmentConfirming, proposalAt } from '../sites';
+import { workedIn, type Posting } from './career';
+import { askAdvance, askLeave } from './requests';
+import type { Employee, Story } from './story';
+
+/** One assignment, from its proposal to its allowance, as far as it has got by today. */
+export function postingStory(story: Story, karim: Employee, posting: Posting): void {
+  const { rank, from, sickLeave } = posting;
+  hire(story, karim, posting);
+  stateWeeks(story, karim, posting);
+  offerAllowance(story, karim, posting);
+  askAdvance(story, karim, shiftDay(from, 15), { amountCents: 150_00 + 50_00 * (rank % 3) });
+  if (rank === 2) {
+    const refusedFor = 'Aucun relevé n’est encore signé pour cette mission.';
+    askAdvance(story, karim, shiftDay(from, 1), { amountCents: 300_00, refusedFor });
+  }
+  if (sickLeave) askLeave(story, karim, sickLeave.from, { type: 'sick', ...sickLeave });
+}
+
+function assignmentRefOf({ from }: Posting): string {
+  return `M-${from}`;
+}
+
+function hire({ agency, today, on }: Story, karim: Employee, posting: Posting): void {
+  const { site, from, hourlyRateCents } = posting;
+  const { workerRef } = karim.record;
+  const isNext = from > today;
+  const proposedOn = isNext ? shiftDay(today, -3) : shiftDay(from, -6);
+  const contractedOn = shiftDay(proposedOn, 2);
+  let proposal: Proposal;
+  let assignment: Assignment;
+  let contract: Contract;
+
+  on(proposedOn, '10:10', async () => {
+    proposal = await agency.call(agencyProposalRoutes.put, {
+      params: { workerRef, ref: `P-${from}` },
+      body: { ...proposalAt(site, posting, shiftDay(proposedOn, 1)), hourlyRateCents },
+    });
+  });
+  on(proposedOn, '14:25', async () => {
+    if (proposal.status !== 'pending') return;
+    await karim.call(proposalRoutes.accept, { params: proposal, body: {} });
+  });
+  on(contractedOn, '11:30', async () => {
+    assignment = await agency.call(agencyAssignmentRoutes.put, {
+      params: { workerRef, ref: assignmentRefOf(posting) },
+      body: assignmentConfirming(proposal),
+    });
+    karim.books.assignments.push(assignment);
+    contract = await sendContract(agency, karim.record, assignment, { ref: `C-${from}` });
+  });
+  on(contractedOn, '17:50', async () => {
+    for (const { label } of assignment.checklist.slice(0, isNext ? 1 : undefined)) {
+      await karim.call(assignmentRoutes.tick, { params: assignment, body: { label, done: true } });
+    }
+    if (isNext || contract.status !== 'toSign') return;
+    await karim.call(contractRoutes.open, { params: contract });
+    await karim.call(contractRoutes.requestCode, { params: contract });
+    const body = { code: await karim.nextCode() };
+    await karim.call(contractRoutes.sign, { params: contract, body });
+  });
+}
+
+/** Every week before this one has its statement, and all but the last are signed. */
+function stateWeeks({ agency, today, on }: Story, karim: Employee, posting: Posting): void {
+  const lastWeek = shiftDay(mondayOf(today), -7);
+  const mondays = new Set(daysFromTo(posting.from, posting.to).map(mondayOf));
+  for (const weekStart of [...mondays].filter((monday) => monday <= lastWeek)) {
+    let statement: Statement;
+    on(shiftDay(weekStart, 4), '17:00', async () => {
+      const ref = formatFor('fr').pattern(weekStart, "'R'-RRRR-'S'II");
+      const days = workedIn(posting, weekStart, today);
+      statement = await agency.call(agencyStatementRoutes.put, {
+        params: { workerRef: karim.record.workerRef, ref },
+        body: { assignmentRef: assignmentRefOf(posting), weekStart, days },
+      });
+      karim.books.statements.push(statement);
+    });
+    on(shiftDay(weekStart, 5), '10:40', async () => {
+      if (weekStart === lastWeek) return;
+      const body = { version: statement.version };
+      await karim.call(statementRoutes.sign, { params: statement, body });
+    });
+  }
+}
+
+/** The latest one is left for the developer to place. */
+function offerAllowance({ agency, on }: Story, karim: Employee, posting: Posting): void {
+  const { rank, to } = posting;
+  const { books, record } = karim;
+  const assignmentRef = assignmentRefOf(posting);
+  on(to, '17:30', async () => {
+    const assignment = books.assignments.find(({ ref }) => ref === assignmentRef)!;
+    const offered = await agency.call(agencyAllowanceRoutes.put, {
+      params: { workerRef: record.workerRef, ref: `IFM-${assignmentRef}` },
+      body: { assignmentRef, amountCents: wagesOf(books, assignment).ifmCents },
+    });
+    const body = { choice: rank % 2 === 0 ? 'savings' : 'payout' } as const;
+    books.allowances.push(
+      rank > 1 && offered.choice === 'pending'
+        ? await karim.call(allowanceRoutes.choose, { params: offered, body })
+        : offered,
+    );
+  });
+}

@@ -1,0 +1,60 @@
+import type { Advance } from '@shared/advances/advance';
+import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
+import { agencyDay } from '@shared/documents/rules';
+import { fileRoutes } from '@shared/files/routes';
+import type { LeaveRequest, LeaveType } from '@shared/leave/leave';
+import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { shiftDay, type Day, type DayRange } from '@shared/time';
+import { everyItem } from '../../client';
+import { paper } from '../papers';
+import type { Employee, Story } from './story';
+
+/** The agency pays it on the next day, unless it has a reason not to. */
+export function askAdvance(
+  { agency, on }: Story,
+  worker: Employee,
+  day: Day,
+  { amountCents, refusedFor }: { amountCents: number; refusedFor?: string },
+): void {
+  let advance: Advance;
+  on(day, '15:05', async () => {
+    const held = await everyItem(worker, advanceRoutes.list);
+    advance =
+      held.find(({ createdAt }) => agencyDay(createdAt) === day) ??
+      (await worker.call(advanceRoutes.request, { body: { amountCents } }));
+  });
+  on(shiftDay(day, 1), '11:00', async () => {
+    const body = { status: refusedFor ? 'refused' : 'paid', reason: refusedFor } as const;
+    worker.books.advances.push(
+      await agency.call(agencyAdvanceRoutes.decide, { params: advance, body }),
+    );
+  });
+}
+
+/** The agency approves it on the next day. */
+export function askLeave(
+  { agency, on }: Story,
+  worker: Employee,
+  day: Day,
+  wanted: DayRange & { type: LeaveType },
+): void {
+  async function sickNote(): Promise<string> {
+    const file = await paper('Avis d’arrêt de travail', day, [
+      { style: 'subtitle', text: 'Volet 3, à adresser à l’employeur' },
+    ]);
+    return (await worker.call(fileRoutes.upload, { query: { purpose: 'leave' }, file })).storageKey;
+  }
+
+  let leave: LeaveRequest;
+  on(day, '16:20', async () => {
+    const held = await everyItem(worker, leaveRoutes.list);
+    leave =
+      held.find(({ from }) => from === wanted.from) ??
+      (await worker.call(leaveRoutes.request, {
+        body: { ...wanted, attachmentKey: wanted.type === 'sick' ? await sickNote() : null },
+      }));
+  });
+  on(shiftDay(day, 1), '09:45', () =>
+    agency.call(agencyLeaveRoutes.decide, { params: leave, body: { status: 'approved' } }),
+  );
+}
