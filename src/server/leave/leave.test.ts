@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { accountRoutes } from '@shared/accounts/routes';
 import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
 import type { LeaveDecision } from '@shared/leave/leave';
 import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
@@ -105,6 +106,22 @@ test('sick leave needs an upload of one’s own, which the agency reads and the 
   expect((await worker.fetch(fileRoutes.download, { params })).status).toBe(200);
   await server.agency.call(agencyWorkerRoutes.unlink, { params: worker });
   expect((await worker.fetch(fileRoutes.download, { params })).status).toBe(404);
+});
+
+test('a sick note outlives the account that sent it', async () => {
+  const worker = await server.signUpWorker();
+  const { storageKey: attachmentKey } = await uploadFile(worker, 'leave');
+  const { id } = await request(worker, '2027-05-01', '2027-05-05', { type: 'sick', attachmentKey });
+  await worker.call(accountRoutes.remove);
+  await server.settle();
+
+  const next = await server.signUp();
+  await server.agency.call(agencyWorkerRoutes.link, {
+    params: worker,
+    body: { profileId: next.profile.id, email: next.email },
+  });
+  const params = await next.call(leaveRoutes.attachment, { params: { id } });
+  expect((await next.fetch(fileRoutes.download, { params })).status).toBe(200);
 });
 
 test.each(['Indian/Reunion', 'America/Guadeloupe', 'Europe/Paris'])(
