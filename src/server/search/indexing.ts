@@ -35,6 +35,11 @@ export async function unindexOffers(db: Database, ids: string[]): Promise<void> 
   await db.$client.query('delete from search_entries where offer_id = any($1)', [ids]);
 }
 
+/** Brings search to its full speed after many writes, sooner than autovacuum. In no transaction. */
+export async function tidyIndex(db: Database): Promise<void> {
+  await db.$client.query('vacuum (skip_locked, truncate off) search_entries, search_words');
+}
+
 function entryOf(offer: Offer, lexicon: Lexicon): object {
   const title = lexicon.read(offer.title, TITLE_USES);
   const rest = lexicon.read([offer.company, offer.city, offer.description].join('\n'), 1);

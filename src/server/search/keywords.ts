@@ -1,7 +1,7 @@
 import { abbreviate, longFormOf } from './abbreviations';
 import { stemOf, wordsOf } from './french';
 
-/** Words past these are ignored. The longest official job title has about as many. */
+/** Words past these are ignored, which bounds what one search can cost. */
 const MAX_KEYWORDS = 12;
 
 export interface Keyword {
@@ -17,4 +17,9 @@ export function keywordsOf(q: string): Keyword[] {
     const isWhole = word.length < shortest || longFormOf(word) || /\d/.test(word);
     return { word: isWhole ? null : word, stem: stemOf(word) };
   });
+}
+
+/** The arguments of the SQL function `search_query`. */
+export function listsOf(keywords: Keyword[]): { words: (string | null)[]; stems: string[] } {
+  return { words: keywords.map(({ word }) => word), stems: keywords.map(({ stem }) => stem) };
 }

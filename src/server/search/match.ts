@@ -73,7 +73,7 @@ async function matchKeywords(
   const nameOf = ({ word, stem }: Keyword): string => `${stem} ${word ?? ''}`;
   const distinct = new Map(keywords.map((keyword) => [nameOf(keyword), keyword]));
   const { rows } = await db.$client.query<Keyword & { meant: string[] }>(
-    `select word, stem, search_stems(word, stem, false) as meant
+    `select word, stem, search_stems(word, stem) as meant
      from json_to_recordset($1) keyword (word text, stem text)`,
     [JSON.stringify([...distinct.values()])],
   );

@@ -26,13 +26,20 @@ const GAP = '(x - :x) * (x - :x) + (y - :y) * (y - :y) + (z - :z) * (z - :z)';
 export const BEST_FIRST = 'order by rank desc, published_at desc, offer_id desc';
 const ONE_PAGE = `limit ${SEARCH_PAGE_SIZE + 1}`;
 
-const ASKED = 'asked as materialized (select * from search_query(:words, :stems, false))';
+const ASKED = 'asked as materialized (select * from search_query(:words, :stems))';
 const ANYWHERE = 'keys @@ (select anywhere from asked)';
 const IN_TITLE = 'keys @@ (select in_title from asked)';
+
+/** Higher comes first. */
+const RANKS: Record<Sort, string> = { relevance: `(${IN_TITLE})::int`, newest: '0', distance: `-(${GAP})` };
 
 /** Keeps a value from the planner, which would otherwise plan anew whenever it looks selective. */
 function hidden(value: string, type: string): string {
   return `(select ${value}::${type})`;
+}
+
+function holds(keys: string): string {
+  return `keys @@ ${hidden(keys, 'tsquery')}`;
 }
 
 function publishedIn(from: string, until: string): string {
@@ -41,53 +48,59 @@ function publishedIn(from: string, until: string): string {
 
 const IS_TODAY = publishedIn(':todayFrom', ':todayUntil');
 
-function matches({ hasPlace, hasFilters }: Shape, conditions: string[], rank = '0'): string {
+/** The rows of `source` that pass every test but the keywords. */
+function matches({ hasPlace, hasFilters }: Shape, source: string, rank = '0'): string {
   const tests = [
-    ...conditions,
     ...(hasFilters ? ['traits & :unwanted = 0', publishedIn(':from', ':until')] : []),
     ...(hasPlace ? [`${GAP} <= :reach`] : []),
     'expires_at > :now',
   ];
   return `
     select ${rank} as rank, published_at, offer_id, ${hasPlace ? GAP : 'null::float8'} as gap
-    from search_entries where ${tests.join(' and ')}`;
+    from ${source} entry where ${tests.join(' and ')}`;
 }
 
-function best({ hasCursor }: Shape, rows: string): string {
-  const after = 'where (rank, published_at, offer_id) < (:rank::float8, :publishedAt, :offerId)';
+/** `offset 0` leaves the planner no index to choose but that of the keys. */
+function entriesWhere(...keyTests: string[]): string {
+  return `(select * from search_entries where ${keyTests.join(' and ')} offset 0)`;
+}
+
+function best({ hasCursor, sort }: Shape, rows: string): string {
+  const after =
+    sort === 'newest'
+      ? 'where (published_at, offer_id) < (:publishedAt, :offerId)'
+      : 'where (rank, published_at, offer_id) < (:rank::float8, :publishedAt, :offerId)';
   return `(select * from (${rows}) found ${hasCursor ? after : ''} ${BEST_FIRST} ${ONE_PAGE})`;
 }
 
 /** Walks the index of dates. */
 function latest(shape: Shape): Plan {
+  const all = matches(shape, 'search_entries');
   return {
     shared: [],
-    all: `${matches(shape, [])} order by published_at desc`,
-    today: matches(shape, [IS_TODAY]),
-    page: best(shape, matches(shape, [])),
+    all: `${all} order by published_at desc`,
+    today: `${all} and ${IS_TODAY}`,
+    page: best(shape, all),
   };
 }
 
 /** Walks the index of places, in which each cell is in order of date. */
 function byPlace(shape: Shape): Plan {
-  const rank = shape.sort === 'distance' ? `-(${GAP})` : '0';
-  const inCell = (...conditions: string[]): string =>
-    matches(shape, ['cell = near', ...conditions], rank);
-  // `offset 0` stops the planner from turning the loop into a join that reads other cells too.
+  const inCell = `${matches(shape, 'search_entries', RANKS[shape.sort])} and cell = near`;
+  // `offset 0` keeps this a loop, where the planner might prefer a join that reads every cell.
   const eachCell = (rows: string): string =>
     `select found.* from unnest(${hidden(':cells', 'int[]')}) near, lateral (${rows} offset 0) found`;
   return {
     shared: [],
-    all: eachCell(inCell()),
-    today: eachCell(inCell(IS_TODAY)),
-    page: best(shape, eachCell(best(shape, inCell()))),
+    all: eachCell(inCell),
+    today: eachCell(`${inCell} and ${IS_TODAY}`),
+    page: best(shape, eachCell(best(shape, inCell))),
   };
 }
 
 /** Few offers have both the keywords and the place, so each is read once, for all three parts. */
 function byKeywordsAndPlace(shape: Shape): Plan {
-  const rank = { relevance: `(${IN_TITLE})::int`, newest: '0', distance: `-(${GAP})` }[shape.sort];
-  const nearby = matches(shape, [ANYWHERE, `keys @@ ${hidden(':cellKeys', 'tsquery')}`], rank);
+  const nearby = matches(shape, entriesWhere(ANYWHERE, holds(':cellKeys')), RANKS[shape.sort]);
   return {
     shared: [ASKED, `nearby as materialized (${nearby})`],
     all: 'select from nearby',
@@ -98,20 +111,19 @@ function byKeywordsAndPlace(shape: Shape): Plan {
 
 /** Fills the page from slices, best first. A slice is read only if those before it fall short. */
 function byKeywords(shape: Shape): Plan {
-  const isRecent = `keys @@ ${hidden(':recentKeys', 'tsquery')}`;
-  const byAge = (keywords: string, rank: string): string[] => [
-    matches(shape, [keywords, isRecent], rank),
-    matches(shape, [keywords, `not ${isRecent}`], rank),
-  ];
+  const recentThenOlder = (keywords: string, rank: string): string[] =>
+    [holds(':recentKeys'), `not ${holds(':recentKeys')}`].map((age) =>
+      best(shape, matches(shape, entriesWhere(keywords, age), rank)),
+    );
   const slices =
     shape.sort === 'relevance'
-      ? [...byAge(IN_TITLE, '1'), ...byAge(`${ANYWHERE} and not ${IN_TITLE}`, '0')]
-      : byAge(ANYWHERE, '0');
+      ? [...recentThenOlder(IN_TITLE, '1'), ...recentThenOlder(`${ANYWHERE} and not ${IN_TITLE}`, '0')]
+      : recentThenOlder(ANYWHERE, '0');
   return {
     shared: [ASKED],
-    all: matches(shape, [ANYWHERE]),
-    today: matches(shape, [ANYWHERE, `keys @@ ${hidden(':todayKeys', 'tsquery')}`, IS_TODAY]),
-    page: `${slices.map((slice) => best(shape, slice)).join(' union all ')} ${ONE_PAGE}`,
+    all: matches(shape, entriesWhere(ANYWHERE)),
+    today: `${matches(shape, entriesWhere(ANYWHERE, holds(':todayKeys')))} and ${IS_TODAY}`,
+    page: `${slices.join(' union all ')} ${ONE_PAGE}`,
   };
 }
 

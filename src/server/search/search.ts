@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { decodeCursor, encodeCursor } from '../db/page';
 import { only } from '../db/rows';
 import { cellKey } from './keys';
-import { keywordsOf } from './keywords';
+import { keywordsOf, listsOf } from './keywords';
 import { cellsAround, gapAt, pointAt } from './sphere';
 import { statementFor, type Answer, type Values } from './statement';
 import { todayIn, type Today } from './today';
@@ -45,8 +45,7 @@ export async function searchOffers(
 
 function keywordValues({ q = '' }: SearchQuery): Values | null {
   const keywords = keywordsOf(q);
-  if (keywords.length === 0) return null;
-  return { words: keywords.map(({ word }) => word), stems: keywords.map(({ stem }) => stem) };
+  return keywords.length > 0 ? listsOf(keywords) : null;
 }
 
 function centreOf({ city, lat, lng }: SearchQuery): Position | null {

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { GENDER_NOTICE, stemOf, wordsOf } from './french';
-import { keywordsOf } from './keywords';
+import { titleKey } from './keys';
+import { keywordsOf, listsOf } from './keywords';
 
 const SUGGESTIONS = 8;
 /** How many offers are read to tell which titles are common. */
@@ -8,24 +9,27 @@ const SAMPLE = 100;
 
 /** The commonest titles, among open offers, that hold what has been typed so far. */
 export async function suggestTitles({ db, now }: Context, q: string): Promise<string[]> {
-  const keywords = keywordsOf(q);
-  const last = keywords.at(-1);
+  const typed = wordsOf(q);
+  const last = typed.pop();
   if (!last) return [];
-  // A search takes "pl" whole, but here it may yet become plombier.
-  const typing = wordsOf(q).at(-1)!;
-  if (stemOf(typing) === last.stem) last.word = typing;
+  const whole = listsOf(keywordsOf(q));
+  const before = listsOf(keywordsOf(typed.join(' ')));
 
+  // The last word may also be the start of any other: a search takes "pl" whole, not for plombier.
   const { rows } = await db.$client.query<{ title: string }>({
     name: 'suggest titles',
     text: `
       select (select title from offers where id = offer_id) as title
       from (
         select offer_id from search_entries
-        where keys @@ (select in_title from search_query($1, $2, true)) and expires_at > $3
+        where expires_at > $1 and keys @@ (
+          select whole.in_title || coalesce(before.in_title && $2, $2)
+          from search_query($3, $4) whole, search_query($5, $6) before
+        )
         limit ${SAMPLE}
       ) sample
       group by 1 order by count(*) desc, 1 limit ${2 * SUGGESTIONS}`,
-    values: [keywords.map(({ word }) => word), keywords.map(({ stem }) => stem), now],
+    values: [now, `${titleKey(last)}:*`, whole.words, whole.stems, before.words, before.stems],
   });
 
   const byMeaning = new Map<string, string>();

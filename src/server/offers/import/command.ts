@@ -6,6 +6,7 @@ import {
   printReport,
   type ImportFlags,
 } from '../../imports/command';
+import { tidyIndex } from '../../search/indexing';
 import { importOffers, MAX_WITHDRAWN_PERCENT, withdrawAbsent } from './importOffers';
 
 interface Flags extends ImportFlags {
@@ -33,6 +34,7 @@ export function addOfferCommands(program: Command, run: RunCommand): void {
         } finally {
           printReport(imported.report, flags);
         }
+        await tidyIndex(ctx.db);
       }),
     );
 }
