@@ -26,7 +26,7 @@ const RESPELLINGS: Rewrite[] = [
   // Inclusive endings: vendeur(se), then vendeur·se, conducteur/trice and employé.e.s.
   [new RegExp(`\\(-?(?:${FEMININE}|elle|re|s)\\)`, 'g'), ''],
   [new RegExp(`(?<=[a-z]{3}|[·.]e)[·•⋅./-](?:${FEMININE}|s)(?![a-z\\d'’])`, 'g'), ''],
-  [/\b(?:[cdjlmnst]|[a-z]*qu)['’`]/g, ' '],
+  [/\b(?:[cdjlmnst]|[a-z]*qu)['’‘ʼ`]/g, ' '],
 ];
 
 function rewrite(text: string, rules: Rewrite[]): string {

@@ -2,6 +2,7 @@ import { searchRoutes } from '@shared/search/routes';
 import type { Domain } from '../domain';
 import { Content, JSON_TYPE, serve } from '../http/endpoint';
 import { sweepJob } from '../jobs/sweep';
+import { reindex } from './reindex';
 import { searchOffers } from './search';
 import { searchEntries } from './tables';
 import { suggestTitles } from './titles';
@@ -18,4 +19,10 @@ export const searchDomain: Domain = {
     })),
   ],
   jobs: [sweepJob(searchEntries)],
+  commands(program, run) {
+    program
+      .command('reindex')
+      .description('Index the open offers again, after a release that changes what search matches')
+      .action(() => run(async (ctx) => console.log(`${await reindex(ctx)} offers indexed`)));
+  },
 };

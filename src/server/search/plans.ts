@@ -31,7 +31,11 @@ const ANYWHERE = 'keys @@ (select anywhere from asked)';
 const IN_TITLE = 'keys @@ (select in_title from asked)';
 
 /** Higher comes first. */
-const RANKS: Record<Sort, string> = { relevance: `(${IN_TITLE})::int`, newest: '0', distance: `-(${GAP})` };
+const RANKS: Record<Sort, string> = {
+  relevance: `(${IN_TITLE})::int`,
+  newest: '0',
+  distance: `-(${GAP})`,
+};
 
 /** Keeps a value from the planner, which would otherwise plan anew whenever it looks selective. */
 function hidden(value: string, type: string): string {
@@ -117,7 +121,10 @@ function byKeywords(shape: Shape): Plan {
     );
   const slices =
     shape.sort === 'relevance'
-      ? [...recentThenOlder(IN_TITLE, '1'), ...recentThenOlder(`${ANYWHERE} and not ${IN_TITLE}`, '0')]
+      ? [
+          ...recentThenOlder(IN_TITLE, '1'),
+          ...recentThenOlder(`${ANYWHERE} and not ${IN_TITLE}`, '0'),
+        ]
       : recentThenOlder(ANYWHERE, '0');
   return {
     shared: [ASKED],

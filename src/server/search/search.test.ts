@@ -11,7 +11,9 @@ import { serverForSuite } from '../../../test/support/suite';
 import { cityByCode } from '../cities/communes';
 import { encodeCursor } from '../db/page';
 import { withdrawOffers, writeOffers } from '../offers/writes';
+import { reindex } from './reindex';
 import { cellAt, cellsAround } from './sphere';
+import { searchEntries } from './tables';
 
 const server = await serverForSuite();
 
@@ -63,6 +65,14 @@ test('an offer is found as it now reads, from its publication to its withdrawal 
 
   server.clock.set(expiresAt);
   expect([await idsFor('bergère'), await suggested('berg')]).toEqual([[], []]);
+});
+
+test('reindexing brings back the open offers, and no withdrawn one', async () => {
+  const { id } = await publishOffer(server, { title: 'Tonnelier' });
+  await withdraw(await publishOffer(server, { title: 'Tonnelier' }));
+  await server.db.delete(searchEntries);
+  await reindex(server.ctx());
+  expect(await idsFor('tonnelier')).toEqual([id]);
 });
 
 test('today is the caller’s own, and changes at their midnight', async () => {

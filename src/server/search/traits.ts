@@ -3,7 +3,7 @@ import type { SearchQuery } from '@shared/search/routes';
 
 const TIMES = [...WORKING_TIMES, null];
 
-/** Each has one bit of a stored integer, so a change to these lists needs the offers indexed again. */
+/** Each has one bit of a stored integer, so a change to these lists needs `agency reindex`. */
 const TRAITS = [...CONTRACT_TYPES, ...TIMES, ...SECTORS];
 type Trait = (typeof TRAITS)[number];
 
