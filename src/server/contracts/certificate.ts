@@ -23,7 +23,7 @@ export const CERTIFICATE_WORDS = {
     signedAt: 'Signé avec ce code',
     hash: 'Empreinte de la signature',
     hashNote:
-      'C’est le SHA-256 de cinq lignes en UTF-8 : le SHA-256 du PDF, le matricule, le nom, l’e-mail et l’heure UTC de la signature.',
+      'C’est le SHA-256 de cinq lignes en UTF-8 : le SHA-256 du PDF, le matricule, le nom, l’e-mail et l’heure UTC de la signature.',
     scope: 'Portée',
     scopeNote:
       'Ce contrat a été signé dans Jalon par signature électronique simple, au moyen d’un code à usage unique. Il ne s’agit pas d’une signature avancée ou qualifiée. Le PDF du contrat n’a pas été modifié.',

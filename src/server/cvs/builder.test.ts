@@ -57,7 +57,7 @@ test('a character that cannot be printed, or a line too many, is refused at its 
   });
   await expect(
     user.call(cvBuilderRoutes.build, { body: { ...least, skills: 'TIG\n'.repeat(31) } }),
-  ).rejects.toMatchObject({ field: 'skills', message: '30 lines at most.' });
+  ).rejects.toMatchObject({ field: 'skills', code: 'cv_too_many_lines' });
   expect((await user.call(cvRoutes.list)).items).toEqual([]);
 });
 
