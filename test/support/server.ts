@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { createAgencyKey } from '@server/agency/keys';
 import { contextOf, type Adapters } from '@server/context';
 import type { Sms } from '@server/sms/sender';
-import { accountRoutes } from '@shared/accounts/routes';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
 import { createClient } from '../../dev/client';
 import { movableClock } from '../../dev/clock';
 import { jobsDone, startLocalServer } from '../../dev/server';
@@ -20,12 +17,11 @@ export async function startTestServer(standIns: Partial<Adapters> = {}) {
     sms,
     ...standIns,
   });
-  const people = peopleAt(url, site.inbox);
   const ctx = () => contextOf(services);
   const agency = createClient(url, await createAgencyKey(ctx(), 'tests'));
 
   return {
-    ...people,
+    ...peopleAt(url, site.inbox, agency),
     url,
     clock,
     texts,
@@ -35,20 +31,6 @@ export async function startTestServer(standIns: Partial<Adapters> = {}) {
     db: services.db,
     mails: site.inbox.mails,
     stranger: createClient(url),
-
-    async signUpWorker({ advanceCeilingCents = 30_000, ...details } = {}) {
-      const user = await people.signUp(details);
-      const workerRef = `W-${randomUUID().slice(0, 8)}`;
-      const { id: profileId, email, firstName, lastName } = user.profile;
-      const params = { workerRef };
-      await agency.call(agencyWorkerRoutes.put, {
-        params,
-        body: { firstName, lastName, advanceCeilingCents },
-      });
-      await agency.call(agencyWorkerRoutes.link, { params, body: { profileId, email } });
-      return { ...user, workerRef, profile: await user.call(accountRoutes.read) };
-    },
-
     settle: () => jobsDone(services),
 
     async stop() {

@@ -32,7 +32,7 @@ async function settleNextAlert(ctx: Context): Promise<boolean> {
     .innerJoin(alerts, eq(alerts.id, alertFinds.alertId))
     .innerJoin(profiles, eq(profiles.id, alerts.profileId))
     .where(lte(alertFinds.dueAt, now))
-    .orderBy(alertFinds.dueAt)
+    .orderBy(alertFinds.daily, alertFinds.dueAt)
     .limit(1)
     .for('no key update', { of: [alerts, profiles], skipLocked: true });
   if (!due) return false;
@@ -45,8 +45,9 @@ async function settleNextAlert(ctx: Context): Promise<boolean> {
   const foundAt = finds.map((find) => find.foundAt).sort()[0]!;
   // The alert may have been sent, or its owner may have moved, since these were found.
   const dueAt = sendingTime(alert, { timeZone, foundAt, now });
+  const daily = alert.frequency === 'daily';
   if (dueAt <= now) await announce(ctx, alert, offerIds);
-  else await db.insert(alertFinds).values({ alertId: alert.id, offerIds, foundAt, dueAt });
+  else await db.insert(alertFinds).values({ alertId: alert.id, offerIds, foundAt, dueAt, daily });
   return true;
 }
 

@@ -102,7 +102,8 @@ async function findNews(
     });
     if (offerIds.length === 0) return [];
     for (const id of offerIds) arrivals.get(id)!.foundBy.add(alert.number);
-    return { alertId: alert.id, offerIds, foundAt, dueAt: dueTimeOf(alert) };
+    const daily = alert.frequency === 'daily';
+    return { alertId: alert.id, offerIds, foundAt, dueAt: dueTimeOf(alert), daily };
   });
 }
 
@@ -120,9 +121,9 @@ function dueTimes(foundAt: Instant, now: Instant): (alert: ZonedAlert) => Instan
 
 async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
   await db.execute(sql`
-    insert into alert_finds (alert_id, offer_ids, found_at, due_at)
+    insert into alert_finds (alert_id, offer_ids, found_at, due_at, daily)
     select find.* from json_to_recordset(${JSON.stringify(finds)})
-      as find ("alertId" uuid, "offerIds" text[], "foundAt" timestamptz, "dueAt" timestamptz)
+      as find ("alertId" uuid, "offerIds" text[], "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
     where exists (select from alerts where id = find."alertId" for key share)`);
 }
 

@@ -3,7 +3,7 @@ import type { Notice } from '../notifications/notify';
 import type { AlertRow } from './tables';
 
 export function newOffersNotice(
-  { id, name }: AlertRow,
+  { id, name, frequency }: AlertRow,
   count: number,
   named: Pick<Offer, 'title' | 'city'>[],
 ): Notice {
@@ -13,6 +13,7 @@ export function newOffersNotice(
   return {
     topic: 'alerts',
     link: `alerts/${id}`,
+    priority: frequency === 'daily' ? 'lowest' : 'low',
     wording: (format) => ({
       fr: {
         title: `${format.number(count)} ${count > 1 ? 'nouvelles offres' : 'nouvelle offre'} pour «\u00a0${name}\u00a0»`,

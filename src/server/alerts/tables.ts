@@ -64,7 +64,9 @@ export const alertFinds = pgTable(
     foundAt: instant().notNull(),
     /** When to look at it next. */
     dueAt: instant().notNull(),
+    /** These all fall due at 08:00, so the others are looked at first. */
+    daily: boolean().notNull(),
   },
-  (table) => [index().on(table.alertId), index().on(table.dueAt)],
+  (table) => [index().on(table.alertId), index().on(table.daily, table.dueAt)],
 );
 export type FindRow = typeof alertFinds.$inferSelect;

@@ -12,6 +12,7 @@ const KEPT_MS = 7 * DAY_MS;
 
 export const mailJob: Job<{ mailId: string }> = {
   name: 'send-mail',
+  timeoutSeconds: 60,
   async run({ db, keyring, mail, now }, { mailId }) {
     const [waiting] = await db.select().from(outbox).where(eq(outbox.id, mailId));
     if (waiting && waiting.expiresAt >= now) {
@@ -21,18 +22,15 @@ export const mailJob: Job<{ mailId: string }> = {
   },
 };
 
-/** Sends once the transaction commits, unless it has expired by the time that it can be. */
-export async function queueMail(
-  ctx: Context,
-  mail: Mail,
-  expiresAt: Instant = shiftInstant(ctx.now, KEPT_MS),
-): Promise<void> {
+/** Sends once the transaction commits. Mail with a deadline goes first, and never after it. */
+export async function queueMail(ctx: Context, mail: Mail, deadline?: Instant): Promise<void> {
+  const expiresAt = deadline ?? shiftInstant(ctx.now, KEPT_MS);
   const sealed = ctx.keyring.seal(Buffer.from(JSON.stringify(mail)), LABEL);
   const queued = await ctx.db
     .insert(outbox)
     .values({ recipient: ctx.keyring.digest(LABEL, mail.to), sealed, expiresAt })
     .returning({ mailId: outbox.id });
-  await enqueue(ctx, mailJob, only(queued));
+  await enqueue(ctx, mailJob, only(queued), deadline ? 'urgent' : 'normal');
 }
 
 export async function cancelMailTo({ db, keyring }: Context, address: string): Promise<void> {

@@ -1,12 +1,22 @@
 import { and, desc, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
-import type { Instant } from '@shared/time';
+import { DAY_MS, shiftInstant, type Instant } from '@shared/time';
 import { readPage } from '../db/page';
 import type { AccountContext } from '../http/access';
+import type { Job } from '../jobs/job';
 import { signal } from '../live/signal';
 import { notifications, type NotificationRow } from './tables';
 
 const PAGE_SIZE = 20;
+const KEPT_MS = 365 * DAY_MS;
+
+export const sweepNotificationsJob: Job = {
+  name: 'sweep-notifications',
+  cron: '47 2 * * *',
+  async run({ db, now }) {
+    await db.delete(notifications).where(lte(notifications.createdAt, shiftInstant(now, -KEPT_MS)));
+  },
+};
 
 function isUnreadBy(profileId: string): SQL | undefined {
   return and(eq(notifications.profileId, profileId), isNull(notifications.readAt));

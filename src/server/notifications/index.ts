@@ -2,7 +2,13 @@ import { linkRoutes, notificationRoutes } from '@shared/notifications/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { mailNotificationJob, textNotificationJob } from './delivery';
-import { countUnread, exportNotifications, listNotifications, markRead } from './inbox';
+import {
+  countUnread,
+  exportNotifications,
+  listNotifications,
+  markRead,
+  sweepNotificationsJob,
+} from './inbox';
 import { askToUnsubscribe, openAppPage, unsubscribe } from './pages';
 import { readToggles, setToggles } from './toggles';
 
@@ -17,7 +23,7 @@ export const notificationsDomain: Domain = {
     serve(linkRoutes.askToUnsubscribe, (ctx, { params }) => askToUnsubscribe(ctx, params)),
     serve(linkRoutes.unsubscribe, (ctx, { params }) => unsubscribe(ctx, params)),
   ],
-  jobs: [mailNotificationJob, textNotificationJob],
+  jobs: [mailNotificationJob, textNotificationJob, sweepNotificationsJob],
   personalData: async (ctx) => ({
     notifications: await exportNotifications(ctx),
     notificationToggles: await readToggles(ctx, ctx.profile),

@@ -5,7 +5,7 @@ import type { Topic } from '@shared/notifications/topics';
 import { profiles } from '../accounts/tables';
 import type { Context } from '../context';
 import { only } from '../db/rows';
-import { enqueue } from '../jobs/job';
+import { enqueue, type Priority } from '../jobs/job';
 import { isAudience, signal, type Audience } from '../live/signal';
 import { mailNotificationJob, textNotificationJob } from './delivery';
 import { notifications } from './tables';
@@ -18,6 +18,8 @@ export interface Notice {
   wording(format: Format): Translated<Wording>;
   /** Urgent enough to go by SMS too. */
   sms?: true;
+  /** Lowered for what goes to thousands at once, so that other mail does not wait behind it. */
+  priority?: Priority;
 }
 
 /** Tells someone, if the transaction commits. A worker with no account yet is told nothing. */
@@ -40,7 +42,7 @@ export async function notify(ctx: Context, audience: Audience, notice: Notice): 
       .values({ profileId: profile.id, topic, link, wording, createdAt: ctx.now })
       .returning({ notificationId: notifications.id }),
   );
-  await enqueue(ctx, mailNotificationJob, delivery);
+  await enqueue(ctx, mailNotificationJob, delivery, notice.priority);
   if (notice.sms) await enqueue(ctx, textNotificationJob, delivery);
   await signal(ctx, audience);
 }

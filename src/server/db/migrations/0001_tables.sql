@@ -58,7 +58,8 @@ CREATE TABLE "alert_finds" (
 	"alert_id" uuid NOT NULL,
 	"offer_ids" text[] NOT NULL,
 	"found_at" timestamp(3) with time zone NOT NULL,
-	"due_at" timestamp(3) with time zone NOT NULL
+	"due_at" timestamp(3) with time zone NOT NULL,
+	"daily" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "alerts" (
@@ -538,7 +539,7 @@ CREATE INDEX "advances_updated_at_id_index" ON "advances" USING btree ("updated_
 CREATE UNIQUE INDEX "agency_keys_key_hash_index" ON "agency_keys" USING btree ("key_hash");--> statement-breakpoint
 CREATE INDEX "events_unplaced" ON "events" USING btree ("id") WHERE "events"."position" is null;--> statement-breakpoint
 CREATE INDEX "alert_finds_alert_id_index" ON "alert_finds" USING btree ("alert_id");--> statement-breakpoint
-CREATE INDEX "alert_finds_due_at_index" ON "alert_finds" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "alert_finds_daily_due_at_index" ON "alert_finds" USING btree ("daily","due_at");--> statement-breakpoint
 CREATE INDEX "alerts_profile_id_index" ON "alerts" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "allowances_worker_ref_ref_index" ON "allowances" USING btree ("worker_ref","ref");--> statement-breakpoint
 CREATE INDEX "allowances_updated_at_id_index" ON "allowances" USING btree ("updated_at","id");--> statement-breakpoint
