@@ -5,6 +5,7 @@ import { DEFAULT_TIME_ZONE, MINUTE_MS } from '@shared/time';
 import { redeemCode, sendCode } from '../codes/codes';
 import { only } from '../db/rows';
 import type { PublicContext } from '../http/access';
+import { networkOf } from '../limits/network';
 import { spend, type RateLimit } from '../limits/spend';
 import { profiles } from './tables';
 import { issueToken } from './tokens';
@@ -23,7 +24,7 @@ export async function requestSignInCode(
   ctx: PublicContext,
   { body: { email, language = ctx.language } }: ParsedInput<typeof accountRoutes.requestCode>,
 ): Promise<SentCode> {
-  await spend(ctx, CODES_PER_IP, ctx.ip);
+  await spend(ctx, CODES_PER_IP, networkOf(ctx.ip));
   const action = { fr: 'vous connecter à Jalon', en: 'sign in to Jalon' };
   return sendCode(ctx, { purpose: PURPOSE, email }, { language, action });
 }

@@ -2,11 +2,16 @@ import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { Access, Route } from '@shared/api/route';
+import { HOUR_MS } from '@shared/time';
 import type { Services } from '../context';
 import { writeOnce } from '../idempotency/writeOnce';
+import { spend, type RateLimit } from '../limits/spend';
 import { authorise, type ContextFor } from './access';
 import { Content, JSON_TYPE, type Endpoint } from './endpoint';
 import { describeRoute } from './openapi';
+
+/** Bounds every list that a user can grow. It spares deletions, so that signing out always works. */
+export const WRITES: RateLimit = { name: 'writes', max: 2000, windowMs: HOUR_MS };
 
 export function bindEndpoint(http: FastifyInstance, services: Services, endpoint: Endpoint): void {
   const { route } = endpoint;
@@ -32,6 +37,8 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
       const input = parseInput(route, request);
       if (route.method === 'GET') return send(reply, await answer(caller, input));
 
+      if ('profile' in caller && route.method !== 'DELETE')
+        await spend(caller, WRITES, caller.profile.id);
       const received = await endpoint.receive?.(request, input as never, caller as never);
       const write = {
         route,
