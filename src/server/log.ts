@@ -1,6 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type Logger } from 'pino';
 
+/** What the system, PostgreSQL and the mail server say of a failure, without quoting any value. */
+const TELLING_FIELDS = ['code', 'syscall', 'table', 'constraint', 'command', 'responseCode'];
+
 /** The driver's own error, without Drizzle's wrapper, whose message lists the query's values. */
 export function rootError(error: unknown): Error & { code?: string } {
   const inner = error instanceof DrizzleQueryError ? error.cause : error;
@@ -9,8 +12,13 @@ export function rootError(error: unknown): Error & { code?: string } {
 
 /** An error's message can quote an address or a row, so only its kind and its frames are logged. */
 function describeError(error: unknown): object {
-  const { name, code, stack } = rootError(error);
-  return { name, code, frames: stack?.split('\n').filter((line) => line.startsWith('    at ')) };
+  const root = rootError(error);
+  const lines = root.stack?.replace(root.message, '').split('\n');
+  return {
+    name: root.name,
+    ...Object.fromEntries(Object.entries(root).filter(([field]) => TELLING_FIELDS.includes(field))),
+    frames: lines?.filter((line) => line.startsWith('    at ')),
+  };
 }
 
 export function createLog(level: string): Logger {

@@ -4,14 +4,12 @@ import { enforce, Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { FilePurpose } from '@shared/files/file';
 import { checkFileSize, maxBytesFor, MEGABYTE } from '@shared/files/rules';
-import { MINUTE_MS } from '@shared/time';
 import { sha256 } from '../secrets/hash';
 import { inspect } from './inspect';
 import type { Upload } from './transfers';
 
 /** Many clients read no answer until they have sent everything, so this much is let run to waste. */
 const HANG_UP_BYTES = 64 * MEGABYTE;
-const SILENCE_MS = MINUTE_MS;
 
 export type ReceivedUpload = Upload & { digest: string };
 
@@ -36,7 +34,6 @@ async function readForm(
     arrived += chunk.length;
     if (arrived > HANG_UP_BYTES) socket.destroy();
   });
-  socket.setTimeout(SILENCE_MS);
 
   try {
     const limits = { fileSize: maxBytes + 1, files: 1, fields: 10, fieldSize: 1000 };
@@ -54,7 +51,6 @@ async function readForm(
   } catch (error) {
     throw error instanceof Refusal ? error : commonRefusals.bad_request().at('file');
   } finally {
-    socket.setTimeout(0);
     raw.unpipe().resume();
   }
 }

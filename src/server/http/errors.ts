@@ -13,7 +13,10 @@ const OWNER_KEY = /_profile_id_profiles_id_fk$/;
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
   if (refusal.status >= 500) {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
+    request.log.error(
+      { err: error, method: request.method, route: request.routeOptions.url },
+      'a request failed',
+    );
   }
   if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
   void reply

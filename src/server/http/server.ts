@@ -3,11 +3,14 @@ import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { commonRefusals } from '@shared/api/refusals';
+import { MINUTE_MS } from '@shared/time';
 import type { Services } from '../context';
+import { drainOnClose } from './drain';
 import { answerError } from './errors';
 import { serveOpenApi } from './openapi';
 
 const MAX_JSON_BYTES = 256 * 1024;
+const SILENCE_MS = MINUTE_MS;
 const FORM_TYPE = 'application/x-www-form-urlencoded';
 
 const SAFE_HEADERS = {
@@ -26,6 +29,7 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: (_address, hop) => hop < settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BYTES,
+    connectionTimeout: SILENCE_MS,
     exposeHeadRoutes: false,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: answerError,
@@ -50,6 +54,8 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
     log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
     done();
   });
+
+  drainOnClose(http);
 
   await http.register(multipart);
   await http.register(compress, {
