@@ -7,6 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { CONTRACT_TYPES, offerSchema, SECTORS } from '@shared/offers/offer';
 import { searchRoutes } from '@shared/search/routes';
 import { offersDesk } from '../../../../dev/agency/offers';
+import { publishCatalogue } from '../../../../dev/agency/demo/catalogue';
 import { generateOffers } from '../../../../dev/offers/generate';
 import { withFile } from '../../../../test/support/imports';
 import { publishOffer } from '../../../../test/support/offers';
@@ -247,7 +248,7 @@ test('the command ends with its report in JSON', async () => {
 }, 60_000);
 
 test('the demo offers all import, with some from today and welders around Lyon', async () => {
-  await offersDesk.seed(server);
+  await publishCatalogue(server);
   const demo = await server.db.select().from(offers).where(eq(offers.source, 'demo'));
   expect(demo).toHaveLength(5000);
   expect(new Set(demo.map(({ contractType }) => contractType))).toEqual(new Set(CONTRACT_TYPES));
