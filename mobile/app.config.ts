@@ -1,58 +1,107 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 import { version } from './package.json';
 
 const ACCENT = '#0a6b62';
-const appId = process.env.APP_ID ?? 'fr.jalon.app';
-const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
-const config: ExpoConfig = {
-  name: 'Jalon',
-  slug: 'jalon',
-  version,
-  scheme: process.env.APP_SCHEME ?? 'jalon',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, appStoreUrl: process.env.APP_STORE_URL },
-  android: {
-    package: appId,
-    adaptiveIcon: {
-      backgroundColor: ACCENT,
-      foregroundImage: './assets/mark.png',
-      monochromeImage: './assets/mark.png',
-    },
+const settingsSchema = z.object({
+  API_URL: z
+    .url({ protocol: /^https$/, error: 'The server’s https address is needed.' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  APP_ID: z.string().min(1).default('fr.jalon.app'),
+  APP_SCHEME: z.string().min(1).default('jalon'),
+  APP_STORE_URL: z.url().optional(),
+  BUILD_NUMBER: z.coerce.number().int().positive().default(1),
+  GOOGLE_MAPS_IOS_KEY: z.string().optional(),
+  GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
+});
+
+/** iOS shows these when it asks. Android words its own questions. */
+const REASONS = {
+  fr: {
+    NSCameraUsageDescription: 'Jalon utilise l’appareil photo pour vos documents et votre CV.',
+    NSFaceIDUsageDescription: 'Jalon utilise Face ID pour protéger vos bulletins de paie.',
+    NSLocationWhenInUseUsageDescription:
+      'Jalon utilise votre position pour trouver les offres autour de vous.',
   },
-  plugins: [
-    [
-      'expo-splash-screen',
-      { image: './assets/mark.png', imageWidth: 240, backgroundColor: ACCENT },
-    ],
-    [
-      'expo-camera',
-      {
-        cameraPermission: 'Jalon utilise l’appareil photo pour vos documents et votre CV.',
-        microphonePermission: false,
-        recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
-      },
-    ],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: 'Jalon utilise votre position pour les offres autour de vous.',
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
-    ],
-    ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
-  ],
-  extra: {
-    apiUrl: process.env.API_URL,
-    hasMapKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+  en: {
+    NSCameraUsageDescription: 'Jalon uses the camera to photograph your documents and your CV.',
+    NSFaceIDUsageDescription: 'Jalon uses Face ID to protect your payslips.',
+    NSLocationWhenInUseUsageDescription: 'Jalon uses your location to find offers near you.',
   },
 };
 
-export default config;
+export default function appConfig(): ExpoConfig {
+  const { data: settings, error } = settingsSchema.safeParse(process.env);
+  if (error) throw new Error(z.prettifyError(error));
+  const iosGoogleMapsApiKey = settings.GOOGLE_MAPS_IOS_KEY;
+  const androidGoogleMapsApiKey = settings.GOOGLE_MAPS_ANDROID_KEY;
+
+  return {
+    name: 'Jalon',
+    slug: 'jalon',
+    version,
+    scheme: settings.APP_SCHEME,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    locales: { fr: { ios: REASONS.fr }, en: { ios: REASONS.en } },
+    ios: {
+      bundleIdentifier: settings.APP_ID,
+      buildNumber: String(settings.BUILD_NUMBER),
+      appStoreUrl: settings.APP_STORE_URL,
+      infoPlist: {
+        ...REASONS.fr,
+        CFBundleDevelopmentRegion: 'fr',
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+        // `modules/no-backup` does the same for the files that wait to be uploaded.
+        RCTAsyncStorageExcludeFromBackup: true,
+      },
+    },
+    android: {
+      package: settings.APP_ID,
+      versionCode: settings.BUILD_NUMBER,
+      allowBackup: false,
+      // Expo's template and libraries ask for these, for features that Jalon does not use.
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+      adaptiveIcon: {
+        backgroundColor: ACCENT,
+        foregroundImage: './assets/mark.png',
+        monochromeImage: './assets/mark.png',
+      },
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: './assets/mark.png', imageWidth: 240, backgroundColor: ACCENT },
+      ],
+      [
+        'expo-camera',
+        { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+      ],
+      [
+        'expo-location',
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      // From Android 12, a transfer to a new phone ignores `allowBackup`, but not this plugin's rules.
+      'expo-secure-store',
+      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+      ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    ],
+    extra: {
+      apiUrl: settings.API_URL,
+      hasMapKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+    },
+  };
+}
