@@ -6,13 +6,8 @@ import { ZipFile } from 'yazl';
 import { Refusal } from '@shared/api/refusal';
 import { MIMES } from '@shared/files/file';
 import { blankImage, makeJpeg, makePdf } from '../../../test/support/files';
+import { HEIC } from '../../../test/support/heic';
 import { inspect } from './inspect';
-
-/** A gradient of 64 by 96 pixels. sharp cannot write one. */
-const HEIC = Buffer.from(
-  'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAT9tZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFjAAEAAAAAAAAARAAAACNpaW5mAAAAAAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAv2lwcnAAAAChaXBjbwAAAHVodmNDAQNwAAAAAAAAAAAAHvAA/P34+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQAoQgEBA3AAAAMAkAAAAwAAAwAeoCCBhZbqSSmubAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAAAwgICAAAABZpcG1hAAAAAAAAAAEAAQOBAoMAAABMbWRhdAAAAEAoAa8TgOV75rjpvEA0//LCHFZ8ttGy8o+f/6RdalqQ/qFQhcnqmiAIoijbsSWsdFBsibYegFCiCIhzp4iiGmdg',
-  'base64',
-);
 
 function wordPackage(mainType: string) {
   const zip = new ZipFile();
