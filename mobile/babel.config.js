@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves the components of Paper that the app does not use out of a release.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

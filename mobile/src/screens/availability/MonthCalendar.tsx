@@ -1,34 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { StyleSheet, View } from 'react-native';
 import { CALENDAR_KINDS } from '@shared/availability/calendar';
-import { daysFromTo, mondayOf, shiftDay, type Month } from '@shared/time';
+import {
+  daysFromTo,
+  mondayOf,
+  monthOf,
+  monthRange,
+  shiftDay,
+  type Day,
+  type Month,
+} from '@shared/time';
 import { Column, Icon, Row, Text } from '../../components';
-import { useFormat, useToday } from '../../hooks';
+import { useFormat } from '../../hooks';
 import { SPACE } from '../../theme';
-import { CalendarDay, DaysContext, type Days } from './CalendarDay';
+import { CalendarDay, type Days } from './CalendarDay';
 import { MARKS } from './marks';
 
-const BARE = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const weekFrom = (monday: Day): Day[] => daysFromTo(monday, shiftDay(monday, 6));
 
 export function MonthCalendar({ month, ...days }: Days & { month: Month }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { from, to } = monthRange(month);
+  const mondays = [...new Set(daysFromTo(from, to).map(mondayOf))];
   return (
     <Column gap="sm">
-      <DaysContext value={days}>
-        {/* A new one for each month: told to change, it would announce the month in English. */}
-        <Calendar
-          key={month}
-          current={`${month}-01`}
-          firstDay={1}
-          hideExtraDays
-          customHeader={Weekdays}
-          dayComponent={CalendarDay}
-          theme={BARE}
-          style={styles.calendar}
-        />
-      </DaysContext>
+      <View>
+        <Row aria-hidden gap="none" style={styles.weekdays}>
+          {weekFrom(mondayOf(from)).map((day) => (
+            <Text key={day} center variant="caption" style={styles.cell}>
+              {format.pattern(day, 'EEEEE')}
+            </Text>
+          ))}
+        </Row>
+        {mondays.map((monday) => (
+          <Row key={monday} top gap="none">
+            {weekFrom(monday).map((day) => (
+              <View key={day} style={styles.cell}>
+                {monthOf(day) === month && <CalendarDay day={day} {...days} />}
+              </View>
+            ))}
+          </Row>
+        ))}
+      </View>
       <Row wrap spread>
         {CALENDAR_KINDS.map((kind) => (
           <Row key={kind} gap="xs">
@@ -43,21 +58,7 @@ export function MonthCalendar({ month, ...days }: Days & { month: Month }): Reac
   );
 }
 
-function Weekdays(): ReactNode {
-  const format = useFormat();
-  const monday = mondayOf(useToday());
-  return (
-    <Row aria-hidden gap="none" style={styles.weekdays}>
-      {daysFromTo(monday, shiftDay(monday, 6)).map((day) => (
-        <Text key={day} grow center variant="caption">
-          {format.pattern(day, 'EEEEE')}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  cell: { flex: 1 },
   weekdays: { paddingBottom: SPACE.xs },
 });
