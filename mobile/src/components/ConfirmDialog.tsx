@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useKeyboardAway } from '../hooks/useKeyboardAway';
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useKeyboardAway(visible);
   if (!visible) return null;
 
   function accept(): void {

@@ -11,6 +11,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInView } from '../hooks/useInView';
+import { useKeyboardAway } from '../hooks/useKeyboardAway';
 import { useServices } from '../services';
 import { SPACE, themedStyles } from '../theme';
 import { IconButton } from './Button';
@@ -46,6 +47,7 @@ export function Sheet({ visible, title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const shown = useInView() && visible;
+  useKeyboardAway(shown);
 
   useEffect(() => {
     if (!shown || Platform.OS !== 'android') return;

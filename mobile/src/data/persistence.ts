@@ -7,8 +7,8 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { isPersonal } from './cache';
 
-/** Android cannot read back a value over 2 MB, and an accented letter takes two bytes. */
-const MAX_CHARACTERS = 1_200_000;
+/** Android cannot read back a value over 2 MB. */
+const MAX_BYTES = 1_300_000;
 const PUBLIC_PAGES_KEPT = 3;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -32,14 +32,14 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 /** Keeps the user's own records before offers, and the most recently read of each first. */
 export function serializeWithinBudget(client: PersistedClient): string {
-  let room = MAX_CHARACTERS;
+  let room = MAX_BYTES;
   const queries = client.clientState.queries
     .map(settled)
     .sort(
       (a, b) => +isPersonal(b) - +isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
     )
     .filter((query) => {
-      const { length } = JSON.stringify(query);
+      const { length } = new TextEncoder().encode(JSON.stringify(query));
       if (length > room) return false;
       room -= length;
       return true;

@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { connectApi, probeServer } from '../data/api';
 import { watchConnection } from '../data/connection';
@@ -19,6 +20,10 @@ export function useStartup(services: Services): boolean {
       .then(() => Promise.all([restoreSession(services), startTranslations()]))
       .then(() => setReady(true));
   }, [services]);
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
 
   useEffect(() => {
     focusManager.setFocused(foreground);

@@ -1,9 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Day } from '@shared/time';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Touchable } from '../components/Touchable';
@@ -42,7 +44,10 @@ export function DeviceDatePicker({
 
   function open(): void {
     const first = value ?? min;
-    const start = first ? parseISO(first) : new Date();
+    const wanted = first ? parseISO(first) : new Date();
+    // iOS would show the nearest day within the bounds, without reporting it.
+    const { minimumDate = minTime, maximumDate = maxTime } = bounds;
+    const start = clamp(wanted, { start: minimumDate, end: maximumDate });
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({
       ...bounds,
@@ -66,18 +71,39 @@ export function DeviceDatePicker({
           onConfirm={() => choose(draft)}
           onClose={() => setDraft(null)}
         >
-          <DateTimePicker
-            {...bounds}
-            mode="date"
-            display="inline"
-            value={draft}
-            locale={format.language}
-            accentColor={theme.accent}
-            themeVariant={theme.dark ? 'dark' : 'light'}
-            onValueChange={(_event, date) => setDraft(date)}
-          />
+          <ShrunkToFit>
+            <DateTimePicker
+              {...bounds}
+              mode="date"
+              display="inline"
+              value={draft}
+              locale={format.language}
+              accentColor={theme.accent}
+              themeVariant={theme.dark ? 'dark' : 'light'}
+              onValueChange={(_event, date) => setDraft(date)}
+            />
+          </ShrunkToFit>
         </ConfirmDialog>
       )}
     </>
   );
 }
+
+/** iOS's calendar takes its own width whatever its style says, and that is more than a small phone has. */
+function ShrunkToFit({ children }: { children: ReactNode }): ReactNode {
+  const [room, setRoom] = useState(Infinity);
+  const [width, setWidth] = useState(0);
+  const scale = width > room ? room / width : 1;
+  return (
+    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <View
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.centred, { transform: [{ scale }] }]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignSelf: 'center' } });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip, Column, ListScreen, Skeleton, StaleBanner, Text } from '../../components';
 import { showToast } from '../../lib/feedback';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -26,17 +26,12 @@ export function SearchScreen(): ReactNode {
   const [mapped, setMapped] = useState(false);
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
-  function open(name: SheetName): void {
-    Keyboard.dismiss();
-    setSheet(name);
-  }
-
   function fallBackToList(): void {
     setMapped(false);
     showToast('warning', t('search.map.failed'));
   }
 
-  const rail = <FilterRail newToday={results.firstPage?.newToday} onOpen={open} />;
+  const rail = <FilterRail newToday={results.firstPage?.newToday} onOpen={setSheet} />;
   return (
     <>
       <HeaderOptions>
@@ -65,9 +60,9 @@ export function SearchScreen(): ReactNode {
           offlineText={results.offlineText}
           header={
             <Column gap="sm">
-              <SearchFields onOpenRadius={() => open('radius')} />
+              <SearchFields onOpenRadius={() => setSheet('radius')} />
               {rail}
-              <ResultsBar results={results} onOpenSort={() => open('sort')} />
+              <ResultsBar results={results} onOpenSort={() => setSheet('sort')} />
             </Column>
           }
           row={(offer) => <OfferCard offer={offer} />}
