@@ -17,7 +17,7 @@ interface Props<Item> extends FrameProps {
   row(item: Item, index: number): ReactElement;
   /** Above the rows, in every state. It scrolls with them. */
   header?: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
   offlineText?: string;
 }
 

@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Callout';
 export * from './Card';
 export * from './Chip';
+export * from './ConfirmButton';
 export * from './ConfirmDialog';
 export * from './DateField';
 export * from './EmptyState';

@@ -1,10 +1,9 @@
 import type { AxiosProgressEvent } from 'axios';
-import { randomUUID } from 'expo-crypto';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import type { StoredFile, UploadPurpose } from '@shared/files/file';
 import { fileRefusals } from '@shared/files/refusals';
 import { fileRoutes } from '@shared/files/routes';
-import type { FileContent, FileLabel, FileService } from '../services/files';
+import type { FileLabel, FileService } from '../services/files';
 import { call, networkRefusals, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';
 import { onWipe } from './session';
@@ -28,18 +27,6 @@ export async function download<R extends Route>(
 ): Promise<Uint8Array> {
   const answer: unknown = await transfer(route, input, { ...options, responseType: 'arraybuffer' });
   return new Uint8Array(answer as ArrayBuffer);
-}
-
-/** Uploads now, for a form that needs the key. What can wait goes through the upload queue. */
-export async function uploadFile(
-  files: FileService,
-  purpose: UploadPurpose,
-  { bytes, ...label }: FileContent,
-  options: TransferOptions = {},
-): Promise<StoredFile> {
-  const id = randomUUID();
-  await files.keep(id, bytes);
-  return uploadKept(files, purpose, { id, ...label }, options).finally(() => files.forget(id));
 }
 
 export async function uploadKept(

@@ -2,18 +2,22 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Refusal, RefusalBody } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
 import { cvRoutes } from '@shared/cvs/routes';
 import type { Slot } from '@shared/documents/document';
 import { documentRoutes } from '@shared/documents/routes';
 import { formatFor } from '@shared/format';
+import type { Absence } from '@shared/leave/leave';
+import { leaveRoutes } from '@shared/leave/routes';
 import type { FileContent, FileLabel, FileService } from '../services/files';
 import { asRefusal, call, isTransient } from './api';
 import { refreshPersonalData } from './cache';
-import { onWipe, useProfile } from './session';
+import { onWipe, useProfile, useSession } from './session';
 import { persistedStore } from './storage';
 import { uploadKept } from './transfers';
 
-export type UploadTarget = { purpose: 'cv' } | { purpose: 'document'; slot: Slot };
+export type UploadTarget =
+  { purpose: 'cv' } | { purpose: 'document'; slot: Slot } | { purpose: 'leave'; absence: Absence };
 
 export type Upload = UploadTarget &
   FileLabel & {
@@ -54,12 +58,22 @@ export function useUploads<Purpose extends Upload['purpose']>(
 
 export async function queueUpload(
   files: FileService,
-  target: UploadTarget & { profileId: string },
+  target: UploadTarget,
   { bytes, ...label }: FileContent,
 ): Promise<void> {
+  const profileId = useSession.getState().profile?.id;
+  if (!profileId) throw commonRefusals.unauthenticated();
   const id = randomUUID();
   await files.keep(id, bytes);
-  const upload = { ...target, ...label, id, idempotencyKey: id, storageKey: null, refusal: null };
+  const upload = {
+    ...target,
+    ...label,
+    id,
+    profileId,
+    idempotencyKey: id,
+    storageKey: null,
+    refusal: null,
+  };
   await save((uploads) => [...uploads, upload]);
 }
 
@@ -78,12 +92,12 @@ export async function forgetStrayFiles(files: FileService): Promise<void> {
   for (const id of await files.keptIds()) if (!find(id)) await files.forget(id);
 }
 
-/** Makes one attempt, and says how the upload ended. Null if it was cancelled or has not ended. */
+/** Makes one attempt. Gives the upload back once it is done or refused, and null until then. */
 export async function sendUpload(
   files: FileService,
   id: string,
   line: Line,
-): Promise<{ outcome: 'done' | 'failed'; name: string } | null> {
+): Promise<Upload | null> {
   const upload = find(id);
   if (!upload) return null;
   useSending.setState({ id, progress: upload.storageKey ? 1 : 0, failed: false });
@@ -91,11 +105,12 @@ export async function sendUpload(
     await attach(upload, upload.storageKey ?? (await sendBytes(files, upload, line)), line);
   } catch (error) {
     if (!line.signal.aborted) await heed(files, id, asRefusal(error));
-    return find(id)?.refusal ? { outcome: 'failed', name: upload.fileName } : null;
+    const left = find(id);
+    return left?.refusal ? left : null;
   }
   await refreshPersonalData();
   await dropUpload(files, id);
-  return { outcome: 'done', name: upload.fileName };
+  return upload;
 }
 
 async function sendBytes(files: FileService, upload: Upload, line: Line): Promise<string> {
@@ -110,9 +125,18 @@ async function sendBytes(files: FileService, upload: Upload, line: Line): Promis
 }
 
 function attach(upload: Upload, storageKey: string, line: Line): Promise<unknown> {
-  return upload.purpose === 'cv'
-    ? call(cvRoutes.create, { body: { storageKey } }, line)
-    : call(documentRoutes.create, { body: { ...upload.slot, storageKey } }, line);
+  switch (upload.purpose) {
+    case 'cv':
+      return call(cvRoutes.create, { body: { storageKey } }, line);
+    case 'document':
+      return call(documentRoutes.create, { body: { ...upload.slot, storageKey } }, line);
+    case 'leave':
+      return call(
+        leaveRoutes.request,
+        { body: { ...upload.absence, attachmentKey: storageKey } },
+        line,
+      );
+  }
 }
 
 async function heed(files: FileService, id: string, refusal: Refusal): Promise<void> {
@@ -120,7 +144,7 @@ async function heed(files: FileService, id: string, refusal: Refusal): Promise<v
   // An earlier attempt went through unheard, and its record has been deleted since.
   if (code === 'file_removed') return dropUpload(files, id);
 
-  const keyUnknown = code === 'not_found' && field === 'storageKey';
+  const keyUnknown = code === 'not_found' && (field === 'storageKey' || field === 'attachmentKey');
   if (keyUnknown) await amend(id, { storageKey: null, idempotencyKey: randomUUID() });
 
   const mayPass = ['unauthenticated', 'too_many_requests'].includes(code) || isTransient(refusal);

@@ -101,7 +101,8 @@ test('sick leave needs an upload of one’s own, which the agency reads and the 
   await expect(sick(other, params.storageKey)).rejects.toMatchObject({ status: 404 });
   expect((await server.agency.fetch(agencyFileRoutes.download, { params })).status).toBe(404);
 
-  await sick(worker, params.storageKey);
+  const made = await sick(worker, params.storageKey);
+  expect(await sick(worker, params.storageKey)).toEqual(made);
   expect((await server.agency.fetch(agencyFileRoutes.download, { params })).status).toBe(200);
   expect((await worker.fetch(fileRoutes.download, { params })).status).toBe(200);
   await server.agency.call(agencyWorkerRoutes.unlink, { params: worker });

@@ -42,7 +42,19 @@ export async function requestLeave(ctx: WorkerContext, input: LeaveInput): Promi
         lte(leaveRequests.from, input.to),
       ),
     );
-  enforce(checkLeave(input, overlapping));
+  const attached = input.attachmentKey !== null;
+  // A phone that missed the answer asks again, perhaps days later.
+  const made =
+    attached &&
+    overlapping.find(
+      (row) =>
+        row.attachmentKey === input.attachmentKey &&
+        row.type === input.type &&
+        row.from === input.from &&
+        row.to === input.to,
+    );
+  if (made) return made;
+  enforce(checkLeave({ ...input, attached }, overlapping));
   await spend(ctx, REQUESTS, workerRef);
 
   if (input.attachmentKey) {

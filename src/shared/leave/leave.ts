@@ -21,6 +21,7 @@ export const leaveInputSchema = z.object({
   attachmentKey: storageKeyField.nullable().default(null),
 });
 export type LeaveInput = z.infer<typeof leaveInputSchema>;
+export type Absence = Omit<LeaveInput, 'attachmentKey'>;
 
 export const leaveRequestSchema = leaveInputSchema.extend({
   id: idField,

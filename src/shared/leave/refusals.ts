@@ -1,6 +1,6 @@
 import { defineRefusals } from '../api/refusal';
 import type { Translated } from '../language';
-import type { LeaveInput, LeaveType } from './leave';
+import type { Absence, LeaveType } from './leave';
 
 const REQUEST_NAMES: Record<LeaveType, Translated> = {
   paid: { fr: 'demande de congés payés', en: 'paid leave' },
@@ -12,7 +12,7 @@ export const leaveRefusals = defineRefusals({
   leave_overlap: {
     status: 409,
     field: 'from',
-    text: (clash: Omit<LeaveInput, 'attachmentKey'>, format) => ({
+    text: (clash: Absence, format) => ({
       fr: `Ces dates chevauchent votre ${REQUEST_NAMES[clash.type].fr} (${format.range(clash)}).`,
       en: `These dates overlap your ${REQUEST_NAMES[clash.type].en} (${format.range(clash)}).`,
     }),

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LeaveRequest, LeaveStatus } from '@shared/leave/leave';
-import { Badge, Button, Card, Row, Summary, Text } from '../../components';
-import { useFormat } from '../../hooks';
+import { leaveRoutes } from '@shared/leave/routes';
+import { Badge, Button, Card, ConfirmButton, Row, Summary, Text } from '../../components';
+import { useFormat, useWrite } from '../../hooks';
 import type { Mood } from '../../theme';
 
-const ICONS = { paid: 'sunny', sick: 'medkit', other: 'calendar' } as const;
+export const LEAVE_ICONS = { paid: 'sunny', sick: 'medkit', other: 'calendar' } as const;
 const MOODS: Record<LeaveStatus, Mood> = {
   pending: 'warning',
   approved: 'success',
@@ -14,20 +15,15 @@ const MOODS: Record<LeaveStatus, Mood> = {
   cancelled: 'neutral',
 };
 
-interface Props {
-  request: LeaveRequest;
-  busy: boolean;
-  onCancel(): void;
-}
-
-export function LeaveCard({ request, busy, onCancel }: Props): ReactNode {
+export function LeaveCard({ request }: { request: LeaveRequest }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useFormat().range(request);
   const { id, type, status, reason, attachmentKey } = request;
+  const cancel = useWrite(leaveRoutes.cancel, { about: id, done: t('leave.cancel.done') });
   return (
     <Card>
-      <Summary icon={ICONS[type]} title={t(`leave.types.${type}`)} subtitle={dates}>
+      <Summary icon={LEAVE_ICONS[type]} title={t(`leave.types.${type}`)} subtitle={dates}>
         <Badge mood={MOODS[status]} label={t(`leave.statuses.${status}`)} />
       </Summary>
       {reason && <Text>{t('leave.reason', { reason })}</Text>}
@@ -44,13 +40,18 @@ export function LeaveCard({ request, busy, onCancel }: Props): ReactNode {
             />
           )}
           {status === 'pending' && (
-            <Button
+            <ConfirmButton
               grow
               kind="outlined"
               label={t('common.cancel')}
               aria-label={`${t('common.cancel')}, ${dates}`}
-              disabled={busy}
-              onPress={onCancel}
+              busy={cancel.pending}
+              destructive
+              title={t('leave.cancel.title')}
+              body={t('leave.cancel.body', { dates })}
+              confirm={t('leave.cancel.confirm')}
+              cancel={t('leave.cancel.keep')}
+              onConfirm={() => cancel.send({ params: { id } })}
             />
           )}
         </Row>

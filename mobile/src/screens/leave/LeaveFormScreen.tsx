@@ -1,61 +1,82 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LEAVE_TYPES, leaveInputSchema } from '@shared/leave/leave';
+import { LEAVE_TYPES, leaveInputSchema, type Absence } from '@shared/leave/leave';
 import { leaveRoutes } from '@shared/leave/routes';
 import { checkLeave } from '@shared/leave/rules';
-import { Button, Callout, ChipChoice, Field, Screen, UnsavedGuard } from '../../components';
+import {
+  Button,
+  Callout,
+  Card,
+  ChipChoice,
+  Field,
+  IconButton,
+  Screen,
+  Summary,
+  UnsavedGuard,
+} from '../../components';
+import { queueUpload, useUploads } from '../../data/uploads';
 import { usePages, useSchemaForm, useWrite } from '../../hooks';
+import { showToast } from '../../lib/feedback';
+import { useServices } from '../../services';
 import type { FileContent } from '../../services/files';
 import { RangeFields } from '../availability/RangeFields';
 import { FileSources } from '../uploads/FileSources';
-import { AttachmentUpload } from './AttachmentUpload';
 
 export function LeaveFormScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setValue, showRefusal } = useSchemaForm(
-    leaveInputSchema,
-    {
-      type: 'paid',
-      from: '',
-      to: '',
-      attachmentKey: null,
-    },
-  );
+  const { files } = useServices();
+  const form = useSchemaForm(leaveInputSchema, {
+    type: 'paid',
+    from: '',
+    to: '',
+    attachmentKey: null,
+  });
+  const { control, formState, showRefusal } = form;
   const type = useController({ control, name: 'type', rules: { deps: ['attachmentKey'] } }).field;
   const attachment = useController({ control, name: 'attachmentKey' });
   const [file, setFile] = useState<FileContent | null>(null);
   const [saved, setSaved] = useState(false);
-  const others = usePages(leaveRoutes.list, {}).data ?? [];
+  const sent = usePages(leaveRoutes.list, {}).data ?? [];
+  const waiting = useUploads('leave')
+    .filter(({ refusal }) => !refusal)
+    .map(({ absence }) => ({ ...absence, status: 'pending' as const }));
+
   const request = useWrite(leaveRoutes.request, {
     done: t('leave.sent'),
     onRefusal: showRefusal,
     onSuccess: () => setSaved(true),
   });
-
-  const attach = useCallback(
-    (key: string | null) => setValue('attachmentKey', key, { shouldValidate: true }),
-    [setValue],
-  );
-  const submit = handleSubmit((body) => {
-    if (!showRefusal(checkLeave(body, others))) request.send({ body });
+  // With a file, the whole request joins the upload queue, which outlasts a lost signal.
+  const queue = useMutation({
+    gcTime: 0,
+    mutationFn: (chosen: { absence: Absence; file: FileContent }) =>
+      queueUpload(files, { purpose: 'leave', absence: chosen.absence }, chosen.file),
+    onSuccess: () => setSaved(true),
+    onError: () => showToast('danger', t('uploads.unreadable')),
   });
 
-  function choose(chosen: FileContent | null): void {
-    attach(null);
+  const submit = form.handleSubmit((absence) => {
+    if (showRefusal(checkLeave({ ...absence, attached: file !== null }, [...sent, ...waiting])))
+      return;
+    if (file) queue.mutate({ absence, file });
+    else request.send({ body: absence });
+  });
+
+  function attach(chosen: FileContent): void {
+    form.clearErrors('attachmentKey');
     setFile(chosen);
   }
 
   const sick = type.value === 'sick';
-  const uploading = file !== null && !attachment.field.value;
   return (
     <Screen
       footer={
         <Button
           grow
           label={t('leave.send')}
-          disabled={uploading}
-          busy={request.pending}
+          busy={request.pending || queue.isPending}
           onPress={submit}
         />
       }
@@ -76,14 +97,21 @@ export function LeaveFormScreen(): ReactNode {
         error={attachment.fieldState.error?.message}
       >
         {file ? (
-          <AttachmentUpload
-            file={file}
-            stored={!uploading}
-            onStored={attach}
-            onRemove={() => choose(null)}
-          />
+          <Card>
+            <Summary
+              icon="document-text"
+              title={file.fileName}
+              subtitle={t('leave.attachment.ready')}
+            >
+              <IconButton
+                icon="close"
+                label={t('leave.attachment.remove')}
+                onPress={() => setFile(null)}
+              />
+            </Summary>
+          </Card>
         ) : (
-          <FileSources purpose="leave" name={t('leave.attachment.name')} onFile={choose} />
+          <FileSources purpose="leave" name={t('leave.attachment.name')} onFile={attach} />
         )}
       </Field>
       <UnsavedGuard dirty={formState.isDirty || file !== null} saved={saved} />

@@ -1,52 +1,41 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LeaveRequest } from '@shared/leave/leave';
 import { leaveRoutes } from '@shared/leave/routes';
-import { Button, ConfirmDialog, EmptyState, ListScreen } from '../../components';
-import { useFormat, usePages, useWrite } from '../../hooks';
+import { Button, EmptyState, ListScreen } from '../../components';
+import { useFormat, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
-import { LeaveCard } from './LeaveCard';
+import { UploadRow } from '../uploads/UploadRow';
+import { LEAVE_ICONS, LeaveCard } from './LeaveCard';
 
 export function LeaveRequestsScreen({ navigation }: ScreenProps<'LeaveRequests'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [cancelling, setCancelling] = useState<LeaveRequest | null>(null);
-  const cancel = useWrite(leaveRoutes.cancel, { done: t('leave.cancel.done') });
+  const waiting = useUploads('leave').map((upload) => (
+    <UploadRow
+      key={upload.id}
+      upload={upload}
+      icon={LEAVE_ICONS[upload.absence.type]}
+      title={`${t(`leave.types.${upload.absence.type}`)} · ${format.range(upload.absence)}`}
+    />
+  ));
   return (
-    <>
-      <ListScreen
-        read={usePages(leaveRoutes.list, {})}
-        row={(request) => (
-          <LeaveCard
-            request={request}
-            busy={cancel.pending}
-            onCancel={() => setCancelling(request)}
-          />
-        )}
-        empty={
+    <ListScreen
+      read={usePages(leaveRoutes.list, {})}
+      header={waiting.length > 0 && waiting}
+      row={(request) => <LeaveCard request={request} />}
+      empty={
+        waiting.length === 0 ? (
           <EmptyState icon="sunny" title={t('leave.empty.title')} body={t('leave.empty.body')} />
-        }
-        footer={
-          <Button
-            grow
-            icon="add"
-            label={t('leave.request')}
-            onPress={() => navigation.navigate('LeaveForm')}
-          />
-        }
-      />
-      {cancelling && (
-        <ConfirmDialog
-          visible
-          destructive
-          title={t('leave.cancel.title')}
-          body={t('leave.cancel.body', { dates: format.range(cancelling) })}
-          confirm={t('leave.cancel.confirm')}
-          cancel={t('leave.cancel.keep')}
-          onConfirm={() => cancel.send({ params: { id: cancelling.id } })}
-          onClose={() => setCancelling(null)}
+        ) : null
+      }
+      footer={
+        <Button
+          grow
+          icon="add"
+          label={t('leave.request')}
+          onPress={() => navigation.navigate('LeaveForm')}
         />
-      )}
-    </>
+      }
+    />
   );
 }

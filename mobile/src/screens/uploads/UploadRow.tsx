@@ -16,8 +16,8 @@ import { dropUpload, retryUpload, useSending, type Upload } from '../../data/upl
 import { useFormat } from '../../hooks';
 import { useServices } from '../../services';
 
-/** Refusals that deleting something else lifts, so that pages need not be photographed again. */
-const NO_ROOM = ['cv_limit', 'certificate_limit', 'storage_full'];
+/** Refusals that the user can lift, so that pages need not be photographed again. */
+const LIFTABLE = ['cv_limit', 'certificate_limit', 'storage_full', 'leave_overlap', 'not_linked'];
 
 interface Props {
   upload: Upload;
@@ -40,7 +40,7 @@ export function UploadRow({
 
   const refusal = upload.refusal && refusalFromBody(upload.refusal.status, upload.refusal);
   const progress = sending?.progress ?? 0;
-  const mayRetry = refusal ? NO_ROOM.includes(refusal.code) : online && sending?.failed;
+  const mayRetry = refusal ? LIFTABLE.includes(refusal.code) : online && sending?.failed;
   const drop = (): void => void dropUpload(files, upload.id);
 
   function stage(): string {
@@ -57,7 +57,7 @@ export function UploadRow({
         <IconButton
           icon="close"
           label={t(refusal ? 'uploads.dismiss' : 'uploads.cancel.of', { name: title })}
-          onPress={refusal ? drop : () => setCancelling(true)}
+          onPress={refusal && !mayRetry ? drop : () => setCancelling(true)}
         />
       </Summary>
       {refusal ? (

@@ -9,12 +9,18 @@ import {
   sendUpload,
   useSending,
   useUploads,
+  type Upload,
 } from '../../data/uploads';
 import { confirmDone, showToast } from '../../lib/feedback';
 import { useServices } from '../../services';
 
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 5 * MINUTE_MS;
+
+function announce({ purpose, fileName, refusal }: Upload): void {
+  if (refusal) showToast('danger', t('uploads.failed', { name: fileName }));
+  else confirmDone(t(purpose === 'leave' ? 'leave.sent' : 'uploads.done'));
+}
 
 /** Sends the signed-in user's uploads, one at a time. Cancelling one or signing out hangs up. */
 export function UploadRunner(): ReactNode {
@@ -28,7 +34,7 @@ export function UploadRunner(): ReactNode {
   const retryMs = useRef(FIRST_RETRY_MS);
 
   useEffect(() => {
-    void Promise.all([forgetStrayFiles(files), files.clearTemporary()]);
+    void forgetStrayFiles(files);
   }, [files]);
 
   useEffect(() => {
@@ -38,10 +44,9 @@ export function UploadRunner(): ReactNode {
   useEffect(() => {
     if (!id || !token) return;
     const line = new AbortController();
-    void sendUpload(files, id, { token, signal: line.signal }).then((end) => {
-      if (end?.outcome === 'done') confirmDone(t('uploads.done'));
-      else if (end) showToast('danger', t('uploads.failed', { name: end.name }));
-    });
+    void sendUpload(files, id, { token, signal: line.signal }).then(
+      (ended) => ended && announce(ended),
+    );
     return () => line.abort();
   }, [files, id, token, attempt]);
 
