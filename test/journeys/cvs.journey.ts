@@ -69,7 +69,7 @@ test('photographed pages are retaken, reordered and removed, and become one PDF'
   expect(pdf.lastIndexOf(retaken, -1, 'base64')).toBeGreaterThan(pdf.indexOf(third, 0, 'base64'));
 });
 
-test('a photo over the limit is made smaller on the phone, and stays upright', async ({
+test('a photo over the limit is made smaller on the phone, stays upright, and zooms', async ({
   app,
   page,
   server,
@@ -86,4 +86,17 @@ test('a photo over the limit is made smaller on the phone, and stays upright', a
     width: 877,
     height: 1754,
   });
+
+  await app.button(/^IMG_1\.jpg/).click();
+  await app.button('Open').click();
+  await expect(app.button('Zoom in')).toBeVisible();
+  const box = async () => (await app.role('img', 'IMG_1.jpg').boundingBox())!;
+  const { width } = await box();
+  await app.button('Zoom in').click();
+  await expect.poll(box).toMatchObject({ x: -width / 4, width: 1.5 * width });
+  await page.mouse.move(20, 300);
+  await page.mouse.down();
+  await page.mouse.move(width - 20, 300, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(box).toMatchObject({ x: 0 });
 });

@@ -1,12 +1,12 @@
 import { fromByteArray } from 'base64-js';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
 import { MIMES } from '@shared/files/file';
 import { Button, EmptyState, Frame, Screen } from '../../components';
 import { useHandOver } from '../../hooks';
 import type { FileContent } from '../../services/files';
 import { PdfReader } from './PdfReader';
+import { PhotoReader } from './PhotoReader';
 
 export interface ViewerOptions {
   /** Called once a PDF's first page has been drawn. */
@@ -84,13 +84,10 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
   if (mime.startsWith('image/')) {
     return (
       <Frame footer={footer}>
-        <Image
-          accessible
-          aria-label={fileName}
-          source={{ uri: `data:${mime};base64,${base64}` }}
-          resizeMode="contain"
-          onError={() => setState('failed')}
-          style={styles.picture}
+        <PhotoReader
+          uri={`data:${mime};base64,${base64}`}
+          label={fileName}
+          onFailed={() => setState('failed')}
         />
       </Frame>
     );
@@ -111,5 +108,3 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ picture: { flex: 1 } });

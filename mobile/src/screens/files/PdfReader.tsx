@@ -1,13 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconButton, Row } from '../../components';
 import type { PdfReport } from '../../pdfPage/messages';
 import { useServices } from '../../services';
 import type { PdfViewHandle } from '../../services/pdfView';
-import { RADIUS, SPACE, themedStyles, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
+import { ZoomDesk } from './ZoomDesk';
 
-const ZOOM_STEP = 1.5;
 /** A web view too old to run the page says nothing at all. */
 const PATIENCE_MS = 60_000;
 
@@ -22,7 +20,6 @@ export function PdfReader({ base64, label, onRendered, onFailed }: Props): React
   const { t } = useTranslation();
   const { PdfView } = useServices();
   const theme = useTheme();
-  const styles = useStyles();
   const view = useRef<PdfViewHandle>(null);
   const [rendered, setRendered] = useState(false);
 
@@ -42,49 +39,9 @@ export function PdfReader({ base64, label, onRendered, onFailed }: Props): React
     }
   }
 
-  function zoom(factor: number): void {
-    view.current?.send({ type: 'zoom', factor });
-  }
-
   return (
-    <View style={styles.desk}>
+    <ZoomDesk shown={rendered} onZoom={(factor) => view.current?.send({ type: 'zoom', factor })}>
       <PdfView ref={view} label={label} onReport={heed} />
-      {rendered ? (
-        <Row gap="none" style={styles.zoom}>
-          <IconButton
-            icon="remove"
-            ink="text"
-            label={t('viewer.zoomOut')}
-            onPress={() => zoom(1 / ZOOM_STEP)}
-          />
-          <IconButton
-            icon="add"
-            ink="text"
-            label={t('viewer.zoomIn')}
-            onPress={() => zoom(ZOOM_STEP)}
-          />
-        </Row>
-      ) : (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={theme.accent}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
+    </ZoomDesk>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  desk: { flex: 1, backgroundColor: theme.border },
-  zoom: {
-    position: 'absolute',
-    right: SPACE.md,
-    bottom: SPACE.md,
-    borderRadius: RADIUS.chip,
-    borderWidth: 1,
-    borderColor: theme.outline,
-    backgroundColor: theme.background,
-  },
-}));
