@@ -22,6 +22,18 @@ test('acceptance 6: Document upload', async ({ app, page, server }) => {
   expect((await PDFDocument.load(await file.arrayBuffer())).getPageCount()).toBe(2);
 });
 
+test('pages photographed with no signal stay when it comes back', async ({ app, page, server }) => {
+  await page.context().grantPermissions(['camera']);
+  await app.cutOff();
+  await app.open('documents', await server.signUp());
+  await app.button('Take a photo, Identity').click();
+  await takePhoto(page);
+
+  await Promise.all([page.waitForResponse('**/v1/documents'), app.reconnect()]);
+  await app.button('Use this page').click();
+  await expect(app.button(/^Identity.*Uploaded/)).toBeVisible();
+});
+
 test('a refused camera leads to import and to the settings', async ({ app, page, server }) => {
   await page.context().grantPermissions([]);
   await app.open('documents', await server.signUp());

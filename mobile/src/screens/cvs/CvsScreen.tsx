@@ -5,9 +5,9 @@ import { Badge, Button, EmptyState, MenuRow, ReadScreen } from '../../components
 import { useUploads } from '../../data/uploads';
 import { useFormat, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
+import { useUsableOffline } from '../uploads/useUsableOffline';
 import { AddCv } from './AddCv';
 import { CvSheet } from './CvSheet';
-import { usableOffline } from '../uploads/usableOffline';
 
 export function CvsScreen({ navigation }: ScreenProps<'Cvs'>): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function CvsScreen({ navigation }: ScreenProps<'Cvs'>): ReactNode {
   const chosen = list.data?.items.find((cv) => cv.id === chosenId);
 
   return (
-    <ReadScreen read={usableOffline(list)} offlineText={t('uploads.offline')}>
+    <ReadScreen read={useUsableOffline(list)} offlineText={t('uploads.offline')}>
       {({ items }) => (
         <>
           {list.data?.items.length === 0 && uploads.length === 0 && (

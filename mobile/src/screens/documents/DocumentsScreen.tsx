@@ -4,7 +4,7 @@ import { documentRoutes } from '@shared/documents/routes';
 import { Button, ReadScreen, Section, Text } from '../../components';
 import { useUploads } from '../../data/uploads';
 import { useRead } from '../../hooks';
-import { usableOffline } from '../uploads/usableOffline';
+import { useUsableOffline } from '../uploads/useUsableOffline';
 import { CertificateSheet } from './CertificateSheet';
 import { SlotCard } from './SlotCard';
 import { certificateSlots, FIXED_SLOTS } from './slots';
@@ -18,7 +18,7 @@ export function DocumentsScreen(): ReactNode {
   const [adding, setAdding] = useState(false);
 
   return (
-    <ReadScreen read={usableOffline(list)} offlineText={t('uploads.offline')}>
+    <ReadScreen read={useUsableOffline(list)} offlineText={t('uploads.offline')}>
       {() => (
         <>
           {FIXED_SLOTS.map((slot) => (
