@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Profile } from '@shared/accounts/profile';
 import type { Services } from '../services';
-import { queryClient } from './cache';
+import { isPersonal, queryClient } from './cache';
 import { persistOptions } from './persistence';
 import { persistedStore } from './storage';
 
@@ -49,6 +49,8 @@ export async function openSession(
 ): Promise<void> {
   const owner = useOwner.getState().profile;
   if (owner && owner.id !== profile.id) await wipePhone(services);
+  // An answer to the previous user may have come in after they signed out.
+  if (!owner) queryClient.removeQueries({ predicate: isPersonal });
   await services.tokenStore.write(TOKEN_NAME, token);
   useSession.setState({ token, profile });
   adoptProfile(profile);

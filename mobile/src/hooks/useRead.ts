@@ -54,7 +54,8 @@ export function useRead<R extends Route>(
     initialData: options.seed,
     initialDataUpdatedAt: 0,
   });
-  return readOf(query, query.data);
+  // An ended session leaves its data on the phone, and a public screen must not show it.
+  return readOf(query, useAllowed(route) ? query.data : undefined);
 }
 
 /** Reads a list route, page after page. */
@@ -107,13 +108,17 @@ export function itemOf<Item extends { id: string }>(
   return { ...list, data, error: list.data && !data ? commonRefusals.not_found() : list.error };
 }
 
-function useSharedOptions(
-  { access }: Route,
-  { enabled = true, holdPrevious }: ReadOptions,
-): { enabled: boolean; subscribed: boolean; placeholderData?: never } {
-  const allowed = useSession(({ profile }) =>
+function useAllowed({ access }: Route): boolean {
+  return useSession(({ profile }) =>
     access === 'worker' ? profile?.workerRef != null : access === 'public' || profile !== null,
   );
+}
+
+function useSharedOptions(
+  route: Route,
+  { enabled = true, holdPrevious }: ReadOptions,
+): { enabled: boolean; subscribed: boolean; placeholderData?: never } {
+  const allowed = useAllowed(route);
   return {
     enabled: enabled && allowed,
     subscribed: useInView(),

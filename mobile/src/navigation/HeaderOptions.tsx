@@ -11,8 +11,8 @@ export function HeaderOptions({
 }): ReactNode {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    navigation.setOptions({ ...(title && { title }), headerRight: () => children });
-    return () => navigation.setOptions({ headerRight: undefined });
+    navigation.setOptions({ headerTitle: title, headerRight: () => children });
+    return () => navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
   }, [navigation, title, children]);
   return null;
 }

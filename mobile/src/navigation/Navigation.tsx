@@ -31,7 +31,10 @@ const LINKING: LinkingOptions<StackParams> = {
 
 function stackHeader({ options, navigation, back }: NativeStackHeaderProps): ReactNode {
   return (
-    <Header title={options.title} onBack={back && navigation.goBack}>
+    <Header
+      title={typeof options.headerTitle === 'string' ? options.headerTitle : options.title}
+      onBack={back && navigation.goBack}
+    >
       {options.headerRight?.({ canGoBack: Boolean(back) })}
     </Header>
   );

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useSession } from '../data/session';
 import { SignInPrompt } from '../screens/accounts/SignInPrompt';
@@ -13,8 +14,10 @@ export function guarded<Props extends object>({
   return function Guarded(props: Props): ReactNode {
     const profileId = useSession(({ profile }) => profile?.id);
     const workerRef = useSession(({ profile }) => profile?.workerRef);
+    // A link to another record reuses the open screen, which must not act on it with the old state.
+    const key = JSON.stringify([access === 'worker' ? workerRef : profileId, useRoute().params]);
     if (!profileId) return <SignInPrompt />;
-    if (access === 'account') return <Content key={profileId} {...props} />;
-    return workerRef ? <Content key={workerRef} {...props} /> : <LinkPrompt />;
+    if (access === 'worker' && !workerRef) return <LinkPrompt />;
+    return <Content key={key} {...props} />;
   };
 }

@@ -40,7 +40,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       footer={<Button grow label={t('common.save')} busy={update.pending} onPress={submit} />}
     >
       <ContactFields control={form.control} />
-      <CityField label={t('accounts.profile.city')} value={home} onChange={move} />
+      <CityField
+        label={t('accounts.profile.city')}
+        value={home}
+        error={form.formState.errors.city?.message}
+        onChange={move}
+      />
       <MenuRow
         icon="at"
         title={t('accounts.email.title')}

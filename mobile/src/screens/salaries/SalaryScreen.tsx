@@ -74,7 +74,7 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
           ))}
           <SummaryCard salary={salary} />
           {salary.check && <Comparison check={salary.check} />}
-          <QuerySheet key={id} visible={asking} salary={salary} onClose={() => setAsking(false)} />
+          <QuerySheet visible={asking} salary={salary} onClose={() => setAsking(false)} />
         </>
       )}
     </ReadScreen>

@@ -27,7 +27,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
       // A new version closes whatever was open about the old one.
       footer={(statement) =>
         statement.status === 'toSign' && (
-          <StatementActions key={`${id} ${statement.version}`} statement={statement} />
+          <StatementActions key={statement.version} statement={statement} />
         )
       }
     >
