@@ -17,7 +17,7 @@ test('someone with no CV builds one from the Apply sheet, and comes back to find
   });
   await app.open(`offers/${offer.id}`, worker);
   await app.button('Apply').click();
-  await app.button('No CV? Create one here').click();
+  await app.button('No CV to hand? Write one here').click();
 
   await expect(app.field('Full name')).toHaveValue('Camille Durand');
   await app.button('Add a job').click();

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Row } from './Layout';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -17,6 +19,18 @@ export function Card({ onPress, style, children }: Props): ReactNode {
     <Touchable onPress={() => onPress()} style={[styles.card, style]}>
       {children}
     </Touchable>
+  );
+}
+
+/** A card's first line: its title, then its badge. */
+export function CardTitle({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Row top>
+      <Text grow variant="title">
+        {title}
+      </Text>
+      {children}
+    </Row>
   );
 }
 

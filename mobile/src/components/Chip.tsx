@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles, TOUCH } from '../theme';
+import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -57,8 +58,23 @@ export function ChipRail({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export interface ChoiceProps<Value> {
+interface GroupProps {
   /** Names the group for a screen reader. */
+  label: string;
+  /** Also writes it above, as in a form. */
+  showLabel?: boolean;
+}
+
+function ChipGroup({
+  label,
+  showLabel,
+  ...row
+}: GroupProps & { role: 'group' | 'radiogroup'; children: ReactNode }): ReactNode {
+  const chips = <Row wrap aria-label={label} style={useStyles().choice} {...row} />;
+  return showLabel ? <Field label={label}>{chips}</Field> : chips;
+}
+
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   labelOf(option: Value): string;
@@ -68,14 +84,14 @@ export interface ChoiceProps<Value> {
 
 /** One choice among a few. It wraps, unless it is put in a `ChipRail`. */
 export function ChipChoice<Value extends string | number>({
-  label,
   options,
   labelOf,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  ...group
+}: ChoiceProps<Value> & GroupProps): ReactNode {
   return (
-    <Row wrap role="radiogroup" aria-label={label} style={useStyles().choice}>
+    <ChipGroup role="radiogroup" {...group}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -85,7 +101,7 @@ export function ChipChoice<Value extends string | number>({
           onPress={() => onChange(option)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 
@@ -96,16 +112,16 @@ interface ChoicesProps<Value> extends Omit<ChoiceProps<Value>, 'value' | 'onChan
 
 /** Any number of choices, given back in the order of `options`. */
 export function ChipChoices<Value extends string>({
-  label,
   options,
   labelOf,
   values,
   onChange,
-}: ChoicesProps<Value>): ReactNode {
+  ...group
+}: ChoicesProps<Value> & GroupProps): ReactNode {
   const toggle = (tapped: Value): void =>
     onChange(options.filter((option) => values.includes(option) !== (option === tapped)));
   return (
-    <Row wrap role="group" aria-label={label} style={useStyles().choice}>
+    <ChipGroup role="group" {...group}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -116,7 +132,7 @@ export function ChipChoices<Value extends string>({
           onPress={() => toggle(option)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 

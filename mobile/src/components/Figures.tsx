@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from './Card';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-interface Figure {
+interface Props {
   label: string;
   value: string;
+}
+
+/** A large value, above its label. */
+export function Figure({ label, value }: Props): ReactNode {
+  return (
+    <Column gap="none">
+      <Text variant="figure">{value}</Text>
+      <Text variant="secondary">{label}</Text>
+    </Column>
+  );
 }
 
 /** Lays its `FigureTile`s out in two columns. */
@@ -18,17 +28,16 @@ export function FigureTiles({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function FigureTile({ label, value, onPress }: Figure & { onPress?(): void }): ReactNode {
+export function FigureTile({ onPress, ...figure }: Props & { onPress?(): void }): ReactNode {
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Text variant="figure">{value}</Text>
-      <Text variant="secondary">{label}</Text>
+      <Figure {...figure} />
     </Card>
   );
 }
 
 /** A label and its value on one line. `total` sets it in bold. */
-export function FigureLine({ label, value, total }: Figure & { total?: boolean }): ReactNode {
+export function FigureLine({ label, value, total }: Props & { total?: boolean }): ReactNode {
   const variant = total ? 'title' : 'body';
   return (
     <Row top gap="md" accessible>
@@ -44,6 +53,6 @@ export function FigureLine({ label, value, total }: Figure & { total?: boolean }
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 2 },
+  tile: { flexGrow: 1, flexBasis: '40%' },
   value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SPACE, TOUCH } from '../theme';
+import type { ChoiceProps } from './Chip';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -53,6 +54,35 @@ export function OptionRow({
         <Wording {...wording} />
       </Row>
     </Touchable>
+  );
+}
+
+interface OptionChoiceProps<Value> extends ChoiceProps<Value> {
+  extrasOf?(option: Value): Pick<Props, 'detail' | 'disabled'>;
+}
+
+/** One choice among a few, each on a line of its own. */
+export function OptionChoice<Value>({
+  label,
+  options,
+  labelOf,
+  extrasOf,
+  value,
+  onChange,
+}: OptionChoiceProps<Value>): ReactNode {
+  return (
+    <Column gap="none" role="radiogroup" aria-label={label}>
+      {options.map((option, index) => (
+        <OptionRow
+          key={index}
+          role="radio"
+          label={labelOf(option)}
+          checked={option === value}
+          onChange={() => onChange(option)}
+          {...extrasOf?.(option)}
+        />
+      ))}
+    </Column>
   );
 }
 

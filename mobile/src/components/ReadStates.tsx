@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Refusal } from '@shared/api/refusal';
 import { useOnline } from '../data/connection';
 import { useFormat } from '../hooks/useFormat';
 import type { Read } from '../hooks/useRead';
@@ -28,7 +29,11 @@ export function Skeleton({ cards = 4 }: { cards?: number }): ReactNode {
 }
 
 /** What stands in for data that is not there: loading, offline, gone or failed. */
-export function Unavailable({ read: { error, refresh } }: { read: Read<unknown> }): ReactNode {
+export function Unavailable({
+  read: { error, refresh },
+}: {
+  read: { error: Refusal | null; refresh(): void };
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

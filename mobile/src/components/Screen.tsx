@@ -51,4 +51,13 @@ export function ReadScreen<Data>({
   );
 }
 
+/** For a screen that lays its record out by itself, while there is no record. */
+export function UnavailableScreen({ read }: ComponentPropsWithRef<typeof Unavailable>): ReactNode {
+  return (
+    <Screen>
+      <Unavailable read={read} />
+    </Screen>
+  );
+}
+
 const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.md } });

@@ -1,4 +1,5 @@
 export * from './Badge';
+export * from './BarChart';
 export * from './Button';
 export * from './Callout';
 export * from './Card';
@@ -17,6 +18,7 @@ export * from './ListScreen';
 export * from './MenuRow';
 export * from './MonthStepper';
 export * from './OptionRow';
+export * from './PermissionNotice';
 export * from './PlaceMap';
 export * from './ProgressBar';
 export * from './ReadStates';

@@ -16,9 +16,7 @@ export const advances = defineTexts({
     amount: 'Amount in euros',
     upTo: 'Up to {{amount}}. It will be deducted from your pay.',
     unreadable: 'Enter an amount such as 150 or 150.50.',
-    send: 'Send the request',
     sendAmount: 'Request {{amount}}',
-    sent: 'Your request has gone to the agency.',
     history: 'Your requests',
     empty: {
       title: 'No advance yet',
@@ -40,13 +38,8 @@ export const advances = defineTexts({
       cancelled: 'Cancelled on {{date}}',
     },
     reason: 'Reason: {{reason}}',
-    cancel: {
-      action: 'Cancel the request',
-      title: 'Cancel this request?',
-      body: 'The agency will not pay you these {{amount}} in advance. You can ask again afterwards.',
-      keep: 'Keep it',
-      done: 'The request is cancelled.',
-    },
+    cancelBody:
+      'The agency will not pay you these {{amount}} in advance. You can ask again afterwards.',
   },
   fr: {
     title: 'Acomptes',
@@ -63,9 +56,7 @@ export const advances = defineTexts({
     amount: 'Montant en euros',
     upTo: 'Jusqu’à {{amount}}. Il sera retenu sur votre paie.',
     unreadable: 'Saisissez un montant comme 150 ou 150,50.',
-    send: 'Envoyer la demande',
     sendAmount: 'Demander {{amount}}',
-    sent: 'Votre demande est partie à l’agence.',
     history: 'Vos demandes',
     empty: {
       title: 'Aucun acompte pour l’instant',
@@ -87,12 +78,7 @@ export const advances = defineTexts({
       cancelled: 'Annulé le {{date}}',
     },
     reason: 'Motif : {{reason}}',
-    cancel: {
-      action: 'Annuler la demande',
-      title: 'Annuler cette demande ?',
-      body: 'L’agence ne vous versera pas cet acompte de {{amount}}. Vous pourrez en redemander un.',
-      keep: 'La garder',
-      done: 'La demande est annulée.',
-    },
+    cancelBody:
+      'L’agence ne vous versera pas cet acompte de {{amount}}. Vous pourrez en redemander un.',
   },
 });

@@ -45,12 +45,10 @@ export const applications = defineTexts({
     apply: {
       title: 'Apply',
       cv: 'Your CV',
-      cvAdded: 'Added on {{date}}',
       manageCvs: 'Manage my CVs',
       noCv: {
         title: 'Import a CV to apply',
         body: 'Only on paper? Take a photo of it. It is kept for your next applications.',
-        build: 'No CV? Create one here',
       },
       message: 'Message (optional)',
       messageExample: 'When you can start, your licences, how you get around…',
@@ -111,12 +109,10 @@ export const applications = defineTexts({
     apply: {
       title: 'Postuler',
       cv: 'Votre CV',
-      cvAdded: 'Ajouté le {{date}}',
       manageCvs: 'Gérer mes CV',
       noCv: {
         title: 'Importez un CV pour postuler',
         body: 'Il est sur papier ? Photographiez-le. Il servira aussi à vos prochaines candidatures.',
-        build: 'Pas de CV ? Créez-le ici',
       },
       message: 'Message (facultatif)',
       messageExample: 'Votre disponibilité, vos permis, votre moyen de transport…',

@@ -8,7 +8,6 @@ export const assignments = defineTexts({
     empty: {
       title: 'No assignment yet',
       body: 'An assignment appears here once the agency confirms it.',
-      action: 'See my proposals',
     },
     rate: '{{rate}} gross /h',
     start: 'Start: {{date}} at {{time}}',
@@ -31,7 +30,6 @@ export const assignments = defineTexts({
     empty: {
       title: 'Pas encore de mission',
       body: 'Une mission apparaît ici dès que l’agence la confirme.',
-      action: 'Voir mes propositions',
     },
     rate: '{{rate}} brut /h',
     start: 'Début : {{date}} à {{time}}',

@@ -8,7 +8,6 @@ export const contracts = defineTexts({
     empty: {
       title: 'No contract yet',
       body: 'When the agency confirms an assignment, its contract comes here for you to sign.',
-      action: 'See my proposals',
     },
     terms: { start: 'Start', end: 'End', rate: 'Gross hourly rate', place: 'Place' },
     differences: {
@@ -30,10 +29,7 @@ export const contracts = defineTexts({
     code: {
       title: 'Confirm your signature',
       body: 'Enter the code sent to {{email}} to accept this contract. It is valid for {{minutes}} minutes, and you have {{tries}} tries.',
-      label: '6-digit code',
       confirm: 'Sign the contract',
-      resend: 'Resend the code',
-      resent: 'A new code is on its way.',
       done: 'Your contract is signed.',
     },
   },
@@ -44,7 +40,6 @@ export const contracts = defineTexts({
     empty: {
       title: 'Pas encore de contrat',
       body: 'Quand l’agence confirme une mission, son contrat arrive ici pour que vous le signiez.',
-      action: 'Voir mes propositions',
     },
     terms: { start: 'Début', end: 'Fin', rate: 'Taux horaire brut', place: 'Lieu' },
     differences: {
@@ -66,10 +61,7 @@ export const contracts = defineTexts({
     code: {
       title: 'Confirmez votre signature',
       body: 'Pour accepter ce contrat, saisissez le code envoyé à {{email}}. Il est valable {{minutes}} minutes, et vous avez {{tries}} essais.',
-      label: 'Code à 6 chiffres',
       confirm: 'Signer le contrat',
-      resend: 'Renvoyer un code',
-      resent: 'Un nouveau code est en route.',
       done: 'Votre contrat est signé.',
     },
   },

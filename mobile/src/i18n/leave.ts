@@ -26,15 +26,7 @@ export const leave = defineTexts({
       ready: 'Ready to go with the request',
       remove: 'Remove the attachment',
     },
-    send: 'Send the request',
-    sent: 'Your request has been sent.',
-    cancel: {
-      title: 'Cancel this request?',
-      body: 'The agency will be told that you no longer need these days ({{dates}}).',
-      confirm: 'Cancel the request',
-      keep: 'Keep it',
-      done: 'Your request is withdrawn.',
-    },
+    cancelBody: 'The agency will be told that you no longer need these days ({{dates}}).',
   },
   fr: {
     title: 'Congés et absences',
@@ -61,14 +53,6 @@ export const leave = defineTexts({
       ready: 'Prêt à partir avec la demande',
       remove: 'Retirer le justificatif',
     },
-    send: 'Envoyer la demande',
-    sent: 'Votre demande est envoyée.',
-    cancel: {
-      title: 'Annuler cette demande ?',
-      body: 'L’agence saura que vous n’avez plus besoin de ces jours ({{dates}}).',
-      confirm: 'Annuler la demande',
-      keep: 'La garder',
-      done: 'Votre demande est annulée.',
-    },
+    cancelBody: 'L’agence saura que vous n’avez plus besoin de ces jours ({{dates}}).',
   },
 });

@@ -9,7 +9,6 @@ export const notifications = defineTexts({
     empty: {
       title: 'Nothing new',
       body: 'Replies from your agency and the offers that your alerts find will arrive here.',
-      action: 'Create an alert',
     },
     unknownLink: 'Update Jalon to open this.',
     settings: {
@@ -18,7 +17,6 @@ export const notifications = defineTexts({
       phone: 'On your phone',
       push: 'Push notifications',
       pushRefused: 'Notifications are turned off for Jalon in your phone’s settings.',
-      openSettings: 'Open settings',
       sms: 'Proposals by SMS',
       smsTo: 'To {{phone}}',
       mail: 'By e-mail',
@@ -40,7 +38,6 @@ export const notifications = defineTexts({
     empty: {
       title: 'Rien de nouveau',
       body: 'Les réponses de votre agence et les offres trouvées par vos alertes arriveront ici.',
-      action: 'Créer une alerte',
     },
     unknownLink: 'Mettez Jalon à jour pour ouvrir cet élément.',
     settings: {
@@ -49,7 +46,6 @@ export const notifications = defineTexts({
       phone: 'Sur votre téléphone',
       push: 'Notifications push',
       pushRefused: 'Les notifications de Jalon sont désactivées dans les réglages du téléphone.',
-      openSettings: 'Ouvrir les réglages',
       sms: 'Propositions par SMS',
       smsTo: 'Au {{phone}}',
       mail: 'Par e-mail',

@@ -4,6 +4,7 @@ export const proposals = defineTexts({
   en: {
     title: 'Proposals',
     single: 'Proposal',
+    seeAll: 'See my proposals',
     empty: {
       title: 'No proposal for now',
       body: 'Tell the agency when you are free, so that it can offer you work.',
@@ -65,6 +66,7 @@ export const proposals = defineTexts({
   fr: {
     title: 'Propositions',
     single: 'Proposition',
+    seeAll: 'Voir mes propositions',
     empty: {
       title: 'Pas de proposition pour l’instant',
       body: 'Dites à l’agence quand vous êtes libre, pour qu’elle vous propose des missions.',

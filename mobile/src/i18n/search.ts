@@ -25,7 +25,6 @@ export const search = defineTexts({
     sorts: { relevance: 'Relevance', newest: 'Newest', distance: 'Distance' },
     sortedBy: { relevance: 'by relevance', newest: 'by newest', distance: 'by distance' },
     sortNeedsPlace: 'Choose a location first',
-    createAlert: 'Create alert',
     offline: 'Offline. These are your last results.',
     offlineEarlier: 'Offline. These are your last results, for: {{criteria}}.',
     empty: {
@@ -67,7 +66,6 @@ export const search = defineTexts({
     sorts: { relevance: 'Pertinence', newest: 'Date de publication', distance: 'Distance' },
     sortedBy: { relevance: 'par pertinence', newest: 'par date', distance: 'par distance' },
     sortNeedsPlace: 'Choisissez d’abord un lieu',
-    createAlert: 'Créer une alerte',
     offline: 'Hors ligne. Voici vos derniers résultats.',
     offlineEarlier: 'Hors ligne. Voici vos derniers résultats, pour : {{criteria}}.',
     empty: {

@@ -26,7 +26,6 @@ export const uploads = defineTexts({
     camera: {
       refused:
         'Jalon is not allowed to use the camera. Import a file instead, or allow it in the settings.',
-      settings: 'Open settings',
       unavailable: 'The camera will not start. Go back and import a file instead.',
       missed: 'The photo was not taken. Try again.',
       sidesHint: 'Lay it flat, in good light. Take the front, then the back if it has one.',
@@ -71,7 +70,6 @@ export const uploads = defineTexts({
     camera: {
       refused:
         'Jalon n’a pas accès à l’appareil photo. Importez un fichier, ou autorisez l’accès dans les réglages.',
-      settings: 'Ouvrir les réglages',
       unavailable: 'L’appareil photo ne démarre pas. Revenez en arrière et importez un fichier.',
       missed: 'La photo n’a pas été prise. Réessayez.',
       sidesHint:

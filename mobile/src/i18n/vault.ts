@@ -12,7 +12,6 @@ export const vault = defineTexts({
     noLock: {
       title: 'Set a screen lock first',
       body: 'Without one, anyone holding this phone could read your payslips. Add a passcode or a fingerprint in its settings, then come back.',
-      action: 'Open settings',
     },
     year: 'Year',
     allYears: 'All years',
@@ -23,7 +22,6 @@ export const vault = defineTexts({
     empty: {
       title: 'Your vault is empty',
       body: 'Your payslips, signed contracts and certificates will be kept here.',
-      action: 'See my contracts',
     },
     noMatch: { title: 'No such document', action: 'Show the whole vault' },
     noPayslip: {
@@ -50,7 +48,6 @@ export const vault = defineTexts({
     noLock: {
       title: 'Protégez d’abord votre téléphone',
       body: 'Sans verrouillage d’écran, toute personne qui le tient pourrait lire vos bulletins. Ajoutez un code ou une empreinte dans ses réglages, puis revenez.',
-      action: 'Ouvrir les réglages',
     },
     year: 'Année',
     allYears: 'Toutes les années',
@@ -61,7 +58,6 @@ export const vault = defineTexts({
     empty: {
       title: 'Votre coffre est vide',
       body: 'Vos bulletins de paie, contrats signés et attestations seront conservés ici.',
-      action: 'Voir mes contrats',
     },
     noMatch: { title: 'Aucun document de ce type', action: 'Voir tout le coffre' },
     noPayslip: {

@@ -7,6 +7,8 @@ import { Button, FormCode, Screen, Text } from '../../components';
 import { useFormat, useSchemaForm, useWrite } from '../../hooks';
 import type { CodeRequestRoute } from './EmailStep';
 
+const formSchema = accountRoutes.signIn.body.pick({ code: true });
+
 type CodeRoute = (typeof accountRoutes)['signIn' | 'changeEmail'];
 
 interface Props<Redeem extends CodeRoute> {
@@ -26,13 +28,15 @@ export function CodeStep<Redeem extends CodeRoute>({
 }: Props<Redeem>): ReactNode {
   const { t } = useTranslation();
   const { language, timeZone } = useFormat();
-  const form = useSchemaForm(accountRoutes.signIn.body, { email, code: '', language, timeZone });
+  const form = useSchemaForm(formSchema, { code: '' });
   const confirm = useWrite(redeem, { onRefusal: form.showRefusal, onAnswer });
   const resend = useWrite(request, {
-    done: t('accounts.signIn.resent'),
+    done: t('common.code.resent'),
     onSuccess: () => form.reset(),
   });
-  const submit = form.handleSubmit((body) => confirm.send({ body } as RouteInput<Redeem>));
+  const submit = form.handleSubmit(({ code }) =>
+    confirm.send({ body: { email, code, language, timeZone } } as RouteInput<Redeem>),
+  );
 
   return (
     <Screen
@@ -45,12 +49,12 @@ export function CodeStep<Redeem extends CodeRoute>({
       <FormCode
         control={form.control}
         name="code"
-        label={t('accounts.signIn.code')}
+        label={t('common.code.label')}
         onSubmitEditing={() => submit()}
       />
       <Button
         kind="outlined"
-        label={t('accounts.signIn.resend')}
+        label={t('common.code.resend')}
         busy={resend.pending}
         onPress={() => resend.send({ body: { email, language } })}
       />

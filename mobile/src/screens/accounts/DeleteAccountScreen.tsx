@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@shared/accounts/routes';
-import { Button, Callout, ConfirmDialog, MenuRow, Screen, Section } from '../../components';
+import { Callout, ConfirmButton, MenuRow, Screen, Section } from '../../components';
 import { useProfile } from '../../data/session';
 import type { ScreenProps } from '../../navigation/feature';
 import { useLastWrite } from './useLastWrite';
@@ -9,18 +9,21 @@ import { useLastWrite } from './useLastWrite';
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const [asking, setAsking] = useState(false);
   const deletion = useLastWrite(accountRoutes.remove, t('accounts.deletion.done'));
 
   return (
     <Screen
       footer={
-        <Button
+        <ConfirmButton
           grow
           kind="danger"
           label={t('accounts.deletion.action')}
           busy={deletion.pending}
-          onPress={() => setAsking(true)}
+
+          title={t('accounts.deletion.confirmTitle')}
+          body={t('accounts.deletion.confirmBody', { email: profile?.email })}
+          confirm={t('accounts.deletion.confirm')}
+          onConfirm={deletion.send}
         />
       }
     >
@@ -44,15 +47,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           onPress={() => navigation.navigate('Export')}
         />
       </Section>
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('accounts.deletion.confirmTitle')}
-        body={t('accounts.deletion.confirmBody', { email: profile?.email })}
-        confirm={t('accounts.deletion.confirm')}
-        onConfirm={deletion.send}
-        onClose={() => setAsking(false)}
-      />
     </Screen>
   );
 }

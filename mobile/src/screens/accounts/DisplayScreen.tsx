@@ -1,34 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LANGUAGES, type Translated } from '@shared/language';
-import { Card, OptionRow, Screen, Section, type ChoiceProps } from '../../components';
+import { Card, OptionChoice, Screen, Section, type ChoiceProps } from '../../components';
 import { APPEARANCES, usePreferences } from '../../data/preferences';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Translated = { fr: 'Français', en: 'English' };
 
-function Choice<Value>({
-  label,
-  options,
-  labelOf,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactNode {
+function Choice<Value>(props: ChoiceProps<Value>): ReactNode {
   return (
-    <Section title={label}>
+    <Section title={props.label}>
       <Card>
-        <View role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option)}
-              role="radio"
-              label={labelOf(option)}
-              checked={option === value}
-              onChange={() => onChange(option)}
-            />
-          ))}
-        </View>
+        <OptionChoice {...props} />
       </Card>
     </Section>
   );

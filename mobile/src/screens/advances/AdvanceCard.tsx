@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Advance } from '@shared/advances/advance';
 import { advanceRoutes } from '@shared/advances/routes';
-import { Badge, Button, Card, Column, ConfirmDialog, Row, Text } from '../../components';
+import { Badge, Card, Column, ConfirmButton, Row, Text } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
 
 const MOODS = {
@@ -37,7 +37,7 @@ export function AdvanceCard({ advance }: { advance: Advance }): ReactNode {
         )}
       </Column>
       {reason && <Text>{t('advances.reason', { reason })}</Text>}
-      {status === 'requested' && <Cancellation key={advance.id} advance={advance} />}
+      {status === 'requested' && <Cancellation advance={advance} />}
     </Card>
   );
 }
@@ -45,26 +45,19 @@ export function AdvanceCard({ advance }: { advance: Advance }): ReactNode {
 function Cancellation({ advance: { id, amountCents } }: { advance: Advance }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [asking, setAsking] = useState(false);
-  const cancel = useWrite(advanceRoutes.cancel, { about: id, done: t('advances.cancel.done') });
+  const cancel = useWrite(advanceRoutes.cancel, { about: id, done: t('common.request.cancelled') });
   return (
-    <>
-      <Button
-        kind="outlined"
-        label={t('advances.cancel.action')}
-        busy={cancel.pending}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('advances.cancel.title')}
-        body={t('advances.cancel.body', { amount: format.money(amountCents) })}
-        confirm={t('advances.cancel.action')}
-        cancel={t('advances.cancel.keep')}
-        onConfirm={() => cancel.send({ params: { id } })}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton
+      kind="outlined"
+      label={t('common.request.cancel')}
+      busy={cancel.pending}
+
+      destructive
+      title={t('common.request.cancelTitle')}
+      body={t('advances.cancelBody', { amount: format.money(amountCents) })}
+      confirm={t('common.request.cancel')}
+      cancel={t('common.request.keep')}
+      onConfirm={() => cancel.send({ params: { id } })}
+    />
   );
 }

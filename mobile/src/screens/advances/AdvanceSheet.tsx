@@ -35,7 +35,7 @@ export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
   }
 
   const request = useWrite(advanceRoutes.request, {
-    done: t('advances.sent'),
+    done: t('common.request.sent'),
     onRefusal: showRefusal,
     onSuccess() {
       type('');
@@ -66,7 +66,7 @@ export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
         label={
           amountCents
             ? t('advances.sendAmount', { amount: format.money(amountCents) })
-            : t('advances.send')
+            : t('common.request.send')
         }
         busy={request.pending}
         onPress={submit}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdvanceBalance } from '@shared/advances/advance';
 import { advanceRefusals } from '@shared/advances/refusals';
-import { Callout, Card, Column, Divider, FigureLine, Text } from '../../components';
+import { Callout, Card, Divider, Figure, FigureLine } from '../../components';
 import { useFormat } from '../../hooks';
 
 /** What is available, how it is made up and, if nothing can be asked for, why. */
@@ -24,10 +24,7 @@ export function BalanceCard({ balance }: { balance: AdvanceBalance }): ReactNode
   return (
     <>
       <Card>
-        <Column gap="none">
-          <Text variant="figure">{format.money(balance.availableCents)}</Text>
-          <Text variant="secondary">{t('advances.available')}</Text>
-        </Column>
+        <Figure value={format.money(balance.availableCents)} label={t('advances.available')} />
         <Divider />
         <FigureLine label={t('advances.ceiling')} value={format.exactMoney(balance.ceilingCents)} />
         {open.map((status) => (

@@ -5,15 +5,7 @@ import type { ScrollView } from 'react-native';
 import { alertInputSchema, FREQUENCIES, type AlertInput } from '@shared/alerts/alert';
 import { alertRoutes } from '@shared/alerts/routes';
 import { checkCriteria } from '@shared/alerts/rules';
-import {
-  Button,
-  Callout,
-  ChipChoice,
-  Field,
-  FormText,
-  Screen,
-  UnsavedGuard,
-} from '../../components';
+import { Button, Callout, ChipChoice, FormText, Screen, UnsavedGuard } from '../../components';
 import { useSchemaForm, useSignedInAction, useWrite } from '../../hooks';
 import { CriteriaFields } from '../search/CriteriaFields';
 import { KeywordField } from '../search/KeywordField';
@@ -67,15 +59,14 @@ export function AlertForm({ id, initial }: { id: string | null; initial: AlertIn
     >
       {errors.active?.message ? <Callout mood="danger" text={errors.active.message} /> : null}
       <FormText control={form.control} name="name" label={t('alerts.form.name')} />
-      <Field label={t('alerts.form.frequency')}>
-        <ChipChoice
-          label={t('alerts.form.frequency')}
-          options={FREQUENCIES}
-          labelOf={(frequency) => t(`alerts.frequencies.${frequency}`)}
-          value={values.frequency}
-          onChange={(frequency) => change({ frequency })}
-        />
-      </Field>
+      <ChipChoice
+        showLabel
+        label={t('alerts.form.frequency')}
+        options={FREQUENCIES}
+        labelOf={(frequency) => t(`alerts.frequencies.${frequency}`)}
+        value={values.frequency}
+        onChange={(frequency) => change({ frequency })}
+      />
       <KeywordField
         value={values.keywords}
         error={errors.keywords?.message}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertInputSchema, MAX_ALERT_NAME_LENGTH } from '@shared/alerts/alert';
 import { decodeCriteria, type Criteria } from '@shared/search/criteria';
-import { Screen, Unavailable } from '../../components';
+import { UnavailableScreen } from '../../components';
 import { useProfile } from '../../data/session';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -26,9 +26,7 @@ function SavedAlertForm({ id }: { id: string }): ReactNode {
       {read.data ? (
         <AlertForm id={id} initial={alertInputSchema.parse(read.data)} />
       ) : (
-        <Screen>
-          <Unavailable read={read} />
-        </Screen>
+        <UnavailableScreen read={read} />
       )}
     </>
   );

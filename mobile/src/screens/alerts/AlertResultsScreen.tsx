@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Alert } from '@shared/alerts/alert';
 import { alertRoutes } from '@shared/alerts/routes';
@@ -9,12 +9,11 @@ import {
   Button,
   Callout,
   Column,
-  ConfirmDialog,
+  ConfirmButton,
   EmptyState,
   ListScreen,
-  Screen,
   Text,
-  Unavailable,
+  UnavailableScreen,
 } from '../../components';
 import { keyOf, queryClient } from '../../data/cache';
 import { usePages, useWrite } from '../../hooks';
@@ -28,7 +27,6 @@ import { useAlert } from './seenAlerts';
 function AlertActions({ alert: { id, name } }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
   const removal = useWrite(alertRoutes.remove, {
     about: id,
     done: t('alerts.deletion.done'),
@@ -36,27 +34,22 @@ function AlertActions({ alert: { id, name } }: { alert: Alert }): ReactNode {
   });
   return (
     <>
-      <Button
+      <ConfirmButton
         grow
         kind="danger"
         label={t('common.delete')}
         busy={removal.pending}
-        onPress={() => setAsking(true)}
+
+        title={t('alerts.deletion.title', { name })}
+        body={t('alerts.deletion.body')}
+        confirm={t('alerts.deletion.confirm')}
+        onConfirm={() => removal.send({ params: { id } })}
       />
       <Button
         grow
         kind="outlined"
         label={t('common.edit')}
         onPress={() => navigation.navigate('AlertForm', { id })}
-      />
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('alerts.deletion.title', { name })}
-        body={t('alerts.deletion.body')}
-        confirm={t('alerts.deletion.confirm')}
-        onConfirm={() => removal.send({ params: { id } })}
-        onClose={() => setAsking(false)}
       />
     </>
   );
@@ -105,9 +98,5 @@ function AlertResults({ alert }: { alert: Alert }): ReactNode {
 export function AlertResultsScreen({ route }: ScreenProps<'AlertResults'>): ReactNode {
   const read = useAlert(route.params.id);
   if (read.data) return <AlertResults alert={read.data} />;
-  return (
-    <Screen>
-      <Unavailable read={read} />
-    </Screen>
-  );
+  return <UnavailableScreen read={read} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_STATUSES, type Application } from '@shared/applications/application';
-import { Card, Column, Divider, Icon, Row, Text } from '../../components';
+import { Card, CardTitle, Column, Divider, Icon, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import { useOfferWording } from '../offers/useOfferWording';
 import { StatusBadge } from './StatusBadge';
@@ -18,12 +18,9 @@ export function ApplicationCard({ application, withTimeline, onPress }: Props): 
   return (
     <Card onPress={onPress}>
       <Column gap="xs">
-        <Row top>
-          <Text grow variant="title">
-            {offer.title}
-          </Text>
+        <CardTitle title={offer.title}>
           <StatusBadge status={status} />
-        </Row>
+        </CardTitle>
         <Text variant="secondary">
           {wording.employer(offer)}
           {!withTimeline && ` · ${wording.age(updatedAt)}`}

@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMove } from '@shared/applications/application';
 import { applicationRoutes } from '@shared/applications/routes';
 import {
-  Button,
   Callout,
   Card,
-  ConfirmDialog,
+  ConfirmButton,
   Divider,
   MenuRow,
   ReadScreen,
@@ -63,29 +62,21 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
 
 function Withdrawal({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
   const withdraw = useWrite(applicationRoutes.withdraw, {
     about: id,
     done: t('applications.withdraw.done'),
   });
   return (
-    <>
-      <Button
-        kind="danger"
-        label={t('applications.withdraw.action')}
-        busy={withdraw.pending}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('applications.withdraw.title')}
-        body={t('applications.withdraw.body')}
-        confirm={t('applications.withdraw.confirm')}
-        cancel={t('applications.withdraw.keep')}
-        onConfirm={() => withdraw.send({ params: { id } })}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton
+      kind="danger"
+      label={t('applications.withdraw.action')}
+      busy={withdraw.pending}
+
+      title={t('applications.withdraw.title')}
+      body={t('applications.withdraw.body')}
+      confirm={t('applications.withdraw.confirm')}
+      cancel={t('applications.withdraw.keep')}
+      onConfirm={() => withdraw.send({ params: { id } })}
+    />
   );
 }

@@ -82,7 +82,7 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
         {cvs && !cv && <CvPrompt />}
         {cvs && cv && (
           <>
-            <CvChoice cvs={cvs} chosenId={cv.id} onChoose={setChosenId} />
+            <CvChoice cvs={cvs} chosen={cv} onChoose={setChosenId} />
             <FormText
               control={control}
               name="message"

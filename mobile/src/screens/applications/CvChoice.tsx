@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Cv } from '@shared/cvs/cv';
-import { Button, Callout, Card, Column, OptionRow, Row, Text } from '../../components';
+import { Button, Callout, Card, Column, OptionChoice, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import { AddCv } from '../cvs/AddCv';
 
 interface Props {
   cvs: Cv[];
-  chosenId: string;
+  chosen: Cv;
   onChoose(id: string): void;
 }
 
-export function CvChoice({ cvs, chosenId, onChoose }: Props): ReactNode {
+export function CvChoice({ cvs, chosen, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -27,18 +27,14 @@ export function CvChoice({ cvs, chosenId, onChoose }: Props): ReactNode {
         />
       </Row>
       <Card>
-        <Column gap="none" role="radiogroup" aria-label={t('applications.apply.cv')}>
-          {cvs.map(({ id, fileName, uploadedAt }) => (
-            <OptionRow
-              key={id}
-              role="radio"
-              label={fileName}
-              detail={t('applications.apply.cvAdded', { date: format.date(uploadedAt) })}
-              checked={id === chosenId}
-              onChange={() => onChoose(id)}
-            />
-          ))}
-        </Column>
+        <OptionChoice
+          label={t('applications.apply.cv')}
+          options={cvs}
+          labelOf={(cv) => cv.fileName}
+          extrasOf={(cv) => ({ detail: t('cvs.added', { date: format.date(cv.uploadedAt) }) })}
+          value={chosen}
+          onChange={(cv) => onChoose(cv.id)}
+        />
       </Card>
     </Column>
   );
@@ -47,7 +43,6 @@ export function CvChoice({ cvs, chosenId, onChoose }: Props): ReactNode {
 /** For someone with no CV yet. */
 export function CvPrompt(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       <Callout
@@ -56,14 +51,7 @@ export function CvPrompt(): ReactNode {
         title={t('applications.apply.noCv.title')}
         text={t('applications.apply.noCv.body')}
       />
-      <AddCv count={0}>
-        <Button
-          kind="plain"
-          icon="create-outline"
-          label={t('applications.apply.noCv.build')}
-          onPress={() => navigation.navigate('CvBuilder')}
-        />
-      </AddCv>
+      <AddCv count={0} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { BranchCard } from '../workers/BranchCard';
 import { JobHeading } from './JobHeading';
 import { Preparation } from './Preparation';
 import { StageBadge } from './StageBadge';
+import { datesOf } from './wording';
 
 export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNod
               mood="danger"
               title={t('assignments.cancelled.title')}
               text={t('assignments.cancelled.body', {
-                dates: format.range({ from: assignment.startAt, to: assignment.endAt }),
+                dates: datesOf(assignment, format),
               })}
             />
           ) : (

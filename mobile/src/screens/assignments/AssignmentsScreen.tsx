@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assignmentStage } from '@shared/assignments/assignment';
 import { assignmentRoutes } from '@shared/assignments/routes';
-import { Card, EmptyState, ListScreen, Row, Text } from '../../components';
+import { Card, CardTitle, EmptyState, ListScreen, Text } from '../../components';
 import { useFormat, useNow, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
-import { siteOf } from './siteOf';
 import { StageBadge } from './StageBadge';
+import { datesOf, siteOf } from './wording';
 
 export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): ReactNode {
   const { t } = useTranslation();
@@ -17,14 +17,11 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
       read={usePages(assignmentRoutes.list, {})}
       row={(assignment) => (
         <Card onPress={() => navigation.navigate('Assignment', { id: assignment.id })}>
-          <Row top>
-            <Text grow variant="title">
-              {assignment.title}
-            </Text>
+          <CardTitle title={assignment.title}>
             <StageBadge stage={assignmentStage(assignment, format.timeZone, now)} />
-          </Row>
+          </CardTitle>
           <Text variant="secondary">{siteOf(assignment)}</Text>
-          <Text>{format.range({ from: assignment.startAt, to: assignment.endAt })}</Text>
+          <Text>{datesOf(assignment, format)}</Text>
         </Card>
       )}
       empty={
@@ -33,7 +30,7 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
           title={t('assignments.empty.title')}
           body={t('assignments.empty.body')}
           action={{
-            label: t('assignments.empty.action'),
+            label: t('proposals.seeAll'),
             onPress: () => navigation.navigate('Proposals'),
           }}
         />

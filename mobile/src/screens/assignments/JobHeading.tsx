@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Assignment } from '@shared/assignments/assignment';
 import { Badge, Column, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
-import { siteOf } from './siteOf';
+import { siteOf } from './wording';
 
 type Job = Pick<Assignment, 'title' | 'client' | 'city' | 'contractType' | 'hourlyRateCents'>;
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   checklistProgress,
@@ -39,20 +39,14 @@ function ChecklistRow({ id, label, done }: ChecklistItem & { id: string }): Reac
     about: `${id} ${label}`,
     onAnswer: keepAssignment,
   });
-  const [wanted, setWanted] = useState(!done);
-
-  function change(checked: boolean): void {
-    setWanted(checked);
-    tick.send({ params: { id }, body: { label, done: checked } });
-  }
 
   return (
     <OptionRow
       role="checkbox"
       label={label}
-      checked={tick.pending ? wanted : done}
+      checked={tick.sending?.body.done ?? done}
       disabled={tick.pending}
-      onChange={change}
+      onChange={(checked) => tick.send({ params: { id }, body: { label, done: checked } })}
     />
   );
 }

@@ -38,7 +38,7 @@ export function CodeSheet({
   });
   const resend = useWrite(contractRoutes.requestCode, {
     about: id,
-    done: t('contracts.code.resent'),
+    done: t('common.code.resent'),
     onSuccess: () => form.reset(),
   });
   const submit = form.handleSubmit((body) => sign.send({ params, body }));
@@ -60,7 +60,7 @@ export function CodeSheet({
       <FormCode
         control={form.control}
         name="code"
-        label={t('contracts.code.label')}
+        label={t('common.code.label')}
         editable={usable}
         onSubmitEditing={() => submit()}
       />
@@ -69,7 +69,7 @@ export function CodeSheet({
       )}
       <Button
         kind={usable ? 'plain' : 'filled'}
-        label={t('contracts.code.resend')}
+        label={t('common.code.resend')}
         busy={resend.pending}
         onPress={() => resend.send({ params })}
       />

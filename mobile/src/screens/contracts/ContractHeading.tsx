@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Contract } from '@shared/contracts/contract';
-import { Badge, Column, Row, Text } from '../../components';
+import { Badge, CardTitle, Column, Text } from '../../components';
 import type { Mood } from '../../theme';
 
 const MOODS: Record<Contract['status'], Mood> = {
@@ -18,12 +18,9 @@ export function ContractHeading({
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <Row top>
-        <Text grow variant="title">
-          {title ?? assignment.title}
-        </Text>
+      <CardTitle title={title ?? assignment.title}>
         <Badge mood={MOODS[status]} label={t(`contracts.status.${status}`)} />
-      </Row>
+      </CardTitle>
       <Text variant="secondary">
         {title ? `${assignment.title} · ${assignment.client}` : assignment.client}
       </Text>

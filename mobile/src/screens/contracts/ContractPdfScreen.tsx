@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { contractRoutes } from '@shared/contracts/routes';
 import { MIMES } from '@shared/files/file';
 import { fileNameFor } from '@shared/files/names';
-import { EmptyState, Screen, Unavailable } from '../../components';
+import { EmptyState, Screen, UnavailableScreen } from '../../components';
 import { useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { FileViewer } from '../files/FileViewer';
@@ -16,13 +16,7 @@ export function ContractPdfScreen({ route, navigation }: ScreenProps<'ContractPd
   const read = useRead(contractRoutes.read, { params });
   const contract = read.data;
 
-  if (!contract) {
-    return (
-      <Screen>
-        <Unavailable read={read} />
-      </Screen>
-    );
-  }
+  if (!contract) return <UnavailableScreen read={read} />;
   if (contract.status === 'withdrawn') {
     const action = { label: t('contracts.seeAll'), onPress: () => navigation.popTo('Contracts') };
     return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { contractRoutes } from '@shared/contracts/routes';
-import { dayIn } from '@shared/time';
 import { Card, EmptyState, ListScreen, Text } from '../../components';
 import { useFormat, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
+import { datesOf } from '../assignments/wording';
 import { ContractHeading } from './ContractHeading';
 
 export function ContractsScreen({ navigation }: ScreenProps<'Contracts'>): ReactNode {
@@ -16,12 +16,7 @@ export function ContractsScreen({ navigation }: ScreenProps<'Contracts'>): React
       row={(contract) => (
         <Card onPress={() => navigation.navigate('Contract', { id: contract.id })}>
           <ContractHeading contract={contract} />
-          <Text>
-            {format.range({
-              from: dayIn(format.timeZone, contract.assignment.startAt),
-              to: contract.assignment.endAt,
-            })}
-          </Text>
+          <Text>{datesOf(contract.assignment, format)}</Text>
         </Card>
       )}
       empty={
@@ -30,7 +25,7 @@ export function ContractsScreen({ navigation }: ScreenProps<'Contracts'>): React
           title={t('contracts.empty.title')}
           body={t('contracts.empty.body')}
           action={{
-            label: t('contracts.empty.action'),
+            label: t('proposals.seeAll'),
             onPress: () => navigation.navigate('Proposals'),
           }}
         />

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkRoomForCv } from '@shared/cvs/cv';
-import { Callout, Column, Text } from '../../components';
+import { Button, Callout, Column, Text } from '../../components';
 import { useProfile } from '../../data/session';
 import { useUploads } from '../../data/uploads';
 import { useFormat } from '../../hooks';
@@ -11,13 +12,12 @@ import { UploadRow } from '../uploads/UploadRow';
 interface Props {
   /** How many CVs the user has. */
   count: number;
-  /** Any other way to add one. */
-  children?: ReactNode;
 }
 
 /** The CVs that are on their way and, while there is room, the ways to add one. */
-export function AddCv({ count, children }: Props): ReactNode {
+export function AddCv({ count }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const profile = useProfile();
   const uploads = useUploads('cv');
@@ -37,7 +37,12 @@ export function AddCv({ count, children }: Props): ReactNode {
           <Text center variant="caption">
             {t('uploads.cvFormats')}
           </Text>
-          {children}
+          <Button
+            kind="plain"
+            icon="create-outline"
+            label={t('cvs.build')}
+            onPress={() => navigation.navigate('CvBuilder')}
+          />
         </Column>
       )}
     </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { checkRoomForCv } from '@shared/cvs/cv';
 import { cvRoutes } from '@shared/cvs/routes';
-import { Callout, Screen, Text, Unavailable } from '../../components';
+import { Callout, Text, UnavailableScreen } from '../../components';
 import { useFormat, useRead } from '../../hooks';
 import { CvForm } from './CvForm';
 
@@ -13,13 +13,7 @@ export function CvBuilderScreen(): ReactNode {
   const draft = useRead(cvBuilderRoutes.draft, {}, { keep: false });
   const full = checkRoomForCv(useRead(cvRoutes.list, {}).data?.items.length ?? 0);
 
-  if (!draft.data) {
-    return (
-      <Screen>
-        <Unavailable read={draft} />
-      </Screen>
-    );
-  }
+  if (!draft.data) return <UnavailableScreen read={draft} />;
   return (
     <CvForm draft={draft.data}>
       {full ? (

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Cv } from '@shared/cvs/cv';
 import { cvRoutes } from '@shared/cvs/routes';
 import { withoutExtension } from '@shared/files/names';
-import { Button, ConfirmDialog, FormText, Sheet } from '../../components';
+import { Button, ConfirmButton, FormText, Sheet } from '../../components';
 import { useSchemaForm, useWrite } from '../../hooks';
 
 export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [deleting, setDeleting] = useState(false);
   const { control, handleSubmit, showRefusal, formState } = useSchemaForm(cvRoutes.update.body, {
     fileName: withoutExtension(cv.fileName),
   });
@@ -25,51 +24,39 @@ export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode
   const rename = handleSubmit((body) => update.send({ params, body }));
 
   return (
-    <>
-      <Sheet visible title={cv.fileName} onClose={onClose}>
-        <FormText
-          control={control}
-          name="fileName"
-          label={t('cvs.name')}
-          onSubmitEditing={rename}
-        />
-        {formState.isDirty ? (
-          <Button label={t('cvs.rename')} busy={update.pending} onPress={rename} />
-        ) : (
-          <>
+    <Sheet visible title={cv.fileName} onClose={onClose}>
+      <FormText control={control} name="fileName" label={t('cvs.name')} onSubmitEditing={rename} />
+      {formState.isDirty ? (
+        <Button label={t('cvs.rename')} busy={update.pending} onPress={rename} />
+      ) : (
+        <>
+          <Button
+            icon="eye-outline"
+            label={t('cvs.open')}
+            onPress={() => navigation.navigate('CvFile', params)}
+          />
+          {!cv.isDefault && (
             <Button
-              icon="eye-outline"
-              label={t('cvs.open')}
-              onPress={() => navigation.navigate('CvFile', params)}
+              kind="outlined"
+              icon="star-outline"
+              label={t('cvs.makeDefault')}
+              busy={update.pending}
+              onPress={() => update.send({ params, body: { isDefault: true } })}
             />
-            {!cv.isDefault && (
-              <Button
-                kind="outlined"
-                icon="star-outline"
-                label={t('cvs.makeDefault')}
-                busy={update.pending}
-                onPress={() => update.send({ params, body: { isDefault: true } })}
-              />
-            )}
-            <Button
-              kind="danger"
-              icon="trash-outline"
-              label={t('common.delete')}
-              busy={remove.pending}
-              onPress={() => setDeleting(true)}
-            />
-          </>
-        )}
-      </Sheet>
-      <ConfirmDialog
-        destructive
-        visible={deleting}
-        title={t('cvs.delete.title', { name: cv.fileName })}
-        body={t('cvs.delete.body')}
-        confirm={t('cvs.delete.confirm')}
-        onConfirm={() => remove.send({ params })}
-        onClose={() => setDeleting(false)}
-      />
-    </>
+          )}
+          <ConfirmButton
+            kind="danger"
+            icon="trash-outline"
+            label={t('common.delete')}
+            busy={remove.pending}
+
+            title={t('cvs.delete.title', { name: cv.fileName })}
+            body={t('cvs.delete.body')}
+            confirm={t('cvs.delete.confirm')}
+            onConfirm={() => remove.send({ params })}
+          />
+        </>
+      )}
+    </Sheet>
   );
 }

@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cvRoutes } from '@shared/cvs/routes';
-import { Badge, Button, EmptyState, MenuRow, ReadScreen } from '../../components';
+import { Badge, EmptyState, MenuRow, ReadScreen } from '../../components';
 import { useUploads } from '../../data/uploads';
 import { useFormat, useRead } from '../../hooks';
-import type { ScreenProps } from '../../navigation/feature';
 import { useUsableOffline } from '../uploads/useUsableOffline';
 import { AddCv } from './AddCv';
 import { CvSheet } from './CvSheet';
 
-export function CvsScreen({ navigation }: ScreenProps<'Cvs'>): ReactNode {
+export function CvsScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const list = useRead(cvRoutes.list, {});
@@ -39,14 +38,7 @@ export function CvsScreen({ navigation }: ScreenProps<'Cvs'>): ReactNode {
               {cv.isDefault && <Badge mood="success" label={t('cvs.default')} />}
             </MenuRow>
           ))}
-          <AddCv count={items.length}>
-            <Button
-              kind="plain"
-              icon="create-outline"
-              label={t('cvs.build')}
-              onPress={() => navigation.navigate('CvBuilder')}
-            />
-          </AddCv>
+          <AddCv count={items.length} />
           {chosen && <CvSheet key={chosen.id} cv={chosen} onClose={() => setChosenId(null)} />}
         </>
       )}

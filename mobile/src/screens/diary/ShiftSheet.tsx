@@ -13,7 +13,7 @@ import type { Day } from '@shared/time';
 import {
   Button,
   Column,
-  ConfirmDialog,
+  ConfirmButton,
   DateField,
   Field,
   FigureLine,
@@ -41,7 +41,6 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
   const today = useToday();
   const [edits, setEdits] = useState<Partial<TypedShift> & { date?: Day }>({});
   const [tried, setTried] = useState(false);
-  const [erasing, setErasing] = useState(false);
   if (!date) return null;
 
   const noted = entries.find((entry) => entry.date === date);
@@ -79,64 +78,57 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
   }
 
   return (
-    <>
-      <Sheet visible title={t('diary.note')} onClose={() => onDate(null)}>
-        <DateField label={t('diary.day')} value={date} max={today} onChange={moveTo} />
-        <Field
-          hint={t('diary.hint')}
-          error={tried && reading instanceof Refusal ? reading.worded(format) : undefined}
-        >
-          <Row top>
-            <Column grow>
-              <ClockField autoFocus={!noted} {...bind('start')} />
-            </Column>
-            <Column grow>
-              <ClockField {...bind('end')} />
-            </Column>
-            <Column grow>
-              <TextField
-                selectTextOnFocus
-                inputMode="numeric"
-                maxLength={3}
-                placeholder="0"
-                {...bind('breakMinutes')}
-              />
-            </Column>
-          </Row>
-        </Field>
-        {entry && (
-          <>
-            <FigureLine total label={t('diary.worked')} value={format.duration(entry.minutes)} />
-            {endsNextDay(entry) && <Text variant="secondary">{t('diary.overnight')}</Text>}
-            {spansClockChange(entry) && <Text variant="secondary">{t('diary.clockChange')}</Text>}
-            <MaximaNotice days={[entry]} maxima={LEGAL_PAY_RULES} />
-          </>
-        )}
-        <Row wrap>
-          {noted && (
-            <Button
-              grow
-              kind="danger"
-              label={t('diary.erase.action')}
-              onPress={() => setErasing(true)}
+    <Sheet visible title={t('diary.note')} onClose={() => onDate(null)}>
+      <DateField label={t('diary.day')} value={date} max={today} onChange={moveTo} />
+      <Field
+        hint={t('diary.hint')}
+        error={tried && reading instanceof Refusal ? reading.worded(format) : undefined}
+      >
+        <Row top>
+          <Column grow>
+            <ClockField autoFocus={!noted} {...bind('start')} />
+          </Column>
+          <Column grow>
+            <ClockField {...bind('end')} />
+          </Column>
+          <Column grow>
+            <TextField
+              selectTextOnFocus
+              inputMode="numeric"
+              maxLength={3}
+              placeholder="0"
+              {...bind('breakMinutes')}
             />
-          )}
-          <Button
-            grow
-            label={t('common.save')}
-            onPress={() => (entry ? finish(entry) : setTried(true))}
-          />
+          </Column>
         </Row>
-      </Sheet>
-      <ConfirmDialog
-        destructive
-        visible={erasing}
-        title={t('diary.erase.title')}
-        body={t('diary.erase.body', { date: format.weekdayDate(date) })}
-        confirm={t('diary.erase.confirm')}
-        onConfirm={() => finish(null)}
-        onClose={() => setErasing(false)}
-      />
-    </>
+      </Field>
+      {entry && (
+        <>
+          <FigureLine total label={t('diary.worked')} value={format.duration(entry.minutes)} />
+          {endsNextDay(entry) && <Text variant="secondary">{t('diary.overnight')}</Text>}
+          {spansClockChange(entry) && <Text variant="secondary">{t('diary.clockChange')}</Text>}
+          <MaximaNotice days={[entry]} maxima={LEGAL_PAY_RULES} />
+        </>
+      )}
+      <Row wrap>
+        {noted && (
+          <ConfirmButton
+            grow
+            kind="danger"
+            label={t('diary.erase.action')}
+
+            title={t('diary.erase.title')}
+            body={t('diary.erase.body', { date: format.weekdayDate(date) })}
+            confirm={t('diary.erase.confirm')}
+            onConfirm={() => finish(null)}
+          />
+        )}
+        <Button
+          grow
+          label={t('common.save')}
+          onPress={() => (entry ? finish(entry) : setTried(true))}
+        />
+      </Row>
+    </Sheet>
   );
 }

@@ -1,17 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { slotName, type Document } from '@shared/documents/document';
 import { documentRoutes } from '@shared/documents/routes';
 import { asOf } from '@shared/documents/rules';
-import {
-  Button,
-  Callout,
-  ConfirmDialog,
-  MenuRow,
-  ReadScreen,
-  Section,
-  Text,
-} from '../../components';
+import { Callout, ConfirmButton, MenuRow, ReadScreen, Section, Text } from '../../components';
 import { itemOf, useFormat, useNow, useRead, useWrite } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -28,7 +20,6 @@ export function DocumentScreen({
   const format = useFormat();
   const now = useNow();
   const read = itemOf(useRead(documentRoutes.list, {}), params.id);
-  const [deleting, setDeleting] = useState(false);
   const remove = useWrite(documentRoutes.remove, {
     about: params.id,
     done: t('documents.delete.done'),
@@ -63,21 +54,16 @@ export function DocumentScreen({
             onQueued={() => navigation.popTo('Documents')}
           />
         </Section>
-        <Button
+        <ConfirmButton
           kind="danger"
           icon="trash-outline"
           label={t('common.delete')}
           busy={remove.pending}
-          onPress={() => setDeleting(true)}
-        />
-        <ConfirmDialog
-          destructive
-          visible={deleting}
+
           title={t('documents.delete.title')}
           body={t('documents.delete.body')}
           confirm={t('documents.delete.confirm')}
           onConfirm={() => remove.send({ params })}
-          onClose={() => setDeleting(false)}
         />
       </>
     );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StoredFile } from '@shared/files/file';
-import { EmptyState, ProgressBar, Screen, Unavailable } from '../../components';
+import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../components';
 import { OpenFile, type ViewerOptions } from './OpenFile';
 import { useStoredBytes } from './useStoredBytes';
 
@@ -32,20 +32,7 @@ function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): Re
 
   if ('bytes' in download)
     return <OpenFile file={{ ...file, ...download }} onRetry={onRetry} {...options} />;
-  if ('error' in download) {
-    return (
-      <Screen>
-        <Unavailable
-          read={{
-            ...download,
-            data: undefined,
-            provisional: false,
-            refresh: async () => onRetry(),
-          }}
-        />
-      </Screen>
-    );
-  }
+  if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
   return (
     <Screen>
       <EmptyState icon="document-text" title={t('viewer.loading')} />

@@ -20,7 +20,7 @@ export function LeaveCard({ request }: { request: LeaveRequest }): ReactNode {
   const navigation = useNavigation();
   const dates = useFormat().range(request);
   const { id, type, status, reason, attachmentKey } = request;
-  const cancel = useWrite(leaveRoutes.cancel, { about: id, done: t('leave.cancel.done') });
+  const cancel = useWrite(leaveRoutes.cancel, { about: id, done: t('common.request.cancelled') });
   return (
     <Card>
       <Summary icon={LEAVE_ICONS[type]} title={t(`leave.types.${type}`)} subtitle={dates}>
@@ -47,10 +47,10 @@ export function LeaveCard({ request }: { request: LeaveRequest }): ReactNode {
               aria-label={`${t('common.cancel')}, ${dates}`}
               busy={cancel.pending}
               destructive
-              title={t('leave.cancel.title')}
-              body={t('leave.cancel.body', { dates })}
-              confirm={t('leave.cancel.confirm')}
-              cancel={t('leave.cancel.keep')}
+              title={t('common.request.cancelTitle')}
+              body={t('leave.cancelBody', { dates })}
+              confirm={t('common.request.cancel')}
+              cancel={t('common.request.keep')}
               onConfirm={() => cancel.send({ params: { id } })}
             />
           )}

@@ -44,7 +44,7 @@ export function LeaveFormScreen(): ReactNode {
     .map(({ absence }) => ({ ...absence, status: 'pending' as const }));
 
   const request = useWrite(leaveRoutes.request, {
-    done: t('leave.sent'),
+    done: t('common.request.sent'),
     onRefusal: showRefusal,
     onSuccess: () => setSaved(true),
   });
@@ -75,21 +75,20 @@ export function LeaveFormScreen(): ReactNode {
       footer={
         <Button
           grow
-          label={t('leave.send')}
+          label={t('common.request.send')}
           busy={request.pending || queue.isPending}
           onPress={submit}
         />
       }
     >
-      <Field label={t('leave.type')}>
-        <ChipChoice
-          label={t('leave.type')}
-          options={LEAVE_TYPES}
-          labelOf={(option) => t(`leave.types.${option}`)}
-          value={type.value}
-          onChange={(option) => type.onChange(option)}
-        />
-      </Field>
+      <ChipChoice
+        showLabel
+        label={t('leave.type')}
+        options={LEAVE_TYPES}
+        labelOf={(option) => t(`leave.types.${option}`)}
+        value={type.value}
+        onChange={(option) => type.onChange(option)}
+      />
       <RangeFields control={control} />
       {sick && <Callout mood="info" text={t('leave.sickNote')} />}
       <Field

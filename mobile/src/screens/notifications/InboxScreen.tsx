@@ -62,7 +62,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
             title={t('notifications.empty.title')}
             body={t('notifications.empty.body')}
             action={{
-              label: t('notifications.empty.action'),
+              label: t('alerts.create'),
               onPress: () => navigation.navigate('AlertForm'),
             }}
           />

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, SwitchRow } from '../../components';
-import { openPhoneSettings } from '../../lib/phoneSettings';
+import { PermissionNotice, SwitchRow } from '../../components';
 import type { PushService } from '../../services/push';
 import { usePushChoice } from './pushChoice';
 
@@ -19,15 +18,7 @@ export function PushToggle({ push }: { push: PushService }): ReactNode {
   return (
     <>
       <SwitchRow label={t('notifications.settings.push')} checked={enabled} onChange={change} />
-      {refused && (
-        <Callout mood="warning" text={t('notifications.settings.pushRefused')}>
-          <Button
-            kind="outlined"
-            label={t('notifications.settings.openSettings')}
-            onPress={openPhoneSettings}
-          />
-        </Callout>
-      )}
+      {refused && <PermissionNotice text={t('notifications.settings.pushRefused')} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
           <HeaderOptions>
             <Chip
               icon="notifications-outline"
-              label={t('search.createAlert')}
+              label={t('alerts.create')}
               onPress={() => createAlert(offer)}
             />
           </HeaderOptions>

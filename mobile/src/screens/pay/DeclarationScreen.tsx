@@ -8,7 +8,7 @@ import {
   Button,
   Callout,
   Card,
-  Column,
+  Figure,
   MonthStepper,
   Row,
   Screen,
@@ -67,10 +67,7 @@ function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode 
       {(['hours', 'gross'] as const).map((name) => (
         <Card key={name}>
           <Row wrap spread>
-            <Column gap="none">
-              <Text variant="figure">{shown[name]}</Text>
-              <Text variant="secondary">{t(`pay.declaration.${name}.label`)}</Text>
-            </Column>
+            <Figure value={shown[name]} label={t(`pay.declaration.${name}.label`)} />
             <Button
               kind="outlined"
               icon="copy-outline"

@@ -4,6 +4,7 @@ import { payRoutes, type AssignmentEarnings } from '@shared/pay/routes';
 import { Card, ChipChoice, Column, Divider, EmptyState, ListScreen, Text } from '../../components';
 import { useFormat, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
+import { datesOf } from '../assignments/wording';
 import { SalaryList } from '../salaries/SalaryList';
 import { EarningsLines } from './EarningsLines';
 import { QueryCard } from './QueryCard';
@@ -69,12 +70,12 @@ export function PayCheckScreen({ navigation }: ScreenProps<'PayCheck'>): ReactNo
 
 function EarningsCard({ assignment }: { assignment: AssignmentEarnings }): ReactNode {
   const format = useFormat();
-  const { title, client, startAt, endAt, earnings } = assignment;
+  const { title, client, earnings } = assignment;
   return (
     <Card>
       <Column gap="none">
         <Text variant="title">{`${title} · ${client}`}</Text>
-        <Text variant="secondary">{format.range({ from: startAt, to: endAt })}</Text>
+        <Text variant="secondary">{datesOf(assignment, format)}</Text>
       </Column>
       <Divider />
       <EarningsLines earnings={earnings} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PayQuery } from '@shared/pay/query';
-import { Badge, Callout, Card, Row, Text } from '../../components';
+import { Badge, Callout, Card, CardTitle, Text } from '../../components';
 import { useFormat } from '../../hooks';
 
 const MOODS = { open: 'info', answered: 'success' } as const;
@@ -13,12 +13,9 @@ export function QueryCard({ query, onPress }: { query: PayQuery; onPress?(): voi
   const { status, message, answer, answeredAt, createdAt } = query;
   return (
     <Card onPress={onPress}>
-      <Row spread wrap>
-        <Text variant="title">
-          {t('pay.queries.sentOn', { date: format.dayAndMonth(createdAt) })}
-        </Text>
+      <CardTitle title={t('pay.queries.sentOn', { date: format.dayAndMonth(createdAt) })}>
         <Badge mood={MOODS[status]} label={t(`pay.queries.status.${status}`)} />
-      </Row>
+      </CardTitle>
       <Text variant="secondary" numberOfLines={onPress && 3}>
         {message}
       </Text>

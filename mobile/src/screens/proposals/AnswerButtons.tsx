@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { checkAnswerable, type MyProposal } from '@shared/proposals/proposal';
 import { proposalRoutes } from '@shared/proposals/routes';
 import type { Instant } from '@shared/time';
-import { Button, ConfirmDialog } from '../../components';
+import { Button, ConfirmButton } from '../../components';
 import { keyOf, queryClient } from '../../data/cache';
 import { useWrite } from '../../hooks';
 import { ClashWarning } from './ClashWarning';
@@ -17,8 +17,6 @@ export function AnswerButtons({
   now: Instant;
 }): ReactNode {
   const { t } = useTranslation();
-  // The version on screen at the tap, which a live update behind the dialog must not replace.
-  const [accepting, setAccepting] = useState<Instant>();
   const [declining, setDeclining] = useState(false);
   const params = { id: proposal.id };
   const options = {
@@ -39,23 +37,20 @@ export function AnswerButtons({
         disabled={closed || accept.pending}
         onPress={() => setDeclining(true)}
       />
-      <Button
+      <ConfirmButton
         grow
         label={t('proposals.accept.action')}
         disabled={closed || decline.pending}
         busy={accept.pending}
-        onPress={() => setAccepting(proposal.updatedAt)}
-      />
-      <ConfirmDialog
-        visible={accepting !== undefined}
+
         title={t('proposals.accept.title')}
         body={t('proposals.accept.body')}
         confirm={t('proposals.accept.confirm')}
-        onConfirm={() => accept.send({ params, body: { updatedAt: accepting } })}
-        onClose={() => setAccepting(undefined)}
+        onConfirm={() => accept.send({ params, body: { updatedAt: proposal.updatedAt } })}
       >
         <ClashWarning clashes={proposal.clashes} />
-      </ConfirmDialog>
+      </ConfirmButton>
+
       <DeclineSheet
         visible={declining}
         busy={decline.pending}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MyProposal } from '@shared/proposals/proposal';
 import type { Instant } from '@shared/time';
-import { Badge, Card, Row, Text } from '../../components';
+import { Badge, Card, CardTitle, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
-import { siteOf } from '../assignments/siteOf';
+import { siteOf } from '../assignments/wording';
 import { STANDING_MOODS, standingOf } from './standing';
 import { useProposalFacts } from './useProposalFacts';
 
@@ -17,12 +17,9 @@ export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Ins
   const standing = standingOf(proposal, now);
   return (
     <Card onPress={() => navigation.navigate('Proposal', { id: proposal.id })}>
-      <Row top>
-        <Text grow variant="title">
-          {proposal.title}
-        </Text>
+      <CardTitle title={proposal.title}>
         <Badge mood={STANDING_MOODS[standing]} label={t(`proposals.standings.${standing}`)} />
-      </Row>
+      </CardTitle>
       <Text variant="secondary">{[siteOf(proposal), distance].filter(Boolean).join(' · ')}</Text>
       <Row spread wrap>
         <Text>{dates}</Text>

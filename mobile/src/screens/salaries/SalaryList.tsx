@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { salaryRoutes, type CheckedSalary } from '@shared/salaries/routes';
-import { Card, Column, EmptyState, ListScreen, Row, Text } from '../../components';
+import { Card, CardTitle, Column, EmptyState, ListScreen, Text } from '../../components';
 import { useFormat, usePages } from '../../hooks';
 import { NextPayCard } from '../pay/NextPayCard';
 import { VerdictBadge } from './Verdict';
@@ -43,10 +43,9 @@ function SalaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('Salary', { id })}>
       <Column gap="none">
-        <Row spread wrap>
-          <Text variant="title">{capitalised(format.month(period))}</Text>
+        <CardTitle title={capitalised(format.month(period))}>
           {check && <VerdictBadge check={check} />}
-        </Row>
+        </CardTitle>
         <Text variant="secondary">{`${format.duration(minutes)} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}</Text>
       </Column>
       <Text variant="header">

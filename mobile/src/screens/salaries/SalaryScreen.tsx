@@ -2,16 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { salaryRoutes, type CheckedSalary } from '@shared/salaries/routes';
-import {
-  Button,
-  Callout,
-  Card,
-  Column,
-  Divider,
-  FigureLine,
-  ReadScreen,
-  Text,
-} from '../../components';
+import { Button, Callout, Card, Divider, Figure, FigureLine, ReadScreen } from '../../components';
 import { seenInList, useFormat, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -88,12 +79,10 @@ function SummaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
   const period = format.range({ from: periodFrom, to: periodTo });
   return (
     <Card>
-      <Column gap="none">
-        <Text variant="figure">
-          {t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
-        </Text>
-        <Text variant="secondary">{`${period} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}</Text>
-      </Column>
+      <Figure
+        value={t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
+        label={`${period} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}
+      />
       <Divider />
       <FigureLine
         label={t('salaries.lines.grossCents', { hours: format.duration(minutes) })}

@@ -42,34 +42,31 @@ export function FilterFields({ criteria, onChange }: CriteriaProps): ReactNode {
   return (
     <>
       {criteria.lat !== null && (
-        <Field label={t('search.radius')}>
-          <ChipChoice
-            label={t('search.radius')}
-            options={RADII_KM}
-            labelOf={(km) => format.distance(km)}
-            value={criteria.radiusKm}
-            onChange={(radiusKm) => onChange({ radiusKm })}
-          />
-        </Field>
-      )}
-      <Field label={t('offers.contractType')}>
-        <ChipChoices
-          label={t('offers.contractType')}
-          options={CONTRACT_TYPES}
-          labelOf={(type) => t(`offers.contractTypes.${type}`)}
-          values={criteria.contractTypes}
-          onChange={(contractTypes) => onChange({ contractTypes })}
-        />
-      </Field>
-      <Field label={t('offers.workingTime')}>
         <ChipChoice
-          label={t('offers.workingTime')}
-          options={['any', ...WORKING_TIMES] as const}
-          labelOf={(time) => t(time === 'any' ? 'search.anyTime' : `offers.workingTimes.${time}`)}
-          value={criteria.workingTime ?? 'any'}
-          onChange={(time) => onChange({ workingTime: time === 'any' ? null : time })}
+          showLabel
+          label={t('search.radius')}
+          options={RADII_KM}
+          labelOf={(km) => format.distance(km)}
+          value={criteria.radiusKm}
+          onChange={(radiusKm) => onChange({ radiusKm })}
         />
-      </Field>
+      )}
+      <ChipChoices
+        showLabel
+        label={t('offers.contractType')}
+        options={CONTRACT_TYPES}
+        labelOf={(type) => t(`offers.contractTypes.${type}`)}
+        values={criteria.contractTypes}
+        onChange={(contractTypes) => onChange({ contractTypes })}
+      />
+      <ChipChoice
+        showLabel
+        label={t('offers.workingTime')}
+        options={['any', ...WORKING_TIMES] as const}
+        labelOf={(time) => t(time === 'any' ? 'search.anyTime' : `offers.workingTimes.${time}`)}
+        value={criteria.workingTime ?? 'any'}
+        onChange={(time) => onChange({ workingTime: time === 'any' ? null : time })}
+      />
     </>
   );
 }

@@ -39,7 +39,7 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
       </ChoiceButton>
       <Button
         kind="plain"
-        label={t('search.createAlert')}
+        label={t('alerts.create')}
         onPress={() => navigation.navigate('AlertForm', { criteria: encodeCriteria(search) })}
       />
     </Row>

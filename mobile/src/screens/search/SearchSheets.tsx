@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PUBLISHED_WINDOWS, RADII_KM, SORTS } from '@shared/search/routes';
-import { Button, ChipChoice, Column, Field, OptionRow, Row, Sheet } from '../../components';
+import { Button, ChipChoice, OptionChoice, Row, Sheet } from '../../components';
 import { useFormat } from '../../hooks';
 import { FilterFields, SectorChoices } from './CriteriaFields';
 import { NO_FILTERS, sortOf, type Search } from './search';
@@ -42,15 +42,14 @@ export function SearchSheets({ open, results: { count, provisional }, onClose }:
     <>
       <Sheet visible={open === 'filters'} title={t('search.filters')} onClose={onClose}>
         <FilterFields criteria={search} onChange={editSearch} />
-        <Field label={t('offers.published')}>
-          <ChipChoice
-            label={t('offers.published')}
-            options={['any', ...PUBLISHED_WINDOWS] as const}
-            labelOf={(since) => t(`search.published.${since}`)}
-            value={search.published ?? 'any'}
-            onChange={(since) => editSearch({ published: since === 'any' ? null : since })}
-          />
-        </Field>
+        <ChipChoice
+          showLabel
+          label={t('offers.published')}
+          options={['any', ...PUBLISHED_WINDOWS] as const}
+          labelOf={(since) => t(`search.published.${since}`)}
+          value={search.published ?? 'any'}
+          onChange={(since) => editSearch({ published: since === 'any' ? null : since })}
+        />
         {actions(NO_FILTERS)}
       </Sheet>
 
@@ -60,36 +59,28 @@ export function SearchSheets({ open, results: { count, provisional }, onClose }:
       </Sheet>
 
       <Sheet visible={open === 'radius'} title={t('search.radius')} onClose={onClose}>
-        <Column gap="none" role="radiogroup" aria-label={t('search.radius')}>
-          {RADII_KM.map((radiusKm) => (
-            <OptionRow
-              key={radiusKm}
-              role="radio"
-              label={format.distance(radiusKm)}
-              checked={radiusKm === search.radiusKm}
-              onChange={() => choose({ radiusKm })}
-            />
-          ))}
-        </Column>
+        <OptionChoice
+          label={t('search.radius')}
+          options={RADII_KM}
+          labelOf={(km) => format.distance(km)}
+          value={search.radiusKm}
+          onChange={(radiusKm) => choose({ radiusKm })}
+        />
       </Sheet>
 
       <Sheet visible={open === 'sort'} title={t('search.sort')} onClose={onClose}>
-        <Column gap="none" role="radiogroup" aria-label={t('search.sort')}>
-          {SORTS.map((sort) => {
-            const possible = sortOf({ ...search, sort }) === sort;
-            return (
-              <OptionRow
-                key={sort}
-                role="radio"
-                label={t(`search.sorts.${sort}`)}
-                detail={possible ? null : t('search.sortNeedsPlace')}
-                disabled={!possible}
-                checked={sort === sortOf(search)}
-                onChange={() => choose({ sort })}
-              />
-            );
-          })}
-        </Column>
+        <OptionChoice
+          label={t('search.sort')}
+          options={SORTS}
+          labelOf={(sort) => t(`search.sorts.${sort}`)}
+          extrasOf={(sort) =>
+            sortOf({ ...search, sort }) === sort
+              ? {}
+              : { disabled: true, detail: t('search.sortNeedsPlace') }
+          }
+          value={sortOf(search)}
+          onChange={(sort) => choose({ sort })}
+        />
       </Sheet>
     </>
   );

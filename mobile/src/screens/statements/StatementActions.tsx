@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statementRoutes } from '@shared/statements/routes';
 import type { ReviewedStatement } from '@shared/statements/statement';
-import { Button, Callout, ConfirmDialog } from '../../components';
+import { Button, Callout, ConfirmButton } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
 import { DisputeSheet } from './DisputeSheet';
 
@@ -11,7 +11,7 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
   const { t } = useTranslation();
   const format = useFormat();
   const { id, version, weekStart, earnings, differences } = statement;
-  const [step, setStep] = useState<'sign' | 'dispute' | null>(null);
+  const [disputing, setDisputing] = useState(false);
   const sign = useWrite(statementRoutes.sign, { about: id, done: t('statements.sign.done') });
   const short = differences.some((day) => day.notedMinutes > day.statedMinutes);
 
@@ -21,22 +21,14 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
         grow
         kind={short ? 'filled' : 'outlined'}
         label={t(short ? 'statements.dispute.fromDiary' : 'statements.dispute.action')}
-        onPress={() => setStep('dispute')}
+        onPress={() => setDisputing(true)}
       />
-      <Button
+      <ConfirmButton
         grow
         kind={short ? 'outlined' : 'filled'}
         label={t('statements.sign.action')}
         busy={sign.pending}
-        onPress={() => setStep('sign')}
-      />
-      <DisputeSheet
-        visible={step === 'dispute'}
-        statement={statement}
-        onClose={() => setStep(null)}
-      />
-      <ConfirmDialog
-        visible={step === 'sign'}
+
         title={t('statements.sign.title')}
         body={t('statements.sign.body', {
           hours: format.duration(earnings.minutes),
@@ -44,10 +36,10 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
         })}
         confirm={t('statements.sign.confirm')}
         onConfirm={() => sign.send({ params: { id }, body: { version } })}
-        onClose={() => setStep(null)}
       >
         {short && <Callout mood="warning" text={t('statements.sign.short')} />}
-      </ConfirmDialog>
+      </ConfirmButton>
+      <DisputeSheet visible={disputing} statement={statement} onClose={() => setDisputing(false)} />
     </>
   );
 }

@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { daysOfWeek, minutesOn } from '@shared/statements/rules';
 import type { ReviewedStatement } from '@shared/statements/statement';
-import { Card, Column, Row, Text } from '../../components';
+import { BarChart, Card, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
-import { RADIUS, themedStyles } from '../../theme';
 
-const BAR_HEIGHT = 72;
 /** A lighter week keeps this scale, so that two hours do not look like a full day. */
 const FULL_DAY_MINUTES = 8 * 60;
 
 export function WeekChart({ statement }: { statement: ReviewedStatement }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const { weekStart, days, earnings, differences, dispute } = statement;
-  const scale = BAR_HEIGHT / Math.max(FULL_DAY_MINUTES, ...days.map((day) => day.minutes));
+  const peak = Math.max(FULL_DAY_MINUTES, ...days.map((day) => day.minutes));
   const marked = [...differences, ...(dispute?.status === 'open' ? dispute.days : [])].map(
     ({ date }) => date,
   );
@@ -28,6 +25,17 @@ export function WeekChart({ statement }: { statement: ReviewedStatement }): Reac
         percent: format.number(overtimePercent, 2),
       }),
     );
+  const bars = daysOfWeek(weekStart).map((date) => {
+    const minutes = minutesOn(days, date);
+    return {
+      value: minutes,
+      initial: format.pattern(date, 'EEEEE'),
+      spoken: `${format.weekdayDate(date)}, ${format.duration(minutes)}`,
+      // Seven times "7 h 30" would not fit a narrow phone.
+      figure: format.duration(minutes).replace(/\sh\s/, 'h'),
+      marked: marked.includes(date),
+    };
+  });
 
   return (
     <Card>
@@ -39,41 +47,9 @@ export function WeekChart({ statement }: { statement: ReviewedStatement }): Reac
           </Text>
         )}
       </Row>
-      <Row gap="none" style={styles.days}>
-        {daysOfWeek(weekStart).map((date) => {
-          const minutes = minutesOn(days, date);
-          const isMarked = marked.includes(date);
-          const height = Math.max(isMarked ? 4 : 1, minutes * scale);
-          return (
-            <Column
-              key={date}
-              grow
-              gap="xs"
-              accessible
-              role="img"
-              aria-label={`${format.weekdayDate(date)}, ${format.duration(minutes)}`}
-              style={styles.day}
-            >
-              {(minutes > 0 || isMarked) && (
-                <Text center variant="caption" ink={isMarked ? 'warning' : 'text'}>
-                  {/* Seven times "7 h 30" would not fit a narrow phone. */}
-                  {format.duration(minutes).replace(/\sh\s/, 'h')}
-                </Text>
-              )}
-              <View style={[styles.bar, isMarked && styles.marked, { height }]} />
-              <Text variant="secondary">{format.pattern(date, 'EEEEE')}</Text>
-            </Column>
-          );
-        })}
-      </Row>
+      <BarChart bars={bars} peak={peak} />
     </Card>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  total: { alignItems: 'baseline', rowGap: 0 },
-  days: { alignItems: 'flex-end' },
-  day: { alignItems: 'center' },
-  bar: { width: 26, borderRadius: RADIUS.badge, backgroundColor: theme.accent },
-  marked: { backgroundColor: theme.highlight },
-}));
+const styles = StyleSheet.create({ total: { alignItems: 'baseline', rowGap: 0 } });

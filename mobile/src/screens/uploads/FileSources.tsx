@@ -5,9 +5,8 @@ import { enforce, Refusal } from '@shared/api/refusal';
 import { MIMES, type UploadPurpose } from '@shared/files/file';
 import { fileNameFor } from '@shared/files/names';
 import { checkFileSize } from '@shared/files/rules';
-import { Button, Callout, Column, Field, Row } from '../../components';
+import { Button, Column, Field, PermissionNotice, Row } from '../../components';
 import { useFormat } from '../../hooks';
-import { openPhoneSettings } from '../../lib/phoneSettings';
 import { useServices } from '../../services';
 import type { FileContent } from '../../services/files';
 import { pdfOf, type Photo } from './photos';
@@ -61,15 +60,7 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
 
   return (
     <Column gap="sm">
-      {camera === 'refused' && (
-        <Callout mood="warning" text={t('uploads.camera.refused')}>
-          <Button
-            kind="outlined"
-            label={t('uploads.camera.settings')}
-            onPress={openPhoneSettings}
-          />
-        </Callout>
-      )}
+      {camera === 'refused' && <PermissionNotice text={t('uploads.camera.refused')} />}
       <Field error={error}>
         <Row wrap>
           <Button

@@ -19,7 +19,7 @@ const LAST_RETRY_MS = 5 * MINUTE_MS;
 
 function announce({ purpose, fileName, refusal }: Upload): void {
   if (refusal) showToast('danger', t('uploads.failed', { name: fileName }));
-  else confirmDone(t(purpose === 'leave' ? 'leave.sent' : 'uploads.done'));
+  else confirmDone(t(purpose === 'leave' ? 'common.request.sent' : 'uploads.done'));
 }
 
 /** Sends the signed-in user's uploads, one at a time. Cancelling one or signing out hangs up. */

@@ -27,7 +27,7 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
           title={t('vault.noLock.title')}
           body={t('vault.noLock.body')}
           action={{
-            label: t('vault.noLock.action'),
+            label: t('common.openSettings'),
             icon: 'settings-outline',
             onPress: openLockSettings,
           }}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { vaultRoutes } from '@shared/vault/routes';
-import { Screen, Unavailable } from '../../components';
+import { UnavailableScreen } from '../../components';
 import { seenInList, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { VaultFile } from './VaultFile';
@@ -13,9 +13,5 @@ export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode 
     { seed: seenInList(vaultRoutes.list, id), keep: false },
   );
   if (read.data) return <VaultFile item={read.data} />;
-  return (
-    <Screen>
-      <Unavailable read={read} />
-    </Screen>
-  );
+  return <UnavailableScreen read={read} />;
 }

@@ -70,7 +70,7 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactNode {
         icon="lock-closed"
         title={t('vault.empty.title')}
         body={t('vault.empty.body')}
-        action={{ label: t('vault.empty.action'), onPress: () => navigation.navigate('Contracts') }}
+        action={{ label: t('contracts.seeAll'), onPress: () => navigation.navigate('Contracts') }}
       />
     );
 

@@ -5,7 +5,7 @@ import { checklistProgress, type Assignment } from '@shared/assignments/assignme
 import { Badge, Button, Card, Column, Row, Summary, Text } from '../../components';
 import { useFormat, useNow } from '../../hooks';
 import { openDirections } from '../../lib/handoff';
-import { siteOf } from '../assignments/siteOf';
+import { siteOf } from '../assignments/wording';
 import { useMoment } from './useMoment';
 
 export function AssignmentCard({ assignment }: { assignment: Assignment }): ReactNode {

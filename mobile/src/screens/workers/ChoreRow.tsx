@@ -34,7 +34,7 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactNode {
       case 'proposal':
         return t('proposals.answerBy', { moment: moment(chore.respondBy) });
       case 'statement':
-        return t('workers.week', { date: format.shortDate(chore.weekStart) });
+        return t('statements.weekOf', { date: format.shortDate(chore.weekStart) });
       case 'shortfall':
         return t('workers.short', {
           amount: format.money(chore.shortfallCents),
