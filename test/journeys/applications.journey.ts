@@ -1,3 +1,4 @@
+import { accountRoutes } from '@shared/accounts/routes';
 import { agencyApplicationRoutes } from '@shared/applications/routes';
 import { agencyOfferRoutes } from '@shared/offers/routes';
 import { applyTo, decideApplication } from '../support/applications';
@@ -166,4 +167,27 @@ test('an application is readable offline, and what was decided meanwhile is not 
   await app.reconnect();
   await expect(app.text('Congratulations!')).toBeVisible();
   await expect(app.text('Interview')).toBeVisible();
+});
+
+test('signed out, a link asks for sign-in and then opens its record', async ({ app, server }) => {
+  const { user, id } = await applicant(server);
+  await app.open(`applications/${id}`);
+  await app.button('Sign in').click();
+  await signIn(app, server, user.email);
+  await expect(app.button('Withdraw my application')).toBeVisible();
+});
+
+test('once the session has ended, an offer no longer shows its application', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { user, offer } = await applicant(server);
+  await app.open(`offers/${offer.id}`, user);
+  await expect(app.button('Applied')).toBeVisible();
+  await app.stored('offerSnapshot');
+  await user.call(accountRoutes.signOutEverywhere);
+  await page.reload();
+  await expect(app.button('Apply')).toBeEnabled();
+  await expect(app.text('My application')).toBeHidden();
 });

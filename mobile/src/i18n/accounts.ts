@@ -144,7 +144,7 @@ export const accounts = defineTexts({
       codeBody: 'Saisissez le code envoyé à {{email}}. Il est valable {{minutes}} minutes.',
       confirm: 'Continuer',
       otherEmail: 'Changer d’adresse',
-      nameTitle: 'Comment vous appelez-vous ?',
+      nameTitle: 'Comment vous appelez-vous ?',
       nameBody: 'Les recruteurs verront ce nom sur vos candidatures.',
       done: 'Connexion réussie.',
     },

@@ -77,7 +77,7 @@ export const advances = defineTexts({
       paid: 'Versé le {{date}}',
       cancelled: 'Annulé le {{date}}',
     },
-    reason: 'Motif : {{reason}}',
+    reason: 'Motif : {{reason}}',
     cancelBody:
       'L’agence ne vous versera pas cet acompte de {{amount}}. Vous pourrez en redemander un.',
   },

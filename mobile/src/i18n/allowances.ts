@@ -33,14 +33,14 @@ export const allowances = defineTexts({
     decided: 'Choix fait le {{date}}',
     payout: {
       action: 'Faire verser',
-      title: 'Faire verser {{amount}} ?',
+      title: 'Faire verser {{amount}} ?',
       body: 'L’agence ajoutera cette IFM à votre paie. Ce choix est définitif.',
       confirm: 'Confirmer le versement',
       done: 'L’agence va verser cette IFM.',
     },
     savings: {
       action: 'Placer sur le CET',
-      title: 'Placer {{amount}} sur votre CET ?',
+      title: 'Placer {{amount}} sur votre CET ?',
       body: 'Cette IFM ajoutera {{hours}} à votre compte, et ne sera pas sur votre paie. Ce choix est définitif.',
       confirm: 'Confirmer le placement',
       done: 'L’IFM est sur votre CET.',

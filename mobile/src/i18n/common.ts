@@ -92,7 +92,7 @@ export const common = defineTexts({
       cancelled: 'Votre demande est annulée.',
     },
     unsaved: {
-      title: 'Quitter sans enregistrer ?',
+      title: 'Quitter sans enregistrer ?',
       body: 'Ce que vous avez saisi ici sera perdu.',
       leave: 'Quitter',
       stay: 'Continuer la saisie',

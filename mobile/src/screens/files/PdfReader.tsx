@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PdfReport } from '../../pdfPage/messages';
 import { useServices } from '../../services';
 import type { PdfViewHandle } from '../../services/pdfView';
@@ -17,7 +16,6 @@ interface Props {
 }
 
 export function PdfReader({ base64, label, onRendered, onFailed }: Props): ReactNode {
-  const { t } = useTranslation();
   const { PdfView } = useServices();
   const theme = useTheme();
   const view = useRef<PdfViewHandle>(null);

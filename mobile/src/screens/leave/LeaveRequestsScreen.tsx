@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leaveRoutes } from '@shared/leave/routes';
 import { Button, EmptyState, ListScreen } from '../../components';
+import { useUploads } from '../../data/uploads';
 import { useFormat, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { UploadRow } from '../uploads/UploadRow';
