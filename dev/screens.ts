@@ -39,15 +39,19 @@ type Row = [
   from?: string,
   ...taps: string[],
 ];
-type Texts = { [Domain in keyof typeof domains]: (typeof domains)[Domain]['en'] };
+export type Texts = { [Domain in keyof typeof domains]: (typeof domains)[Domain]['en'] };
+
+export function textsIn(language: Language): Texts {
+  const translated = Object.entries(domains).map(([domain, texts]) => [domain, texts[language]]);
+  return Object.fromEntries(translated) as Texts;
+}
 
 /** Every screen of the app, as the test logins meet it on a server that `seedDemo` has filled. */
 export async function demoScreens(
   { candidate, worker }: Record<Login, Client>,
   language: Language,
 ): Promise<DemoScreen[]> {
-  const translated = Object.entries(domains).map(([domain, texts]) => [domain, texts[language]]);
-  const t = Object.fromEntries(translated) as Texts;
+  const t = textsIn(language);
   return [
     ...screensOf(null, guestRows(t)),
     ...screensOf('candidate', await candidateRows(candidate, t, language)),
@@ -63,7 +67,7 @@ function screensOf(login: Login | null, rows: Record<string, Row>): DemoScreen[]
 }
 
 /** The words of a text that come before its first figure or date. */
-function start(text: string): string {
+export function start(text: string): string {
   return text.split('{{')[0]!.trim();
 }
 

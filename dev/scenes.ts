@@ -1,0 +1,119 @@
+import type { Language } from '@shared/language';
+import type { Client } from './client';
+import { demoScreens, start, textsIn, type Login, type Texts } from './screens';
+
+/** A newcomer and a new worker have just signed up, so their lists are empty. */
+export type Visitor = Login | 'newcomer' | 'newWorker';
+
+/** Part of the name of a control to tap, or a field's label and what to type there. */
+type Step = string | [label: string, text: string];
+
+/** A screen in one state. */
+export interface Scene {
+  /** The screen's, and then the state's: `Advances.ask`. */
+  name: string;
+  visitor: Visitor | null;
+  link: string;
+  steps: Step[];
+  /** Part of a text or of a label that is there only once the scene has painted. */
+  shows: string;
+  offline: boolean;
+}
+
+type States = Record<`${string}.${string}`, [shows: string, ...steps: Step[]]>;
+
+/** Every screen, the sheets, the main dialogs, and the empty, unlinked and offline states. */
+export async function demoScenes(
+  logins: Record<Login, Client>,
+  language: Language,
+): Promise<Scene[]> {
+  const screens = await demoScreens(logins, language);
+  const t = textsIn(language);
+
+  function scenesOf(visitor: Visitor | null, states: States): Scene[] {
+    const plain = screens.filter(({ login }) => login === visitor);
+    const rows = [
+      ...plain.map(({ name, shows }) => [name, [shows]] as const),
+      ...Object.entries(states),
+    ];
+    return rows.map(([name, [shows, ...steps]]) => {
+      const [screen, state] = name.split('.');
+      const { link } = screens.find((candidate) => candidate.name === screen)!;
+      return { name, visitor, link, steps, shows, offline: state === 'offline' };
+    });
+  }
+
+  return [
+    ...scenesOf(null, guestStates(t)),
+    ...scenesOf('candidate', candidateStates(t)),
+    ...scenesOf('worker', workerStates(t)),
+    ...scenesOf('newcomer', newcomerStates(t)),
+    ...scenesOf('newWorker', newWorkerStates(t)),
+  ];
+}
+
+function guestStates(t: Texts): States {
+  return {
+    'Account.guest': [t.accounts.guest.title],
+    'Applications.guest': [t.accounts.signIn.needed],
+    'Search.empty': [t.search.empty.title, [t.search.keywords, 'zzzz']],
+  };
+}
+
+// prettier-ignore
+function candidateStates(t: Texts): States {
+  return {
+    'Search.filters': [t.offers.workingTime, t.search.filters],
+    'Search.sectors': [t.offers.sectors.crafts, t.offers.sector],
+    'Search.sort': [t.search.sortNeedsPlace, start(t.search.sortIs)],
+    'Offer.apply': [t.applications.apply.manageCvs, t.applications.apply.title],
+    'Application.withdraw': [t.applications.withdraw.body, t.applications.withdraw.action],
+    'Cvs.edit': [t.cvs.delete.confirm, t.cvs.default],
+    'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
+    'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
+    'Documents.offline': [t.common.offlineBanner],
+    'Search.map': [t.search.map.hide, t.search.map.show],
+  };
+}
+
+// prettier-ignore
+function workerStates(t: Texts): States {
+  return {
+    'Activity.salaries': [start(t.salaries.paidOn), t.pay.views.salaries],
+    'Statement.sign': [t.statements.sign.title, t.statements.sign.action],
+    'Statement.dispute': [t.statements.dispute.days, t.statements.dispute.fromDiary],
+    'Diary.note': [t.diary.hint, t.diary.note],
+    'Salary.query': [t.salaries.query.hint, t.salaries.query.ask],
+    'Advances.ask': [t.advances.amount, t.advances.ask],
+    'Allowances.save': [t.allowances.savings.confirm, t.allowances.savings.action],
+    'Availability.add': [t.availability.newPeriod, t.availability.add],
+    'Proposal.decline': [t.proposals.decline.hint, t.proposals.decline.action],
+    'ContractPdf.sign': [t.contracts.code.title, t.contracts.sign],
+    'Work.offline': [t.common.offlineBanner],
+  };
+}
+
+function newcomerStates(t: Texts): States {
+  return {
+    'Work.unlinked': [t.workers.link.body],
+    'Offer.noCv': [t.applications.apply.noCv.title, t.applications.apply.title],
+    'Applications.empty': [t.applications.empty.open.title],
+    'Alerts.empty': [t.alerts.empty.title],
+    'Cvs.empty': [t.cvs.empty.title],
+    'Documents.empty': [t.documents.status.missing],
+    'Inbox.empty': [t.notifications.empty.title],
+  };
+}
+
+function newWorkerStates(t: Texts): States {
+  return {
+    'Work.empty': [t.workers.assignment.none],
+    'Activity.empty': [t.statements.empty.title],
+    'Diary.empty': [t.diary.empty.title],
+    'PayCheck.empty': [t.salaries.empty.title],
+    'Advances.empty': [t.advances.empty.title],
+    'Savings.empty': [t.savings.empty.title],
+    'Proposals.empty': [t.proposals.empty.title],
+    'Vault.empty': [t.vault.empty.title],
+  };
+}

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import { seedDemo } from '../../dev/agency/demo';
+import { driveApp } from '../../dev/driver';
+import { LOGINS } from '../../dev/logins';
+import type { Scene } from '../../dev/scenes';
+import type { TestServer } from './server';
+
+/** True once nothing has changed in the page for a few frames. */
+const AT_REST = `new Promise((resolve) => {
+  let frames = 0;
+  const observer = new MutationObserver(() => (frames = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  const count = () => (++frames < 5 ? requestAnimationFrame(count) : resolve(observer.disconnect()));
+  count();
+})`;
+
+export const atRest = (page: Page) => page.evaluate(AT_REST);
+
+/** Seeds the demo, and signs in everyone whom the scenes need. */
+export async function gatherVisitors(server: TestServer) {
+  await seedDemo(server);
+  return {
+    candidate: await server.signIn(LOGINS.candidate),
+    worker: await server.signIn(LOGINS.worker),
+    newcomer: await server.signUp(),
+    newWorker: await server.signUpWorker(),
+  };
+}
+
+export type Visitors = Awaited<ReturnType<typeof gatherVisitors>>;
+
+/** Gives a function that brings a scene on screen. The app reloads only for another visitor. */
+export function tourOf(page: Page, apiUrl: string, visitors: Visitors) {
+  const app = driveApp(page, apiUrl);
+  const control = (name: string) =>
+    page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first();
+  let signedIn: Scene['visitor'] | undefined;
+  page.on('dialog', (unlock) => void unlock.accept());
+
+  return async function show({ visitor, link, steps, shows, offline }: Scene) {
+    await page.context().setOffline(false);
+    if (visitor === signedIn) {
+      await page.evaluate(
+        `history.replaceState(null, '', '/${link}'); dispatchEvent(new PopStateEvent('popstate'))`,
+      );
+    } else {
+      await page.goto('/metadata.json');
+      await page.evaluate('localStorage.clear()');
+      await app.open(link, visitor ? visitors[visitor] : undefined);
+      await page.getByRole('heading').first().waitFor();
+      signedIn = visitor;
+    }
+    await loaded();
+
+    for (const step of steps) {
+      if (typeof step === 'string') await control(step).click();
+      else await app.field(step[0]).fill(step[1]);
+    }
+    await page.context().setOffline(offline);
+    await app.showing(shows).waitFor();
+    await loaded();
+  };
+
+  async function loaded() {
+    await atRest(page);
+    const busy = page.locator('[aria-busy=true]').filter({ visible: true });
+    if ((await busy.count()) === 0) return;
+    await busy.first().waitFor({ state: 'hidden' });
+    await atRest(page);
+  }
+}
