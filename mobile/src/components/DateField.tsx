@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../hooks/useFormat';
 import { useServices } from '../services';
@@ -9,7 +8,6 @@ import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import type { Bound } from './TextField';
 
 type Props = FieldProps & Omit<DatePickerProps, 'children'>;
 
@@ -29,22 +27,6 @@ export function DateField({ hint, error, ...picker }: Props): ReactNode {
         </Row>
       </DatePicker>
     </Field>
-  );
-}
-
-export function FormDate<Values extends FieldValues>({
-  control,
-  name,
-  ...props
-}: Omit<Props, 'value' | 'onChange'> & Bound<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateField
-      {...props}
-      value={field.value || null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
   );
 }
 

@@ -15,21 +15,12 @@ export const InputContext = createContext<ComponentType<NativeInputProps>>(Nativ
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'label' | 'error'> {
   label: string;
-  /** For a search box, whose icon and placeholder say what it is. */
-  hideLabel?: boolean;
 }
 
-export function TextField({
-  label,
-  hideLabel,
-  hint,
-  error,
-  style,
-  ...props
-}: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactNode {
   const Input = use(InputContext);
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <TextInput
         mode="outlined"
         dense

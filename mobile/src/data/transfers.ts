@@ -8,7 +8,7 @@ import { call, networkRefusals, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';
 import { onWipe } from './session';
 
-export interface TransferOptions extends CallOptions {
+interface TransferOptions extends CallOptions {
   signal?: AbortSignal;
   /** From 0 to 1. It is not called for an answer whose length is unknown. */
   onProgress?(fraction: number): void;

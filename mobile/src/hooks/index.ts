@@ -3,6 +3,7 @@ export * from './useForeground';
 export * from './useFormat';
 export * from './useHandOver';
 export * from './useInView';
+export * from './useMoment';
 export * from './useNow';
 export * from './useRead';
 export * from './useSchemaForm';

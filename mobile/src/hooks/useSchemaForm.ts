@@ -12,11 +12,7 @@ import type { Refusal } from '@shared/api/refusal';
 import { refusalForIssue } from '@shared/api/refusals';
 import { useFormat } from './useFormat';
 
-export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
-  Input,
-  unknown,
-  Output
-> & {
+type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Puts a rule's or the server's refusal at its field. False if there is none, or no such field. */
   showRefusal(refusal: Refusal | null): boolean;
 };

@@ -16,8 +16,6 @@ export const availability = defineTexts({
     newPeriod: 'New period',
     editPeriod: 'Edit the period',
     remove: 'Delete this period',
-    from: 'First day',
-    to: 'Last day',
     replaces: 'This replaces what you had said for these days. It cancels no assignment.',
     sent: 'Your availability has been sent to the agency.',
   },
@@ -36,8 +34,6 @@ export const availability = defineTexts({
     newPeriod: 'Nouvelle période',
     editPeriod: 'Modifier la période',
     remove: 'Supprimer cette période',
-    from: 'Premier jour',
-    to: 'Dernier jour',
     replaces:
       'Cette période remplace ce que vous aviez indiqué pour ces jours. Elle n’annule aucune mission.',
     sent: 'Vos disponibilités sont envoyées à l’agence.',

@@ -3,11 +3,6 @@ import { defineTexts } from './texts';
 export const workers = defineTexts({
   en: {
     tab: 'Temp work',
-    moment: {
-      today: 'today at {{time}}',
-      tomorrow: 'tomorrow at {{time}}',
-      dated: '{{date}} at {{time}}',
-    },
     link: {
       body: 'This part of Jalon is for the agency’s temporary workers. If your agency has given you a code, enter it here.',
       code: 'Link code',
@@ -67,11 +62,6 @@ export const workers = defineTexts({
   },
   fr: {
     tab: 'Intérim',
-    moment: {
-      today: 'aujourd’hui {{time}}',
-      tomorrow: 'demain {{time}}',
-      dated: 'le {{date}} à {{time}}',
-    },
     link: {
       body: 'Cette partie de Jalon est réservée aux intérimaires de l’agence. Si elle vous a remis un code, saisissez-le ici.',
       code: 'Code de liaison',

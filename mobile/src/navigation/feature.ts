@@ -6,7 +6,7 @@ import type { Access } from '@shared/api/route';
 import type { IconName } from '../components/Icon';
 
 export const TAB_NAMES = ['Search', 'Applications', 'Alerts', 'Work', 'Account'] as const;
-export type TabName = (typeof TAB_NAMES)[number];
+type TabName = (typeof TAB_NAMES)[number];
 export type TabParams = Record<TabName, undefined>;
 
 /** Every stack screen and its parameters. Each domain adds its own, beside its screens. */
@@ -34,7 +34,7 @@ export interface Destination<Props> {
   headerShown?: false;
 }
 
-export interface TabDestination extends Destination<object> {
+interface TabDestination extends Destination<object> {
   icon: { idle: IconName; active: IconName };
 }
 

@@ -35,6 +35,16 @@ export function isSameSlot(a: Slot, b: Slot): boolean {
   return a.type === b.type && a.label?.toLowerCase() === b.label?.toLowerCase();
 }
 
+/** Each certificate once, whether it is with the agency, on its way, or both. */
+export function certificateSlots(slots: Slot[]): Slot[] {
+  return slots
+    .filter(
+      (slot) =>
+        slot.type === 'certificate' && slots.find((other) => isSameSlot(other, slot)) === slot,
+    )
+    .map(({ type, label }) => ({ type, label }));
+}
+
 export function checkSlot(slot: Slot, filled: Slot[]): Refusal | null {
   if (slot.type !== 'certificate') {
     return slot.label === null ? null : commonRefusals.invalid().at('label');

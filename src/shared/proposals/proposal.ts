@@ -76,3 +76,10 @@ export function checkAnswerable(proposal: Deadline, now: Instant): Refusal | nul
   if (status === 'expired') return proposalRefusals.proposal_expired();
   return status === 'pending' ? null : commonRefusals.already_decided();
 }
+
+/** A proposal's status, and once it is accepted, what the agency made of it. */
+export function standingOf(proposal: MyProposal, now: Instant): ProposalStatus | 'confirmed' {
+  const status = proposalStatusAt(proposal, now);
+  if (status !== 'accepted' || !proposal.assignment) return status;
+  return proposal.assignment.cancelledAt ? 'cancelled' : 'confirmed';
+}

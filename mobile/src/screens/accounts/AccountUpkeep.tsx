@@ -4,10 +4,10 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { call } from '../../data/api';
 import { useOnline } from '../../data/connection';
 import { adoptProfile, useProfile, useSession } from '../../data/session';
+import { revokeRetiredTokens } from '../../data/signOut';
 import { useForeground, useFormat } from '../../hooks';
 import { deviceTimeZone } from '../../lib/locale';
 import { useServices } from '../../services';
-import { revokeRetiredTokens } from './signOut';
 
 /** Mails are written in the profile's language, and daily alerts go by its clock. */
 async function alignProfile(body: Pick<Profile, 'language' | 'timeZone'>): Promise<void> {

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@shared/accounts/routes';
 import { Button, Callout, ConfirmDialog, OptionRow } from '../../components';
+import { useDraftCount } from '../../data/diaryDrafts';
+import { signOutHere } from '../../data/signOut';
 import { useUploads } from '../../data/uploads';
 import { useServices } from '../../services';
-import { useDraftCount } from '../diary/drafts';
-import { signOutHere } from './signOut';
 import { useLastWrite } from './useLastWrite';
 
 export function SignOutButton(): ReactNode {

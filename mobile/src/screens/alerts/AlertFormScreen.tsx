@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertInputSchema, MAX_ALERT_NAME_LENGTH } from '@shared/alerts/alert';
+import { capitalised } from '@shared/format';
 import { decodeCriteria, type Criteria } from '@shared/search/criteria';
 import { UnavailableScreen } from '../../components';
 import { useProfile } from '../../data/session';
@@ -11,8 +12,7 @@ import { AlertForm } from './AlertForm';
 import { useAlert } from './seenAlerts';
 
 function nameFor({ keywords, location }: Criteria): string {
-  const [first = '', ...rest] = [keywords, location].filter(Boolean).join(', ');
-  const name = first.toUpperCase() + rest.join('');
+  const name = capitalised([keywords, location].filter(Boolean).join(', '));
   return name.length > MAX_ALERT_NAME_LENGTH ? '' : name;
 }
 

@@ -23,7 +23,8 @@ import {
 } from '../../components';
 import { keyOf, queryClient } from '../../data/cache';
 import { useFormat, useRead, useSchemaForm, useWrite } from '../../hooks';
-import { CvChoice, CvPrompt } from './CvChoice';
+import { CvChoice } from './CvChoice';
+import { CvPrompt } from './CvPrompt';
 
 const formSchema = applicationInputSchema.pick({ message: true, consent: true });
 

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Cv } from '@shared/cvs/cv';
-import { Button, Callout, Card, Column, OptionChoice, Row, Text } from '../../components';
+import { Button, Card, Column, OptionChoice, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
-import { AddCv } from '../cvs/AddCv';
 
 interface Props {
   cvs: Cv[];
@@ -37,21 +36,5 @@ export function CvChoice({ cvs, chosen, onChoose }: Props): ReactNode {
         />
       </Card>
     </Column>
-  );
-}
-
-/** For someone with no CV yet. */
-export function CvPrompt(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Callout
-        mood="info"
-        icon="document-text-outline"
-        title={t('applications.apply.noCv.title')}
-        text={t('applications.apply.noCv.body')}
-      />
-      <AddCv count={0} />
-    </>
   );
 }

@@ -8,9 +8,8 @@ import {
   type AvailabilityInput,
 } from '@shared/availability/availability';
 import { availabilityRoutes } from '@shared/availability/routes';
-import { Button, ChipChoice, Sheet, Text } from '../../components';
+import { Button, ChipChoice, RangeFields, Sheet, Text } from '../../components';
 import { useSchemaForm, useWrite } from '../../hooks';
-import { RangeFields } from './RangeFields';
 
 /** A new range has no id yet. */
 export type RangeDraft = AvailabilityInput & { id: string | null };

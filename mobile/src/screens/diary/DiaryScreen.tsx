@@ -4,9 +4,9 @@ import { diaryRoutes } from '@shared/diary/routes';
 import { groupBy } from '@shared/lists';
 import { mondayOf, type Day } from '@shared/time';
 import { Button, EmptyState, ListScreen } from '../../components';
+import { useDrafts, withDrafts } from '../../data/diaryDrafts';
 import { usePages, useToday } from '../../hooks';
 import { DiaryWeek } from './DiaryWeek';
-import { useDrafts, withDrafts } from './drafts';
 import { RepeatCard } from './RepeatCard';
 import { ShiftSheet } from './ShiftSheet';
 

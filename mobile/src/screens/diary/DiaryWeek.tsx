@@ -7,10 +7,10 @@ import { minutesOf } from '@shared/pay/calculation';
 import { LEGAL_PAY_RULES } from '@shared/pay/rules';
 import type { Day } from '@shared/time';
 import { Badge, Card, Column, Divider, Icon, Row, Text, Touchable } from '../../components';
+import { useDrafts } from '../../data/diaryDrafts';
 import { useFormat } from '../../hooks';
 import { TOUCH } from '../../theme';
 import { MaximaNotice } from '../pay/MaximaNotice';
-import { useDrafts } from './drafts';
 import { useShiftText } from './useShiftText';
 
 interface Props {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { repeatOf, type DiaryEntry } from '@shared/diary/entry';
 import { shiftDay } from '@shared/time';
 import { Button, Card, Summary, Text } from '../../components';
+import { noteDay } from '../../data/diaryDrafts';
 import { useFormat, useNow, useToday } from '../../hooks';
 import { confirmDone } from '../../lib/feedback';
-import { noteDay } from './drafts';
 import { useShiftText } from './useShiftText';
 
 /** Notes the latest shift again, in one tap. */

@@ -12,6 +12,7 @@ import { LEGAL_PAY_RULES } from '@shared/pay/rules';
 import type { Day } from '@shared/time';
 import {
   Button,
+  ClockField,
   Column,
   ConfirmButton,
   DateField,
@@ -22,11 +23,10 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { noteDay } from '../../data/diaryDrafts';
 import { useFormat, useToday } from '../../hooks';
 import { confirmDone } from '../../lib/feedback';
 import { MaximaNotice } from '../pay/MaximaNotice';
-import { ClockField } from './ClockField';
-import { noteDay } from './drafts';
 
 interface Props {
   /** The day being noted. Null closes the sheet. */

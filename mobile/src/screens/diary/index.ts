@@ -1,6 +1,6 @@
 import type { Feature } from '../../navigation/feature';
 import { DiaryScreen } from './DiaryScreen';
-import { DraftSender } from './drafts';
+import { DraftSender } from './DraftSender';
 
 declare module '../../navigation/feature' {
   interface StackScreens {

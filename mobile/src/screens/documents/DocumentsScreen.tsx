@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentRoutes } from '@shared/documents/routes';
+import { certificateSlots } from '@shared/documents/rules';
 import { Button, ReadScreen, Section, Text } from '../../components';
 import { useUploads } from '../../data/uploads';
 import { useRead } from '../../hooks';
 import { useUsableOffline } from '../uploads/useUsableOffline';
 import { CertificateSheet } from './CertificateSheet';
 import { SlotCard } from './SlotCard';
-import { certificateSlots, FIXED_SLOTS } from './slots';
+import { FIXED_SLOTS } from './slots';
 
 export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import {
   ChipChoice,
   Field,
   IconButton,
+  RangeFields,
   Screen,
   Summary,
   UnsavedGuard,
@@ -21,7 +22,6 @@ import { usePages, useSchemaForm, useWrite } from '../../hooks';
 import { showToast } from '../../lib/feedback';
 import { useServices } from '../../services';
 import type { FileContent } from '../../services/files';
-import { RangeFields } from '../availability/RangeFields';
 import { FileSources } from '../uploads/FileSources';
 
 export function LeaveFormScreen(): ReactNode {

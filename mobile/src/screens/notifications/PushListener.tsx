@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
+import { usePushChoice } from '../../data/pushChoice';
 import { useProfile } from '../../data/session';
 import { useServices } from '../../services';
-import { usePushChoice } from './pushChoice';
 import { useOpenLink } from './useOpenLink';
 
 /** Keeps push registered for as long as its user is signed in, and opens what is tapped. */

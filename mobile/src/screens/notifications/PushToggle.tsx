@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionNotice, SwitchRow } from '../../components';
+import { usePushChoice } from '../../data/pushChoice';
 import type { PushService } from '../../services/push';
-import { usePushChoice } from './pushChoice';
 
 export function PushToggle({ push }: { push: PushService }): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MyProposal } from '@shared/proposals/proposal';
+import { standingOf, type MyProposal } from '@shared/proposals/proposal';
 import type { Instant } from '@shared/time';
-import { Badge, Card, CardTitle, Row, Text } from '../../components';
+import { Card, CardTitle, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import { siteOf } from '../assignments/wording';
-import { STANDING_MOODS, standingOf } from './standing';
+import { StandingBadge } from './StandingBadge';
 import { useProposalFacts } from './useProposalFacts';
 
 export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Instant }): ReactNode {
@@ -18,7 +18,7 @@ export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Ins
   return (
     <Card onPress={() => navigation.navigate('Proposal', { id: proposal.id })}>
       <CardTitle title={proposal.title}>
-        <Badge mood={STANDING_MOODS[standing]} label={t(`proposals.standings.${standing}`)} />
+        <StandingBadge standing={standing} />
       </CardTitle>
       <Text variant="secondary">{[siteOf(proposal), distance].filter(Boolean).join(' · ')}</Text>
       <Row spread wrap>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MyProposal } from '@shared/proposals/proposal';
+import { standingOf, type MyProposal } from '@shared/proposals/proposal';
 import type { Instant } from '@shared/time';
-import { Badge, Button, Callout, Text } from '../../components';
+import { Button, Callout, Text } from '../../components';
+import { useMoment } from '../../hooks';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
-import { useMoment } from '../workers/useMoment';
 import { ClashWarning } from './ClashWarning';
-import { STANDING_MOODS, standingOf } from './standing';
+import { STANDING_MOODS, StandingBadge } from './StandingBadge';
 import { useProposalFacts } from './useProposalFacts';
 
 export function StandingNotes({
@@ -26,7 +26,7 @@ export function StandingNotes({
   return (
     <>
       <HeaderOptions>
-        <Badge mood={STANDING_MOODS[standing]} label={t(`proposals.standings.${standing}`)} />
+        <StandingBadge standing={standing} />
       </HeaderOptions>
       {standing === 'pending' ? (
         <>

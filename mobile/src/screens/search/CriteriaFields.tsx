@@ -7,7 +7,7 @@ import { ChipChoice, ChipChoices, Field } from '../../components';
 import { useFormat } from '../../hooks';
 import { CityField } from '../cities/CityField';
 
-export interface CriteriaProps {
+interface CriteriaProps {
   criteria: Criteria;
   onChange(changes: Partial<Criteria>): void;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countFilters } from '@shared/search/search';
 import { Chip, ChipRail } from '../../components';
+import { editSearch, useSearch } from '../../data/searches';
 import { useFormat } from '../../hooks';
-import { countFilters } from './search';
 import type { SheetName } from './SearchSheets';
-import { editSearch, useSearch } from './store';
 
 interface Props {
   newToday: number | undefined;

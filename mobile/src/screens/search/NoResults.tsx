@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { widen } from '@shared/search/search';
 import { EmptyState } from '../../components';
+import { editSearch, useSearch } from '../../data/searches';
 import { useFormat } from '../../hooks';
-import { widen } from './search';
-import { editSearch, useSearch } from './store';
 
 export function NoResults(): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { encodeCriteria } from '@shared/search/criteria';
+import { sortOf } from '@shared/search/search';
 import { Button, Row, Text } from '../../components';
+import { useSearch } from '../../data/searches';
 import { SPACE, useTheme } from '../../theme';
 import { ChoiceButton } from './ChoiceButton';
-import { sortOf } from './search';
-import { useSearch } from './store';
 import type { Results } from './useResults';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Suggestion } from '../../components';
+import { editSearch, rememberSearch, usePastSearches, useSearch } from '../../data/searches';
 import { useFormat } from '../../hooks';
 import { CityField, type Place } from '../cities/CityField';
 import { ChoiceButton } from './ChoiceButton';
 import { KeywordField } from './KeywordField';
-import { editSearch, rememberSearch, usePastSearches, useSearch } from './store';
 import { useCriteriaSummary } from './useCriteriaSummary';
 
 /** A name that is still being typed must not set off a search of the whole country. */

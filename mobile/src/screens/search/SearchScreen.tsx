@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Column, ListScreen, Skeleton, StaleBanner, Text } from '../../components';
+import { useSearch } from '../../data/searches';
 import { showToast } from '../../lib/feedback';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { useServices } from '../../services';
@@ -13,7 +14,6 @@ import { ResultsBar } from './ResultsBar';
 import { ResultsMap } from './ResultsMap';
 import { SearchFields } from './SearchFields';
 import { SearchSheets, type SheetName } from './SearchSheets';
-import { useSearch } from './store';
 import { useCriteriaSummary } from './useCriteriaSummary';
 import { useResults } from './useResults';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PUBLISHED_WINDOWS, RADII_KM, SORTS } from '@shared/search/routes';
+import { NO_FILTERS, sortOf, type Search } from '@shared/search/search';
 import { Button, ChipChoice, OptionChoice, Row, Sheet } from '../../components';
+import { editSearch, useSearch } from '../../data/searches';
 import { useFormat } from '../../hooks';
 import { FilterFields, SectorChoices } from './CriteriaFields';
-import { NO_FILTERS, sortOf, type Search } from './search';
-import { editSearch, useSearch } from './store';
 import type { Results } from './useResults';
 
 export type SheetName = 'filters' | 'sectors' | 'radius' | 'sort';

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
 import { searchRoutes, type SearchHit } from '@shared/search/routes';
+import { searchQueryOf, type Search } from '@shared/search/search';
+import { usePastSearches } from '../../data/searches';
 import { useDebounced, useFormat, usePages, type PagedRead } from '../../hooks';
-import { searchQueryOf, type Search } from './search';
-import { usePastSearches } from './store';
 import { useCriteriaSummary } from './useCriteriaSummary';
 import { useOfferCount } from './useOfferCount';
 

@@ -6,9 +6,8 @@ import { statementRoutes } from '@shared/statements/routes';
 import { checkDispute, daysOfWeek, minutesOn } from '@shared/statements/rules';
 import { MAX_COMMENT_LENGTH, type ReviewedStatement } from '@shared/statements/statement';
 import type { Day } from '@shared/time';
-import { Button, Chip, Field, Row, Sheet, TextField } from '../../components';
+import { Button, Chip, ClockField, Field, Row, Sheet, TextField } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
-import { ClockField } from '../diary/ClockField';
 
 interface Props {
   visible: boolean;

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReviewedStatement, StatementStatus } from '@shared/statements/statement';
-import { Badge, Card, Column, Icon, Row, Text } from '../../components';
+import type { ReviewedStatement } from '@shared/statements/statement';
+import { Card, Column, Icon, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
-
-const MOODS = { toSign: 'warning', disputed: 'info', signed: 'success' } as const;
-
-export function StatementBadge({ status }: { status: StatementStatus }): ReactNode {
-  const { t } = useTranslation();
-  return <Badge mood={MOODS[status]} label={t(`statements.status.${status}`)} />;
-}
+import { StatementBadge } from './StatementBadge';
 
 export function StatementCard({ statement }: { statement: ReviewedStatement }): ReactNode {
   const { t } = useTranslation();

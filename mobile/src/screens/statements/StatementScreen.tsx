@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { EarningsLines } from '../pay/EarningsLines';
 import { StatementActions } from './StatementActions';
-import { StatementBadge } from './StatementCard';
+import { StatementBadge } from './StatementBadge';
 import { StatementNotices } from './StatementNotices';
 import { WeekChart } from './WeekChart';
 

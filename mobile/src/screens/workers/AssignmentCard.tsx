@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checklistProgress, type Assignment } from '@shared/assignments/assignment';
 import { Badge, Button, Card, Column, Row, Summary, Text } from '../../components';
-import { useFormat, useNow } from '../../hooks';
+import { useFormat, useMoment, useNow } from '../../hooks';
 import { openDirections } from '../../lib/handoff';
 import { siteOf } from '../assignments/wording';
-import { useMoment } from './useMoment';
 
 export function AssignmentCard({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();

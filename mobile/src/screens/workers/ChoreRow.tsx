@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { slotName } from '@shared/documents/document';
 import type { Chore } from '@shared/workers/home';
 import { Badge, MenuRow } from '../../components';
-import { useFormat } from '../../hooks';
-import { useMoment } from './useMoment';
+import { useFormat, useMoment } from '../../hooks';
 
 /** A lone record opens at once, on the screen named in `one`. */
 const WAYS = {

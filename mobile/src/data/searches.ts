@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { onWipe } from '../../data/session';
-import { persistedStore } from '../../data/storage';
-import { EVERY_OFFER, type Search } from './search';
+import { EVERY_OFFER, type Search } from '@shared/search/search';
+import { onWipe } from './session';
+import { persistedStore } from './storage';
 
 const RECENT_KEPT = 4;
 

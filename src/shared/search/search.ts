@@ -1,10 +1,5 @@
-import { NO_CRITERIA, queryOf, type Criteria } from '@shared/search/criteria';
-import {
-  RADII_KM,
-  type PUBLISHED_WINDOWS,
-  type SearchQuery,
-  type Sort,
-} from '@shared/search/routes';
+import { NO_CRITERIA, queryOf, type Criteria } from './criteria';
+import { RADII_KM, type PUBLISHED_WINDOWS, type SearchQuery, type Sort } from './routes';
 
 /** Criteria, and the two choices that make sense for a list but not for an alert. */
 export interface Search extends Criteria {
@@ -35,7 +30,7 @@ export function searchQueryOf(search: Search, timeZone: string): SearchQuery {
   return { ...queryOf(search), ...(published && { published }), sort: sortOf(search), timeZone };
 }
 
-export interface Widening {
+interface Widening {
   what: 'radius' | 'filters' | 'place' | 'keywords';
   changes: Partial<Search>;
 }

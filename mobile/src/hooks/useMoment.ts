@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { dayIn, daysBetween, type Instant } from '@shared/time';
-import { useFormat, useToday } from '../../hooks';
+import { useFormat } from './useFormat';
+import { useToday } from './useNow';
 
 const NEAR_DAYS = ['today', 'tomorrow'] as const;
 
@@ -11,7 +12,7 @@ export function useMoment(): (instant: Instant) => string {
   const today = useToday();
   return (instant) => {
     const day = NEAR_DAYS[daysBetween(today, dayIn(format.timeZone, instant))] ?? 'dated';
-    return t(`workers.moment.${day}`, {
+    return t(`common.moment.${day}`, {
       date: format.shortDate(instant),
       time: format.time(instant),
     });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useController, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Day, DayRange } from '@shared/time';
-import { DateField, type Bound } from '../../components';
+import { DateField } from './DateField';
+import type { Bound } from './TextField';
 
 /** A form's `from` and `to`. The last day follows the first when it would come before it. */
 export function RangeFields<Values extends DayRange>({
@@ -21,13 +22,13 @@ export function RangeFields<Values extends DayRange>({
   return (
     <>
       <DateField
-        label={t('availability.from')}
+        label={t('common.firstDay')}
         value={from.field.value || null}
         error={from.fieldState.error?.message}
         onChange={start}
       />
       <DateField
-        label={t('availability.to')}
+        label={t('common.lastDay')}
         value={to.field.value || null}
         min={from.field.value || undefined}
         error={to.fieldState.error?.message}

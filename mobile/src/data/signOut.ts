@@ -1,7 +1,7 @@
 import { accountRoutes } from '@shared/accounts/routes';
-import { asRefusal, call, isTransient } from '../../data/api';
-import { closeSession, useSession } from '../../data/session';
-import type { Services } from '../../services';
+import type { Services } from '../services';
+import { asRefusal, call, isTransient } from './api';
+import { closeSession, useSession } from './session';
 
 /** The tokens that this phone has given up, and that the server has yet to revoke. */
 const RETIRED = 'jalon.retired';

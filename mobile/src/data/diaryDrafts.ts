@@ -1,16 +1,13 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { Page } from '@shared/api/list';
+import type { Refusal } from '@shared/api/refusal';
 import type { DiaryEntry } from '@shared/diary/entry';
 import { diaryRoutes } from '@shared/diary/routes';
 import type { Day } from '@shared/time';
-import { asRefusal, call, isTransient } from '../../data/api';
-import { keyOf, queryClient, refreshPersonalData } from '../../data/cache';
-import { useOnline } from '../../data/connection';
-import { onWipe, useSession } from '../../data/session';
-import { persistedStore } from '../../data/storage';
-
-const RETRY_EVERY_MS = 30_000;
+import { asRefusal, call, isTransient } from './api';
+import { keyOf, queryClient, refreshPersonalData } from './cache';
+import { onWipe, useSession } from './session';
+import { persistedStore } from './storage';
 
 /** What the server has not taken yet, by day. Null erases the day. */
 type Drafts = Record<Day, DiaryEntry | null>;
@@ -40,28 +37,19 @@ export function withDrafts(saved: readonly DiaryEntry[], drafts: Drafts): DiaryE
     .sort((a, b) => (a.date < b.date ? 1 : -1));
 }
 
-export function DraftSender(): null {
-  const drafts = useDrafts();
-  const online = useOnline();
-  const token = useSession((session) => session.token);
+let round: Promise<Refusal | null> = Promise.resolve(null);
 
-  useEffect(() => {
-    if (!token || !online || Object.keys(drafts).length === 0) return;
-    // One round at a time, so that an older version of a day cannot overtake a newer one.
-    const send = (): void => void (round = round.then(() => sendDrafts(token)));
-    send();
-    const timer = setInterval(send, RETRY_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [drafts, online, token]);
-  return null;
+/** One round at a time, so that an older version of a day cannot overtake a newer one. */
+export function sendDrafts(token: string): Promise<Refusal | null> {
+  return (round = round.then(() => sendRound(token)));
 }
 
-let round = Promise.resolve();
-
-async function sendDrafts(token: string): Promise<void> {
+/** Gives the server's reason, if it refused a day. */
+async function sendRound(token: string): Promise<Refusal | null> {
+  let refused: Refusal | null = null;
   const isSameSession = (): boolean => useSession.getState().token === token;
   for (const [date, entry] of Object.entries(useDrafts.getState())) {
-    if (!isSameSession()) return;
+    if (!isSameSession()) return null;
     try {
       const params = { date };
       if (entry) await call(diaryRoutes.put, { params, body: entry }, { token });
@@ -69,9 +57,11 @@ async function sendDrafts(token: string): Promise<void> {
       if (isSameSession()) markSaved(date, entry);
     } catch (error) {
       // The draft stays either way, but one that is refused must not hold up the others.
-      if (isTransient(asRefusal(error))) return;
+      if (isTransient(asRefusal(error))) break;
+      refused = asRefusal(error);
     }
   }
+  return refused;
 }
 
 function markSaved(date: Day, entry: DiaryEntry | null): void {

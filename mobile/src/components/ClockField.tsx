@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { clockText, parseClock } from '@shared/diary/clock';
-import { TextField, type TextFieldProps } from '../../components';
+import { TextField, type TextFieldProps } from './TextField';
 
 type Props = TextFieldProps & { value: string; onChangeText(text: string): void };
 

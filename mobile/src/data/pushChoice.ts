@@ -1,5 +1,5 @@
-import { onWipe } from '../../data/session';
-import { persistedStore } from '../../data/storage';
+import { onWipe } from './session';
+import { persistedStore } from './storage';
 
 /** The server knows nothing of push, so the choice is this phone's. */
 export const usePushChoice = persistedStore('push', { enabled: false });

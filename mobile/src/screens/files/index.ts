@@ -1,3 +1,0 @@
-import type { Feature } from '../../navigation/feature';
-
-export const files: Feature = {};
