@@ -42,13 +42,21 @@ test('a proposal shows its worth, distance and clash, is accepted, and is confir
   await expect(app.text('Start: Monday 4 January at 06:00')).toBeVisible();
 });
 
-test('a proposal is declined with a reason', async ({ app, server, worker }) => {
+test('a proposal is declined with a reason, which is not left behind without a question', async ({
+  app,
+  server,
+  worker,
+}) => {
   const params = await putProposal(server, worker.workerRef);
   await app.open(`proposals/${params.id}`, worker);
   await app.button('Decline').click();
   await app.button('Decline the proposal').click();
   await expect(app.text('This field is required.')).toBeVisible();
   await app.role('radio', 'Too far').click();
+  await app.button('Close').click();
+  await app.button('Back').click();
+  await app.button('Keep editing').click();
+  await app.button('Decline').click();
   await app.button('Decline the proposal').click();
   await expect(app.text('Your reason: Too far')).toBeVisible();
   expect((await server.agency.call(agencyProposalRoutes.read, { params })).status).toBe('declined');

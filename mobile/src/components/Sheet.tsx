@@ -18,10 +18,13 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { InputContext } from './TextField';
+import { UnsavedGuard } from './UnsavedGuard';
 
 interface Props {
   visible: boolean;
   title: string;
+  /** Its form holds unsent text, so leaving the screen asks first, even once the sheet is closed. */
+  dirty?: boolean;
   onClose(): void;
   /** They unmount when it closes: keep a form's state in the sheet's parent, and nothing is lost. */
   children: ReactNode;
@@ -40,7 +43,16 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 const SLIDE = { duration: 180 };
 
 /** A bottom sheet as tall as its content. It steps aside while another screen is on top. */
-export function Sheet({ visible, title, onClose, children }: Props): ReactNode {
+export function Sheet({ dirty, ...sheet }: Props): ReactNode {
+  return (
+    <>
+      {dirty && <UnsavedGuard dirty />}
+      <Panel {...sheet} />
+    </>
+  );
+}
+
+function Panel({ visible, title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { SheetInput } = useServices();
   const navigation = use(NavigationContext);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** In a form's screen: asks before typed text is left behind, and goes back once it is `saved`. */
-export function UnsavedGuard({ dirty, saved }: { dirty: boolean; saved: boolean }): ReactNode {
+export function UnsavedGuard({ dirty, saved }: { dirty: boolean; saved?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);

@@ -49,7 +49,12 @@ export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet visible={visible} title={t('advances.ask')} onClose={onClose}>
+    <Sheet
+      dirty={typed !== '' && !request.pending}
+      visible={visible}
+      title={t('advances.ask')}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         inputMode="decimal"

@@ -11,16 +11,7 @@ import {
 import { applicationRoutes } from '@shared/applications/routes';
 import { cvRoutes } from '@shared/cvs/routes';
 import type { OfferCard } from '@shared/offers/offer';
-import {
-  Button,
-  Field,
-  FormText,
-  OptionRow,
-  Sheet,
-  Text,
-  Unavailable,
-  UnsavedGuard,
-} from '../../components';
+import { Button, Field, FormText, OptionRow, Sheet, Text, Unavailable } from '../../components';
 import { keyOf, queryClient } from '../../data/cache';
 import { useFormat, useRead, useSchemaForm, useWrite } from '../../hooks';
 import { CvChoice } from './CvChoice';
@@ -73,42 +64,44 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
   });
 
   return (
-    <>
-      <UnsavedGuard dirty={written > 0 && !create.pending} saved={false} />
-      <Sheet visible={visible} title={t('applications.apply.title')} onClose={onClose}>
-        <Text ink="muted" numberOfLines={2}>
-          {offer.title} · {offer.city}
-        </Text>
-        {!cvs && <Unavailable read={read} />}
-        {cvs && !cv && <CvPrompt />}
-        {cvs && cv && (
-          <>
-            <CvChoice cvs={cvs} chosen={cv} onChoose={setChosenId} />
-            <FormText
-              control={control}
-              name="message"
-              multiline
-              label={t('applications.apply.message')}
-              placeholder={t('applications.apply.messageExample')}
-              hint={`${format.number(written)} / ${format.number(MAX_MESSAGE_LENGTH)}`}
+    <Sheet
+      dirty={written > 0 && !create.pending}
+      visible={visible}
+      title={t('applications.apply.title')}
+      onClose={onClose}
+    >
+      <Text ink="muted" numberOfLines={2}>
+        {offer.title} · {offer.city}
+      </Text>
+      {!cvs && <Unavailable read={read} />}
+      {cvs && !cv && <CvPrompt />}
+      {cvs && cv && (
+        <>
+          <CvChoice cvs={cvs} chosen={cv} onChoose={setChosenId} />
+          <FormText
+            control={control}
+            name="message"
+            multiline
+            label={t('applications.apply.message')}
+            placeholder={t('applications.apply.messageExample')}
+            hint={`${format.number(written)} / ${format.number(MAX_MESSAGE_LENGTH)}`}
+          />
+          <Field error={consent.fieldState.error?.message}>
+            <OptionRow
+              role="checkbox"
+              label={t('applications.apply.consent')}
+              checked={consent.field.value}
+              onChange={consent.field.onChange}
             />
-            <Field error={consent.fieldState.error?.message}>
-              <OptionRow
-                role="checkbox"
-                label={t('applications.apply.consent')}
-                checked={consent.field.value}
-                onChange={consent.field.onChange}
-              />
-            </Field>
-            <Button
-              icon="paper-plane"
-              label={t('applications.apply.send')}
-              busy={create.pending}
-              onPress={submit}
-            />
-          </>
-        )}
-      </Sheet>
-    </>
+          </Field>
+          <Button
+            icon="paper-plane"
+            label={t('applications.apply.send')}
+            busy={create.pending}
+            onPress={submit}
+          />
+        </>
+      )}
+    </Sheet>
   );
 }

@@ -22,6 +22,7 @@ import {
   Sheet,
   Text,
   TextField,
+  UnsavedGuard,
 } from '../../components';
 import { noteDay } from '../../data/diaryDrafts';
 import { useFormat, useToday } from '../../hooks';
@@ -41,7 +42,8 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
   const today = useToday();
   const [edits, setEdits] = useState<Partial<TypedShift> & { date?: Day }>({});
   const [tried, setTried] = useState(false);
-  if (!date) return null;
+  const dirty = Boolean(edits.start || edits.end || edits.breakMinutes);
+  if (!date) return <UnsavedGuard dirty={dirty} />;
 
   const noted = entries.find((entry) => entry.date === date);
   const edited = edits.date === date ? edits : { date };
@@ -78,7 +80,7 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
   }
 
   return (
-    <Sheet visible title={t('diary.note')} onClose={() => onDate(null)}>
+    <Sheet dirty={dirty} visible title={t('diary.note')} onClose={() => onDate(null)}>
       <DateField label={t('diary.day')} value={date} max={today} onChange={moveTo} />
       <Field
         hint={t('diary.hint')}

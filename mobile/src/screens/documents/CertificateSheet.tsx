@@ -29,7 +29,12 @@ export function CertificateSheet({ visible, certificates, onClose }: Props): Rea
   }
 
   return (
-    <Sheet visible={visible} title={t('documents.certificates.add')} onClose={onClose}>
+    <Sheet
+      dirty={typed !== ''}
+      visible={visible}
+      title={t('documents.certificates.add')}
+      onClose={onClose}
+    >
       <TextField
         label={t('documents.certificates.name')}
         hint={t(replaces ? 'documents.certificates.replaces' : 'documents.certificates.nameHint')}

@@ -4,7 +4,7 @@ import type { Document } from '@shared/documents/document';
 import { documentRoutes } from '@shared/documents/routes';
 import { prolongs } from '@shared/documents/rules';
 import type { Day } from '@shared/time';
-import { Button, Column, DateField } from '../../components';
+import { Button, Column, DateField, UnsavedGuard } from '../../components';
 import { useWrite } from '../../hooks';
 
 export function ExpiryField({ document }: { document: Document }): ReactNode {
@@ -15,6 +15,7 @@ export function ExpiryField({ document }: { document: Document }): ReactNode {
     done: t('documents.expiry.saved'),
   });
   const expiresOn = chosen === undefined ? document.expiresOn : chosen;
+  const changed = expiresOn !== document.expiresOn;
   const goesBack = document.status !== 'uploaded' && prolongs(document.expiresOn, expiresOn);
 
   return (
@@ -25,7 +26,8 @@ export function ExpiryField({ document }: { document: Document }): ReactNode {
         value={expiresOn}
         onChange={setChosen}
       />
-      {expiresOn !== document.expiresOn && (
+      <UnsavedGuard dirty={changed && !update.pending} />
+      {changed && (
         <Button
           label={t('documents.expiry.save')}
           busy={update.pending}

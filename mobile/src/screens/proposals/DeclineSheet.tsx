@@ -21,7 +21,12 @@ export function DeclineSheet({ visible, busy, onSubmit, onClose }: Props): React
   });
   const reason = useWatch({ control, name: 'reason' });
   return (
-    <Sheet visible={visible} title={t('proposals.decline.title')} onClose={onClose}>
+    <Sheet
+      dirty={reason !== '' && !busy}
+      visible={visible}
+      title={t('proposals.decline.title')}
+      onClose={onClose}
+    >
       <ChipChoice
         label={t('proposals.decline.common')}
         options={COMMON_REASONS.map((name) => t(`proposals.decline.reasons.${name}`))}

@@ -32,7 +32,12 @@ export function QuerySheet({ visible, salary: { id, period, check }, onClose }: 
   });
 
   return (
-    <Sheet visible={visible} title={t('salaries.query.title')} onClose={onClose}>
+    <Sheet
+      dirty={Boolean(typed) && !query.pending}
+      visible={visible}
+      title={t('salaries.query.title')}
+      onClose={onClose}
+    >
       <TextField
         multiline
         maxLength={MAX_MESSAGE_LENGTH}

@@ -50,7 +50,12 @@ export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode 
   }
 
   return (
-    <Sheet visible={visible} title={t('statements.dispute.title')} onClose={onClose}>
+    <Sheet
+      dirty={[ownComment, ...Object.values(edits)].some(Boolean) && !dispute.pending}
+      visible={visible}
+      title={t('statements.dispute.title')}
+      onClose={onClose}
+    >
       <Field
         label={t('statements.dispute.days')}
         error={tried ? refusal?.worded(format) : undefined}
