@@ -1,6 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { signal } from '../live/signal';
 import { randomSecret, sha256 } from '../secrets/hash';
 import { profiles, tokens, type ProfileRow } from './tables';
@@ -20,13 +21,16 @@ export async function issueToken({ db, now }: Context, profileId: string): Promi
   return token;
 }
 
-export async function findBearer({ db, now }: Context, token: string): Promise<Bearer | null> {
-  const tokenHash = sha256(token);
-  const [row] = await db
+const bearerOf = prepared(['tokenHash', 'now'], (db, { tokenHash, now }) =>
+  db
     .select({ profile: profiles, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(profiles, eq(profiles.id, tokens.profileId))
-    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now)));
+    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now))));
+
+export async function findBearer({ db, now }: Context, token: string): Promise<Bearer | null> {
+  const tokenHash = sha256(token);
+  const [row] = await bearerOf(db, { tokenHash, now });
   if (!row) return null;
 
   // Use renews a token, but only once a day, so that reads stay reads.

@@ -3,6 +3,7 @@ import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { balanceOf, type AdvanceBalance } from '@shared/advances/advance';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { found } from '../db/rows';
 import { salaries } from '../salaries/tables';
 import { workers } from '../workers/tables';
@@ -31,9 +32,9 @@ export const isDeducted: SQL<boolean> = exists(
     ),
 ).mapWith(Boolean);
 
-export async function advanceBalance({ db }: Context, workerRef: string): Promise<AdvanceBalance> {
+const ceilingAndOpenAdvances = prepared(['workerRef'], (db, { workerRef }) => {
   const open = and(inArray(advances.status, ['requested', 'approved', 'paid']), not(isDeducted));
-  const rows = await db
+  return db
     .select({
       ceilingCents: workers.advanceCeilingCents,
       advance: { status: advances.status, amountCents: advances.amountCents },
@@ -41,6 +42,10 @@ export async function advanceBalance({ db }: Context, workerRef: string): Promis
     .from(workers)
     .leftJoin(advances, and(eq(advances.workerRef, workers.workerRef), open))
     .where(eq(workers.workerRef, workerRef));
+});
+
+export async function advanceBalance({ db }: Context, workerRef: string): Promise<AdvanceBalance> {
+  const rows = await ceilingAndOpenAdvances(db, { workerRef });
   return balanceOf(
     found(rows).ceilingCents,
     rows.flatMap(({ advance }) => advance ?? []),

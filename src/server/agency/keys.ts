@@ -1,5 +1,6 @@
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { randomSecret, sha256 } from '../secrets/hash';
 import { agencyKeys } from './tables';
 
@@ -10,11 +11,14 @@ export async function createAgencyKey({ db, now }: Context, name: string): Promi
   return key;
 }
 
-export async function findAgencyKey({ db }: Context, key: string): Promise<string | null> {
-  const [row] = await db
+const keyInUse = prepared(['keyHash'], (db, { keyHash }) =>
+  db
     .select({ id: agencyKeys.id })
     .from(agencyKeys)
-    .where(and(eq(agencyKeys.keyHash, sha256(key)), isNull(agencyKeys.revokedAt)));
+    .where(and(eq(agencyKeys.keyHash, keyHash), isNull(agencyKeys.revokedAt))));
+
+export async function findAgencyKey({ db }: Context, key: string): Promise<string | null> {
+  const [row] = await keyInUse(db, { keyHash: sha256(key) });
   return row?.id ?? null;
 }
 

@@ -6,9 +6,19 @@ import { STANDING_LEAVE_STATUSES } from '@shared/leave/leave';
 import { dayIn, monthOf, monthRange, shiftMonth, type Day } from '@shared/time';
 import { todayOf } from '../accounts/today';
 import { assignments } from '../assignments/tables';
+import { prepared } from '../db/prepared';
 import type { WorkerContext } from '../http/access';
 import { leaveRequests } from '../leave/tables';
 import { availability } from './tables';
+
+const rangesSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
+  db.select().from(availability).where(and(eq(availability.workerRef, workerRef), gte(availability.to, day))));
+
+export const assignmentsSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
+  db.select().from(assignments).where(and(eq(assignments.workerRef, workerRef), gte(assignments.endAt, day), isNull(assignments.cancelledAt))).orderBy(assignments.startAt));
+
+const leaveSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
+  db.select().from(leaveRequests).where(and(eq(leaveRequests.workerRef, workerRef), gte(leaveRequests.to, day), inArray(leaveRequests.status, STANDING_LEAVE_STATUSES))));
 
 export async function readCalendar(
   ctx: WorkerContext,
@@ -23,30 +33,9 @@ export async function entriesSince(
   day: Day,
 ): Promise<CalendarEntry[]> {
   const [ranges, work, leave] = await Promise.all([
-    db
-      .select()
-      .from(availability)
-      .where(and(eq(availability.workerRef, workerRef), gte(availability.to, day))),
-    db
-      .select()
-      .from(assignments)
-      .where(
-        and(
-          eq(assignments.workerRef, workerRef),
-          gte(assignments.endAt, day),
-          isNull(assignments.cancelledAt),
-        ),
-      ),
-    db
-      .select()
-      .from(leaveRequests)
-      .where(
-        and(
-          eq(leaveRequests.workerRef, workerRef),
-          gte(leaveRequests.to, day),
-          inArray(leaveRequests.status, STANDING_LEAVE_STATUSES),
-        ),
-      ),
+    rangesSince(db, { workerRef, day }),
+    assignmentsSince(db, { workerRef, day }),
+    leaveSince(db, { workerRef, day }),
   ]);
   return [
     ...ranges.map((range): CalendarEntry => ({ ...range, title: null, pending: false })),

@@ -6,17 +6,17 @@ import { asOf, checkSlot, isSameSlot, prolongs } from '@shared/documents/rules';
 import { lockProfile } from '../accounts/profiles';
 import { recordEvent } from '../agency/events';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { found, only } from '../db/rows';
 import { attachUpload, removeUpload } from '../files/attach';
 import type { AccountContext } from '../http/access';
 import { documents, type DocumentRow } from './tables';
 
+const documentsOf = prepared(['id'], (db, { id }) =>
+  db.select().from(documents).where(eq(documents.profileId, id)).orderBy(documents.type, documents.label));
+
 export async function listDocuments({ db, profile, now }: AccountContext): Promise<DocumentRow[]> {
-  const rows = await db
-    .select()
-    .from(documents)
-    .where(eq(documents.profileId, profile.id))
-    .orderBy(documents.type, documents.label);
+  const rows = await documentsOf(db, profile);
   return rows.map((row) => asOf(row, now));
 }
 

@@ -1,5 +1,6 @@
 import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { Access, Route } from '@shared/api/route';
 import { HOUR_MS } from '@shared/time';
@@ -15,12 +16,13 @@ export const WRITES: RateLimit = { name: 'writes', max: 2000, windowMs: HOUR_MS 
 
 export function bindEndpoint(http: FastifyInstance, services: Services, endpoint: Endpoint): void {
   const { route } = endpoint;
+  const output = route.output && z.compile(route.output);
   const callers = new WeakMap<FastifyRequest, ContextFor<Access>>();
 
   async function answer(ctx: ContextFor<Access>, input: object): Promise<Content | null> {
     const result = await endpoint.handle(ctx as never, input as never);
     if (result instanceof Content) return result;
-    return route.output ? new Content(JSON_TYPE, JSON.stringify(route.output.parse(result))) : null;
+    return output ? new Content(JSON_TYPE, JSON.stringify(output.parse(result))) : null;
   }
 
   http.route({

@@ -1,9 +1,11 @@
-import { and, eq, gte, inArray, lte, max, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { payRunsOf, workOf, type Ledger } from '@shared/pay/ledger';
 import type { Day } from '@shared/time';
 import { allowances } from '../allowances/tables';
 import { assignments } from '../assignments/tables';
+import type { Database } from '../db/client';
+import { prepared } from '../db/prepared';
 import type { WorkerContext } from '../http/access';
 import { salaries } from '../salaries/tables';
 import { statements } from '../statements/tables';
@@ -18,28 +20,37 @@ export const WEEK_COLUMNS = {
   days: statements.days,
 };
 
-/** The worker's records from three years before their latest salary, or the latest by `asOf`. */
-export async function readLedger({ db, workerRef }: WorkerContext, asOf?: Day): Promise<Ledger> {
-  const ownSalary = eq(salaries.workerRef, workerRef);
+type Scope = Record<'workerRef' | 'asOf', Placeholder>;
+
+function firstDay(db: Database, { workerRef, asOf }: Scope): SQL {
   const latest = db
     .select({ day: max(salaries.periodTo) })
     .from(salaries)
-    .where(and(ownSalary, asOf ? lte(salaries.periodTo, asOf) : undefined));
-  const since = sql`coalesce(${latest} - ${CLAIM_DAYS}::int, '-infinity')`;
+    .where(and(eq(salaries.workerRef, workerRef), lte(salaries.periodTo, asOf)));
+  return sql`coalesce(${latest} - ${CLAIM_DAYS}::int, '-infinity')`;
+}
 
-  const paid = await db
+function isStatedIn(db: Database, scope: Scope): SQL | undefined {
+  return and(
+    eq(statements.workerRef, scope.workerRef),
+    gte(statements.weekStart, sql`${firstDay(db, scope)} - 6`),
+  );
+}
+
+const salariesIn = prepared(['workerRef', 'asOf'], (db, scope) =>
+  db
     .select()
     .from(salaries)
-    .where(and(ownSalary, gte(salaries.periodFrom, since)));
-  const stated = await db
-    .select(WEEK_COLUMNS)
-    .from(statements)
-    .where(and(eq(statements.workerRef, workerRef), gte(statements.weekStart, sql`${since} - 6`)));
-  const weeks = groupBy(stated, (week) => week.assignmentId);
+    .where(and(eq(salaries.workerRef, scope.workerRef), gte(salaries.periodFrom, firstDay(db, scope)))));
 
-  const { id, contractType, payRules, endAt, cancelledAt } = assignments;
+const weeksIn = prepared(['workerRef', 'asOf'], (db, scope) =>
+  db.select(WEEK_COLUMNS).from(statements).where(isStatedIn(db, scope)));
+
+const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
+  const { id, workerRef, contractType, payRules, endAt, cancelledAt } = assignments;
   const { amountCents, choice, decidedAt } = allowances;
-  const terms = await db
+  const stated = db.select({ id: statements.assignmentId }).from(statements).where(isStatedIn(db, scope));
+  return db
     .select({
       id,
       contractType,
@@ -49,8 +60,16 @@ export async function readLedger({ db, workerRef }: WorkerContext, asOf?: Day): 
       allowance: { amountCents, choice, decidedAt },
     })
     .from(assignments)
-    .leftJoin(allowances, and(eq(allowances.workerRef, workerRef), eq(allowances.assignmentId, id)))
-    .where(inArray(id, [...weeks.keys()]));
+    .leftJoin(allowances, and(eq(allowances.workerRef, scope.workerRef), eq(allowances.assignmentId, id)))
+    .where(and(eq(workerRef, scope.workerRef), inArray(id, stated)));
+});
+
+/** The worker's records from three years before their latest salary, or the latest by `asOf`. */
+export async function readLedger({ db, workerRef }: WorkerContext, asOf: Day = 'infinity'): Promise<Ledger> {
+  const scope = { workerRef, asOf };
+  const paid = await salariesIn(db, scope);
+  const terms = await termsIn(db, scope);
+  const weeks = groupBy(await weeksIn(db, scope), (week) => week.assignmentId);
 
   const work = [...groupBy(terms, (row) => row.id).values()].flatMap(
     (rows) =>

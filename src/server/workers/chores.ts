@@ -6,6 +6,7 @@ import { todayOf } from '../accounts/today';
 import { allowances } from '../allowances/tables';
 import { assignments } from '../assignments/tables';
 import { contracts } from '../contracts/tables';
+import { prepared } from '../db/prepared';
 import { listDocuments } from '../documents/documents';
 import type { WorkerContext } from '../http/access';
 import { openShortfalls } from '../pay/outlook';
@@ -15,25 +16,23 @@ import { statements } from '../statements/tables';
 /** How long a cancelled assignment stays in view, past its start or its cancellation. */
 const CANCELLATION_SHOWN_MS = 3 * DAY_MS;
 
-export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Chore[]> {
-  const { db, workerRef, now } = ctx;
-  const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
-    db
+const cancellations = prepared(['workerRef', 'today', 'since'], (db, { workerRef, today, since }) => db
       .select({ id: assignments.id, title: assignments.title })
       .from(assignments)
       .where(
         and(
           eq(assignments.workerRef, workerRef),
-          gte(assignments.endAt, todayOf(ctx)),
+          gte(assignments.endAt, today),
           isNotNull(assignments.cancelledAt),
           gte(
             sql`greatest(${assignments.startAt}, ${assignments.cancelledAt})`,
-            shiftInstant(now, -CANCELLATION_SHOWN_MS),
+            since,
           ),
         ),
       )
-      .orderBy(assignments.startAt),
-    db
+      .orderBy(assignments.startAt));
+
+const contractsToSign = prepared(['workerRef'], (db, { workerRef }) => db
       .select({
         id: contracts.id,
         title: sql<string>`coalesce(${contracts.title}, ${assignments.title})`,
@@ -42,8 +41,9 @@ export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Ch
       .from(contracts)
       .innerJoin(assignments, eq(assignments.id, contracts.assignmentId))
       .where(and(eq(contracts.workerRef, workerRef), eq(contracts.status, 'toSign')))
-      .orderBy(assignments.startAt),
-    db
+      .orderBy(assignments.startAt));
+
+const proposalsToAnswer = prepared(['workerRef', 'now'], (db, { workerRef, now }) => db
       .select({ id: proposals.id, respondBy: proposals.respondBy, dueAt: proposals.respondBy })
       .from(proposals)
       .where(
@@ -53,17 +53,29 @@ export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Ch
           gte(proposals.respondBy, now),
         ),
       )
-      .orderBy(proposals.respondBy),
-    db
+      .orderBy(proposals.respondBy));
+
+const weeksToSign = prepared(['workerRef'], (db, { workerRef }) => db
       .select({ id: statements.id, weekStart: statements.weekStart })
       .from(statements)
       .where(and(eq(statements.workerRef, workerRef), eq(statements.status, 'toSign')))
-      .orderBy(statements.weekStart),
-    db
+      .orderBy(statements.weekStart));
+
+const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) => db
       .select({ id: allowances.id, amountCents: allowances.amountCents })
       .from(allowances)
       .where(and(eq(allowances.workerRef, workerRef), eq(allowances.choice, 'pending')))
-      .orderBy(allowances.createdAt),
+      .orderBy(allowances.createdAt));
+
+export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Chore[]> {
+  const { db, workerRef, now } = ctx;
+  const since = shiftInstant(now, -CANCELLATION_SHOWN_MS);
+  const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
+cancellations(db, { workerRef, today: todayOf(ctx), since }),
+contractsToSign(db, { workerRef }),
+proposalsToAnswer(db, { workerRef, now }),
+weeksToSign(db, { workerRef }),
+allowancesToPlace(db, { workerRef }),
     openShortfalls(ctx, ledger),
     listDocuments(ctx),
   ]);

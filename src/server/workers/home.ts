@@ -1,10 +1,8 @@
-import { and, eq, gte, isNull } from 'drizzle-orm';
 import { firstFreeDay } from '@shared/availability/calendar';
 import type { Home } from '@shared/workers/home';
 import { todayOf } from '../accounts/today';
 import { advanceBalance } from '../advances/balance';
-import { assignments } from '../assignments/tables';
-import { entriesSince } from '../availability/calendar';
+import { assignmentsSince, entriesSince } from '../availability/calendar';
 import type { WorkerContext } from '../http/access';
 import { readLedger } from '../pay/ledger';
 import { nextPayOf } from '../pay/outlook';
@@ -15,18 +13,7 @@ export async function readHome(ctx: WorkerContext): Promise<Home> {
   const { db, workerRef } = ctx;
   const today = todayOf(ctx);
   const [[assignment = null], balance, ledger, calendar, branch] = await Promise.all([
-    db
-      .select()
-      .from(assignments)
-      .where(
-        and(
-          eq(assignments.workerRef, workerRef),
-          gte(assignments.endAt, today),
-          isNull(assignments.cancelledAt),
-        ),
-      )
-      .orderBy(assignments.startAt)
-      .limit(1),
+    assignmentsSince(db, { workerRef, day: today }),
     advanceBalance(ctx, workerRef),
     readLedger(ctx),
     entriesSince(ctx, today),
