@@ -6,7 +6,7 @@ import { takeTurn } from '../db/client';
 import { decodeCursor, encodeCursor } from '../db/page';
 import { events } from './tables';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 200;
 
 /** Ids and references only: an event outlives the account that it is about. */
 type EventData = Record<`${string}Id` | `${string}Ref` | `${string}Key`, string>;

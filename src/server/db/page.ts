@@ -5,8 +5,8 @@ import type { ChangesQuery } from '@shared/agency/routes';
 import type { Page } from '@shared/api/list';
 import { commonRefusals } from '@shared/api/refusals';
 
-const PAGE_SIZE = 50;
-const CHANGES_PAGE_SIZE = 200;
+const PAGE_SIZE = 20;
+const CHANGES_PAGE_SIZE = 100;
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');

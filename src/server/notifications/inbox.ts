@@ -7,7 +7,6 @@ import type { Job } from '../jobs/job';
 import { signal } from '../live/signal';
 import { notifications, type NotificationRow } from './tables';
 
-const PAGE_SIZE = 20;
 const KEPT_MS = 365 * DAY_MS;
 
 export const sweepNotificationsJob: Job = {
@@ -30,7 +29,6 @@ export function listNotifications(
     where: eq(notifications.profileId, profile.id),
     by: { createdAt: notifications.createdAt, id: notifications.id },
     cursor,
-    size: PAGE_SIZE,
   });
 }
 

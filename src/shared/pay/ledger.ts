@@ -121,6 +121,7 @@ export function unstatedDays<Noted extends { date: Day }>(
   work: readonly Work[],
   noted: readonly Noted[],
 ): Noted[] {
-  const worked = new Set(workedDays(work));
-  return noted.filter(({ date }) => !worked.has(date));
+  const isStated = (day: Day): boolean =>
+    work.some((one) => isWithin(one, day) && one.stretches.some(({ date }) => date === day));
+  return noted.filter(({ date }) => !isStated(date));
 }

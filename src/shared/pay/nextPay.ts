@@ -41,8 +41,9 @@ export function estimateNextPay(
     lastRun && lastRun.to >= shiftDay(lastMonthStart, -7)
       ? shiftDay(lastRun.to, 1)
       : lastMonthStart;
+  const unpaid = work.filter((one) => one.to >= from);
   const period = payMonthOf(
-    workedDays(work).find((day) => day >= from) ?? (from > today ? from : today),
+    workedDays(unpaid).find((day) => day >= from) ?? (from > today ? from : today),
     lastRun,
   );
   const { to } = monthRange(period);
