@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { cp } from 'node:fs/promises';
+import { cp, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { MIMES } from '@shared/files/file';
@@ -22,7 +22,8 @@ const OFFERS = 200;
 export async function checkServer(clone: string, host: string): Promise<void> {
   run(clone, ['npm', 'run', 'build']);
   for (const name of SHIPPED) await cp(join(clone, name), join(host, name), { recursive: true });
-  for (const name of ['server.js', 'agency.js']) await checkSourceMapOf(join(host, 'dist', name));
+  const code = (await readdir(join(host, 'dist'))).filter((name) => name.endsWith('.js'));
+  await checkSourceMapOf(...code.map((name) => join(host, 'dist', name)));
 
   run(host, ['npm', 'ci', '--omit=dev']);
   for (const name of ['tsx', 'react-native']) {

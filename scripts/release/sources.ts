@@ -12,6 +12,7 @@ export function checkSources(sources: string[]): void {
   if (tooling.length > 0) throw new Error(`The release holds tooling: ${tooling.join(', ')}`);
 }
 
-export async function checkSourceMapOf(build: string): Promise<void> {
-  checkSources(JSON.parse(await readFile(`${build}.map`, 'utf8')).sources);
+export async function checkSourceMapOf(...build: string[]): Promise<void> {
+  const maps = await Promise.all(build.map((file) => readFile(`${file}.map`, 'utf8')));
+  checkSources(maps.flatMap((map) => JSON.parse(map).sources));
 }

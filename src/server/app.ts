@@ -9,6 +9,7 @@ import { startWorkers } from './jobs/workers';
 import { liveEndpoint } from './live/endpoint';
 import { createHub } from './live/hub';
 import { LIVE_CHANNEL } from './live/signal';
+import { loadPdfTools } from './pdf/load';
 import { openServices } from './services';
 
 export interface Server {
@@ -18,6 +19,8 @@ export interface Server {
 }
 
 export async function buildServer(adapters: Adapters): Promise<Server> {
+  // Now, so that the first signature does not hold up every other request.
+  await loadPdfTools();
   const services = await openServices(adapters);
   const workers = await startWorkers(services, JOBS);
   const hub = createHub();

@@ -26,7 +26,8 @@ const bearerOf = prepared(['tokenHash', 'now'], (db, { tokenHash, now }) =>
     .select({ profile: profiles, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(profiles, eq(profiles.id, tokens.profileId))
-    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now))));
+    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now))),
+);
 
 export async function findBearer({ db, now }: Context, token: string): Promise<Bearer | null> {
   const tokenHash = sha256(token);

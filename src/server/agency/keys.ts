@@ -15,7 +15,8 @@ const keyInUse = prepared(['keyHash'], (db, { keyHash }) =>
   db
     .select({ id: agencyKeys.id })
     .from(agencyKeys)
-    .where(and(eq(agencyKeys.keyHash, keyHash), isNull(agencyKeys.revokedAt))));
+    .where(and(eq(agencyKeys.keyHash, keyHash), isNull(agencyKeys.revokedAt))),
+);
 
 export async function findAgencyKey({ db }: Context, key: string): Promise<string | null> {
   const [row] = await keyInUse(db, { keyHash: sha256(key) });

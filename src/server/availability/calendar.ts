@@ -12,13 +12,38 @@ import { leaveRequests } from '../leave/tables';
 import { availability } from './tables';
 
 const rangesSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
-  db.select().from(availability).where(and(eq(availability.workerRef, workerRef), gte(availability.to, day))));
+  db
+    .select()
+    .from(availability)
+    .where(and(eq(availability.workerRef, workerRef), gte(availability.to, day))),
+);
 
 export const assignmentsSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
-  db.select().from(assignments).where(and(eq(assignments.workerRef, workerRef), gte(assignments.endAt, day), isNull(assignments.cancelledAt))).orderBy(assignments.startAt));
+  db
+    .select()
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.workerRef, workerRef),
+        gte(assignments.endAt, day),
+        isNull(assignments.cancelledAt),
+      ),
+    )
+    .orderBy(assignments.startAt),
+);
 
 const leaveSince = prepared(['workerRef', 'day'], (db, { workerRef, day }) =>
-  db.select().from(leaveRequests).where(and(eq(leaveRequests.workerRef, workerRef), gte(leaveRequests.to, day), inArray(leaveRequests.status, STANDING_LEAVE_STATUSES))));
+  db
+    .select()
+    .from(leaveRequests)
+    .where(
+      and(
+        eq(leaveRequests.workerRef, workerRef),
+        gte(leaveRequests.to, day),
+        inArray(leaveRequests.status, STANDING_LEAVE_STATUSES),
+      ),
+    ),
+);
 
 export async function readCalendar(
   ctx: WorkerContext,

@@ -1,7 +1,7 @@
 import { formatFor } from '@shared/format';
 import type { Language } from '@shared/language';
 import type { Instant } from '@shared/time';
-import { writePdf } from '../pdf/writePdf';
+import { loadPdfTools } from '../pdf/load';
 import { signatureHashOf, type Evidence } from './evidence';
 
 export const CERTIFICATE_WORDS = {
@@ -53,7 +53,7 @@ export const CERTIFICATE_WORDS = {
   },
 };
 
-export function writeCertificate(
+export async function writeCertificate(
   evidence: Evidence,
   subject: string,
   language: Language,
@@ -67,6 +67,7 @@ export function writeCertificate(
     return `${local} (${signer.timeZone})\n${instant} (UTC)`;
   }
 
+  const { writePdf } = await loadPdfTools();
   return writePdf({
     title: words.title,
     language,

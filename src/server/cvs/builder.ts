@@ -6,8 +6,8 @@ import type { Language } from '@shared/language';
 import { HOUR_MS } from '@shared/time';
 import type { AccountContext } from '../http/access';
 import { spend, type RateLimit } from '../limits/spend';
-import { firstUnprintable } from '../pdf/fonts';
-import { writePdf, type Block } from '../pdf/writePdf';
+import { loadPdfTools, type PdfTools } from '../pdf/load';
+import type { Block } from '../pdf/writePdf';
 import { addGeneratedCv, lockCvs } from './cvs';
 import type { CvRow } from './tables';
 
@@ -25,11 +25,12 @@ export async function buildCv(ctx: AccountContext, content: CvContent): Promise<
   // Laying a PDF out is costly, so whatever can refuse it comes first.
   enforce(checkRoomForCv((await lockCvs(ctx)).length));
   await spend(ctx, BUILDS, ctx.profile.id);
-  refuseUnprintable(content, []);
+  const tools = await loadPdfTools();
+  refuseUnprintable(tools, content, []);
 
   const { language } = ctx.profile;
   const title = `CV ${content.name}`;
-  const pdf = await writePdf({
+  const pdf = await tools.writePdf({
     title,
     language,
     createdAt: ctx.now,
@@ -39,16 +40,18 @@ export async function buildCv(ctx: AccountContext, content: CvContent): Promise<
 }
 
 /** A recruiter must not be the first to see that a character could not be drawn. */
-function refuseUnprintable(value: unknown, path: string[]): void {
+function refuseUnprintable(tools: PdfTools, value: unknown, path: string[]): void {
   if (typeof value === 'string') {
-    const character = firstUnprintable(value);
+    const character = tools.firstUnprintable(value);
     if (character) throw cvRefusals.cv_unprintable({ character }).at(path.join('.'));
     if (bullets(value).length > MAX_LINES) {
       throw cvRefusals.cv_too_many_lines({ max: MAX_LINES }).at(path.join('.'));
     }
     return;
   }
-  for (const [key, inner] of Object.entries(value ?? {})) refuseUnprintable(inner, [...path, key]);
+  for (const [key, inner] of Object.entries(value ?? {})) {
+    refuseUnprintable(tools, inner, [...path, key]);
+  }
 }
 
 function blocksOf(content: CvContent, language: Language): Block[] {

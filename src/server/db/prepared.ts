@@ -19,7 +19,9 @@ export function prepared<const Name extends string, Rows>(
   ) => { prepare(name: string): Statement<Rows> },
 ): (db: Database, values: Record<Name, string>) => Promise<Rows> {
   const title = `query ${++declared}`;
-  const placeholders = Object.fromEntries(names.map((name) => [name, sql.placeholder<string>(name)]));
+  const placeholders = Object.fromEntries(
+    names.map((name) => [name, sql.placeholder<string>(name)]),
+  );
   // A statement is tied to the pool or the transaction that it was built on.
   const statements = new WeakMap<Database, Statement<Rows>>();
   return (db, values) => {

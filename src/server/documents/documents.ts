@@ -13,7 +13,12 @@ import type { AccountContext } from '../http/access';
 import { documents, type DocumentRow } from './tables';
 
 const documentsOf = prepared(['id'], (db, { id }) =>
-  db.select().from(documents).where(eq(documents.profileId, id)).orderBy(documents.type, documents.label));
+  db
+    .select()
+    .from(documents)
+    .where(eq(documents.profileId, id))
+    .orderBy(documents.type, documents.label),
+);
 
 export async function listDocuments({ db, profile, now }: AccountContext): Promise<DocumentRow[]> {
   const rows = await documentsOf(db, profile);

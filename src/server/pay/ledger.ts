@@ -41,15 +41,22 @@ const salariesIn = prepared(['workerRef', 'asOf'], (db, scope) =>
   db
     .select()
     .from(salaries)
-    .where(and(eq(salaries.workerRef, scope.workerRef), gte(salaries.periodFrom, firstDay(db, scope)))));
+    .where(
+      and(eq(salaries.workerRef, scope.workerRef), gte(salaries.periodFrom, firstDay(db, scope))),
+    ),
+);
 
 const weeksIn = prepared(['workerRef', 'asOf'], (db, scope) =>
-  db.select(WEEK_COLUMNS).from(statements).where(isStatedIn(db, scope)));
+  db.select(WEEK_COLUMNS).from(statements).where(isStatedIn(db, scope)),
+);
 
 const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
   const { id, workerRef, contractType, payRules, endAt, cancelledAt } = assignments;
   const { amountCents, choice, decidedAt } = allowances;
-  const stated = db.select({ id: statements.assignmentId }).from(statements).where(isStatedIn(db, scope));
+  const stated = db
+    .select({ id: statements.assignmentId })
+    .from(statements)
+    .where(isStatedIn(db, scope));
   return db
     .select({
       id,
@@ -60,12 +67,18 @@ const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
       allowance: { amountCents, choice, decidedAt },
     })
     .from(assignments)
-    .leftJoin(allowances, and(eq(allowances.workerRef, scope.workerRef), eq(allowances.assignmentId, id)))
+    .leftJoin(
+      allowances,
+      and(eq(allowances.workerRef, scope.workerRef), eq(allowances.assignmentId, id)),
+    )
     .where(and(eq(workerRef, scope.workerRef), inArray(id, stated)));
 });
 
 /** The worker's records from three years before their latest salary, or the latest by `asOf`. */
-export async function readLedger({ db, workerRef }: WorkerContext, asOf: Day = 'infinity'): Promise<Ledger> {
+export async function readLedger(
+  { db, workerRef }: WorkerContext,
+  asOf: Day = 'infinity',
+): Promise<Ledger> {
   const scope = { workerRef, asOf };
   const paid = await salariesIn(db, scope);
   const terms = await termsIn(db, scope);

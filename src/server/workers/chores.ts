@@ -16,66 +16,73 @@ import { statements } from '../statements/tables';
 /** How long a cancelled assignment stays in view, past its start or its cancellation. */
 const CANCELLATION_SHOWN_MS = 3 * DAY_MS;
 
-const cancellations = prepared(['workerRef', 'today', 'since'], (db, { workerRef, today, since }) => db
-      .select({ id: assignments.id, title: assignments.title })
-      .from(assignments)
-      .where(
-        and(
-          eq(assignments.workerRef, workerRef),
-          gte(assignments.endAt, today),
-          isNotNull(assignments.cancelledAt),
-          gte(
-            sql`greatest(${assignments.startAt}, ${assignments.cancelledAt})`,
-            since,
-          ),
-        ),
-      )
-      .orderBy(assignments.startAt));
+const cancellations = prepared(['workerRef', 'today', 'since'], (db, { workerRef, today, since }) =>
+  db
+    .select({ id: assignments.id, title: assignments.title })
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.workerRef, workerRef),
+        gte(assignments.endAt, today),
+        isNotNull(assignments.cancelledAt),
+        gte(sql`greatest(${assignments.startAt}, ${assignments.cancelledAt})`, since),
+      ),
+    )
+    .orderBy(assignments.startAt),
+);
 
-const contractsToSign = prepared(['workerRef'], (db, { workerRef }) => db
-      .select({
-        id: contracts.id,
-        title: sql<string>`coalesce(${contracts.title}, ${assignments.title})`,
-        dueAt: assignments.startAt,
-      })
-      .from(contracts)
-      .innerJoin(assignments, eq(assignments.id, contracts.assignmentId))
-      .where(and(eq(contracts.workerRef, workerRef), eq(contracts.status, 'toSign')))
-      .orderBy(assignments.startAt));
+const contractsToSign = prepared(['workerRef'], (db, { workerRef }) =>
+  db
+    .select({
+      id: contracts.id,
+      title: sql<string>`coalesce(${contracts.title}, ${assignments.title})`,
+      dueAt: assignments.startAt,
+    })
+    .from(contracts)
+    .innerJoin(assignments, eq(assignments.id, contracts.assignmentId))
+    .where(and(eq(contracts.workerRef, workerRef), eq(contracts.status, 'toSign')))
+    .orderBy(assignments.startAt),
+);
 
-const proposalsToAnswer = prepared(['workerRef', 'now'], (db, { workerRef, now }) => db
-      .select({ id: proposals.id, respondBy: proposals.respondBy, dueAt: proposals.respondBy })
-      .from(proposals)
-      .where(
-        and(
-          eq(proposals.workerRef, workerRef),
-          eq(proposals.status, 'pending'),
-          gte(proposals.respondBy, now),
-        ),
-      )
-      .orderBy(proposals.respondBy));
+const proposalsToAnswer = prepared(['workerRef', 'now'], (db, { workerRef, now }) =>
+  db
+    .select({ id: proposals.id, respondBy: proposals.respondBy, dueAt: proposals.respondBy })
+    .from(proposals)
+    .where(
+      and(
+        eq(proposals.workerRef, workerRef),
+        eq(proposals.status, 'pending'),
+        gte(proposals.respondBy, now),
+      ),
+    )
+    .orderBy(proposals.respondBy),
+);
 
-const weeksToSign = prepared(['workerRef'], (db, { workerRef }) => db
-      .select({ id: statements.id, weekStart: statements.weekStart })
-      .from(statements)
-      .where(and(eq(statements.workerRef, workerRef), eq(statements.status, 'toSign')))
-      .orderBy(statements.weekStart));
+const weeksToSign = prepared(['workerRef'], (db, { workerRef }) =>
+  db
+    .select({ id: statements.id, weekStart: statements.weekStart })
+    .from(statements)
+    .where(and(eq(statements.workerRef, workerRef), eq(statements.status, 'toSign')))
+    .orderBy(statements.weekStart),
+);
 
-const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) => db
-      .select({ id: allowances.id, amountCents: allowances.amountCents })
-      .from(allowances)
-      .where(and(eq(allowances.workerRef, workerRef), eq(allowances.choice, 'pending')))
-      .orderBy(allowances.createdAt));
+const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) =>
+  db
+    .select({ id: allowances.id, amountCents: allowances.amountCents })
+    .from(allowances)
+    .where(and(eq(allowances.workerRef, workerRef), eq(allowances.choice, 'pending')))
+    .orderBy(allowances.createdAt),
+);
 
 export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Chore[]> {
   const { db, workerRef, now } = ctx;
   const since = shiftInstant(now, -CANCELLATION_SHOWN_MS);
   const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
-cancellations(db, { workerRef, today: todayOf(ctx), since }),
-contractsToSign(db, { workerRef }),
-proposalsToAnswer(db, { workerRef, now }),
-weeksToSign(db, { workerRef }),
-allowancesToPlace(db, { workerRef }),
+    cancellations(db, { workerRef, today: todayOf(ctx), since }),
+    contractsToSign(db, { workerRef }),
+    proposalsToAnswer(db, { workerRef, now }),
+    weeksToSign(db, { workerRef }),
+    allowancesToPlace(db, { workerRef }),
     openShortfalls(ctx, ledger),
     listDocuments(ctx),
   ]);
