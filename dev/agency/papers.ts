@@ -10,8 +10,9 @@ import type { Day, Instant } from '@shared/time';
 import { agencyVaultRoutes } from '@shared/vault/routes';
 import type { Worker } from '@shared/workers/worker';
 import type { Client } from '../client';
+import { BRANCH } from './branch';
 import type { Pay } from './payroll';
-import { BRANCH, siteOf } from './sites';
+import { siteOf } from './sites';
 
 const { date, duration, exactMoney, month, range, time } = formatFor('fr');
 

@@ -1,24 +1,19 @@
-import type { Advance } from '@shared/advances/advance';
 import type { Allowance } from '@shared/allowances/allowance';
+import { agencyAllowanceRoutes } from '@shared/allowances/routes';
 import type { Assignment } from '@shared/assignments/assignment';
 import { agencyDay } from '@shared/documents/rules';
 import { sumOf } from '@shared/lists';
 import { priceStretches, stretchesOf, type Earnings } from '@shared/pay/calculation';
 import { payRulesOf } from '@shared/pay/rules';
-import type { SalaryInput } from '@shared/salaries/salary';
-import type { Statement } from '@shared/statements/statement';
+import { agencySalaryRoutes } from '@shared/salaries/routes';
+import type { Salary, SalaryInput } from '@shared/salaries/salary';
 import { isWithin, monthRange, shiftDay, type Day, type DayRange, type Month } from '@shared/time';
+import type { Worker } from '@shared/workers/worker';
+import type { Client } from '../client';
+import type { Books } from './books';
 import { siteOf } from './sites';
 
 const CONTRIBUTIONS_RATE = 0.22;
-
-/** What the agency holds on one worker, as its API gives it. */
-export interface Books {
-  assignments: Assignment[];
-  statements: Statement[];
-  allowances: Allowance[];
-  advances: Advance[];
-}
 
 interface Wages extends Earnings {
   assignment: Assignment;
@@ -99,6 +94,18 @@ export function payFor(books: Books, period: Month): Pay {
       paidOn: payDayOf(period),
     },
   };
+}
+
+export function sendSalary(agency: Client, { workerRef }: Worker, { salary }: Pay): Promise<Salary> {
+  const params = { workerRef, ref: `S-${salary.period}` };
+  return agency.call(agencySalaryRoutes.put, { params, body: salary });
+}
+
+export function sendAllowance(agency: Client, { assignment, ifmCents }: Wages): Promise<Allowance> {
+  return agency.call(agencyAllowanceRoutes.put, {
+    params: { ...assignment, ref: `IFM-${assignment.ref}` },
+    body: { assignmentRef: assignment.ref, amountCents: ifmCents },
+  });
 }
 
 function lastDayOf({ endAt, cancelledAt }: Assignment): Day {

@@ -4,13 +4,7 @@ import type { Proposal } from '@shared/proposals/proposal';
 import type { agencyProposalRoutes } from '@shared/proposals/routes';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type DayRange } from '@shared/time';
 
-// Every firm is invented, and every number is in a range that ARCEP keeps for fiction.
-export const BRANCH = {
-  branchName: 'Jalon Lyon Gerland',
-  branchPhone: '04 65 71 20 10',
-  branchEmail: 'gerland@agence.example',
-};
-
+/** The agency's clients, all invented. */
 export const SITES = [
   {
     title: 'Cariste CACES 3',

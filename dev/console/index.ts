@@ -1,5 +1,5 @@
 import fastify, { type FastifyInstance } from 'fastify';
-import type { Desk, DeskTools } from '../agency/desk';
+import type { Desk, DeskTools } from '../agency/desks/desk';
 import type { ReceivedMail } from '../inbox';
 import { consolePage, inboxPage } from './pages';
 
@@ -37,13 +37,12 @@ export function buildConsole(
       const rows = await desks.find(({ title }) => title === query.desk)?.rows(tools);
       const action = rows?.find(({ id }) => id === query.row)?.actions[query.action];
       const outcome = await action?.().then(
-        () => 'done',
+        (answer) => (typeof answer === 'string' ? answer : 'done'),
         (error: Error) => error.message,
       );
-      return reply.redirect(
-        `/?${new URLSearchParams({ said: `${query.action}: ${outcome ?? 'no longer possible'}` })}`,
-        303,
-      );
+      const said = `${query.action}: ${outcome ?? 'no longer possible'}`;
+      const anchor = encodeURIComponent(query.desk);
+      return reply.redirect(`/?${new URLSearchParams({ said })}#${anchor}`, 303);
     },
   );
   return http;

@@ -1,23 +1,23 @@
 import { escapeUTF8 as escape } from 'entities';
-import type { DeskRow } from '../agency/desk';
+import type { DeskRow } from '../agency/desks/desk';
 import type { ReceivedMail } from '../inbox';
 
 const HEAD = `<!doctype html><html lang="en"><title>Jalon dev console</title><link rel="icon" href="data:,"><style>
   body { margin: 0; font: 15px/1.4 system-ui, sans-serif; color: #131c1b }
   main { display: grid; grid-template-columns: 3fr 2fr; gap: 24px; padding: 0 24px }
-  h1 { color: #0a6b62; font-size: 22px } h2 { font-size: 17px; margin: 20px 0 8px }
+  h1 { color: #0a6b62; font-size: 22px } h2 { font-size: 17px; margin: 20px 0 8px; scroll-margin-top: 120px }
   iframe { position: sticky; top: 0; width: 100%; height: 100vh; border: 0 }
   article { margin-bottom: 8px; padding: 10px 14px; border: 1px solid #dae1e0; border-radius: 12px; background: #f5f7f7 }
   form { display: flex; flex-wrap: wrap; align-items: center; gap: 6px } form span { flex: 1 1 220px }
   button { padding: 8px 12px; border: 1px solid #748382; border-radius: 8px; background: #fff; color: #0a6b62; font: inherit; cursor: pointer }
   pre { margin: 6px 0 0; white-space: pre-wrap; overflow-wrap: anywhere; font: inherit } small { color: #566564 }
-  [role=status] { border-color: #efc85a; background: #fdf2cf }
+  [role=status] { position: sticky; top: 8px; border-color: #efc85a; background: #fdf2cf }
 </style>`;
 
 export function consolePage(desks: { title: string; rows: DeskRow[] }[], said?: string): string {
   const sections = desks.map(({ title, rows }) => {
     const listed = rows.map((row) => rowHtml(title, row)).join('');
-    return `<h2>${escape(title)}</h2>${listed || '<small>Nothing is waiting.</small>'}`;
+    return `<h2 id="${encodeURIComponent(title)}">${escape(title)}</h2>${listed || '<small>Nothing is waiting.</small>'}`;
   });
   const status = said ? `<article role="status">${escape(said)}</article>` : '';
   return `${HEAD}<main><div><h1>Pretend agency</h1>${status}${sections.join('')}</div>

@@ -2,7 +2,6 @@ import { alertRoutes } from '@shared/alerts/routes';
 import {
   canMove,
   type Application,
-  type ApplicationDecision,
 } from '@shared/applications/application';
 import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import { cvBuilderRoutes } from '@shared/cvs/builder';
@@ -12,6 +11,7 @@ import type { Offer } from '@shared/offers/offer';
 import { savedOfferRoutes } from '@shared/offers/routes';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
 import { generateOffers, SHOWCASE } from '../../offers/generate';
+import { DECISIONS, type DecisionOn } from '../decisions';
 import { sendDocument } from './documents';
 import type { Person, Story } from './story';
 
@@ -46,17 +46,7 @@ const CV = {
 };
 
 /** What the agency decided on each application, oldest first, one decision every two days. */
-const OUTCOMES: ApplicationDecision[][] = [
-  ['viewed', 'rejected'],
-  ['viewed', 'interview'],
-  ['viewed'],
-  [],
-];
-
-export const APPLICATION_REASONS: Partial<Record<ApplicationDecision, string>> = {
-  interview: 'Votre profil nous intéresse. Appelez l’agence pour convenir d’un rendez-vous.',
-  rejected: 'Le poste a été pourvu. Nous gardons votre CV pour les prochaines missions.',
-};
+const OUTCOMES: DecisionOn<'application'>[][] = [['View', 'Reject'], ['View', 'Invite'], ['View'], []];
 
 /** A welder who has been looking for work for three weeks. */
 export function candidateStory(story: Story, camille: Person): void {
@@ -84,10 +74,7 @@ export function candidateStory(story: Story, camille: Person): void {
     label: 'Soudage TIG 141',
     expiresOn: shiftDay(today, 410),
   });
-  sendDocument(story, camille, ago(3), {
-    type: 'address',
-    rejectedFor: 'Le justificatif date de plus de trois mois.',
-  });
+  sendDocument(story, camille, ago(3), { type: 'address', decision: 'Reject' });
   sendDocument(story, camille, ago(1), { type: 'bank' });
 
   const now = instantAt(DEFAULT_TIME_ZONE, today);
@@ -108,7 +95,7 @@ function apply(
   camille: Person,
   day: Day,
   { id: offerId }: Offer,
-  decisions: ApplicationDecision[],
+  decisions: DecisionOn<'application'>[],
 ): void {
   let application: Application;
   on(day, '20:15', async () => {
@@ -119,10 +106,10 @@ function apply(
     application = sent ?? (await camille.call(applicationRoutes.create, { body }));
   });
 
-  for (const [index, status] of decisions.entries()) {
+  for (const [index, decision] of decisions.entries()) {
+    const body = DECISIONS.application[decision];
     on(shiftDay(day, 2 * (index + 1)), '10:35', async () => {
-      if (!canMove(application.status, status)) return;
-      const body = { status, reason: APPLICATION_REASONS[status] };
+      if (!canMove(application.status, body.status)) return;
       await agency.call(agencyApplicationRoutes.decide, { params: application, body });
     });
   }

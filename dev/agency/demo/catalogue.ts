@@ -7,7 +7,7 @@ import { agencyOfferRoutes } from '@shared/offers/routes';
 import { orNull } from '../../client';
 import { writeOffersCsv } from '../../offers/file';
 import { generateOffers } from '../../offers/generate';
-import type { DeskTools } from '../desk';
+import type { DeskTools } from '../desks/desk';
 
 const DEMO_OFFERS = 5000;
 

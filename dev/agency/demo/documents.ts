@@ -4,6 +4,7 @@ import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import { isSameSlot } from '@shared/documents/rules';
 import { fileRoutes } from '@shared/files/routes';
 import { shiftDay, type Day } from '@shared/time';
+import { DECISIONS, type DecisionOn } from '../decisions';
 import { paper } from '../papers';
 import type { Person, Story } from './story';
 
@@ -11,7 +12,7 @@ interface Sent {
   type: DocumentType;
   label?: string;
   expiresOn?: Day;
-  rejectedFor?: string;
+  decision?: DecisionOn<'document'>;
 }
 
 /** The agency checks a document on the morning after it is sent. */
@@ -19,7 +20,7 @@ export function sendDocument(
   { agency, on }: Story,
   person: Person,
   day: Day,
-  { type, label, expiresOn, rejectedFor }: Sent,
+  { type, label, expiresOn, decision = 'Validate' }: Sent,
 ): void {
   const slot = { type, label: label ?? null };
   let id: string | undefined;
@@ -42,7 +43,7 @@ export function sendDocument(
   on(shiftDay(day, 1), '09:20', () =>
     agency.call(agencyDocumentRoutes.decide, {
       params: { id: id! },
-      body: { status: rejectedFor ? 'rejected' : 'validated', reason: rejectedFor },
+      body: DECISIONS.document[decision],
     }),
   );
 }

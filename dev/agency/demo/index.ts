@@ -16,8 +16,8 @@ import { orNull, type Client } from '../../client';
 import type { MovableClock } from '../../clock';
 import { LOGINS } from '../../logins';
 import { jobsDone } from '../../server';
-import type { DeskTools } from '../desk';
-import { BRANCH } from '../sites';
+import { enrol } from '../branch';
+import type { DeskTools } from '../desks/desk';
 import { CAMILLE, candidateStory } from './candidate';
 import { careerOf } from './career';
 import { publishCatalogue } from './catalogue';
@@ -42,7 +42,7 @@ export interface Stage extends DeskTools {
  * It finishes a seed that was interrupted, and after that only keeps the offers fresh.
  */
 export async function seedDemo(stage: Stage, { years = 1 } = {}): Promise<void> {
-  const { clock } = stage;
+  const { agency, clock } = stage;
   await publishCatalogue(stage);
   if (await findWorker(stage, WORKER_REFS.candidate)) return;
 
@@ -53,7 +53,7 @@ export async function seedDemo(stage: Stage, { years = 1 } = {}): Promise<void> 
     clock.reset();
     clock.advance(offset);
   }
-  await enrol(stage, WORKER_REFS.candidate, CAMILLE);
+  await enrol(agency, WORKER_REFS.candidate, CAMILLE);
 }
 
 async function playPast(stage: Stage, years: number): Promise<void> {
@@ -63,7 +63,7 @@ async function playPast(stage: Stage, years: number): Promise<void> {
   const seniorityMs = (365 * years + 130) * DAY_MS;
   const begun = await findWorker(stage, WORKER_REFS.worker);
   clock.set(shiftInstant(now, -seniorityMs));
-  const record = begun ?? (await enrol(stage, WORKER_REFS.worker, KARIM));
+  const record = begun ?? (await enrol(agency, WORKER_REFS.worker, KARIM));
   // A seed that is taken up on a later day must tell the same story.
   const today = agencyDay(shiftInstant(record.createdAt, seniorityMs));
   const career = careerOf(today, years);
@@ -98,14 +98,6 @@ async function playPast(stage: Stage, years: number): Promise<void> {
 
 function findWorker({ agency }: Stage, workerRef: string): Promise<Worker | null> {
   return orNull(agency.call(agencyWorkerRoutes.read, { params: { workerRef } }));
-}
-
-function enrol({ agency }: Stage, workerRef: string, person: typeof KARIM): Promise<Worker> {
-  const { firstName, lastName } = person;
-  return agency.call(agencyWorkerRoutes.put, {
-    params: { workerRef },
-    body: { firstName, lastName, advanceCeilingCents: 450_00, ...BRANCH },
-  });
 }
 
 function setMail(person: Client, wanted: boolean): Promise<unknown> {

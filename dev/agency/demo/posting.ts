@@ -1,4 +1,4 @@
-import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
+import { allowanceRoutes } from '@shared/allowances/routes';
 import type { Assignment } from '@shared/assignments/assignment';
 import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
 import type { Contract } from '@shared/contracts/contract';
@@ -10,7 +10,7 @@ import { agencyStatementRoutes, statementRoutes } from '@shared/statements/route
 import type { Statement } from '@shared/statements/statement';
 import { daysFromTo, mondayOf, shiftDay } from '@shared/time';
 import { sendContract } from '../papers';
-import { wagesOf } from '../payroll';
+import { sendAllowance, wagesOf } from '../payroll';
 import { assignmentConfirming, proposalAt } from '../sites';
 import { workedIn, type Posting } from './career';
 import { askAdvance, askLeave } from './requests';
@@ -22,11 +22,8 @@ export function postingStory(story: Story, karim: Employee, posting: Posting): v
   hire(story, karim, posting);
   stateWeeks(story, karim, posting);
   offerAllowance(story, karim, posting);
-  askAdvance(story, karim, shiftDay(from, 15), { amountCents: 150_00 + 50_00 * (rank % 3) });
-  if (rank === 2) {
-    const refusedFor = 'Aucun relevé n’est encore signé pour cette mission.';
-    askAdvance(story, karim, shiftDay(from, 1), { amountCents: 300_00, refusedFor });
-  }
+  askAdvance(story, karim, shiftDay(from, 15), 150_00 + 50_00 * (rank % 3), 'Pay');
+  if (rank === 2) askAdvance(story, karim, shiftDay(from, 1), 300_00, 'Refuse');
   if (sickLeave) askLeave(story, karim, sickLeave.from, { type: 'sick', ...sickLeave });
 }
 
@@ -100,14 +97,11 @@ function stateWeeks({ agency, today, on }: Story, karim: Employee, posting: Post
 /** The latest one is left for the developer to place. */
 function offerAllowance({ agency, on }: Story, karim: Employee, posting: Posting): void {
   const { rank, to } = posting;
-  const { books, record } = karim;
+  const { books } = karim;
   const assignmentRef = assignmentRefOf(posting);
   on(to, '17:30', async () => {
     const assignment = books.assignments.find(({ ref }) => ref === assignmentRef)!;
-    const offered = await agency.call(agencyAllowanceRoutes.put, {
-      params: { workerRef: record.workerRef, ref: `IFM-${assignmentRef}` },
-      body: { assignmentRef, amountCents: wagesOf(books, assignment).ifmCents },
-    });
+    const offered = await sendAllowance(agency, wagesOf(books, assignment));
     const body = { choice: rank % 2 === 0 ? 'savings' : 'payout' } as const;
     books.allowances.push(
       rank > 1 && offered.choice === 'pending'

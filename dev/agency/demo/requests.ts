@@ -6,15 +6,17 @@ import type { LeaveRequest, LeaveType } from '@shared/leave/leave';
 import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
 import { shiftDay, type Day, type DayRange } from '@shared/time';
 import { everyItem } from '../../client';
+import { DECISIONS, type DecisionOn } from '../decisions';
 import { paper } from '../papers';
 import type { Employee, Story } from './story';
 
-/** The agency pays it on the next day, unless it has a reason not to. */
+/** The agency answers on the next day. */
 export function askAdvance(
   { agency, on }: Story,
   worker: Employee,
   day: Day,
-  { amountCents, refusedFor }: { amountCents: number; refusedFor?: string },
+  amountCents: number,
+  decision: DecisionOn<'advance'>,
 ): void {
   let advance: Advance;
   on(day, '15:05', async () => {
@@ -24,7 +26,7 @@ export function askAdvance(
       (await worker.call(advanceRoutes.request, { body: { amountCents } }));
   });
   on(shiftDay(day, 1), '11:00', async () => {
-    const body = { status: refusedFor ? 'refused' : 'paid', reason: refusedFor } as const;
+    const body = DECISIONS.advance[decision];
     worker.books.advances.push(
       await agency.call(agencyAdvanceRoutes.decide, { params: advance, body }),
     );
@@ -55,6 +57,6 @@ export function askLeave(
       }));
   });
   on(shiftDay(day, 1), '09:45', () =>
-    agency.call(agencyLeaveRoutes.decide, { params: leave, body: { status: 'approved' } }),
+    agency.call(agencyLeaveRoutes.decide, { params: leave, body: DECISIONS.leave.Approve }),
   );
 }

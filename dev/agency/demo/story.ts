@@ -3,7 +3,7 @@ import { DEFAULT_TIME_ZONE, instantAt, type Day, type Instant } from '@shared/ti
 import type { Worker } from '@shared/workers/worker';
 import type { Client } from '../../client';
 import type { MovableClock } from '../../clock';
-import type { Books } from '../payroll';
+import type { Books } from '../books';
 
 export interface Person extends Client {
   profile: Profile;

@@ -4,12 +4,11 @@ import { cvRoutes } from '@shared/cvs/routes';
 import { clockText } from '@shared/diary/clock';
 import { diaryRoutes } from '@shared/diary/routes';
 import { agencyProposalRoutes } from '@shared/proposals/routes';
-import { agencySalaryRoutes } from '@shared/salaries/routes';
 import { minutesWorth } from '@shared/savings/movement';
 import { agencySavingsRoutes } from '@shared/savings/routes';
 import { daysFromTo, mondayOf, monthOf, shiftDay, type Day, type DayRange } from '@shared/time';
 import { sendPayslip } from '../papers';
-import { payDayOf, payFor } from '../payroll';
+import { payDayOf, payFor, sendSalary } from '../payroll';
 import { proposalAt, SITES } from '../sites';
 import { workedIn, type Posting } from './career';
 import { sendDocument } from './documents';
@@ -76,10 +75,7 @@ function payMonths({ agency, today, on }: Story, { record, books }: Employee, si
     on(shiftDay(payDayOf(period), -1), '18:00', async () => {
       const pay = payFor(books, period);
       await sendPayslip(agency, record, pay, `B-${period}`);
-      await agency.call(agencySalaryRoutes.put, {
-        params: { workerRef: record.workerRef, ref: `S-${period}` },
-        body: pay.salary,
-      });
+      await sendSalary(agency, record, pay);
     });
   }
 }

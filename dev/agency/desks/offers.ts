@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { agencyOfferRoutes } from '@shared/offers/routes';
-import { generateOffers } from '../offers/generate';
+import { generateOffers } from '../../offers/generate';
 import type { Desk, DeskTools } from './desk';
 
 function publishWelder({ agency, ctx }: DeskTools): Promise<unknown> {

@@ -1,0 +1,31 @@
+/** What the agency answers, under the names of the console's buttons. */
+export const DECISIONS = {
+  application: {
+    View: { status: 'viewed' },
+    Invite: {
+      status: 'interview',
+      reason: 'Votre profil nous intéresse. Appelez l’agence pour convenir d’un rendez-vous.',
+    },
+    Hire: { status: 'hired' },
+    Reject: {
+      status: 'rejected',
+      reason: 'Le poste a été pourvu. Nous gardons votre CV pour les prochaines missions.',
+    },
+  },
+  document: {
+    Validate: { status: 'validated' },
+    Reject: { status: 'rejected', reason: 'La date n’est pas lisible. Reprenez la photo à plat.' },
+  },
+  advance: {
+    Approve: { status: 'approved' },
+    Pay: { status: 'paid' },
+    Refuse: { status: 'refused', reason: 'Vos relevés signés ne couvrent pas encore ce montant.' },
+  },
+  leave: {
+    Approve: { status: 'approved' },
+    Refuse: { status: 'refused', reason: 'Le client fait son inventaire à ces dates.' },
+    Cancel: { status: 'cancelled', reason: 'Annulé comme convenu par téléphone.' },
+  },
+} as const;
+
+export type DecisionOn<Kind extends keyof typeof DECISIONS> = keyof (typeof DECISIONS)[Kind];

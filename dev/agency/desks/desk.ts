@@ -1,0 +1,55 @@
+import { randomBytes } from 'node:crypto';
+import type { Context } from '@server/context';
+import { fullName } from '@shared/accounts/profile';
+import { formatFor } from '@shared/format';
+import { agencyWorkerRoutes } from '@shared/workers/routes';
+import type { Worker } from '@shared/workers/worker';
+import { everyItem, type Client } from '../../client';
+
+export interface DeskTools {
+  /** The real agency API, with a key. */
+  agency: Client;
+  /** What `npm run agency` works with: the time, and the way to the importers. */
+  ctx(): Context;
+}
+
+export interface DeskRow {
+  id: string;
+  label: string;
+  /** One button each. An answer that is a string is shown. */
+  actions: Record<string, () => Promise<unknown>>;
+}
+
+/** One desk of the pretend agency, on the dev console. */
+export interface Desk {
+  title: string;
+  rows(tools: DeskTools): Promise<DeskRow[]>;
+}
+
+export const format = formatFor('en');
+
+export function newRef(prefix: string): string {
+  return `${prefix}-${randomBytes(3).toString('hex').toUpperCase()}`;
+}
+
+/** A desk that goes through the workers, and puts each one's name on their rows. */
+export function workerDesk(
+  title: string,
+  rowsFor: (tools: DeskTools, worker: Worker) => Promise<DeskRow[]>,
+): Desk {
+  return {
+    title,
+    async rows(tools) {
+      const workers = await everyItem(tools.agency, agencyWorkerRoutes.list);
+      workers.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+      const rows = workers.map(async (worker) =>
+        (await rowsFor(tools, worker)).map(({ id, label, actions }) => ({
+          id: `${worker.workerRef}/${id}`,
+          label: `${fullName(worker)} · ${label}`,
+          actions,
+        })),
+      );
+      return (await Promise.all(rows)).flat();
+    },
+  };
+}
