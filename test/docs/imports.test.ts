@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { allowanceImport } from '@server/allowances/import';
+import { OWN_COLUMNS } from '@server/offers/import/ownColumns';
+import { salaryImport } from '@server/salaries/import';
+import { movementImport } from '@server/savings/import';
+import { statementImport } from '@server/statements/import';
+import { payslipImport } from '@server/vault/payslipImport';
+import { workerImport } from '@server/workers/import';
+
+const page = await readFile('docs/imports.md', 'utf8');
+
+test.each(
+  Object.entries({
+    offers: OWN_COLUMNS,
+    workers: workerImport.columns,
+    statements: statementImport.columns,
+    salaries: salaryImport.columns,
+    payslips: payslipImport({}).columns,
+    allowances: allowanceImport.columns,
+    savings: movementImport.columns,
+  }),
+)('the page lists the columns of %s, with their other headers', (command, columns) => {
+  const [table = ''] = page.split(`### \`${command}\`\n\n`)[1]!.split('\n\n');
+  const rows = table.split('\n').slice(2);
+  expect(rows.map((row) => row.split(/ *\| */).slice(1, 3))).toEqual(
+    Object.entries(columns).map(([name, { required, aliases }]) => [
+      required ? `**\`${name}\`**` : `\`${name}\``,
+      aliases.join(', '),
+    ]),
+  );
+});

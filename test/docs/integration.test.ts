@@ -1,0 +1,30 @@
+import { execFile } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { applyTo } from '../support/applications';
+import { makePdf } from '../support/files';
+import { withFile } from '../support/imports';
+import { publishOffer } from '../support/offers';
+import { serverForSuite } from '../support/suite';
+
+const server = await serverForSuite();
+const page = await readFile('docs/agency-integration.md', 'utf8');
+
+const captured = (pattern: RegExp) => [...page.matchAll(pattern)].map(([, text]) => text);
+
+test('the examples run in order, and print what the page says', async () => {
+  server.clock.set('2031-02-25T09:00:00.000Z');
+  await applyTo(await server.signUp(), (await publishOffer(server)).id);
+
+  const { stdout } = await withFile(captured(/```bash\n(.*?)```/gs).join('\n'), async (script) => {
+    const cwd = dirname(script);
+    for (const name of ['contract.pdf', 'payslip.pdf']) {
+      await writeFile(join(cwd, name), await makePdf(name));
+    }
+    const env = { PATH: process.env.PATH, JALON_URL: server.url, JALON_KEY: server.agency.bearer };
+    return promisify(execFile)('bash', ['-euo', 'pipefail', script], { cwd, env });
+  });
+  expect(stdout.trim().split('\n')).toEqual(captured(/^# → (.*)$/gm));
+});
