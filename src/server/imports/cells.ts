@@ -43,8 +43,13 @@ export function month(cell: string): string {
   return parseMonth(cell) ?? reject(cell, 'is not a month such as 01/2027 or 2027-01');
 }
 
+/** Accounting software writes a negative as "(45,50)" or "45,50-". */
+function signFirst(cell: string): string {
+  return cell.replace(/^\((.+)\)$|^(.+)[-−]$/, '-$1$2');
+}
+
 export function decimal(cell: string): number {
-  const figure = cell.replace(/\s/g, '').replace('−', '-').replace(',', '.');
+  const figure = signFirst(cell).replace(/\s/g, '').replace('−', '-').replace(',', '.');
   return /^[-+]?\d*\.?\d+(e[-+]?\d+)?$/i.test(figure)
     ? Number(figure)
     : reject(cell, 'is not a number');
@@ -52,7 +57,7 @@ export function decimal(cell: string): number {
 
 export function integer(cell: string): number {
   // "1.000" is one or a thousand.
-  return /^[-−+]?[\d\s]+([.,]00?)?$/.test(cell)
+  return /^[-−+]?[\d\s]+([.,]00?)?$/.test(signFirst(cell))
     ? decimal(cell)
     : reject(cell, 'is not a whole number');
 }
@@ -61,17 +66,17 @@ export function integer(cell: string): number {
 export function money(cell: string, header: string): number {
   if (/cent(ime)?s\W*$/i.test(header)) return integer(cell);
   return (
-    parseEuros(cell) ?? reject(cell, 'is not a clear amount in euros, such as 1200 or 1 200,50')
+    parseEuros(signFirst(cell)) ?? reject(cell, 'is not a clear amount in euros, such as 1200 or 1 200,50')
   );
 }
 
 /** Gives minutes. The cell is in hours ("7,5", "7h30", "7:30"), unless its header says minutes. */
 export function duration(cell: string, header: string): number {
-  const clock = /^([-−])?(\d+)\s?[h:]\s?(?:([0-5]\d)(?::00|\s?mi?n)?)?$/i.exec(cell);
+  const clock = /^([-−])?(\d+)\s?[h:]\s?(?:([0-5]\d)(?::00|\s?mi?n)?)?$/i.exec(signFirst(cell));
   if (clock) return (clock[1] ? -1 : 1) * (Number(clock[2]) * 60 + Number(clock[3] ?? 0));
   if (/minutes|\bmi?n\b/i.test(header)) return integer(cell);
 
-  const figure = cell.replace(/\s?(h|heures?|hours?)$/i, '');
+  const figure = signFirst(cell).replace(/\s?(h|heures?|hours?)$/i, '');
   if (/[.,](15|30|45)$/.test(figure)) {
     reject(cell, 'could end in minutes or in hundredths of an hour: write it as 7h30 or 7,5');
   }

@@ -11,7 +11,7 @@ export const movementImport = defineImport({
     date: required(cells.day, 'jour'),
     minutes: required(cells.duration, 'heures', 'hours'),
     amountCents: required(cells.money, 'montant'),
-    label: required(cells.text, 'libellé'),
+    label: required(cells.line, 'libellé'),
   },
   key: ['workerRef', 'ref'],
   fromRow: (row) => ({

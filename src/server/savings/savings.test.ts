@@ -53,7 +53,7 @@ test('a movement is reversed once, and sending it again does not bring it back',
 test('an import reads withdrawals, rejects mixed signs, and writes nothing on a dry run', async () => {
   const worker = await server.signUpWorker();
   const rows = [
-    'M-1;30/06/2026;10h30;136,50;Prime',
+    'M-1;30/06/2026;10h30;136,50;"Prime\nde juin"',
     'M-2;31/07/2026;-2;-26;Retrait',
     'M-3;31/08/2026;2;-26;Retrait',
   ];
