@@ -5,6 +5,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserFiles } from './files';
+import './nativeDriver';
 import { browserPush } from './push';
 import { browserTokenStore } from './tokenStore';
 import { browserUnlock, setPretendLock } from './unlock';

@@ -6,6 +6,7 @@ import {
   AnnotationMode,
   getDocument,
   TouchManager,
+  VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import dingbats from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb';
@@ -75,6 +76,7 @@ async function obey(command: PdfCommand): Promise<void> {
     data: atob(command.base64),
     BinaryDataFactory: BundledData,
     useWorkerFetch: false,
+    verbosity: VerbosityLevel.ERRORS,
   });
   viewer.setDocument(await loading.promise);
   await viewer.pagesPromise;
