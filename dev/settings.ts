@@ -3,6 +3,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { createAgencyKey, findAgencyKey } from '@server/agency/keys';
+import type { Context } from '@server/context';
 import { createKeyring } from '@server/secrets/keyring';
 import { API_PORT } from './ports';
 import { createDatabase, databaseExists, databaseUrl } from './postgres';
@@ -41,4 +43,14 @@ export async function prepareSettings(
   );
   await writeFile(join(DATA_DIR, 'settings.sh'), exports.join(''));
   return env;
+}
+
+/** The pretend agency's key, which is also there for the developer's own calls. */
+export async function keptAgencyKey(ctx: Context): Promise<string> {
+  const file = join(DATA_DIR, 'agency-key');
+  const kept = existsSync(file) ? await readFile(file, 'utf8') : '';
+  if (await findAgencyKey(ctx, kept)) return kept;
+  const key = await createAgencyKey(ctx, 'dev console');
+  await writeFile(file, key);
+  return key;
 }

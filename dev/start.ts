@@ -1,19 +1,20 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { createAgencyKey } from '@server/agency/keys';
 import { contextOf } from '@server/context';
 import type { SmsSender } from '@server/sms/sender';
-import { seedDemo, type Stage } from './agency/demo';
+import { MINUTE_MS } from '@shared/time';
 import { DESKS } from './agency/desks';
+import type { DeskTools } from './agency/desks/desk';
 import { createClient } from './client';
-import { movableClock } from './clock';
 import { buildConsole } from './console';
 import { runExpo } from './expo';
 import { startInbox, type ReceivedMail } from './inbox';
-import { LOGINS, signInByMail } from './logins';
+import { LOGINS } from './logins';
 import { API_PORT, CONSOLE_PORT, EXPO_PORT } from './ports';
+import { seedDatabase } from './seed';
 import { startLocalServer } from './server';
-import { prepareSettings } from './settings';
+import { keptAgencyKey, prepareSettings } from './settings';
+import { until } from './until';
 
 function lanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -26,9 +27,7 @@ async function start(): Promise<void> {
   const lan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan ? lanAddress() : null;
 
   const messages: ReceivedMail[] = [];
-  let seeded = false;
   function show(message: ReceivedMail): void {
-    if (!seeded) return;
     messages.push(message);
     console.log(
       `\n✉ ${message.to}: ${message.subject}\n${message.text.trim().replace(/^/gm, '  ')}`,
@@ -39,17 +38,16 @@ async function start(): Promise<void> {
   };
   const inbox = await startInbox({ onMail: show });
 
-  const clock = movableClock();
   const settings = await prepareSettings(inbox.url, lan);
-  const server = await startLocalServer(settings, { sms, clock: clock.now });
-  const url = `http://127.0.0.1:${API_PORT}`;
-  const stage: Stage = {
-    clock,
-    agency: createClient(url, await createAgencyKey(contextOf(server.services), 'dev console')),
-    ctx: () => contextOf(server.services),
-    signIn: (email) => signInByMail(url, inbox, email),
-    nextCode: inbox.nextCode,
+  console.log('Preparing the demo data…');
+  await seedDatabase(settings);
+
+  const { services } = await startLocalServer(settings, { sms });
+  const tools: DeskTools = {
+    agency: createClient(`http://127.0.0.1:${API_PORT}`, await keptAgencyKey(contextOf(services))),
+    ctx: () => contextOf(services),
   };
+  await buildConsole(DESKS, tools, messages).listen({ host: '127.0.0.1', port: CONSOLE_PORT });
 
   const expo = runExpo(
     ['start', '--port', String(EXPO_PORT), lan ? '--lan' : '--localhost'],
@@ -59,9 +57,8 @@ async function start(): Promise<void> {
   process.on('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
 
-  await seedDemo(stage);
-  seeded = true;
-  await buildConsole(DESKS, stage, messages).listen({ host: '127.0.0.1', port: CONSOLE_PORT });
+  const status = `http://localhost:${EXPO_PORT}/status`;
+  await until('Expo', () => fetch(status).catch(() => null), 5 * MINUTE_MS);
 
   console.log(`
 Jalon is running. Ctrl-C stops it.

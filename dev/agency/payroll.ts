@@ -96,7 +96,11 @@ export function payFor(books: Books, period: Month): Pay {
   };
 }
 
-export function sendSalary(agency: Client, { workerRef }: Worker, { salary }: Pay): Promise<Salary> {
+export function sendSalary(
+  agency: Client,
+  { workerRef }: Worker,
+  { salary }: Pay,
+): Promise<Salary> {
   const params = { workerRef, ref: `S-${salary.period}` };
   return agency.call(agencySalaryRoutes.put, { params, body: salary });
 }

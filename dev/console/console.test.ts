@@ -100,7 +100,9 @@ test('every button does what it says, from an offer to a corrected salary', asyn
   await acceptProposal();
   await press('Proposals: Confirm at a lower rate');
   await press('Assignments: Send a contract');
-  const contract = await user.call(contractRoutes.read, { params: await first(contractRoutes.list) });
+  const contract = await user.call(contractRoutes.read, {
+    params: await first(contractRoutes.list),
+  });
   expect(contract.differences).toHaveLength(1);
   const cancelledAt = expect.any(String);
   await expectAfter('Assignments: Cancel', assignmentRoutes.list, { cancelledAt });

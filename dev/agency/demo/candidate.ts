@@ -1,8 +1,5 @@
 import { alertRoutes } from '@shared/alerts/routes';
-import {
-  canMove,
-  type Application,
-} from '@shared/applications/application';
+import { canMove, type Application } from '@shared/applications/application';
 import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { cvRoutes } from '@shared/cvs/routes';
@@ -46,7 +43,12 @@ const CV = {
 };
 
 /** What the agency decided on each application, oldest first, one decision every two days. */
-const OUTCOMES: DecisionOn<'application'>[][] = [['View', 'Reject'], ['View', 'Invite'], ['View'], []];
+const OUTCOMES: DecisionOn<'application'>[][] = [
+  ['View', 'Reject'],
+  ['View', 'Invite'],
+  ['View'],
+  [],
+];
 
 /** A welder who has been looking for work for three weeks. */
 export function candidateStory(story: Story, camille: Person): void {

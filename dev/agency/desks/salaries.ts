@@ -14,12 +14,13 @@ const FORGOTTEN_MINUTES = 135;
 const ANSWER = 'Merci de nous l’avoir signalé. Nous reprenons vos relevés et corrigeons la paie.';
 
 /** A month stays on the desk until it has the right salary and a payslip. */
-export const salariesDesk = workerDesk('Salaries', async ({ agency, ctx }, worker) => {
+export const salariesDesk = workerDesk('Salaries', async ({ agency }, worker) => {
   const books = await readBooks(agency, worker);
   const salaries = await everyItem(agency, agencySalaryRoutes.listForWorker, worker);
   const vault = await everyItem(agency, agencyVaultRoutes.listForWorker, worker);
   const dates = books.statements.flatMap(({ days }) => days.map(({ date }) => date));
-  const periods = new Set([...dates, agencyDay(ctx().now)].sort().map(monthOf));
+  const choices = books.allowances.flatMap(({ decidedAt }) => decidedAt ?? []).map(agencyDay);
+  const periods = new Set([...dates, ...choices].sort().map(monthOf));
 
   return [...periods].flatMap((period) => {
     const right = payFor(books, period);

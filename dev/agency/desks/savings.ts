@@ -27,7 +27,10 @@ export const savingsDesk = workerDesk('Allowances and savings', async ({ agency,
       label: `${params.label}, ${format.money(params.amountCents)} on ${format.shortDate(params.date)}`,
       actions: {
         Reverse: () =>
-          agency.call(agencySavingsRoutes.reverse, { params, body: { reason: 'Erreur de saisie' } }),
+          agency.call(agencySavingsRoutes.reverse, {
+            params,
+            body: { reason: 'Erreur de saisie' },
+          }),
       },
     }));
 

@@ -68,6 +68,8 @@ function nextWeekRow(
   return {
     id,
     label: `${title}, ${weekLabel(body)}`,
-    actions: { 'Send the statement': () => agency.call(agencyStatementRoutes.put, { params, body }) },
+    actions: {
+      'Send the statement': () => agency.call(agencyStatementRoutes.put, { params, body }),
+    },
   };
 }

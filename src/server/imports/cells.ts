@@ -66,7 +66,8 @@ export function integer(cell: string): number {
 export function money(cell: string, header: string): number {
   if (/cent(ime)?s\W*$/i.test(header)) return integer(cell);
   return (
-    parseEuros(signFirst(cell)) ?? reject(cell, 'is not a clear amount in euros, such as 1200 or 1 200,50')
+    parseEuros(signFirst(cell)) ??
+    reject(cell, 'is not a clear amount in euros, such as 1200 or 1 200,50')
   );
 }
 

@@ -6,7 +6,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { CONTRACT_TYPES, offerSchema, SECTORS } from '@shared/offers/offer';
 import { searchRoutes } from '@shared/search/routes';
-import { offersDesk } from '../../../../dev/agency/offers';
+import { offersDesk } from '../../../../dev/agency/desks/offers';
 import { publishCatalogue } from '../../../../dev/agency/demo/catalogue';
 import { generateOffers } from '../../../../dev/offers/generate';
 import { withFile } from '../../../../test/support/imports';
