@@ -40,8 +40,10 @@ export function tourOf(page: Page, apiUrl: string, visitors: Visitors) {
   return async function show({ visitor, link, steps, shows, offline }: Scene) {
     await page.context().setOffline(false);
     if (visitor === signedIn) {
+      // At an unchanged address the screen would stay as it is, with its sheet open.
+      const address = page.url().endsWith(`/${link}`) ? `/${link}/` : `/${link}`;
       await page.evaluate(
-        `history.replaceState(null, '', '/${link}'); dispatchEvent(new PopStateEvent('popstate'))`,
+        `history.replaceState(null, '', '${address}'); dispatchEvent(new PopStateEvent('popstate'))`,
       );
     } else {
       await page.goto('/metadata.json');
