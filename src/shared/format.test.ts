@@ -8,6 +8,8 @@ test.each([
   [fr.money(62_920), '629,20 €'],
   [fr.money(230_000), '2 300 €'],
   [en.exactMoney(45_500), '€455.00'],
+  [fr.exactMoney(-15_000), '−150,00 €'],
+  [en.money(-15_000), '−€150'],
   [fr.duration(570), '9 h 30'],
   [fr.duration(-45), '−45 min'],
   [fr.distance(5.84), '5,8 km'],

@@ -6,6 +6,7 @@ import type { Language } from './language';
 import { DEFAULT_TIME_ZONE, type Day, type DayRange, type Instant } from './time';
 
 const NBSP = '\u00a0';
+const MINUS = '\u2212';
 
 // `do` gives "1er févr." and "2 févr." in French.
 const CONVENTIONS = {
@@ -53,7 +54,7 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
     const key = tag + JSON.stringify(options);
     const formatter = numberFormats.get(key) ?? new Intl.NumberFormat(tag, options);
     numberFormats.set(key, formatter);
-    return formatter.format(value);
+    return formatter.format(value).replace('-', MINUS);
   }
 
   function euros(cents: number, minimumFractionDigits: number): string {
@@ -95,7 +96,7 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
 }
 
 function duration(minutes: number): string {
-  if (minutes < 0) return `−${duration(-minutes)}`;
+  if (minutes < 0) return MINUS + duration(-minutes);
   const hours = Math.floor(minutes / 60);
   const rest = minutes % 60;
   if (rest === 0) return `${hours}${NBSP}h`;

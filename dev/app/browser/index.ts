@@ -7,8 +7,11 @@ import { BrowserPdfView } from './BrowserPdfView';
 import { browserFiles } from './files';
 import './nativeDriver';
 import { browserPush } from './push';
+import { anchorSheets } from './sheets';
 import { browserTokenStore } from './tokenStore';
 import { browserUnlock, setPretendLock } from './unlock';
+
+anchorSheets();
 
 export const browserServices: Services = {
   // Tests run their own server on a free port, and say where.

@@ -14,7 +14,7 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** Shares a row equally with its neighbours, or takes a line of its own in one that wraps. */
+  /** Shares a row that wraps with one neighbour, or takes a whole line if its label needs it. */
   grow?: boolean;
   /** Where the label alone does not say what it acts on. */
   'aria-label'?: string;
@@ -95,7 +95,7 @@ const useStyles = themedStyles((theme) => ({
   plain: { borderColor: 'transparent', paddingHorizontal: SPACE.xs },
   danger: { backgroundColor: theme.background, borderColor: theme.moods.danger.text },
   disabled: { backgroundColor: theme.surface, borderColor: theme.border },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
   label: { fontWeight: '500' },
   iconOnly: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   faded: { opacity: 0.35 },

@@ -22,11 +22,11 @@ export function Card({ onPress, style, children }: Props): ReactNode {
   );
 }
 
-/** A card's first line: its title, then its badge. */
+/** A card's first line: its title, then its badge, which goes under a title that it would squeeze. */
 export function CardTitle({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <Row top>
-      <Text grow variant="title">
+    <Row top wrap>
+      <Text variant="title" style={useStyles().title}>
         {title}
       </Text>
       {children}
@@ -43,4 +43,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.surface,
   },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 165 },
 }));

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../theme';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -8,7 +10,7 @@ interface SummaryProps {
   icon: IconName;
   title: string;
   subtitle?: string | null;
-  /** At the end of the line: a badge, a figure. */
+  /** A badge or a button: at the end of the line, or under the words where it would squeeze them. */
   children?: ReactNode;
 }
 
@@ -17,26 +19,31 @@ export function Summary({ icon, title, subtitle, children }: SummaryProps): Reac
   return (
     <Row gap="md">
       <IconTile name={icon} />
-      <Column grow gap="none">
-        <Text variant="title">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-      </Column>
-      {children}
+      <Row grow wrap style={styles.line}>
+        <Column gap="none" style={styles.wording}>
+          <Text variant="title">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </Column>
+        {children}
+      </Row>
     </Row>
   );
 }
 
-export function MenuRow({
-  onPress,
-  children,
-  ...summary
-}: SummaryProps & { onPress(): void }): ReactNode {
+export function MenuRow({ onPress, ...summary }: SummaryProps & { onPress(): void }): ReactNode {
   return (
     <Card onPress={onPress}>
-      <Summary {...summary}>
-        {children}
+      <Row>
+        <Column grow>
+          <Summary {...summary} />
+        </Column>
         <Icon name="chevron-forward" />
-      </Summary>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { rowGap: SPACE.xs },
+  wording: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+});

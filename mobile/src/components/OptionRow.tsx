@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { SPACE, TOUCH } from '../theme';
 import type { ChoiceProps } from './Chip';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 const MARKS = {
@@ -86,18 +86,11 @@ export function OptionChoice<Value>({
   );
 }
 
-export function SwitchRow({ checked, onChange, disabled, ...wording }: Props): ReactNode {
+export function SwitchRow({ detail, ...toggle }: Props): ReactNode {
   return (
-    <Row gap="md" style={styles.row}>
-      <Wording {...wording} />
-      <Switch
-        aria-label={wording.label}
-        hitSlop={SPACE.md}
-        value={checked}
-        onValueChange={onChange}
-        disabled={disabled}
-      />
-    </Row>
+    <Toggle {...toggle}>
+      <Wording label={toggle.label} detail={detail} />
+    </Toggle>
   );
 }
 

@@ -30,5 +30,6 @@ export * from './Section';
 export * from './Sheet';
 export * from './Text';
 export * from './TextField';
+export * from './Toggle';
 export * from './Touchable';
 export * from './UnsavedGuard';

@@ -35,7 +35,7 @@ export function Header({ title, icon, onBack, children }: Props): ReactNode {
         <Text grow variant="header" role="heading" numberOfLines={2}>
           {title}
         </Text>
-        {children}
+        {children ? <View style={styles.extra}>{children}</View> : null}
       </Row>
     </View>
   );
@@ -43,6 +43,7 @@ export function Header({ title, icon, onBack, children }: Props): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   header: { borderBottomWidth: 1, borderColor: theme.border, backgroundColor: theme.surface },
-  bar: { minHeight: 58, paddingHorizontal: SPACE.lg },
+  bar: { minHeight: 58, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  extra: { maxWidth: '55%' },
   back: { marginHorizontal: -SPACE.md },
 }));

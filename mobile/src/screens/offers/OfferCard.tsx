@@ -38,8 +38,8 @@ export function OfferCard({ offer }: Props): ReactNode {
             {offer.distanceKm != null && ` · ${format.distance(offer.distanceKm)}`}
           </Text>
         </Column>
-        <Row>
-          <Row grow wrap>
+        <Row spread wrap>
+          <Row wrap style={styles.terms}>
             <Badge mood="info" label={t(`offers.contractTypes.${offer.contractType}`)} />
             {pay !== null && <Text variant="label">{pay}</Text>}
           </Row>
@@ -53,5 +53,6 @@ export function OfferCard({ offer }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   title: { marginRight: 32 },
+  terms: { flexShrink: 1 },
   save: { position: 'absolute', top: 2, right: 2 },
 });
