@@ -27,6 +27,8 @@ export interface DemoScreen {
   link: string;
   /** Part of a text or of a label that is there only once the content has painted. */
   shows: string;
+  /** It shows a file, which the phone never keeps. */
+  viewer: boolean;
   /** The screen that leads here, which comes earlier in the list. Null for a login's first screen. */
   from: string | null;
   /** What to tap on that screen, each as part of a control's name. */
@@ -56,10 +58,10 @@ export async function demoScreens(
     ...screensOf(null, guestRows(t)),
     ...screensOf('candidate', await candidateRows(candidate, t, language)),
     ...screensOf('worker', await workerRows(worker, t, language)),
-  ];
+  ].map((screen) => ({ ...screen, viewer: screen.shows === t.viewer.zoomIn }));
 }
 
-function screensOf(login: Login | null, rows: Record<string, Row>): DemoScreen[] {
+function screensOf(login: Login | null, rows: Record<string, Row>): Omit<DemoScreen, 'viewer'>[] {
   return Object.entries(rows).map(([name, [target, shows, from = null, ...taps]]) => {
     const [path, value] = typeof target === 'string' ? [target, ''] : target;
     return { name, login, path, link: path.replace(/:\w+/, value), shows, from, taps };
