@@ -1,11 +1,15 @@
-import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { noop, QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import type { Route, RouteInput } from '@shared/api/route';
 import { MINUTE_MS } from '@shared/time';
+
+export const FRESH_MS = MINUTE_MS;
+/** A write's answer and its live signal come together, and one reading serves both. */
+const GATHER_MS = 100;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // axios retries. What was seen is kept, so that it can be read with no signal.
-    queries: { retry: false, staleTime: MINUTE_MS, gcTime: Infinity },
+    queries: { retry: false, staleTime: FRESH_MS, gcTime: Infinity },
     // An offline write is refused, not held back to go out by surprise later.
     mutations: { networkMode: 'always' },
   },
@@ -20,12 +24,50 @@ export function isPersonal({ queryKey }: Pick<Query, 'queryKey'>): boolean {
   return queryKey[0] !== 'public';
 }
 
-/**
- * After a write or a live signal. Only the screen in view reads again at once, and the others when
- * they come back, so no write has to list what it changes.
- */
+/** After a write, so that no write has to list what it changes. */
 export async function refreshPersonalData(): Promise<void> {
-  // A first load that is under way may predate the change, and invalidating would not restart it.
-  await queryClient.cancelQueries({ predicate: isPersonal });
-  await queryClient.invalidateQueries({ predicate: isPersonal });
+  // A refresh that is under way may predate the write, and would undo it on the screen.
+  await queryClient.cancelQueries({
+    predicate: (query) => isPersonal(query) && query.state.data !== undefined,
+  });
+  await catchUp();
+}
+
+let gathering: Promise<unknown> | null = null;
+
+/** Something has changed. The screen in view reads again, and the others when they come back. */
+export function catchUp(): Promise<unknown> {
+  gathering ??= new Promise((resolve) => setTimeout(resolve, GATHER_MS)).then(() => {
+    gathering = null;
+    const underWay = queryClient
+      .getQueryCache()
+      .findAll({ predicate: isPersonal, fetchStatus: 'fetching' });
+    return Promise.all([
+      readAgain(isPersonal),
+      // These may predate the change. Starting them over would keep a screen waiting twice as long.
+      ...underWay.map(async (query) => {
+        await query.promise?.catch(noop);
+        await readAgain((other) => other === query);
+      }),
+    ]);
+  });
+  return gathering;
+}
+
+function readAgain(predicate: (query: Query) => boolean): Promise<void> {
+  return queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
+/** A pull starts from the top, so a long list reads its first page and the rest as it scrolls. */
+export function refreshFromTop(): Promise<void> {
+  queryClient.setQueriesData(
+    { type: 'active', predicate: ({ meta }) => meta?.paged === true },
+    (data: unknown) => data && firstPages(data, 1),
+  );
+  return queryClient.invalidateQueries({ type: 'active' });
+}
+
+export function firstPages(data: unknown, count: number): InfiniteData<unknown> {
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

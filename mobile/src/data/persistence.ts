@@ -1,17 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { isPersonal } from './cache';
+import { firstPages, isPersonal } from './cache';
 
 /** Android cannot read back a value over 2 MB. */
 const MAX_BYTES = 1_300_000;
 const PUBLIC_PAGES_KEPT = 3;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+interface Serialized {
+  json: string;
+  bytes: number;
+}
+
+/** By the answer, which stays the same object for as long as it reads the same. */
+const serialized = new WeakMap<object, Record<string, Serialized>>();
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
@@ -33,18 +40,29 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 /** Keeps the user's own records before offers, and the most recently read of each first. */
 export function serializeWithinBudget(client: PersistedClient): string {
   let room = MAX_BYTES;
-  const queries = client.clientState.queries
-    .map(settled)
+  const queries = [...client.clientState.queries]
     .sort(
       (a, b) => +isPersonal(b) - +isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
     )
-    .filter((query) => {
-      const { length } = new TextEncoder().encode(JSON.stringify(query));
-      if (length > room) return false;
-      room -= length;
+    .map(serializeOnce)
+    .filter(({ bytes }) => {
+      if (bytes > room) return false;
+      room -= bytes;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const empty = JSON.stringify({ ...client, clientState: { queries: [], mutations: [] } });
+  return empty.replace('[]', () => `[${queries.map(({ json }) => json).join()}]`);
+}
+
+/** The cache is saved at every change, and nearly all of it is as it was. */
+function serializeOnce(query: StoredQuery): Serialized {
+  const data = query.state.data as object;
+  const known = serialized.get(data)?.[query.queryHash];
+  if (known) return known;
+  const json = JSON.stringify(settled(query));
+  const made = { json, bytes: new TextEncoder().encode(json).length };
+  serialized.set(data, { [query.queryHash]: made });
+  return made;
 }
 
 /** It comes back readable and stale: shown at once, then read again. */
@@ -60,9 +78,4 @@ function settled(query: StoredQuery): StoredQuery {
     isInvalidated: true,
   } as const;
   return { ...query, state: { ...query.state, ...calm, data } };
-}
-
-export function firstPages(data: unknown, count: number): InfiniteData<unknown> {
-  const { pages, pageParams } = data as InfiniteData<unknown>;
-  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

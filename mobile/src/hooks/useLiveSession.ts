@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { accountRoutes } from '@shared/accounts/routes';
 import { call } from '../data/api';
-import { refreshPersonalData } from '../data/cache';
+import { catchUp } from '../data/cache';
 import { useOnline } from '../data/connection';
 import { followChanges } from '../data/live';
 import { adoptProfile, useSession } from '../data/session';
@@ -18,7 +18,7 @@ export function useLiveSession(): void {
   useEffect(() => {
     if (!token || !online || !foreground) return;
     return followChanges(apiUrl, token, () => {
-      void refreshPersonalData();
+      void catchUp();
       // A failure marks the app offline, and the next connection signals again.
       call(accountRoutes.read, {}).then(adoptProfile, () => undefined);
     });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { queryClient } from '../data/cache';
+import { refreshFromTop } from '../data/cache';
 import { isOnline } from '../data/connection';
 import { useTheme } from '../theme';
 
@@ -12,7 +12,7 @@ export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   function pull(): void {
     if (!isOnline()) return;
     setPulled(true);
-    void queryClient.refetchQueries({ type: 'active' }).finally(() => setPulled(false));
+    void refreshFromTop().finally(() => setPulled(false));
   }
 
   return (

@@ -1,19 +1,28 @@
 import {
+  hashKey,
+  infiniteQueryOptions,
   keepPreviousData,
+  noop,
   useInfiniteQuery,
+  useIsRestoring,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
+import { itemsOf } from '../data/answers';
 import { asRefusal, call, networkRefusals } from '../data/api';
-import { keyOf, queryClient } from '../data/cache';
+import { FRESH_MS, keyOf, queryClient } from '../data/cache';
 import { isOnline } from '../data/connection';
 import { useSession } from '../data/session';
 import { useInView } from './useInView';
+
+/** Pages are read one after the other, so age alone does not have a longer list read again. */
+const SHORT_LIST_PAGES = 3;
+const JOIN = { cancelRefetch: false };
 
 /** Data, once there has been any, stays through a failed refresh. Neither data nor error is loading. */
 export interface Read<Data> {
@@ -64,8 +73,7 @@ export function usePages<R extends Route>(
   input: RouteInput<R>,
   options: ReadOptions = {},
 ): PagedRead<ItemOf<R>, RouteOutput<R>> {
-  const query = useInfiniteQuery({
-    ...useSharedOptions(route, options),
+  const list = infiniteQueryOptions({
     queryKey: [...keyOf(route, input), 'pages'],
     queryFn: ({ pageParam: cursor, signal }) => {
       const paged = { ...input, query: { ...(input as { query?: object }).query, cursor } };
@@ -75,13 +83,36 @@ export function usePages<R extends Route>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const shared = useSharedOptions(route, options);
+  const query = useInfiniteQuery({
+    ...list,
+    ...shared,
+    staleTime: ({ state }) => (state.data?.pages[SHORT_LIST_PAGES] ? Infinity : FRESH_MS),
+  });
+  const { data, hasNextPage } = query;
+
+  // A list opens at its top, so it reads its first page again and the rest as it scrolls.
+  const readTop = useEffectEvent(() => {
+    if (data?.pages[1] && isOnline()) queryClient.infiniteQuery({ ...list, pages: 1 }).catch(noop);
+  });
+  const opened = !useIsRestoring() && shared.enabled && hashKey(list.queryKey);
+  useLayoutEffect(() => {
+    if (opened) readTop();
+  }, [opened]);
+
+  async function loadMore(): Promise<void> {
+    // Cutting a refresh short would lose what it was bringing.
+    const { fetchStatus, fetchMeta } = queryClient.getQueryState(list.queryKey) ?? {};
+    if (fetchStatus !== 'idle' && !fetchMeta?.fetchMore) await query.refetch(JOIN);
+    await query.fetchNextPage(JOIN);
+  }
+
+  const items = useMemo(() => data && itemsOf<ItemOf<R>>(data), [data]);
   return {
     ...readOf(query, items),
-    firstPage: pages?.[0],
-    hasMore: query.hasNextPage,
-    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+    firstPage: data?.pages[0],
+    hasMore: hasNextPage,
+    loadMore: () => void (hasNextPage && loadMore()),
   };
 }
 
@@ -93,9 +124,7 @@ export function seenInList<R extends Route>(list: R, id: string): () => ItemOf<R
       .getQueryCache()
       .findAll({ queryKey: keyOf(list) })
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-      .map(({ state }) => state.data as Seen | { pages: Seen[] } | undefined)
-      .flatMap((data) => (data && 'pages' in data ? data.pages : (data ?? [])))
-      .flatMap((page) => page.items)
+      .flatMap(({ state }) => (state.data ? itemsOf(state.data as Seen) : []))
       .find((item) => item.id === id);
 }
 

@@ -2,6 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { Refusal } from '@shared/api/refusal';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
+import { adoptAnswer } from '../data/answers';
 import { asRefusal, isTransient } from '../data/api';
 import { queryClient, refreshPersonalData } from '../data/cache';
 import { sendWrite } from '../data/write';
@@ -24,7 +25,7 @@ interface WriteOptions<R extends Route> {
   done?: string;
   /** Shows a refusal in place and returns true, as `form.showRefusal` does. The rest are toasts. */
   onRefusal?(refusal: Refusal): boolean;
-  /** Stores the answer. It runs even if the screen has gone. */
+  /** Stores what `adoptAnswer` cannot place. It runs even if the screen has gone. */
   onAnswer?(output: RouteOutput<R>): void | Promise<void>;
   /** Moves the screen on. It runs only if the screen is still there. */
   onSuccess?(output: RouteOutput<R>): void;
@@ -41,8 +42,9 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: (input: RouteInput<R>) => sendWrite(route, input),
-    async onSuccess(output) {
+    async onSuccess(output, input) {
       const present = mounted.current;
+      adoptAnswer(route, input, output);
       await options.onAnswer?.(output);
       void refreshPersonalData();
       if (options.done) confirmDone(options.done);

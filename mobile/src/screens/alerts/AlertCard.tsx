@@ -9,7 +9,6 @@ import { Badge, Card, Column, Row, Text } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
 import { SPACE } from '../../theme';
 import { useCriteriaSummary } from '../search/useCriteriaSummary';
-import { adoptAlert } from './seenAlerts';
 
 export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const format = useFormat();
   const summaryOf = useCriteriaSummary();
   const { id, name, frequency, lastSentAt } = alert;
-  const toggle = useWrite(alertRoutes.update, { about: id, onAnswer: adoptAlert });
+  const toggle = useWrite(alertRoutes.update, { about: id });
   const active = toggle.sending?.body.active ?? alert.active;
 
   return (

@@ -9,7 +9,6 @@ import { Button, Callout, ChipChoice, FormText, Screen, UnsavedGuard } from '../
 import { useSchemaForm, useSignedInAction, useWrite } from '../../hooks';
 import { CriteriaFields } from '../search/CriteriaFields';
 import { KeywordField } from '../search/KeywordField';
-import { adoptAlert } from './seenAlerts';
 
 export function AlertForm({ id, initial }: { id: string | null; initial: AlertInput }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +20,6 @@ export function AlertForm({ id, initial }: { id: string | null; initial: AlertIn
   const outcome = {
     done: t('alerts.form.saved'),
     onRefusal: form.showRefusal,
-    onAnswer: adoptAlert,
     onSuccess: () => setSaved(true),
   };
   const create = useWrite(alertRoutes.create, outcome);

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { SignInPrompt } from '../accounts/SignInPrompt';
 import { AlertForm } from './AlertForm';
-import { useAlert } from './seenAlerts';
+import { useAlert } from './useAlert';
 
 function nameFor({ keywords, location }: Criteria): string {
   const name = capitalised([keywords, location].filter(Boolean).join(', '));

@@ -22,7 +22,7 @@ import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { OfferCard } from '../offers/OfferCard';
 import { useCriteriaSummary } from '../search/useCriteriaSummary';
 import { useOfferCount } from '../search/useOfferCount';
-import { useAlert } from './seenAlerts';
+import { useAlert } from './useAlert';
 
 function AlertActions({ alert: { id, name } }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ function AlertResults({ alert }: { alert: Alert }): ReactNode {
 
   // Results that were read a moment ago may lack the offer that has just been announced.
   useEffect(() => {
-    const searches = { queryKey: keyOf(searchRoutes.offers) };
+    const searches = { queryKey: keyOf(searchRoutes.offers), type: 'active' } as const;
     void queryClient.invalidateQueries(searches, { cancelRefetch: false });
   }, [alert.lastSentAt]);
 

@@ -12,6 +12,7 @@ import { applicationRoutes } from '@shared/applications/routes';
 import { cvRoutes } from '@shared/cvs/routes';
 import type { OfferCard } from '@shared/offers/offer';
 import { Button, Field, FormText, OptionRow, Sheet, Text, Unavailable } from '../../components';
+import { addToList } from '../../data/answers';
 import { keyOf, queryClient } from '../../data/cache';
 import { useFormat, useRead, useSchemaForm, useWrite } from '../../hooks';
 import { CvChoice } from './CvChoice';
@@ -21,6 +22,7 @@ const formSchema = applicationInputSchema.pick({ message: true, consent: true })
 
 /** So that the offer reads "Applied" without waiting for another round trip. */
 function noteApplied(application: Application): void {
+  addToList(applicationRoutes.list, { query: { stage: 'open' } }, application);
   queryClient.setQueryData<RouteOutput<typeof applicationRoutes.list>>(
     keyOf(applicationRoutes.list, { query: { offerId: application.offerId } }),
     (known) => ({ items: [application], nextCursor: null, openCount: (known?.openCount ?? 0) + 1 }),

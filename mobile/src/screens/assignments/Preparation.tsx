@@ -8,7 +8,6 @@ import {
 import { assignmentRoutes } from '@shared/assignments/routes';
 import { Card, Column, Icon, OptionRow, Row, Section, Text, type IconName } from '../../components';
 import { useWrite } from '../../hooks';
-import { keepAssignment } from './keepAssignment';
 
 export function Preparation({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +36,6 @@ export function Preparation({ assignment }: { assignment: Assignment }): ReactNo
 function ChecklistRow({ id, label, done }: ChecklistItem & { id: string }): ReactNode {
   const tick = useWrite(assignmentRoutes.tick, {
     about: `${id} ${label}`,
-    onAnswer: keepAssignment,
   });
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { RouteOutput } from '@shared/api/route';
 import { checkRange } from '@shared/api/refusals';
 import {
   AVAILABILITY_KINDS,
@@ -9,10 +10,24 @@ import {
 } from '@shared/availability/availability';
 import { availabilityRoutes } from '@shared/availability/routes';
 import { Button, ChipChoice, RangeFields, Sheet, Text } from '../../components';
+import { keyOf, queryClient } from '../../data/cache';
 import { useSchemaForm, useWrite } from '../../hooks';
 
 /** A new range has no id yet. */
 export type RangeDraft = AvailabilityInput & { id: string | null };
+
+/** Draws a change at once. The ranges that it cuts into follow when the calendar is read again. */
+function redraw(removedId: string | null, added?: AvailabilityInput & { id: string }): void {
+  queryClient.setQueryData<RouteOutput<typeof availabilityRoutes.calendar>>(
+    keyOf(availabilityRoutes.calendar, {}),
+    (calendar) => {
+      if (!calendar) return undefined;
+      const entries = calendar.entries.filter(({ id }) => id !== removedId && id !== added?.id);
+      if (added) entries.push({ ...added, title: null, pending: false });
+      return { ...calendar, entries: entries.sort((a, b) => a.from.localeCompare(b.from)) };
+    },
+  );
+}
 
 export function RangeSheet({
   draft: { id, ...range },
@@ -25,9 +40,9 @@ export function RangeSheet({
   const { control, handleSubmit, showRefusal } = useSchemaForm(availabilityInputSchema, range);
   const kind = useController({ control, name: 'kind' }).field;
   const options = { done: t('availability.sent'), onRefusal: showRefusal, onSuccess: onClose };
-  const add = useWrite(availabilityRoutes.add, options);
-  const change = useWrite(availabilityRoutes.change, options);
-  const remove = useWrite(availabilityRoutes.remove, options);
+  const add = useWrite(availabilityRoutes.add, { ...options, onAnswer: (added) => redraw(null, added) });
+  const change = useWrite(availabilityRoutes.change, { ...options, onAnswer: (changed) => redraw(id, changed) });
+  const remove = useWrite(availabilityRoutes.remove, { ...options, onAnswer: () => redraw(id) });
 
   const submit = handleSubmit((body) => {
     if (showRefusal(checkRange(body))) return;

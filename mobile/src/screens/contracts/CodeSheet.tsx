@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_MINUTES, CODE_TRIES } from '@shared/codes/code';
-import type { ComparedContract } from '@shared/contracts/contract';
+import type { Contract } from '@shared/contracts/contract';
 import { contractRoutes } from '@shared/contracts/routes';
 import { Button, Callout, FormCode, Sheet, Text } from '../../components';
-import { keyOf, queryClient } from '../../data/cache';
 import { useProfile } from '../../data/session';
 import { useSchemaForm, useWrite } from '../../hooks';
 
 interface Props {
-  contract: ComparedContract;
+  contract: Contract;
   visible: boolean;
   onClose(): void;
   onSigned(): void;
@@ -29,11 +28,6 @@ export function CodeSheet({
     about: id,
     done: t('contracts.code.done'),
     onRefusal: form.showRefusal,
-    onAnswer: (signed) =>
-      void queryClient.setQueryData(keyOf(contractRoutes.read, { params }), {
-        ...signed,
-        differences,
-      }),
     onSuccess: onSigned,
   });
   const resend = useWrite(contractRoutes.requestCode, {

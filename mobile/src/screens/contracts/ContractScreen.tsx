@@ -3,14 +3,21 @@ import { useTranslation } from 'react-i18next';
 import type { ComparedContract, Contract } from '@shared/contracts/contract';
 import { contractRoutes } from '@shared/contracts/routes';
 import { Button, Callout, Card, Divider, FigureLine, ReadScreen, Text } from '../../components';
-import { useFormat, useRead } from '../../hooks';
+import { seenInList, useFormat, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { ContractHeading } from './ContractHeading';
 import { Differences } from './Differences';
 
+/** A list leaves out how a contract differs from its proposal, which one to sign must show. */
+function settledInList(id: string): ComparedContract | undefined {
+  const listed = seenInList(contractRoutes.list, id)();
+  return listed && listed.status !== 'toSign' ? { ...listed, differences: [] } : undefined;
+}
+
 export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): ReactNode {
   const { t } = useTranslation();
   const params = { id: route.params.id };
+  const read = useRead(contractRoutes.read, { params }, { seed: () => settledInList(params.id) });
 
   function actions({ status }: ComparedContract): ReactNode {
     if (status === 'withdrawn')
@@ -37,7 +44,7 @@ export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): 
   }
 
   return (
-    <ReadScreen read={useRead(contractRoutes.read, { params })} footer={actions}>
+    <ReadScreen read={read} footer={actions}>
       {(contract) => (
         <>
           <Standing contract={contract} />

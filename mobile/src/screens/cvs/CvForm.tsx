@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cvBuilderRoutes, cvContentSchema, type CvContent } from '@shared/cvs/builder';
+import { cvRoutes } from '@shared/cvs/routes';
 import { Button, FormText, Screen, Section, UnsavedGuard } from '../../components';
+import { addToList } from '../../data/answers';
 import { useSchemaForm, useWrite } from '../../hooks';
 import { showToast } from '../../lib/feedback';
 import { JobFields } from './JobFields';
@@ -29,6 +31,7 @@ export function CvForm({ draft, children }: { draft: CvContent; children: ReactN
   const build = useWrite(cvBuilderRoutes.build, {
     done: t('cvBuilder.done'),
     onRefusal: (refusal) => showRefusal(refusal) && pointOutFault(),
+    onAnswer: (cv) => addToList(cvRoutes.list, {}, cv),
     onSuccess: () => setSaved(true),
   });
   const submit = handleSubmit((body) => build.send({ body }), pointOutFault);

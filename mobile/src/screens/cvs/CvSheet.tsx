@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Page } from '@shared/api/list';
 import type { Cv } from '@shared/cvs/cv';
 import { cvRoutes } from '@shared/cvs/routes';
 import { withoutExtension } from '@shared/files/names';
 import { Button, ConfirmButton, FormText, Sheet } from '../../components';
+import { keyOf, queryClient } from '../../data/cache';
 import { useSchemaForm, useWrite } from '../../hooks';
+
+function keepOneDefault({ id, isDefault }: Cv): void {
+  if (!isDefault) return;
+  queryClient.setQueryData<Page<Cv>>(
+    keyOf(cvRoutes.list, {}),
+    (list) => list && { ...list, items: list.items.map((cv) => ({ ...cv, isDefault: cv.id === id })) },
+  );
+}
 
 export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +29,7 @@ export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode
     ...closing,
     done: t('cvs.updated'),
     onRefusal: showRefusal,
+    onAnswer: keepOneDefault,
   });
   const remove = useWrite(cvRoutes.remove, { ...closing, done: t('cvs.delete.done') });
   const rename = handleSubmit((body) => update.send({ params, body }));

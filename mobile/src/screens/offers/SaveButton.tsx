@@ -5,6 +5,7 @@ import type { RouteOutput } from '@shared/api/route';
 import type { OfferCard } from '@shared/offers/offer';
 import { savedOfferRoutes } from '@shared/offers/routes';
 import { IconButton } from '../../components';
+import { addToList } from '../../data/answers';
 import { keyOf, queryClient } from '../../data/cache';
 import { useRead, useSignedInAction, useWrite } from '../../hooks';
 
@@ -17,6 +18,12 @@ function noteSaved(id: string, saved: boolean): void {
   );
 }
 
+/** Reads the bookmarks along with the first offers, rather than a round trip after them. */
+export function SavedAhead(): ReactNode {
+  useRead(savedOfferRoutes.ids, {});
+  return null;
+}
+
 interface Props {
   offer: Pick<OfferCard, 'id' | 'title'>;
   style: StyleProp<ViewStyle>;
@@ -27,7 +34,10 @@ export function SaveButton({ offer: { id, title }, style }: Props): ReactNode {
   const { data } = useRead(savedOfferRoutes.ids, {});
   const save = useWrite(savedOfferRoutes.save, {
     about: id,
-    onAnswer: (offer) => noteSaved(offer.id, true),
+    onAnswer(offer) {
+noteSaved(offer.id, true);
+addToList(savedOfferRoutes.list, {}, offer);
+},
   });
   const unsave = useWrite(savedOfferRoutes.unsave, {
     about: id,

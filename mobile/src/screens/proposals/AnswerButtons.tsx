@@ -4,7 +4,6 @@ import { checkAnswerable, type MyProposal } from '@shared/proposals/proposal';
 import { proposalRoutes } from '@shared/proposals/routes';
 import type { Instant } from '@shared/time';
 import { Button, ConfirmButton } from '../../components';
-import { keyOf, queryClient } from '../../data/cache';
 import { useWrite } from '../../hooks';
 import { ClashWarning } from './ClashWarning';
 import { DeclineSheet } from './DeclineSheet';
@@ -19,13 +18,9 @@ export function AnswerButtons({
   const { t } = useTranslation();
   const [declining, setDeclining] = useState(false);
   const params = { id: proposal.id };
-  const options = {
-    about: proposal.id,
-    onAnswer: (answered: MyProposal) =>
-      void queryClient.setQueryData(keyOf(proposalRoutes.read, { params }), answered),
-  };
-  const accept = useWrite(proposalRoutes.accept, { ...options, done: t('proposals.sent') });
-  const decline = useWrite(proposalRoutes.decline, { ...options, done: t('proposals.sent') });
+  const options = { about: proposal.id, done: t('proposals.sent') };
+  const accept = useWrite(proposalRoutes.accept, options);
+  const decline = useWrite(proposalRoutes.decline, options);
   const closed = checkAnswerable(proposal, now) !== null;
 
   return (

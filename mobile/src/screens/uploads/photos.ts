@@ -1,6 +1,6 @@
+import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-// Its ES build imports a tslib wrapper that only Node can load, and crashes under Metro.
-import { decodeFromBase64, PageSizes, PDFDocument } from 'pdf-lib/cjs';
+import type * as PdfLib from 'pdf-lib';
 import type { FileService } from '../../services/files';
 
 /** 150 dots an inch on an A4 page. */
@@ -22,11 +22,14 @@ export async function shrinkPhoto(files: FileService, uri: string): Promise<Phot
   // A cheap phone cannot wait for the garbage collector to free these bitmaps.
   for (const shared of [context, original, small]) shared.release();
   await files.discard(saved.uri);
-  return { uri: `data:image/jpeg;base64,${saved.base64}`, bytes: decodeFromBase64(saved.base64!) };
+  return { uri: `data:image/jpeg;base64,${saved.base64}`, bytes: toByteArray(saved.base64!) };
 }
 
 /** One page for each photo, of its own shape and as long as an A4 sheet. */
 export async function pdfOf(photos: Photo[]): Promise<Uint8Array> {
+  // Its ES build imports a tslib wrapper that only Node can load, and crashes under Metro.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it would slow every start.
+  const { PageSizes, PDFDocument }: typeof PdfLib = require('pdf-lib/cjs');
   const pdf = await PDFDocument.create({ updateMetadata: false });
   const [, side] = PageSizes.A4;
   for (const { bytes } of photos) {
