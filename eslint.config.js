@@ -77,6 +77,15 @@ export default defineConfig(
     files: ['mobile/**/*.test.{ts,tsx}', 'mobile/test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['test/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'page', property: 'clock', message: 'It breaks TZDate. Use the `clock` fixture.' },
+      ],
+    },
+  },
   layer(['src/shared/**'], [TOOLING, SERVER, APP]),
   layer(['src/server/**'], [TOOLING, APP]),
   layer(['mobile/**/*.{ts,tsx}'], [TOOLING, SERVER, DEVICE], ['mobile/app.config.ts']),

@@ -6,7 +6,7 @@ import { noteShift } from '../support/pay';
 test.use({ timezoneId: 'Europe/Paris' });
 
 // The clocks go back that night.
-test.beforeEach(({ page }) => page.clock.setSystemTime('2027-10-30T18:00:00Z'));
+test.beforeEach(({ clock }) => clock.set('2027-10-30T18:00:00Z'));
 
 test('with no signal, "same as yesterday" stays a draft through a restart, and is then saved', async ({
   app,

@@ -5,10 +5,7 @@ import { workerOnAssignment } from '../support/pay';
 
 const THURSDAY_EVENING = '2027-01-07T18:00:00Z';
 
-test.beforeEach(async ({ page, server }) => {
-  server.clock.set(THURSDAY_EVENING);
-  await page.clock.setSystemTime(THURSDAY_EVENING);
-});
+test.beforeEach(({ clock }) => clock.set(THURSDAY_EVENING));
 
 test('note 9 h 30, dispute a statement of 8 h, sign the correction, query a short salary and read the answer', async ({
   app,

@@ -16,9 +16,8 @@ async function searchNearLyon(app: DrivenApp, keywords: string) {
   await app.role('radio', '10 km').click();
 }
 
-test.beforeEach(async ({ server, page }) => {
-  server.clock.set(NOON);
-  await page.clock.setSystemTime(NOON);
+test.beforeEach(async ({ clock, server }) => {
+  await clock.set(NOON);
   const offers = [
     { title: 'Soudeur TIG', city: 'Lyon', publishedAt: daysAgo(3), sector: 'industry' },
     { title: 'Soudeuse inox', city: 'Vénissieux', contractType: 'CDI', workingTime: 'full' },

@@ -1,11 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { driveApp, type DrivenApp } from '../../dev/driver';
+import { journeyClock } from './clock';
 import { startTestServer, type TestServer } from './server';
 
 /** Chromium logs these itself for a refusal or a cut line, which journeys cause on purpose. */
 const EXPECTED_NOISE = /Failed to load resource|net::ERR_/;
 
-export const test = base.extend<{ app: DrivenApp; server: TestServer }>({
+export const test = base.extend<{ app: DrivenApp; clock: ReturnType<typeof journeyClock>; server: TestServer }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   baseURL: ({}, use) => use(process.env.TEST_PREVIEW_URL),
 
@@ -15,6 +16,8 @@ export const test = base.extend<{ app: DrivenApp; server: TestServer }>({
     await use(server);
     await server.stop();
   },
+
+  clock: ({ page, server }, use) => use(journeyClock(page, server.clock)),
 
   async app({ page, server }, use) {
     const errors: string[] = [];
