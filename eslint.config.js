@@ -82,7 +82,11 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
-        { object: 'page', property: 'clock', message: 'It breaks TZDate. Use the `clock` fixture.' },
+        {
+          object: 'page',
+          property: 'clock',
+          message: 'It breaks TZDate. Use the `clock` fixture.',
+        },
       ],
     },
   },

@@ -1,3 +1,4 @@
+import { require as load } from 'tsx/cjs/api';
 import { alertRoutes } from '@shared/alerts/routes';
 import { applicationRoutes } from '@shared/applications/routes';
 import { cvRoutes } from '@shared/cvs/routes';
@@ -11,9 +12,12 @@ import { searchRoutes } from '@shared/search/routes';
 import { vaultRoutes } from '@shared/vault/routes';
 import { VAULT_KIND_NAMES } from '@shared/vault/vaultItem';
 import { workerRoutes } from '@shared/workers/routes';
-import * as domains from '../mobile/src/i18n/domains';
+import type * as Domains from '../mobile/src/i18n/domains';
 import type { Client } from './client';
 import type { LOGINS } from './logins';
+
+// The app is a CommonJS package, whose TypeScript Playwright cannot import from an ES module.
+const domains: typeof Domains = load('../mobile/src/i18n/domains.ts', import.meta.url);
 
 export type Login = keyof typeof LOGINS;
 

@@ -6,7 +6,11 @@ import { startTestServer, type TestServer } from './server';
 /** Chromium logs these itself for a refusal or a cut line, which journeys cause on purpose. */
 const EXPECTED_NOISE = /Failed to load resource|net::ERR_/;
 
-export const test = base.extend<{ app: DrivenApp; clock: ReturnType<typeof journeyClock>; server: TestServer }>({
+export const test = base.extend<{
+  app: DrivenApp;
+  clock: ReturnType<typeof journeyClock>;
+  server: TestServer;
+}>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   baseURL: ({}, use) => use(process.env.TEST_PREVIEW_URL),
 

@@ -17,7 +17,11 @@ function collectionOf(path: string): string {
  * Shows the record that a write made, changed or deleted wherever its collection is on the phone.
  * Reading it all again takes another round trip, and then settles order, filters and totals.
  */
-export function adoptAnswer<R extends Route>(route: R, input: RouteInput<R>, output: unknown): void {
+export function adoptAnswer<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  output: unknown,
+): void {
   const record = output as Identified | undefined;
   const id = record?.id ?? (input as { params?: Identified }).params?.id;
   if (id === undefined) return;

@@ -1,4 +1,10 @@
-import { noop, QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
+import {
+  noop,
+  QueryClient,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { Route, RouteInput } from '@shared/api/route';
 import { MINUTE_MS } from '@shared/time';
 

@@ -40,8 +40,14 @@ export function RangeSheet({
   const { control, handleSubmit, showRefusal } = useSchemaForm(availabilityInputSchema, range);
   const kind = useController({ control, name: 'kind' }).field;
   const options = { done: t('availability.sent'), onRefusal: showRefusal, onSuccess: onClose };
-  const add = useWrite(availabilityRoutes.add, { ...options, onAnswer: (added) => redraw(null, added) });
-  const change = useWrite(availabilityRoutes.change, { ...options, onAnswer: (changed) => redraw(id, changed) });
+  const add = useWrite(availabilityRoutes.add, {
+    ...options,
+    onAnswer: (added) => redraw(null, added),
+  });
+  const change = useWrite(availabilityRoutes.change, {
+    ...options,
+    onAnswer: (changed) => redraw(id, changed),
+  });
   const remove = useWrite(availabilityRoutes.remove, { ...options, onAnswer: () => redraw(id) });
 
   const submit = handleSubmit((body) => {

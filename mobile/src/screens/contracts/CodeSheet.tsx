@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_MINUTES, CODE_TRIES } from '@shared/codes/code';
-import type { Contract } from '@shared/contracts/contract';
+import type { ComparedContract } from '@shared/contracts/contract';
 import { contractRoutes } from '@shared/contracts/routes';
 import { Button, Callout, FormCode, Sheet, Text } from '../../components';
 import { useProfile } from '../../data/session';
 import { useSchemaForm, useWrite } from '../../hooks';
 
 interface Props {
-  contract: Contract;
+  contract: ComparedContract;
   visible: boolean;
   onClose(): void;
   onSigned(): void;

@@ -10,7 +10,7 @@ import { CvForm } from './CvForm';
 export function CvBuilderScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const draft = useRead(cvBuilderRoutes.draft, {}, { keep: false });
+  const draft = useRead(cvBuilderRoutes.draft, {});
   const full = checkRoomForCv(useRead(cvRoutes.list, {}).data?.items.length ?? 0);
 
   if (!draft.data) return <UnavailableScreen read={draft} />;

@@ -13,7 +13,8 @@ function keepOneDefault({ id, isDefault }: Cv): void {
   if (!isDefault) return;
   queryClient.setQueryData<Page<Cv>>(
     keyOf(cvRoutes.list, {}),
-    (list) => list && { ...list, items: list.items.map((cv) => ({ ...cv, isDefault: cv.id === id })) },
+    (list) =>
+      list && { ...list, items: list.items.map((cv) => ({ ...cv, isDefault: cv.id === id })) },
   );
 }
 

@@ -35,9 +35,9 @@ export function SaveButton({ offer: { id, title }, style }: Props): ReactNode {
   const save = useWrite(savedOfferRoutes.save, {
     about: id,
     onAnswer(offer) {
-noteSaved(offer.id, true);
-addToList(savedOfferRoutes.list, {}, offer);
-},
+      noteSaved(offer.id, true);
+      addToList(savedOfferRoutes.list, {}, offer);
+    },
   });
   const unsave = useWrite(savedOfferRoutes.unsave, {
     about: id,

@@ -9,7 +9,11 @@ export function PayslipObjectionScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const read = useRead(vaultRoutes.readObjection, {});
-  const write = useWrite(vaultRoutes.setObjection, { done: t('vault.objection.done'), onAnswer: (answer) => void queryClient.setQueryData(keyOf(vaultRoutes.readObjection, {}), answer) });
+  const write = useWrite(vaultRoutes.setObjection, {
+    done: t('vault.objection.done'),
+    onAnswer: (answer) =>
+      void queryClient.setQueryData(keyOf(vaultRoutes.readObjection, {}), answer),
+  });
   return (
     <ReadScreen read={read}>
       {({ objects, updatedAt }) => (

@@ -1,27 +1,32 @@
 import type { Page } from '@playwright/test';
-import { common } from '../mobile/src/i18n/common';
-import type { DemoScreen } from './screens';
-
-const BACK = new RegExp(`^(${common.en.back}|${common.fr.back})$`);
+import { LANGUAGES } from '@shared/language';
+import { textsIn, type DemoScreen } from './screens';
 
 /**
  * Taps its way from the screen in view to every one of `screens` that it leads to. `arrive` is
  * called after the last tap, and waits for the screen.
  */
-export async function tour(
+export async function walk(
   page: Page,
   screens: DemoScreen[],
   inView: DemoScreen,
   arrive: (screen: DemoScreen) => Promise<unknown>,
 ): Promise<void> {
+  function leave(way: 'back' | 'close'): Promise<void> {
+    const words = LANGUAGES.map((language) => textsIn(language).common[way]);
+    const label = new RegExp(`^(${words.join('|')})$`);
+    return page.getByLabel(label).filter({ visible: true }).click();
+  }
+
   for (const screen of screens.filter(({ from }) => from === inView.name)) {
     for (const name of screen.taps) {
       const tab = page.getByRole('tab', { name, exact: true });
       await tab.or(page.getByRole('button', { name })).first().click();
     }
     await arrive(screen);
-    await tour(page, screens, screen, arrive);
-    const isTab = await page.getByRole('tablist').isVisible();
-    if (!isTab) await page.getByLabel(BACK).filter({ visible: true }).click();
+    await walk(page, screens, screen, arrive);
+    if (!(await page.getByRole('tablist').isVisible())) await leave('back');
+    // The first of two taps opened a sheet.
+    if (screen.taps.length > 1) await leave('close');
   }
 }
