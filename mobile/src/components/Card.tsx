@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../theme';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,15 +22,25 @@ export function Card({ onPress, style, children }: Props): ReactNode {
   );
 }
 
-/** A card's first line: its title, then its badge, which goes under a title that it would squeeze. */
-export function CardTitle({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface TitleProps {
+  title: string;
+  subtitle?: string;
+  /** A badge: after the title, or under it where it would squeeze it. */
+  children: ReactNode;
+}
+
+export function CardTitle({ title, subtitle, children }: TitleProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Row top wrap>
-      <Text variant="title" style={useStyles().title}>
-        {title}
-      </Text>
-      {children}
-    </Row>
+    <Column gap="xs">
+      <Row top wrap gap="xs">
+        <Text variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </Row>
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+    </Column>
   );
 }
 

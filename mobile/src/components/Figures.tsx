@@ -19,7 +19,7 @@ export function Figure({ label, value }: Props): ReactNode {
   );
 }
 
-/** Lays its `FigureTile`s out in two columns. */
+/** Lays its `FigureTile`s out in two columns, or in one where a figure would be cut. */
 export function FigureTiles({ children }: { children: ReactNode }): ReactNode {
   return (
     <Row wrap gap="md" style={styles.tiles}>
@@ -53,6 +53,6 @@ export function FigureLine({ label, value, total }: Props & { total?: boolean })
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: '47.5%' },
   value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, themedStyles, useTheme } from '../theme';
+import { RADIUS, themedStyles, useTheme, type Mood } from '../theme';
 import { inkOf, type Ink } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -19,11 +19,20 @@ export function Icon({
   return <Ionicons aria-hidden name={name} size={size} color={inkOf(useTheme(), ink)} />;
 }
 
-export function IconTile({ name, large }: { name: IconName; large?: boolean }): ReactNode {
+interface TileProps {
+  name: IconName;
+  large?: boolean;
+  mood?: Mood;
+}
+
+export function IconTile({ name, large, mood }: TileProps): ReactNode {
   const styles = useStyles();
+  const { moods } = useTheme();
   return (
-    <View style={[styles.tile, large && styles.large]}>
-      <Icon name={name} size={large ? 30 : 20} ink="accent" />
+    <View
+      style={[styles.tile, large && styles.large, mood && { backgroundColor: moods[mood].fill }]}
+    >
+      <Icon name={name} size={large ? 30 : 20} ink={mood ?? 'accent'} />
     </View>
   );
 }

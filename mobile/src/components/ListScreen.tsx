@@ -59,6 +59,7 @@ export function ListScreen<Item extends { id: string }>({
         onEndReachedThreshold={1.5}
         refreshControl={usePullToRefresh()}
         maintainVisibleContentPosition={FROM_THE_TOP}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -34,7 +34,7 @@ export const assignments = defineTexts({
     rate: '{{rate}} brut /h',
     start: 'Début : {{date}} à {{time}}',
     until: 'Jusqu’au {{date}}',
-    askFor: 'Demander : {{contactRole}}',
+    askFor: 'Contact : {{contactRole}}',
     callSite: 'Appeler le site',
     directions: 'Itinéraire',
     checklist: 'À préparer · {{progress}}',

@@ -77,7 +77,7 @@ export const common = defineTexts({
       tomorrow: 'demain {{time}}',
       dated: 'le {{date}} à {{time}}',
     },
-    offlineBanner: 'Hors ligne. Voici les dernières données reçues.',
+    offlineBanner: 'Hors ligne. Dernières données reçues.',
     staleBanner: 'Mise à jour impossible. Tirez vers le bas pour réessayer.',
     offline: {
       title: 'Pas de connexion',

@@ -75,7 +75,7 @@ export const documents = defineTexts({
     received: 'Reçu le {{date}}',
     expiresOn: 'Expire le {{date}}',
     renewBy: 'À renouveler avant le {{date}}',
-    expiredOn: 'Échu le {{date}}',
+    expiredOn: 'Expiré le {{date}}',
     checking: 'Votre agence l’a reçu. Elle vous préviendra après l’avoir vérifié.',
     rejected: 'Votre agence en demande un autre',
     expired: 'Ce document a expiré. Envoyez le nouveau.',

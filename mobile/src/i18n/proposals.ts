@@ -73,7 +73,7 @@ export const proposals = defineTexts({
       action: 'Donner mes disponibilités',
     },
     standings: {
-      pending: 'À répondre',
+      pending: 'À traiter',
       accepted: 'Acceptée',
       confirmed: 'Confirmée',
       declined: 'Refusée',

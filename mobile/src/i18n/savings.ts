@@ -6,6 +6,7 @@ export const savings = defineTexts({
     hours: 'Balance in hours',
     euros: 'Balance in euros, gross',
     chart: 'Balance over 12 months',
+    peak: 'Peak: {{amount}}',
     movements: 'Movements',
     origin: {
       allowance: 'Allowance · {{label}}',
@@ -24,6 +25,7 @@ export const savings = defineTexts({
     hours: 'Solde en heures',
     euros: 'Solde en euros, brut',
     chart: 'Solde sur 12 mois',
+    peak: 'Au plus haut : {{amount}}',
     movements: 'Mouvements',
     origin: {
       allowance: 'IFM · {{label}}',

@@ -32,7 +32,7 @@ export function Header({ title, icon, onBack, children }: Props): ReactNode {
           />
         )}
         {icon && <Icon name={icon} size={22} ink="accent" />}
-        <Text grow variant="header" role="heading" numberOfLines={2}>
+        <Text grow variant="header" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
         {children ? <View style={styles.extra}>{children}</View> : null}

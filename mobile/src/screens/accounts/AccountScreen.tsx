@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNamed } from '@shared/accounts/profile';
-import { Button, Card, MenuRow, Screen, Section, Summary, Text } from '../../components';
+import { Button, Card, Menu, MenuRow, Screen, Summary, Text } from '../../components';
 import { useLapsedEmail, useProfile } from '../../data/session';
 import { APP_VERSION } from '../../lib/appVersion';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -70,26 +70,26 @@ export function AccountScreen(): ReactNode {
             subtitle={profile.email}
             onPress={() => navigation.navigate('Profile')}
           />
-          <Section title={t('accounts.sections.file')}>
+          <Menu title={t('accounts.sections.file')}>
             <Entry to="Cvs" />
             <Entry to="Documents" />
             <Entry to="Inbox" />
-          </Section>
+          </Menu>
         </>
       ) : (
         <SignInCard />
       )}
-      <Section title={t('accounts.sections.settings')}>
+      <Menu title={t('accounts.sections.settings')}>
         {profile && <Entry to="NotificationSettings" />}
         <Entry to="Display" />
         <BugReportRow />
-      </Section>
+      </Menu>
       {profile && (
         <>
-          <Section title={t('accounts.sections.data')}>
+          <Menu title={t('accounts.sections.data')}>
             <Entry to="Export" />
             <Entry to="DeleteAccount" />
-          </Section>
+          </Menu>
           <SignOutButton />
         </>
       )}

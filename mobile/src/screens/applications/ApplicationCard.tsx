@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_STATUSES, type Application } from '@shared/applications/application';
-import { Card, CardTitle, Column, Divider, Icon, Row, Text } from '../../components';
+import { Card, CardTitle, Divider, Icon, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import { useOfferWording } from '../offers/useOfferWording';
 import { StatusBadge } from './StatusBadge';
@@ -17,15 +17,12 @@ export function ApplicationCard({ application, withTimeline, onPress }: Props): 
   const { offerSnapshot: offer, status, updatedAt } = application;
   return (
     <Card onPress={onPress}>
-      <Column gap="xs">
-        <CardTitle title={offer.title}>
-          <StatusBadge status={status} />
-        </CardTitle>
-        <Text variant="secondary">
-          {wording.employer(offer)}
-          {!withTimeline && ` · ${wording.age(updatedAt)}`}
-        </Text>
-      </Column>
+      <CardTitle
+        title={offer.title}
+        subtitle={wording.employer(offer) + (withTimeline ? '' : ` · ${wording.age(updatedAt)}`)}
+      >
+        <StatusBadge status={status} />
+      </CardTitle>
       {withTimeline && <Timeline application={application} />}
     </Card>
   );

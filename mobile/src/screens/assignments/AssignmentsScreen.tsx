@@ -17,10 +17,9 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
       read={usePages(assignmentRoutes.list, {})}
       row={(assignment) => (
         <Card onPress={() => navigation.navigate('Assignment', { id: assignment.id })}>
-          <CardTitle title={assignment.title}>
+          <CardTitle title={assignment.title} subtitle={siteOf(assignment)}>
             <StageBadge stage={assignmentStage(assignment, format.timeZone, now)} />
           </CardTitle>
-          <Text variant="secondary">{siteOf(assignment)}</Text>
           <Text>{datesOf(assignment, format)}</Text>
         </Card>
       )}

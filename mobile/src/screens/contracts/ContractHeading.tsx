@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Contract } from '@shared/contracts/contract';
-import { Badge, CardTitle, Column, Text } from '../../components';
+import { Badge, CardTitle } from '../../components';
 import type { Mood } from '../../theme';
 
 const MOODS: Record<Contract['status'], Mood> = {
@@ -17,13 +17,11 @@ export function ContractHeading({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="xs">
-      <CardTitle title={title ?? assignment.title}>
-        <Badge mood={MOODS[status]} label={t(`contracts.status.${status}`)} />
-      </CardTitle>
-      <Text variant="secondary">
-        {title ? `${assignment.title} · ${assignment.client}` : assignment.client}
-      </Text>
-    </Column>
+    <CardTitle
+      title={title ?? assignment.title}
+      subtitle={title ? `${assignment.title} · ${assignment.client}` : assignment.client}
+    >
+      <Badge mood={MOODS[status]} label={t(`contracts.status.${status}`)} />
+    </CardTitle>
   );
 }

@@ -32,7 +32,7 @@ export function CvsScreen(): ReactNode {
               key={cv.id}
               icon="document-text"
               title={cv.fileName}
-              subtitle={t('cvs.added', { date: format.date(cv.uploadedAt) })}
+              subtitle={t('cvs.added', { date: format.shortDate(cv.uploadedAt) })}
               onPress={() => setChosenId(cv.id)}
             >
               {cv.isDefault && <Badge mood="success" label={t('cvs.default')} />}

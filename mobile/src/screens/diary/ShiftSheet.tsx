@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Refusal } from '@shared/api/refusal';
 import {
   endsNextDay,
@@ -86,7 +87,7 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
         hint={t('diary.hint')}
         error={tried && reading instanceof Refusal ? reading.worded(format) : undefined}
       >
-        <Row top>
+        <Row style={styles.times}>
           <Column grow>
             <ClockField autoFocus={!noted} {...bind('start')} />
           </Column>
@@ -134,3 +135,5 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ times: { alignItems: 'flex-end' } });

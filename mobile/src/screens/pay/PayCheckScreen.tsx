@@ -1,7 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { payRoutes, type AssignmentEarnings } from '@shared/pay/routes';
-import { Card, ChipChoice, Column, Divider, EmptyState, ListScreen, Text } from '../../components';
+import {
+  Card,
+  ChipChoice,
+  ChipRail,
+  Column,
+  Divider,
+  EmptyState,
+  ListScreen,
+  Text,
+} from '../../components';
 import { useFormat, usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { datesOf } from '../assignments/wording';
@@ -17,13 +26,15 @@ export function PayCheckScreen({ navigation }: ScreenProps<'PayCheck'>): ReactNo
   const earnings = usePages(payRoutes.listEarnings, {}, { enabled: view === 'assignments' });
   const queries = usePages(payRoutes.listQueries, {}, { enabled: view === 'queries' });
   const header = (
-    <ChipChoice
-      label={t('pay.title')}
-      options={VIEWS}
-      labelOf={(option) => t(`pay.views.${option}`)}
-      value={view}
-      onChange={(chosen) => setView(chosen)}
-    />
+    <ChipRail>
+      <ChipChoice
+        label={t('pay.title')}
+        options={VIEWS}
+        labelOf={(option) => t(`pay.views.${option}`)}
+        value={view}
+        onChange={(chosen) => setView(chosen)}
+      />
+    </ChipRail>
   );
 
   if (view === 'salaries') return <SalaryList header={header} />;

@@ -17,10 +17,12 @@ export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Ins
   const standing = standingOf(proposal, now);
   return (
     <Card onPress={() => navigation.navigate('Proposal', { id: proposal.id })}>
-      <CardTitle title={proposal.title}>
+      <CardTitle
+        title={proposal.title}
+        subtitle={[siteOf(proposal), distance].filter(Boolean).join(' · ')}
+      >
         <StandingBadge standing={standing} />
       </CardTitle>
-      <Text variant="secondary">{[siteOf(proposal), distance].filter(Boolean).join(' · ')}</Text>
       <Row spread wrap>
         <Text>{dates}</Text>
         <Text variant="label">

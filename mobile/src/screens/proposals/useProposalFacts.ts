@@ -5,6 +5,9 @@ import { DAY_MS, MINUTE_MS, type Instant } from '@shared/time';
 import { useProfile } from '../../data/session';
 import { useFormat } from '../../hooks';
 
+/** Until then, the time left is in whole hours. */
+const COUNTDOWN_MINUTES = 180;
+
 interface ProposalFacts {
   dates: string;
   timeLeft: string;
@@ -21,6 +24,8 @@ export function useProposalFacts(
   const format = useFormat();
   const home = useProfile();
   const left = Date.parse(respondBy) - Date.parse(now);
+  const minutes = Math.ceil(left / MINUTE_MS);
+  const rounded = minutes > COUNTDOWN_MINUTES ? minutes - (minutes % 60) : minutes;
   return {
     dates: endDate
       ? format.range({ from: startDate, to: endDate })
@@ -28,7 +33,7 @@ export function useProposalFacts(
     timeLeft:
       left >= 2 * DAY_MS
         ? t('proposals.daysLeft', { days: Math.floor(left / DAY_MS) })
-        : t('proposals.timeLeft', { time: format.duration(Math.ceil(left / MINUTE_MS)) }),
+        : t('proposals.timeLeft', { time: format.duration(rounded) }),
     distance:
       lat === null || lng === null || home?.lat == null || home.lng === null
         ? null

@@ -23,35 +23,39 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
   return (
     <Card>
       <Column gap="sm" role="table" aria-label={t('pay.title')}>
-        <Row role="row">
-          <Text grow role="columnheader" variant="secondary">
+        <Row wrap role="row" style={styles.line}>
+          <Text role="columnheader" variant="secondary" style={styles.name}>
             {t('pay.estimate')}
           </Text>
-          <Text role="columnheader" variant="secondary" style={styles.figure}>
-            {t('salaries.expected')}
-          </Text>
-          <Text role="columnheader" variant="secondary" style={styles.figure}>
-            {t('salaries.paid')}
-          </Text>
+          <Row style={styles.figures}>
+            <Text role="columnheader" variant="secondary" style={styles.figure}>
+              {t('salaries.expected')}
+            </Text>
+            <Text role="columnheader" variant="secondary" style={styles.figure}>
+              {t('salaries.paid')}
+            </Text>
+          </Row>
         </Row>
         {lines.map((line) => {
           const shown = line === 'minutes' ? format.duration : format.exactMoney;
           const short = missing[line] > 0;
           return (
-            <Row key={line} top role="row">
-              <Text grow role="rowheader">
+            <Row key={line} top wrap role="row" style={styles.line}>
+              <Text role="rowheader" style={styles.name}>
                 {t(`salaries.compared.${line}`)}
               </Text>
-              <Text role="cell" style={styles.figure}>
-                {shown(expected[line])}
-              </Text>
-              <Text
-                role="cell"
-                ink={short ? 'warning' : 'text'}
-                style={[styles.figure, short && styles.short]}
-              >
-                {shown(paid[line])}
-              </Text>
+              <Row style={styles.figures}>
+                <Text role="cell" style={styles.figure}>
+                  {shown(expected[line])}
+                </Text>
+                <Text
+                  role="cell"
+                  ink={short ? 'warning' : 'text'}
+                  style={[styles.figure, short && styles.short]}
+                >
+                  {shown(paid[line])}
+                </Text>
+              </Row>
             </Row>
           );
         })}
@@ -72,6 +76,9 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: { width: '30%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  line: { rowGap: 0 },
+  name: { flexGrow: 1 },
+  figures: { marginLeft: 'auto' },
+  figure: { minWidth: 88, textAlign: 'right', fontVariant: ['tabular-nums'] },
   short: { fontWeight: '700' },
 });

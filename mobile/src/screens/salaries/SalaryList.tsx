@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { salaryRoutes, type CheckedSalary } from '@shared/salaries/routes';
-import { Card, CardTitle, Column, EmptyState, ListScreen, Text } from '../../components';
+import { Card, CardTitle, EmptyState, ListScreen, Text } from '../../components';
 import { useFormat, usePages } from '../../hooks';
 import { NextPayCard } from '../pay/NextPayCard';
 import { VerdictBadge } from './Verdict';
@@ -42,12 +42,12 @@ function SalaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
   const { id, period, minutes, netCents, paidOn, check } = salary;
   return (
     <Card onPress={() => navigation.navigate('Salary', { id })}>
-      <Column gap="none">
-        <CardTitle title={capitalised(format.month(period))}>
-          {check && <VerdictBadge check={check} />}
-        </CardTitle>
-        <Text variant="secondary">{`${format.duration(minutes)} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}</Text>
-      </Column>
+      <CardTitle
+        title={capitalised(format.month(period))}
+        subtitle={`${format.duration(minutes)} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}
+      >
+        {check && <VerdictBadge check={check} />}
+      </CardTitle>
       <Text variant="header">
         {t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
       </Text>

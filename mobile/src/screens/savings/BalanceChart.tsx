@@ -18,7 +18,7 @@ export function BalanceChart({ history }: { history: MonthBalance[] }): ReactNod
     <Card>
       <Row spread wrap>
         <Text variant="secondary">{t('savings.chart')}</Text>
-        <Text variant="caption">{format.money(peak)}</Text>
+        <Text variant="caption">{t('savings.peak', { amount: format.money(peak) })}</Text>
       </Row>
       <Column gap="none">
         <Divider />

@@ -40,7 +40,7 @@ export function SavingsScreen({ navigation }: ScreenProps<'Savings'>): ReactNode
       row={(movement) => <MovementCard movement={movement} />}
       empty={
         <EmptyState
-          icon="hourglass"
+          icon="wallet"
           title={t('savings.empty.title')}
           body={t('savings.empty.body')}
           action={{

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, GuardedMap, Row, Text } from '../../components';
 import { SPACE, themedStyles, TOUCH } from '../../theme';
 import { OfferCard } from '../offers/OfferCard';
@@ -26,7 +26,7 @@ export function ResultsMap({ results, onFail }: { results: Results; onFail(): vo
     `${city} · ${t('search.count', { count: length, figure: length })}`;
 
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.page}>
       <View style={styles.map}>
         <GuardedMap
           frame={frameAround(lat === null || lng === null ? spots : [...spots, { lat, lng }])}
@@ -63,13 +63,15 @@ export function ResultsMap({ results, onFail }: { results: Results; onFail(): vo
           <Button kind="plain" label={t('common.loadMore')} onPress={loadMore} />
         </Row>
       )}
-    </>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
+  page: { flexGrow: 1 },
   map: {
     flex: 1,
+    minHeight: 180,
     overflow: 'hidden',
     borderTopWidth: 1,
     borderBottomWidth: 1,

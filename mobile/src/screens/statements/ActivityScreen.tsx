@@ -12,8 +12,8 @@ import { StatementCard } from './StatementCard';
 const VIEWS = ['weeks', 'salaries'] as const;
 
 const TOOLS = [
-  { screen: 'Diary', icon: 'create', title: 'diary.title' },
-  { screen: 'PayCheck', icon: 'shield-checkmark', title: 'pay.title' },
+  { screen: 'Diary', icon: 'book', title: 'diary.title' },
+  { screen: 'PayCheck', icon: 'calculator', title: 'pay.title' },
   { screen: 'Declaration', icon: 'clipboard', title: 'pay.declaration.title' },
 ] as const;
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ReviewedStatement } from '@shared/statements/statement';
-import { Card, Column, Icon, Row, Text } from '../../components';
+import { Card, CardTitle, Icon, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import { StatementBadge } from './StatementBadge';
 
@@ -13,17 +14,16 @@ export function StatementCard({ statement }: { statement: ReviewedStatement }): 
   const { id, weekStart, status, title, client, earnings, differences } = statement;
   return (
     <Card onPress={() => navigation.navigate('Statement', { id })}>
-      <Row top>
-        <Column grow gap="none">
-          <Text variant="title">{t('statements.weekOf', { date: format.date(weekStart) })}</Text>
-          <Text variant="secondary">{`${title} · ${client}`}</Text>
-        </Column>
+      <CardTitle
+        title={t('statements.weekOf', { date: format.date(weekStart) })}
+        subtitle={`${title} · ${client}`}
+      >
         <StatementBadge status={status} />
-      </Row>
+      </CardTitle>
       <Row spread wrap>
         <Text variant="header">{format.duration(earnings.minutes)}</Text>
         {status === 'toSign' && differences.length > 0 && (
-          <Row gap="xs">
+          <Row gap="xs" style={styles.notice}>
             <Icon name="alert-circle-outline" size={18} ink="warning" />
             <Text variant="secondary" ink="warning">
               {t('statements.differing', { count: differences.length })}
@@ -34,3 +34,5 @@ export function StatementCard({ statement }: { statement: ReviewedStatement }): 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ notice: { flexShrink: 1 } });

@@ -49,13 +49,14 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactNode {
   return (
     <MenuRow
       icon={icon}
+      mood={mood}
       title={t(`workers.chores.${chore.kind}`, { count })}
       subtitle={detail()}
       onPress={() =>
         one && count === 1 ? navigation.navigate(one, { id }) : navigation.navigate(many)
       }
     >
-      <Badge mood={mood} label={format.number(count)} />
+      {count > 1 && <Badge mood={mood} label={format.number(count)} />}
     </MenuRow>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '@shared/time';
-import { MenuRow, Section } from '../../components';
+import { Menu, MenuRow } from '../../components';
 import { useFormat, useToday } from '../../hooks';
 
 const GROUPS = [
@@ -47,7 +47,7 @@ export function WorkMenu({ freeFrom }: { freeFrom: Day }): ReactNode {
   const format = useFormat();
   const busy = freeFrom > useToday();
   return GROUPS.map(({ name, rows }) => (
-    <Section key={name} title={t(`workers.groups.${name}`)}>
+    <Menu key={name} title={t(`workers.groups.${name}`)}>
       {rows.map(({ screen, icon }) => (
         <MenuRow
           key={screen}
@@ -61,6 +61,6 @@ export function WorkMenu({ freeFrom }: { freeFrom: Day }): ReactNode {
           onPress={() => navigation.navigate(screen)}
         />
       ))}
-    </Section>
+    </Menu>
   ));
 }

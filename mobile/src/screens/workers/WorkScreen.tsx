@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Home } from '@shared/workers/home';
 import { workerRoutes } from '@shared/workers/routes';
-import { FigureTile, FigureTiles, ReadScreen, Section } from '../../components';
+import { Column, FigureTile, FigureTiles, Menu, ReadScreen, Text } from '../../components';
 import { useFormat, useRead } from '../../hooks';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { InboxButton } from '../notifications/InboxButton';
@@ -24,11 +24,11 @@ export function WorkScreen(): ReactNode {
           <>
             {assignment ? <AssignmentCard assignment={assignment} /> : <NoAssignmentCard />}
             {chores.length > 0 && (
-              <Section title={t('workers.toDo')}>
+              <Menu title={t('workers.toDo')}>
                 {chores.map((chore) => (
                   <ChoreRow key={chore.kind} chore={chore} />
                 ))}
-              </Section>
+              </Menu>
             )}
             <PayTiles {...figures} />
             <WorkMenu freeFrom={freeFrom} />
@@ -48,23 +48,30 @@ function PayTiles({
   const navigation = useNavigation();
   const format = useFormat();
   return (
-    <FigureTiles>
-      <FigureTile
-        value={format.money(availableAdvanceCents)}
-        label={t('workers.advance')}
-        onPress={() => navigation.navigate('Advances')}
-      />
-      {nextPay && (
+    <Column gap="sm">
+      <FigureTiles>
         <FigureTile
-          value={format.money(nextPay.afterAdvancesCents)}
-          label={t(nextPay.advancesCents > 0 ? 'workers.afterAdvances' : 'workers.estimate', {
-            pay: nextPay.expectedOn
-              ? t('workers.nextPayOn', { date: format.shortDate(nextPay.expectedOn) })
-              : t('workers.nextPay'),
-          })}
-          onPress={() => navigation.navigate('PayCheck')}
+          value={format.money(availableAdvanceCents)}
+          label={t('workers.advance')}
+          onPress={() => navigation.navigate('Advances')}
         />
+        {nextPay && (
+          <FigureTile
+            value={format.money(nextPay.afterAdvancesCents)}
+            label={
+              nextPay.expectedOn
+                ? t('workers.nextPayOn', { date: format.shortDate(nextPay.expectedOn) })
+                : t('workers.nextPay')
+            }
+            onPress={() => navigation.navigate('PayCheck')}
+          />
+        )}
+      </FigureTiles>
+      {nextPay && (
+        <Text variant="caption">
+          {t(nextPay.advancesCents > 0 ? 'workers.afterAdvances' : 'workers.estimate')}
+        </Text>
       )}
-    </FigureTiles>
+    </Column>
   );
 }
