@@ -68,10 +68,10 @@ function candidateStates(t: Texts): States {
     'Search.sort': [t.search.sortNeedsPlace, start(t.search.sortIs)],
     'Offer.apply': [t.applications.apply.manageCvs, t.applications.apply.title],
     'Application.withdraw': [t.applications.withdraw.body, t.applications.withdraw.action],
-    'Cvs.edit': [t.cvs.delete.confirm, t.cvs.default],
+    'Cvs.edit': [t.cvs.open, t.cvs.default],
     'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
-    'Documents.offline': [t.common.offlineBanner],
+    'Documents.offline': [t.uploads.offline],
     'Search.map': [t.search.map.hide, t.search.map.show],
   };
 }

@@ -5,17 +5,20 @@ import type { Variant } from './variants';
 const LONGEST_PICTURE = 2200;
 
 /**
- * A browser ignores the phone's font scale, so this ties each text size in the style sheets to a
+ * A browser ignores the phone's font scale, so this ties each size of a text or field to a
  * variable. Icons are sized inline and stay as they are, as on a phone.
  */
-const SCALABLE_TEXT = `for (const sheet of document.styleSheets)
-  for (const { style } of sheet.cssRules)
+const SCALABLE_TEXT = `for (const styled of [
+  document.querySelectorAll('input, textarea'),
+  ...[...document.styleSheets].map((sheet) => sheet.cssRules),
+])
+  for (const { style } of styled)
     for (const size of ['fontSize', 'lineHeight'])
       if (style?.[size]?.endsWith('px'))
         style[size] = 'calc(' + style[size] + ' * min(var(--font-scale), var(--font-cap, 9)))';`;
 
-/** What the app gives as `maxFontSizeMultiplier`: the tab bar, and the bars of a chart. */
-const FONT_CAPS = { tablist: 1.2, img: 1.3 };
+/** The app's `maxFontSizeMultiplier` for the tab bar, the header's title and the bars of a chart. */
+const FONT_CAPS = { '[role=tablist]': 1.2, 'h1[style*=line-clamp]': 1.2, '[role=img]': 1.3 };
 
 /** How much of the screen is scrolled out of sight. Nothing, for one that lies under a sheet. */
 const HIDDEN_HEIGHT = `document.querySelector('[role=dialog]') ? 0 : Math.max(0,
@@ -27,9 +30,7 @@ const HIDDEN_HEIGHT = `document.querySelector('[role=dialog]') ? 0 : Math.max(0,
 function scaleText(page: Page, fontScale: number): Promise<unknown> {
   const set = (selector: string, variable: string, value: number): string =>
     `for (const { style } of document.querySelectorAll('${selector}')) style.setProperty('${variable}', ${value});`;
-  const caps = Object.entries(FONT_CAPS).map(([role, cap]) =>
-    set(`[role=${role}]`, '--font-cap', cap),
-  );
+  const caps = Object.entries(FONT_CAPS).map(([selector, cap]) => set(selector, '--font-cap', cap));
   return page.evaluate([set('html', '--font-scale', fontScale), ...caps, SCALABLE_TEXT].join('\n'));
 }
 

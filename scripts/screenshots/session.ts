@@ -1,5 +1,6 @@
 import { chromium, type Page } from '@playwright/test';
 import type { Language } from '@shared/language';
+import { driveApp } from '../../dev/driver';
 import { chromiumPath, startPreview } from '../../dev/preview';
 import { demoScenes } from '../../dev/scenes';
 import { startTestServer } from '../../test/support/server';
@@ -40,7 +41,7 @@ export async function visitScenes({
         viewport: { width: 390, height: 844 },
         deviceScaleFactor,
       });
-      const show = tourOf(page, server.url, visitors);
+      const show = tourOf(page, driveApp(page, server.url), visitors);
       for (const scene of picked(await demoScenes(visitors, language), names)) {
         console.log(`${language} ${scene.name}`);
         await show(scene);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedDemo } from '../../dev/agency/demo';
-import { driveApp } from '../../dev/driver';
+import type { DrivenApp } from '../../dev/driver';
 import { LOGINS } from '../../dev/logins';
 import type { Scene } from '../../dev/scenes';
 import type { TestServer } from './server';
@@ -30,8 +30,7 @@ export async function gatherVisitors(server: TestServer) {
 export type Visitors = Awaited<ReturnType<typeof gatherVisitors>>;
 
 /** Gives a function that brings a scene on screen. The app reloads only for another visitor. */
-export function tourOf(page: Page, apiUrl: string, visitors: Visitors) {
-  const app = driveApp(page, apiUrl);
+export function tourOf(page: Page, app: DrivenApp, visitors: Visitors) {
   const control = (name: string) =>
     page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first();
   let signedIn: Scene['visitor'] | undefined;
