@@ -5,20 +5,30 @@ import { seedDemo } from './agency/demo';
 import { LOGINS } from './logins';
 import { demoScreens } from './screens';
 
-const FEATURES = new URL('../mobile/src/screens/', import.meta.url);
-
 const server = await serverForSuite();
+
+async function sourceOf(folder: string, name: RegExp) {
+  const root = new URL(`../${folder}/`, import.meta.url);
+  const files = (await readdir(root, { recursive: true })).filter((file) => name.test(file));
+  return (await Promise.all(files.map((file) => readFile(new URL(file, root), 'utf8')))).join('');
+}
 
 /** From the source, since the screens themselves only load in a bundle. */
 async function declaredPaths() {
-  const files = await readdir(FEATURES, { recursive: true });
-  const sources = await Promise.all(
-    files
-      .filter((file) => /index\.tsx?$/.test(file))
-      .map((file) => readFile(new URL(file, FEATURES), 'utf8')),
-  );
-  return [...sources.join('').matchAll(/\bpath: '(.+?)'/g)].map(([, path]) => path);
+  const source = await sourceOf('mobile/src/screens', /index\.tsx?$/);
+  return [...source.matchAll(/\bpath: '(.+?)'/g)].map(([, path]) => path);
 }
+
+test('every link that the server sends opens a screen', async () => {
+  const source = await sourceOf('src/server', /(?<!\.test)\.ts$/);
+  const links = [...source.matchAll(/(?:\blink:|appLinkUrl\(ctx,) ['`](.+?)['`]/g)].map(
+    ([, link]) => link!.replace(/\$\{.+?\}/, ':id'),
+  );
+  const paths = await declaredPaths();
+
+  expect(links).toEqual(expect.arrayContaining(['vault', 'contracts/:id', 'sign-in']));
+  expect(links.filter((link) => !paths.includes(link))).toEqual([]);
+});
 
 test('every screen that the app declares is in the table, with a way to it', async () => {
   await seedDemo(server);

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { accountRoutes } from '@shared/accounts/routes';
 import { addCv, makePdf } from '../support/files';
-import { driveApp, expect, test } from '../support/journey';
+import { driveApp, expect, proveAddress, test } from '../support/journey';
 import { newEmail } from '../support/people';
 import { startTestServer } from '../support/server';
 
@@ -21,10 +21,7 @@ test('the profile and the e-mail address are changed', async ({ app, server }) =
   await app.button('Bron (69)').click();
 
   await app.button(/^Change my e-mail/).click();
-  await app.field('E-mail').fill(email);
-  await app.button('Send me a code').click();
-  await app.field('6-digit code').fill(await server.nextCode(email));
-  await app.button('Continue').click();
+  await proveAddress(app, server, email);
   await app.button('Save').click();
 
   await expect(app.button(`Awa Durand ${email}`)).toBeVisible();

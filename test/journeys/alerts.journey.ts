@@ -1,6 +1,6 @@
 import { alertRoutes } from '@shared/alerts/routes';
 import { addAlert } from '../support/alerts';
-import { expect, test } from '../support/journey';
+import { expect, proveAddress, test } from '../support/journey';
 import { publishOffer } from '../support/offers';
 import { race } from '../support/race';
 
@@ -34,10 +34,7 @@ test('signed out, saving an alert asks for sign-in and keeps what was typed', as
   await app.button('Lyon (69)').click();
   await app.role('radio', /^10\skm$/).click();
   await app.button('Save').click();
-  await app.field('E-mail').fill(email);
-  await app.button('Send me a code').click();
-  await app.field('6-digit code').fill(await server.nextCode(email));
-  await app.button('Continue').click();
+  await proveAddress(app, server, email);
   await expect(app.button(/^Near home Lyon \(69\) · 10\skm Daily/)).toBeVisible();
 });
 

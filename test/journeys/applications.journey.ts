@@ -3,7 +3,7 @@ import { agencyApplicationRoutes } from '@shared/applications/routes';
 import { agencyOfferRoutes } from '@shared/offers/routes';
 import { applyTo, decideApplication } from '../support/applications';
 import { addCv, makePdf } from '../support/files';
-import { expect, test, type DrivenApp } from '../support/journey';
+import { expect, proveAddress, test, type DrivenApp } from '../support/journey';
 import { publishOffer } from '../support/offers';
 import type { TestServer } from '../support/server';
 
@@ -13,13 +13,6 @@ const card = (app: DrivenApp) => app.button(/^Soudeur TIG/);
 async function applicant(server: TestServer) {
   const [user, offer] = await Promise.all([server.signUp(), publishOffer(server)]);
   return { user, offer, id: (await applyTo(user, offer.id)).id };
-}
-
-async function signIn(app: DrivenApp, server: TestServer, email: string) {
-  await app.field('E-mail').fill(email);
-  await app.button('Send me a code').click();
-  await app.field('6-digit code').fill(await server.nextCode(email));
-  await app.button('Continue').click();
 }
 
 test('acceptance 2: Apply twice', async ({ app, page, server }) => {
@@ -63,7 +56,7 @@ test('signed out, Apply signs in, then carries on with the default CV', async ({
   await addCv(user, 'Logistique.pdf');
   await app.open(`offers/${offer.id}`);
   await app.button('Apply').click();
-  await signIn(app, server, user.email);
+  await proveAddress(app, server, user.email);
   await expect(app.role('radio', /^Soudure/)).toBeChecked();
 
   await app.role('radio', /^Logistique/).click();
@@ -102,7 +95,7 @@ test('an offer saved while signed out reaches the saved list', async ({ app, ser
   const bookmark = app.role('checkbox', `Save ${offer.title}`);
   await app.open('offers');
   await bookmark.click();
-  await signIn(app, server, user.email);
+  await proveAddress(app, server, user.email);
   await expect(bookmark).toBeChecked();
 
   await app.role('tab', 'Applications').click();
@@ -173,7 +166,7 @@ test('signed out, a link asks for sign-in and then opens its record', async ({ a
   const { user, id } = await applicant(server);
   await app.open(`applications/${id}`);
   await app.button('Sign in').click();
-  await signIn(app, server, user.email);
+  await proveAddress(app, server, user.email);
   await expect(app.button('Withdraw my application')).toBeVisible();
 });
 
@@ -190,4 +183,21 @@ test('once the session has ended, an offer no longer shows its application', asy
   await page.reload();
   await expect(app.button('Apply')).toBeEnabled();
   await expect(app.text('My application')).toBeHidden();
+});
+
+test('a link to another application closes the question about the first', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { user, id } = await applicant(server);
+  const other = await applyTo(user, (await publishOffer(server, { title: 'Cariste' })).id);
+  await app.open(`applications/${id}`, user);
+  await app.button('Withdraw my application').click();
+  await expect(app.button('Withdraw')).toBeVisible();
+  await page.evaluate(
+    `history.pushState(null, '', '${other.id}'); dispatchEvent(new Event('popstate'))`,
+  );
+  await expect(app.role('heading', 'Cariste')).toBeVisible();
+  await expect(app.button('Withdraw')).toBeHidden();
 });

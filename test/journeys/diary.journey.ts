@@ -1,6 +1,6 @@
 import { accountRoutes } from '@shared/accounts/routes';
 import { diaryRoutes } from '@shared/diary/routes';
-import { expect, test } from '../support/journey';
+import { expect, proveAddress, test } from '../support/journey';
 import { noteShift } from '../support/pay';
 
 test.use({ timezoneId: 'Europe/Paris' });
@@ -57,10 +57,7 @@ test('signing out warns of a draft, and it is never sent under another account',
   await app.reconnect();
   await page.goto('/diary');
   await app.button('Sign in').click();
-  await app.field('E-mail').fill(second.email);
-  await app.button('Send me a code').click();
-  await app.field('6-digit code').fill(await server.nextCode(second.email));
-  await app.button('Continue').click();
+  await proveAddress(app, server, second.email);
   await expect(app.text('Nothing noted yet')).toBeVisible();
   expect((await second.call(diaryRoutes.list)).items).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { sweepFilesJob } from '@server/files/sweep';
 import { files } from '@server/files/tables';
 import type { Page } from '@playwright/test';
 import { addCv } from '../support/files';
-import { expect, test, type DrivenApp } from '../support/journey';
+import { expect, proveAddress, test, type DrivenApp } from '../support/journey';
 import type { TestServer } from '../support/server';
 import { importFile } from '../support/uploading';
 
@@ -137,10 +137,7 @@ test.describe('when the token expires with an upload waiting', () => {
   async function signIn(app: DrivenApp, server: TestServer, email: string) {
     server.clock.advance(DAY_MS);
     await app.button('Sign in').click();
-    await app.field('E-mail').fill(email);
-    await app.button('Send me a code').click();
-    await app.field('6-digit code').fill(await server.nextCode(email));
-    await app.button('Continue').click();
+    await proveAddress(app, server, email);
   }
 
   test.beforeEach(async ({ app, page, server }) => {

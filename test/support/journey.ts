@@ -35,4 +35,12 @@ export const test = base.extend<{
   },
 });
 
+/** Gives an address, then the code that is mailed to it. */
+export async function proveAddress(app: DrivenApp, server: TestServer, email: string) {
+  await app.field('E-mail').fill(email);
+  await app.button('Send me a code').click();
+  await app.field('6-digit code').fill(await server.nextCode(email));
+  await app.button('Continue').click();
+}
+
 export { expect, type DrivenApp };
