@@ -100,7 +100,7 @@ function newcomerStates(t: Texts): States {
     'Applications.empty': [t.applications.empty.open.title],
     'Alerts.empty': [t.alerts.empty.title],
     'Cvs.empty': [t.cvs.empty.title],
-    'Documents.empty': [t.documents.status.missing],
+    'Documents.empty': [t.documents.statuses.missing],
     'Inbox.empty': [t.notifications.empty.title],
   };
 }

@@ -62,7 +62,7 @@ export async function demoScreens(
     ...screensOf(null, guestRows(t)),
     ...screensOf('candidate', await candidateRows(candidate, t, language)),
     ...screensOf('worker', await workerRows(worker, t, language)),
-  ].map((screen) => ({ ...screen, viewer: screen.shows === t.viewer.zoomIn }));
+  ].map((screen) => ({ ...screen, viewer: screen.shows === t.files.zoomIn }));
 }
 
 function screensOf(login: Login | null, rows: Record<string, Row>): Omit<DemoScreen, 'viewer'>[] {
@@ -96,7 +96,7 @@ async function candidateRows(
   const paper = (await call(documentRoutes.list)).items.find(({ rejectReason }) => rejectReason)!;
   const news = (await call(notificationRoutes.list)).items[0]!.wording[language];
   const { menu } = t.accounts;
-  const drawn = t.viewer.zoomIn;
+  const drawn = t.files.zoomIn;
 
   // prettier-ignore
   return {
@@ -138,13 +138,13 @@ async function workerRows(
   const { menu } = t.workers;
   const payslipRow = `${VAULT_KIND_NAMES.payslip[language]} ·`;
   const week = start(t.statements.weekOf);
-  const drawn = t.viewer.zoomIn;
+  const drawn = t.files.zoomIn;
 
   // prettier-ignore
   return {
     Work: ['work', t.workers.toDo],
     Assignment: [['assignments/:id', assignment!.id], assignment!.address, 'Work', t.workers.assignment.prepare],
-    Activity: ['activity', t.statements.status.signed, 'Work', menu.Activity.hint],
+    Activity: ['activity', t.statements.statuses.signed, 'Work', menu.Activity.hint],
     Statement: [['statements/:id', due('statement')], t.statements.sign.action, 'Activity', week],
     Diary: ['diary', '06:00', 'Work', menu.Diary.hint],
     PayCheck: ['pay-check', t.pay.next.gross, 'Work', menu.PayCheck.hint],
@@ -161,8 +161,8 @@ async function workerRows(
     Proposals: ['proposals', t.proposals.standings.pending, 'Work', menu.Proposals.hint],
     Proposal: [['proposals/:id', due('proposal')], t.proposals.worthBasis, 'Proposals', t.proposals.standings.pending],
     Assignments: ['assignments', t.assignments.stages.upcoming, 'Work', menu.Assignments.hint],
-    Contracts: ['contracts', t.contracts.status.signed, 'Work', menu.Contracts.hint],
-    Contract: [['contracts/:id', due('contract')], t.contracts.howTo, 'Contracts', t.contracts.status.toSign],
+    Contracts: ['contracts', t.contracts.statuses.signed, 'Work', menu.Contracts.hint],
+    Contract: [['contracts/:id', due('contract')], t.contracts.howTo, 'Contracts', t.contracts.statuses.toSign],
     ContractPdf: [['contracts/:id/pdf', due('contract')], drawn, 'Contract', t.contracts.read.toSign],
     Vault: ['vault', payslipRow, 'Work', menu.Vault.hint],
     VaultItem: [['vault/:id', payslip.id], drawn, 'Vault', payslipRow],

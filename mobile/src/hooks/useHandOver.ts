@@ -19,12 +19,12 @@ export function useHandOver(way: 'share' | 'save'): HandOver {
     gcTime: 0,
     async mutationFn(file: FileContent | Promise<FileContent>) {
       if (way === 'share') await files.share(await file);
-      else if (await files.save(await file)) confirmDone(t('viewer.saved'));
+      else if (await files.save(await file)) confirmDone(t('files.saved'));
     },
     onError: (error) =>
       error instanceof Refusal
         ? showRefusal(error)
-        : showToast('danger', t('viewer.handOverFailed')),
+        : showToast('danger', t('files.handOverFailed')),
   });
   return { start: mutate, pending: isPending };
 }

@@ -22,7 +22,7 @@ export const advances = defineTexts({
       title: 'No advance yet',
       body: 'An advance is part of your pay, sent before pay day.',
     },
-    status: {
+    statuses: {
       requested: 'Requested',
       approved: 'Approved',
       refused: 'Refused',
@@ -62,7 +62,7 @@ export const advances = defineTexts({
       title: 'Aucun acompte pour l’instant',
       body: 'Un acompte est une partie de votre salaire, versée avant le jour de paie.',
     },
-    status: {
+    statuses: {
       requested: 'Demandé',
       approved: 'Accepté',
       refused: 'Refusé',

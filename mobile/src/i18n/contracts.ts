@@ -4,7 +4,7 @@ export const contracts = defineTexts({
   en: {
     title: 'Contracts',
     one: 'Contract',
-    status: { toSign: 'To sign', signed: 'Signed', withdrawn: 'Withdrawn' },
+    statuses: { toSign: 'To sign', signed: 'Signed', withdrawn: 'Withdrawn' },
     empty: {
       title: 'No contract yet',
       body: 'When the agency confirms an assignment, its contract comes here for you to sign.',
@@ -36,7 +36,7 @@ export const contracts = defineTexts({
   fr: {
     title: 'Contrats',
     one: 'Contrat',
-    status: { toSign: 'À signer', signed: 'Signé', withdrawn: 'Retiré' },
+    statuses: { toSign: 'À signer', signed: 'Signé', withdrawn: 'Retiré' },
     empty: {
       title: 'Pas encore de contrat',
       body: 'Quand l’agence confirme une mission, son contrat arrive ici pour que vous le signiez.',

@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const documents = defineTexts({
   en: {
     title: 'Documents',
-    status: {
+    statuses: {
       missing: 'Missing',
       uploaded: 'Uploaded',
       validated: 'Validated',
@@ -55,7 +55,7 @@ export const documents = defineTexts({
   },
   fr: {
     title: 'Mes documents',
-    status: {
+    statuses: {
       missing: 'Manquant',
       uploaded: 'Envoyé',
       validated: 'Validé',

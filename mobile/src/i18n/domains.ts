@@ -24,5 +24,4 @@ export { search } from './search';
 export { statements } from './statements';
 export { uploads } from './uploads';
 export { vault } from './vault';
-export { viewer } from './viewer';
 export { workers } from './workers';

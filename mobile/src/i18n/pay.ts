@@ -33,7 +33,7 @@ export const pay = defineTexts({
     queries: {
       sentOn: 'Query of {{date}}',
       answeredOn: 'Answer of {{date}}',
-      status: { open: 'Awaiting an answer', answered: 'Answered' },
+      statuses: { open: 'Awaiting an answer', answered: 'Answered' },
       empty: {
         title: 'No queries',
         body: 'If a salary looks wrong, open it to write to the agency. The answer is kept here.',
@@ -96,7 +96,7 @@ export const pay = defineTexts({
     queries: {
       sentOn: 'Question du {{date}}',
       answeredOn: 'Réponse du {{date}}',
-      status: { open: 'En attente', answered: 'Réponse reçue' },
+      statuses: { open: 'En attente', answered: 'Réponse reçue' },
       empty: {
         title: 'Aucune question',
         body: 'Un doute sur une paie ? Ouvrez-la pour écrire à l’agence. Sa réponse restera ici.',

@@ -7,7 +7,7 @@ export const statements = defineTexts({
     weekOf: 'Week of {{date}}',
     including: 'including {{overtime}}',
     signedOn: 'signed on {{date}}',
-    status: { toSign: 'To sign', disputed: 'Disputed', signed: 'Signed' },
+    statuses: { toSign: 'To sign', disputed: 'Disputed', signed: 'Signed' },
     empty: {
       title: 'No statement yet',
       body: 'The agency sends one for each week worked. Note your hours, and you can compare them.',
@@ -52,7 +52,7 @@ export const statements = defineTexts({
     weekOf: 'Semaine du {{date}}',
     including: 'dont {{overtime}}',
     signedOn: 'signé le {{date}}',
-    status: { toSign: 'À signer', disputed: 'Contesté', signed: 'Signé' },
+    statuses: { toSign: 'À signer', disputed: 'Contesté', signed: 'Signé' },
     empty: {
       title: 'Pas encore de relevé',
       body: 'L’agence en envoie un par semaine travaillée. Notez vos heures pour pouvoir comparer.',

@@ -24,7 +24,7 @@ export function AdvanceCard({ advance }: { advance: Advance }): ReactNode {
     <Card>
       <Row spread wrap>
         <Text variant="header">{format.money(advance.amountCents)}</Text>
-        <Badge mood={MOODS[stage]} label={t(`advances.status.${stage}`)} />
+        <Badge mood={MOODS[stage]} label={t(`advances.statuses.${stage}`)} />
       </Row>
       <Column gap="none">
         <Text variant="secondary">

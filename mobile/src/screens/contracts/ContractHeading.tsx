@@ -21,7 +21,7 @@ export function ContractHeading({
       title={title ?? assignment.title}
       subtitle={title ? `${assignment.title} · ${assignment.client}` : assignment.client}
     >
-      <Badge mood={MOODS[status]} label={t(`contracts.status.${status}`)} />
+      <Badge mood={MOODS[status]} label={t(`contracts.statuses.${status}`)} />
     </CardTitle>
   );
 }

@@ -23,7 +23,7 @@ export function ContractPdfScreen({ route, navigation }: ScreenProps<'ContractPd
       <Screen>
         <EmptyState
           icon="close-circle"
-          title={t('contracts.status.withdrawn')}
+          title={t('contracts.statuses.withdrawn')}
           body={t('contracts.withdrawn')}
           action={action}
         />

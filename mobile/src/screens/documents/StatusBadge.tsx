@@ -14,5 +14,5 @@ const MOODS: Record<DocumentStatus | 'missing', Mood> = {
 
 export function StatusBadge({ status }: { status: keyof typeof MOODS }): ReactNode {
   const { t } = useTranslation();
-  return <Badge mood={MOODS[status]} label={t(`documents.status.${status}`)} />;
+  return <Badge mood={MOODS[status]} label={t(`documents.statuses.${status}`)} />;
 }

@@ -35,8 +35,8 @@ function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): Re
   if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
   return (
     <Screen>
-      <EmptyState icon="document-text" title={t('viewer.loading')} />
-      <ProgressBar label={t('viewer.loading')} progress={download.progress} />
+      <EmptyState icon="document-text" title={t('files.loading')} />
+      <ProgressBar label={t('files.loading')} progress={download.progress} />
     </Screen>
   );
 }

@@ -39,14 +39,14 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
         grow
         kind="outlined"
         icon="download-outline"
-        label={t('viewer.download')}
+        label={t('files.download')}
         busy={save.pending}
         onPress={() => save.start(file)}
       />
       {mainAction && state !== 'failed' ? (
         mainAction(state === 'rendered')
       ) : (
-        <Button grow label={t('viewer.share')} {...sharing} />
+        <Button grow label={t('files.share')} {...sharing} />
       )}
     </>
   );
@@ -62,8 +62,8 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
       <Screen footer={footer}>
         <EmptyState
           icon="warning"
-          title={t('viewer.unreadable.title')}
-          body={t('viewer.unreadable.body')}
+          title={t('files.unreadable.title')}
+          body={t('files.unreadable.body')}
           action={retry}
         />
       </Screen>
@@ -96,13 +96,13 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
     <Screen footer={footer}>
       <EmptyState
         icon="document-text"
-        title={t('viewer.foreign.title')}
-        body={t('viewer.foreign.body')}
+        title={t('files.foreign.title')}
+        body={t('files.foreign.body')}
         action={{
           ...sharing,
           kind: 'outlined',
           icon: 'open-outline',
-          label: t('viewer.foreign.action'),
+          label: t('files.foreign.action'),
         }}
       />
     </Screen>

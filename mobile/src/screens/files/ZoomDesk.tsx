@@ -25,13 +25,13 @@ export function ZoomDesk({ shown, onZoom, children }: Props): ReactNode {
           <IconButton
             icon="remove"
             ink="text"
-            label={t('viewer.zoomOut')}
+            label={t('files.zoomOut')}
             onPress={() => onZoom(1 / ZOOM_STEP)}
           />
           <IconButton
             icon="add"
             ink="text"
-            label={t('viewer.zoomIn')}
+            label={t('files.zoomIn')}
             onPress={() => onZoom(ZOOM_STEP)}
           />
         </Row>

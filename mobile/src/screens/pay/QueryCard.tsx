@@ -14,7 +14,7 @@ export function QueryCard({ query, onPress }: { query: PayQuery; onPress?(): voi
   return (
     <Card onPress={onPress}>
       <CardTitle title={t('pay.queries.sentOn', { date: format.dayAndMonth(createdAt) })}>
-        <Badge mood={MOODS[status]} label={t(`pay.queries.status.${status}`)} />
+        <Badge mood={MOODS[status]} label={t(`pay.queries.statuses.${status}`)} />
       </CardTitle>
       <Text variant="secondary" numberOfLines={onPress && 3}>
         {message}

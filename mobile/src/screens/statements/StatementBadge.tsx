@@ -7,5 +7,5 @@ const MOODS = { toSign: 'warning', disputed: 'info', signed: 'success' } as cons
 
 export function StatementBadge({ status }: { status: StatementStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge mood={MOODS[status]} label={t(`statements.status.${status}`)} />;
+  return <Badge mood={MOODS[status]} label={t(`statements.statuses.${status}`)} />;
 }
