@@ -49,7 +49,7 @@ test('a sheet whose field takes the focus rests on the bottom edge', async ({
   server,
 }) => {
   await app.open('advances', await server.signUpWorker());
-  await app.button('Ask for an advance').click();
+  await app.button('Request an advance').click();
   await expect(page.getByRole('textbox')).toBeFocused();
 
   const sheet = page.getByRole('dialog');
