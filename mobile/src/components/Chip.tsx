@@ -65,7 +65,7 @@ interface GroupProps {
   showLabel?: boolean;
 }
 
-function ChipGroup({
+export function ChipGroup({
   label,
   showLabel,
   ...row

@@ -99,8 +99,8 @@ export const workers = defineTexts({
     advance: 'Acompte disponible',
     nextPay: 'Prochaine paie',
     nextPayOn: 'Paie du {{date}}',
-    estimate: '{{pay}}, brut estimé',
-    afterAdvances: '{{pay}}, brut estimé, acomptes déduits',
+    estimate: 'Cette paie est une estimation brute.',
+    afterAdvances: 'Cette paie est une estimation brute, acomptes déduits.',
     freeFrom: 'Libre à partir du {{date}}',
     groups: { hours: 'Heures et paie', money: 'Argent', schedule: 'Planning', papers: 'Papiers' },
     menu: {

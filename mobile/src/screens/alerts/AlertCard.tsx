@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import type { Alert } from '@shared/alerts/alert';
 import { alertRoutes } from '@shared/alerts/routes';
-import { Badge, Card, Column, Row, Text } from '../../components';
+import { Badge, Card, Column, Row, Text, Toggle } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
 import { SPACE } from '../../theme';
 import { useCriteriaSummary } from '../search/useCriteriaSummary';
@@ -40,11 +39,10 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
           )}
         </Row>
       </Card>
-      <Switch
-        aria-label={name}
-        hitSlop={SPACE.md}
-        value={active}
-        onValueChange={(wanted) => toggle.send({ params: { id }, body: { active: wanted } })}
+      <Toggle
+        label={name}
+        checked={active}
+        onChange={(wanted) => toggle.send({ params: { id }, body: { active: wanted } })}
         style={styles.toggle}
       />
     </View>
@@ -53,5 +51,5 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
 
 const styles = StyleSheet.create({
   wording: { marginRight: 64 },
-  toggle: { position: 'absolute', top: SPACE.lg, right: SPACE.lg },
+  toggle: { position: 'absolute', top: 2, right: 0, paddingHorizontal: SPACE.lg },
 });

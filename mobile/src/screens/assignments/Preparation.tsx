@@ -16,11 +16,13 @@ export function Preparation({ assignment }: { assignment: Assignment }): ReactNo
     <>
       {checklist.length > 0 && (
         <Section title={t('assignments.checklist', { progress: checklistProgress(checklist) })}>
-          <Column gap="none">
-            {checklist.map((item) => (
-              <ChecklistRow key={item.label} id={id} {...item} />
-            ))}
-          </Column>
+          <Card>
+            <Column gap="none">
+              {checklist.map((item) => (
+                <ChecklistRow key={item.label} id={id} {...item} />
+              ))}
+            </Column>
+          </Card>
         </Section>
       )}
       <ToBring title={t('assignments.equipment')} icon="construct-outline" items={equipment} />

@@ -6,7 +6,7 @@ import { statementRoutes } from '@shared/statements/routes';
 import { checkDispute, daysOfWeek, minutesOn } from '@shared/statements/rules';
 import { MAX_COMMENT_LENGTH, type ReviewedStatement } from '@shared/statements/statement';
 import type { Day } from '@shared/time';
-import { Button, Chip, ClockField, Field, Row, Sheet, TextField } from '../../components';
+import { Button, Chip, ChipGroup, ClockField, Field, Sheet, TextField } from '../../components';
 import { useFormat, useWrite } from '../../hooks';
 
 interface Props {
@@ -60,7 +60,7 @@ export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode 
         label={t('statements.dispute.days')}
         error={tried ? refusal?.worded(format) : undefined}
       >
-        <Row wrap gap="xs">
+        <ChipGroup role="group" label={t('statements.dispute.days')}>
           {daysOfWeek(weekStart).map((date) => {
             const selected = picked.some((day) => day.date === date);
             return (
@@ -73,7 +73,7 @@ export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode 
               />
             );
           })}
-        </Row>
+        </ChipGroup>
       </Field>
       {picked.map(({ date, text, minutes }) => (
         <ClockField
