@@ -38,8 +38,8 @@ export const monthField = z
 /** Takes any offset, and gives UTC. */
 export const instantField = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(isPlausibleYear, { abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(isPlausibleYear);
 
 export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());
 
