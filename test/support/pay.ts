@@ -11,6 +11,18 @@ type Overrides<Body> = Partial<Body> & { ref?: string };
 type StatementBody = RouteInput<typeof agencyStatementRoutes.put>['body'];
 type SalaryBody = RouteInput<typeof agencySalaryRoutes.put>['body'];
 
+/** The right pay for 39 h in one week of January 2027. */
+export const SALARY = {
+  periodFrom: '2027-01-01',
+  periodTo: '2027-01-31',
+  minutes: 39 * 60,
+  grossCents: 52_000,
+  ifmCents: 5200,
+  iccpCents: 5720,
+  netCents: 49_078,
+  paidOn: '2027-02-12',
+};
+
 /** A worker on assignment `A`, and the agency's ways to send them hours and pay. */
 export async function workerOnAssignment(
   server: TestServer,
@@ -33,21 +45,10 @@ export async function workerOnAssignment(
       });
     },
 
-    /** The right pay for those 39 h, unless told otherwise. */
     putSalary({ ref = 'S', ...overrides }: Overrides<SalaryBody> = {}) {
       return server.agency.call(agencySalaryRoutes.put, {
         params: { workerRef, ref },
-        body: {
-          periodFrom: '2027-01-01',
-          periodTo: '2027-01-31',
-          minutes: 39 * 60,
-          grossCents: 52_000,
-          ifmCents: 5200,
-          iccpCents: 5720,
-          netCents: 49_078,
-          paidOn: '2027-02-12',
-          ...overrides,
-        },
+        body: { ...SALARY, ...overrides },
       });
     },
   };

@@ -10,6 +10,7 @@ import { until } from '../../../dev/until';
 import { addAlert } from '../../../test/support/alerts';
 import { addCv, uploadFile } from '../../../test/support/files';
 import { publishOffer } from '../../../test/support/offers';
+import { everyRow } from '../../../test/support/rows';
 import { serverForSuite } from '../../../test/support/suite';
 import { putAssignment } from '../../../test/support/workers';
 import { transact } from '../context';
@@ -25,12 +26,11 @@ const headers = { 'idempotency-key': 'one' };
 /** Every row of every table, the job queue's included, and the stored answers decrypted. */
 async function dumpDatabase() {
   const { db, keyring } = server.ctx();
-  const { rows } = await db.execute(sql`
-    select query_to_xml(format('table %I.%I', schemaname, tablename), false, true, '')::text as xml
-    from pg_tables where schemaname in ('public', 'pgboss')`);
+  const { rows } = await db.execute(sql`select job::text from pgboss.job`);
   const answers = await db.select().from(storedAnswers);
   return [
-    ...rows.map(({ xml }) => xml),
+    ...(await everyRow(db)),
+    ...rows.map(({ job }) => job),
     ...answers.map(({ sealed, scope }) => keyring.open(sealed, scope)),
   ].join('\n');
 }
