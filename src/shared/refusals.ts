@@ -5,7 +5,6 @@ import { alertRefusals } from './alerts/refusals';
 import { allowanceRefusals } from './allowances/refusals';
 import { commonRefusals } from './api/refusals';
 import { applicationRefusals } from './applications/refusals';
-import { assignmentRefusals } from './assignments/refusals';
 import { availabilityRefusals } from './availability/refusals';
 import { cityRefusals } from './cities/refusals';
 import { codeRefusals } from './codes/refusals';
@@ -21,7 +20,6 @@ import { payRefusals } from './pay/refusals';
 import { proposalRefusals } from './proposals/refusals';
 import { salaryRefusals } from './salaries/refusals';
 import { savingsRefusals } from './savings/refusals';
-import { searchRefusals } from './search/refusals';
 import { statementRefusals } from './statements/refusals';
 import { vaultRefusals } from './vault/refusals';
 import { workerRefusals } from './workers/refusals';
@@ -33,7 +31,6 @@ export const REFUSAL_TABLES: Record<string, (values: never) => Refusal>[] = [
   allowanceRefusals,
   commonRefusals,
   applicationRefusals,
-  assignmentRefusals,
   availabilityRefusals,
   cityRefusals,
   codeRefusals,
@@ -49,7 +46,6 @@ export const REFUSAL_TABLES: Record<string, (values: never) => Refusal>[] = [
   proposalRefusals,
   salaryRefusals,
   savingsRefusals,
-  searchRefusals,
   statementRefusals,
   vaultRefusals,
   workerRefusals,

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { Advance, AdvanceDecision } from '@shared/advances/advance';
 import type { agencyAdvanceRoutes } from '@shared/advances/routes';
 import { commonRefusals } from '@shared/api/refusals';
@@ -7,6 +6,7 @@ import type { Translated } from '@shared/language';
 import type { Wording } from '@shared/notifications/notification';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import type { Context } from '../context';
+import { changeRow } from '../db/rows';
 import { notify } from '../notifications/notify';
 import { lockWorker } from '../workers/records';
 import { readAdvance } from './reads';
@@ -44,16 +44,12 @@ export async function decideAdvance(
   if (status === 'refused' && advance.deducted) throw commonRefusals.already_decided();
   if (status === 'refused' && !reason) throw commonRefusals.required().at('reason');
 
-  await ctx.db
-    .update(advances)
-    .set({
-      status,
-      reason: status === 'refused' ? reason : null,
-      paidOn: status === 'paid' ? (paidOn ?? dayIn(DEFAULT_TIME_ZONE, ctx.now)) : null,
-      decidedAt: ctx.now,
-      updatedAt: ctx.now,
-    })
-    .where(eq(advances.id, id));
+  await changeRow(ctx, advances, id, {
+    status,
+    reason: status === 'refused' ? reason : null,
+    paidOn: status === 'paid' ? (paidOn ?? dayIn(DEFAULT_TIME_ZONE, ctx.now)) : null,
+    decidedAt: ctx.now,
+  });
   await notify(
     ctx,
     { workerRef },

@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { checkAdvance, type Advance } from '@shared/advances/advance';
 import { enforce } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { recordEvent } from '../agency/events';
-import { only } from '../db/rows';
+import { changeRow, only } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { lockWorker } from '../workers/records';
 import { advanceBalance } from './balance';
@@ -28,14 +27,13 @@ export async function requestAdvance(ctx: WorkerContext, amountCents: number): P
 }
 
 export async function cancelAdvance(ctx: WorkerContext, id: string): Promise<Advance> {
-  const { db, workerRef, now } = ctx;
+  const { workerRef, now } = ctx;
   await lockWorker(ctx, workerRef);
   const advance = await readAdvance(ctx, id, workerRef);
   if (advance.status === 'cancelled') return advance;
   if (advance.status !== 'requested') throw commonRefusals.already_decided();
 
-  const changes = { status: 'cancelled', decidedAt: now, updatedAt: now } as const;
-  await db.update(advances).set(changes).where(eq(advances.id, id));
+  const cancelled = await changeRow(ctx, advances, id, { status: 'cancelled', decidedAt: now });
   await recordEvent(ctx, 'advance.cancelled', { advanceId: id, workerRef });
-  return { ...advance, ...changes };
+  return { ...advance, ...cancelled };
 }

@@ -8,7 +8,7 @@ import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
 import { recordEvent } from '../agency/events';
 import { namedAssignment } from '../assignments/find';
 import type { Context } from '../context';
-import { found } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { notify, type Notice } from '../notifications/notify';
 import { deriveMovement } from '../savings/movements';
@@ -60,8 +60,7 @@ export async function placeAllowance(
   if ((body.amountCents ?? amountCents) !== amountCents)
     throw allowanceRefusals.allowance_changed();
 
-  const changes = { choice: body.choice, decidedAt: now, updatedAt: now };
-  await db.update(allowances).set(changes).where(own);
+  const placed = await changeRow(ctx, allowances, id, { choice: body.choice, decidedAt: now });
   if (body.choice === 'savings') {
     const date = dayIn(profile.timeZone, now);
     await deriveMovement(ctx, {
@@ -79,5 +78,5 @@ export async function placeAllowance(
     allowanceRef: allowance.ref,
     workerRef,
   });
-  return { ...allowance, ...changes };
+  return { ...allowance, ...placed };
 }

@@ -1,36 +1,20 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Allowance } from '@shared/allowances/allowance';
 import type { Page } from '@shared/api/list';
 import { minutesWorth } from '@shared/savings/movement';
-import { assignments } from '../assignments/tables';
+import { withAssignments } from '../assignments/find';
 import type { Context } from '../context';
 import { readPage } from '../db/page';
 import type { WorkerContext } from '../http/access';
 import { allowances, type AllowanceRow } from './tables';
 
-export async function presentAllowances(
-  { db }: Context,
-  rows: AllowanceRow[],
-): Promise<Allowance[]> {
-  const { id, ref, title, client, hourlyRateCents } = assignments;
-  const named = await db
-    .select({ id, assignmentRef: ref, title, client, hourlyRateCents })
-    .from(assignments)
-    .where(
-      inArray(
-        id,
-        rows.map((row) => row.assignmentId),
-      ),
-    );
-  const byId = new Map(named.map((assignment) => [assignment.id, assignment]));
-  return rows.map((row) => {
-    const assignment = byId.get(row.assignmentId)!;
-    return {
-      ...assignment,
-      ...row,
-      minutes: minutesWorth(row.amountCents, assignment.hourlyRateCents),
-    };
-  });
+export async function presentAllowances(ctx: Context, rows: AllowanceRow[]): Promise<Allowance[]> {
+  return (await withAssignments(ctx, rows)).map(({ assignment, ...row }) => ({
+    ...row,
+    title: assignment.title,
+    client: assignment.client,
+    minutes: minutesWorth(row.amountCents, assignment.hourlyRateCents),
+  }));
 }
 
 export async function listAllowances(

@@ -4,7 +4,7 @@ import { commonRefusals } from '@shared/api/refusals';
 import { canMove, type ApplicationStatus } from '@shared/applications/application';
 import { lockProfile } from '../accounts/profiles';
 import type { Context } from '../context';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { applications, type ApplicationRow } from './tables';
 
 /** The lock is the account's, so a decision also takes turns with the account's deletion. */
@@ -18,17 +18,11 @@ export async function lockApplication(
 }
 
 export async function moveApplication(
-  { db, now }: Context,
+  ctx: Context,
   locked: ApplicationRow,
   { status, reason }: Decision<ApplicationStatus>,
 ): Promise<ApplicationRow> {
   if (!canMove(locked.status, status)) throw commonRefusals.already_decided();
-  const history = [...locked.history, { status, at: now }];
-  return only(
-    await db
-      .update(applications)
-      .set({ status, reason: reason || null, history, updatedAt: now })
-      .where(eq(applications.id, locked.id))
-      .returning(),
-  );
+  const history = [...locked.history, { status, at: ctx.now }];
+  return changeRow(ctx, applications, locked.id, { status, reason: reason || null, history });
 }

@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { commonRefusals } from '@shared/api/refusals';
 import { keepTicks, type AssignmentInput } from '@shared/assignments/assignment';
 import { dayIn } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
 import type { Context } from '../context';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { notify } from '../notifications/notify';
 import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
 import { assignmentNotice } from './notices';
@@ -45,11 +44,5 @@ export async function cancelAssignment(ctx: Context, key: WorkerRecordKey): Prom
   if (held.cancelledAt) return held;
 
   await notify(ctx, key, assignmentNotice('cancelled', held));
-  return only(
-    await db
-      .update(assignments)
-      .set({ cancelledAt: now, updatedAt: now })
-      .where(eq(assignments.id, held.id))
-      .returning(),
-  );
+  return changeRow(ctx, assignments, held.id, { cancelledAt: now });
 }

@@ -4,7 +4,7 @@ import type { ParsedInput } from '@shared/api/route';
 import type { assignmentRoutes } from '@shared/assignments/routes';
 import { todayOf } from '../accounts/today';
 import { readPage } from '../db/page';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { lockWorker } from '../workers/records';
 import { assignments, type AssignmentRow } from './tables';
@@ -47,11 +47,5 @@ export async function tickChecklist(
     'label',
   );
   const checklist = held.checklist.map((item) => (item === ticked ? body : item));
-  return only(
-    await ctx.db
-      .update(assignments)
-      .set({ checklist, updatedAt: ctx.now })
-      .where(eq(assignments.id, held.id))
-      .returning(),
-  );
+  return changeRow(ctx, assignments, held.id, { checklist });
 }

@@ -5,7 +5,7 @@ import type { agencyContractRoutes } from '@shared/contracts/routes';
 import { vaultRefusals } from '@shared/vault/refusals';
 import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
 import { profiles } from '../accounts/tables';
-import { namedAssignment } from '../assignments/find';
+import { namedAssignment, withAssignments } from '../assignments/find';
 import { voidCode } from '../codes/codes';
 import type { Context } from '../context';
 import { found, only } from '../db/rows';
@@ -15,7 +15,6 @@ import { notify } from '../notifications/notify';
 import { agencyPdfHash } from '../vault/agencyPdf';
 import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
 import { toSignNotice, withdrawalNotice } from './notices';
-import { withAssignments } from './reads';
 import { codeUse, updateContract } from './signing';
 import { contracts } from './tables';
 

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { contractSchema } from '@shared/contracts/contract';
 import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { withAssignments } from '../assignments/find';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { serveWorkerRecordReads } from '../workers/records';
 import { putContract, withdrawContract } from './agency';
-import { listMyContracts, readMyContract, withAssignments } from './reads';
+import { listMyContracts, readMyContract } from './reads';
 import { openContract, requestSigningCode, signContract } from './signing';
 import { contracts } from './tables';
 import { addContractCommands } from './verify';

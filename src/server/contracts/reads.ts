@@ -1,9 +1,8 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import type { ComparedContract, Contract } from '@shared/contracts/contract';
 import { differencesBetween } from '@shared/contracts/differences';
-import { assignments, type AssignmentRow } from '../assignments/tables';
-import type { Context } from '../context';
+import { withAssignments, type WithAssignment } from '../assignments/find';
 import { readPage } from '../db/page';
 import { found } from '../db/rows';
 import type { WorkerContext } from '../http/access';
@@ -11,27 +10,7 @@ import { proposals } from '../proposals/tables';
 import { hasKey } from '../workers/records';
 import { contracts, type ContractRow } from './tables';
 
-export type FullContract = ContractRow & { assignmentRef: string; assignment: AssignmentRow };
-
-export async function withAssignments(
-  { db }: Context,
-  rows: ContractRow[],
-): Promise<FullContract[]> {
-  const named = await db
-    .select()
-    .from(assignments)
-    .where(
-      inArray(
-        assignments.id,
-        rows.map((row) => row.assignmentId),
-      ),
-    );
-  const byId = new Map(named.map((assignment) => [assignment.id, assignment]));
-  return rows.map((row) => {
-    const assignment = byId.get(row.assignmentId)!;
-    return { ...row, assignment, assignmentRef: assignment.ref };
-  });
-}
+export type FullContract = WithAssignment<ContractRow>;
 
 export async function myContract(ctx: WorkerContext, id: string): Promise<FullContract> {
   const mine = and(eq(contracts.workerRef, ctx.workerRef), eq(contracts.id, id));

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { fullName } from '@shared/accounts/profile';
 import { enforce } from '@shared/api/refusal';
 import type { SentCode } from '@shared/codes/code';
@@ -8,6 +7,7 @@ import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import { recordEvent } from '../agency/events';
 import { redeemCode, sendCode, type CodeUse } from '../codes/codes';
 import type { Context } from '../context';
+import { changeRow } from '../db/rows';
 import { attachAgencyFile } from '../files/attach';
 import type { WorkerContext } from '../http/access';
 import { storeAgencyPdf } from '../vault/agencyPdf';
@@ -81,13 +81,11 @@ export function codeUse({ id }: ContractRow, { email }: { email: string }): Code
 }
 
 export async function updateContract(
-  { db, now }: Context,
+  ctx: Context,
   contract: FullContract,
   changes: Partial<ContractRow>,
 ): Promise<FullContract> {
-  const values = { ...changes, updatedAt: now };
-  await db.update(contracts).set(values).where(eq(contracts.id, contract.id));
-  return { ...contract, ...values };
+  return { ...contract, ...(await changeRow(ctx, contracts, contract.id, changes)) };
 }
 
 async function openedContract(ctx: WorkerContext, id: string): Promise<FullContract> {

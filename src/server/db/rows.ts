@@ -1,4 +1,7 @@
+import { eq } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { commonRefusals } from '@shared/api/refusals';
+import type { Context } from '../context';
 
 /** The row that a query was to find. No row is a 404, at `field` if the body named it. */
 export function found<Row>(rows: Row[], field?: string): Row {
@@ -12,4 +15,23 @@ export function only<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('The statement returned no row.');
   return row;
+}
+
+type TrackedTable = PgTable & Record<'id' | 'updatedAt', PgColumn>;
+
+/** Changes one row and stamps it, so that the agency's `updatedSince` finds the change. */
+export async function changeRow<Table extends TrackedTable>(
+  { db, now }: Context,
+  table: Table,
+  id: string,
+  changes: Partial<Table['$inferInsert']>,
+): Promise<Table['$inferSelect']> {
+  const anyTable: TrackedTable = table;
+  return only(
+    await db
+      .update(anyTable)
+      .set({ ...changes, updatedAt: now })
+      .where(eq(table.id, id))
+      .returning(),
+  );
 }

@@ -9,9 +9,8 @@ import { asOf, checkDecision } from '@shared/documents/rules';
 import { profiles } from '../accounts/tables';
 import type { Context } from '../context';
 import { mapPage, readChanges } from '../db/page';
-import { found } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { notify } from '../notifications/notify';
-import { changeDocument } from './documents';
 import { documentNotice } from './notices';
 import { documents } from './tables';
 
@@ -54,7 +53,7 @@ export async function decideDocument(
   enforce(checkDecision(document.status));
   if (status === 'rejected' && !reason) throw commonRefusals.required().at('reason');
   const rejectReason = status === 'rejected' ? reason : null;
-  const row = await changeDocument(ctx, document.id, { status, rejectReason });
+  const row = await changeRow(ctx, documents, document.id, { status, rejectReason });
   await notify(ctx, { profileId: row.profileId }, documentNotice(status, row));
   return { ...document, ...row };
 }

@@ -7,7 +7,7 @@ import { lockProfile } from '../accounts/profiles';
 import { recordEvent } from '../agency/events';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
-import { found, only } from '../db/rows';
+import { changeRow, found, only } from '../db/rows';
 import { attachUpload, removeUpload } from '../files/attach';
 import type { AccountContext } from '../http/access';
 import { documents, type DocumentRow } from './tables';
@@ -67,7 +67,7 @@ export async function setExpiry(
   const before = await lockOwnDocument(ctx, params.id);
   if (before.expiresOn === expiresOn) return asOf(before, ctx.now);
 
-  const row = await changeDocument(ctx, before.id, {
+  const row = await changeRow(ctx, documents, before.id, {
     expiresOn,
     remindedAt: null,
     ...(prolongs(before.expiresOn, expiresOn) && { status: 'uploaded', rejectReason: null }),
@@ -81,20 +81,6 @@ export async function removeDocument(
   { params }: ParsedInput<typeof documentRoutes.remove>,
 ): Promise<void> {
   await dropDocument(ctx, await lockOwnDocument(ctx, params.id), 'deleted');
-}
-
-export async function changeDocument(
-  { db, now }: Context,
-  id: string,
-  changes: Partial<DocumentRow>,
-): Promise<DocumentRow> {
-  return only(
-    await db
-      .update(documents)
-      .set({ ...changes, updatedAt: now })
-      .where(eq(documents.id, id))
-      .returning(),
-  );
 }
 
 export function recordDocumentEvent(

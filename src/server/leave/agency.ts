@@ -4,7 +4,7 @@ import { commonRefusals } from '@shared/api/refusals';
 import type { Translated } from '@shared/language';
 import type { LeaveDecision } from '@shared/leave/leave';
 import type { Context } from '../context';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { notify } from '../notifications/notify';
 import { lockWorker } from '../workers/records';
 import { leaveRequests, type LeaveRow } from './tables';
@@ -45,11 +45,5 @@ export async function decideLeave(
       }),
     },
   );
-  return only(
-    await ctx.db
-      .update(leaveRequests)
-      .set({ status, reason: reason || null, updatedAt: ctx.now })
-      .where(eq(leaveRequests.id, id))
-      .returning(),
-  );
+  return changeRow(ctx, leaveRequests, id, { status, reason: reason || null });
 }

@@ -7,7 +7,7 @@ import { checkLeave } from '@shared/leave/rules';
 import { DAY_MS } from '@shared/time';
 import { recordEvent } from '../agency/events';
 import { readPage } from '../db/page';
-import { found, only } from '../db/rows';
+import { changeRow, found, only } from '../db/rows';
 import { attachUpload } from '../files/attach';
 import { files, type FileRow } from '../files/tables';
 import type { WorkerContext } from '../http/access';
@@ -86,19 +86,13 @@ export async function readAttachment(
 }
 
 export async function cancelLeave(ctx: WorkerContext, id: string): Promise<LeaveRow> {
-  const { db, workerRef, now } = ctx;
+  const { db, workerRef } = ctx;
   await lockWorker(ctx, workerRef);
   const isNamed = and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef));
   const { status } = found(await db.select().from(leaveRequests).where(isNamed));
   if (status !== 'pending') throw commonRefusals.already_decided();
 
-  const request = only(
-    await db
-      .update(leaveRequests)
-      .set({ status: 'cancelled', updatedAt: now })
-      .where(isNamed)
-      .returning(),
-  );
+  const request = await changeRow(ctx, leaveRequests, id, { status: 'cancelled' });
   return announce(ctx, 'leave.cancelled', request);
 }
 

@@ -6,7 +6,7 @@ import { payRefusals } from '@shared/pay/refusals';
 import { recordEvent } from '../agency/events';
 import type { Context } from '../context';
 import { readPage } from '../db/page';
-import { found, only } from '../db/rows';
+import { changeRow, found, only } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { notify } from '../notifications/notify';
 import { readSalary } from '../salaries/reads';
@@ -51,8 +51,6 @@ export async function answerPayQuery(ctx: Context, id: string, answer: string): 
   if (query.answer === answer) return query;
   if (query.status !== 'open') throw commonRefusals.already_decided();
 
-  const changes = { status: 'answered', answer, answeredAt: ctx.now, updatedAt: ctx.now } as const;
-  await ctx.db.update(payQueries).set(changes).where(eq(payQueries.id, id));
   await notify(
     ctx,
     { workerRef },
@@ -71,5 +69,5 @@ export async function answerPayQuery(ctx: Context, id: string, answer: string): 
       }),
     },
   );
-  return { ...query, ...changes };
+  return changeRow(ctx, payQueries, id, { status: 'answered', answer, answeredAt: ctx.now });
 }

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
 import { commonRefusals } from '@shared/api/refusals';
 import {
   proposalStatusAt,
@@ -10,7 +9,7 @@ import {
 import { proposalRefusals } from '@shared/proposals/refusals';
 import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
 import type { Context } from '../context';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { signal } from '../live/signal';
 import { notify } from '../notifications/notify';
 import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
@@ -42,23 +41,16 @@ export async function putProposal(
 }
 
 export async function cancelProposal(ctx: Context, key: WorkerRecordKey): Promise<ProposalRow> {
-  const { db, now } = ctx;
   await lockWorker(ctx, key.workerRef);
   const held = presentProposal(
     ctx,
-    found(await db.select().from(proposals).where(hasKey(proposals, key))),
+    found(await ctx.db.select().from(proposals).where(hasKey(proposals, key))),
   );
   if (held.status === 'cancelled') return held;
 
   const wasOpen = held.status === 'pending' || held.status === 'accepted';
   await (wasOpen ? notify(ctx, key, cancellationNotice(held)) : signal(ctx, key));
-  return only(
-    await db
-      .update(proposals)
-      .set({ status: 'cancelled', updatedAt: now })
-      .where(eq(proposals.id, held.id))
-      .returning(),
-  );
+  return changeRow(ctx, proposals, held.id, { status: 'cancelled' });
 }
 
 function hasSameTerms(a: ProposalTerms, b: ProposalTerms): boolean {

@@ -10,7 +10,7 @@ import { recordEvent } from '../agency/events';
 import { assignments } from '../assignments/tables';
 import { entriesSince } from '../availability/calendar';
 import { readPage } from '../db/page';
-import { found, only } from '../db/rows';
+import { changeRow, found, only } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { signal } from '../live/signal';
 import { lockWorker } from '../workers/records';
@@ -44,16 +44,13 @@ export async function answerProposal(
   answer: Answer,
   shown?: Instant,
 ): Promise<MyProposal> {
-  const { db, workerRef, now } = ctx;
+  const { workerRef, now } = ctx;
   await lockWorker(ctx, workerRef);
   const held = await myProposal(ctx, id);
   enforce(checkAnswerable(held, now));
   if (shown && shown !== held.updatedAt) throw proposalRefusals.proposal_changed();
 
-  await db
-    .update(proposals)
-    .set({ ...answer, answeredAt: now, updatedAt: now })
-    .where(eq(proposals.id, id));
+  await changeRow(ctx, proposals, id, { ...answer, answeredAt: now });
   await recordEvent(ctx, `proposal.${answer.status}`, {
     proposalId: held.id,
     proposalRef: held.ref,

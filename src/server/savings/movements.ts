@@ -4,7 +4,7 @@ import { savingsRefusals } from '@shared/savings/refusals';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
 import type { Context } from '../context';
-import { found, only } from '../db/rows';
+import { changeRow, found, only } from '../db/rows';
 import { notify } from '../notifications/notify';
 import { hasKey, lockWorker, putWorkerRecord, type Put } from '../workers/records';
 import { movementNotice } from './notices';
@@ -56,10 +56,7 @@ export async function reverseMovement(
   if (original.reversedAt)
     return only(await db.select().from(movements).where(eq(movements.sourceId, original.id)));
 
-  await db
-    .update(movements)
-    .set({ reversedAt: now, updatedAt: now })
-    .where(eq(movements.id, original.id));
+  await changeRow(ctx, movements, original.id, { reversedAt: now });
   await notify(ctx, key, movementNotice('reversed', original.date));
   return deriveMovement(ctx, {
     workerRef: key.workerRef,

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { enforce } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { statementRefusals } from '@shared/statements/refusals';
@@ -6,7 +5,7 @@ import { checkDispute, disputedDays } from '@shared/statements/rules';
 import type { DisputeInput } from '@shared/statements/statement';
 import { recordEvent } from '../agency/events';
 import type { Context } from '../context';
-import { only } from '../db/rows';
+import { changeRow } from '../db/rows';
 import type { WorkerContext } from '../http/access';
 import { lockWorker } from '../workers/records';
 import { announceStatement } from './notices';
@@ -22,7 +21,7 @@ export async function signStatement(
   if (statement.status === 'signed') return statement;
   if (statement.status !== 'toSign') throw commonRefusals.already_decided();
   await tellAgency(ctx, 'statement.signed', statement);
-  return change(ctx, id, { status: 'signed', signedAt: ctx.now });
+  return changeRow(ctx, statements, id, { status: 'signed', signedAt: ctx.now });
 }
 
 export async function disputeStatement(
@@ -35,7 +34,7 @@ export async function disputeStatement(
   enforce(checkDispute(statement, input.days));
   const days = disputedDays(statement, input.days);
   await tellAgency(ctx, 'statement.disputed', statement);
-  return change(ctx, id, {
+  return changeRow(ctx, statements, id, {
     status: 'disputed',
     dispute: { ...input, days, status: 'open', reason: null, createdAt: ctx.now },
   });
@@ -54,7 +53,10 @@ export async function turnDownDispute(
   if (dispute?.status === 'refused') return statement;
   if (dispute?.status !== 'open') throw commonRefusals.already_decided();
   await announceStatement(ctx, statement, 'upheld');
-  return change(ctx, id, { status: 'toSign', dispute: { ...dispute, status: 'refused', reason } });
+  return changeRow(ctx, statements, id, {
+    status: 'toSign',
+    dispute: { ...dispute, status: 'refused', reason },
+  });
 }
 
 async function lockShownVersion(
@@ -74,18 +76,4 @@ function tellAgency(
   { id, ref, workerRef }: StatementRow,
 ): Promise<void> {
   return recordEvent(ctx, type, { statementId: id, statementRef: ref, workerRef });
-}
-
-async function change(
-  { db, now }: Context,
-  id: string,
-  changes: Partial<StatementRow>,
-): Promise<StatementRow> {
-  return only(
-    await db
-      .update(statements)
-      .set({ ...changes, updatedAt: now })
-      .where(eq(statements.id, id))
-      .returning(),
-  );
 }

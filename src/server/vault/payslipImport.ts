@@ -13,6 +13,7 @@ import {
   required,
   type ImportKind,
 } from '../imports';
+import { RECORD_COLUMNS } from '../workers/importColumns';
 import { sha256 } from '../secrets/hash';
 import { storeAgencyPdf } from './agencyPdf';
 import { putVaultItem } from './deposit';
@@ -25,7 +26,7 @@ const rowSchema = vaultItemInputSchema
 export function payslipImport({ folder }: { folder?: string }): ImportKind {
   return defineImport({
     columns: {
-      workerRef: required(cells.text, 'matricule', 'intérimaire', 'worker'),
+      workerRef: RECORD_COLUMNS.workerRef,
       period: required(cells.month, 'période', 'mois', 'month'),
       file: required(
         (cell) => posix.normalize(cell.replaceAll('\\', '/')),

@@ -3,7 +3,7 @@ import type { ParsedInput } from '@shared/api/route';
 import { vaultRefusals } from '@shared/vault/refusals';
 import type { agencyVaultRoutes } from '@shared/vault/routes';
 import { contracts } from '../contracts/tables';
-import { found, only } from '../db/rows';
+import { changeRow, found } from '../db/rows';
 import { files } from '../files/tables';
 import type { AgencyContext } from '../http/access';
 import { notify } from '../notifications/notify';
@@ -22,14 +22,12 @@ export async function retractVaultItem(
   if (item.contractId) throw vaultRefusals.vault_item_final();
   if (item.retraction) return item;
 
-  const retracted = await db
-    .update(vaultItems)
-    .set({ retraction: { at: now, agencyKeyId, reason }, updatedAt: now })
-    .where(eq(vaultItems.id, item.id))
-    .returning();
+  const retracted = await changeRow(ctx, vaultItems, item.id, {
+    retraction: { at: now, agencyKeyId, reason },
+  });
   await releaseFile(ctx, item);
   await notify(ctx, { workerRef }, retractionNotice(item));
-  return only(retracted);
+  return retracted;
 }
 
 /** Closes the file to this worker and frees it for the right one, unless another of their records holds it. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dayField, idField, instantField } from '../api/fields';
 import type { Refusal } from '../api/refusal';
+import { sumOf } from '../lists';
 import { advanceRefusals } from './refusals';
 
 export const ADVANCE_DECISIONS = ['approved', 'refused', 'paid'] as const;
@@ -41,15 +42,12 @@ export function balanceOf(
   ceilingCents: number,
   undeducted: Pick<Advance, 'status' | 'amountCents'>[],
 ): AdvanceBalance {
-  const sumOf = (wanted: AdvanceStatus): number =>
-    undeducted.reduce(
-      (sum, { status, amountCents }) => sum + (status === wanted ? amountCents : 0),
-      0,
-    );
+  const centsIn = (wanted: AdvanceStatus): number =>
+    sumOf(undeducted, ({ status, amountCents }) => (status === wanted ? amountCents : 0));
   const open = {
-    requestedCents: sumOf('requested'),
-    approvedCents: sumOf('approved'),
-    paidCents: sumOf('paid'),
+    requestedCents: centsIn('requested'),
+    approvedCents: centsIn('approved'),
+    paidCents: centsIn('paid'),
   };
   // The agency may have lowered the ceiling below what is already open.
   const availableCents = Math.max(

@@ -1,3 +1,0 @@
-import { defineRefusals } from '../api/refusal';
-
-export const assignmentRefusals = defineRefusals({});
