@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { accountRoutes } from '@shared/accounts/routes';
+import { driveApp } from '../../dev/driver';
 import { addCv, makePdf } from '../support/files';
-import { driveApp, expect, proveAddress, test } from '../support/journey';
+import { expect, proveAddress, test } from '../support/journey';
 import { newEmail } from '../support/people';
 import { startTestServer } from '../support/server';
 

@@ -1,6 +1,7 @@
 import { alertRoutes } from '@shared/alerts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
-import { driveApp, expect, test, type DrivenApp } from '../support/journey';
+import { driveApp } from '../../dev/driver';
+import { expect, test, type DrivenApp } from '../support/journey';
 import { publishOffer } from '../support/offers';
 
 const NOON = '2027-03-10T11:00:00.000Z';
