@@ -103,5 +103,7 @@ export function choice<const Value extends string>(
     ),
   );
   return (cell) =>
-    known.get(plainWords(cell)) ?? reject(cell, `is not one of ${values.join(', ')}`);
+    values.find((value) => value === cell) ??
+    known.get(plainWords(cell)) ??
+    reject(cell, `is not one of ${values.join(', ')}`);
 }

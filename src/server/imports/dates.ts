@@ -29,6 +29,7 @@ function monthNumber(word: string): string {
 
 /** "2027-02-01", "01/02/2027", "1er févr. 27", "Feb 1, 2027". In figures, the day comes before the month. */
 export function parseDay(typed: string): Day | null {
+  if (/^\d{4}-\d\d-\d\d$/.test(typed)) return dayField.safeParse(typed).data ?? null;
   const parts = plainWords(typed.replace(TIME, ''))
     .replace(WEEKDAY, '')
     .replace(/(\d)(er|st|nd|rd|th)\b/, '$1')

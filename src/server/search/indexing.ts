@@ -25,7 +25,7 @@ export async function indexOffers(db: Database, offers: Offer[]): Promise<void> 
     'insert into search_entries select * from json_populate_recordset(null::search_entries, $1)',
     [JSON.stringify(entries)],
   );
-  // Until they are filed, GIN keeps new keys in a list that every search has to read through.
+  // Otherwise the last keys would slow every search until more came.
   await db.$client.query("select gin_clean_pending_list('search_entries_keys_index')");
   // Last, since it locks words that every writer needs.
   await lexicon.save(db);

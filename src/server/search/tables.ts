@@ -40,5 +40,6 @@ export const searchEntries = pgTable(
     offerId: text().primaryKey(),
     keys: keySet().notNull(),
   },
-  (table) => [index().using('gin', table.keys)],
+  // GIN keeps new keys in a list that every search reads through, so the list is kept to 256 kB.
+  (table) => [index().using('gin', table.keys).with({ gin_pending_list_limit: 256 })],
 );

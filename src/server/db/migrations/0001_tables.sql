@@ -592,7 +592,7 @@ CREATE UNIQUE INDEX "savings_movements_worker_ref_ref_index" ON "savings_movemen
 CREATE INDEX "savings_movements_updated_at_id_index" ON "savings_movements" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "savings_movements_source_id_index" ON "savings_movements" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "savings_movements_worker_ref_date_index" ON "savings_movements" USING btree ("worker_ref","date");--> statement-breakpoint
-CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys");--> statement-breakpoint
+CREATE INDEX "search_entries_keys_index" ON "search_entries" USING gin ("keys") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "search_words_stem_index" ON "search_words" USING btree ("stem");--> statement-breakpoint
 CREATE INDEX "search_words_ending_index" ON "search_words" USING btree (reverse(stem));--> statement-breakpoint
 CREATE UNIQUE INDEX "statements_worker_ref_ref_index" ON "statements" USING btree ("worker_ref","ref");--> statement-breakpoint
