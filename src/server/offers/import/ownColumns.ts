@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { ContractType, Offer, SalaryPeriod, Sector, WorkingTime } from '@shared/offers/offer';
 import { postingSchema, type Posting } from '@shared/offers/posting';
@@ -67,7 +68,7 @@ export const OWN_COLUMNS = {
   expiresAt: optional(cells.deadline, 'date d’expiration', 'expire le'),
 };
 
-const rowSchema = postingSchema.extend(offerParams.shape);
+const rowSchema = z.compile(postingSchema.extend(offerParams.shape));
 
 /** Holds a row to the same rules as the API. */
 export function checkedOffer(row: Posting & { id: string }, reachKm?: number): Offer {
