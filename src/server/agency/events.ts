@@ -25,13 +25,17 @@ export async function readEvents(
   cursor: string | undefined,
 ): Promise<{ items: AgencyEvent[]; nextCursor: string }> {
   const after = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
-  await placeCommittedEvents(ctx);
-  const rows = await ctx.db
+  const placed = ctx.db
     .select()
     .from(events)
     .where(gt(events.position, after))
     .orderBy(events.position)
     .limit(PAGE_SIZE);
+  let rows = await placed.execute();
+  if (rows.length < PAGE_SIZE) {
+    await placeCommittedEvents(ctx);
+    rows = await placed.execute();
+  }
   return {
     items: rows.map(({ position, type, at, data }) => ({ id: String(position), type, at, data })),
     nextCursor: encodeCursor(rows.at(-1)?.position ?? after),
