@@ -1,8 +1,10 @@
 import { profiles } from '@server/accounts/tables';
 import { issueToken } from '@server/accounts/tokens';
+import { only } from '@server/db/rows';
 import { unsubscribeUrlOf } from '@server/notifications/links';
 import { advanceRoutes } from '@shared/advances/routes';
 import { agencyAllowanceRoutes } from '@shared/allowances/routes';
+import type { Route } from '@shared/api/route';
 import { availabilityRoutes } from '@shared/availability/routes';
 import { leaveRoutes } from '@shared/leave/routes';
 import { savedOfferRoutes } from '@shared/offers/routes';
@@ -20,7 +22,7 @@ import { addCv, addDocument, uploadFile } from '../support/files';
 import { publishOffer } from '../support/offers';
 import { noteShift, SALARY } from '../support/pay';
 import { weekOf } from '../support/payroll';
-import { newEmail } from '../support/people';
+import { newEmail, type TestUser } from '../support/people';
 import type { TestServer } from '../support/server';
 import { newRef, putAssignment, putProposal } from '../support/workers';
 
@@ -35,10 +37,12 @@ export const AWAY = { kind: 'unavailable', from: '2027-06-01', to: '2027-06-05' 
 export async function newAccount(server: TestServer) {
   const ctx = server.ctx();
   const dates = { timeZone: DEFAULT_TIME_ZONE, createdAt: ctx.now, lastSeenAt: ctx.now };
-  const [profile] = await ctx.db
-    .insert(profiles)
-    .values({ email: newEmail(), firstName: 'Awa', lastName: 'Diallo', language: 'en', ...dates })
-    .returning();
+  const profile = only(
+    await ctx.db
+      .insert(profiles)
+      .values({ email: newEmail(), firstName: 'Awa', lastName: 'Diallo', language: 'en', ...dates })
+      .returning(),
+  );
   const token = await issueToken(ctx, profile.id);
   return { ...createClient(server.url, token), token, profile, email: profile.email };
 }
@@ -52,14 +56,17 @@ export async function newWorker(server: TestServer, workerRef = newRef('W')) {
   return { ...user, workerRef };
 }
 
-/** A worker whose records are made when first asked for, by the name that they have in paths. */
-export async function newOwner(server: TestServer, workerRef = newRef('W')) {
-  const user = await newWorker(server, workerRef);
-  const put = (route, body) =>
-    server.agency.call(route, { params: { workerRef, ref: newRef('R') }, body });
-  const onAssignment = (make) => () => record('assignments').then(make);
+export const newOwner = async (server: TestServer, workerRef?: string) =>
+  ownerFrom(server, await newWorker(server, workerRef));
 
-  const makers = {
+/** A worker whose records are made when first asked for, by the name that they have in paths. */
+export function ownerFrom(server: TestServer, user: TestUser & { workerRef: string }) {
+  const { workerRef } = user;
+  const put = (route: Route, body: object) =>
+    server.agency.call(route, { params: { workerRef, ref: newRef('R') }, body });
+  const onAssignment = (make: () => Promise<unknown>) => () => record('assignments').then(make);
+
+  const makers: Record<string, () => Promise<unknown>> = {
     'activity-statements': onAssignment(() => put(agencyStatementRoutes.put, WEEK)),
     advances: () => user.call(advanceRoutes.request, { body: { amountCents: 5000 } }),
     alerts: () => addAlert(user, { keywords: 'ébéniste' }),
@@ -96,15 +103,16 @@ export async function newOwner(server: TestServer, workerRef = newRef('W')) {
       const [profileId, topic, signature] = url.split('/').slice(-3);
       return { profileId, topic, signature };
     },
-    'vault-archives': async () => ({ year: (await record('vault-items')).period.slice(0, 4) }),
+    'vault-archives': async () => ({ year: (await record('vault-items')).period?.slice(0, 4) }),
     'vault-items': () => putVaultItem(server, workerRef),
     workers: async () => ({ workerRef }),
   };
 
-  const made = {};
+  const made: Record<string, Promise<unknown>> = {};
   function record(kind: string) {
-    if (!(kind in makers)) throw new Error(`The owner has no "${kind}". Add it to newOwner.`);
-    return (made[kind] ??= makers[kind]());
+    const make = makers[kind];
+    if (!make) throw new Error(`The owner has no "${kind}". Add it to ownerFrom.`);
+    return (made[kind] ??= make()) as Promise<Record<string, string> & { id: string }>;
   }
   const furnish = (kinds = Object.keys(makers)) => Promise.all(kinds.map(record));
   return { ...user, server, record, furnish };

@@ -15,6 +15,7 @@ import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { cvRoutes } from '@shared/cvs/routes';
 import { diaryRoutes } from '@shared/diary/routes';
 import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import type { FilePurpose } from '@shared/files/file';
 import { fileRoutes } from '@shared/files/routes';
 import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
 import { liveRoutes } from '@shared/live/routes';
@@ -48,11 +49,12 @@ export const DISPUTE = { version: 1, days: [{ date: '2027-01-04', minutes: 540 }
 const REASON = { reason: 'Erreur de saisie' };
 
 const idOf = async (owner: Owner, kind: string) => (await owner.record(kind)).id;
-const keyOf = async (owner: Owner, purpose) => (await uploadFile(owner, purpose)).storageKey;
+const keyOf = async (owner: Owner, purpose: FilePurpose) =>
+  (await uploadFile(owner, purpose)).storageKey;
 
 async function provenAddress(owner: Owner, codeRoute: Route) {
   const email = newEmail();
-  await owner.call(codeRoute, { body: { email } });
+  await owner.call(codeRoute, { params: {}, body: { email } });
   return { email, code: await owner.server.nextCode(email) };
 }
 
@@ -160,8 +162,8 @@ const BEFORE = new Map<Route, (owner: Owner) => Promise<unknown>>([
 
 /** `/contracts/:id` takes the `id` of the owner's `contracts`. An upsert takes a new reference. */
 async function paramsFor({ method, path }: Route, owner: Owner) {
-  const params = {};
-  for (const [, kind, names] of path.matchAll(/([\w-]+)((?:\/:\w+)+)/g)) {
+  const params: Record<string, unknown> = {};
+  for (const [, kind = '', names = ''] of path.matchAll(/([\w-]+)((?:\/:\w+)+)/g)) {
     for (const name of names.split('/:').slice(1)) {
       const isNew = method === 'PUT' && name === 'ref';
       params[name] = isNew ? newRef('R') : (await owner.record(kind))[name];
@@ -190,26 +192,36 @@ export async function probeFor(route: Route, owner: Owner) {
 }
 
 export const rightfulCaller = ({ access }: Route, owner: Owner) =>
-  ({ public: owner.server.stranger, agency: owner.server.agency })[access] ?? owner;
+  ({ public: owner.server.stranger, account: owner, worker: owner, agency: owner.server.agency })[
+    access
+  ];
 
 export async function callRightly(route: Route, owner: Owner) {
   return answerOf(rightfulCaller(route, owner).fetch(route, await probeFor(route, owner)));
 }
 
+interface JsonSchema {
+  anyOf?: JsonSchema[];
+  properties?: Record<string, JsonSchema>;
+  propertyNames?: { enum?: string[] };
+  items?: JsonSchema;
+}
+type Path = (string | number)[];
+
 /** Every field of a schema, nested ones and the first item of a list included. */
 export function fieldsOf(schema?: z.ZodType) {
-  const under = (node, path) =>
+  const under = (node: JsonSchema, path: Path): (JsonSchema & { path: Path })[] =>
     (node.anyOf ?? [node]).flatMap(({ properties = {}, propertyNames, items }) =>
       [
         ...Object.entries(properties),
-        ...(propertyNames?.enum ?? []).map((name) => [name, {}]),
-        ...(items ? [[0, items]] : []),
+        ...(propertyNames?.enum ?? []).map((name) => [name, {} as JsonSchema] as const),
+        ...(items ? [[0, items] as const] : []),
       ].flatMap(([name, field]) => [
         { ...(field.anyOf?.[0] ?? field), path: [...path, name] },
         ...under(field, [...path, name]),
       ]),
     );
-  return schema ? under(z.toJSONSchema(schema, { io: 'input' }), []) : [];
+  return schema ? under(z.toJSONSchema(schema, { io: 'input' }) as JsonSchema, []) : [];
 }
 
 /** All that an answer says: an archive is unpacked, and a stream gives its first event. */
@@ -225,7 +237,7 @@ async function textOf(response: Response) {
     return entries.map(([name, content]) => `${name}\n${Buffer.from(content)}`).join('\n');
   }
   if (type.includes(liveRoutes.stream.produces)) {
-    for await (const chunk of response.body) return Buffer.from(chunk).toString();
+    for await (const chunk of response.body!) return Buffer.from(chunk).toString();
   }
   return response.text();
 }

@@ -12,12 +12,14 @@ export function appLinkUrl({ settings }: Context, link: string): string {
   return `${settings.PUBLIC_URL}${linkRoutes.open.path}?to=${to}`;
 }
 
+type Addressee = Pick<ProfileRow, 'id' | 'email'>;
+
 /** It covers the address, so a mailbox that the user has left loses its say. */
-function signatureOf({ keyring }: Context, profile: ProfileRow, topic: Topic): string {
+function signatureOf({ keyring }: Context, profile: Addressee, topic: Topic): string {
   return keyring.digest('unsubscribe', profile.id, profile.email, topic);
 }
 
-export function unsubscribeUrlOf(ctx: Context, profile: ProfileRow, topic: Topic): string {
+export function unsubscribeUrlOf(ctx: Context, profile: Addressee, topic: Topic): string {
   const subscription = {
     profileId: profile.id,
     topic,
