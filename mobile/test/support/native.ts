@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { AppState, NativeModules } from 'react-native';
+
+// What Swift and Kotlin would answer. Each library's own JavaScript runs above it, and jest-expo
+// stands in for the modules that are not named here.
+
+export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+export const GRANTED = { status: 'granted', granted: true };
+export const DENIED = { status: 'denied', granted: false };
+
+export const keychain = new Map<string, string>();
+
+export const native = {
+  ExponentConstants: { manifest: {}, executionEnvironment: 'bare' },
+  ExpoApplication: {
+    applicationId: 'fr.jalon.app',
+    nativeApplicationVersion: '1.0.0',
+    nativeBuildVersion: '7',
+  },
+  ExpoAsset: { downloadAsync: jest.fn(async () => 'file:///mock/cache/asset') },
+  ExpoCamera: { requestCameraPermissionsAsync: jest.fn() },
+  ExpoCrypto: { randomUUID },
+  ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+  ExpoLocalAuthentication: { getEnrolledLevelAsync: jest.fn(), authenticateAsync: jest.fn() },
+  ExpoLocalization: {
+    getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
+    getCalendars: jest.fn(() => [{ timeZone: 'Europe/Paris' }]),
+  },
+  ExpoLocation: {
+    requestForegroundPermissionsAsync: jest.fn(),
+    getLastKnownPositionAsync: jest.fn(),
+    getCurrentPositionAsync: jest.fn(),
+  },
+  ExpoMailComposer: { isAvailableAsync: jest.fn(), composeAsync: jest.fn() },
+  ExpoNetwork: {
+    addListener: () => ({ remove: jest.fn() }),
+    getNetworkStateAsync: async () => ({ isConnected: true }),
+  },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => void keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => void keychain.delete(key),
+  },
+  ExpoSharing: { shareAsync: jest.fn() },
+  ExpoSplashScreen: { preventAutoHideAsync: jest.fn(), hide: jest.fn() },
+  FileSystem: { pickDirectoryAsync: jest.fn() },
+  RNCDatePicker: { open: jest.fn() },
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCTimePicker: {},
+  RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
+  RNMapsAirModule: {},
+};
+
+for (const [name, module] of Object.entries(native)) {
+  if (name.startsWith('RN')) Object.defineProperty(NativeModules, name, { value: module });
+}
+
+const core = require('expo-modules-core');
+const standInFor = core.requireOptionalNativeModule;
+for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  core[lookup] = (name: string) =>
+    name in native ? Object.assign(standInFor(name) ?? {}, native[name]) : standInFor(name);
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Nothing is laid out here, and a list that measures no room draws no row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+AppState.currentState = 'active';
+
+const renderer = require('react-native/Libraries/ReactNative/RendererProxy');
+export const viewCommands = jest.spyOn(renderer, 'dispatchCommand');
+jest.spyOn(renderer, 'findNodeHandle').mockImplementation((view) => (view ? 1 : null));

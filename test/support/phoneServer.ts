@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { putContract, putVaultItem } from './contracts';
+import { publishOffer } from './offers';
+import { startTestServer } from './server';
+import createTemplate from './template';
+
+// The real server for the phone's tests. It has a process of its own, which Jest starts and stops.
+const dropTemplate = await createTemplate();
+const server = await startTestServer();
+
+async function hire() {
+  const { token, profile, workerRef } = await server.signUpWorker();
+  const contract = await putContract(server, workerRef);
+  await putVaultItem(server, workerRef);
+  return { token, profile, contractId: contract.id };
+}
+
+try {
+  await publishOffer(server, { id: 'welder' });
+  process.send!({ url: server.url, workers: { ios: await hire(), android: await hire() } });
+  await once(process, 'disconnect');
+} finally {
+  await server.stop();
+  await dropTemplate();
+}
