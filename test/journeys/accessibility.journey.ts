@@ -10,6 +10,9 @@ const RULES: Record<'light' | 'dark', RunOptions> = {
   dark: { runOnly: ['color-contrast', 'link-in-text-block'] },
 };
 
+/** A blank left unfilled, a missing value, an ISO date or an id. */
+const UNWORDED = /\{\{|\b(undefined|null|NaN)\b|\d{4}-\d\d-\d\d|[\da-f]{8}-[\da-f]{4}-/;
+
 async function graveViolations(page: Page, rules: RunOptions) {
   if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
   const options = JSON.stringify({ ...rules, resultTypes: ['violations'], iframes: false });
@@ -21,7 +24,7 @@ async function graveViolations(page: Page, rules: RunOptions) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-test('no screen or sheet has a serious axe violation or a console error, in light or dark', async ({
+test('no screen or sheet has a serious axe violation, a console error or a raw value', async ({
   app,
   page,
   server,
@@ -33,6 +36,7 @@ test('no screen or sheet has a serious axe violation or a console error, in ligh
   for (const scene of await demoScenes(visitors, 'en')) {
     await test.step(scene.name, async () => {
       await show(scene);
+      expect.soft(await page.locator('body').innerText(), scene.name).not.toMatch(UNWORDED);
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await atRest(page);

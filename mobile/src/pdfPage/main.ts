@@ -62,6 +62,13 @@ function report(message: PdfReport): void {
   else window.parent.postMessage(message, '*');
 }
 
+/** A reader who has zoomed in keeps their place. */
+function fit(): void {
+  if (zoom > 1 || container.clientWidth === 0) return;
+  viewer.currentScaleValue = 'page-width';
+  fitted = viewer.currentScale;
+}
+
 function zoomBy(factor: number, origin: number[]): void {
   zoom = Math.min(MAX_ZOOM, Math.max(1, zoom * factor));
   const scaleFactor = (fitted * zoom) / viewer.currentScale;
@@ -83,8 +90,8 @@ async function obey(command: PdfCommand): Promise<void> {
 }
 
 eventBus.on('pagesinit', () => {
-  viewer.currentScaleValue = 'page-width';
-  fitted = viewer.currentScale;
+  fit();
+  window.addEventListener('resize', fit);
 });
 eventBus.on('pagerendered', ({ error }: { error: unknown }) =>
   report(error ? 'failed' : 'rendered'),

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH,
     minWidth: TOUCH,
+    paddingVertical: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     alignContent: 'center',
