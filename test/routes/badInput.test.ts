@@ -29,6 +29,8 @@ const reader = await newOwner(server);
 
 test.concurrent.for(ROUTES.map((route) => [nameOf(route), route]))(
   '%s answers bad input with a refusal, never a failure',
+  // One route may take hundreds of requests, and the CV builder writes a PDF for many of them.
+  { timeout: 240_000 },
   async ([, route], { expect }) => {
     async function prepare() {
       const owner = route.method === 'GET' ? reader : await newOwner(server);
