@@ -204,13 +204,24 @@ test('typing on cancels the search that is under way', async ({ app, page }) => 
   await expect(cards(app)).toHaveText([/Cariste/]);
 });
 
-test('the list goes on to its last offer', async ({ app, page, server }) => {
+test('the list goes on to its last offer, but not from under another screen', async ({
+  app,
+  page,
+  server,
+}) => {
   await Promise.all(
     Array.from({ length: 70 }, (_, age) =>
       publishOffer(server, { title: `Maçon ${age}`, publishedAt: daysAgo(age) }),
     ),
   );
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(request.url()));
   await app.open('offers');
+  await cards(app).first().click();
+  await expect(app.text('Workplace')).toBeVisible();
+  expect(asked.filter((url) => url.includes('cursor='))).toEqual([]);
+
+  await app.button('Back').click();
   await cards(app).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../data/connection';
+import { useInView } from '../hooks/useInView';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { PagedRead, Read } from '../hooks/useRead';
 import { SPACE } from '../theme';
@@ -34,6 +35,7 @@ export function ListScreen<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
+  const inView = useInView();
   const { data, error, hasMore, loadMore = () => undefined } = read;
   const troubled = !online || error !== null;
   const more = troubled ? (
@@ -55,7 +57,8 @@ export function ListScreen<Item extends { id: string }>({
         }
         ListEmptyComponent={data ? empty : <Unavailable read={read} />}
         ListFooterComponent={hasMore ? more : null}
-        onEndReached={loadMore}
+        // A hidden list may measure nothing, and would then always be at its end.
+        onEndReached={inView ? loadMore : null}
         onEndReachedThreshold={1.5}
         refreshControl={usePullToRefresh()}
         maintainVisibleContentPosition={FROM_THE_TOP}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PAY_LINES, type SalaryCheck } from '@shared/pay/figures';
 import { Card, Column, Row, Text } from '../../components';
 import { useFormat } from '../../hooks';
+import { SPACE } from '../../theme';
 
 /** The expected figures beside the paid ones, and whatever moved between this salary and another. */
 export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
@@ -24,7 +25,7 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
     <Card>
       <Column gap="sm" role="table" aria-label={t('pay.title')}>
         <Row wrap role="row" style={styles.line}>
-          <Text role="columnheader" variant="secondary" style={styles.name}>
+          <Text role="columnheader" variant="secondary">
             {t('pay.estimate')}
           </Text>
           <Row style={styles.figures}>
@@ -76,9 +77,9 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
-  name: { flexGrow: 1 },
-  figures: { marginLeft: 'auto' },
-  figure: { minWidth: 88, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  line: { rowGap: 0, columnGap: SPACE.xs },
+  name: { flexGrow: 1, flexBasis: 80 },
+  figures: { marginLeft: 'auto', columnGap: SPACE.md },
+  figure: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
   short: { fontWeight: '700' },
 });

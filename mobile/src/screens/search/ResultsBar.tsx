@@ -23,7 +23,7 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
   const choice = t(`search.sortedBy.${sortOf(search)}`);
   const searching = results.provisional && results.data && !results.error;
   return (
-    <Row spread wrap style={styles.bar}>
+    <Row spread style={styles.bar}>
       <ChoiceButton
         choice={choice}
         label={t('search.sortIs', { choice, offers: results.count ?? '' })}
@@ -46,4 +46,4 @@ export function ResultsBar({ results, onOpenSort }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { rowGap: 0, marginTop: -6, marginBottom: -SPACE.md } });
+const styles = StyleSheet.create({ bar: { marginTop: -6, marginBottom: -SPACE.md } });
