@@ -1,5 +1,5 @@
 import { StyleSheet, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { usePreferences } from './data/preferences';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
@@ -40,11 +40,12 @@ type Moods = Record<Mood, { text: string; border: string; fill: string }>;
 export interface Theme extends Colors {
   dark: boolean;
   moods: Moods;
-  paper: MD3Theme;
+  /** `PaperProvider` fills in the rest. Importing one of Paper's themes would bundle all of Paper. */
+  paper: Pick<MD3Theme, 'dark' | 'roundness' | 'colors'>;
 }
 
 const LIGHT_THEME = assemble(
-  MD3LightTheme,
+  'light',
   {
     background: '#ffffff',
     surface: '#f5f7f7',
@@ -68,7 +69,7 @@ const LIGHT_THEME = assemble(
 );
 
 const DARK_THEME = assemble(
-  MD3DarkTheme,
+  'dark',
   {
     background: '#0b1211',
     surface: '#141d1c',
@@ -92,8 +93,9 @@ const DARK_THEME = assemble(
 );
 
 /** Maps every colour role of Paper onto ours, so that none of its defaults shows. */
-function assemble(base: MD3Theme, colors: Colors, moods: Moods): Theme {
+function assemble(scheme: 'light' | 'dark', colors: Colors, moods: Moods): Theme {
   const { accent, onAccent, accentTint, background, surface, text, muted, border } = colors;
+  const dark = scheme === 'dark';
   const paperColors: MD3Theme['colors'] = {
     primary: accent,
     onPrimary: onAccent,
@@ -139,8 +141,8 @@ function assemble(base: MD3Theme, colors: Colors, moods: Moods): Theme {
   return {
     ...colors,
     moods,
-    dark: base.dark,
-    paper: { ...base, roundness: RADIUS.control, colors: paperColors },
+    dark,
+    paper: { dark, roundness: RADIUS.control, colors: paperColors },
   };
 }
 
