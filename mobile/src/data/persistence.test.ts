@@ -17,14 +17,14 @@ function roundTrip(answers: [access: string, name: string, data: unknown][], met
 }
 
 test.each(['e', 'é', '’', '👷'])('the cache stays under 2 MB when it is full of "%s"', (letter) => {
-  const answers = Array.from({ length: 60 }, (_, at) => ['public', `${at}`, letter.repeat(50_000)]);
+  const answers = Array.from({ length: 60 }, (_, at) => ['public', `${at}`, { text: letter.repeat(50_000) }]);
   const { bytes } = roundTrip(answers);
   expect(bytes).toBeLessThan(2_000_000);
   expect(bytes).toBeGreaterThan(1_000_000);
 });
 
 test('the user’s own records are kept first, then the offers read last', () => {
-  const large = 'x'.repeat(500_000);
+  const large = { text: 'x'.repeat(500_000) };
   const { names } = roundTrip([
     ['worker', 'payslips', large],
     ['public', 'old offers', large],
@@ -35,8 +35,8 @@ test('the user’s own records are kept first, then the offers read last', () =>
 
 test('an answer that is too large costs only itself', () => {
   const { names } = roundTrip([
-    ['public', 'offer', 'Cariste'],
-    ['worker', 'history', 'x'.repeat(3_000_000)],
+    ['public', 'offer', { text: 'Cariste' }],
+    ['worker', 'history', { text: 'x'.repeat(3_000_000) }],
   ]);
   expect(names).toEqual(['offer']);
 });

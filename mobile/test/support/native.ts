@@ -81,3 +81,7 @@ AppState.currentState = 'active';
 const renderer = require('react-native/Libraries/ReactNative/RendererProxy');
 export const viewCommands = jest.spyOn(renderer, 'dispatchCommand');
 jest.spyOn(renderer, 'findNodeHandle').mockImplementation((view) => (view ? 1 : null));
+
+// A phone's timers end with the app. Here, a toast's or the cache's would keep Jest waiting.
+const startTimer = setTimeout;
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
