@@ -17,7 +17,11 @@ function roundTrip(answers: [access: string, name: string, data: unknown][], met
 }
 
 test.each(['e', 'é', '’', '👷'])('the cache stays under 2 MB when it is full of "%s"', (letter) => {
-  const answers = Array.from({ length: 60 }, (_, at) => ['public', `${at}`, { text: letter.repeat(50_000) }]);
+  const answers = Array.from({ length: 60 }, (_, at) => [
+    'public',
+    `${at}`,
+    { text: letter.repeat(50_000) },
+  ]);
   const { bytes } = roundTrip(answers);
   expect(bytes).toBeLessThan(2_000_000);
   expect(bytes).toBeGreaterThan(1_000_000);
