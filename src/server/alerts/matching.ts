@@ -1,26 +1,27 @@
-import { and, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { sendingTime } from '@shared/alerts/rules';
+import type { Criteria } from '@shared/search/criteria';
 import type { Instant } from '@shared/time';
 import { transact, type Context } from '../context';
 import { tryTurn } from '../db/client';
-import { profiles } from '../accounts/tables';
 import { enqueue, type Job } from '../jobs/job';
 import { offers } from '../offers/tables';
 import { matchOffers } from '../search/match';
 import { announceJob } from './announcing';
-import { alerts, offerMatches, offersToMatch, type AlertRow, type FindRow } from './tables';
+import { offerMatches, offersToMatch, type AlertRow, type FindRow } from './tables';
 
 const OFFERS_AT_ONCE = 1000;
 const ALERTS_AT_ONCE = 10_000;
 
-type ZonedAlert = AlertRow & { timeZone: string };
+type ActiveAlert = Criteria & Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & { activeSinceMs: number; timeZone: string };
 
 interface Arrival {
   updatedAt: Instant;
   /** It is news to the alerts that were on by then. */
-  newAt: Instant;
-  /** The numbers of the alerts that have found it. */
-  foundBy: Set<number>;
+  newAtMs: number;
+  /** The numbers of the alerts that had found it already, and of those that find it now. */
+  foundBefore: Set<number>;
+  foundNow: number[];
 }
 
 /** Has the alerts look at these offers. Call it in the transaction that wrote them. */
@@ -73,23 +74,25 @@ async function takeArrivals({ db }: Context): Promise<Map<string, Arrival>> {
     .from(offers)
     .leftJoin(offerMatches, eq(offerMatches.offerId, id))
     .where(inArray(id, offerIds));
-  return new Map(rows.map((row) => [row.id, { ...row, foundBy: new Set(row.numbers) }]));
+  return new Map(rows.map((row) => [row.id, { updatedAt: row.updatedAt, newAtMs: Date.parse(row.newAt), foundBefore: new Set(row.numbers), foundNow: [] }]));
 }
 
-function readActiveAlerts({ db }: Context, afterNumber: number): Promise<ZonedAlert[]> {
-  return db
-    .select({ ...getTableColumns(alerts), timeZone: profiles.timeZone })
-    .from(alerts)
-    .innerJoin(profiles, eq(profiles.id, alerts.profileId))
-    .where(and(eq(alerts.active, true), gt(alerts.number, afterNumber)))
-    .orderBy(alerts.number)
-    .limit(ALERTS_AT_ONCE);
+/** Not through Drizzle, whose mapping of each cell would cost as much as the matching. */
+async function readActiveAlerts({ db }: Context, afterNumber: number): Promise<ActiveAlert[]> {
+  const { rows } = await db.execute<ActiveAlert>(sql`
+    select alerts.id, number, keywords, location, alerts.lat, alerts.lng, radius_km as "radiusKm",
+      contract_types as "contractTypes", sectors, working_time as "workingTime", frequency,
+      to_char(last_sent_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastSentAt",
+      round(date_part('epoch', active_since) * 1000) as "activeSinceMs", time_zone as "timeZone"
+    from alerts join profiles on profiles.id = profile_id
+    where active and number > ${afterNumber} order by number limit ${ALERTS_AT_ONCE}`);
+  return rows;
 }
 
 /** Gives what these alerts find for the first time, and notes it in the arrivals. */
 async function findNews(
   ctx: Context,
-  page: ZonedAlert[],
+  page: ActiveAlert[],
   arrivals: Map<string, Arrival>,
 ): Promise<FindRow[]> {
   const matches = await matchOffers(ctx, page, [...arrivals.keys()]);
@@ -97,18 +100,18 @@ async function findNews(
   const dueTimeOf = dueTimes(foundAt, ctx.now);
   return page.flatMap((alert, index) => {
     const offerIds = matches[index]!.filter((id) => {
-      const { newAt, foundBy } = arrivals.get(id)!;
-      return newAt >= alert.activeSince && !foundBy.has(alert.number);
+      const { newAtMs, foundBefore } = arrivals.get(id)!;
+      return newAtMs >= alert.activeSinceMs && !foundBefore.has(alert.number);
     });
     if (offerIds.length === 0) return [];
-    for (const id of offerIds) arrivals.get(id)!.foundBy.add(alert.number);
+    for (const id of offerIds) arrivals.get(id)!.foundNow.push(alert.number);
     const daily = alert.frequency === 'daily';
     return { alertId: alert.id, offerIds, foundAt, dueAt: dueTimeOf(alert), daily };
   });
 }
 
 /** Time zones are slow to work with, so daily alerts share one morning for each zone. */
-function dueTimes(foundAt: Instant, now: Instant): (alert: ZonedAlert) => Instant {
+function dueTimes(foundAt: Instant, now: Instant): (alert: ActiveAlert) => Instant {
   const mornings = new Map<string, Instant>();
   return ({ frequency, lastSentAt, timeZone }) => {
     const moment = { timeZone, foundAt, now };
@@ -120,21 +123,20 @@ function dueTimes(foundAt: Instant, now: Instant): (alert: ZonedAlert) => Instan
 }
 
 async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
+  // An id is one line, and PostgreSQL splits a text far faster than it reads a JSON array.
+  const sent = finds.map((find) => ({ ...find, offerIds: find.offerIds.join('\n') }));
   await db.execute(sql`
     insert into alert_finds (alert_id, offer_ids, found_at, due_at, daily)
-    select find.* from json_to_recordset(${JSON.stringify(finds)})
-      as find ("alertId" uuid, "offerIds" text[], "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
+    select "alertId", string_to_array("offerIds", chr(10)), "foundAt", "dueAt", daily
+    from json_to_recordset(${JSON.stringify(sent)})
+      as find ("alertId" uuid, "offerIds" text, "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
     where exists (select from alerts where id = find."alertId" for key share)`);
 }
 
 async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
-  await db
-    .insert(offerMatches)
-    .values(
-      [...arrivals].map(([offerId, { foundBy }]) => ({ offerId, alertNumbers: [...foundBy] })),
-    )
-    .onConflictDoUpdate({
-      target: offerMatches.offerId,
-      set: { alertNumbers: sql`excluded.alert_numbers` },
-    });
+  const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({ id, numbers: [...foundBefore, ...foundNow] }));
+  await db.execute(sql`
+    insert into offer_matches (offer_id, alert_numbers)
+    select * from json_to_recordset(${JSON.stringify(matches)}) as sent (id text, numbers int[])
+    on conflict (offer_id) do update set alert_numbers = excluded.alert_numbers`);
 }
