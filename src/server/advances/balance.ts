@@ -1,4 +1,4 @@
-import { and, between, eq, exists, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, exists, inArray, isNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { balanceOf, type AdvanceBalance } from '@shared/advances/advance';
 import { commonRefusals } from '@shared/api/refusals';
@@ -14,26 +14,19 @@ import { advances } from './tables';
  * period. This is read from the summaries and never stored, so it follows their corrections, and
  * does not depend on whether the payment or the summary was reported first.
  */
-export const isDeducted: SQL<boolean> = exists(
-  new QueryBuilder()
+export function isDeducted(workerRef: string | SQLWrapper = advances.workerRef): SQL<boolean> {
+  const own = eq(salaries.workerRef, workerRef);
+  // Where the worker is given, PostgreSQL lists these once for all of their advances.
+  const named = sql`(select unnest(${salaries.advanceIds}) from ${salaries} where ${own})`;
+  const covering = new QueryBuilder()
     .select({ id: salaries.id })
     .from(salaries)
-    .where(
-      and(
-        eq(salaries.workerRef, advances.workerRef),
-        or(
-          sql`${advances.id} = any(${salaries.advanceIds})`,
-          and(
-            isNull(salaries.advanceIds),
-            between(advances.paidOn, salaries.periodFrom, salaries.periodTo),
-          ),
-        ),
-      ),
-    ),
-).mapWith(Boolean);
+    .where(and(own, isNull(salaries.advanceIds), between(advances.paidOn, salaries.periodFrom, salaries.periodTo)));
+  return sql`${or(inArray(advances.id, named), exists(covering))}`.mapWith(Boolean);
+}
 
 const ceilingAndOpenAdvances = prepared(['workerRef'], (db, { workerRef }) => {
-  const open = and(inArray(advances.status, ['requested', 'approved', 'paid']), not(isDeducted));
+  const open = and(inArray(advances.status, ['requested', 'approved', 'paid']), not(isDeducted(workerRef)));
   return db
     .select({
       ceilingCents: workers.advanceCeilingCents,

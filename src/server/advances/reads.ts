@@ -11,7 +11,7 @@ import type { WorkerContext } from '../http/access';
 import { advanceBalance, isDeducted } from './balance';
 import { advances } from './tables';
 
-const COLUMNS = { ...getTableColumns(advances), deducted: isDeducted };
+const COLUMNS = { ...getTableColumns(advances), deducted: isDeducted() };
 
 /** With `workerRef`, it must be that worker's. */
 export async function readAdvance(
@@ -32,8 +32,9 @@ export async function listAdvances(
   ctx: WorkerContext,
   cursor: string | undefined,
 ): Promise<RouteOutput<typeof advanceRoutes.list>> {
+  const columns = { ...COLUMNS, deducted: isDeducted(ctx.workerRef) };
   const [page, balance] = await Promise.all([
-    readPage(ctx.db.select(COLUMNS).from(advances).$dynamic(), {
+    readPage(ctx.db.select(columns).from(advances).$dynamic(), {
       where: eq(advances.workerRef, ctx.workerRef),
       by: { createdAt: advances.createdAt, id: advances.id },
       cursor,

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { payRunsOf, workOf, type Ledger } from '@shared/pay/ledger';
 import type { Day } from '@shared/time';
@@ -51,46 +51,28 @@ const weeksIn = prepared(['workerRef', 'asOf'], (db, scope) =>
 );
 
 const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
-  const { id, workerRef, contractType, payRules, endAt, cancelledAt } = assignments;
-  const { amountCents, choice, decidedAt } = allowances;
-  const stated = db
-    .select({ id: statements.assignmentId })
-    .from(statements)
-    .where(isStatedIn(db, scope));
+  const { id, contractType, payRules, endAt, cancelledAt } = assignments;
+  const stated = db.select({ id: statements.assignmentId }).from(statements).where(isStatedIn(db, scope));
+  // Not a join: planned for the average worker, it would read each week again for each assignment.
   return db
-    .select({
-      id,
-      contractType,
-      payRules,
-      endAt,
-      cancelledAt,
-      allowance: { amountCents, choice, decidedAt },
-    })
+    .select({ id, contractType, payRules, endAt, cancelledAt })
     .from(assignments)
-    .leftJoin(
-      allowances,
-      and(eq(allowances.workerRef, scope.workerRef), eq(allowances.assignmentId, id)),
-    )
-    .where(and(eq(workerRef, scope.workerRef), inArray(id, stated)));
+    .where(sql`${id} = any(array${stated})`);
+});
+
+const placementsOf = prepared(['workerRef'], (db, { workerRef }) => {
+  const { assignmentId, amountCents, choice, decidedAt } = allowances;
+  return db.select({ assignmentId, amountCents, choice, decidedAt }).from(allowances).where(eq(allowances.workerRef, workerRef));
 });
 
 /** The worker's records from three years before their latest salary, or the latest by `asOf`. */
-export async function readLedger(
-  { db, workerRef }: WorkerContext,
-  asOf: Day = 'infinity',
-): Promise<Ledger> {
+export async function readLedger({ db, workerRef }: WorkerContext, asOf: Day = 'infinity'): Promise<Ledger> {
   const scope = { workerRef, asOf };
   const paid = await salariesIn(db, scope);
-  const terms = await termsIn(db, scope);
   const weeks = groupBy(await weeksIn(db, scope), (week) => week.assignmentId);
-
-  const work = [...groupBy(terms, (row) => row.id).values()].flatMap(
-    (rows) =>
-      workOf(
-        rows[0],
-        weeks.get(rows[0].id) ?? [],
-        rows.flatMap((row) => row.allowance ?? []),
-      ) ?? [],
+  const placements = groupBy(await placementsOf(db, scope), (one) => one.assignmentId);
+  const work = (await termsIn(db, scope)).flatMap(
+    (terms) => workOf(terms, weeks.get(terms.id) ?? [], placements.get(terms.id) ?? []) ?? [],
   );
   return { work, runs: payRunsOf(paid) };
 }
