@@ -1,5 +1,4 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 /** A calendar day, `YYYY-MM-DD`. It has no zone, so it never shifts. */
 export type Day = string;
@@ -47,7 +46,7 @@ export function mondayOf(day: Day): Day {
 
 /** The day that a calendar in `timeZone` shows at that moment. */
 export function dayIn(timeZone: string, instant: Instant): Day {
-  return lightFormat(tz(timeZone)(instant), 'yyyy-MM-dd');
+  return shiftInstant(instant, tzOffset(timeZone, new Date(instant)) * MINUTE_MS).slice(0, 10);
 }
 
 /** The moment at which clocks in `timeZone` show `time` (`HH:mm`) on that day. */

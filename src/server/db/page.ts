@@ -6,7 +6,7 @@ import type { Page } from '@shared/api/list';
 import { commonRefusals } from '@shared/api/refusals';
 
 const PAGE_SIZE = 20;
-const CHANGES_PAGE_SIZE = 100;
+const CHANGES_PAGE_SIZE = 50;
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');

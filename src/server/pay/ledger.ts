@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { payRunsOf, workOf, type Ledger } from '@shared/pay/ledger';
 import type { Day } from '@shared/time';
@@ -37,9 +37,11 @@ function isStatedIn(db: Database, scope: Scope): SQL | undefined {
   );
 }
 
+const { createdAt, updatedAt, fingerprint, advanceIds, ...SALARY_COLUMNS } = getTableColumns(salaries);
+
 const salariesIn = prepared(['workerRef', 'asOf'], (db, scope) =>
   db
-    .select()
+    .select(SALARY_COLUMNS)
     .from(salaries)
     .where(
       and(eq(salaries.workerRef, scope.workerRef), gte(salaries.periodFrom, firstDay(db, scope))),
