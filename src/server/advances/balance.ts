@@ -1,4 +1,16 @@
-import { and, between, eq, exists, inArray, isNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  exists,
+  inArray,
+  isNull,
+  not,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { balanceOf, type AdvanceBalance } from '@shared/advances/advance';
 import { commonRefusals } from '@shared/api/refusals';
@@ -21,12 +33,21 @@ export function isDeducted(workerRef: string | SQLWrapper = advances.workerRef):
   const covering = new QueryBuilder()
     .select({ id: salaries.id })
     .from(salaries)
-    .where(and(own, isNull(salaries.advanceIds), between(advances.paidOn, salaries.periodFrom, salaries.periodTo)));
+    .where(
+      and(
+        own,
+        isNull(salaries.advanceIds),
+        between(advances.paidOn, salaries.periodFrom, salaries.periodTo),
+      ),
+    );
   return sql`${or(inArray(advances.id, named), exists(covering))}`.mapWith(Boolean);
 }
 
 const ceilingAndOpenAdvances = prepared(['workerRef'], (db, { workerRef }) => {
-  const open = and(inArray(advances.status, ['requested', 'approved', 'paid']), not(isDeducted(workerRef)));
+  const open = and(
+    inArray(advances.status, ['requested', 'approved', 'paid']),
+    not(isDeducted(workerRef)),
+  );
   return db
     .select({
       ceilingCents: workers.advanceCeilingCents,

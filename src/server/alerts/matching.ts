@@ -13,7 +13,11 @@ import { offerMatches, offersToMatch, type AlertRow, type FindRow } from './tabl
 const OFFERS_AT_ONCE = 1000;
 const ALERTS_AT_ONCE = 10_000;
 
-type ActiveAlert = Criteria & Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & { activeSinceMs: number; timeZone: string };
+type ActiveAlert = Criteria &
+  Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & {
+    activeSinceMs: number;
+    timeZone: string;
+  };
 
 interface Arrival {
   updatedAt: Instant;
@@ -74,7 +78,17 @@ async function takeArrivals({ db }: Context): Promise<Map<string, Arrival>> {
     .from(offers)
     .leftJoin(offerMatches, eq(offerMatches.offerId, id))
     .where(inArray(id, offerIds));
-  return new Map(rows.map((row) => [row.id, { updatedAt: row.updatedAt, newAtMs: Date.parse(row.newAt), foundBefore: new Set(row.numbers), foundNow: [] }]));
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      {
+        updatedAt: row.updatedAt,
+        newAtMs: Date.parse(row.newAt),
+        foundBefore: new Set(row.numbers),
+        foundNow: [],
+      },
+    ]),
+  );
 }
 
 /** Not through Drizzle, whose mapping of each cell would cost as much as the matching. */
@@ -134,7 +148,10 @@ async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
 }
 
 async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
-  const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({ id, numbers: [...foundBefore, ...foundNow] }));
+  const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({
+    id,
+    numbers: [...foundBefore, ...foundNow],
+  }));
   await db.execute(sql`
     insert into offer_matches (offer_id, alert_numbers)
     select * from json_to_recordset(${JSON.stringify(matches)}) as sent (id text, numbers int[])

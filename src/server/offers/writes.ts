@@ -33,7 +33,8 @@ export function writeOffers(
   source: string | null,
 ): Promise<PutOutcome[]> {
   const { now } = ctx;
-  const rows = batch.map((offer) => ({ source, createdAt: now, updatedAt: now, ...offer }));
+  const stamp = { source, createdAt: now, updatedAt: now };
+  const rows = batch.map((offer) => Object.assign({}, offer, stamp));
   return transact(ctx, async (tx) => {
     const written = await tx.db
       .insert(offers)

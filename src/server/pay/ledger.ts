@@ -1,4 +1,14 @@
-import { and, eq, getTableColumns, gte, lte, max, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  lte,
+  max,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { payRunsOf, workOf, type Ledger } from '@shared/pay/ledger';
 import type { Day } from '@shared/time';
@@ -37,7 +47,8 @@ function isStatedIn(db: Database, scope: Scope): SQL | undefined {
   );
 }
 
-const { createdAt, updatedAt, fingerprint, advanceIds, ...SALARY_COLUMNS } = getTableColumns(salaries);
+const { createdAt, updatedAt, fingerprint, advanceIds, ...SALARY_COLUMNS } =
+  getTableColumns(salaries);
 
 const salariesIn = prepared(['workerRef', 'asOf'], (db, scope) =>
   db
@@ -54,7 +65,10 @@ const weeksIn = prepared(['workerRef', 'asOf'], (db, scope) =>
 
 const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
   const { id, contractType, payRules, endAt, cancelledAt } = assignments;
-  const stated = db.select({ id: statements.assignmentId }).from(statements).where(isStatedIn(db, scope));
+  const stated = db
+    .select({ id: statements.assignmentId })
+    .from(statements)
+    .where(isStatedIn(db, scope));
   // Not a join: planned for the average worker, it would read each week again for each assignment.
   return db
     .select({ id, contractType, payRules, endAt, cancelledAt })
@@ -64,11 +78,17 @@ const termsIn = prepared(['workerRef', 'asOf'], (db, scope) => {
 
 const placementsOf = prepared(['workerRef'], (db, { workerRef }) => {
   const { assignmentId, amountCents, choice, decidedAt } = allowances;
-  return db.select({ assignmentId, amountCents, choice, decidedAt }).from(allowances).where(eq(allowances.workerRef, workerRef));
+  return db
+    .select({ assignmentId, amountCents, choice, decidedAt })
+    .from(allowances)
+    .where(eq(allowances.workerRef, workerRef));
 });
 
 /** The worker's records from three years before their latest salary, or the latest by `asOf`. */
-export async function readLedger({ db, workerRef }: WorkerContext, asOf: Day = 'infinity'): Promise<Ledger> {
+export async function readLedger(
+  { db, workerRef }: WorkerContext,
+  asOf: Day = 'infinity',
+): Promise<Ledger> {
   const scope = { workerRef, asOf };
   const paid = await salariesIn(db, scope);
   const weeks = groupBy(await weeksIn(db, scope), (week) => week.assignmentId);
