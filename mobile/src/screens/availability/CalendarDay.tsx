@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
 import { kindOn, type CalendarEntry } from '@shared/availability/calendar';
 import type { Day } from '@shared/time';
 import { Icon, Text, Touchable } from '../../components';
@@ -15,12 +16,18 @@ export interface Days {
   onSelect(day: Day): void;
 }
 
-export function CalendarDay({ day, ...days }: Days & { day: Day }): ReactNode {
+/** The calendar hands its days nothing but their date. */
+export const DaysContext = createContext<Days | null>(null);
+
+export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const theme = useTheme();
   const styles = useStyles();
+  const days = use(DaysContext);
+  if (!date || !days) return null;
 
+  const day = date.dateString;
   const kind = kindOn(days.entries, day);
   const mark = kind && MARKS[kind];
   const selected = day === days.selected;
@@ -44,7 +51,7 @@ export function CalendarDay({ day, ...days }: Days & { day: Day }): ReactNode {
         ]}
       >
         <Text variant={past ? 'secondary' : 'label'} ink={ink}>
-          {format.pattern(day, 'd')}
+          {date.day}
         </Text>
         {mark && <Icon name={mark.icon} size={13} ink={ink} />}
       </View>
@@ -53,7 +60,7 @@ export function CalendarDay({ day, ...days }: Days & { day: Day }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  target: { padding: 1 },
+  target: { alignSelf: 'stretch', padding: 1 },
   day: {
     minHeight: TOUCH - 2,
     paddingTop: 3,

@@ -1,49 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Calendar } from 'react-native-calendars';
 import { CALENDAR_KINDS } from '@shared/availability/calendar';
-import {
-  daysFromTo,
-  mondayOf,
-  monthOf,
-  monthRange,
-  shiftDay,
-  type Day,
-  type Month,
-} from '@shared/time';
+import { daysFromTo, mondayOf, shiftDay, type Month } from '@shared/time';
 import { Column, Icon, Row, Text } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useToday } from '../../hooks';
 import { SPACE } from '../../theme';
-import { CalendarDay, type Days } from './CalendarDay';
+import { CalendarDay, DaysContext, type Days } from './CalendarDay';
 import { MARKS } from './marks';
 
-const weekFrom = (monday: Day): Day[] => daysFromTo(monday, shiftDay(monday, 6));
+const BARE = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 export function MonthCalendar({ month, ...days }: Days & { month: Month }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { from, to } = monthRange(month);
-  const mondays = [...new Set(daysFromTo(from, to).map(mondayOf))];
   return (
     <Column gap="sm">
-      <View>
-        <Row aria-hidden gap="none" style={styles.weekdays}>
-          {weekFrom(mondayOf(from)).map((day) => (
-            <Text key={day} center variant="caption" style={styles.cell}>
-              {format.pattern(day, 'EEEEE')}
-            </Text>
-          ))}
-        </Row>
-        {mondays.map((monday) => (
-          <Row key={monday} top gap="none">
-            {weekFrom(monday).map((day) => (
-              <View key={day} style={styles.cell}>
-                {monthOf(day) === month && <CalendarDay day={day} {...days} />}
-              </View>
-            ))}
-          </Row>
-        ))}
-      </View>
+      <DaysContext value={days}>
+        {/* A new one for each month: told to change, it would announce the month in English. */}
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          firstDay={1}
+          hideExtraDays
+          customHeader={Weekdays}
+          dayComponent={CalendarDay}
+          theme={BARE}
+          style={styles.calendar}
+        />
+      </DaysContext>
       <Row wrap spread>
         {CALENDAR_KINDS.map((kind) => (
           <Row key={kind} gap="xs">
@@ -58,7 +43,21 @@ export function MonthCalendar({ month, ...days }: Days & { month: Month }): Reac
   );
 }
 
+function Weekdays(): ReactNode {
+  const format = useFormat();
+  const monday = mondayOf(useToday());
+  return (
+    <Row aria-hidden gap="none" style={styles.weekdays}>
+      {daysFromTo(monday, shiftDay(monday, 6)).map((day) => (
+        <Text key={day} grow center variant="caption">
+          {format.pattern(day, 'EEEEE')}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { paddingBottom: SPACE.xs },
 });
