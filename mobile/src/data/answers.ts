@@ -34,7 +34,7 @@ export function adoptAnswer<R extends Route>(
 export function addToList<R extends Route>(list: R, input: RouteInput<R>, added: Identified): void {
   for (const key of [keyOf(list, input), [...keyOf(list, input), 'pages']]) {
     queryClient.setQueryData<List>(key, (seen) =>
-      seen && !itemsOf(seen).some(({ id }) => id === added.id)
+      seen && isList(seen) && !itemsOf(seen).some(({ id }) => id === added.id)
         ? withItems(seen, (items, page) => (page === 0 ? [added, ...items] : items))
         : undefined,
     );
@@ -49,12 +49,16 @@ function replaceRecord({ path }: Route, id: string, record: Identified | null): 
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
     const seen = state.data as List | Identified | undefined;
     if (!seen || collectionOf(queryKey[1] as string) !== collectionOf(path)) continue;
-    const data =
-      'items' in seen || 'pages' in seen
-        ? withItems(seen, (items) => items.flatMap(replace))
-        : replace(seen)[0];
+    const data = isList(seen)
+      ? withItems(seen, (items) => items.flatMap(replace))
+      : replace(seen)[0];
     queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
   }
+}
+
+/** What is read at a write's path need not be a list: the CV builder's is its draft. */
+function isList(seen: object): seen is List {
+  return 'items' in seen || 'pages' in seen;
 }
 
 export function itemsOf<Item>(list: Page<Item> | InfiniteData<Page<Item>>): Item[] {
