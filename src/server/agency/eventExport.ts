@@ -33,7 +33,7 @@ export function addEventCommands(program: Command, run: RunCommand): void {
         const write =
           WRITERS[format ?? (extname(file ?? '').toLowerCase() === '.json' ? 'json' : 'csv')];
         return pipeline(
-          write(eventsAfter(ctx, after)),
+          write(pagesAfter(ctx, after)),
           file ? createWriteStream(file) : process.stdout,
         );
       }),
@@ -45,31 +45,33 @@ function eventId(typed: string): number {
   return Number(typed);
 }
 
-async function* eventsAfter(ctx: Context, id: number): AsyncGenerator<AgencyEvent> {
+async function* pagesAfter(ctx: Context, id: number): AsyncGenerator<AgencyEvent[]> {
   let page = await readEvents(ctx, encodeCursor(id));
   while (page.items.length > 0) {
-    yield* page.items;
+    yield page.items;
     page = await readEvents(ctx, page.nextCursor);
   }
 }
 
 /** As a French spreadsheet expects it: a byte order mark, and semicolons. */
-async function* asCsv(events: AsyncIterable<AgencyEvent>): AsyncGenerator<string> {
-  yield Papa.BYTE_ORDER_MARK + csvLine(['id', 'type', 'at', 'workerRef', 'data']);
-  for await (const { id, type, at, data } of events) {
-    yield csvLine([id, type, at, data.workerRef, JSON.stringify(data)]);
+async function* asCsv(pages: AsyncIterable<AgencyEvent[]>): AsyncGenerator<string> {
+  yield Papa.BYTE_ORDER_MARK + csvLines([['id', 'type', 'at', 'workerRef', 'data']]);
+  for await (const page of pages) {
+    yield csvLines(
+      page.map(({ id, type, at, data }) => [id, type, at, data.workerRef, JSON.stringify(data)]),
+    );
   }
 }
 
-function csvLine(cells: (string | undefined)[]): string {
-  return `${Papa.unparse([cells], { delimiter: ';', escapeFormulae: true })}\r\n`;
+function csvLines(rows: (string | undefined)[][]): string {
+  return `${Papa.unparse(rows, { delimiter: ';', escapeFormulae: true })}\r\n`;
 }
 
-async function* asJson(events: AsyncIterable<AgencyEvent>): AsyncGenerator<string> {
+async function* asJson(pages: AsyncIterable<AgencyEvent[]>): AsyncGenerator<string> {
   let separator = '';
   yield '[';
-  for await (const event of events) {
-    yield `${separator}\n${JSON.stringify(event)}`;
+  for await (const page of pages) {
+    yield separator + page.map((event) => `\n${JSON.stringify(event)}`).join(',');
     separator = ',';
   }
   yield '\n]\n';
