@@ -4,24 +4,24 @@ import { checkAdvance, type AdvanceBalance } from '@shared/advances/advance';
 import { advanceRoutes } from '@shared/advances/routes';
 import type { Refusal } from '@shared/api/refusal';
 import { parseEuros } from '@shared/money';
-import { payRoutes } from '@shared/pay/routes';
+import type { NextPay } from '@shared/pay/nextPay';
 import { Button, Sheet, TextField } from '../../components';
-import { useFormat, useRead, useWrite } from '../../hooks';
+import { useFormat, useWrite } from '../../hooks';
 import { NextPayCard } from '../pay/NextPayCard';
 
 interface Props {
   visible: boolean;
   balance: AdvanceBalance;
+  nextPay: NextPay | null;
   onClose(): void;
 }
 
-export function AdvanceSheet({ visible, balance, onClose }: Props): ReactNode {
+export function AdvanceSheet({ visible, balance, nextPay, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const amountCents = parseEuros(typed);
-  const nextPay = useRead(payRoutes.nextPay, {}).data?.nextPay;
 
   function type(text: string): void {
     setTyped(text);

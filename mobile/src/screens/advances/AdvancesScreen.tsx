@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { advanceRoutes } from '@shared/advances/routes';
+import { payRoutes } from '@shared/pay/routes';
 import { Button, EmptyState, ListScreen, Section } from '../../components';
-import { usePages } from '../../hooks';
+import { usePages, useRead } from '../../hooks';
 import { AdvanceCard } from './AdvanceCard';
 import { AdvanceSheet } from './AdvanceSheet';
 import { BalanceCard } from './BalanceCard';
@@ -10,6 +11,7 @@ import { BalanceCard } from './BalanceCard';
 export function AdvancesScreen(): ReactNode {
   const { t } = useTranslation();
   const read = usePages(advanceRoutes.list, {});
+  const nextPay = useRead(payRoutes.nextPay, {}).data?.nextPay ?? null;
   const [asking, setAsking] = useState(false);
   const balance = read.firstPage?.balance;
   const blocked = !balance || balance.requestedCents > 0 || balance.availableCents === 0;
@@ -44,7 +46,12 @@ export function AdvancesScreen(): ReactNode {
         }
       />
       {balance && (
-        <AdvanceSheet visible={asking} balance={balance} onClose={() => setAsking(false)} />
+        <AdvanceSheet
+          visible={asking}
+          balance={balance}
+          nextPay={nextPay}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

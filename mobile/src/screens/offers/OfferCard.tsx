@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OfferCard as ListedOffer } from '@shared/offers/offer';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** An offer in a list. It opens the offer, unless that has closed. */
-export function OfferCard({ offer }: Props): ReactNode {
+export const OfferCard = memo(function OfferCard({ offer }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -49,7 +49,7 @@ export function OfferCard({ offer }: Props): ReactNode {
       <SaveButton offer={offer} style={styles.save} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { marginRight: 32 },

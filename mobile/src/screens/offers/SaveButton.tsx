@@ -18,12 +18,6 @@ function noteSaved(id: string, saved: boolean): void {
   );
 }
 
-/** Reads the bookmarks along with the first offers, rather than a round trip after them. */
-export function SavedAhead(): ReactNode {
-  useRead(savedOfferRoutes.ids, {});
-  return null;
-}
-
 interface Props {
   offer: Pick<OfferCard, 'id' | 'title'>;
   style: StyleProp<ViewStyle>;

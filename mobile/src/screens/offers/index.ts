@@ -1,6 +1,5 @@
 import type { Feature } from '../../navigation/feature';
 import { OfferScreen } from './OfferScreen';
-import { SavedAhead } from './SaveButton';
 
 declare module '../../navigation/feature' {
   interface StackScreens {
@@ -12,5 +11,4 @@ export const offers: Feature = {
   screens: {
     Offer: { component: OfferScreen, path: 'offers/:id', title: 'offers.title', access: 'public' },
   },
-  Background: SavedAhead,
 };

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
+import { savedOfferRoutes } from '@shared/offers/routes';
 import { searchRoutes, type SearchHit } from '@shared/search/routes';
 import { searchQueryOf, type Search } from '@shared/search/search';
 import { usePastSearches } from '../../data/searches';
-import { useDebounced, useFormat, usePages, type PagedRead } from '../../hooks';
+import { useDebounced, useFormat, usePages, useRead, type PagedRead } from '../../hooks';
 import { useCriteriaSummary } from './useCriteriaSummary';
 import { useOfferCount } from './useOfferCount';
 
@@ -29,6 +30,8 @@ export function useResults(search: Search): Results {
   });
   const current = usePages(searchRoutes.offers, inputOf({ ...search, keywords }));
   const earlier = usePages(searchRoutes.offers, inputOf(answered), { enabled: false });
+  // The cards would only ask for their bookmarks a round trip later.
+  useRead(savedOfferRoutes.ids, {});
 
   const upToDate = current.data !== undefined && keywords === search.keywords.trim();
   useEffect(() => {
