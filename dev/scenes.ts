@@ -53,9 +53,11 @@ export async function demoScenes(
 }
 
 function guestStates(t: Texts): States {
+  const { signIn } = t.accounts;
   return {
+    'SignIn.code': [signIn.codeTitle, [signIn.email, 'lea@exemple.test'], signIn.sendCode],
     'Account.guest': [t.accounts.guest.title],
-    'Applications.guest': [t.accounts.signIn.needed],
+    'Applications.guest': [signIn.needed],
     'Search.empty': [t.search.empty.title, [t.search.keywords, 'zzzz']],
   };
 }
@@ -67,6 +69,7 @@ function candidateStates(t: Texts): States {
     'Search.sectors': [t.offers.sectors.crafts, t.offers.sector],
     'Search.sort': [t.search.sortNeedsPlace, start(t.search.sortIs)],
     'Offer.apply': [t.applications.apply.manageCvs, t.applications.apply.title],
+    'Applications.saved': [start(t.offers.save), t.applications.lists.saved],
     'Application.withdraw': [t.applications.withdraw.body, t.applications.withdraw.action],
     'Cvs.edit': [t.cvs.open, t.cvs.default],
     'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
@@ -83,6 +86,8 @@ function workerStates(t: Texts): States {
     'Statement.sign': [t.statements.sign.title, t.statements.sign.action],
     'Statement.dispute': [t.statements.dispute.days, t.statements.dispute.fromDiary],
     'Diary.note': [t.diary.hint, t.diary.note],
+    'PayCheck.assignments': [t.pay.lines.total, t.pay.views.assignments],
+    'PayCheck.queries': [t.pay.queries.empty.title, t.pay.views.queries],
     'Salary.query': [t.salaries.query.hint, t.salaries.query.ask],
     'Advances.ask': [t.advances.amount, t.advances.ask],
     'Allowances.save': [t.allowances.savings.confirm, t.allowances.savings.action],
