@@ -18,7 +18,7 @@ const SCALABLE_TEXT = `for (const styled of [
         style[size] = 'calc(' + style[size] + ' * min(var(--font-scale), var(--font-cap, 9)))';`;
 
 /** The app's `maxFontSizeMultiplier` for the tab bar, the header's title and the bars of a chart. */
-const FONT_CAPS = { '[role=tablist]': 1.2, 'h1[style*=line-clamp]': 1.2, '[role=img]': 1.3 };
+const FONT_CAPS = { '[role=tablist]': 1.1, 'h1[style*=line-clamp]': 1.2, '[role=img]': 1.3 };
 
 /** How much of the screen is scrolled out of sight. Nothing, for one that lies under a sheet. */
 const HIDDEN_HEIGHT = `document.querySelector('[role=dialog]') ? 0 : Math.max(0,

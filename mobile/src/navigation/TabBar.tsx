@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             style={styles.tab}
           >
             <Icon name={selected ? icon.active : icon.idle} size={24} ink={ink} />
-            <Text ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+            <Text ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>
               {t(title)}
             </Text>
           </Touchable>
