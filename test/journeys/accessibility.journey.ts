@@ -26,10 +26,12 @@ async function graveViolations(page: Page, rules: RunOptions) {
 
 test('no screen or sheet has a serious axe violation, a console error or a raw value', async ({
   app,
+  clock,
   page,
   server,
 }) => {
   test.setTimeout(600_000);
+  await clock.set('2026-11-19T11:00:00.000Z');
   const visitors = await gatherVisitors(server);
   const show = tourOf(page, app, visitors);
 
