@@ -8,8 +8,8 @@ import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
 
-async function exportOf(user) {
-  const answer = await user.fetch(accountRoutes.export);
+async function exportOf(user, query = {}) {
+  const answer = await user.fetch(accountRoutes.export, { query });
   const entries = Object.entries(unzipSync(new Uint8Array(await answer.arrayBuffer())));
   return Object.fromEntries(entries.map(([path, bytes]) => [path, Buffer.from(bytes)]));
 }
@@ -33,6 +33,11 @@ test('the ZIP holds the user’s records and files, the vault’s included, and 
     ['files/cv/1 - CV été.pdf', cv],
     ['files/agency/2 - Paie.pdf', payslip],
   ]);
+  expect(
+    Object.keys(await exportOf(user, { files: 'profile' })).filter((path) =>
+      path.startsWith('files/'),
+    ),
+  ).toEqual(['files/cv/1 - CV été.pdf']);
 });
 
 test('a file that cannot be read breaks the download, and not the server', async () => {

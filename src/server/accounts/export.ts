@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { eq, type SQL } from 'drizzle-orm';
 import { accountRoutes } from '@shared/accounts/routes';
 import { HOUR_MS } from '@shared/time';
 import type { Domain } from '../domain';
@@ -13,13 +14,23 @@ const EXPORTS: RateLimit = { name: 'exports', max: 10, windowMs: HOUR_MS };
 
 /** It is handed the domains, because the list of them imports this folder. */
 export function exportEndpoint(domains: Domain[]): Endpoint {
-  return serve(accountRoutes.export, async (ctx) => {
+  return serve(accountRoutes.export, async (ctx, { query }) => {
     await spend(ctx, EXPORTS, ctx.profile.id);
-    return new Content(accountRoutes.export.produces, await zipAccount(ctx, domains), 'jalon.zip');
+    const wanted =
+      query.files === 'all' ? belongsTo(ctx.profile) : eq(files.profileId, ctx.profile.id);
+    return new Content(
+      accountRoutes.export.produces,
+      await zipAccount(ctx, domains, wanted),
+      'jalon.zip',
+    );
   });
 }
 
-async function zipAccount(ctx: AccountContext, domains: Domain[]): Promise<Readable> {
+async function zipAccount(
+  ctx: AccountContext,
+  domains: Domain[],
+  wantedFiles: SQL,
+): Promise<Readable> {
   const entries: ZipEntry[] = [];
   for (const domain of domains) {
     for (const [name, data] of Object.entries((await domain.personalData?.(ctx)) ?? {})) {
@@ -27,11 +38,7 @@ async function zipAccount(ctx: AccountContext, domains: Domain[]): Promise<Reada
     }
   }
 
-  const owned = await ctx.db
-    .select()
-    .from(files)
-    .where(belongsTo(ctx.profile))
-    .orderBy(files.createdAt);
+  const owned = await ctx.db.select().from(files).where(wantedFiles).orderBy(files.createdAt);
   for (const [index, file] of owned.entries()) {
     entries.push({ ...file, path: `files/${file.purpose}/${index + 1} - ${file.fileName}` });
   }

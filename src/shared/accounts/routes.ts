@@ -83,6 +83,7 @@ export const accountRoutes = defineRoutes({
     path: '/v1/me/export',
     access: 'account',
     summary: 'Download all of my data and files',
+    query: z.object({ files: z.enum(['all', 'profile']).default('all') }),
     produces: 'application/zip',
   },
   remove: {

@@ -21,7 +21,11 @@ export function ExportScreen(): ReactNode {
 
   function save(): void {
     const route = accountRoutes.export;
-    saving.start(download(route, {}).then((bytes) => ({ bytes, fileName, mime: route.produces })));
+    // The agency may have linked this account a moment ago, and no unlock was asked for.
+    const query = { files: isWorker ? 'all' : 'profile' } as const;
+    saving.start(
+      download(route, { query }).then((bytes) => ({ bytes, fileName, mime: route.produces })),
+    );
   }
 
   const screen = (
