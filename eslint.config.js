@@ -10,6 +10,10 @@ const TOOLING = {
   regex: '(^|/)(dev|test|scripts)/',
   message: 'The product imports no tooling. Take an interface, and let the dev entry hand it in.',
 };
+const TEST_CODE = {
+  regex: '(^|/)test/',
+  message: 'Only tests import test/. What scripts share with them belongs in dev/.',
+};
 const SERVER = {
   regex: '^@server/|/server/|^(node:|pg$|drizzle-orm|fastify)',
   message: 'This only runs on the server. What both sides need belongs in src/shared.',
@@ -90,6 +94,7 @@ export default defineConfig(
       ],
     },
   },
+  layer(['{dev,scripts}/**/*.{ts,tsx}'], [TEST_CODE]),
   layer(['src/shared/**'], [TOOLING, SERVER, APP]),
   layer(['src/server/**'], [TOOLING, APP]),
   layer(['mobile/**/*.{ts,tsx}'], [TOOLING, SERVER, DEVICE], ['mobile/app.config.ts']),

@@ -9,7 +9,7 @@ interface Extras {
 }
 
 /** A call that was not answered with a 2xx. */
-export class CallError extends Error {
+class CallError extends Error {
   constructor(
     readonly status: number,
     body: RefusalBody,
@@ -19,11 +19,13 @@ export class CallError extends Error {
   }
 }
 
+export type Answer<R extends Route> = Promise<RouteOutput<R>>;
+
 /** Calls the real API over HTTP, as the pretend agency, a test or a benchmark. */
 export interface Client {
   bearer: string | undefined;
   /** Gives the answer, or throws a `CallError` with `status`, `code`, `field` and `message`. */
-  call<R extends Route>(route: R, input?: RouteInput<R> & Extras): Promise<RouteOutput<R>>;
+  call<R extends Route>(route: R, input?: RouteInput<R> & Extras): Answer<R>;
   /** Gives the response, whatever its status. */
   fetch<R extends Route>(route: R, input?: RouteInput<R> & Extras): Promise<Response>;
 }

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** The PostgreSQL server on which development, tests and benchmarks make their own databases. */
-export const POSTGRES_URL =
+const POSTGRES_URL =
   process.env.DATABASE_URL ??
   `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/postgres`;
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startInbox, type Inbox } from './inbox';
@@ -9,33 +9,39 @@ import { LOCAL_SETTINGS, type Environment } from './server';
 export interface Site {
   inbox: Inbox;
   env: Environment;
+  /** For the caller's own files. It goes away with the site. */
+  folder: string;
   remove(): Promise<void>;
 }
 
-/** What a server needs around it: a throw-away database, a file folder and an SMTP inbox. */
-export async function prepareSite({
-  template,
-  dataKey = randomBytes(32).toString('base64'),
-}: { template?: string; dataKey?: string } = {}): Promise<Site> {
+/**
+ * What a server needs around it: a throw-away database, a folder and an SMTP inbox. In a test
+ * run, the database is a copy of the run's, which is migrated already.
+ */
+export async function prepareSite(): Promise<Site> {
+  const { TEST_TEMPLATE: template, TEST_DATA_KEY: dataKey } = process.env;
   const database = `${template ?? 'jalon_site'}_${randomBytes(4).toString('hex')}`;
   await createDatabase(database, template);
   const inbox = await startInbox();
-  const filesDir = await mkdtemp(join(tmpdir(), 'jalon-files-'));
+  const folder = await mkdtemp(join(tmpdir(), 'jalon-site-'));
+  const filesDir = join(folder, 'files');
+  await mkdir(filesDir);
   return {
     inbox,
+    folder,
     env: {
       ...LOCAL_SETTINGS,
       PORT: '0',
       PUBLIC_URL: 'https://jalon.example',
       DATABASE_URL: databaseUrl(database),
-      DATA_KEY: dataKey,
+      DATA_KEY: dataKey ?? randomBytes(32).toString('base64'),
       SMTP_URL: inbox.url,
       FILES_DIR: filesDir,
     },
     async remove() {
       await inbox.stop();
       await dropDatabase(database);
-      await rm(filesDir, { recursive: true, force: true });
+      await rm(folder, { recursive: true, force: true });
     },
   };
 }

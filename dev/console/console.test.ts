@@ -17,12 +17,12 @@ import { savingsRoutes } from '@shared/savings/routes';
 import { statementRoutes } from '@shared/statements/routes';
 import { vaultRoutes } from '@shared/vault/routes';
 import { workerRoutes } from '@shared/workers/routes';
-import { buildConsole } from '.';
-import { applyTo } from '../../test/support/applications';
-import { addDocument } from '../../test/support/files';
 import { serverForSuite } from '../../test/support/suite';
 import { DESKS } from '../agency/desks';
 import { everyItem } from '../client';
+import { applyTo } from '../fixtures/applications';
+import { addDocument } from '../fixtures/files';
+import { buildConsole } from '.';
 
 const server = await serverForSuite();
 const pages = buildConsole(DESKS, server, []);

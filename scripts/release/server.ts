@@ -6,11 +6,11 @@ import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { MIMES } from '@shared/files/file';
 import { fileRoutes } from '@shared/files/routes';
 import { searchRoutes } from '@shared/search/routes';
+import { HEIC } from '../../dev/fixtures/heic';
 import { LOGINS, signInByMail } from '../../dev/logins';
 import { writeOffersCsv } from '../../dev/offers/file';
 import { generateOffers } from '../../dev/offers/generate';
-import { HEIC } from '../../test/support/heic';
-import { withServerIn, type BuiltServer } from '../bench/builtServer';
+import { withServerIn, type BuiltServer } from '../builtServer';
 import { run } from './run';
 import { checkSourceMapOf } from './sources';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { atRest } from '../../test/support/tour';
+import { atRest } from '../../dev/tour';
 import type { Variant } from './variants';
 
 const LONGEST_PICTURE = 2200;

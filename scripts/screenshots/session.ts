@@ -3,9 +3,8 @@ import type { Language } from '@shared/language';
 import { driveApp } from '../../dev/driver';
 import { chromiumPath, startPreview } from '../../dev/preview';
 import { demoScenes } from '../../dev/scenes';
-import { startTestServer } from '../../test/support/server';
-import createTemplate from '../../test/support/template';
-import { gatherVisitors, tourOf } from '../../test/support/tour';
+import { startTestServer } from '../../dev/testServer';
+import { gatherVisitors, tourOf } from '../../dev/tour';
 
 interface Session {
   /** Scenes, or screens with all their states. None means every one. */
@@ -24,7 +23,6 @@ export async function visitScenes({
 }: Session): Promise<void> {
   const stops: (() => Promise<unknown>)[] = [];
   try {
-    stops.push(await createTemplate());
     const server = await startTestServer();
     stops.push(server.stop);
     const visitors = await gatherVisitors(server);

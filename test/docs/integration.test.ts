@@ -3,10 +3,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { applyTo } from '../support/applications';
-import { makePdf } from '../support/files';
+import { applyTo } from '../../dev/fixtures/applications';
+import { makePdf } from '../../dev/fixtures/files';
+import { publishOffer } from '../../dev/fixtures/offers';
 import { withFile } from '../support/imports';
-import { publishOffer } from '../support/offers';
 import { serverForSuite } from '../support/suite';
 
 const server = await serverForSuite();

@@ -9,12 +9,12 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { liveRoutes } from '@shared/live/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { createClient } from '../../dev/client';
-import { addAlert } from '../support/alerts';
+import { addAlert } from '../../dev/fixtures/alerts';
+import { publishOffer } from '../../dev/fixtures/offers';
+import { newEmail } from '../../dev/fixtures/people';
+import { inboxTitles, putProposal } from '../../dev/fixtures/workers';
 import { startDeployment } from '../support/deployment';
-import { publishOffer } from '../support/offers';
-import { newEmail } from '../support/people';
 import { race } from '../support/race';
-import { inboxTitles, putProposal } from '../support/workers';
 import { block, blockCommits, threeWrites } from './writes';
 
 const server = await startDeployment();

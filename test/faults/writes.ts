@@ -7,11 +7,11 @@ import { contractRoutes } from '@shared/contracts/routes';
 import { fileRoutes } from '@shared/files/routes';
 import { vaultRoutes } from '@shared/vault/routes';
 import { createClient } from '../../dev/client';
+import { putContract, signingCode } from '../../dev/fixtures/contracts';
+import { makePdf } from '../../dev/fixtures/files';
+import { eventsAbout } from '../../dev/fixtures/workers';
 import { until } from '../../dev/until';
-import { putContract, signingCode } from '../support/contracts';
 import type { Deployment } from '../support/deployment';
-import { makePdf } from '../support/files';
-import { eventsAbout } from '../support/workers';
 
 /**
  * An upload, a signature and an advance request, each by its own worker. `send` is what the app

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import axe, { type Result, type RunOptions } from 'axe-core';
 import { demoScenes } from '../../dev/scenes';
+import { atRest, gatherVisitors, tourOf } from '../../dev/tour';
 import { expect, test } from '../support/journey';
-import { atRest, gatherVisitors, tourOf } from '../support/tour';
 
 /** A theme changes nothing but colours. */
 const RULES: Record<'light' | 'dark', RunOptions> = {

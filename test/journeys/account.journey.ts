@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { accountRoutes } from '@shared/accounts/routes';
 import { driveApp } from '../../dev/driver';
-import { addCv, makePdf } from '../support/files';
+import { addCv, makePdf } from '../../dev/fixtures/files';
+import { newEmail } from '../../dev/fixtures/people';
+import { startTestServer } from '../../dev/testServer';
 import { expect, proveAddress, test } from '../support/journey';
-import { newEmail } from '../support/people';
-import { startTestServer } from '../support/server';
 
 const onThePhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const confirmSignOut = (page: Page) =>

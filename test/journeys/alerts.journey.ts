@@ -1,7 +1,7 @@
 import { alertRoutes } from '@shared/alerts/routes';
-import { addAlert } from '../support/alerts';
+import { addAlert } from '../../dev/fixtures/alerts';
+import { publishOffer } from '../../dev/fixtures/offers';
 import { expect, proveAddress, test } from '../support/journey';
-import { publishOffer } from '../support/offers';
 import { race } from '../support/race';
 
 test('acceptance 4: Alert limit', async ({ app, server }) => {

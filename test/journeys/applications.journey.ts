@@ -1,11 +1,11 @@
 import { accountRoutes } from '@shared/accounts/routes';
 import { agencyApplicationRoutes } from '@shared/applications/routes';
 import { agencyOfferRoutes } from '@shared/offers/routes';
-import { applyTo, decideApplication } from '../support/applications';
-import { addCv, makePdf } from '../support/files';
+import { applyTo, decideApplication } from '../../dev/fixtures/applications';
+import { addCv, makePdf } from '../../dev/fixtures/files';
+import { publishOffer } from '../../dev/fixtures/offers';
+import type { TestServer } from '../../dev/testServer';
 import { expect, proveAddress, test, type DrivenApp } from '../support/journey';
-import { publishOffer } from '../support/offers';
-import type { TestServer } from '../support/server';
 
 const consentBox = (app: DrivenApp) => app.role('checkbox', /^I agree/);
 const card = (app: DrivenApp) => app.button(/^Soudeur TIG/);

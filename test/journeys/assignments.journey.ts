@@ -1,6 +1,6 @@
 import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
-import { putAssignment } from '../support/workers';
 
 test('an assignment that was never opened opens at the gate, after a restart with no signal', async ({
   app,

@@ -1,6 +1,6 @@
 import { agencyAvailabilityRoutes } from '@shared/availability/routes';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
-import { putAssignment } from '../support/workers';
 
 test('a range is drawn on the calendar, cut by another, edited and deleted', async ({
   app,

@@ -1,9 +1,9 @@
 import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
 import { proposalRoutes } from '@shared/proposals/routes';
-import { otherThan, putContract } from '../support/contracts';
+import { otherThan, putContract } from '../../dev/fixtures/contracts';
+import { putAssignment, putProposal } from '../../dev/fixtures/workers';
 import { expect, test, type DrivenApp } from '../support/journey';
 import { pdfFrame, phoneLock, switchAppsAndBack } from '../support/viewer';
-import { putAssignment, putProposal } from '../support/workers';
 
 async function enterCode(app: DrivenApp, code: string) {
   await app.field('6-digit code').fill(code);

@@ -1,9 +1,9 @@
 import { cvRoutes } from '@shared/cvs/routes';
 import { fileRoutes } from '@shared/files/routes';
+import { publishOffer } from '../../dev/fixtures/offers';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/journey';
-import { publishOffer } from '../support/offers';
 import { pdfPages } from '../support/pdfText';
-import { putAssignment } from '../support/workers';
 
 test('someone with no CV builds one from the Apply sheet, and comes back to find it chosen', async ({
   app,

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { cvRoutes } from '@shared/cvs/routes';
 import { fileRoutes } from '@shared/files/routes';
-import { addCv, blankImage } from '../support/files';
+import { addCv, blankImage } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';
 

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@shared/accounts/routes';
 import { diaryRoutes } from '@shared/diary/routes';
+import { noteShift } from '../../dev/fixtures/pay';
 import { expect, proveAddress, test } from '../support/journey';
-import { noteShift } from '../support/pay';
 
 test.use({ timezoneId: 'Europe/Paris' });
 

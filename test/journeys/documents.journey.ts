@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
-import { addDocument } from '../support/files';
+import { addDocument } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';
 

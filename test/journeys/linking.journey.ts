@@ -1,6 +1,6 @@
 import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
-import { putAssignment } from '../support/workers';
 
 test('acceptance 12: Candidate gating', async ({ app, server }) => {
   await app.open('advances', await server.signUp());

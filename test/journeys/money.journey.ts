@@ -1,7 +1,7 @@
 import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
 import { agencyAllowanceRoutes } from '@shared/allowances/routes';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/journey';
-import { putAssignment } from '../support/workers';
 
 test('acceptance 7: Advance ceiling', async ({ app, server }) => {
   const worker = await server.signUpWorker({ advanceCeilingCents: 30_000 });

@@ -1,7 +1,7 @@
 import { demoScreens, textsIn } from '../../dev/screens';
+import { gatherVisitors } from '../../dev/tour';
 import { walk } from '../../dev/walk';
 import { expect, test } from '../support/journey';
-import { gatherVisitors } from '../support/tour';
 
 const t = textsIn('en');
 

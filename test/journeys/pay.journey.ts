@@ -1,7 +1,7 @@
 import { agencyPayQueryRoutes } from '@shared/pay/routes';
 import { agencyDisputeRoutes } from '@shared/statements/routes';
+import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { expect, test } from '../support/journey';
-import { workerOnAssignment } from '../support/pay';
 
 const THURSDAY_EVENING = '2027-01-07T18:00:00Z';
 

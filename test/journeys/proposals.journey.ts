@@ -1,8 +1,8 @@
 import { accountRoutes } from '@shared/accounts/routes';
 import { availabilityRoutes } from '@shared/availability/routes';
 import { agencyProposalRoutes } from '@shared/proposals/routes';
+import { putAssignment, putProposal } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
-import { putAssignment, putProposal } from '../support/workers';
 
 test('acceptance 8: Expired proposal', async ({ app, server, worker }) => {
   await putProposal(server, worker.workerRef, { respondBy: '2027-01-01T17:00:00Z' });

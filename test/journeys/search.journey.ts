@@ -1,8 +1,8 @@
 import { alertRoutes } from '@shared/alerts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { driveApp } from '../../dev/driver';
+import { publishOffer } from '../../dev/fixtures/offers';
 import { expect, test, type DrivenApp } from '../support/journey';
-import { publishOffer } from '../support/offers';
 
 const NOON = '2027-03-10T11:00:00.000Z';
 const daysAgo = (days: number) => shiftInstant(NOON, -days * DAY_MS);

@@ -1,5 +1,5 @@
+import { newEmail } from '../../dev/fixtures/people';
 import { expect, test } from '../support/journey';
-import { newEmail } from '../support/people';
 
 test('a newcomer signs in by code, gives a name, and is still signed in after a restart', async ({
   app,

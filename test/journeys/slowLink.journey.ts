@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
-import { publishOffer } from '../support/offers';
+import { publishOffer } from '../../dev/fixtures/offers';
 import { expect, test } from '../support/workerJourney';
 
 const LEAVE = { type: 'paid', from: '2027-05-01', to: '2027-05-05' } as const;

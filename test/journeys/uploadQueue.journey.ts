@@ -5,9 +5,9 @@ import { tokens } from '@server/accounts/tables';
 import { sweepFilesJob } from '@server/files/sweep';
 import { files } from '@server/files/tables';
 import type { Page } from '@playwright/test';
-import { addCv } from '../support/files';
+import { addCv } from '../../dev/fixtures/files';
+import type { TestServer } from '../../dev/testServer';
 import { expect, proveAddress, test, type DrivenApp } from '../support/journey';
-import type { TestServer } from '../support/server';
 import { importFile } from '../support/uploading';
 
 const UPLOAD = '**/v1/files?*';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { putContract, putVaultItem, signContract } from '../support/contracts';
-import { makePdf } from '../support/files';
+import { putContract, putVaultItem, signContract } from '../../dev/fixtures/contracts';
+import { makePdf } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { pdfFrame, phoneLock, switchAppsAndBack } from '../support/viewer';
 

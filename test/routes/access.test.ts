@@ -5,10 +5,8 @@ import type { Route } from '@shared/api/route';
 import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
 import { linkRoutes } from '@shared/notifications/routes';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
-import { signContract } from '../support/contracts';
-import { everyRow } from '../support/rows';
-import { serverForSuite } from '../support/suite';
-import { newAccount, newOwner, newWorker, type Owner } from './owner';
+import { signContract } from '../../dev/fixtures/contracts';
+import { newAccount, newOwner, newWorker, type Owner } from '../../dev/fixtures/owner';
 import {
   answerOf,
   callRightly,
@@ -18,7 +16,9 @@ import {
   READS,
   rightfulCaller,
   ROUTES,
-} from './probes';
+} from '../../dev/fixtures/probes';
+import { everyRow } from '../support/rows';
+import { serverForSuite } from '../support/suite';
 
 const IDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 

@@ -6,12 +6,8 @@ import { leaveRoutes } from '@shared/leave/routes';
 import { agencySalaryRoutes } from '@shared/salaries/routes';
 import { agencySavingsRoutes } from '@shared/savings/routes';
 import { agencyStatementRoutes } from '@shared/statements/routes';
-import { startDeployment } from '../support/deployment';
-import { noteShift, SALARY } from '../support/pay';
-import { weekOf } from '../support/payroll';
-import { newRef, putProposal } from '../support/workers';
-import { spoilersFor } from './badRequests';
-import { MOVEMENT, newOwner } from './owner';
+import { MOVEMENT, newOwner } from '../../dev/fixtures/owner';
+import { noteShift, SALARY } from '../../dev/fixtures/pay';
 import {
   answerOf,
   callRightly,
@@ -21,7 +17,11 @@ import {
   READS,
   rightfulCaller,
   ROUTES,
-} from './probes';
+} from '../../dev/fixtures/probes';
+import { weekOf } from '../../dev/fixtures/week';
+import { newRef, putProposal } from '../../dev/fixtures/workers';
+import { startDeployment } from '../support/deployment';
+import { spoilersFor } from './badRequests';
 
 const server = await startDeployment();
 afterAll(server.stop);

@@ -1,6 +1,6 @@
 import { encodeCursor } from '@server/db/page';
 import type { Route } from '@shared/api/route';
-import { fieldsOf } from './probes';
+import { fieldsOf } from '../../dev/fixtures/probes';
 
 /** Goes on the wire as it is, where no encoder would write it. */
 class Raw {

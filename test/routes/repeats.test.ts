@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '@shared/time';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { newOwner } from '../../dev/fixtures/owner';
+import { nameOf, probeFor, ROUTES } from '../../dev/fixtures/probes';
 import { everyRow } from '../support/rows';
 import { serverForSuite } from '../support/suite';
-import { newOwner } from './owner';
-import { nameOf, probeFor, ROUTES } from './probes';
 
 const server = await serverForSuite();
 

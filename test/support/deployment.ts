@@ -8,11 +8,11 @@ import { createLog } from '@server/log';
 import { createKeyring } from '@server/secrets/keyring';
 import { readSettings } from '@server/settings';
 import { createClient } from '../../dev/client';
+import { peopleAt } from '../../dev/fixtures/people';
 import { jobsDone } from '../../dev/server';
+import { prepareSite } from '../../dev/site';
 import { until } from '../../dev/until';
-import { peopleAt } from './people';
 import { startRelay } from './relay';
-import { createSite } from './site';
 
 const START_MS = 120_000;
 
@@ -21,7 +21,7 @@ const START_MS = 120_000;
  * It is driven like a `TestServer`, but keeps the real time. No job runs in the test's process.
  */
 export async function startDeployment() {
-  const site = await createSite();
+  const site = await prepareSite();
   const smtp = await startRelay(site.inbox.url);
   const env = { ...site.env, SMTP_URL: smtp.url, LOG_LEVEL: 'debug' };
   const instances: { child: ChildProcess; closed: Promise<unknown>; log: string }[] = [];

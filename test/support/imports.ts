@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importFile, type ImportKind } from '@server/imports';
-import type { TestServer } from './server';
+import type { TestServer } from '../../dev/testServer';
 
 export async function withFile<T>(content: string | Buffer, use: (file: string) => Promise<T>) {
   const folder = await mkdtemp(join(tmpdir(), 'jalon-import-'));

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { driveApp, type DrivenApp } from '../../dev/driver';
+import { startTestServer, type TestServer } from '../../dev/testServer';
 import { journeyClock } from './clock';
-import { startTestServer, type TestServer } from './server';
 
 /** Chromium logs these itself for a refusal or a cut line, which journeys cause on purpose. */
 const EXPECTED_NOISE = /Failed to load resource|net::ERR_/;

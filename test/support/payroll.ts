@@ -1,18 +1,10 @@
 import { sumOf } from '@shared/lists';
 import { isWithin, mondayOf, monthRange, shiftDay, shiftMonth } from '@shared/time';
-
-/** `hours` runs from Monday. */
-export function weekOf(weekStart: string, hours: number[], hourlyRateCents = 1300) {
-  const days = hours.map((count, index) => ({
-    date: shiftDay(weekStart, index),
-    minutes: Math.round(count * 60),
-  }));
-  return { weekStart, hourlyRateCents, days: days.filter(({ minutes }) => minutes > 0) };
-}
+import { weekOf, type Week } from '../../dev/fixtures/week';
 
 export interface Posting {
   endAt: string;
-  weeks: ReturnType<typeof weekOf>[];
+  weeks: Week[];
 }
 
 /** Back-to-back assignments from 4 January 2027, each given as the hours of its weeks. */

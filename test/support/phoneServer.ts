@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { putContract, putVaultItem } from './contracts';
-import { publishOffer } from './offers';
-import { startTestServer } from './server';
+import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
+import { publishOffer } from '../../dev/fixtures/offers';
+import { startTestServer } from '../../dev/testServer';
 import createTemplate from './template';
 
 // The real server for the phone's tests. It has a process of its own, which Jest starts and stops.

@@ -1,6 +1,6 @@
 import { afterAll, afterEach } from 'vitest';
 import type { Adapters } from '@server/context';
-import { startTestServer } from './server';
+import { startTestServer } from '../../dev/testServer';
 
 /** One server for a whole test file: `const server = await serverForSuite();` */
 export async function serverForSuite(standIns?: Partial<Adapters>) {

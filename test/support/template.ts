@@ -5,7 +5,7 @@ import { readSettings } from '@server/settings';
 import { createDatabase, databaseUrl, dropDatabase } from '../../dev/postgres';
 import { LOCAL_SETTINGS } from '../../dev/server';
 
-export function testSettings(database: string) {
+function testSettings(database: string) {
   return {
     ...LOCAL_SETTINGS,
     DATABASE_URL: databaseUrl(database),

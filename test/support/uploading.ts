@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MIMES } from '@shared/files/file';
-import { makePdf } from './files';
+import { makePdf } from '../../dev/fixtures/files';
 
 /** Taps Import on `what`, and picks a file: a small PDF unless told otherwise. */
 export async function importFile(page: Page, what: string, name = 'scan.pdf', content?: Buffer) {

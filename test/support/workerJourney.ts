@@ -1,5 +1,5 @@
+import type { TestServer } from '../../dev/testServer';
 import { test as base } from './journey';
-import type { TestServer } from './server';
 
 /** A linked worker, with the server and the phone both on Saturday 2 January 2027. */
 export const test = base.extend<{ worker: Awaited<ReturnType<TestServer['signUpWorker']>> }>({

@@ -15,11 +15,11 @@ import { statementRoutes } from '@shared/statements/routes';
 import { DAY_MS, DEFAULT_TIME_ZONE } from '@shared/time';
 import { vaultRoutes } from '@shared/vault/routes';
 import { workerRoutes } from '@shared/workers/routes';
-import { seedDemo } from '.';
 import { pdfPages } from '../../../test/support/pdfText';
-import { startTestServer, type TestServer } from '../../../test/support/server';
 import { everyItem, type Client } from '../../client';
 import { LOGINS } from '../../logins';
+import { startTestServer, type TestServer } from '../../testServer';
+import { seedDemo } from '.';
 
 async function serverAt(now: string) {
   const server = await startTestServer();

@@ -25,7 +25,7 @@ import { createStory, type Person } from './story';
 import { KARIM, workerStory } from './worker';
 
 /** Camille's record is linked to no account. It is written last, so it marks a finished seed. */
-export const WORKER_REFS = { worker: 'LY-10482', candidate: 'LY-11736' } as const;
+const WORKER_REFS = { worker: 'LY-10482', candidate: 'LY-11736' } as const;
 
 const UNREAD_DAYS = 2;
 

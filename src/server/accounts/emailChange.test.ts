@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
-import { newEmail } from '../../../test/support/people';
+import { newEmail } from '../../../dev/fixtures/people';
 import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();

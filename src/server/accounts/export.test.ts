@@ -2,8 +2,8 @@ import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
 import { agencyVaultRoutes } from '@shared/vault/routes';
-import { addAlert } from '../../../test/support/alerts';
-import { addCv, makePdf, uploadFile } from '../../../test/support/files';
+import { addAlert } from '../../../dev/fixtures/alerts';
+import { addCv, makePdf, uploadFile } from '../../../dev/fixtures/files';
 import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();

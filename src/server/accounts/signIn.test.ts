@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
 import { DAY_MS, MINUTE_MS } from '@shared/time';
-import { newEmail } from '../../../test/support/people';
+import { newEmail } from '../../../dev/fixtures/people';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

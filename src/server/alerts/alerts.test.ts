@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { alertRoutes } from '@shared/alerts/routes';
-import { addAlert } from '../../../test/support/alerts';
+import { addAlert } from '../../../dev/fixtures/alerts';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
 import { savingsRoutes } from '@shared/savings/routes';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { importText } from '../../../test/support/imports';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment } from '../../../test/support/workers';
 import { allowanceImport } from './import';
 
 const server = await serverForSuite();

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
+import { inboxTitles, putAssignment } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { inboxTitles, putAssignment } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 beforeEach(() => server.clock.set('2027-01-02T09:00:00Z'));

@@ -6,9 +6,9 @@ import { firstFreeDay, kindOn } from '@shared/availability/calendar';
 import { agencyAvailabilityRoutes, availabilityRoutes } from '@shared/availability/routes';
 import { leaveRoutes } from '@shared/leave/routes';
 import { daysFromTo, shiftDay } from '@shared/time';
+import { eventsAbout, putAssignment } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { eventsAbout, putAssignment } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 beforeEach(() => server.clock.set('2027-01-02T09:00:00Z'));

@@ -2,12 +2,12 @@ import { expect, test } from 'vitest';
 import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { proposalRoutes } from '@shared/proposals/routes';
-import { putContract, signContract, signingCode } from '../../../test/support/contracts';
-import { makeJpeg, makePdf } from '../../../test/support/files';
-import type { TestUser } from '../../../test/support/people';
+import { putContract, signContract, signingCode } from '../../../dev/fixtures/contracts';
+import { makeJpeg, makePdf } from '../../../dev/fixtures/files';
+import type { TestUser } from '../../../dev/fixtures/people';
+import { putAssignment, putProposal } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment, putProposal } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 

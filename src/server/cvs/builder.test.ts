@@ -3,11 +3,11 @@ import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { cvRoutes } from '@shared/cvs/routes';
 import { documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
-import { uploadFile } from '../../../test/support/files';
+import { uploadFile } from '../../../dev/fixtures/files';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { pdfPages } from '../../../test/support/pdfText';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 const least = { name: 'Awa Diallo', email: 'awa@exemple.test', headline: 'Soudeuse' };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { cvRoutes } from '@shared/cvs/routes';
-import { addCv, uploadFile } from '../../../test/support/files';
-import type { TestUser } from '../../../test/support/people';
+import { addCv, uploadFile } from '../../../dev/fixtures/files';
+import type { TestUser } from '../../../dev/fixtures/people';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

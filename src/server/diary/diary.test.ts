@@ -4,9 +4,9 @@ import { accountRoutes } from '@shared/accounts/routes';
 import { agencyRoutes } from '@shared/agency/routes';
 import { diaryRoutes } from '@shared/diary/routes';
 import { agencyStatementRoutes, statementRoutes } from '@shared/statements/routes';
-import { noteShift, workerOnAssignment } from '../../../test/support/pay';
+import { noteShift, workerOnAssignment } from '../../../dev/fixtures/pay';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment } from '../../../test/support/workers';
 import { diaryEntries } from './tables';
 
 const server = await serverForSuite();

@@ -7,7 +7,7 @@ import { MIMES } from '@shared/files/file';
 import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
 import { MEGABYTE, QUOTA_BYTES } from '@shared/files/rules';
 import { DAY_MS, HOUR_MS } from '@shared/time';
-import { addCv, makePdf, uploadFile } from '../../../test/support/files';
+import { addCv, makePdf, uploadFile } from '../../../dev/fixtures/files';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 import { transact } from '../context';

@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import { Refusal } from '@shared/api/refusal';
 import { MIMES } from '@shared/files/file';
-import { blankImage, makeJpeg, makePdf } from '../../../test/support/files';
-import { HEIC } from '../../../test/support/heic';
+import { blankImage, makeJpeg, makePdf } from '../../../dev/fixtures/files';
+import { HEIC } from '../../../dev/fixtures/heic';
 import { inspect } from './inspect';
 
 function wordPackage(mainType: string) {

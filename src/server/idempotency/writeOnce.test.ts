@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
 import { DAY_MS } from '@shared/time';
-import { newEmail } from '../../../test/support/people';
+import { newEmail } from '../../../dev/fixtures/people';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

@@ -1,11 +1,11 @@
 import { asc } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
-import { addAlert } from '../../../test/support/alerts';
-import { publishOffer } from '../../../test/support/offers';
-import { newEmail } from '../../../test/support/people';
+import { addAlert } from '../../../dev/fixtures/alerts';
+import { publishOffer } from '../../../dev/fixtures/offers';
+import { newEmail } from '../../../dev/fixtures/people';
+import { putProposal } from '../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../test/support/suite';
-import { putProposal } from '../../../test/support/workers';
 import { announceJob } from '../alerts/announcing';
 import { alertFinds } from '../alerts/tables';
 import { mailJob, queueMail } from '../mail/outbox';

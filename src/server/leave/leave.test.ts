@@ -6,10 +6,10 @@ import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
 import type { Client } from '../../../dev/client';
-import { uploadFile } from '../../../test/support/files';
+import { uploadFile } from '../../../dev/fixtures/files';
+import { eventsAbout, inboxTitles } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { eventsAbout, inboxTitles } from '../../../test/support/workers';
 import { leaveRequests } from './tables';
 
 const server = await serverForSuite();

@@ -6,7 +6,7 @@ import {
   savedOfferRoutes,
 } from '@shared/offers/routes';
 import { HOUR_MS, shiftInstant } from '@shared/time';
-import { publishOffer } from '../../../test/support/offers';
+import { publishOffer } from '../../../dev/fixtures/offers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 import { cityByCode } from '../cities/communes';

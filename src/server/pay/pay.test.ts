@@ -3,7 +3,7 @@ import { advanceRoutes } from '@shared/advances/routes';
 import { agencyRoutes } from '@shared/agency/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyPayQueryRoutes, payRoutes } from '@shared/pay/routes';
-import { noteShift, workerOnAssignment } from '../../../test/support/pay';
+import { noteShift, workerOnAssignment } from '../../../dev/fixtures/pay';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

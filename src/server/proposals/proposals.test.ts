@@ -3,14 +3,14 @@ import { availabilityRoutes } from '@shared/availability/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
 import { DAY_MS } from '@shared/time';
-import { race } from '../../../test/support/race';
-import { serverForSuite } from '../../../test/support/suite';
 import {
   eventsAbout,
   inboxTitles,
   putAssignment,
   putProposal,
-} from '../../../test/support/workers';
+} from '../../../dev/fixtures/workers';
+import { race } from '../../../test/support/race';
+import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
 beforeEach(() => server.clock.set('2027-01-01T09:00:00Z'));

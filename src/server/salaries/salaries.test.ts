@@ -4,11 +4,11 @@ import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
 import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { salaryRoutes } from '@shared/salaries/routes';
+import { noteShift, workerOnAssignment } from '../../../dev/fixtures/pay';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { importText } from '../../../test/support/imports';
-import { noteShift, workerOnAssignment } from '../../../test/support/pay';
 import { postingsOf, runPayroll } from '../../../test/support/payroll';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment } from '../../../test/support/workers';
 import { salaryImport } from './import';
 
 const server = await serverForSuite();

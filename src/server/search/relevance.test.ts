@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { NO_CRITERIA } from '@shared/search/criteria';
 import { searchRoutes } from '@shared/search/routes';
-import { publishOffer } from '../../../test/support/offers';
+import { publishOffer } from '../../../dev/fixtures/offers';
 import { serverForSuite } from '../../../test/support/suite';
 import { matchOffers } from './match';
 

@@ -8,11 +8,11 @@ import {
   statementRoutes,
 } from '@shared/statements/routes';
 import type { Client } from '../../../dev/client';
+import { workerOnAssignment } from '../../../dev/fixtures/pay';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { importText } from '../../../test/support/imports';
-import { workerOnAssignment } from '../../../test/support/pay';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment } from '../../../test/support/workers';
 import { statementImport } from './import';
 
 const server = await serverForSuite();

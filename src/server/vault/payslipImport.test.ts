@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { vaultRoutes } from '@shared/vault/routes';
-import { makePdf } from '../../../test/support/files';
+import { makePdf } from '../../../dev/fixtures/files';
 import { importText } from '../../../test/support/imports';
 import { serverForSuite } from '../../../test/support/suite';
 import { payslipImport } from './payslipImport';

@@ -6,9 +6,9 @@ import { fileRoutes } from '@shared/files/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
 import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
-import { putContract, putVaultItem, signContract } from '../../../test/support/contracts';
-import { makePdf } from '../../../test/support/files';
-import type { TestUser } from '../../../test/support/people';
+import { putContract, putVaultItem, signContract } from '../../../dev/fixtures/contracts';
+import { makePdf } from '../../../dev/fixtures/files';
+import type { TestUser } from '../../../dev/fixtures/people';
 import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();

@@ -3,11 +3,11 @@ import { agencyAllowanceRoutes } from '@shared/allowances/routes';
 import { agencyAssignmentRoutes } from '@shared/assignments/routes';
 import { documentRoutes } from '@shared/documents/routes';
 import { workerRoutes } from '@shared/workers/routes';
-import { putContract } from '../../../test/support/contracts';
-import { uploadFile } from '../../../test/support/files';
-import { workerOnAssignment } from '../../../test/support/pay';
+import { putContract } from '../../../dev/fixtures/contracts';
+import { uploadFile } from '../../../dev/fixtures/files';
+import { workerOnAssignment } from '../../../dev/fixtures/pay';
+import { putAssignment, putProposal } from '../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../test/support/suite';
-import { putAssignment, putProposal } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 beforeEach(() => server.clock.set('2027-02-13T09:00:00Z'));

@@ -4,9 +4,9 @@ import { assignmentRoutes } from '@shared/assignments/routes';
 import { DAY_MS, MINUTE_MS } from '@shared/time';
 import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
 import type { Client } from '../../../dev/client';
+import { eventsAbout, inboxTitles, newRef, putAssignment } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
-import { eventsAbout, inboxTitles, newRef, putAssignment } from '../../../test/support/workers';
 
 const server = await serverForSuite();
 const { agency } = server;

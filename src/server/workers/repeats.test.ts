@@ -5,13 +5,13 @@ import { notificationRoutes } from '@shared/notifications/routes';
 import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
 import { HOUR_MS } from '@shared/time';
 import { agencyWorkerRoutes } from '@shared/workers/routes';
-import { serverForSuite } from '../../../test/support/suite';
 import {
   eventsAbout,
   inboxTitles,
   putAssignment,
   putProposal,
-} from '../../../test/support/workers';
+} from '../../../dev/fixtures/workers';
+import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
 const { agency } = server;

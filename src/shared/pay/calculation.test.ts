@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { weekOf } from '../../../test/support/payroll';
+import { weekOf } from '../../../dev/fixtures/week';
 import { sumOf } from '../lists';
 import { shiftDay } from '../time';
 import { earningsOf, minutesOf } from './calculation';

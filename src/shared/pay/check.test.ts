@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  HABITS,
-  postingsOf,
-  runPayroll,
-  weekOf,
-  type Posting,
-} from '../../../test/support/payroll';
+import { weekOf } from '../../../dev/fixtures/week';
+import { HABITS, postingsOf, runPayroll, type Posting } from '../../../test/support/payroll';
 import { monthRange, shiftDay } from '../time';
 import { checkRuns } from './check';
 import { declarationOf, figuresToCopy, monthToDeclare } from './declaration';

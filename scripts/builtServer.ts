@@ -1,27 +1,19 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
-import { availableParallelism, tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { startInbox, type Inbox } from '../../dev/inbox';
-import { createDatabase, databaseUrl, dropDatabase } from '../../dev/postgres';
-import { LOCAL_SETTINGS, type Environment } from '../../dev/server';
-import { until } from '../../dev/until';
-import { scripts } from '../../package.json';
+import type { Environment } from '../dev/server';
+import { prepareSite, type Site } from '../dev/site';
+import { until } from '../dev/until';
+import { scripts } from '../package.json';
 
 const run = promisify(execFile);
 
-export interface BuiltServer {
+export interface BuiltServer extends Omit<Site, 'remove'> {
   url: string;
-  env: Environment;
-  inbox: Inbox;
   db: pg.Pool;
-  /** For the benchmark's own files. It goes away with the server. */
-  folder: string;
   /** Runs `npm run agency`, and gives what it printed. */
   agency(...args: string[]): Promise<string>;
 }
@@ -34,7 +26,7 @@ export async function withBuiltServer<T>(
   work: (server: BuiltServer) => Promise<T>,
   seed?: Seed,
 ): Promise<T> {
-  await import('../build-server');
+  await import('./build-server');
   return withServerIn('.', work, seed);
 }
 
@@ -44,21 +36,11 @@ export async function withServerIn<T>(
   work: (server: BuiltServer) => Promise<T>,
   seed?: Seed,
 ): Promise<T> {
-  const database = `jalon_bench_${randomBytes(4).toString('hex')}`;
-  await createDatabase(database);
-  const folder = await mkdtemp(join(tmpdir(), 'jalon-bench-'));
-  const inbox = await startInbox();
+  const site = await prepareSite();
+  const { inbox, folder } = site;
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const env = {
-    ...LOCAL_SETTINGS,
-    PORT: String(port),
-    PUBLIC_URL: url,
-    DATABASE_URL: databaseUrl(database),
-    SMTP_URL: inbox.url,
-    FILES_DIR: join(folder, 'files'),
-    DATA_KEY: randomBytes(32).toString('base64'),
-  };
+  const env: Environment = { ...site.env, PORT: String(port), PUBLIC_URL: url };
   const options = { cwd, env: { ...process.env, ...env } };
   const agency = async (...args: string[]): Promise<string> =>
     (await run(process.execPath, [...nodeArguments(scripts.agency), ...args], options)).stdout;
@@ -80,9 +62,7 @@ export async function withServerIn<T>(
     }
   } finally {
     await db.end();
-    await inbox.stop();
-    await dropDatabase(database);
-    await rm(folder, { recursive: true, force: true });
+    await site.remove();
   }
 }
 

@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
-import { seedDemo } from '../../dev/agency/demo';
-import type { DrivenApp } from '../../dev/driver';
-import { LOGINS } from '../../dev/logins';
-import type { Scene } from '../../dev/scenes';
-import type { TestServer } from './server';
+import type { Locator, Page } from '@playwright/test';
+import { seedDemo } from './agency/demo';
+import type { DrivenApp } from './driver';
+import type { TestUser } from './fixtures/people';
+import { LOGINS } from './logins';
+import type { Scene, Visitor } from './scenes';
+import type { TestServer } from './testServer';
 
 /** True once nothing has changed in the page for a few frames. */
 const AT_REST = `new Promise((resolve) => {
@@ -14,10 +15,12 @@ const AT_REST = `new Promise((resolve) => {
   count();
 })`;
 
-export const atRest = (page: Page) => page.evaluate(AT_REST);
+export const atRest = (page: Page): Promise<void> => page.evaluate(AT_REST);
+
+export type Visitors = Record<Visitor, TestUser>;
 
 /** Seeds the demo, and signs in everyone whom the scenes need. */
-export async function gatherVisitors(server: TestServer) {
+export async function gatherVisitors(server: TestServer): Promise<Visitors> {
   await seedDemo(server);
   return {
     candidate: await server.signIn(LOGINS.candidate),
@@ -27,11 +30,13 @@ export async function gatherVisitors(server: TestServer) {
   };
 }
 
-export type Visitors = Awaited<ReturnType<typeof gatherVisitors>>;
-
 /** Gives a function that brings a scene on screen. The app reloads only for another visitor. */
-export function tourOf(page: Page, app: DrivenApp, visitors: Visitors) {
-  const control = (name: string) =>
+export function tourOf(
+  page: Page,
+  app: DrivenApp,
+  visitors: Visitors,
+): (scene: Scene) => Promise<void> {
+  const control = (name: string): Locator =>
     page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first();
   let signedIn: Scene['visitor'] | undefined;
   page.on('dialog', (unlock) => void unlock.accept());
@@ -62,7 +67,7 @@ export function tourOf(page: Page, app: DrivenApp, visitors: Visitors) {
     await loaded();
   };
 
-  async function loaded() {
+  async function loaded(): Promise<void> {
     await atRest(page);
     const busy = page.locator('[aria-busy=true]').filter({ visible: true });
     if ((await busy.count()) === 0) return;

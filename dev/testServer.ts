@@ -1,0 +1,60 @@
+import { createAgencyKey } from '@server/agency/keys';
+import { contextOf, type Adapters, type Context, type Services } from '@server/context';
+import type { Sms } from '@server/sms/sender';
+import { createClient, type Client } from './client';
+import { movableClock, type MovableClock } from './clock';
+import { peopleAt, type People } from './fixtures/people';
+import type { ReceivedMail } from './inbox';
+import { jobsDone, startLocalServer, type Environment } from './server';
+import { prepareSite } from './site';
+
+export interface TestServer extends People {
+  url: string;
+  clock: MovableClock;
+  texts: Sms[];
+  ctx(): Context;
+  agency: Client;
+  env: Environment;
+  db: Services['db'];
+  mails: ReceivedMail[];
+  stranger: Client;
+  /** Waits until no job is due or running. */
+  settle(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** A throw-away server in this process, for tests, benchmarks and screenshots. */
+export async function startTestServer(standIns: Partial<Adapters> = {}): Promise<TestServer> {
+  const site = await prepareSite();
+  const clock = movableClock();
+  const texts: Sms[] = [];
+  const sms = { send: async (text: Sms) => void texts.push(text) };
+  const { http, services, url } = await startLocalServer(site.env, {
+    clock: clock.now,
+    sms,
+    ...standIns,
+  });
+  const ctx = (): Context => contextOf(services);
+  const agency = createClient(url, await createAgencyKey(ctx(), 'tests'));
+
+  return {
+    ...peopleAt(url, site.inbox, agency),
+    url,
+    clock,
+    texts,
+    ctx,
+    agency,
+    env: site.env,
+    db: services.db,
+    mails: site.inbox.mails,
+    stranger: createClient(url),
+    settle: () => jobsDone(services),
+
+    async stop() {
+      const closing = http.close();
+      http.server.closeAllConnections();
+      await closing;
+      await site.remove();
+    },
+  };
+}
