@@ -6,6 +6,7 @@ import { agencyRoutes } from '@shared/agency/routes';
 import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import { assignmentRoutes } from '@shared/assignments/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
+import { savedOfferRoutes } from '@shared/offers/routes';
 import { addAlert } from '../../../dev/fixtures/alerts';
 import { addCv, uploadFile } from '../../../dev/fixtures/files';
 import { publishOffer } from '../../../dev/fixtures/offers';
@@ -95,15 +96,19 @@ test('mail that has not left yet goes with the account', async () => {
   expect(server.mails.filter(({ subject }) => subject === 'Late')).toEqual([]);
 });
 
-test('a write that a deletion overtakes is refused', async () => {
+test.each([
+ ['notification_toggles', notificationRoutes.setToggles, { body: { pay: false } }],
+ ['saved_offers', savedOfferRoutes.save, { params: { id: 'LATE' } }],
+])('a write to %s that a deletion overtakes is refused', async (table, route, input) => {
+  await publishOffer(server, { id: 'LATE' });
   const user = await server.signUp();
   const { late } = await transact(server.ctx(), async (ctx) => {
     await deleteAccount(ctx, user.profile);
-    const answer = user.fetch(notificationRoutes.setToggles, { body: { pay: false } });
+    const answer = user.fetch(route, input);
     await until('the write to wait', async () => {
       const { rowCount } = await server.db.execute(sql`
         select from pg_stat_activity where datname = current_database()
-          and wait_event_type = 'Lock' and query like '%notification_toggles%'`);
+          and wait_event_type = 'Lock' and query like ${`%${table}%`}`);
       return rowCount;
     });
     return { late: answer };

@@ -35,7 +35,7 @@ export type ProfileRow = typeof profiles.$inferSelect;
 /** The column of a record that belongs to an account, and is deleted with it. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
 export function ownerProfile() {
-  return uuid()
+  return uuid('profile_id')
     .notNull()
     .references(() => profiles.id, { onDelete: 'cascade' });
 }

@@ -322,10 +322,10 @@ CREATE TABLE "offers" (
 );
 --> statement-breakpoint
 CREATE TABLE "saved_offers" (
-	"user_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
 	"offer_id" text NOT NULL,
 	"saved_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "saved_offers_user_id_offer_id_pk" PRIMARY KEY("user_id","offer_id")
+	CONSTRAINT "saved_offers_profile_id_offer_id_pk" PRIMARY KEY("profile_id","offer_id")
 );
 --> statement-breakpoint
 CREATE TABLE "pay_queries" (
@@ -517,7 +517,7 @@ ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_worker_ref_workers_w
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_attachment_key_files_storage_key_fk" FOREIGN KEY ("attachment_key") REFERENCES "public"."files"("storage_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_toggles" ADD CONSTRAINT "notification_toggles_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_offers" ADD CONSTRAINT "saved_offers_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_queries" ADD CONSTRAINT "pay_queries_worker_ref_workers_worker_ref_fk" FOREIGN KEY ("worker_ref") REFERENCES "public"."workers"("worker_ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_queries" ADD CONSTRAINT "pay_queries_salary_id_salaries_id_fk" FOREIGN KEY ("salary_id") REFERENCES "public"."salaries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
