@@ -11,14 +11,14 @@ import { placeIn } from './place';
 import { alertFinds, alerts, type AlertRow } from './tables';
 
 function isOwn({ profile }: AccountContext, id: string): SQL | undefined {
-  return and(eq(alerts.id, id), eq(alerts.profileId, profile.id));
+  return and(eq(alerts.id, id), eq(alerts.userId, profile.id));
 }
 
 export function listAlerts({ db, profile }: AccountContext): Promise<AlertRow[]> {
   return db
     .select()
     .from(alerts)
-    .where(eq(alerts.profileId, profile.id))
+    .where(eq(alerts.userId, profile.id))
     .orderBy(desc(alerts.number));
 }
 
@@ -37,7 +37,7 @@ export async function createAlert(
   return only(
     await db
       .insert(alerts)
-      .values({ ...alert, profileId: profile.id, activeSince: now, createdAt: now })
+      .values({ ...alert, userId: profile.id, activeSince: now, createdAt: now })
       .returning(),
   );
 }

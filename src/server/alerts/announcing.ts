@@ -30,7 +30,7 @@ async function settleNextAlert(ctx: Context): Promise<boolean> {
     .select({ alert: alerts, timeZone: profiles.timeZone })
     .from(alertFinds)
     .innerJoin(alerts, eq(alerts.id, alertFinds.alertId))
-    .innerJoin(profiles, eq(profiles.id, alerts.profileId))
+    .innerJoin(profiles, eq(profiles.id, alerts.userId))
     .where(lte(alertFinds.dueAt, now))
     .orderBy(alertFinds.daily, alertFinds.dueAt)
     .limit(1)
@@ -62,5 +62,5 @@ async function announce(ctx: Context, alert: AlertRow, foundIds: string[]): Prom
     .where(inArray(offers.id, offerIds.slice(0, OFFERS_NAMED)))
     .orderBy(desc(offers.publishedAt));
   await db.update(alerts).set({ lastSentAt: now }).where(eq(alerts.id, alert.id));
-  await notify(ctx, { profileId: alert.profileId }, newOffersNotice(alert, offerIds.length, named));
+  await notify(ctx, { profileId: alert.userId }, newOffersNotice(alert, offerIds.length, named));
 }

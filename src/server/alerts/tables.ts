@@ -20,7 +20,7 @@ export const alerts = pgTable(
     id: randomId(),
     /** Stands for the id where thousands are listed. */
     number: integer().notNull().unique().generatedAlwaysAsIdentity(),
-    profileId: ownerProfile(),
+    userId: ownerProfile(),
     name: text().notNull(),
     keywords: text().notNull(),
     location: text().notNull(),
@@ -37,7 +37,7 @@ export const alerts = pgTable(
     lastSentAt: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.profileId)],
+  (table) => [index().on(table.userId)],
 );
 export type AlertRow = typeof alerts.$inferSelect;
 

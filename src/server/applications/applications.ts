@@ -27,18 +27,17 @@ const PAGE_SIZE = 20;
 const isUnderWay = inArray(applications.status, OPEN_STATUSES);
 
 function isMine({ profile }: AccountContext): SQL {
-  return eq(applications.profileId, profile.id);
+  return eq(applications.userId, profile.id);
 }
 
 export function presentApplication({
-  profileId,
   storageKey,
   fileName,
   mime,
   sizeBytes,
   ...row
 }: ApplicationRow): Application {
-  return { ...row, userId: profileId, cv: { storageKey, fileName, mime, sizeBytes } };
+  return { ...row, cv: { storageKey, fileName, mime, sizeBytes } };
 }
 
 export async function apply(
@@ -56,7 +55,7 @@ export async function apply(
   const [row] = await db
     .insert(applications)
     .values({
-      profileId: profile.id,
+      userId: profile.id,
       offerId,
       cvId,
       ...storedFileSchema.parse(cv),
@@ -118,7 +117,7 @@ export async function readApplication(ctx: AccountContext, id: string): Promise<
 
 export async function withdrawApplication(ctx: AccountContext, id: string): Promise<Application> {
   const profileId = ctx.profile.id;
-  const current = await lockApplication(ctx, { id, profileId });
+  const current = await lockApplication(ctx, { id, userId: profileId });
   const row = await moveApplication(ctx, current, { status: 'withdrawn' });
   await recordEvent(ctx, 'application.withdrawn', {
     applicationId: row.id,

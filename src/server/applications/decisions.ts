@@ -18,7 +18,7 @@ function withCandidates({ db }: Context) {
   return db
     .select({ ...getTableColumns(applications), candidate: profiles })
     .from(applications)
-    .innerJoin(profiles, eq(profiles.id, applications.profileId))
+    .innerJoin(profiles, eq(profiles.id, applications.userId))
     .$dynamic();
 }
 
@@ -43,11 +43,11 @@ export async function decide(
   id: string,
   decision: Decision<ApplicationDecision>,
 ): Promise<ReceivedApplication> {
-  const { userId: profileId } = await readReceived(ctx, id);
-  const current = await lockApplication(ctx, { id, profileId });
+  const { userId } = await readReceived(ctx, id);
+  const current = await lockApplication(ctx, { id, userId });
   if (current.status !== decision.status || current.reason !== (decision.reason || null)) {
     await moveApplication(ctx, current, decision);
-    await notify(ctx, { profileId }, decisionNotice(current, decision.status));
+    await notify(ctx, { profileId: userId }, decisionNotice(current, decision.status));
   }
   return readReceived(ctx, id);
 }

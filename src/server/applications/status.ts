@@ -10,10 +10,10 @@ import { applications, type ApplicationRow } from './tables';
 /** The lock is the account's, so a decision also takes turns with the account's deletion. */
 export async function lockApplication(
   ctx: Context,
-  { id, profileId }: Pick<ApplicationRow, 'id' | 'profileId'>,
+  { id, userId }: Pick<ApplicationRow, 'id' | 'userId'>,
 ): Promise<ApplicationRow> {
-  await lockProfile(ctx, profileId);
-  const wanted = and(eq(applications.id, id), eq(applications.profileId, profileId));
+  await lockProfile(ctx, userId);
+  const wanted = and(eq(applications.id, id), eq(applications.userId, userId));
   return found(await ctx.db.select().from(applications).where(wanted));
 }
 

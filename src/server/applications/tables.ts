@@ -10,7 +10,7 @@ export const applications = pgTable(
   'applications',
   {
     id: randomId(),
-    profileId: ownerProfile(),
+    userId: ownerProfile(),
     offerId: text().notNull(),
     cvId: uuid().notNull(),
     ...storedFileColumns(),
@@ -23,8 +23,8 @@ export const applications = pgTable(
     ...timestamps(),
   },
   (table) => [
-    uniqueIndex().on(table.profileId, table.offerId),
-    index().on(table.profileId, table.createdAt, table.id),
+    uniqueIndex().on(table.userId, table.offerId),
+    index().on(table.userId, table.createdAt, table.id),
     index().on(table.updatedAt, table.id),
     index().on(table.storageKey),
   ],

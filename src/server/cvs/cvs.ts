@@ -18,7 +18,7 @@ export function listCvs({ db, profile }: AccountContext): Promise<CvRow[]> {
   return db
     .select()
     .from(cvs)
-    .where(eq(cvs.profileId, profile.id))
+    .where(eq(cvs.userId, profile.id))
     .orderBy(desc(cvs.uploadedAt), cvs.id);
 }
 
@@ -39,7 +39,7 @@ export async function addCv(ctx: AccountContext, storageKey: string): Promise<Cv
   const cv = only(
     await db
       .insert(cvs)
-      .values({ ...file, profileId: profile.id, isDefault: mine.length === 0, uploadedAt: now })
+      .values({ ...file, userId: profile.id, isDefault: mine.length === 0, uploadedAt: now })
       .returning(),
   );
   await recordEvent(ctx, 'cv.added', { cvId: cv.id, profileId: profile.id });
@@ -63,7 +63,7 @@ export async function updateCv(
   const { db, profile } = ctx;
   const cv = found((await lockCvs(ctx)).filter(({ id }) => id === params.id));
   if (body.isDefault) {
-    await db.update(cvs).set({ isDefault: false }).where(eq(cvs.profileId, profile.id));
+    await db.update(cvs).set({ isDefault: false }).where(eq(cvs.userId, profile.id));
   }
   const changes = {
     fileName: fileNameFor(body.fileName ?? cv.fileName, cv.mime),

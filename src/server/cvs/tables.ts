@@ -8,16 +8,16 @@ export const cvs = pgTable(
   'cvs',
   {
     id: randomId(),
-    profileId: ownerProfile(),
+    userId: ownerProfile(),
     ...storedFileColumns(),
     isDefault: boolean().notNull(),
     uploadedAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.profileId),
+    index().on(table.userId),
     uniqueIndex().on(table.storageKey),
     uniqueIndex('cvs_one_default')
-      .on(table.profileId)
+      .on(table.userId)
       .where(sql`is_default`),
   ],
 );

@@ -22,7 +22,7 @@ function withOwners({ db }: Context) {
   return db
     .select({ ...getTableColumns(documents), owner: { email, firstName, lastName, workerRef } })
     .from(documents)
-    .innerJoin(profiles, eq(profiles.id, documents.profileId))
+    .innerJoin(profiles, eq(profiles.id, documents.userId))
     .$dynamic();
 }
 
@@ -54,6 +54,6 @@ export async function decideDocument(
   if (status === 'rejected' && !reason) throw commonRefusals.required().at('reason');
   const rejectReason = status === 'rejected' ? reason : null;
   const row = await changeRow(ctx, documents, document.id, { status, rejectReason });
-  await notify(ctx, { profileId: row.profileId }, documentNotice(status, row));
+  await notify(ctx, { profileId: row.userId }, documentNotice(status, row));
   return { ...document, ...row };
 }

@@ -16,7 +16,7 @@ const documentsOf = prepared(['id'], (db, { id }) =>
   db
     .select()
     .from(documents)
-    .where(eq(documents.profileId, id))
+    .where(eq(documents.userId, id))
     .orderBy(documents.type, documents.label),
 );
 
@@ -45,7 +45,7 @@ export async function addDocument(
   if (replaced) await dropDocument(ctx, replaced, 'replaced');
 
   const fresh = {
-    profileId: profile.id,
+    userId: profile.id,
     status: 'uploaded',
     createdAt: now,
     updatedAt: now,
@@ -86,14 +86,14 @@ export async function removeDocument(
 export function recordDocumentEvent(
   ctx: Context,
   what: 'uploaded' | 'updated' | 'replaced' | 'deleted' | 'expired',
-  { id, profileId }: DocumentRow,
+  { id, userId }: DocumentRow,
 ): Promise<void> {
-  return recordEvent(ctx, `document.${what}`, { documentId: id, profileId });
+  return recordEvent(ctx, `document.${what}`, { documentId: id, profileId: userId });
 }
 
 async function lockOwnDocument(ctx: AccountContext, id: string): Promise<DocumentRow> {
   await lockProfile(ctx, ctx.profile.id);
-  const own = and(eq(documents.id, id), eq(documents.profileId, ctx.profile.id));
+  const own = and(eq(documents.id, id), eq(documents.userId, ctx.profile.id));
   return found(await ctx.db.select().from(documents).where(own).for('update'));
 }
 

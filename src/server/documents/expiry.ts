@@ -49,7 +49,7 @@ async function announce(
       .where(inArray(documents.id, batch))
       .returning();
     for (const row of rows) {
-      await notify(tx, { profileId: row.profileId }, documentNotice(news, row));
+      await notify(tx, { profileId: row.userId }, documentNotice(news, row));
       if (news === 'expired') await recordDocumentEvent(tx, news, row);
     }
     return rows.length;

@@ -10,7 +10,7 @@ export const documents = pgTable(
   'documents',
   {
     id: randomId(),
-    profileId: ownerProfile(),
+    userId: ownerProfile(),
     type: text({ enum: DOCUMENT_TYPES }).notNull(),
     label: text(),
     ...storedFileColumns(),
@@ -21,7 +21,7 @@ export const documents = pgTable(
     ...timestamps(),
   },
   (table) => [
-    uniqueIndex('documents_one_per_slot').on(table.profileId, table.type, sql`coalesce(label, '')`),
+    uniqueIndex('documents_one_per_slot').on(table.userId, table.type, sql`coalesce(label, '')`),
     uniqueIndex().on(table.storageKey),
     index().on(table.updatedAt, table.id),
     index('documents_running')

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { offerRefusals } from '@shared/offers/refusals';
 import { MAX_SAVED_OFFERS, type SavedOffer } from '@shared/offers/routes';
@@ -26,7 +26,7 @@ export async function saveOffer(ctx: AccountContext, offerId: string): Promise<S
     .values({ userId: profile.id, offerId, savedAt: now })
     .onConflictDoUpdate({ target: [savedOffers.userId, savedOffers.offerId], set: { offerId } })
     .returning();
-  return { ...offer, savedAt: only(rows).savedAt, closed: false };
+  return { ...offer, ...only(rows), closed: false };
 }
 
 export async function unsaveOffer(ctx: AccountContext, offerId: string): Promise<void> {
@@ -40,7 +40,7 @@ export function listSavedOffers(
   const query = ctx.db
     .select({
       ...CARD_COLUMNS,
-      savedAt: savedOffers.savedAt,
+      ...getTableColumns(savedOffers),
       closed: sql<boolean>`not ${isOpen(ctx.now)}`,
     })
     .from(savedOffers)

@@ -18,6 +18,7 @@ export type AlertInput = z.infer<typeof alertInputSchema>;
 
 export const alertSchema = alertInputSchema.extend({
   id: idField,
+  userId: idField,
   lastSentAt: instantField.nullable(),
   createdAt: instantField,
 });

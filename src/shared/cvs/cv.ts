@@ -8,6 +8,7 @@ export const MAX_CVS = 5;
 
 export const cvSchema = storedFileSchema.extend({
   id: idField,
+  userId: idField,
   isDefault: z.boolean(),
   uploadedAt: instantField,
 });

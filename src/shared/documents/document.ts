@@ -31,6 +31,7 @@ export type Slot = z.infer<typeof slotSchema>;
 
 export const documentSchema = z.object({
   id: idField,
+  userId: idField,
   ...slotSchema.shape,
   ...storedFileSchema.shape,
   expiresOn: dayField.nullable(),

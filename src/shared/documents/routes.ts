@@ -1,5 +1,5 @@
 import { decisionRoutes } from '../agency/routes';
-import { dayField, idField, idParams } from '../api/fields';
+import { dayField, idParams } from '../api/fields';
 import { pageOf } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { profileSchema } from '../accounts/profile';
@@ -47,7 +47,6 @@ export const agencyDocumentRoutes = decisionRoutes(
   'documents',
   ['validated', 'rejected'],
   documentSchema.extend({
-    profileId: idField,
     owner: profileSchema.pick({ email: true, firstName: true, lastName: true, workerRef: true }),
   }),
 );

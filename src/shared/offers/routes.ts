@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { changesRoute } from '../agency/routes';
-import { instantField, refField } from '../api/fields';
+import { idField, instantField, refField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { offerCardSchema, offerSchema } from './offer';
@@ -11,6 +11,8 @@ export const MAX_SAVED_OFFERS = 200;
 export const offerParams = z.object({ id: refField });
 
 export const savedOfferSchema = offerCardSchema.extend({
+  userId: idField,
+  offerId: z.string(),
   savedAt: instantField,
   /** It has expired or been withdrawn, and can no longer be opened. */
   closed: z.boolean(),
