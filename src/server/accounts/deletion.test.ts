@@ -97,8 +97,8 @@ test('mail that has not left yet goes with the account', async () => {
 });
 
 test.each([
- ['notification_toggles', notificationRoutes.setToggles, { body: { pay: false } }],
- ['saved_offers', savedOfferRoutes.save, { params: { id: 'LATE' } }],
+  ['notification_toggles', notificationRoutes.setToggles, { body: { pay: false } }],
+  ['saved_offers', savedOfferRoutes.save, { params: { id: 'LATE' } }],
 ])('a write to %s that a deletion overtakes is refused', async (table, route, input) => {
   await publishOffer(server, { id: 'LATE' });
   const user = await server.signUp();

@@ -15,11 +15,7 @@ function isOwn({ profile }: AccountContext, id: string): SQL | undefined {
 }
 
 export function listAlerts({ db, profile }: AccountContext): Promise<AlertRow[]> {
-  return db
-    .select()
-    .from(alerts)
-    .where(eq(alerts.userId, profile.id))
-    .orderBy(desc(alerts.number));
+  return db.select().from(alerts).where(eq(alerts.userId, profile.id)).orderBy(desc(alerts.number));
 }
 
 export async function readAlert(ctx: AccountContext, id: string): Promise<AlertRow> {
