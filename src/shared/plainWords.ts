@@ -1,5 +1,6 @@
 /** In lower case, with no accent or ligature. */
 export function unaccented(text: string): string {
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

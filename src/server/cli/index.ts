@@ -1,3 +1,4 @@
+import { constants, getPriority, setPriority } from 'node:os';
 import { Command } from 'commander';
 import { realAdapters } from '../adapters';
 import { contextOf } from '../context';
@@ -6,6 +7,9 @@ import { DOMAINS } from '../domains';
 import { rootError } from '../log';
 import { openServices } from '../services';
 import { readSettings } from '../settings';
+
+// On the server's own machine, users' requests go before an import.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const run: RunCommand = async (work) => {
   const services = await openServices(realAdapters(readSettings(process.env)));

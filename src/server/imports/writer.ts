@@ -6,8 +6,8 @@ import type { ImportContext, ImportKind } from './kind';
 import type { Entry } from './records';
 import { rejectionFor, type ImportReport, type Rejected } from './report';
 
-/** With two at once, PostgreSQL writes one while the other is being prepared. */
-const BULK = { size: 1000, atOnce: 2 };
+/** With several at once, PostgreSQL writes while the next one is being prepared. */
+const BULK = { size: 2000, atOnce: 3 };
 /** Past 64 savepoints in one transaction, PostgreSQL slows every other session. */
 const ONE_BY_ONE = { size: 50, atOnce: 1 };
 
