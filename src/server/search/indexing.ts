@@ -51,6 +51,8 @@ function entryOf(offer: Offer, lexicon: Lexicon): object {
     ...pointAt(offer),
     cell,
     traits: traitsOf(offer),
-    keys: title.concat(rest, title.map(titleKey), cellKey(cell), dayKey(offer.publishedAt)).join(' '),
+    keys: title
+      .concat(rest, title.map(titleKey), cellKey(cell), dayKey(offer.publishedAt))
+      .join(' '),
   };
 }

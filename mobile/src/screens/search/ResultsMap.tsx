@@ -4,7 +4,7 @@ import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, GuardedMap, Row, Text } from '../../components';
 import { SPACE, themedStyles, TOUCH } from '../../theme';
 import { OfferCard } from '../offers/OfferCard';
-import { frameAround, spotsOf, type Spot } from './pins';
+import { frameAround, mainTerritoryOf, spotsOf, type Spot } from './pins';
 import type { Results } from './useResults';
 
 /** How much of the next card shows, to say that there is one. */
@@ -20,7 +20,8 @@ export function ResultsMap({ results, onFail }: { results: Results; onFail(): vo
   const { data: offers = [], answered, count, hasMore, loadMore } = results;
   const { lat, lng } = answered;
   const spots = spotsOf(offers);
-  const selected = spots.find(({ id }) => id === chosenId) ?? spots[0];
+  const framed = mainTerritoryOf(spots);
+  const selected = spots.find(({ id }) => id === chosenId) ?? framed[0];
   const width = selected?.offers.length === 1 ? room : room - PEEK;
   const labelOf = ({ city, offers: { length } }: Spot): string =>
     `${city} · ${t('search.count', { count: length, figure: length })}`;
@@ -29,7 +30,7 @@ export function ResultsMap({ results, onFail }: { results: Results; onFail(): vo
     <ScrollView contentContainerStyle={styles.page}>
       <View style={styles.map}>
         <GuardedMap
-          frame={frameAround(lat === null || lng === null ? spots : [...spots, { lat, lng }])}
+          frame={frameAround(lat === null || lng === null ? framed : [...framed, { lat, lng }])}
           pins={spots.map((spot) => ({ ...spot, label: labelOf(spot) }))}
           selectedId={selected?.id}
           onSelect={setChosenId}

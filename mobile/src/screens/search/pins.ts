@@ -1,10 +1,12 @@
-import type { Position } from '@shared/geo';
+import { haversineKm, type Position } from '@shared/geo';
 import type { SearchHit } from '@shared/search/routes';
 import type { PinMapProps } from '../../services/map';
 
 const MAINLAND_FRANCE = { lat: 46.6, lng: 2.4, latSpan: 11, lngSpan: 15 };
 const MARGIN = 1.3;
 const MIN_SPAN = 0.06;
+/** From Brest to Bonifacio, and less than any ocean. */
+const TERRITORY_KM = 1400;
 
 /** Many offers give only their town, and so share one position. */
 export interface Spot extends Position {
@@ -23,6 +25,12 @@ export function spotsOf(offers: SearchHit[]): Spot[] {
     spots.set(id, spot);
   }
   return [...spots.values()];
+}
+
+/** The territory that holds most spots. Framing Réunion too would pile up all of the mainland's pins. */
+export function mainTerritoryOf(spots: Spot[]): Spot[] {
+  const median = [...spots].sort((a, b) => a.lat - b.lat)[Math.floor(spots.length / 2)];
+  return median ? spots.filter((spot) => haversineKm(median, spot) <= TERRITORY_KM) : [];
 }
 
 export function frameAround(positions: Position[]): PinMapProps['frame'] {
