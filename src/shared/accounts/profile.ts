@@ -12,7 +12,6 @@ import {
 import { LANGUAGES } from '../language';
 
 export const ROLES = ['candidate', 'worker'] as const;
-export type Role = (typeof ROLES)[number];
 
 /** What a user may set. `role` and `workerRef` are the agency's alone. */
 export const profileInputSchema = z.object({

@@ -17,7 +17,6 @@ export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export const OPEN_STATUSES: ApplicationStatus[] = ['sent', 'viewed', 'interview'];
 
 export const APPLICATION_STAGES = ['open', 'closed'] as const;
-export type ApplicationStage = (typeof APPLICATION_STAGES)[number];
 
 export const applicationInputSchema = z.object({
   offerId: refField,
