@@ -11,7 +11,8 @@ import { announceJob } from './announcing';
 import { offerMatches, offersToMatch, type AlertRow, type FindRow } from './tables';
 
 const OFFERS_AT_ONCE = 1000;
-const ALERTS_AT_ONCE = 10_000;
+/** Each page looks its keywords up anew, and alerts share most of them. */
+const ALERTS_AT_ONCE = 50_000;
 
 type ActiveAlert = Criteria &
   Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & {
@@ -150,7 +151,8 @@ async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
 async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
   const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({
     id,
-    numbers: [...foundBefore, ...foundNow],
+    // As PostgreSQL writes an array, which it reads far faster than JSON's.
+    numbers: `{${foundNow.concat([...foundBefore]).join()}}`,
   }));
   await db.execute(sql`
     insert into offer_matches (offer_id, alert_numbers)

@@ -23,7 +23,7 @@ type Writing<Item> =
   | { writeBatch(ctx: ImportContext, records: Item[]): Promise<PutOutcome[]> };
 
 /** The name gives the unit, as it does everywhere. */
-export type TotalName = `${string}Cents` | `${string}Minutes` | 'minutes';
+type TotalName = `${string}Cents` | `${string}Minutes` | 'minutes';
 
 type Definition<Of extends Columns, Item> = Reading<RowOf<Of>, Item> &
   Writing<NoInfer<Item>> & {
