@@ -3,6 +3,7 @@ import axe, { type Result, type RunOptions } from 'axe-core';
 import { demoScenes } from '../../dev/scenes';
 import { atRest, gatherVisitors, tourOf } from '../../dev/tour';
 import { expect, test } from '../support/journey';
+import { takePhoto } from '../support/uploading';
 
 /** A theme changes nothing but colours. */
 const RULES: Record<'light' | 'dark', RunOptions> = {
@@ -24,6 +25,16 @@ async function graveViolations(page: Page, rules: RunOptions) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+async function inspect(page: Page, name: string) {
+  expect.soft(await page.locator('body').innerText(), name).not.toMatch(UNWORDED);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await atRest(page);
+    const found = await graveViolations(page, RULES[colorScheme]);
+    expect.soft(found, `${name} in ${colorScheme}`).toEqual([]);
+  }
+}
+
 test('no screen or sheet has a serious axe violation, a console error or a raw value', async ({
   app,
   clock,
@@ -38,15 +49,36 @@ test('no screen or sheet has a serious axe violation, a console error or a raw v
   for (const scene of await demoScenes(visitors, 'en')) {
     await test.step(scene.name, async () => {
       await show(scene);
-      expect.soft(await page.locator('body').innerText(), scene.name).not.toMatch(UNWORDED);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await atRest(page);
-        const found = await graveViolations(page, RULES[colorScheme]);
-        expect.soft(found, `${scene.name} in ${colorScheme}`).toEqual([]);
-      }
+      await inspect(page, scene.name);
     });
   }
+});
+
+test('nor has the camera, a vault that stays locked or the update notice', async ({
+  app,
+  page,
+  server,
+}) => {
+  const worker = await server.signUpWorker();
+  await page.context().grantPermissions(['camera']);
+  await app.open('documents', worker);
+  await app.button('Take a photo, Identity').click();
+  await takePhoto(page);
+  await inspect(page, 'Camera');
+
+  await app.open('vault', worker);
+  await expect(app.button('Unlock')).toBeEnabled();
+  await inspect(page, 'Locked vault');
+
+  await page.evaluate(() => localStorage.setItem('dev.noLock', 'true'));
+  await app.button('Unlock').click();
+  await expect(app.text('Set a screen lock first')).toBeVisible();
+  await inspect(page, 'No lock');
+
+  server.ctx().settings.MINIMUM_APP_VERSION = '99.0';
+  await app.open('account');
+  await expect(app.text('Update Jalon to continue')).toBeVisible();
+  await inspect(page, 'Update');
 });
 
 test('a sheet whose field takes the focus rests on the bottom edge', async ({
