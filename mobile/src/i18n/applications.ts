@@ -115,7 +115,7 @@ export const applications = defineTexts({
         body: 'Il est sur papier ? Photographiez-le. Il servira aussi à vos prochaines candidatures.',
       },
       message: 'Message (facultatif)',
-      messageExample: 'Votre disponibilité, vos permis, votre moyen de transport…',
+      messageExample: 'Disponibilité, permis, moyen de transport…',
       consent: 'J’accepte de transmettre mon CV et mes coordonnées à l’agence pour cette offre.',
       send: 'Envoyer ma candidature',
       done: 'Candidature envoyée',

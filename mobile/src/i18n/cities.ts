@@ -10,7 +10,7 @@ export const cities = defineTexts({
     unknown: 'No city has this name. Check the spelling, or try its postcode.',
   },
   fr: {
-    placeholder: 'Ville ou code postal',
+    placeholder: 'Ville, code postal',
     clear: 'Effacer la ville',
     nearMe: 'Autour de moi',
     locating: 'Recherche de votre position…',

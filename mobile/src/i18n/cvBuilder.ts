@@ -51,7 +51,7 @@ export const cvBuilder = defineTexts({
     skills: 'Compétences et langues',
     onePerLine: 'Facultatif. Un élément par ligne.',
     examples: {
-      headline: 'Ex. préparateur de commandes',
+      headline: 'Ex. magasinier',
       certificates: 'Ex. CACES 3',
       education: 'Ex. CAP logistique, 2021',
       skills: 'Ex. portugais courant',

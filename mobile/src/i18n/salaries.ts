@@ -19,7 +19,7 @@ export const salaries = defineTexts({
       premiumsCents: 'Premiums',
       ifmCents: 'End of assignment (IFM)',
       iccpCents: 'Paid leave (ICCP)',
-      savingsCents: 'Moved to time savings',
+      savingsCents: 'Moved to time savings, not paid out',
       advancesCents: 'Advances deducted',
     },
     compared: { minutes: 'Hours', grossCents: 'Pay for hours', ifmCents: 'IFM', iccpCents: 'ICCP' },
@@ -75,7 +75,7 @@ export const salaries = defineTexts({
       premiumsCents: 'Primes',
       ifmCents: 'Fin de mission (IFM)',
       iccpCents: 'Congés payés (ICCP)',
-      savingsCents: 'Placé sur le CET',
+      savingsCents: 'Placé sur le CET, non versé',
       advancesCents: 'Acomptes retenus',
     },
     compared: {

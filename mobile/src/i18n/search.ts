@@ -4,7 +4,7 @@ export const search = defineTexts({
   en: {
     tab: 'Offers',
     keywords: 'Job title or keyword',
-    keywordsExample: 'Soudeur, cariste, CACES…',
+    keywordsExample: 'Soudeur, cariste…',
     clearKeywords: 'Clear the keywords',
     forgetRecent: 'Clear recent searches',
     place: 'Location',
@@ -45,7 +45,7 @@ export const search = defineTexts({
   fr: {
     tab: 'Offres',
     keywords: 'Métier ou mot-clé',
-    keywordsExample: 'Soudeur, cariste, CACES…',
+    keywordsExample: 'Soudeur, cariste…',
     clearKeywords: 'Effacer les mots-clés',
     forgetRecent: 'Effacer les recherches récentes',
     place: 'Lieu',
