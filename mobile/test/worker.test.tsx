@@ -85,7 +85,8 @@ describe('adding a file', () => {
 
     await tap(/^Import/);
     await screen.findByText(/^Added on/);
-    expect(screen.getByText(/^CV été/)).toBeOnTheScreen();
+    // The upload's own row has the same name, and leaves once the list has the CV.
+    expect(await screen.findByText(/^CV été/)).toBeOnTheScreen();
     expect(picked.exists).toBe(false);
   });
 });
