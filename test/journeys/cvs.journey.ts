@@ -48,9 +48,13 @@ test('photographed pages are retaken, reordered and removed, and become one PDF'
   await app.button(/^Take a photo/).click();
   for (let count = 0; count < 3; count++) await takePhoto(page);
   const [first, third] = [await photoOf(1), await photoOf(3)];
+  const cameraTime = `document.querySelector('video')?.currentTime`;
+  const filmed = await page.evaluate<number>(cameraTime);
 
   await thumbnail(1).click();
   await app.button('Retake').click();
+  // Chromium's pretend camera starts its film again, so only a later frame is another picture.
+  await page.waitForFunction(`${cameraTime} > ${filmed + 0.5}`);
   await takePhoto(page);
   await expect.poll(() => photoOf(1)).not.toBe(first);
   const retaken = await photoOf(1);
