@@ -1,4 +1,5 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
+import { alertRoutes } from '@shared/alerts/routes';
 import { serializeWithinBudget } from './persistence';
 
 /** Stores answers given from the oldest read to the latest, and reads them back. */
@@ -51,11 +52,10 @@ test('a list of offers keeps three pages, and the user’s own lists keep all of
     [
       ['worker', 'hours', list],
       ['public', 'offers', list],
+      ['account', alertRoutes.offers.path, list],
     ],
     { paged: true },
   );
-  expect(queries.map(({ state }) => state.data)).toEqual([
-    list,
-    { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] },
-  ]);
+  const cut = { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] };
+  expect(queries.map(({ state }) => state.data)).toEqual([list, cut, cut]);
 });

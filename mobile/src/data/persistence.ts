@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { alertRoutes } from '@shared/alerts/routes';
 import { firstPages, isPersonal } from './cache';
 
 /** Android cannot read back a value over 2 MB. */
@@ -37,13 +38,16 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
+/** An alert's results need a sign-in, but are offers like any others. */
+function isOwn(query: StoredQuery): boolean {
+  return isPersonal(query) && query.queryKey[1] !== alertRoutes.offers.path;
+}
+
 /** Keeps the user's own records before offers, and the most recently read of each first. */
 export function serializeWithinBudget(client: PersistedClient): string {
   let room = MAX_BYTES;
   const queries = [...client.clientState.queries]
-    .sort(
-      (a, b) => +isPersonal(b) - +isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-    )
+    .sort((a, b) => +isOwn(b) - +isOwn(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(serializeOnce)
     .filter(({ bytes }) => {
       if (bytes > room) return false;
@@ -68,7 +72,7 @@ function serializeOnce(query: StoredQuery): Serialized {
 /** It comes back readable and stale: shown at once, then read again. */
 function settled(query: StoredQuery): StoredQuery {
   const data =
-    query.meta?.paged && !isPersonal(query)
+    query.meta?.paged && !isOwn(query)
       ? firstPages(query.state.data, PUBLIC_PAGES_KEPT)
       : query.state.data;
   const calm = {

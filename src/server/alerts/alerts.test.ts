@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { alertRoutes } from '@shared/alerts/routes';
+import { searchRoutes } from '@shared/search/routes';
 import { addAlert } from '../../../dev/fixtures/alerts';
+import { publishOffer } from '../../../dev/fixtures/offers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 
@@ -66,6 +68,21 @@ test('switching alerts back on counts toward the ten', async () => {
     ok: 10,
     alert_limit: 10,
   });
+});
+
+test('an alert’s offers are those of the same search, page after page', async () => {
+  const user = await server.signUp();
+  for (let count = 0; count < 21; count++) await publishOffer(server);
+  await publishOffer(server, { city: 'Lille' });
+  await publishOffer(server, { title: 'Cariste' });
+  const params = { id: (await addAlert(user, { location: 'Lyon' })).id };
+
+  const first = await user.call(alertRoutes.offers, { params });
+  const query = { q: 'soudeur', city: '69123', sort: 'newest' };
+  expect(first).toEqual(await user.call(searchRoutes.offers, { query }));
+  expect(
+    await user.call(alertRoutes.offers, { params, query: { cursor: first.nextCursor } }),
+  ).toMatchObject({ total: 21, items: [{ city: 'Lyon' }], nextCursor: null });
 });
 
 test('only its owner reads, edits or deletes an alert', async () => {

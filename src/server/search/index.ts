@@ -1,6 +1,6 @@
 import { searchRoutes } from '@shared/search/routes';
 import type { Domain } from '../domain';
-import { Content, JSON_TYPE, serve } from '../http/endpoint';
+import { serve } from '../http/endpoint';
 import { sweepJob } from '../jobs/sweep';
 import { reindex } from './reindex';
 import { searchOffers } from './search';
@@ -9,10 +9,7 @@ import { suggestTitles } from './titles';
 
 export const searchDomain: Domain = {
   endpoints: [
-    serve(
-      searchRoutes.offers,
-      async (ctx, { query }) => new Content(JSON_TYPE, await searchOffers(ctx, query)),
-    ),
+    serve(searchRoutes.offers, (ctx, { query }) => searchOffers(ctx, query)),
     serve(searchRoutes.titles, async (ctx, { query }) => ({
       items: (await suggestTitles(ctx, query.q)).map((title) => ({ title })),
       nextCursor: null,

@@ -152,7 +152,7 @@ async function expectAsReference(query: SearchQuery, pages: number) {
   };
   let cursor: string | undefined;
   for (let page = 0; page === 0 || (page < pages && cursor); page++) {
-    const json = await searchOffers(ctx, { ...query, cursor });
+    const { body: json } = await searchOffers(ctx, { ...query, cursor });
     const { items, nextCursor, ...answer } = searchRoutes.offers.output.parse(JSON.parse(json));
     expect(idsOf(items)).toEqual(idsOf(expected.splice(0, 20)));
     expect(answer).toEqual(counts);

@@ -8,6 +8,7 @@ import { cityByCode } from '../cities/communes';
 import type { Context } from '../context';
 import { decodeCursor, encodeCursor } from '../db/page';
 import { only } from '../db/rows';
+import { Content, JSON_TYPE } from '../http/endpoint';
 import { cellKey } from './keys';
 import { keywordsOf, listsOf } from './keywords';
 import { cellsAround, gapAt, pointAt } from './sphere';
@@ -17,11 +18,11 @@ import { unwantedTraits } from './traits';
 
 const cursorSchema = z.tuple([z.number(), instantField, refField]);
 
-/** One page of the open offers that match, with their counts, as the JSON that the route sends. */
+/** One page of the open offers that match, with their counts, ready to send. */
 export async function searchOffers(
   { db, now }: Pick<Context, 'db' | 'now'>,
   query: SearchQuery,
-): Promise<string> {
+): Promise<Content> {
   const today = todayIn(query.timeZone ?? DEFAULT_TIME_ZONE, now);
   const keywords = keywordValues(query);
   const place = placeValues(query);
@@ -40,7 +41,10 @@ export async function searchOffers(
   const { rows } = await db.$client.query<Answer>(statementFor(shape, values));
   const { items, last, total, newToday } = only(rows);
   const nextCursor = JSON.stringify(last && encodeCursor(last));
-  return `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday}}`;
+  return new Content(
+    JSON_TYPE,
+    `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday}}`,
+  );
 }
 
 function keywordValues({ q = '' }: SearchQuery): Values | null {

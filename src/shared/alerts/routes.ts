@@ -1,6 +1,7 @@
 import { idParams, text } from '../api/fields';
-import { pageOf } from '../api/list';
+import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
+import { searchRoutes } from '../search/routes';
 import { alertInputSchema, alertSchema } from './alert';
 
 const changesSchema = alertInputSchema
@@ -34,6 +35,15 @@ export const alertRoutes = defineRoutes({
     summary: 'Read one of my alerts',
     params: idParams,
     output: alertSchema,
+  },
+  offers: {
+    method: 'GET',
+    path: '/v1/alerts/:id/offers',
+    access: 'account',
+    summary: 'List the open offers that one of my alerts finds, newest first',
+    params: idParams,
+    query: pageQuery,
+    output: searchRoutes.offers.output,
   },
   update: {
     method: 'PATCH',

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Alert } from '@shared/alerts/alert';
 import { alertRoutes } from '@shared/alerts/routes';
-import { queryOf } from '@shared/search/criteria';
-import { searchRoutes } from '@shared/search/routes';
 import {
   Button,
   Callout,
@@ -15,7 +13,6 @@ import {
   Text,
   UnavailableScreen,
 } from '../../components';
-import { keyOf, queryClient } from '../../data/cache';
 import { usePages, useWrite } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
@@ -55,18 +52,16 @@ function AlertActions({ alert: { id, name } }: { alert: Alert }): ReactNode {
   );
 }
 
-function AlertResults({ alert }: { alert: Alert }): ReactNode {
+export function AlertResultsScreen({ route }: ScreenProps<'AlertResults'>): ReactNode {
+  const { id } = route.params;
   const { t } = useTranslation();
   const summaryOf = useCriteriaSummary();
-  const read = usePages(searchRoutes.offers, { query: { ...queryOf(alert), sort: 'newest' } });
+  const alertRead = useAlert(id);
+  const read = usePages(alertRoutes.offers, { params: { id } });
   const count = useOfferCount(read.firstPage?.total);
 
-  // Results that were read a moment ago may lack the offer that has just been announced.
-  useEffect(() => {
-    const searches = { queryKey: keyOf(searchRoutes.offers), type: 'active' } as const;
-    void queryClient.invalidateQueries(searches, { cancelRefetch: false });
-  }, [alert.lastSentAt]);
-
+  const alert = alertRead.data;
+  if (!alert) return <UnavailableScreen read={alertRead} />;
   return (
     <>
       <HeaderOptions title={alert.name} />
@@ -93,10 +88,4 @@ function AlertResults({ alert }: { alert: Alert }): ReactNode {
       />
     </>
   );
-}
-
-export function AlertResultsScreen({ route }: ScreenProps<'AlertResults'>): ReactNode {
-  const read = useAlert(route.params.id);
-  if (read.data) return <AlertResults alert={read.data} />;
-  return <UnavailableScreen read={read} />;
 }

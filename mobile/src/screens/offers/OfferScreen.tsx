@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { alertRoutes } from '@shared/alerts/routes';
 import { applicationRoutes } from '@shared/applications/routes';
 import type { OfferCard } from '@shared/offers/offer';
 import { offerRoutes, savedOfferRoutes } from '@shared/offers/routes';
@@ -15,6 +16,7 @@ import { StatusBadge } from '../applications/StatusBadge';
 import { OfferDetails, OfferHeading } from './OfferParts';
 import { SaveButton } from './SaveButton';
 
+const LISTS = [searchRoutes.offers, alertRoutes.offers, savedOfferRoutes.list];
 const GENDER_MENTION = /[(-]? ?\b[HF] ?\/ ?[HF]\b\)?/i;
 
 export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactNode {
@@ -26,10 +28,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
 
   const read = useRead(offerRoutes.read, { params: { id } });
   const application = useRead(applicationRoutes.list, { query: { offerId: id } }).data?.items[0];
-  const listed = useMemo(
-    () => seenInList(searchRoutes.offers, id)() ?? seenInList(savedOfferRoutes.list, id)(),
-    [id],
-  );
+  const listed = useMemo(() => LISTS.map((list) => seenInList(list, id)()).find(Boolean), [id]);
   const card = read.error?.status === 404 ? undefined : (read.data ?? listed);
 
   function createAlert({ title, city, lat, lng, contractType }: OfferCard): void {
