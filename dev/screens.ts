@@ -31,8 +31,8 @@ export interface DemoScreen {
   link: string;
   /** Part of a text or of a label that is there only once the content has painted. */
   shows: string;
-  /** It shows a file, which the phone never keeps. */
-  viewer: boolean;
+  /** The kind of file that it shows. The phone's copy of a vault file goes when the vault locks. */
+  file: 'lasting' | 'vault' | null;
   /** The screen that leads here, which comes earlier in the list. Null for a login's first screen. */
   from: string | null;
   /** What to tap on that screen, each as part of a control's name. */
@@ -58,14 +58,18 @@ export async function demoScreens(
   language: Language,
 ): Promise<DemoScreen[]> {
   const t = textsIn(language);
+  function fileOf({ name, shows }: Omit<DemoScreen, 'file'>): DemoScreen['file'] {
+    if (shows !== t.files.zoomIn) return null;
+    return ['Payslips', 'VaultItem'].includes(name) ? 'vault' : 'lasting';
+  }
   return [
     ...screensOf(null, guestRows(t)),
     ...screensOf('candidate', await candidateRows(candidate, t, language)),
     ...screensOf('worker', await workerRows(worker, t, language)),
-  ].map((screen) => ({ ...screen, viewer: screen.shows === t.files.zoomIn }));
+  ].map((screen) => ({ ...screen, file: fileOf(screen) }));
 }
 
-function screensOf(login: Login | null, rows: Record<string, Row>): Omit<DemoScreen, 'viewer'>[] {
+function screensOf(login: Login | null, rows: Record<string, Row>): Omit<DemoScreen, 'file'>[] {
   return Object.entries(rows).map(([name, [target, shows, from = null, ...taps]]) => {
     const [path, value] = typeof target === 'string' ? [target, ''] : target;
     return { name, login, path, link: path.replace(/:\w+/, value), shows, from, taps };

@@ -26,7 +26,7 @@ test('with no signal, every screen that was seen is readable after a restart, an
   await clock.set('2027-03-10T11:00:00Z');
   page.on('dialog', (unlock) => unlock.accept());
   const visitors = await gatherVisitors(server);
-  const screens = (await demoScreens(visitors, 'en')).filter(({ viewer }) => !viewer);
+  const screens = (await demoScreens(visitors, 'en')).filter(({ file }) => file !== 'vault');
 
   for (const login of ['candidate', 'worker'] as const) {
     const first = screens.find((screen) => screen.login === login)!;

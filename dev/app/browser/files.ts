@@ -1,7 +1,8 @@
 import type { FileContent, FileService } from '@jalon/mobile/src/services/files';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 const outbox = createStore('jalon', 'uploads');
+const copies = createStore('jalon-copies', 'copies');
 
 function blobOf(bytes: Uint8Array, fileName: string, type: string): File {
   return new File([bytes as Uint8Array<ArrayBuffer>], fileName, { type });
@@ -13,14 +14,20 @@ function download({ fileName, mime, bytes }: FileContent): void {
   URL.revokeObjectURL(href);
 }
 
-/** Sharing and saving are both a download, and uploads wait in IndexedDB. */
+/** Sharing and saving are both a download, and files are kept in IndexedDB. */
 export const browserFiles: FileService = {
   share: async (file) => download(file),
   async save(file) {
     download(file);
     return true;
   },
-  clearTemporary: async () => undefined,
+
+  writeCopy: (storageKey, bytes) => set(storageKey, bytes, copies),
+  readCopy: (storageKey) => get<Uint8Array>(storageKey, copies),
+  async clearCopies(sparedKeys) {
+    const unwanted = (await keys<string>(copies)).filter((key) => !sparedKeys.includes(key));
+    await delMany(unwanted, copies);
+  },
 
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   discard: async (uri) => URL.revokeObjectURL(uri),

@@ -15,7 +15,7 @@ interface TransferOptions extends CallOptions {
 }
 
 onWipe(async ({ files }) => {
-  await files.clearTemporary();
+  await files.clearCopies([]);
   for (const id of await files.keptIds()) await files.forget(id);
 });
 

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function subscribe(onChange: () => void): () => void {
@@ -7,6 +7,16 @@ function subscribe(onChange: () => void): () => void {
 }
 
 /** Stays true under a system prompt, which iOS reports as `inactive`. */
+function isForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
 export function useForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(subscribe, isForeground);
+}
+
+/** Acts as the app leaves the screen, when it may get no time to render. */
+export function useOnBackground(action: () => void): void {
+  const act = useEffectEvent(action);
+  useEffect(() => subscribe(() => isForeground() || act()), []);
 }

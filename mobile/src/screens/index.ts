@@ -9,6 +9,7 @@ export { contracts } from './contracts';
 export { cvs } from './cvs';
 export { diary } from './diary';
 export { documents } from './documents';
+export { files } from './files';
 export { leave } from './leave';
 export { notifications } from './notifications';
 export { offers } from './offers';

@@ -11,7 +11,7 @@ const PAYSLIP = {
 
 test('a queued file is kept outside the cache until it is forgotten', async () => {
   await deviceFiles.keep('one', PAYSLIP.bytes);
-  await deviceFiles.clearTemporary();
+  await deviceFiles.clearCopies([]);
   expect(await deviceFiles.keptIds()).toEqual(['one']);
   const part = await deviceFiles.formPart('one', PAYSLIP);
   expect(part).toEqual({
@@ -28,15 +28,36 @@ test('a queued file is kept outside the cache until it is forgotten', async () =
 
 test('a shared copy lasts while the other app has it, and no longer', async () => {
   native.ExpoSharing.shareAsync.mockImplementation(async (uri) => {
-    await deviceFiles.clearTemporary();
+    await deviceFiles.clearCopies([]);
     expect(await new File(uri).bytes()).toEqual(PAYSLIP.bytes);
   });
   await deviceFiles.share(PAYSLIP);
 
   const [uri, options] = native.ExpoSharing.shareAsync.mock.lastCall;
   expect([new File(uri).name, options.mimeType]).toEqual([PAYSLIP.fileName, PAYSLIP.mime]);
-  await deviceFiles.clearTemporary();
+  await deviceFiles.clearCopies([]);
   expect(new File(uri).exists).toBe(false);
+});
+
+test('the copy of a download is read back until it is cleared', async () => {
+  await deviceFiles.writeCopy('cv', new Uint8Array([9]));
+  await deviceFiles.writeCopy('cv', new Uint8Array([4, 5]));
+  await deviceFiles.writeCopy('payslip', PAYSLIP.bytes);
+  expect(await deviceFiles.readCopy('payslip')).toEqual(PAYSLIP.bytes);
+
+  await deviceFiles.clearCopies(['cv']);
+  expect(await deviceFiles.readCopy('payslip')).toBeUndefined();
+  expect(await deviceFiles.readCopy('cv')).toEqual(new Uint8Array([4, 5]));
+});
+
+test('a full disk leaves no half of a copy to read', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (bytes) {
+    write.call(this, bytes.slice(0, 1));
+    throw new Error('No space left');
+  });
+  await expect(deviceFiles.writeCopy('large', PAYSLIP.bytes)).rejects.toThrow('No space left');
+  expect(await deviceFiles.readCopy('large')).toBeUndefined();
 });
 
 test('a download goes into the chosen folder, beside any earlier one', async () => {

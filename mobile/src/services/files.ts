@@ -13,12 +13,16 @@ export interface FileContent extends FileLabel {
 }
 
 export interface FileService {
-  /** Opens the system's share sheet, on a temporary copy. */
+  /** Opens the system's share sheet, on a copy. */
   share(file: FileContent): Promise<void>;
   /** Writes it in a folder that the user chooses. False if they choose none. */
   save(file: FileContent): Promise<boolean>;
-  /** Deletes the temporary copies, except one that is still being shared. */
-  clearTemporary(): Promise<void>;
+
+  /** Keeps a download where the system may clear it, and no backup takes it. */
+  writeCopy(storageKey: string, bytes: Uint8Array): Promise<void>;
+  readCopy(storageKey: string): Promise<Uint8Array | undefined>;
+  /** Deletes every copy but these, and one that is still being shared. */
+  clearCopies(sparedKeys: string[]): Promise<void>;
 
   /** These two take what the picker or the camera has left in the cache. */
   read(uri: string): Promise<Uint8Array>;
@@ -42,7 +46,7 @@ function folderIn(parent: Directory, name: string): Directory {
 }
 
 const outbox = (): Directory => folderIn(Paths.document, 'uploads');
-const temporary = (): Directory => folderIn(Paths.cache, 'copies');
+const copies = (): Directory => folderIn(Paths.cache, 'copies');
 
 function remove(file: File): void {
   if (file.exists) file.delete();
@@ -62,7 +66,7 @@ const beingShared = new Set<string>();
 
 export const deviceFiles: FileService = {
   async share({ fileName, mime, bytes }) {
-    const folder = folderIn(temporary(), randomUUID());
+    const folder = folderIn(copies(), randomUUID());
     const copy = new File(folder, fileName);
     copy.write(bytes);
     beingShared.add(folder.name);
@@ -80,8 +84,20 @@ export const deviceFiles: FileService = {
     }
   },
 
-  async clearTemporary() {
-    for (const entry of temporary().list()) if (!beingShared.has(entry.name)) entry.delete();
+  async writeCopy(storageKey, bytes) {
+    // It gets its name once it is whole, so that a full disk leaves no half of a file to read.
+    const draft = new File(copies(), randomUUID());
+    draft.write(bytes);
+    remove(new File(copies(), storageKey));
+    draft.rename(storageKey);
+  },
+  async readCopy(storageKey) {
+    const copy = new File(copies(), storageKey);
+    return copy.exists ? copy.bytes() : undefined;
+  },
+  async clearCopies(sparedKeys) {
+    const spared = new Set([...sparedKeys, ...beingShared]);
+    for (const entry of copies().list()) if (!spared.has(entry.name)) entry.delete();
   },
 
   read: (uri) => new File(uri).bytes(),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ComparedContract } from '@shared/contracts/contract';
 import { contractRoutes } from '@shared/contracts/routes';
 import { Button } from '../../components';
+import { isOnline } from '../../data/connection';
 import { useWrite } from '../../hooks';
 import { FileViewer, type ViewedFile } from '../files/FileViewer';
 import { CodeSheet } from './CodeSheet';
@@ -25,7 +26,7 @@ export function Signing({ contract, file, onSigned }: Props): ReactNode {
     onSuccess: () => setStep('typing'),
   });
   const open = useWrite(contractRoutes.open, { about, onSuccess: () => setStep('opened') });
-  // For when the signal dropped just as the PDF appeared.
+  // For a PDF that appeared with no signal.
   const openLate = useWrite(contractRoutes.open, {
     about,
     onSuccess: () => requestCode.send(input),
@@ -40,7 +41,7 @@ export function Signing({ contract, file, onSigned }: Props): ReactNode {
   return (
     <FileViewer
       file={file}
-      onRendered={() => step === 'unopened' && open.send(input)}
+      onRendered={() => step === 'unopened' && isOnline() && open.send(input)}
       mainAction={(rendered) => (
         <>
           <Button

@@ -21,14 +21,20 @@ export function FileViewer(props: Props): ReactNode {
     <Attempt
       key={`${props.file.storageKey} ${attempt}`}
       {...props}
+      afresh={attempt > 0}
       onRetry={() => setAttempt(attempt + 1)}
     />
   );
 }
 
-function Attempt({ file, onRetry, ...options }: Props & { onRetry(): void }): ReactNode {
+interface AttemptProps extends Props {
+  afresh: boolean;
+  onRetry(): void;
+}
+
+function Attempt({ file, afresh, onRetry, ...options }: AttemptProps): ReactNode {
   const { t } = useTranslation();
-  const download = useStoredBytes(file.storageKey);
+  const download = useStoredBytes(file.storageKey, afresh);
 
   if ('bytes' in download)
     return <OpenFile file={{ ...file, ...download }} onRetry={onRetry} {...options} />;

@@ -1,14 +1,20 @@
+import { noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Refusal } from '@shared/api/refusal';
 import { fileRoutes } from '@shared/files/routes';
 import { asRefusal } from '../../data/api';
 import { useOnline } from '../../data/connection';
 import { download } from '../../data/transfers';
+import { useServices } from '../../services';
 
 type Download = { progress: number } | { bytes: Uint8Array } | { error: Refusal };
 
-/** Downloads a file into memory only, and starts again when the network comes back. */
-export function useStoredBytes(storageKey: string): Download {
+/**
+ * A key's bytes never change, so the phone's copy serves unless `afresh`. A download starts again
+ * when the network comes back.
+ */
+export function useStoredBytes(storageKey: string, afresh: boolean): Download {
+  const { files } = useServices();
   const online = useOnline();
   const [state, setState] = useState<Download>({ progress: 0 });
   const arrived = 'bytes' in state;
@@ -20,12 +26,22 @@ export function useStoredBytes(storageKey: string): Download {
       signal: line.signal,
       onProgress: (progress: number) => setState({ progress }),
     };
-    download(fileRoutes.download, { params: { storageKey } }, options).then(
+
+    // A disk that is full or has been cleared costs only the copy.
+    async function obtain(): Promise<Uint8Array> {
+      const copy = !afresh && (await files.readCopy(storageKey).catch(noop));
+      if (copy) return copy;
+      const bytes = await download(fileRoutes.download, { params: { storageKey } }, options);
+      if (!line.signal.aborted) files.writeCopy(storageKey, bytes).catch(noop);
+      return bytes;
+    }
+
+    obtain().then(
       (bytes) => setState({ bytes }),
       (error) => line.signal.aborted || setState({ error: asRefusal(error) }),
     );
     return () => line.abort();
-  }, [storageKey, online, arrived]);
+  }, [files, storageKey, afresh, online, arrived]);
 
   return state;
 }

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { onWipe } from '../../data/session';
-import { useServices } from '../../services';
+import { useOnBackground } from '../../hooks';
 import type { Unlock, UnlockOutcome } from '../../services/unlock';
 
 /** One unlock opens every vault file, until the app leaves the screen. It is never stored. */
@@ -25,16 +23,6 @@ function lock(): void {
 onWipe(lock);
 
 export function LockInBackground(): null {
-  const { files } = useServices();
-  useEffect(() => {
-    // The app may have been killed with a copy still on the disk.
-    void files.clearTemporary();
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state !== 'background') return;
-      lock();
-      void files.clearTemporary();
-    });
-    return () => listener.remove();
-  }, [files]);
+  useOnBackground(lock);
   return null;
 }
