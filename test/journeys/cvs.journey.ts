@@ -20,6 +20,9 @@ test('a fifth CV is imported, renamed, made the default, opened and deleted', as
 
   await app.button(/^scan\.pdf/).click();
   await app.field('Name').fill('Cariste');
+  await app.button('Close').click();
+  await app.button(/^scan\.pdf/).click();
+  await expect(app.field('Name')).toHaveValue('Cariste');
   await app.button('Save the name').click();
   await app.button(/^Cariste\.pdf/).click();
   await app.button('Set as default').click();

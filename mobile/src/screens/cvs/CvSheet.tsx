@@ -18,12 +18,21 @@ function keepOneDefault({ id, isDefault }: Cv): void {
   );
 }
 
-export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode {
+interface Props {
+  cv: Cv;
+  visible: boolean;
+  /** It was closed on an unsaved name, which it keeps for as long as it is mounted. */
+  onSetAside(): void;
+  onClose(): void;
+}
+
+export function CvSheet({ cv, visible, onSetAside, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control, handleSubmit, showRefusal, formState } = useSchemaForm(cvRoutes.update.body, {
     fileName: withoutExtension(cv.fileName),
   });
+  const dirty = formState.isDirty;
   const params = { id: cv.id };
   const closing = { about: cv.id, onSuccess: onClose };
   const update = useWrite(cvRoutes.update, {
@@ -36,9 +45,14 @@ export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode
   const rename = handleSubmit((body) => update.send({ params, body }));
 
   return (
-    <Sheet visible title={cv.fileName} onClose={onClose}>
+    <Sheet
+      dirty={dirty}
+      visible={visible}
+      title={cv.fileName}
+      onClose={dirty ? onSetAside : onClose}
+    >
       <FormText control={control} name="fileName" label={t('cvs.name')} onSubmitEditing={rename} />
-      {formState.isDirty ? (
+      {dirty ? (
         <Button label={t('cvs.rename')} busy={update.pending} onPress={rename} />
       ) : (
         <>
@@ -61,7 +75,6 @@ export function CvSheet({ cv, onClose }: { cv: Cv; onClose(): void }): ReactNode
             icon="trash-outline"
             label={t('common.delete')}
             busy={remove.pending}
-
             title={t('cvs.delete.title', { name: cv.fileName })}
             body={t('cvs.delete.body')}
             confirm={t('cvs.delete.confirm')}

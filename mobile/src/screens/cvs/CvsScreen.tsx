@@ -13,8 +13,8 @@ export function CvsScreen(): ReactNode {
   const format = useFormat();
   const list = useRead(cvRoutes.list, {});
   const uploads = useUploads('cv');
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const chosen = list.data?.items.find((cv) => cv.id === chosenId);
+  const [sheet, setSheet] = useState<{ id?: string; visible: boolean }>({ visible: false });
+  const chosen = list.data?.items.find((cv) => cv.id === sheet.id);
 
   return (
     <ReadScreen read={useUsableOffline(list)} offlineText={t('uploads.offline')}>
@@ -33,13 +33,21 @@ export function CvsScreen(): ReactNode {
               icon="document-text"
               title={cv.fileName}
               subtitle={t('cvs.added', { date: format.shortDate(cv.uploadedAt) })}
-              onPress={() => setChosenId(cv.id)}
+              onPress={() => setSheet({ id: cv.id, visible: true })}
             >
               {cv.isDefault && <Badge mood="success" label={t('cvs.default')} />}
             </MenuRow>
           ))}
           <AddCv count={items.length} />
-          {chosen && <CvSheet key={chosen.id} cv={chosen} onClose={() => setChosenId(null)} />}
+          {chosen && (
+            <CvSheet
+              key={chosen.id}
+              cv={chosen}
+              visible={sheet.visible}
+              onSetAside={() => setSheet({ id: chosen.id, visible: false })}
+              onClose={() => setSheet({ visible: false })}
+            />
+          )}
         </>
       )}
     </ReadScreen>
