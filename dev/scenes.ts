@@ -76,6 +76,7 @@ function candidateStates(t: Texts): States {
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
     'Documents.offline': [t.uploads.offline],
     'Search.map': [t.search.map.hide, t.search.map.show],
+    'Search.radius': ['50', [t.search.place, 'lyon'], 'Lyon (69)', start(t.search.radiusIs)],
   };
 }
 

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 import axe, { type Result, type RunOptions } from 'axe-core';
+import { cvRoutes } from '@shared/cvs/routes';
+import { driveApp } from '../../dev/driver';
+import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { demoScenes } from '../../dev/scenes';
 import { atRest, gatherVisitors, tourOf } from '../../dev/tour';
 import { expect, test } from '../support/journey';
@@ -79,6 +82,34 @@ test('nor has the camera, a vault that stays locked or the update notice', async
   await app.open('account');
   await expect(app.text('Update Jalon to continue')).toBeVisible();
   await inspect(page, 'Update');
+});
+
+test('nor has a salary that is short', async ({ app, clock, page, server }) => {
+  await clock.set('2027-01-07T18:00:00Z');
+  const { worker, putStatement, putSalary } = await workerOnAssignment(server);
+  await putStatement([8, 8, 8, 9.5, 7]);
+  await app.open(`salaries/${(await putSalary()).id}`, worker);
+  await expect(app.text('€29.50 gross seems to be missing')).toBeVisible();
+  await inspect(page, 'Short salary');
+});
+
+test('nor has the notice of a crash, whose button starts the app again', async ({
+  page,
+  server,
+}) => {
+  // The `app` fixture would object to the crash, which React logs.
+  const app = driveApp(page, server.url);
+  const list = server.url + cvRoutes.list.path;
+  await page.route(list, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await app.open('cvs', await server.signUp());
+  await expect(app.text('Something went wrong')).toBeVisible();
+  await inspect(page, 'Crash');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await app.button('Restart Jalon').click();
+  await expect(app.text('No CV yet')).toBeVisible();
 });
 
 test('a sheet whose field takes the focus rests on the bottom edge', async ({
