@@ -17,10 +17,11 @@ import {
   nativeView,
   nativeViews,
   pressBack,
+  site,
   tap,
   worker,
 } from './support/app';
-import { DENIED, INSETS, native, viewCommands } from './support/native';
+import { DENIED, GRANTED, INSETS, native, viewCommands } from './support/native';
 
 installApp({ signedIn: true, mapKey: true });
 
@@ -89,6 +90,37 @@ describe('adding a file', () => {
     expect(await screen.findByText(/^CV été/)).toBeOnTheScreen();
     expect(picked.exists).toBe(false);
   });
+
+  test('a missed photo is said, and the next is made smaller, sent as a PDF and not kept', async () => {
+    const [shot, saved] = ['shot.jpg', 'saved.jpg'].map((name) => new File(Paths.cache, name));
+    for (const file of [shot, saved]) file.write('A photo');
+    const release = jest.fn();
+    const saveAsync = async () => ({ uri: saved.uri, base64: site.jpeg });
+    const context = {
+      release,
+      resize: jest.fn().mockReturnThis(),
+      renderAsync: async () => ({ width: 3000, height: 4000, release, saveAsync }),
+    };
+    native.ExpoImageManipulator.manipulate.mockReturnValue(context);
+    native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
+    native.ExpoCamera.ViewPrototypes.ExpoCamera.takePicture
+      .mockRejectedValueOnce(new Error('Failed to capture image'))
+      .mockResolvedValueOnce({ uri: shot.uri });
+
+    await launch('documents');
+    await tap('Take a photo, Identity');
+    emitFrom(await nativeView(/.*ExpoCamera/), 'onCameraReady');
+    await tap('Take the photo');
+    await screen.findByText('The photo was not taken. Try again.');
+    await screen.findByRole('button', { name: 'Take the photo', busy: false });
+    await tap('Take the photo');
+    await tap('Use this page');
+
+    expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+    expect(context.resize).toHaveBeenCalledWith({ width: 1316 });
+    expect(release).toHaveBeenCalledTimes(3);
+    expect([shot.exists, saved.exists]).toEqual([false, false]);
+  });
 });
 
 describe('reporting a bug', () => {
@@ -109,12 +141,27 @@ describe('reporting a bug', () => {
     });
   });
 
-  test('with no mail app, it gives the address', async () => {
+  test('with no mail app, it gives the address to copy', async () => {
     native.ExpoMailComposer.isAvailableAsync.mockResolvedValue(false);
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
     await report();
     expect(await screen.findByText(/Write to aide@agence.example/)).toBeOnTheScreen();
+    await tap(/^Copy/);
+    await screen.findByText(/copied/);
+    expect(native.ExpoClipboard.setStringAsync).toHaveBeenCalledWith('aide@agence.example', {});
   });
+});
+
+test('what the agency does reaches the open screen, through Expo’s fetch', async () => {
+  const { id, workerRef, ref } = worker.toWithdraw;
+  await launch(`contracts/${id}`);
+  await screen.findByRole('button', { name: 'Read and sign' });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await fetch(`${site.url}/agency/v1/workers/${workerRef}/contracts/${ref}/withdrawal`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${site.agencyKey}` },
+  });
+  expect(await screen.findByText(/The agency has withdrawn this contract/)).toBeOnTheScreen();
 });
 
 describe('the vault', () => {

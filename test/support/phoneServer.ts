@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { createAgencyKey } from '@server/agency/keys';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
+import { makeJpeg } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { startTestServer } from '../../dev/testServer';
 import createTemplate from './template';
@@ -11,13 +13,19 @@ const server = await startTestServer();
 async function hire() {
   const { token, profile, workerRef } = await server.signUpWorker();
   const contract = await putContract(server, workerRef);
+  const toWithdraw = await putContract(server, workerRef);
   await putVaultItem(server, workerRef);
-  return { token, profile, contractId: contract.id };
+  return { token, profile, contractId: contract.id, toWithdraw };
 }
 
 try {
   await publishOffer(server, { id: 'welder' });
-  process.send!({ url: server.url, workers: { ios: await hire(), android: await hire() } });
+  process.send!({
+    url: server.url,
+    agencyKey: await createAgencyKey(server.ctx(), 'phones'),
+    jpeg: (await makeJpeg()).toString('base64'),
+    workers: { ios: await hire(), android: await hire() },
+  });
   await once(process, 'disconnect');
 } finally {
   await server.stop();

@@ -4,7 +4,7 @@ import { AppRegistry, AppState, DeviceEventEmitter, Linking, Platform } from 're
 import { queryClient } from '../../src/data/cache';
 import { INSETS, keychain, native } from './native';
 
-const site = JSON.parse(process.env.TEST_SITE!);
+export const site = JSON.parse(process.env.TEST_SITE!);
 export const worker = site.workers[Platform.OS];
 
 configure({ asyncUtilTimeout: 30_000 });

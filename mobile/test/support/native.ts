@@ -18,9 +18,14 @@ export const native = {
     nativeBuildVersion: '7',
   },
   ExpoAsset: { downloadAsync: jest.fn(async () => 'file:///mock/cache/asset') },
-  ExpoCamera: { requestCameraPermissionsAsync: jest.fn() },
+  ExpoCamera: {
+    requestCameraPermissionsAsync: jest.fn(),
+    ViewPrototypes: { ExpoCamera: { takePicture: jest.fn() } },
+  },
+  ExpoClipboard: { setStringAsync: jest.fn(async () => true) },
   ExpoCrypto: { randomUUID },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+  ExpoImageManipulator: { manipulate: jest.fn() },
   ExpoLocalAuthentication: { getEnrolledLevelAsync: jest.fn(), authenticateAsync: jest.fn() },
   ExpoLocalization: {
     getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
@@ -62,6 +67,9 @@ for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
   core[lookup] = (name: string) =>
     name in native ? Object.assign(standInFor(name) ?? {}, native[name]) : standInFor(name);
 }
+
+// A view looks its own functions up in the registry.
+globalThis.expo.modules.ExpoCamera = native.ExpoCamera;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

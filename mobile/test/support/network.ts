@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { once } from 'node:events';
 import { request, type ClientRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
@@ -54,5 +55,33 @@ NativeModules.Networking.sendRequest = Platform.select({
     const id = calls.size + 1;
     send(id, query);
     onCreated(id);
+  },
+});
+
+// Expo's own `fetch`, which hands a body over as it arrives.
+Object.assign(globalThis.expo.modules.ExpoFetchModule, {
+  NativeRequest: class {
+    call?: ClientRequest;
+    response;
+
+    constructor(response) {
+      this.response = response;
+    }
+
+    async start(url: string, { method, headers }) {
+      this.call = request(url, { method, headers: Object.fromEntries(headers), agent: false });
+      const [answer] = await once(this.call.end(), 'response');
+      Object.defineProperty(this.response, 'status', { value: answer.statusCode });
+      this.response.startStreaming = () => {
+        answer.on('data', (chunk) =>
+          this.response.emit('didReceiveResponseData', new Uint8Array(chunk)),
+        );
+        answer.on('end', () => this.response.emit('didComplete'));
+      };
+    }
+
+    cancel() {
+      this.call?.destroy();
+    }
   },
 });
