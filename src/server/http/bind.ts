@@ -17,6 +17,7 @@ export const WRITES: RateLimit = { name: 'writes', max: 2000, windowMs: HOUR_MS 
 export function bindEndpoint(http: FastifyInstance, services: Services, endpoint: Endpoint): void {
   const { route } = endpoint;
   const output = route.output && z.compile(route.output);
+  const inputs = { ...route, query: route.query && z.compile(route.query) };
   const callers = new WeakMap<FastifyRequest, ContextFor<Access>>();
 
   async function answer(ctx: ContextFor<Access>, input: object): Promise<Content | null> {
@@ -36,7 +37,7 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
     },
     async handler(request, reply) {
       const caller = callers.get(request)!;
-      const input = parseInput(route, request);
+      const input = parseInput(inputs, request);
       if (route.method === 'GET') return send(reply, await answer(caller, input));
 
       if ('profile' in caller && route.method !== 'DELETE')

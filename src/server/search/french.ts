@@ -16,7 +16,7 @@ const FILLER = /(?<!permis) [dl] (?=[aeéèêiouh])|\btu as\b|\bas-tu\b/gi;
 
 const FEMININE = '(?:e|[nlstfv]e|i?ere|t?euse|t?rice|t?ive|i?enne|e?sse)s?';
 
-/** Applied in order to a piece that has lost its case and its accents. */
+/** Applied in order to a piece that has a sign in it, once it has lost its case and its accents. */
 const RESPELLINGS: Rewrite[] = [
   // S.A.V.
   [/(?<=\b[a-z])\.(?=[a-z]\b(?!['’]))/g, ''],
@@ -40,7 +40,9 @@ export function piecesOf(text: string): string[] {
 
 /** The words that carry meaning, without case, accents or inclusive endings. */
 export function wordsIn(piece: string): string[] {
-  const words = rewrite(unaccented(piece), RESPELLINGS).match(/[\p{L}\d]{1,40}/gu) ?? [];
+  const plain = unaccented(piece);
+  const respelled = /\W/.test(plain) ? rewrite(plain, RESPELLINGS) : plain;
+  const words = respelled.match(/[\p{L}\d]{1,40}/gu) ?? [];
   return words.filter((word) => !STOP_WORDS.has(word));
 }
 

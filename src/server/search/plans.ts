@@ -4,7 +4,8 @@ import { SEARCH_PAGE_SIZE, type Sort } from '@shared/search/routes';
 export interface Shape {
   hasKeywords: boolean;
   hasPlace: boolean;
-  hasFilters: boolean;
+  hasTraits: boolean;
+  hasDates: boolean;
   hasCursor: boolean;
   sort: Sort;
 }
@@ -27,8 +28,9 @@ export const BEST_FIRST = 'order by rank desc, published_at desc, offer_id desc'
 const ONE_PAGE = `limit ${SEARCH_PAGE_SIZE + 1}`;
 
 const ASKED = 'asked as materialized (select * from search_query(:words, :stems))';
-const ANYWHERE = 'keys @@ (select anywhere from asked)';
-const IN_TITLE = 'keys @@ (select in_title from asked)';
+const asked = (part: string): string => `keys @@ (select ${part} from asked)`;
+const ANYWHERE = asked('anywhere');
+const IN_TITLE = asked('in_title');
 
 /** Higher comes first. */
 const RANKS: Record<Sort, string> = {
@@ -53,9 +55,10 @@ function publishedIn(from: string, until: string): string {
 const IS_TODAY = publishedIn(':todayFrom', ':todayUntil');
 
 /** The rows of `source` that pass every test but the keywords. */
-function matches({ hasPlace, hasFilters }: Shape, source: string, rank = '0'): string {
+function matches({ hasPlace, hasTraits, hasDates }: Shape, source: string, rank = '0'): string {
   const tests = [
-    ...(hasFilters ? ['traits & :unwanted = 0', publishedIn(':from', ':until')] : []),
+    ...(hasTraits ? ['traits & :unwanted = 0'] : []),
+    ...(hasDates ? [publishedIn(':from', ':until')] : []),
     ...(hasPlace ? [`${GAP} <= :reach`] : []),
     'expires_at > :now',
   ];
@@ -88,17 +91,17 @@ function latest(shape: Shape): Plan {
   };
 }
 
-/** Walks the index of places, in which each cell is in order of date. */
-function byPlace(shape: Shape): Plan {
-  const inCell = `${matches(shape, 'search_entries', RANKS[shape.sort])} and cell = near`;
-  // `offset 0` keeps this a loop, where the planner might prefer a join that reads every cell.
-  const eachCell = (rows: string): string =>
-    `select found.* from unnest(${hidden(':cells', 'int[]')}) near, lateral (${rows} offset 0) found`;
+/** Walks the index of places or that of traits, in which each group is in order of date. */
+function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan {
+  const inGroup = `${matches(shape, 'search_entries', RANKS[shape.sort])} and ${column} = wanted`;
+  // `offset 0` keeps this a loop, where the planner might prefer a join that reads every group.
+  const eachGroup = (rows: string): string =>
+    `select found.* from unnest(${hidden(groups, 'int[]')}) wanted, lateral (${rows} offset 0) found`;
   return {
     shared: [],
-    all: eachCell(inCell),
-    today: eachCell(`${inCell} and ${IS_TODAY}`),
-    page: best(shape, eachCell(best(shape, inCell))),
+    all: eachGroup(inGroup),
+    today: eachGroup(`${inGroup} and ${IS_TODAY}`),
+    page: best(shape, eachGroup(best(shape, inGroup))),
   };
 }
 
@@ -128,7 +131,10 @@ function byKeywords(shape: Shape): Plan {
       : recentThenOlder(ANYWHERE, '0');
   return {
     shared: [ASKED],
-    all: matches(shape, entriesWhere(ANYWHERE)),
+    // The index is slow to merge the many stems of a prefix, and one of them often fills the count.
+    all: ['likeliest', 'others']
+      .map((part) => matches(shape, entriesWhere(asked(part))))
+      .join(' union all '),
     today: `${matches(shape, entriesWhere(ANYWHERE, holds(':todayKeys')))} and ${IS_TODAY}`,
     page: `${slices.join(' union all ')} ${ONE_PAGE}`,
   };
@@ -136,5 +142,6 @@ function byKeywords(shape: Shape): Plan {
 
 export function planFor(shape: Shape): Plan {
   if (shape.hasKeywords) return shape.hasPlace ? byKeywordsAndPlace(shape) : byKeywords(shape);
-  return shape.hasPlace ? byPlace(shape) : latest(shape);
+  if (shape.hasPlace) return byGroups(shape, 'cell', ':cells');
+  return shape.hasTraits ? byGroups(shape, 'traits', ':kinds') : latest(shape);
 }

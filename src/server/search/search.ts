@@ -14,7 +14,7 @@ import { keywordsOf, listsOf } from './keywords';
 import { cellsAround, gapAt, pointAt } from './sphere';
 import { statementFor, type Answer, type Values } from './statement';
 import { todayIn, type Today } from './today';
-import { unwantedTraits } from './traits';
+import { kindsWithout, unwantedTraits } from './traits';
 
 const cursorSchema = z.tuple([z.number(), instantField, refField]);
 
@@ -26,17 +26,19 @@ export async function searchOffers(
   const today = todayIn(query.timeZone ?? DEFAULT_TIME_ZONE, now);
   const keywords = keywordValues(query);
   const place = placeValues(query);
-  const filters = filterValues(query, now, today);
+  const traits = traitValues(query);
+  const dates = dateValues(query, now, today);
   const cursor = cursorValues(query);
   const { sort = 'relevance' } = query;
   const shape = {
     hasKeywords: keywords !== null,
     hasPlace: place !== null,
-    hasFilters: filters !== null,
+    hasTraits: traits !== null,
+    hasDates: dates !== null,
     hasCursor: cursor !== null,
     sort: (sort === 'relevance' && keywords) || (sort === 'distance' && place) ? sort : 'newest',
   } as const;
-  const values = Object.assign({ now }, today, keywords, place, filters, cursor);
+  const values = Object.assign({ now }, today, keywords, place, traits, dates, cursor);
 
   const { rows } = await db.$client.query<Answer>(statementFor(shape, values));
   const { items, last, total, newToday } = only(rows);
@@ -69,16 +71,16 @@ function placeValues(query: SearchQuery): Values | null {
   return { reach: gapAt(km), cells, cellKeys: cells.map(cellKey).join('|'), ...pointAt(centre) };
 }
 
-function filterValues(query: SearchQuery, now: Instant, today: Today): Values | null {
+function traitValues(query: SearchQuery): Values | null {
   const unwanted = unwantedTraits(query);
-  switch (query.published) {
-    case 'today':
-      return { unwanted, from: today.todayFrom, until: today.todayUntil };
-    case 'week':
-      return { unwanted, from: shiftInstant(now, -7 * DAY_MS), until: 'infinity' };
-    default:
-      return unwanted === 0 ? null : { unwanted, from: '-infinity', until: 'infinity' };
-  }
+  return unwanted === 0 ? null : { unwanted, kinds: kindsWithout(unwanted) };
+}
+
+function dateValues({ published }: SearchQuery, now: Instant, today: Today): Values | null {
+  if (!published) return null;
+  return published === 'today'
+    ? { from: today.todayFrom, until: today.todayUntil }
+    : { from: shiftInstant(now, -7 * DAY_MS), until: 'infinity' };
 }
 
 function cursorValues({ cursor }: SearchQuery): Values | null {

@@ -35,13 +35,13 @@ export function cellAt({ lat, lng }: Position): number {
   return cellOf(stepOf(lat), stepOf(lng));
 }
 
-/** Cells that together cover a circle. */
+/** Cells that together cover a circle. The centre's is first, since it gives matches soonest. */
 export function cellsAround({ lat, lng }: Position, km: number): number[] {
   const angle = km / EARTH_RADIUS_KM;
   const sine = Math.sin(angle) / Math.cos(lat * RADIANS);
   const height = angle / RADIANS;
   const width = sine < 1 ? Math.asin(sine) / RADIANS : 180;
-  const cells = new Set<number>();
+  const cells = new Set([cellAt({ lat, lng })]);
   for (let row = stepOf(lat - height); row <= stepOf(lat + height); row += 1) {
     for (let column = stepOf(lng - width); column <= stepOf(lng + width); column += 1) {
       cells.add(cellOf(row, column));

@@ -25,3 +25,14 @@ export function unwantedTraits({ contractType, workingTime, sector }: SearchQuer
     others(SECTORS, sector)
   );
 }
+
+const KINDS = CONTRACT_TYPES.flatMap((contractType) =>
+  TIMES.flatMap((workingTime) =>
+    SECTORS.map((sector) => traitsOf({ contractType, workingTime, sector })),
+  ),
+);
+
+/** Every value of `traitsOf` that passes the filters. */
+export function kindsWithout(unwanted: number): number[] {
+  return KINDS.filter((traits) => (traits & unwanted) === 0);
+}
