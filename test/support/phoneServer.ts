@@ -14,9 +14,19 @@ async function hire() {
   const { token, profile, workerRef } = await server.signUpWorker();
   const contract = await putContract(server, workerRef);
   const toWithdraw = await putContract(server, workerRef);
-  await putVaultItem(server, workerRef);
-  return { token, profile, contractId: contract.id, toWithdraw };
+  const { fileKey: payslipKey } = await putVaultItem(server, workerRef);
+  return {
+    token,
+    profile,
+    contractId: contract.id,
+    contractKey: contract.pdfKey,
+    payslipKey,
+    toWithdraw,
+  };
 }
+
+/** One for each test file that signs in, since they run side by side. */
+const hireAll = async () => ({ worker: await hire(), files: await hire(), input: await hire() });
 
 try {
   await publishOffer(server, { id: 'welder' });
@@ -24,7 +34,7 @@ try {
     url: server.url,
     agencyKey: await createAgencyKey(server.ctx(), 'phones'),
     jpeg: (await makeJpeg()).toString('base64'),
-    workers: { ios: await hire(), android: await hire() },
+    workers: { ios: await hireAll(), android: await hireAll() },
   });
   await once(process, 'disconnect');
 } finally {

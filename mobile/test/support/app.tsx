@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { basename } from 'node:path';
 import { AppRegistry, AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { queryClient } from '../../src/data/cache';
 import { INSETS, keychain, native } from './native';
 
+export const onAndroid = Platform.OS === 'android';
 export const site = JSON.parse(process.env.TEST_SITE!);
-export const worker = site.workers[Platform.OS];
+export const worker = site.workers[Platform.OS][basename(expect.getState().testPath!, '.test.tsx')];
 
 configure({ asyncUtilTimeout: 30_000 });
 

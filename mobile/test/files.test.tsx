@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import {
+  emitFrom,
+  installApp,
+  launch,
+  moveApp,
+  nativeView,
+  site,
+  tap,
+  worker,
+  onAndroid,
+} from './support/app';
+import { DENIED, GRANTED, native, viewCommands } from './support/native';
+
+installApp({ signedIn: true, mapKey: true });
+
+beforeEach(() => {
+  new File(Paths.cache, 'asset').write('<html>The page</html>');
+});
+
+describe('adding a file', () => {
+  test('with the camera denied, it offers the import and the settings', async () => {
+    native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(DENIED);
+    await launch('cvs');
+    await tap(/^Take a photo/);
+    await tap('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: /^Import/ })).toBeEnabled();
+  });
+
+  test('a cancelled picker says nothing, and the next file is uploaded under its name', async () => {
+    const { PDFDocument } = require('pdf-lib/cjs');
+    const pdf = await PDFDocument.create();
+    const picked = new File(Paths.cache, 'picked.pdf');
+    picked.write(await pdf.save());
+    const asset = {
+      uri: picked.uri,
+      size: picked.size,
+      name: 'CV été.pdf',
+      mimeType: 'application/pdf',
+    };
+    native.ExpoDocumentPicker.getDocumentAsync
+      .mockResolvedValueOnce({ canceled: true, assets: null })
+      .mockResolvedValueOnce({ canceled: false, assets: [asset] });
+
+    await launch('cvs');
+    await screen.findByText('No CV yet');
+    await tap(/^Import/);
+    await screen.findByRole('button', { name: /^Import/, busy: false });
+    expect(screen.queryByText(/could not be prepared/)).toBeNull();
+
+    await tap(/^Import/);
+    await screen.findByText(/^Added on/);
+    // The upload's own row has the same name, and leaves once the list has the CV.
+    expect(await screen.findByText(/^CV été/)).toBeOnTheScreen();
+    expect(picked.exists).toBe(false);
+  });
+
+  test('a missed photo is said, and the next is made smaller, sent as a PDF and not kept', async () => {
+    const [shot, saved] = ['shot.jpg', 'saved.jpg'].map((name) => new File(Paths.cache, name));
+    for (const file of [shot, saved]) file.write('A photo');
+    const release = jest.fn();
+    const saveAsync = async () => ({ uri: saved.uri, base64: site.jpeg });
+    const context = {
+      release,
+      resize: jest.fn().mockReturnThis(),
+      renderAsync: async () => ({ width: 3000, height: 4000, release, saveAsync }),
+    };
+    native.ExpoImageManipulator.manipulate.mockReturnValue(context);
+    native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
+    native.ExpoCamera.ViewPrototypes.ExpoCamera.takePicture
+      .mockRejectedValueOnce(new Error('Failed to capture image'))
+      .mockResolvedValueOnce({ uri: shot.uri });
+
+    await launch('documents');
+    await tap('Take a photo, Identity');
+    emitFrom(await nativeView(/.*ExpoCamera/), 'onCameraReady');
+    await tap('Take the photo');
+    await screen.findByText('The photo was not taken. Try again.');
+    await screen.findByRole('button', { name: 'Take the photo', busy: false });
+    await tap('Take the photo');
+    await tap('Use this page');
+
+    expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+    expect(context.resize).toHaveBeenCalledWith({ width: 1316 });
+    expect(release).toHaveBeenCalledTimes(3);
+    expect([shot.exists, saved.exists]).toEqual([false, false]);
+  });
+});
+
+describe('the vault', () => {
+  const { getEnrolledLevelAsync, authenticateAsync } = native.ExpoLocalAuthentication;
+
+  beforeEach(() => {
+    require('../src/screens/vault/lock').useLock.setState({ state: 'locked' });
+    authenticateAsync.mockClear();
+    jest.mocked(Linking.openSettings).mockClear();
+  });
+
+  test('a phone with no lock is sent to its settings', async () => {
+    getEnrolledLevelAsync.mockResolvedValue(0);
+    await launch('vault');
+    await tap('Open settings');
+    expect(onAndroid ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalled();
+    expect(authenticateAsync).not.toHaveBeenCalled();
+  });
+
+  test('it stays shut on a refusal, opens on a success, and locks in the background', async () => {
+    getEnrolledLevelAsync.mockResolvedValue(1);
+    authenticateAsync
+      .mockResolvedValueOnce({ success: false })
+      .mockResolvedValue({ success: true });
+    await launch('vault');
+    await screen.findByRole('button', { name: 'Unlock', busy: false });
+    await tap('Unlock');
+    await screen.findByText('Payslip · January');
+    moveApp('background');
+    moveApp('active');
+    expect(screen.getByText('Your vault is locked')).toBeOnTheScreen();
+  });
+});
+
+describe('the PDF viewer', () => {
+  async function openContract() {
+    await launch(`contracts/${worker.contractId}/pdf`);
+    return nativeView('RNCWebView');
+  }
+
+  test('it hands the downloaded bytes to the page once that is ready', async () => {
+    const view = await openContract();
+    expect(view.props.newSource.html).toBe('<html>The page</html>');
+    emitFrom(view, 'onMessage', { data: 'ready' });
+    const [, , [message]] = viewCommands.mock.calls.find(([, name]) => name === 'postMessage');
+    expect(atob(JSON.parse(message).base64)).toMatch(/^%PDF-.*%%EOF\s*$/s);
+    emitFrom(view, 'onMessage', { data: 'rendered' });
+    expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
+  test('it follows no link, and says so when the system ends its web view', async () => {
+    const view = await openContract();
+    emitFrom(view, 'onShouldStartLoadWithRequest', { url: 'https://a.example', lockIdentifier: 1 });
+    expect(native.RNCWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(
+      false,
+      1,
+    );
+    expect(Linking.canOpenURL).not.toHaveBeenCalled();
+    emitFrom(view, onAndroid ? 'onRenderProcessGone' : 'onContentProcessDidTerminate');
+    expect(screen.getByText('This document cannot be shown')).toBeOnTheScreen();
+  });
+});
+
+test('opened files stay on the phone, and only the vault’s go in the background', async () => {
+  const { contractId, contractKey, payslipKey } = worker;
+  const kept = () =>
+    [contractKey, payslipKey].map((key) => new File(Paths.cache, 'copies', key).exists);
+  native.ExpoLocalAuthentication.getEnrolledLevelAsync.mockResolvedValue(1);
+  native.ExpoLocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
+  await launch(`contracts/${contractId}/pdf`);
+  await nativeView('RNCWebView');
+  screen.unmount();
+
+  await launch('vault');
+  await tap(/^Payslip/);
+  await nativeView('RNCWebView');
+  expect(kept()).toEqual([true, true]);
+  moveApp('background');
+  moveApp('active');
+  expect(kept()).toEqual([true, false]);
+});
