@@ -8,15 +8,15 @@ import { agencyWorkerRoutes } from '@shared/workers/routes';
 import { signContract } from '../../dev/fixtures/contracts';
 import { newAccount, newOwner, newWorker, type Owner } from '../../dev/fixtures/owner';
 import {
-  answerOf,
   callRightly,
-  fieldsOf,
   nameOf,
   probeFor,
   READS,
   rightfulCaller,
   ROUTES,
 } from '../../dev/fixtures/probes';
+import { fieldsOf } from '../../dev/fixtures/fields';
+import { answerOf } from '../../dev/fixtures/replies';
 import { everyRow } from '../support/rows';
 import { serverForSuite } from '../support/suite';
 

@@ -9,7 +9,6 @@ import { agencyStatementRoutes } from '@shared/statements/routes';
 import { MOVEMENT, newOwner } from '../../dev/fixtures/owner';
 import { noteShift, SALARY } from '../../dev/fixtures/pay';
 import {
-  answerOf,
   callRightly,
   nameOf,
   POSITION,
@@ -18,6 +17,7 @@ import {
   rightfulCaller,
   ROUTES,
 } from '../../dev/fixtures/probes';
+import { answerOf } from '../../dev/fixtures/replies';
 import { weekOf } from '../../dev/fixtures/week';
 import { newRef, putProposal } from '../../dev/fixtures/workers';
 import { startDeployment } from '../support/deployment';

@@ -1,6 +1,6 @@
 import { encodeCursor } from '@server/db/page';
 import type { Route } from '@shared/api/route';
-import { fieldsOf } from '../../dev/fixtures/probes';
+import { fieldsOf } from '../../dev/fixtures/fields';
 
 /** Goes on the wire as it is, where no encoder would write it. */
 class Raw {

@@ -1,68 +1,25 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekOf } from '../../../dev/fixtures/week';
-import { HABITS, postingsOf, runPayroll, type Posting } from '../../../test/support/payroll';
-import { monthRange, shiftDay } from '../time';
+import {
+  ALLOWANCES,
+  ENDED,
+  HOURS_39,
+  ledgerOf,
+  pay,
+  RUNNING,
+  STRADDLING,
+  TWO_MONTHS,
+  type Assignment,
+  type Summary,
+} from '../../../test/support/ledger';
+import { HABITS, postingsOf, runPayroll } from '../../../test/support/payroll';
 import { checkRuns } from './check';
-import { declarationOf, figuresToCopy, monthToDeclare } from './declaration';
-import { payRunsOf, workOf, type LedgerSalary, type Work } from './ledger';
-import { estimateNextPay } from './nextPay';
-
-type Assignment = Posting & Partial<Parameters<typeof workOf>[0] & Pick<Work, 'allowances'>>;
-type Summary = Partial<LedgerSalary> & { period: string };
-
-function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
-  const work = assignments.flatMap(
-    (one) =>
-      workOf(
-        { contractType: 'INTERIM', payRules: {}, cancelledAt: null, ...one },
-        one.weeks,
-        one.allowances ?? [],
-      ) ?? [],
-  );
-  const salaries = summaries.map((summary, index) => {
-    const { from, to } = monthRange(summary.period);
-    const zeros = {
-      minutes: 0,
-      grossCents: 0,
-      premiumsCents: 0,
-      ifmCents: 0,
-      iccpCents: 0,
-      savingsCents: 0,
-    };
-    return {
-      id: String(index),
-      periodFrom: from,
-      periodTo: to,
-      paidOn: shiftDay(to, 12),
-      ...zeros,
-      ...summary,
-    };
-  });
-  return { work, runs: payRunsOf(salaries) };
-}
 
 const checks = (assignments: Assignment[], ...summaries: Summary[]) =>
   checkRuns(ledgerOf(assignments, summaries)).map((run) => run.check);
 const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) =>
   checks(assignments, ...summaries).map((check) => check.shortfallCents);
-const pay = (month: string, hours: number, grossCents: number, rest: Partial<Summary> = {}) => ({
-  period: `2027-${month}`,
-  minutes: hours * 60,
-  grossCents,
-  ...rest,
-});
-
-const HOURS_39 = [8, 8, 8, 8, 7];
-const ALLOWANCES = { ifmCents: 5200, iccpCents: 5720 };
-const ENDED = { endAt: '2027-01-08', weeks: [weekOf('2027-01-04', HOURS_39)] };
-const RUNNING = {
-  endAt: '2027-12-31',
-  weeks: ['2027-01-11', '2027-02-08', '2027-03-08'].map((monday) => weekOf(monday, HOURS_39)),
-};
-const TWO_MONTHS = { endAt: '2027-02-12', weeks: RUNNING.weeks.slice(0, 2) };
-// March ends on this week's Wednesday.
-const STRADDLING = { endAt: '2027-12-31', weeks: [weekOf('2027-03-29', HOURS_39)] };
 
 describe('hours', () => {
   test('missing hours are counted and priced, and premiums do not hide them', () => {
@@ -248,86 +205,5 @@ describe('any year', () => {
         },
       ),
     );
-  });
-});
-
-describe('next pay', () => {
-  test('is the unpaid statements with the allowances that fall due, less open advances', () => {
-    expect(
-      estimateNextPay(ledgerOf([TWO_MONTHS], [pay('01', 39, 52_000)]), 15_000, '2027-02-20'),
-    ).toEqual({
-      period: '2027-02',
-      expectedOn: '2027-03-12',
-      minutes: 2340,
-      grossCents: 73_840,
-      allowancesCents: 21_840,
-      advancesCents: 15_000,
-      afterAdvancesCents: 58_840,
-    });
-  });
-
-  test('is last month’s until that is paid, and nothing once all is', () => {
-    expect(estimateNextPay(ledgerOf([RUNNING], []), 0, '2027-02-10')).toMatchObject({
-      period: '2027-01',
-      expectedOn: null,
-      grossCents: 52_000,
-    });
-    expect(
-      estimateNextPay(ledgerOf([ENDED], [pay('01', 39, 52_000, ALLOWANCES)]), 0, '2027-02-20'),
-    ).toBeNull();
-  });
-
-  test('takes in the days that a period ending on a Sunday left out', () => {
-    const march = pay('03', 0, 0, { periodTo: '2027-03-28' });
-    expect(estimateNextPay(ledgerOf([STRADDLING], [march]), 0, '2027-05-03')).toMatchObject({
-      period: '2027-04',
-      grossCents: 52_000,
-    });
-  });
-});
-
-describe('the monthly declaration', () => {
-  const declare = (
-    work: Assignment[],
-    summaries: Summary[],
-    period: string,
-    noted = weekOf('2027-01-04', []).days,
-  ) => declarationOf(ledgerOf(work, summaries), period, noted, '2027-06-01');
-
-  test('is estimated from the days of the calendar month', () => {
-    expect(declare([STRADDLING], [], '2027-03')).toMatchObject({
-      status: 'estimated',
-      minutes: 1440,
-      grossCents: 31_200,
-    });
-    const noted = weekOf('2027-01-04', [0, 0, 0, 0, 9, 4]).days;
-    expect(declare([ENDED], [], '2027-01', noted)).toMatchObject({
-      grossCents: 57_720,
-      ifmCents: 5200,
-      unstatedMinutes: 240,
-    });
-  });
-
-  test('is final once a salary covers it, with its premiums', () => {
-    const declaration = declare(
-      [ENDED],
-      [pay('01', 39, 52_000, { ...ALLOWANCES, premiumsCents: 3000 })],
-      '2027-01',
-    );
-    expect(declaration.status).toBe('final');
-    expect(figuresToCopy(declaration)).toEqual({ hours: '39', gross: '607,20' });
-  });
-
-  test('does not take another month’s days from a salary', () => {
-    const april = pay('04', 39, 52_000, { periodFrom: '2027-03-29', periodTo: '2027-04-25' });
-    expect(declare([STRADDLING], [april], '2027-04')).toMatchObject({
-      status: 'estimated',
-      minutes: 900,
-      grossCents: 20_800,
-    });
-  });
-
-  test('is about last month until the 15th', () => {
-    expect(['2027-01-15', '2027-01-16'].map(monthToDeclare)).toEqual(['2026-12', '2027-01']);
   });
 });
