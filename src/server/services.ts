@@ -2,7 +2,7 @@ import type { Adapters, Services } from './context';
 import { databaseOn, openPool } from './db/client';
 import { migrateUnderLock } from './db/migrate';
 import { JOBS } from './domains';
-import { createQueue, declareQueues } from './jobs/queue';
+import { createQueue } from './jobs/queue';
 import { createLog } from './log';
 import { checkKeyFingerprint } from './secrets/fingerprint';
 import { createKeyring } from './secrets/keyring';
@@ -18,21 +18,21 @@ export async function openServices(adapters: Adapters): Promise<OpenServices> {
   const pool = openPool(settings, log);
   const db = databaseOn(pool);
   const keyring = createKeyring(settings.DATA_KEY);
-  const queue = createQueue(pool, log);
+  const jobs = createQueue(pool, log, JOBS);
 
   async function close(): Promise<void> {
-    await queue.stop();
+    await jobs.stop();
     await pool.end();
   }
 
   try {
     await migrateUnderLock(pool, async () => {
       await checkKeyFingerprint(db, keyring);
-      await declareQueues(queue, JOBS);
+      await jobs.start();
     });
   } catch (error) {
     await close();
     throw error;
   }
-  return { ...adapters, db, queue, keyring, log, close };
+  return { ...adapters, db, queue: jobs.queue, keyring, log, close };
 }

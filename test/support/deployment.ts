@@ -59,7 +59,7 @@ export async function startDeployment() {
   pool.on('error', () => undefined);
   const services = {
     db: databaseOn(pool),
-    queue: createQueue(pool, createLog('error')),
+    queue: createQueue(pool, createLog('error'), []).queue,
     keyring: createKeyring(env.DATA_KEY),
     settings: readSettings(env),
   };
