@@ -13,10 +13,4 @@ config.resolver.blockList = [
   /node_modules[\\/]moment[\\/]/,
 ].flat();
 
-// The zod resolver requires react-hook-form, which the app imports: both builds would be bundled.
-config.resolver.resolveRequest = (context, name, platform) => {
-  const isESMImport = context.isESMImport || name === 'react-hook-form';
-  return context.resolveRequest({ ...context, isESMImport }, name, platform);
-};
-
 module.exports = config;
