@@ -19,14 +19,23 @@ onWipe(async ({ files }) => {
   for (const id of await files.keptIds()) await files.forget(id);
 });
 
-/** The bytes of any route that answers with a file. */
+export interface Downloaded {
+  bytes: Uint8Array;
+  etag: string | undefined;
+}
+
+/** Calls any route that answers with a file. */
 export async function download<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options: TransferOptions = {},
-): Promise<Uint8Array> {
-  const answer: unknown = await transfer(route, input, { ...options, responseType: 'arraybuffer' });
-  return new Uint8Array(answer as ArrayBuffer);
+): Promise<Downloaded> {
+  const answer: unknown = await transfer(route, input, {
+    ...options,
+    responseType: 'arraybuffer',
+    transformResponse: (data: ArrayBuffer, { etag }) => ({ bytes: new Uint8Array(data), etag }),
+  });
+  return answer as Downloaded;
 }
 
 export async function uploadKept(

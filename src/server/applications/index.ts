@@ -1,5 +1,6 @@
 import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
 import type { Domain } from '../domain';
+import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';
 import {
   apply,
@@ -15,6 +16,9 @@ export const applicationsDomain: Domain = {
     serve(applicationRoutes.list, listApplications),
     serve(applicationRoutes.create, (ctx, { body }) => apply(ctx, body)),
     serve(applicationRoutes.read, (ctx, { params }) => readApplication(ctx, params.id)),
+    serve(applicationRoutes.cvFile, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await readApplication(ctx, params.id)).cv.storageKey),
+    ),
     serve(applicationRoutes.withdraw, (ctx, { params }) => withdrawApplication(ctx, params.id)),
     serve(agencyApplicationRoutes.list, (ctx, { query }) => listReceived(ctx, query)),
     serve(agencyApplicationRoutes.read, (ctx, { params }) => readReceived(ctx, params.id)),

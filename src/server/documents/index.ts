@@ -1,9 +1,10 @@
 import { documentSchema } from '@shared/documents/document';
 import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import type { Domain } from '../domain';
+import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';
 import { decideDocument, listChangedDocuments, readDocument } from './agency';
-import { addDocument, listDocuments, removeDocument, setExpiry } from './documents';
+import { addDocument, listDocuments, myDocument, removeDocument, setExpiry } from './documents';
 import { expiryJob } from './expiry';
 
 export const documentsDomain: Domain = {
@@ -13,6 +14,9 @@ export const documentsDomain: Domain = {
       nextCursor: null,
     })),
     serve(documentRoutes.create, addDocument),
+    serve(documentRoutes.file, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myDocument(ctx, params.id)).storageKey),
+    ),
     serve(documentRoutes.update, setExpiry),
     serve(documentRoutes.remove, removeDocument),
     serve(agencyDocumentRoutes.list, listChangedDocuments),

@@ -8,7 +8,7 @@ import { eraseJob } from './files';
 import { receiveUpload, type ReceivedUpload } from './receive';
 import { sweepFilesJob } from './sweep';
 import { files } from './tables';
-import { belongsTo, downloadFile, storeAgencyUpload, storeUpload } from './transfers';
+import { downloadFile, downloadMyFile, storeAgencyUpload, storeUpload } from './transfers';
 
 const UPLOADS: RateLimit = { name: 'uploads', max: 120, windowMs: HOUR_MS };
 
@@ -22,9 +22,7 @@ export const filesDomain: Domain = {
         return receiveUpload(request, query.purpose);
       },
     ),
-    serve(fileRoutes.download, (ctx, { params }) =>
-      downloadFile(ctx, params.storageKey, belongsTo(ctx.profile)),
-    ),
+    serve(fileRoutes.download, (ctx, { params }) => downloadMyFile(ctx, params.storageKey)),
     serve<typeof agencyFileRoutes.upload, ReceivedUpload>(
       agencyFileRoutes.upload,
       (ctx, { received }) => storeAgencyUpload(ctx, received),

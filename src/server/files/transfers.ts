@@ -58,5 +58,9 @@ export async function downloadFile(
       .from(files)
       .where(and(eq(files.storageKey, storageKey), allowed)),
   );
-  return new Content(mime, await readFileContent(ctx, storageKey), fileName);
+  return new Content(mime, await readFileContent(ctx, storageKey), fileName, storageKey);
+}
+
+export function downloadMyFile(ctx: AccountContext, storageKey: string): Promise<Content> {
+  return downloadFile(ctx, storageKey, belongsTo(ctx.profile));
 }

@@ -12,6 +12,7 @@ export class Content {
     readonly body: string | Buffer | Readable,
     /** Makes it a download. */
     readonly fileName?: string,
+    readonly etag?: string,
   ) {}
 }
 

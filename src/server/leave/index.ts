@@ -2,6 +2,7 @@ import { leaveRequestSchema } from '@shared/leave/leave';
 import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
+import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';
 import { decideLeave, readLeave } from './agency';
@@ -13,6 +14,9 @@ export const leaveDomain: Domain = {
     serve(leaveRoutes.list, (ctx, { query }) => listMyLeave(ctx, query.cursor)),
     serve(leaveRoutes.request, (ctx, { body }) => requestLeave(ctx, body)),
     serve(leaveRoutes.attachment, (ctx, { params }) => readAttachment(ctx, params.id)),
+    serve(leaveRoutes.attachmentFile, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await readAttachment(ctx, params.id)).storageKey),
+    ),
     serve(leaveRoutes.cancel, (ctx, { params }) => cancelLeave(ctx, params.id)),
     serve(agencyLeaveRoutes.list, ({ db }, { query }) =>
       readChanges(db.select().from(leaveRequests).$dynamic(), leaveRequests, query),

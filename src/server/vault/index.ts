@@ -2,12 +2,13 @@ import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
 import { vaultItemSchema } from '@shared/vault/vaultItem';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
+import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';
 import { serveWorkerRecordReads } from '../workers/records';
 import { agencyPdfHash } from './agencyPdf';
 import { archiveYear } from './archive';
 import { putVaultItem } from './deposit';
-import { listVault, myVaultItem, wholeVault } from './items';
+import { listVault, myOnlyPayslip, myVaultItem, wholeVault } from './items';
 import { readObjection, setObjection } from './objection';
 import { addPayslipCommands } from './payslipImport';
 import { retractVaultItem } from './retraction';
@@ -17,6 +18,12 @@ export const vaultDomain: Domain = {
   endpoints: [
     serve(vaultRoutes.list, listVault),
     serve(vaultRoutes.read, (ctx, { params }) => myVaultItem(ctx, params.id)),
+    serve(vaultRoutes.file, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myVaultItem(ctx, params.id)).fileKey),
+    ),
+    serve(vaultRoutes.payslipFile, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myOnlyPayslip(ctx, params.period)).fileKey),
+    ),
     serve(vaultRoutes.archive, (ctx, { params }) => archiveYear(ctx, params.year)),
     serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
     serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),

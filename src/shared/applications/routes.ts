@@ -4,6 +4,7 @@ import { decisionRoutes } from '../agency/routes';
 import { idParams, refField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
+import { recordFile } from '../files/routes';
 import {
   APPLICATION_DECISIONS,
   APPLICATION_STAGES,
@@ -35,6 +36,12 @@ export const applicationRoutes = defineRoutes({
     summary: 'Read one of my applications',
     params: idParams,
     output: applicationSchema,
+  },
+  cvFile: {
+    ...recordFile,
+    path: '/v1/applications/:id/cv/file',
+    access: 'account',
+    summary: 'Download the CV that was sent with an application',
   },
   withdraw: {
     method: 'POST',

@@ -3,6 +3,7 @@ import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { codeField, sentCodeSchema } from '../codes/code';
+import { recordFile } from '../files/routes';
 import { workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
 import { comparedContractSchema, contractInputSchema, contractSchema } from './contract';
 
@@ -22,6 +23,12 @@ export const contractRoutes = defineRoutes({
     summary: 'Read a contract, and how it differs from the proposal that I accepted',
     params: idParams,
     output: comparedContractSchema,
+  },
+  fileToSign: {
+    ...recordFile,
+    path: '/v1/contracts/:id/file-to-sign',
+    access: 'worker',
+    summary: 'Download a contract that awaits my signature. A signed one is in my vault',
   },
   open: {
     method: 'POST',

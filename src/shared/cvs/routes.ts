@@ -4,6 +4,7 @@ import { pageOf } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { storageKeyField } from '../files/file';
 import { MAX_NAME_LENGTH } from '../files/names';
+import { recordFile } from '../files/routes';
 import { cvSchema } from './cv';
 
 export const cvRoutes = defineRoutes({
@@ -21,6 +22,12 @@ export const cvRoutes = defineRoutes({
     summary: 'Make a CV of an upload. The same upload always gives the same CV',
     body: z.object({ storageKey: storageKeyField }),
     output: cvSchema,
+  },
+  file: {
+    ...recordFile,
+    path: '/v1/cvs/:id/file',
+    access: 'account',
+    summary: "Download a CV's file",
   },
   update: {
     method: 'PATCH',

@@ -4,6 +4,7 @@ import { pageOf } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { profileSchema } from '../accounts/profile';
 import { storageKeyField } from '../files/file';
+import { recordFile } from '../files/routes';
 import { documentSchema, slotSchema } from './document';
 
 export const documentRoutes = defineRoutes({
@@ -24,6 +25,12 @@ export const documentRoutes = defineRoutes({
       expiresOn: dayField.nullable().default(null),
     }),
     output: documentSchema,
+  },
+  file: {
+    ...recordFile,
+    path: '/v1/documents/:id/file',
+    access: 'account',
+    summary: "Download a document's file",
   },
   update: {
     method: 'PATCH',

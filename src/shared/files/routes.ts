@@ -1,14 +1,18 @@
 import { z } from 'zod';
+import { idParams } from '../api/fields';
 import { defineRoutes } from '../api/route';
 import { storageKeyField, storedFileSchema, UPLOAD_PURPOSES } from './file';
 
 const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
 
-const download = {
+/** A record's file, for a caller who has not read its key yet. The answer's ETag is that key. */
+export const recordFile = {
   method: 'GET',
-  params: z.object({ storageKey: storageKeyField }),
+  params: idParams,
   produces: 'application/octet-stream',
 } as const;
+
+const download = { ...recordFile, params: z.object({ storageKey: storageKeyField }) };
 
 export const fileRoutes = defineRoutes({
   upload: {

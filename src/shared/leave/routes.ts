@@ -3,6 +3,7 @@ import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { storedFileSchema } from '../files/file';
+import { recordFile } from '../files/routes';
 import { LEAVE_DECISIONS, leaveInputSchema, leaveRequestSchema } from './leave';
 
 export const leaveRoutes = defineRoutes({
@@ -29,6 +30,12 @@ export const leaveRoutes = defineRoutes({
     summary: "Read the name and the key of a leave request's attachment",
     params: idParams,
     output: storedFileSchema,
+  },
+  attachmentFile: {
+    ...recordFile,
+    path: '/v1/leave-requests/:id/attachment/file',
+    access: 'worker',
+    summary: "Download a leave request's attachment",
   },
   cancel: {
     method: 'POST',

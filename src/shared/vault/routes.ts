@@ -3,6 +3,7 @@ import { changesRoute } from '../agency/routes';
 import { idParams, line, monthField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
+import { recordFile } from '../files/routes';
 import { workerParams, workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
 import {
   agencyVaultItemSchema,
@@ -37,6 +38,19 @@ export const vaultRoutes = defineRoutes({
     summary: 'Read one item of my vault',
     params: idParams,
     output: vaultItemSchema,
+  },
+  file: {
+    ...recordFile,
+    path: '/v1/vault-items/:id/file',
+    access: 'worker',
+    summary: 'Download one item of my vault',
+  },
+  payslipFile: {
+    ...recordFile,
+    path: '/v1/payslips/:period/file',
+    access: 'worker',
+    summary: "Download a month's payslip, if it has exactly one",
+    params: z.object({ period: monthField }),
   },
   archive: {
     method: 'GET',

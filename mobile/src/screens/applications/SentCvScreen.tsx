@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { applicationRoutes } from '@shared/applications/routes';
 import type { ScreenProps } from '../../navigation/feature';
 import { RecordFile } from '../files/RecordFile';
 import { useApplication } from './useApplication';
 
 export function SentCvScreen({ route }: ScreenProps<'SentCv'>): ReactNode {
-  const read = useApplication(route.params.id);
-  return <RecordFile read={{ ...read, data: read.data?.cv }} />;
+  const { id } = route.params;
+  const application = useApplication(id);
+  const read = { ...application, data: application.data?.cv };
+  return <RecordFile id={id} read={read} fileRoute={applicationRoutes.cvFile} />;
 }

@@ -6,16 +6,18 @@ import { Button } from '../../components';
 import { isOnline } from '../../data/connection';
 import { useWrite } from '../../hooks';
 import { FileViewer, type ViewedFile } from '../files/FileViewer';
+import type { HeadStart } from '../files/useHeadStart';
 import { CodeSheet } from './CodeSheet';
 
 interface Props {
   contract: ComparedContract;
   file: ViewedFile;
+  headStart: HeadStart;
   onSigned(): void;
 }
 
 /** The PDF, then the code. Signing is offered only while the PDF is on screen. */
-export function Signing({ contract, file, onSigned }: Props): ReactNode {
+export function Signing({ contract, file, headStart, onSigned }: Props): ReactNode {
   const { t } = useTranslation();
   const about = contract.id;
   const input = { params: { id: about } };
@@ -41,6 +43,7 @@ export function Signing({ contract, file, onSigned }: Props): ReactNode {
   return (
     <FileViewer
       file={file}
+      headStart={headStart}
       onRendered={() => step === 'unopened' && isOnline() && open.send(input)}
       mainAction={(rendered) => (
         <>

@@ -5,5 +5,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { RecordFile } from '../files/RecordFile';
 
 export function CvFileScreen({ route }: ScreenProps<'CvFile'>): ReactNode {
-  return <RecordFile read={itemOf(useRead(cvRoutes.list, {}), route.params.id)} />;
+  const { id } = route.params;
+  const read = itemOf(useRead(cvRoutes.list, {}), id);
+  return <RecordFile id={id} read={read} fileRoute={cvRoutes.file} />;
 }

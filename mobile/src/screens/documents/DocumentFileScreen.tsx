@@ -5,5 +5,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { RecordFile } from '../files/RecordFile';
 
 export function DocumentFileScreen({ route }: ScreenProps<'DocumentFile'>): ReactNode {
-  return <RecordFile read={itemOf(useRead(documentRoutes.list, {}), route.params.id)} />;
+  const { id } = route.params;
+  const read = itemOf(useRead(documentRoutes.list, {}), id);
+  return <RecordFile id={id} read={read} fileRoute={documentRoutes.file} />;
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { StoredFile } from '@shared/files/file';
 import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../components';
 import { OpenFile, type ViewerOptions } from './OpenFile';
+import type { HeadStart } from './useHeadStart';
 import { useStoredBytes } from './useStoredBytes';
 
 export type ViewedFile = Omit<StoredFile, 'sizeBytes'>;
 
 interface Props extends ViewerOptions {
   file: ViewedFile;
+  headStart: HeadStart;
 }
 
 /**
@@ -32,9 +34,9 @@ interface AttemptProps extends Props {
   onRetry(): void;
 }
 
-function Attempt({ file, afresh, onRetry, ...options }: AttemptProps): ReactNode {
+function Attempt({ file, headStart, afresh, onRetry, ...options }: AttemptProps): ReactNode {
   const { t } = useTranslation();
-  const download = useStoredBytes(file.storageKey, afresh);
+  const download = useStoredBytes(file.storageKey, afresh ? null : headStart, afresh);
 
   if ('bytes' in download)
     return <OpenFile file={{ ...file, ...download }} onRetry={onRetry} {...options} />;

@@ -5,5 +5,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { RecordFile } from '../files/RecordFile';
 
 export function LeaveAttachmentScreen({ route }: ScreenProps<'LeaveAttachment'>): ReactNode {
-  return <RecordFile read={useRead(leaveRoutes.attachment, { params: route.params })} />;
+  const { id } = route.params;
+  const read = useRead(leaveRoutes.attachment, { params: { id } });
+  return <RecordFile id={id} read={read} fileRoute={leaveRoutes.attachmentFile} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeaveRequest, LeaveStatus } from '@shared/leave/leave';
 import { leaveRoutes } from '@shared/leave/routes';
 import { Badge, Button, Card, ConfirmButton, Row, Summary, Text } from '../../components';
-import { useFormat, useRead, useWrite } from '../../hooks';
+import { useFormat, useWrite } from '../../hooks';
 import type { Mood } from '../../theme';
 
 export const LEAVE_ICONS = { paid: 'sunny', sick: 'medkit', other: 'calendar' } as const;
@@ -21,8 +21,6 @@ export function LeaveCard({ request }: { request: LeaveRequest }): ReactNode {
   const dates = useFormat().range(request);
   const { id, type, status, reason, attachmentKey } = request;
   const cancel = useWrite(leaveRoutes.cancel, { about: id, done: t('common.request.cancelled') });
-  // Read ahead, so that the viewer has only the file to fetch.
-  useRead(leaveRoutes.attachment, { params: { id } }, { enabled: attachmentKey !== null });
   return (
     <Card>
       <Summary icon={LEAVE_ICONS[type]} title={t(`leave.types.${type}`)} subtitle={dates}>

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { vaultRoutes } from '@shared/vault/routes';
 import { EmptyState, ListScreen } from '../../components';
+import { usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
-import { usePayslips } from './usePayslips';
+import { useHeadStart } from '../files/useHeadStart';
 import { VaultFile } from './VaultFile';
 import { VaultRow } from './VaultRow';
 
 /** A month's payslip or, where it has several, the choice between them. */
 export function PayslipsScreen({ route, navigation }: ScreenProps<'Payslips'>): ReactNode {
   const { t } = useTranslation();
-  const read = usePayslips(route.params.period);
+  const { period } = route.params;
+  const read = usePages(vaultRoutes.list, { query: { kind: 'payslip', period } });
   const [first, second] = read.data ?? [];
-  if (first && !second) return <VaultFile item={first} />;
+  const headStart = useHeadStart(vaultRoutes.payslipFile, { params: { period } }, first);
+  if (first && !second) return <VaultFile item={first} headStart={headStart} />;
   return (
     <ListScreen
       read={read}

@@ -4,8 +4,15 @@ import { VAULT_KIND_NAMES, vaultFileName, type VaultItem } from '@shared/vault/v
 import { useFormat } from '../../hooks';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { FileViewer } from '../files/FileViewer';
+import type { HeadStart } from '../files/useHeadStart';
 
-export function VaultFile({ item }: { item: VaultItem }): ReactNode {
+export function VaultFile({
+  item,
+  headStart,
+}: {
+  item: VaultItem;
+  headStart: HeadStart;
+}): ReactNode {
   const { language, pattern } = useFormat();
   return (
     <>
@@ -18,6 +25,7 @@ export function VaultFile({ item }: { item: VaultItem }): ReactNode {
           fileName: vaultFileName(item, language),
           mime: MIMES.pdf,
         }}
+        headStart={headStart}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { vaultRoutes } from '@shared/vault/routes';
 import { UnavailableScreen } from '../../components';
 import { seenInList, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
+import { useHeadStart } from '../files/useHeadStart';
 import { VaultFile } from './VaultFile';
 
 export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode {
@@ -12,6 +13,7 @@ export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode 
     { params: { id } },
     { seed: seenInList(vaultRoutes.list, id), keep: false },
   );
-  if (read.data) return <VaultFile item={read.data} />;
+  const headStart = useHeadStart(vaultRoutes.file, { params: { id } }, read.data);
+  if (read.data) return <VaultFile item={read.data} headStart={headStart} />;
   return <UnavailableScreen read={read} />;
 }

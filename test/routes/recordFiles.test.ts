@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { applicationRoutes } from '@shared/applications/routes';
+import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { cvRoutes } from '@shared/cvs/routes';
+import { documentRoutes } from '@shared/documents/routes';
+import { fileRoutes } from '@shared/files/routes';
+import { leaveRoutes } from '@shared/leave/routes';
+import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
+import { putVaultItem } from '../../dev/fixtures/contracts';
+import { newOwner } from '../../dev/fixtures/owner';
+import { callRightly } from '../../dev/fixtures/probes';
+import { serverForSuite } from '../support/suite';
+
+const server = await serverForSuite({ clock: () => new Date('2027-01-11T09:00:00Z') });
+const furnished = await newOwner(server);
+await furnished.furnish();
+
+test.each([
+  ['cvs', cvRoutes.file, (cv) => cv.storageKey],
+  ['documents', documentRoutes.file, (document) => document.storageKey],
+  ['applications', applicationRoutes.cvFile, ({ cv }) => cv.storageKey],
+  ['leave-requests', leaveRoutes.attachmentFile, (leave) => leave.attachmentKey],
+  ['contracts', contractRoutes.fileToSign, (contract) => contract.pdfKey],
+  ['vault-items', vaultRoutes.file, (item) => item.fileKey],
+  ['payslips', vaultRoutes.payslipFile, (item) => item.fileKey],
+])('a record of %s gives its own file, with its key as the ETag', async (kind, route, keyOf) => {
+  const params = await furnished.record(kind);
+  const storageKey = keyOf(params);
+  const byRecord = await furnished.fetch(route, { params });
+  const byKey = await furnished.fetch(fileRoutes.download, { params: { storageKey } });
+  expect(byRecord.headers.get('etag')).toBe(`"${storageKey}"`);
+  expect(await byRecord.text()).toBe(await byKey.text());
+});
+
+test.each([
+  ['a contract once signed', contractRoutes.fileToSign, contractRoutes.sign],
+  ['a contract once withdrawn', contractRoutes.fileToSign, agencyContractRoutes.withdraw],
+  ['a vault item once retracted', vaultRoutes.file, agencyVaultRoutes.retract],
+  ['a payslip once retracted', vaultRoutes.payslipFile, agencyVaultRoutes.retract],
+])('%s is no longer given', async (_name, route, change) => {
+  const owner = await newOwner(server);
+  expect((await callRightly(route, owner)).status).toBe(200);
+  await callRightly(change, owner);
+  expect((await callRightly(route, owner)).status).toBe(404);
+});
+
+test('a month gives its payslip whatever else it holds, and none if it has two', async () => {
+  const owner = await newOwner(server);
+  await putVaultItem(server, owner.workerRef, { kind: 'certificate' });
+  expect((await callRightly(vaultRoutes.payslipFile, owner)).status).toBe(200);
+  await putVaultItem(server, owner.workerRef);
+  expect((await callRightly(vaultRoutes.payslipFile, owner)).status).toBe(404);
+});
