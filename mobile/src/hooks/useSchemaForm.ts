@@ -1,8 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { toNestErrors } from '@hookform/resolvers';
 import {
   get,
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldValues,
   type Path,
   type UseFormReturn,
@@ -23,18 +24,27 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): SchemaForm<Input, Output> {
   const format = useFormat();
+  const errorOf = (refusal: Refusal): FieldError => ({
+    type: refusal.code,
+    message: refusal.worded(format),
+  });
   const form = useForm<Input, unknown, Output>({
     defaultValues,
-    resolver: zodResolver(schema, { error: (issue) => refusalForIssue(issue).worded(format) }),
+    // Under Metro, `zodResolver` brings a second copy of react-hook-form into the bundle.
+    resolver(values, _context, options) {
+      const { data, error } = schema.safeParse(values, { reportInput: true });
+      if (!error) return { values: data, errors: {} };
+      const errors: Record<string, FieldError> = {};
+      for (const issue of error.issues)
+        errors[issue.path.join('.')] ??= errorOf(refusalForIssue(issue));
+      return { values: {}, errors: toNestErrors(errors, options) };
+    },
   });
   return {
     ...form,
     showRefusal(refusal) {
       if (!refusal?.field || get(form.getValues(), refusal.field) === undefined) return false;
-      form.setError(refusal.field as Path<Input>, {
-        type: refusal.code,
-        message: refusal.worded(format),
-      });
+      form.setError(refusal.field as Path<Input>, errorOf(refusal));
       return true;
     },
   };
