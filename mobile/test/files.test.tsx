@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
+import { pdf } from 'tinypdf';
 import {
   emitFrom,
   installApp,
@@ -31,10 +32,10 @@ describe('adding a file', () => {
   });
 
   test('a cancelled picker says nothing, and the next file is uploaded under its name', async () => {
-    const { PDFDocument } = require('pdf-lib/cjs');
-    const pdf = await PDFDocument.create();
+    const blank = pdf();
+    blank.page(() => {});
     const picked = new File(Paths.cache, 'picked.pdf');
-    picked.write(await pdf.save());
+    picked.write(blank.build());
     const asset = {
       uri: picked.uri,
       size: picked.size,
@@ -62,7 +63,12 @@ describe('adding a file', () => {
     const [shot, saved] = ['shot.jpg', 'saved.jpg'].map((name) => new File(Paths.cache, name));
     for (const file of [shot, saved]) file.write('A photo');
     const release = jest.fn();
-    const saveAsync = async () => ({ uri: saved.uri, base64: site.jpeg });
+    const saveAsync = async () => ({
+      uri: saved.uri,
+      base64: site.jpeg,
+      width: 1316,
+      height: 1754,
+    });
     const context = {
       release,
       resize: jest.fn().mockReturnThis(),

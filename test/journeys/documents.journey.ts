@@ -1,4 +1,5 @@
 import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
 import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
 import { addDocument } from '../../dev/fixtures/files';
@@ -19,7 +20,11 @@ test('acceptance 6: Document upload', async ({ app, page, server }) => {
 
   const { items } = await user.call(documentRoutes.list);
   const file = await user.fetch(fileRoutes.download, { params: items[0]! });
-  expect((await PDFDocument.load(await file.arrayBuffer())).getPageCount()).toBe(2);
+  const bytes = Buffer.from(await file.arrayBuffer());
+  const photo = await sharp(bytes.subarray(bytes.indexOf('ffd8ff', 'hex'))).metadata();
+  const sheet = { width: 842, height: expect.closeTo((842 * photo.height) / photo.width, 0) };
+  const pages = (await PDFDocument.load(bytes)).getPages();
+  expect(pages.map((one) => one.getSize())).toEqual([sheet, sheet]);
 });
 
 test('pages photographed with no signal stay when it comes back', async ({ app, page, server }) => {

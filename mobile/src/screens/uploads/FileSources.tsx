@@ -55,7 +55,7 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
   }
 
   async function fileOf(pages: Photo[]): Promise<FileContent> {
-    return { fileName: fileNameFor(name, MIMES.pdf), mime: MIMES.pdf, bytes: await pdfOf(pages) };
+    return { fileName: fileNameFor(name, MIMES.pdf), mime: MIMES.pdf, bytes: pdfOf(pages) };
   }
 
   return (
