@@ -15,7 +15,7 @@ const TEST_CODE = {
   message: 'Only tests import test/. What scripts share with them belongs in dev/.',
 };
 const SERVER = {
-  regex: '^@server/|/server/|^(node:|pg$|drizzle-orm|fastify)',
+  regex: '^@server/|/server/|^(node:|pg$|drizzle-orm|fastify|pdf-lib)',
   message: 'This only runs on the server. What both sides need belongs in src/shared.',
 };
 const APP = {

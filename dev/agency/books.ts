@@ -1,10 +1,10 @@
 import type { Advance } from '@shared/advances/advance';
-import { agencyAdvanceRoutes } from '@shared/advances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
 import type { Allowance } from '@shared/allowances/allowance';
-import { agencyAllowanceRoutes } from '@shared/allowances/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import type { Assignment } from '@shared/assignments/assignment';
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
-import { agencyStatementRoutes } from '@shared/statements/routes';
+import { agencyStatementRoutes } from '@shared/statements/agencyRoutes';
 import type { Statement } from '@shared/statements/statement';
 import type { Worker } from '@shared/workers/worker';
 import { everyItem, type Client } from '../client';

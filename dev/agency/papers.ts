@@ -1,13 +1,13 @@
 import { writePdf, type Block } from '@server/pdf/writePdf';
 import { fullName } from '@shared/accounts/profile';
 import type { Assignment } from '@shared/assignments/assignment';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
 import type { Contract } from '@shared/contracts/contract';
-import { agencyContractRoutes } from '@shared/contracts/routes';
-import { agencyFileRoutes } from '@shared/files/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
 import { capitalised, formatFor } from '@shared/format';
 import type { HoursLine } from '@shared/pay/calculation';
 import type { Day, Instant } from '@shared/time';
-import { agencyVaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
 import type { Worker } from '@shared/workers/worker';
 import type { Client } from '../client';
 import { BRANCH } from './branch';

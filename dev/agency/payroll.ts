@@ -1,11 +1,11 @@
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
 import type { Allowance } from '@shared/allowances/allowance';
-import { agencyAllowanceRoutes } from '@shared/allowances/routes';
 import type { Assignment } from '@shared/assignments/assignment';
 import { agencyDay } from '@shared/documents/rules';
 import { sumOf } from '@shared/lists';
 import { priceStretches, stretchesOf, type Earnings } from '@shared/pay/calculation';
 import { payRulesOf } from '@shared/pay/rules';
-import { agencySalaryRoutes } from '@shared/salaries/routes';
+import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
 import type { Salary, SalaryInput } from '@shared/salaries/salary';
 import { isWithin, monthRange, shiftDay, type Day, type DayRange, type Month } from '@shared/time';
 import type { Worker } from '@shared/workers/worker';

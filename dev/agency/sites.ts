@@ -1,7 +1,7 @@
 import type { RouteInput } from '@shared/api/route';
-import type { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import type { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import type { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
 import type { Proposal } from '@shared/proposals/proposal';
-import type { agencyProposalRoutes } from '@shared/proposals/routes';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type DayRange } from '@shared/time';
 
 /** The agency's clients, all invented. */

@@ -9,7 +9,7 @@ import { assignmentRoutes } from '@shared/assignments/routes';
 import { contractRoutes } from '@shared/contracts/routes';
 import { documentRoutes } from '@shared/documents/routes';
 import { leaveRoutes } from '@shared/leave/routes';
-import { agencyOfferRoutes } from '@shared/offers/routes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
 import { payRoutes } from '@shared/pay/routes';
 import { proposalRoutes } from '@shared/proposals/routes';
 import { salaryRoutes } from '@shared/salaries/routes';

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sumOf } from '@shared/lists';
@@ -27,6 +28,8 @@ export async function checkBundles(clone: string): Promise<void> {
   const metadata: Metadata = JSON.parse(await readFile(exported('metadata.json'), 'utf8'));
   for (const [platform, { bundle, assets }] of Object.entries(metadata.fileMetadata)) {
     await checkSourceMapOf(exported(bundle));
+    const code = await readFile(exported(bundle));
+    assert(!code.includes('/agency/v1'), 'The app holds routes that only the agency calls.');
     const others = assets.map(({ path }) => path);
     console.log(`${platform}: ${await weigh([bundle])} of code, ${await weigh(others)} of assets.`);
   }

@@ -1,6 +1,6 @@
 import { accountRoutes } from '@shared/accounts/routes';
-import { agencyApplicationRoutes } from '@shared/applications/routes';
-import { agencyOfferRoutes } from '@shared/offers/routes';
+import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
 import { applyTo, decideApplication } from '../../dev/fixtures/applications';
 import { addCv, makePdf } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';

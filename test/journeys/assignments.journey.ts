@@ -1,4 +1,4 @@
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
 

@@ -1,4 +1,5 @@
-import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
+import { contractRoutes } from '@shared/contracts/routes';
 import { proposalRoutes } from '@shared/proposals/routes';
 import { otherThan, putContract } from '../../dev/fixtures/contracts';
 import { putAssignment, putProposal } from '../../dev/fixtures/workers';

@@ -1,6 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
+import { documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
 import { addDocument } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';

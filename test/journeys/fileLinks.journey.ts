@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MIMES } from '@shared/files/file';
-import { agencyVaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
 import { putVaultItem } from '../../dev/fixtures/contracts';
 import { ownerFrom } from '../../dev/fixtures/owner';
 import { pdfFrame, phoneLock } from '../support/viewer';

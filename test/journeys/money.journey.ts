@@ -1,5 +1,6 @@
-import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
-import { agencyAllowanceRoutes } from '@shared/allowances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/advances/routes';
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/journey';
 

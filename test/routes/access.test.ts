@@ -2,9 +2,10 @@ import { subscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
 import { files } from '@server/files/tables';
 import type { Route } from '@shared/api/route';
-import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
-import { linkRoutes } from '@shared/notifications/routes';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
+import { fileRoutes } from '@shared/files/routes';
+import { linkRoutes } from '@shared/notifications/linkRoutes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import { signContract } from '../../dev/fixtures/contracts';
 import { newAccount, newOwner, newWorker, type Owner } from '../../dev/fixtures/owner';
 import {

@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
 import { refusalBodySchema } from '@shared/api/refusal';
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import { availabilityRoutes } from '@shared/availability/routes';
 import { leaveRoutes } from '@shared/leave/routes';
-import { agencySalaryRoutes } from '@shared/salaries/routes';
-import { agencySavingsRoutes } from '@shared/savings/routes';
-import { agencyStatementRoutes } from '@shared/statements/routes';
+import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
+import { agencySavingsRoutes } from '@shared/savings/agencyRoutes';
+import { agencyStatementRoutes } from '@shared/statements/agencyRoutes';
 import { MOVEMENT, newOwner } from '../../dev/fixtures/owner';
 import { noteShift, SALARY } from '../../dev/fixtures/pay';
 import {

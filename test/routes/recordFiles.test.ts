@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import { applicationRoutes } from '@shared/applications/routes';
-import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
+import { contractRoutes } from '@shared/contracts/routes';
 import { cvRoutes } from '@shared/cvs/routes';
 import { documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
 import { leaveRoutes } from '@shared/leave/routes';
-import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
+import { vaultRoutes } from '@shared/vault/routes';
 import { putVaultItem } from '../../dev/fixtures/contracts';
 import { newOwner } from '../../dev/fixtures/owner';
 import { callRightly } from '../../dev/fixtures/probes';

@@ -1,6 +1,7 @@
 import { alertRoutes } from '@shared/alerts/routes';
+import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
 import { canMove, type Application } from '@shared/applications/application';
-import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
+import { applicationRoutes } from '@shared/applications/routes';
 import { cvBuilderRoutes } from '@shared/cvs/builder';
 import { cvRoutes } from '@shared/cvs/routes';
 import { agencyDay } from '@shared/documents/rules';

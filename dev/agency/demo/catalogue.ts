@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importOffers } from '@server/offers/import/importOffers';
 import { agencyDay } from '@shared/documents/rules';
-import { agencyOfferRoutes } from '@shared/offers/routes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
 import { orNull } from '../../client';
 import { writeOffersCsv } from '../../offers/file';
 import { generateOffers } from '../../offers/generate';

@@ -9,7 +9,7 @@ import { documentRoutes } from '@shared/documents/routes';
 import { fileRoutes } from '@shared/files/routes';
 import { formatFor } from '@shared/format';
 import { notificationRoutes } from '@shared/notifications/routes';
-import { agencyProposalRoutes } from '@shared/proposals/routes';
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
 import { salaryRoutes } from '@shared/salaries/routes';
 import { statementRoutes } from '@shared/statements/routes';
 import { DAY_MS, DEFAULT_TIME_ZONE } from '@shared/time';

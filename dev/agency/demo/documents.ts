@@ -1,6 +1,7 @@
 import { fullName } from '@shared/accounts/profile';
+import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
 import { slotName, type DocumentType } from '@shared/documents/document';
-import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import { documentRoutes } from '@shared/documents/routes';
 import { isSameSlot } from '@shared/documents/rules';
 import { fileRoutes } from '@shared/files/routes';
 import { shiftDay, type Day } from '@shared/time';

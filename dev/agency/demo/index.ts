@@ -10,7 +10,7 @@ import {
   shiftInstant,
   type Day,
 } from '@shared/time';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import type { Worker } from '@shared/workers/worker';
 import { orNull, type Client } from '../../client';
 import type { MovableClock } from '../../clock';

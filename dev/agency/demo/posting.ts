@@ -1,12 +1,15 @@
 import { allowanceRoutes } from '@shared/allowances/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import type { Assignment } from '@shared/assignments/assignment';
-import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
+import { assignmentRoutes } from '@shared/assignments/routes';
 import type { Contract } from '@shared/contracts/contract';
 import { contractRoutes } from '@shared/contracts/routes';
 import { formatFor } from '@shared/format';
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
 import type { Proposal } from '@shared/proposals/proposal';
-import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
-import { agencyStatementRoutes, statementRoutes } from '@shared/statements/routes';
+import { proposalRoutes } from '@shared/proposals/routes';
+import { agencyStatementRoutes } from '@shared/statements/agencyRoutes';
+import { statementRoutes } from '@shared/statements/routes';
 import type { Statement } from '@shared/statements/statement';
 import { daysFromTo, mondayOf, shiftDay } from '@shared/time';
 import { sendContract } from '../papers';

@@ -1,9 +1,11 @@
 import type { Advance } from '@shared/advances/advance';
-import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/advances/routes';
 import { agencyDay } from '@shared/documents/rules';
 import { fileRoutes } from '@shared/files/routes';
+import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
 import type { LeaveRequest, LeaveType } from '@shared/leave/leave';
-import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { leaveRoutes } from '@shared/leave/routes';
 import { shiftDay, type Day, type DayRange } from '@shared/time';
 import { everyItem } from '../../client';
 import { DECISIONS, type DecisionOn } from '../decisions';

@@ -1,8 +1,8 @@
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
-import { agencyContractRoutes } from '@shared/contracts/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
 import { agencyDay } from '@shared/documents/rules';
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
 import type { Proposal } from '@shared/proposals/proposal';
-import { agencyProposalRoutes } from '@shared/proposals/routes';
 import { mondayOf, shiftDay } from '@shared/time';
 import { everyItem, type Client } from '../../client';
 import { sendContract } from '../papers';

@@ -1,13 +1,13 @@
 import { fullName } from '@shared/accounts/profile';
-import { agencyAdvanceRoutes } from '@shared/advances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
 import type { Decision } from '@shared/agency/routes';
+import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
 import { canMove, OPEN_STATUSES } from '@shared/applications/application';
-import { agencyApplicationRoutes } from '@shared/applications/routes';
+import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
 import { slotName } from '@shared/documents/document';
-import { agencyDocumentRoutes } from '@shared/documents/routes';
 import { agencyDay } from '@shared/documents/rules';
+import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
 import { STANDING_LEAVE_STATUSES } from '@shared/leave/leave';
-import { agencyLeaveRoutes } from '@shared/leave/routes';
 import { everyItem } from '../../client';
 import { DECISIONS } from '../decisions';
 import { format, workerDesk, type Desk, type DeskRow } from './desk';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Context } from '@server/context';
 import { fullName } from '@shared/accounts/profile';
 import { formatFor } from '@shared/format';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import type { Worker } from '@shared/workers/worker';
 import { everyItem, type Client } from '../../client';
 

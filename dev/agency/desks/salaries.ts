@@ -1,8 +1,8 @@
 import { agencyDay } from '@shared/documents/rules';
-import { agencyPayQueryRoutes } from '@shared/pay/routes';
-import { agencySalaryRoutes } from '@shared/salaries/routes';
+import { agencyPayQueryRoutes } from '@shared/pay/agencyRoutes';
+import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
 import { monthOf, type Month } from '@shared/time';
-import { agencyVaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
 import { everyItem } from '../../client';
 import { readBooks, type Books } from '../books';
 import { sendPayslip } from '../papers';

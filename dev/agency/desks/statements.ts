@@ -1,7 +1,7 @@
 import type { Assignment } from '@shared/assignments/assignment';
 import { agencyDay } from '@shared/documents/rules';
 import { minutesOf } from '@shared/pay/calculation';
-import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/statements/routes';
+import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/statements/agencyRoutes';
 import type { Statement, WorkedDay } from '@shared/statements/statement';
 import { daysBetween, daysFromTo, mondayOf } from '@shared/time';
 import type { Client } from '../../client';

@@ -1,4 +1,4 @@
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import type { Worker } from '@shared/workers/worker';
 import type { Client } from '../../client';
 import { FAMILY_NAMES } from '../../offers/phrases';

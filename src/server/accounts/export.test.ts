@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
-import { agencyVaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
 import { addAlert } from '../../../dev/fixtures/alerts';
 import { addCv, makePdf, uploadFile } from '../../../dev/fixtures/files';
 import { serverForSuite } from '../../../test/support/suite';

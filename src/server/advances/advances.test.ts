@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
-import { agencySalaryRoutes } from '@shared/salaries/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/advances/routes';
+import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';
 

@@ -1,5 +1,5 @@
 import type { Advance, AdvanceDecision } from '@shared/advances/advance';
-import type { agencyAdvanceRoutes } from '@shared/advances/routes';
+import type { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
 import { commonRefusals } from '@shared/api/refusals';
 import type { ParsedInput } from '@shared/api/route';
 import type { Translated } from '@shared/language';

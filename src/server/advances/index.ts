@@ -1,5 +1,6 @@
 import { advanceSchema } from '@shared/advances/advance';
-import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/advances/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';

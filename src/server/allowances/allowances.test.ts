@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
+import { allowanceRoutes } from '@shared/allowances/routes';
 import { savingsRoutes } from '@shared/savings/routes';
 import { putAssignment } from '../../../dev/fixtures/workers';
 import { importText } from '../../../test/support/imports';

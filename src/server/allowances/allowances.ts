@@ -4,7 +4,7 @@ import { allowanceRefusals } from '@shared/allowances/refusals';
 import type { allowanceRoutes } from '@shared/allowances/routes';
 import type { ParsedInput } from '@shared/api/route';
 import { dayIn } from '@shared/time';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import { recordEvent } from '../agency/events';
 import { namedAssignment } from '../assignments/find';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
 import { allowanceInputSchema } from '@shared/allowances/allowance';
 import { parseOrRefuse } from '@shared/api/refusals';
-import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { workerRecordParams } from '@shared/workers/record';
 import { cells, defineImport, required } from '../imports';
 import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putAllowance } from './allowances';

@@ -1,5 +1,6 @@
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
 import { allowanceSchema } from '@shared/allowances/allowance';
-import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
+import { allowanceRoutes } from '@shared/allowances/routes';
 import { only } from '../db/rows';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { agencyRoutes } from '@shared/agency/routes';
-import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
+import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
+import { applicationRoutes } from '@shared/applications/routes';
 import { cvRoutes } from '@shared/cvs/routes';
-import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
-import { agencyOfferRoutes } from '@shared/offers/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
+import { fileRoutes } from '@shared/files/routes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
 import { HOUR_MS } from '@shared/time';
 import { applyTo, decideApplication } from '../../../dev/fixtures/applications';
 import { addCv, makePdf } from '../../../dev/fixtures/files';

@@ -1,8 +1,8 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { ChangesQuery, Decision } from '@shared/agency/routes';
 import type { Page } from '@shared/api/list';
+import type { ReceivedApplication } from '@shared/applications/agencyRoutes';
 import type { ApplicationDecision } from '@shared/applications/application';
-import type { ReceivedApplication } from '@shared/applications/routes';
 import { profiles, type ProfileRow } from '../accounts/tables';
 import type { Context } from '../context';
 import { mapPage, readChanges } from '../db/page';

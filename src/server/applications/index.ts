@@ -1,4 +1,5 @@
-import { agencyApplicationRoutes, applicationRoutes } from '@shared/applications/routes';
+import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
+import { applicationRoutes } from '@shared/applications/routes';
 import type { Domain } from '../domain';
 import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';

@@ -1,7 +1,7 @@
 import { commonRefusals } from '@shared/api/refusals';
 import { keepTicks, type AssignmentInput } from '@shared/assignments/assignment';
 import { dayIn } from '@shared/time';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import type { Context } from '../context';
 import { changeRow, found } from '../db/rows';
 import { notify } from '../notifications/notify';

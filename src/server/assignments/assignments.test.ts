@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import { assignmentRoutes } from '@shared/assignments/routes';
 import { inboxTitles, putAssignment } from '../../../dev/fixtures/workers';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';

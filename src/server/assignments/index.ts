@@ -1,5 +1,6 @@
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import { assignmentSchema } from '@shared/assignments/assignment';
-import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
+import { assignmentRoutes } from '@shared/assignments/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';

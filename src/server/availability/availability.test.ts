@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import { agencyAvailabilityRoutes } from '@shared/availability/agencyRoutes';
 import { AVAILABILITY_KINDS } from '@shared/availability/availability';
 import { firstFreeDay, kindOn } from '@shared/availability/calendar';
-import { agencyAvailabilityRoutes, availabilityRoutes } from '@shared/availability/routes';
+import { availabilityRoutes } from '@shared/availability/routes';
 import { leaveRoutes } from '@shared/leave/routes';
 import { daysFromTo, shiftDay } from '@shared/time';
 import { eventsAbout, putAssignment } from '../../../dev/fixtures/workers';

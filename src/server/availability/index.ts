@@ -1,5 +1,6 @@
+import { agencyAvailabilityRoutes } from '@shared/availability/agencyRoutes';
 import { availabilitySchema } from '@shared/availability/availability';
-import { agencyAvailabilityRoutes, availabilityRoutes } from '@shared/availability/routes';
+import { availabilityRoutes } from '@shared/availability/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
+import { contractRoutes } from '@shared/contracts/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { proposalRoutes } from '@shared/proposals/routes';
 import { putContract, signContract, signingCode } from '../../../dev/fixtures/contracts';

@@ -1,9 +1,9 @@
 import { enforce } from '@shared/api/refusal';
 import type { ParsedInput } from '@shared/api/route';
+import type { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
 import { checkUnsigned, type Contract } from '@shared/contracts/contract';
-import type { agencyContractRoutes } from '@shared/contracts/routes';
 import { vaultRefusals } from '@shared/vault/refusals';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import { profiles } from '../accounts/tables';
 import { namedAssignment, withAssignments } from '../assignments/find';
 import { voidCode } from '../codes/codes';

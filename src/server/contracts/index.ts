@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
 import { contractSchema } from '@shared/contracts/contract';
-import { agencyContractRoutes, contractRoutes } from '@shared/contracts/routes';
+import { contractRoutes } from '@shared/contracts/routes';
 import { withAssignments } from '../assignments/find';
 import type { Domain } from '../domain';
 import { downloadMyFile } from '../files/transfers';

@@ -4,7 +4,7 @@ import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { ParsedInput, RouteOutput } from '@shared/api/route';
-import type { agencyDocumentRoutes } from '@shared/documents/routes';
+import type { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
 import { asOf, checkDecision } from '@shared/documents/rules';
 import { profiles } from '../accounts/tables';
 import type { Context } from '../context';

@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
 import { agencyRoutes } from '@shared/agency/routes';
-import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
-import { agencyFileRoutes } from '@shared/files/routes';
+import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
+import { documentRoutes } from '@shared/documents/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { addDocument, uploadFile } from '../../../dev/fixtures/files';
 import type { TestUser } from '../../../dev/fixtures/people';

@@ -1,5 +1,6 @@
+import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
 import { documentSchema } from '@shared/documents/document';
-import { agencyDocumentRoutes, documentRoutes } from '@shared/documents/routes';
+import { documentRoutes } from '@shared/documents/routes';
 import type { Domain } from '../domain';
 import { downloadMyFile } from '../files/transfers';
 import { serve } from '../http/endpoint';

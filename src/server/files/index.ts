@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
+import { fileRoutes } from '@shared/files/routes';
 import { HOUR_MS } from '@shared/time';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
 import { DAY_MS } from '@shared/time';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import { uploadFile } from '../../../dev/fixtures/files';
 import { putProposal } from '../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../test/support/suite';

@@ -1,5 +1,6 @@
+import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
 import { leaveRequestSchema } from '@shared/leave/leave';
-import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { leaveRoutes } from '@shared/leave/routes';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
 import { downloadMyFile } from '../files/transfers';

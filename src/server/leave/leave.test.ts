@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
-import { agencyFileRoutes, fileRoutes } from '@shared/files/routes';
+import { agencyFileRoutes } from '@shared/files/agencyRoutes';
+import { fileRoutes } from '@shared/files/routes';
+import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
 import type { LeaveDecision } from '@shared/leave/leave';
-import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { leaveRoutes } from '@shared/leave/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import type { Client } from '../../../dev/client';
 import { uploadFile } from '../../../dev/fixtures/files';
 import { eventsAbout, inboxTitles } from '../../../dev/fixtures/workers';

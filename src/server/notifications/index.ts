@@ -1,4 +1,5 @@
-import { linkRoutes, notificationRoutes } from '@shared/notifications/routes';
+import { linkRoutes } from '@shared/notifications/linkRoutes';
+import { notificationRoutes } from '@shared/notifications/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { mailNotificationJob, textNotificationJob } from './delivery';

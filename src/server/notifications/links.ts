@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { pathOf } from '@shared/api/route';
-import { linkRoutes, type Subscription } from '@shared/notifications/routes';
+import { linkRoutes, type Subscription } from '@shared/notifications/linkRoutes';
 import type { Topic } from '@shared/notifications/topics';
 import { profiles, type ProfileRow } from '../accounts/tables';
 import type { Context } from '../context';

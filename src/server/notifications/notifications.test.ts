@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@shared/accounts/routes';
-import { linkRoutes, notificationRoutes } from '@shared/notifications/routes';
+import { linkRoutes } from '@shared/notifications/linkRoutes';
+import { notificationRoutes } from '@shared/notifications/routes';
 import { MINUTE_MS } from '@shared/time';
 import { serverForSuite } from '../../../test/support/suite';
 import { transact } from '../context';

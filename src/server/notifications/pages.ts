@@ -1,6 +1,6 @@
 import { escapeUTF8 as escape } from 'entities';
 import type { Language } from '@shared/language';
-import type { Subscription } from '@shared/notifications/routes';
+import type { Subscription } from '@shared/notifications/linkRoutes';
 import type { PublicContext } from '../http/access';
 import { Content } from '../http/endpoint';
 import { findSubscriber } from './links';

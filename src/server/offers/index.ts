@@ -1,9 +1,5 @@
-import {
-  agencyOfferRoutes,
-  MAX_SAVED_OFFERS,
-  offerRoutes,
-  savedOfferRoutes,
-} from '@shared/offers/routes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
+import { MAX_SAVED_OFFERS, offerRoutes, savedOfferRoutes } from '@shared/offers/routes';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

@@ -1,10 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-  agencyOfferRoutes,
-  MAX_SAVED_OFFERS,
-  offerRoutes,
-  savedOfferRoutes,
-} from '@shared/offers/routes';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
+import { MAX_SAVED_OFFERS, offerRoutes, savedOfferRoutes } from '@shared/offers/routes';
 import { HOUR_MS, shiftInstant } from '@shared/time';
 import { publishOffer } from '../../../dev/fixtures/offers';
 import { race } from '../../../test/support/race';

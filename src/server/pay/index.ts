@@ -1,5 +1,6 @@
+import { agencyPayQueryRoutes } from '@shared/pay/agencyRoutes';
 import { payQuerySchema } from '@shared/pay/query';
-import { agencyPayQueryRoutes, payRoutes } from '@shared/pay/routes';
+import { payRoutes } from '@shared/pay/routes';
 import { advanceBalance } from '../advances/balance';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';

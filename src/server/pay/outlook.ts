@@ -1,10 +1,12 @@
 import { inArray } from 'drizzle-orm';
 import type { AdvanceBalance } from '@shared/advances/advance';
 import { checkRuns } from '@shared/pay/check';
-import { declarationOf, type Declaration } from '@shared/pay/declaration';
+import type { Declaration } from '@shared/pay/declaration';
+import { declarationOf } from '@shared/pay/declare';
+import { estimateNextPay } from '@shared/pay/estimate';
 import type { Shortfall } from '@shared/pay/figures';
 import type { Ledger } from '@shared/pay/ledger';
-import { estimateNextPay, type NextPay } from '@shared/pay/nextPay';
+import type { NextPay } from '@shared/pay/nextPay';
 import { monthRange, type Month } from '@shared/time';
 import { todayOf } from '../accounts/today';
 import { notedDays } from '../diary/entries';

@@ -7,7 +7,7 @@ import {
   type ProposalTerms,
 } from '@shared/proposals/proposal';
 import { proposalRefusals } from '@shared/proposals/refusals';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import type { Context } from '../context';
 import { changeRow, found } from '../db/rows';
 import { signal } from '../live/signal';

@@ -1,5 +1,6 @@
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
 import { proposalSchema } from '@shared/proposals/proposal';
-import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
+import { proposalRoutes } from '@shared/proposals/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { workerRowsAs } from '../workers/personalData';

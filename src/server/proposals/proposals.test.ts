@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { availabilityRoutes } from '@shared/availability/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
-import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
+import { proposalRoutes } from '@shared/proposals/routes';
 import { DAY_MS } from '@shared/time';
 import {
   eventsAbout,

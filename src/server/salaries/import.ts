@@ -1,6 +1,6 @@
 import { parseOrRefuse } from '@shared/api/refusals';
 import { salaryInputSchema } from '@shared/salaries/salary';
-import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { workerRecordParams } from '@shared/workers/record';
 import { cells, defineImport, optional, required } from '../imports';
 import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putSalary } from './summaries';

@@ -1,4 +1,5 @@
-import { agencySalaryRoutes, salaryRoutes } from '@shared/salaries/routes';
+import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
+import { salaryRoutes } from '@shared/salaries/routes';
 import { salarySchema } from '@shared/salaries/salary';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

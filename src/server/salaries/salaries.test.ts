@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { advanceRoutes, agencyAdvanceRoutes } from '@shared/advances/routes';
-import { agencyAllowanceRoutes, allowanceRoutes } from '@shared/allowances/routes';
+import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/advances/routes';
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
+import { allowanceRoutes } from '@shared/allowances/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { salaryRoutes } from '@shared/salaries/routes';
 import { noteShift, workerOnAssignment } from '../../../dev/fixtures/pay';

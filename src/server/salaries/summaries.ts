@@ -1,6 +1,6 @@
 import { enforce } from '@shared/api/refusal';
 import { checkPayPeriod, payslipMonth, type SalaryInput } from '@shared/salaries/salary';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import { checkDeductible } from '../advances/balance';
 import type { Context } from '../context';
 import { notify } from '../notifications/notify';

@@ -1,6 +1,6 @@
 import { parseOrRefuse } from '@shared/api/refusals';
 import { movementInputSchema } from '@shared/savings/movement';
-import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { workerRecordParams } from '@shared/workers/record';
 import { cells, defineImport, required } from '../imports';
 import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putMovement } from './movements';

@@ -1,5 +1,6 @@
+import { agencySavingsRoutes } from '@shared/savings/agencyRoutes';
 import { movementSchema } from '@shared/savings/movement';
-import { agencySavingsRoutes, savingsRoutes } from '@shared/savings/routes';
+import { savingsRoutes } from '@shared/savings/routes';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';
 import { addImportCommand } from '../imports';

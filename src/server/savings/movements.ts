@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { MovementInput } from '@shared/savings/movement';
 import { savingsRefusals } from '@shared/savings/refusals';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import type { Context } from '../context';
 import { changeRow, found, only } from '../db/rows';
 import { notify } from '../notifications/notify';

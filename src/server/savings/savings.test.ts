@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { agencySavingsRoutes, savingsRoutes } from '@shared/savings/routes';
+import { agencySavingsRoutes } from '@shared/savings/agencyRoutes';
+import { savingsRoutes } from '@shared/savings/routes';
 import { importText } from '../../../test/support/imports';
 import { race } from '../../../test/support/race';
 import { serverForSuite } from '../../../test/support/suite';

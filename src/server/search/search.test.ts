@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { haversineKm } from '@shared/geo';
+import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
 import { offerCardSchema } from '@shared/offers/offer';
-import { agencyOfferRoutes } from '@shared/offers/routes';
 import { RADII_KM, searchRoutes, type SearchQuery } from '@shared/search/routes';
 import { HOUR_MS, shiftInstant } from '@shared/time';
 import { publishOffer } from '../../../dev/fixtures/offers';

@@ -2,7 +2,7 @@ import { parseOrRefuse } from '@shared/api/refusals';
 import { minutesOf } from '@shared/pay/calculation';
 import { statementInputSchema } from '@shared/statements/statement';
 import { mondayOf, monthOf, monthRange, type Day } from '@shared/time';
-import { workerRecordParams } from '@shared/workers/recordRoutes';
+import { workerRecordParams } from '@shared/workers/record';
 import { cells, defineImport, optional, required, RowError } from '../imports';
 import { RECORD_COLUMNS } from '../workers/importColumns';
 import { putStatement } from './versions';

@@ -1,8 +1,5 @@
-import {
-  agencyDisputeRoutes,
-  agencyStatementRoutes,
-  statementRoutes,
-} from '@shared/statements/routes';
+import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/statements/agencyRoutes';
+import { statementRoutes } from '@shared/statements/routes';
 import { statementSchema } from '@shared/statements/statement';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

@@ -2,11 +2,8 @@ import { expect, test } from 'vitest';
 import { agencyRoutes } from '@shared/agency/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
 import { payRoutes } from '@shared/pay/routes';
-import {
-  agencyDisputeRoutes,
-  agencyStatementRoutes,
-  statementRoutes,
-} from '@shared/statements/routes';
+import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/statements/agencyRoutes';
+import { statementRoutes } from '@shared/statements/routes';
 import type { Client } from '../../../dev/client';
 import { workerOnAssignment } from '../../../dev/fixtures/pay';
 import { putAssignment } from '../../../dev/fixtures/workers';

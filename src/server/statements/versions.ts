@@ -3,7 +3,7 @@ import { enforce } from '@shared/api/refusal';
 import { statementRefusals } from '@shared/statements/refusals';
 import { checkWeek, daysOfWeek, minutesOn } from '@shared/statements/rules';
 import type { StatementInput } from '@shared/statements/statement';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import { namedAssignment } from '../assignments/find';
 import type { Context } from '../context';
 import { putWorkerRecord, type Put } from '../workers/records';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { vaultRefusals } from '@shared/vault/refusals';
 import type { VaultItemInput } from '@shared/vault/vaultItem';
-import type { WorkerRecordKey } from '@shared/workers/recordRoutes';
+import type { WorkerRecordKey } from '@shared/workers/record';
 import type { Context } from '../context';
 import { attachAgencyFile } from '../files/attach';
 import { notify } from '../notifications/notify';

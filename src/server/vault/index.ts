@@ -1,4 +1,5 @@
-import { agencyVaultRoutes, vaultRoutes } from '@shared/vault/routes';
+import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
+import { vaultRoutes } from '@shared/vault/routes';
 import { vaultItemSchema } from '@shared/vault/vaultItem';
 import { readChanges } from '../db/page';
 import type { Domain } from '../domain';

@@ -1,7 +1,7 @@
 import { and, eq, notExists } from 'drizzle-orm';
 import type { ParsedInput } from '@shared/api/route';
+import type { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
 import { vaultRefusals } from '@shared/vault/refusals';
-import type { agencyVaultRoutes } from '@shared/vault/routes';
 import { contracts } from '../contracts/tables';
 import { changeRow, found } from '../db/rows';
 import { files } from '../files/tables';

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { agencyAllowanceRoutes } from '@shared/allowances/routes';
-import { agencyAssignmentRoutes } from '@shared/assignments/routes';
+import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
 import { documentRoutes } from '@shared/documents/routes';
 import { workerRoutes } from '@shared/workers/routes';
 import { putContract } from '../../../dev/fixtures/contracts';

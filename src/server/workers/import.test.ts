@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import { importText } from '../../../test/support/imports';
 import { serverForSuite } from '../../../test/support/suite';
 import { workerImport } from './import';

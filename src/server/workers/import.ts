@@ -1,5 +1,5 @@
 import { parseOrRefuse } from '@shared/api/refusals';
-import { workerParams } from '@shared/workers/recordRoutes';
+import { workerParams } from '@shared/workers/record';
 import { workerInputSchema } from '@shared/workers/worker';
 import { cells, defineImport, optional, required } from '../imports';
 import { RECORD_COLUMNS } from './importColumns';

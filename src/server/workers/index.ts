@@ -1,4 +1,5 @@
-import { agencyWorkerRoutes, workerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
+import { workerRoutes } from '@shared/workers/routes';
 import { workerSchema } from '@shared/workers/worker';
 import type { Domain } from '../domain';
 import { serve } from '../http/endpoint';

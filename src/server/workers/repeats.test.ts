@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
-import { agencyAssignmentRoutes, assignmentRoutes } from '@shared/assignments/routes';
-import { agencyLeaveRoutes, leaveRoutes } from '@shared/leave/routes';
+import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import { assignmentRoutes } from '@shared/assignments/routes';
+import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
+import { leaveRoutes } from '@shared/leave/routes';
 import { notificationRoutes } from '@shared/notifications/routes';
-import { agencyProposalRoutes, proposalRoutes } from '@shared/proposals/routes';
+import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
+import { proposalRoutes } from '@shared/proposals/routes';
 import { HOUR_MS } from '@shared/time';
-import { agencyWorkerRoutes } from '@shared/workers/routes';
+import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
 import {
   eventsAbout,
   inboxTitles,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { decisionRoutes } from '../agency/routes';
-import { centsField, dayField, idParams } from '../api/fields';
+import { centsField, idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { ADVANCE_DECISIONS, advanceBalanceSchema, advanceSchema } from './advance';
+import { advanceBalanceSchema, advanceSchema } from './advance';
 
 export const advanceRoutes = defineRoutes({
   list: {
@@ -30,13 +29,4 @@ export const advanceRoutes = defineRoutes({
     params: idParams,
     output: advanceSchema,
   },
-});
-
-const { list, read, decide } = decisionRoutes('advances', ADVANCE_DECISIONS, advanceSchema);
-
-export const agencyAdvanceRoutes = defineRoutes({
-  list,
-  read,
-  // The day of a payment says which salary deducts it, and a bank file may be reported days later.
-  decide: { ...decide, body: decide.body.and(z.object({ paidOn: dayField.optional() })) },
 });

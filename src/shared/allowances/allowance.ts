@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { centsField, idField, instantField, refField } from '../api/fields';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 
 export const PLACEMENTS = ['payout', 'savings'] as const;
 export type Placement = (typeof PLACEMENTS)[number];

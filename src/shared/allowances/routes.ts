@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { centsField, idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { allowanceInputSchema, allowanceSchema, PLACEMENTS } from './allowance';
+import { allowanceSchema, PLACEMENTS } from './allowance';
 
 export const allowanceRoutes = defineRoutes({
   list: {
@@ -25,9 +24,3 @@ export const allowanceRoutes = defineRoutes({
     output: allowanceSchema,
   },
 });
-
-export const agencyAllowanceRoutes = workerRecordRoutes(
-  'allowances',
-  allowanceInputSchema,
-  allowanceSchema,
-);

@@ -1,16 +1,9 @@
 import { z } from 'zod';
-import { profileSchema } from '../accounts/profile';
-import { decisionRoutes } from '../agency/routes';
 import { idParams, refField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { recordFile } from '../files/routes';
-import {
-  APPLICATION_DECISIONS,
-  APPLICATION_STAGES,
-  applicationInputSchema,
-  applicationSchema,
-} from './application';
+import { APPLICATION_STAGES, applicationInputSchema, applicationSchema } from './application';
 
 export const applicationRoutes = defineRoutes({
   list: {
@@ -52,21 +45,3 @@ export const applicationRoutes = defineRoutes({
     output: applicationSchema,
   },
 });
-
-const receivedApplicationSchema = applicationSchema.extend({
-  candidate: profileSchema.pick({
-    id: true,
-    email: true,
-    firstName: true,
-    lastName: true,
-    phone: true,
-    workerRef: true,
-  }),
-});
-export type ReceivedApplication = z.infer<typeof receivedApplicationSchema>;
-
-export const agencyApplicationRoutes = decisionRoutes(
-  'applications',
-  APPLICATION_DECISIONS,
-  receivedApplicationSchema,
-);

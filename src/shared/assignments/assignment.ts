@@ -13,7 +13,7 @@ import {
 import { CONTRACT_TYPES } from '../offers/offer';
 import { payRulesSchema } from '../pay/rules';
 import { dayIn, type Instant } from '../time';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 
 const MAX_ITEMS = 30;
 

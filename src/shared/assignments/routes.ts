@@ -2,9 +2,7 @@ import { z } from 'zod';
 import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { cancellationRoute } from '../workers/cancellationRoute';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { assignmentInputSchema, assignmentSchema, checklistItemSchema } from './assignment';
+import { assignmentSchema, checklistItemSchema } from './assignment';
 
 export const assignmentRoutes = defineRoutes({
   list: {
@@ -33,9 +31,4 @@ export const assignmentRoutes = defineRoutes({
     body: checklistItemSchema,
     output: assignmentSchema,
   },
-});
-
-export const agencyAssignmentRoutes = defineRoutes({
-  ...workerRecordRoutes('assignments', assignmentInputSchema, assignmentSchema),
-  cancel: cancellationRoute('assignments', assignmentSchema),
 });

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { dayField, idParams } from '../api/fields';
-import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { workerParams } from '../workers/recordRoutes';
 import { availabilityInputSchema, availabilitySchema } from './availability';
 import { calendarEntrySchema } from './calendar';
 
@@ -37,17 +35,5 @@ export const availabilityRoutes = defineRoutes({
     access: 'worker',
     summary: 'Delete a range',
     params: idParams,
-  },
-});
-
-export const agencyAvailabilityRoutes = defineRoutes({
-  list: {
-    method: 'GET',
-    path: '/agency/v1/workers/:workerRef/availability',
-    access: 'agency',
-    summary: "List a worker's ranges, latest first; read them again on `availability.changed`",
-    params: workerParams,
-    query: pageQuery,
-    output: pageOf(availabilitySchema),
   },
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centsField, dayField, idField, instantField, line, refField } from '../api/fields';
 import type { Refusal } from '../api/refusal';
 import { storageKeyField } from '../files/file';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 import { differenceSchema } from './differences';
 import { contractRefusals } from './refusals';
 

@@ -4,8 +4,7 @@ import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { codeField, sentCodeSchema } from '../codes/code';
 import { recordFile } from '../files/routes';
-import { workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
-import { comparedContractSchema, contractInputSchema, contractSchema } from './contract';
+import { comparedContractSchema, contractSchema } from './contract';
 
 export const contractRoutes = defineRoutes({
   list: {
@@ -53,18 +52,6 @@ export const contractRoutes = defineRoutes({
     summary: 'Sign a contract, and put it in my vault with its certificate',
     params: idParams,
     body: z.object({ code: codeField }),
-    output: contractSchema,
-  },
-});
-
-export const agencyContractRoutes = defineRoutes({
-  ...workerRecordRoutes('contracts', contractInputSchema, contractSchema),
-  withdraw: {
-    method: 'POST',
-    path: '/agency/v1/workers/:workerRef/contracts/:ref/withdrawal',
-    access: 'agency',
-    summary: 'Withdraw an unsigned contract, for good',
-    params: workerRecordParams,
     output: contractSchema,
   },
 });

@@ -1,8 +1,6 @@
-import { decisionRoutes } from '../agency/routes';
 import { dayField, idParams } from '../api/fields';
 import { pageOf } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { profileSchema } from '../accounts/profile';
 import { storageKeyField } from '../files/file';
 import { recordFile } from '../files/routes';
 import { documentSchema, slotSchema } from './document';
@@ -49,11 +47,3 @@ export const documentRoutes = defineRoutes({
     params: idParams,
   },
 });
-
-export const agencyDocumentRoutes = decisionRoutes(
-  'documents',
-  ['validated', 'rejected'],
-  documentSchema.extend({
-    owner: profileSchema.pick({ email: true, firstName: true, lastName: true, workerRef: true }),
-  }),
-);

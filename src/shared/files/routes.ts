@@ -3,7 +3,7 @@ import { idParams } from '../api/fields';
 import { defineRoutes } from '../api/route';
 import { storageKeyField, storedFileSchema, UPLOAD_PURPOSES } from './file';
 
-const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
+export const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
 
 /** A record's file, for a caller who has not read its key yet. The answer's ETag is that key. */
 export const recordFile = {
@@ -12,7 +12,7 @@ export const recordFile = {
   produces: 'application/octet-stream',
 } as const;
 
-const download = { ...recordFile, params: z.object({ storageKey: storageKeyField }) };
+export const download = { ...recordFile, params: z.object({ storageKey: storageKeyField }) };
 
 export const fileRoutes = defineRoutes({
   upload: {
@@ -27,20 +27,5 @@ export const fileRoutes = defineRoutes({
     path: '/v1/files/:storageKey',
     access: 'account',
     summary: 'Download one of my files',
-  },
-});
-
-export const agencyFileRoutes = defineRoutes({
-  upload: {
-    ...upload,
-    path: '/agency/v1/files',
-    access: 'agency',
-    summary: 'Upload a file, to be attached within a day. A PDF is kept byte for byte',
-  },
-  download: {
-    ...download,
-    path: '/agency/v1/files/:storageKey',
-    access: 'agency',
-    summary: "Download one of the agency's files, or one that a user has sent to it",
   },
 });

@@ -1,10 +1,9 @@
-import { decisionRoutes } from '../agency/routes';
 import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { storedFileSchema } from '../files/file';
 import { recordFile } from '../files/routes';
-import { LEAVE_DECISIONS, leaveInputSchema, leaveRequestSchema } from './leave';
+import { leaveInputSchema, leaveRequestSchema } from './leave';
 
 export const leaveRoutes = defineRoutes({
   list: {
@@ -46,9 +45,3 @@ export const leaveRoutes = defineRoutes({
     output: leaveRequestSchema,
   },
 });
-
-export const agencyLeaveRoutes = decisionRoutes(
-  'leave-requests',
-  LEAVE_DECISIONS,
-  leaveRequestSchema,
-);

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { changesRoute } from '../agency/routes';
 import { idField, instantField, refField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { offerCardSchema, offerSchema } from './offer';
-import { postingSchema } from './posting';
 
 export const MAX_SAVED_OFFERS = 200;
 
@@ -61,31 +59,4 @@ export const savedOfferRoutes = defineRoutes({
     summary: 'Remove an offer from my saved ones',
     params: offerParams,
   },
-});
-
-const agencyOfferSchema = offerSchema.extend({
-  /** The import that last wrote it. Null if it only ever came through the API. */
-  source: z.string().nullable(),
-  withdrawnAt: instantField.nullable(),
-  createdAt: instantField,
-  updatedAt: instantField,
-});
-
-const oneOffer = {
-  path: '/agency/v1/offers/:id',
-  access: 'agency',
-  params: offerParams,
-  output: agencyOfferSchema,
-} as const;
-
-export const agencyOfferRoutes = defineRoutes({
-  put: {
-    ...oneOffer,
-    method: 'PUT',
-    summary: 'Publish or update an offer. A withdrawn one is published again.',
-    body: postingSchema,
-  },
-  withdraw: { ...oneOffer, method: 'DELETE', summary: 'Withdraw an offer' },
-  read: { ...oneOffer, method: 'GET', summary: 'Read an offer, open or not' },
-  list: changesRoute('offers', agencyOfferSchema),
 });

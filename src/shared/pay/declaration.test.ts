@@ -9,7 +9,8 @@ import {
   type Assignment,
   type Summary,
 } from '../../../test/support/ledger';
-import { declarationOf, figuresToCopy, monthToDeclare } from './declaration';
+import { figuresToCopy, monthToDeclare } from './declaration';
+import { declarationOf } from './declare';
 
 const declare = (
   work: Assignment[],

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { changesRoute } from '../agency/routes';
 import { idParams, monthField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
@@ -7,7 +6,7 @@ import { assignmentSchema } from '../assignments/assignment';
 import { earningsSchema } from './calculation';
 import { declarationSchema } from './declaration';
 import { nextPaySchema } from './nextPay';
-import { payMessageField, payQueryInputSchema, payQuerySchema } from './query';
+import { payQueryInputSchema, payQuerySchema } from './query';
 
 const assignmentEarningsSchema = assignmentSchema
   .pick({ id: true, title: true, client: true, startAt: true, endAt: true })
@@ -60,27 +59,6 @@ export const payRoutes = defineRoutes({
     access: 'worker',
     summary: 'Query a salary',
     body: payQueryInputSchema,
-    output: payQuerySchema,
-  },
-});
-
-export const agencyPayQueryRoutes = defineRoutes({
-  list: changesRoute('pay-queries', payQuerySchema),
-  read: {
-    method: 'GET',
-    path: '/agency/v1/pay-queries/:id',
-    access: 'agency',
-    summary: 'Read a pay query',
-    params: idParams,
-    output: payQuerySchema,
-  },
-  answer: {
-    method: 'POST',
-    path: '/agency/v1/pay-queries/:id/answer',
-    access: 'agency',
-    summary: 'Answer a pay query',
-    params: idParams,
-    body: z.object({ answer: payMessageField }),
     output: payQuerySchema,
   },
 });

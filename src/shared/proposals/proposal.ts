@@ -15,7 +15,7 @@ import { assignmentInputSchema } from '../assignments/assignment';
 import { calendarEntrySchema } from '../availability/calendar';
 import { LEGAL_PAY_RULES, payRulesSchema } from '../pay/rules';
 import type { Instant } from '../time';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 import { proposalRefusals } from './refusals';
 
 export const PROPOSAL_STATUSES = [

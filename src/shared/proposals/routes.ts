@@ -2,9 +2,7 @@ import { z } from 'zod';
 import { idParams, instantField, text } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { cancellationRoute } from '../workers/cancellationRoute';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { myProposalSchema, proposalInputSchema, proposalSchema } from './proposal';
+import { myProposalSchema } from './proposal';
 
 const one = { access: 'worker', params: idParams, output: myProposalSchema } as const;
 
@@ -32,9 +30,4 @@ export const proposalRoutes = defineRoutes({
     summary: 'Decline a proposal, with a reason',
     body: z.object({ reason: text(500).min(1) }),
   },
-});
-
-export const agencyProposalRoutes = defineRoutes({
-  ...workerRecordRoutes('proposals', proposalInputSchema, proposalSchema),
-  cancel: cancellationRoute('proposals', proposalSchema),
 });

@@ -5,8 +5,7 @@ import { defineRoutes } from '../api/route';
 import { salaryCheckSchema } from '../pay/figures';
 import { nextPaySchema } from '../pay/nextPay';
 import { payQuerySchema } from '../pay/query';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { salaryInputSchema, salarySchema } from './salary';
+import { salarySchema } from './salary';
 
 const checkedSalarySchema = salarySchema.extend({
   /** Null once it is too old for a claim. */
@@ -35,9 +34,3 @@ export const salaryRoutes = defineRoutes({
     output: checkedSalarySchema,
   },
 });
-
-export const agencySalaryRoutes = workerRecordRoutes(
-  'salary-summaries',
-  salaryInputSchema,
-  salarySchema,
-);

@@ -3,7 +3,7 @@ import { centsField, dayField, idField, monthField } from '../api/fields';
 import type { Refusal } from '../api/refusal';
 import { commonRefusals } from '../api/refusals';
 import { daysBetween, monthOf, shiftDay, type Month } from '../time';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 import { salaryRefusals } from './refusals';
 
 const MAX_PERIOD_DAYS = 62;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { centsField, dayField, idField, instantField, line, monthField } from '../api/fields';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 
 export const MOVEMENT_ORIGINS = ['agency', 'allowance', 'reversal'] as const;
 

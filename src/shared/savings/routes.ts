@@ -1,14 +1,7 @@
 import { z } from 'zod';
-import { line } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import {
-  monthBalanceSchema,
-  movementInputSchema,
-  movementSchema,
-  savingsBalanceSchema,
-} from './movement';
+import { monthBalanceSchema, movementSchema, savingsBalanceSchema } from './movement';
 
 export const savingsRoutes = defineRoutes({
   list: {
@@ -22,22 +15,5 @@ export const savingsRoutes = defineRoutes({
       balance: savingsBalanceSchema,
       history: z.array(monthBalanceSchema),
     }),
-  },
-});
-
-const recordRoutes = workerRecordRoutes(
-  'time-savings-movements',
-  movementInputSchema,
-  movementSchema,
-);
-
-export const agencySavingsRoutes = defineRoutes({
-  ...recordRoutes,
-  reverse: {
-    ...recordRoutes.read,
-    method: 'POST',
-    path: `${recordRoutes.read.path}/reversal`,
-    summary: 'Reverse a movement; the answer is the opposite movement that this adds',
-    body: z.object({ reason: line() }),
   },
 });

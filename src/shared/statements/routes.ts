@@ -1,15 +1,7 @@
-import { decisionRoutes } from '../agency/routes';
 import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import {
-  disputeInputSchema,
-  reviewedStatementSchema,
-  shownVersionSchema,
-  statementInputSchema,
-  statementSchema,
-} from './statement';
+import { disputeInputSchema, reviewedStatementSchema, shownVersionSchema } from './statement';
 
 export const statementRoutes = defineRoutes({
   list: {
@@ -46,18 +38,4 @@ export const statementRoutes = defineRoutes({
     body: disputeInputSchema,
     output: reviewedStatementSchema,
   },
-});
-
-export const agencyStatementRoutes = workerRecordRoutes(
-  'activity-statements',
-  statementInputSchema,
-  statementSchema,
-);
-
-const { read, decide } = decisionRoutes('activity-statements', ['refused'], statementSchema);
-
-/** The agency accepts a dispute by putting the corrected statement. */
-export const agencyDisputeRoutes = defineRoutes({
-  read,
-  decide: { ...decide, summary: 'Turn down the dispute of a statement, with a reason' },
 });

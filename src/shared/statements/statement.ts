@@ -3,7 +3,7 @@ import { centsField, dayField, idField, instantField, refField, text } from '../
 import { assignmentInputSchema } from '../assignments/assignment';
 import { earningsSchema } from '../pay/calculation';
 import { payRulesSchema } from '../pay/rules';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 
 export const STATEMENT_STATUSES = ['toSign', 'disputed', 'signed'] as const;
 export type StatementStatus = (typeof STATEMENT_STATUSES)[number];

@@ -1,17 +1,9 @@
 import { z } from 'zod';
-import { changesRoute } from '../agency/routes';
-import { idParams, line, monthField } from '../api/fields';
+import { idParams, monthField } from '../api/fields';
 import { pageOf, pageQuery } from '../api/list';
 import { defineRoutes } from '../api/route';
 import { recordFile } from '../files/routes';
-import { workerParams, workerRecordParams, workerRecordRoutes } from '../workers/recordRoutes';
-import {
-  agencyVaultItemSchema,
-  payslipObjectionSchema,
-  VAULT_KINDS,
-  vaultItemInputSchema,
-  vaultItemSchema,
-} from './vaultItem';
+import { payslipObjectionSchema, VAULT_KINDS, vaultItemSchema } from './vaultItem';
 
 const yearField = z.string().regex(/^\d{4}$/);
 
@@ -75,26 +67,4 @@ export const vaultRoutes = defineRoutes({
     body: payslipObjectionSchema.pick({ objects: true }),
     output: payslipObjectionSchema,
   },
-});
-
-export const agencyVaultRoutes = defineRoutes({
-  ...workerRecordRoutes('vault-items', vaultItemInputSchema, agencyVaultItemSchema),
-  retract: {
-    method: 'POST',
-    path: '/agency/v1/workers/:workerRef/vault-items/:ref/retraction',
-    access: 'agency',
-    summary: 'Take a misdirected item out of a vault, and log who did and why',
-    params: workerRecordParams,
-    body: z.object({ reason: line(500) }),
-    output: agencyVaultItemSchema,
-  },
-  readObjection: {
-    method: 'GET',
-    path: '/agency/v1/workers/:workerRef/payslip-objection',
-    access: 'agency',
-    summary: 'Read whether a worker objects to electronic payslips',
-    params: workerParams,
-    output: payslipObjectionSchema,
-  },
-  listObjections: changesRoute('payslip-objections', payslipObjectionSchema),
 });

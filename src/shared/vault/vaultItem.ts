@@ -3,7 +3,7 @@ import { idField, instantField, line, monthField, refField } from '../api/fields
 import { MIMES, storageKeyField } from '../files/file';
 import { fileNameFor } from '../files/names';
 import type { Language, Translated } from '../language';
-import { workerRecordSchema } from '../workers/recordRoutes';
+import { workerRecordSchema } from '../workers/record';
 
 export const VAULT_KINDS = ['payslip', 'contract', 'certificate'] as const;
 export type VaultKind = (typeof VAULT_KINDS)[number];

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { AgencyRoute } from '../agency/routes';
-import { workerRecordParams } from './recordRoutes';
+import { workerRecordParams } from './record';
 
 /** A route of its own, and final, so that putting the record again cannot bring it back. */
 export function cancellationRoute<Item extends z.ZodType>(

@@ -1,18 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { changesQuery, changesRoute, type AgencyRoute, type ChangesRoute } from '../agency/routes';
-import { idField, instantField, refField } from '../api/fields';
 import { pageOf } from '../api/list';
-
-export const workerParams = z.object({ workerRef: refField });
-export const workerRecordParams = workerParams.extend({ ref: refField });
-export type WorkerRecordKey = z.infer<typeof workerRecordParams>;
-
-/** What every record that the agency keeps for a worker starts with. */
-export const workerRecordSchema = workerRecordParams.extend({
-  id: idField,
-  createdAt: instantField,
-  updatedAt: instantField,
-});
+import { workerParams, workerRecordParams } from './record';
 
 export type WorkerRecordRoutes<Body extends z.ZodType, Item extends z.ZodType> = {
   put: AgencyRoute<{ params: typeof workerRecordParams; body: Body; output: Item }>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { centsField, emailField, idField, instantField, line, phoneField } from '../api/fields';
-import { workerParams } from './recordRoutes';
+import { workerParams } from './record';
 
 /** The agency's local office, which the worker calls. */
 export const branchSchema = z.object({

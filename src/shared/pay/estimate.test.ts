@@ -8,7 +8,7 @@ import {
   STRADDLING,
   TWO_MONTHS,
 } from '../../../test/support/ledger';
-import { estimateNextPay } from './nextPay';
+import { estimateNextPay } from './estimate';
 
 test('is the unpaid statements with the allowances that fall due, less open advances', () => {
   expect(
