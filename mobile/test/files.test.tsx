@@ -128,6 +128,8 @@ describe('the vault', () => {
   });
 });
 
+const downloaded = () => screen.findByRole('button', { name: 'Download' });
+
 describe('the PDF viewer', () => {
   async function openContract() {
     await launch(`contracts/${worker.contractId}/pdf`);
@@ -138,6 +140,7 @@ describe('the PDF viewer', () => {
     const view = await openContract();
     expect(view.props.newSource.html).toBe('<html>The page</html>');
     emitFrom(view, 'onMessage', { data: 'ready' });
+    await downloaded();
     const [, , [message]] = viewCommands.mock.calls.find(([, name]) => name === 'postMessage');
     expect(atob(JSON.parse(message).base64)).toMatch(/^%PDF-.*%%EOF\s*$/s);
     emitFrom(view, 'onMessage', { data: 'rendered' });
@@ -153,7 +156,7 @@ describe('the PDF viewer', () => {
     );
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
     emitFrom(view, onAndroid ? 'onRenderProcessGone' : 'onContentProcessDidTerminate');
-    expect(screen.getByText('This document cannot be shown')).toBeOnTheScreen();
+    expect(await screen.findByText('This document cannot be shown')).toBeOnTheScreen();
   });
 });
 
@@ -164,12 +167,12 @@ test('opened files stay on the phone, and only the vault’s go in the backgroun
   native.ExpoLocalAuthentication.getEnrolledLevelAsync.mockResolvedValue(1);
   native.ExpoLocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
   await launch(`contracts/${contractId}/pdf`);
-  await nativeView('RNCWebView');
+  await downloaded();
   screen.unmount();
 
   await launch('vault');
   await tap(/^Payslip/);
-  await nativeView('RNCWebView');
+  await downloaded();
   expect(kept()).toEqual([true, true]);
   moveApp('background');
   moveApp('active');

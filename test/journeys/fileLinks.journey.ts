@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { MIMES } from '@shared/files/file';
 import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
-import { putVaultItem } from '../../dev/fixtures/contracts';
+import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { ownerFrom } from '../../dev/fixtures/owner';
 import { pdfFrame, phoneLock } from '../support/viewer';
 import { expect, test } from '../support/workerJourney';
@@ -70,4 +70,23 @@ test('a payslip that is replaced while it opens is never shown', async ({
   phoneLock(page);
   await app.open(`payslips/${wrong.period}`, worker);
   await expect(pdfFrame(page).getByText(/^Document /)).toHaveText('Document RIGHT');
+});
+
+test('the PDF page starts during a slow download, with nothing to sign until it ends', async ({
+  app,
+  page,
+  server,
+  worker,
+}) => {
+  const { id, ref } = await putContract(server, worker.workerRef);
+  const held: Route[] = [];
+  await page.route(FILE, (route) => held.push(route));
+  await app.open(`contracts/${id}/pdf`, worker);
+  await expect(pdfFrame(page).locator('.pdfViewer')).toBeAttached();
+  await expect(page.getByRole('progressbar')).toHaveCount(1);
+  await expect(app.button('Sign')).toBeHidden();
+
+  await held[0].continue();
+  await expect(pdfFrame(page).getByText(`Document ${ref}`)).toBeVisible();
+  await expect(app.button('Sign')).toBeEnabled();
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { StoredFile } from '@shared/files/file';
 import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../components';
 import { OpenFile, type ViewerOptions } from './OpenFile';
@@ -38,13 +39,24 @@ function Attempt({ file, headStart, afresh, onRetry, ...options }: AttemptProps)
   const { t } = useTranslation();
   const download = useStoredBytes(file.storageKey, afresh ? null : headStart, afresh);
 
-  if ('bytes' in download)
-    return <OpenFile file={{ ...file, ...download }} onRetry={onRetry} {...options} />;
   if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
+  const bytes = 'bytes' in download ? download.bytes : null;
   return (
-    <Screen>
-      <EmptyState icon="document-text" title={t('files.loading')} />
-      <ProgressBar label={t('files.loading')} progress={download.progress} />
-    </Screen>
+    <>
+      {/* Collapsed once it is no longer hidden, it would move the web view to another parent. */}
+      <View collapsable={false} aria-hidden={!bytes} style={styles.fill}>
+        <OpenFile file={file} bytes={bytes} onRetry={onRetry} {...options} />
+      </View>
+      {'progress' in download && (
+        <View style={StyleSheet.absoluteFill}>
+          <Screen>
+            <EmptyState icon="document-text" title={t('files.loading')} />
+            <ProgressBar label={t('files.loading')} progress={download.progress} />
+          </Screen>
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

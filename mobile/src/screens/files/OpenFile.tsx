@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MIMES } from '@shared/files/file';
 import { Button, EmptyState, Frame, Screen } from '../../components';
 import { useHandOver } from '../../hooks';
-import type { FileContent } from '../../services/files';
+import type { FileLabel } from '../../services/files';
 import { PdfReader } from './PdfReader';
 import { PhotoReader } from './PhotoReader';
 
@@ -16,24 +16,26 @@ export interface ViewerOptions {
 }
 
 interface Props extends ViewerOptions {
-  file: FileContent;
+  file: FileLabel;
+  /** Null while they download. */
+  bytes: Uint8Array | null;
   onRetry(): void;
 }
 
-export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): ReactNode {
+export function OpenFile({ file, bytes, onRendered, mainAction, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fileName, mime, bytes } = file;
+  const { fileName, mime } = file;
   const [state, setState] = useState<'drawing' | 'rendered' | 'failed'>('drawing');
-  const base64 = useMemo(() => fromByteArray(bytes), [bytes]);
+  const base64 = useMemo(() => bytes && fromByteArray(bytes), [bytes]);
   const share = useHandOver('share');
   const save = useHandOver('save');
 
   const sharing = {
     icon: 'share-outline',
     busy: share.pending,
-    onPress: () => share.start(file),
+    onPress: () => bytes && share.start({ fileName, mime, bytes }),
   } as const;
-  const footer = (
+  const footer = bytes && (
     <>
       <Button
         grow
@@ -41,7 +43,7 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
         icon="download-outline"
         label={t('files.download')}
         busy={save.pending}
-        onPress={() => save.start(file)}
+        onPress={() => save.start({ fileName, mime, bytes })}
       />
       {mainAction && state !== 'failed' ? (
         mainAction(state === 'rendered')
@@ -56,6 +58,19 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
     onRendered?.();
   }
 
+  if (mime === MIMES.pdf && state !== 'failed') {
+    return (
+      <Frame footer={footer}>
+        <PdfReader
+          base64={base64}
+          label={fileName}
+          onRendered={succeed}
+          onFailed={() => setState('failed')}
+        />
+      </Frame>
+    );
+  }
+  if (!bytes) return null;
   if (state === 'failed') {
     const retry = { label: t('common.retry'), kind: 'outlined', onPress: onRetry } as const;
     return (
@@ -67,18 +82,6 @@ export function OpenFile({ file, onRendered, mainAction, onRetry }: Props): Reac
           action={retry}
         />
       </Screen>
-    );
-  }
-  if (mime === MIMES.pdf) {
-    return (
-      <Frame footer={footer}>
-        <PdfReader
-          base64={base64}
-          label={fileName}
-          onRendered={succeed}
-          onFailed={() => setState('failed')}
-        />
-      </Frame>
     );
   }
   if (mime.startsWith('image/')) {

@@ -9,7 +9,8 @@ import { ZoomDesk } from './ZoomDesk';
 const PATIENCE_MS = 60_000;
 
 interface Props {
-  base64: string;
+  /** Null while it downloads: the page is slow to start, so it starts meanwhile. */
+  base64: string | null;
   label: string;
   onRendered?(): void;
   onFailed(): void;
@@ -19,17 +20,25 @@ export function PdfReader({ base64, label, onRendered, onFailed }: Props): React
   const { PdfView } = useServices();
   const theme = useTheme();
   const view = useRef<PdfViewHandle>(null);
+  const [ready, setReady] = useState(false);
   const [rendered, setRendered] = useState(false);
 
   const giveUp = useEffectEvent(onFailed);
   useEffect(() => {
-    if (rendered) return;
+    if (rendered || base64 === null) return;
     const timer = setTimeout(() => giveUp(), PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, [rendered]);
+  }, [rendered, base64]);
+
+  const open = useEffectEvent((pdf: string) =>
+    view.current?.send({ type: 'open', base64: pdf, background: theme.border }),
+  );
+  useEffect(() => {
+    if (ready && base64 !== null) open(base64);
+  }, [ready, base64]);
 
   function heed(report: PdfReport): void {
-    if (report === 'ready') view.current?.send({ type: 'open', base64, background: theme.border });
+    if (report === 'ready') setReady(true);
     if (report === 'failed') onFailed();
     if (report === 'rendered' && !rendered) {
       setRendered(true);

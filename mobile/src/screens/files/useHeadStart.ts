@@ -30,16 +30,15 @@ export function useHeadStart<R extends Route>(
     );
   });
 
-  const wanted = online && !restoring && JSON.stringify(input);
   useEffect(() => {
-    if (!wanted) return;
+    if (restoring || !online) return;
     const line = new AbortController();
     begin(line.signal);
     return () => {
       line.abort();
       setState(null);
     };
-  }, [wanted]);
+  }, [restoring, online]);
 
   return state;
 }
