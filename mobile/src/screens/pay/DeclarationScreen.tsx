@@ -20,12 +20,14 @@ import { useFormat, useRead, useToday } from '../../hooks';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { confirmDone } from '../../lib/feedback';
 import type { ScreenProps } from '../../navigation/feature';
+import { usePayslips } from '../vault/usePayslips';
 
 export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [period, setPeriod] = useState(() => monthToDeclare(today));
   const read = useRead(payRoutes.declaration, { params: { period } });
+  usePayslips(period);
 
   return (
     <Screen

@@ -7,6 +7,7 @@ import { seenInList, useFormat, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { QueryCard } from '../pay/QueryCard';
+import { usePayslips } from '../vault/usePayslips';
 import { Comparison } from './Comparison';
 import { QuerySheet } from './QuerySheet';
 import { VerdictBadge, VerdictCallout } from './Verdict';
@@ -22,6 +23,7 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
     { params: { id } },
     { seed: seenInList(salaryRoutes.list, id) },
   );
+  usePayslips(read.data?.period);
   const [asking, setAsking] = useState(false);
 
   function actions({ period, check, queries }: CheckedSalary): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { vaultRoutes } from '@shared/vault/routes';
 import { EmptyState, ListScreen } from '../../components';
-import { usePages } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { useHeadStart } from '../files/useHeadStart';
+import { usePayslips } from './usePayslips';
 import { VaultFile } from './VaultFile';
 import { VaultRow } from './VaultRow';
 
@@ -12,7 +12,7 @@ import { VaultRow } from './VaultRow';
 export function PayslipsScreen({ route, navigation }: ScreenProps<'Payslips'>): ReactNode {
   const { t } = useTranslation();
   const { period } = route.params;
-  const read = usePages(vaultRoutes.list, { query: { kind: 'payslip', period } });
+  const read = usePayslips(period);
   const [first, second] = read.data ?? [];
   const headStart = useHeadStart(vaultRoutes.payslipFile, { params: { period } }, first);
   if (first && !second) return <VaultFile item={first} headStart={headStart} />;
