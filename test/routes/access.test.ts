@@ -124,7 +124,7 @@ test('a file of any kind opens for its owner, and for the agency only if it was 
   const owned = (await server.db.select().from(files)).filter(
     ({ profileId, workerRef }) => profileId === owner.profile.id || workerRef === owner.workerRef,
   );
-  expect(owned).toHaveLength(7);
+  expect(owned).toHaveLength(8);
 
   for (const params of owned) {
     const statusFor = async (caller, route = fileRoutes.download) =>
