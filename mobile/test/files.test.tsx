@@ -147,6 +147,17 @@ describe('the PDF viewer', () => {
     expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
   });
 
+  test('from a link, it downloads the file once, by its record', async () => {
+    const copy = new File(Paths.cache, 'copies', worker.contractKey);
+    if (copy.exists) copy.delete();
+    const open = jest.spyOn(XMLHttpRequest.prototype, 'open');
+    await openContract();
+    await downloaded();
+    expect(open.mock.calls.map(([, url]) => url).filter((url) => url.includes('/file'))).toEqual([
+      `${site.url}/v1/contracts/${worker.contractId}/file-to-sign`,
+    ]);
+  });
+
   test('it follows no link, and says so when the system ends its web view', async () => {
     const view = await openContract();
     emitFrom(view, 'onShouldStartLoadWithRequest', { url: 'https://a.example', lockIdentifier: 1 });
