@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { basename } from 'node:path';
 import { AppRegistry, AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { queryClient } from '../../src/data/cache';
+import { persistOptions } from '../../src/data/persistence';
 import { INSETS, keychain, native } from './native';
 
 export const onAndroid = Platform.OS === 'android';
@@ -29,12 +31,20 @@ export function installApp({ signedIn, mapKey }: { signedIn: boolean; mapKey: bo
     require('../../index');
   }, 600_000);
 
-  afterEach(() => {
+  afterEach(async () => {
     jest.useRealTimers();
-    queryClient.clear();
+    await forgetAnswers();
     const logged = logs.flatMap((log) => log.mock.calls.splice(0));
     expect(logged).toEqual([]);
   });
+}
+
+/** In memory and on the disk, from which the next test's launch would restore them. */
+async function forgetAnswers() {
+  queryClient.clear();
+  // Saves are throttled: this empty one takes the place of one that is still waiting.
+  void persistQueryClientSave({ ...persistOptions, queryClient });
+  await persistOptions.persister.removeClient();
 }
 
 /** Starts the app from its icon, or from a link. */
