@@ -11,6 +11,13 @@ globalThis.FormData = require('react-native/Libraries/Network/FormData').default
 const BOUNDARY = 'boundary-between-parts';
 const calls = new Map<number, ClientRequest>();
 
+// An answer that came after a file's last test would crash the process, and jest would run the
+// next file again, on an account that is no longer new.
+let over = false;
+afterAll(() => {
+  over = true;
+});
+
 /** Android hands headers over as pairs, and iOS as an object. */
 const pairsOf = (headers) => (Array.isArray(headers) ? headers : Object.entries(headers));
 
@@ -26,7 +33,7 @@ function multipart(parts) {
 }
 
 function send(id: number, { method, url, headers, data, responseType }) {
-  const emit = (event: string, ...args) => DeviceEventEmitter.emit(event, [id, ...args]);
+  const emit = (event: string, ...args) => over || DeviceEventEmitter.emit(event, [id, ...args]);
   const call = request(url, {
     method,
     headers: Object.fromEntries(pairsOf(headers)),
