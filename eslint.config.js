@@ -2,8 +2,10 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { layersRule } from './scripts/lint/layers.js';
 
 const PHONE = ['mobile/**/*.{js,ts,tsx}', 'dev/app/**/*.{js,ts,tsx}'];
+const LAYERED = ['src', 'mobile/src'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
 
 const TOOLING = {
@@ -93,6 +95,12 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: LAYERED.map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    plugins: { jalon: { rules: { layers: layersRule(import.meta.dirname, LAYERED) } } },
+    rules: { 'jalon/layers': 'error' },
   },
   layer(['{dev,scripts}/**/*.{ts,tsx}'], [TEST_CODE]),
   layer(['src/shared/**'], [TOOLING, SERVER, APP]),

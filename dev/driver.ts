@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Profile } from '@shared/accounts/profile';
+import type { Profile } from '@shared/identity/accounts/profile';
 
 type Name = string | RegExp;
 

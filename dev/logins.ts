@@ -1,4 +1,4 @@
-import { accountRoutes } from '@shared/accounts/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { createClient, type Client } from './client';
 import type { Inbox } from './inbox';
 

@@ -1,6 +1,7 @@
 import type { Language } from '@shared/language';
 import type { Client } from './client';
-import { demoScreens, start, textsIn, type Login, type Texts } from './screens';
+import { demoScreens, start, type Login } from './screens';
+import { textsIn, type Texts } from './texts';
 
 /** A newcomer and a new worker have just signed up, so their lists are empty. */
 export type Visitor = Login | 'newcomer' | 'newWorker';
@@ -56,7 +57,7 @@ function guestStates(t: Texts): States {
   const { signIn } = t.accounts;
   return {
     'SignIn.code': [signIn.codeTitle, [signIn.email, 'lea@exemple.test'], signIn.sendCode],
-    'Account.guest': [t.accounts.guest.title],
+    'Account.guest': [t.settings.guest.title],
     'Applications.guest': [signIn.needed],
     'Search.empty': [t.search.empty.title, [t.search.keywords, 'zzzz']],
   };
@@ -83,12 +84,12 @@ function candidateStates(t: Texts): States {
 // prettier-ignore
 function workerStates(t: Texts): States {
   return {
-    'Activity.salaries': [start(t.salaries.paidOn), t.pay.views.salaries],
+    'Activity.salaries': [start(t.salaries.paidOn), t.check.views.salaries],
     'Statement.sign': [t.statements.sign.title, t.statements.sign.action],
     'Statement.dispute': [t.statements.dispute.days, t.statements.dispute.fromDiary],
     'Diary.note': [t.diary.hint, t.diary.note],
-    'PayCheck.assignments': [t.pay.lines.total, t.pay.views.assignments],
-    'PayCheck.queries': [t.pay.queries.empty.title, t.pay.views.queries],
+    'PayCheck.assignments': [t.wages.lines.total, t.check.views.assignments],
+    'PayCheck.queries': [t.check.queries.empty.title, t.check.views.queries],
     'Salary.query': [t.salaries.query.hint, t.salaries.query.ask],
     'Advances.ask': [t.advances.amount, t.advances.ask],
     'Allowances.save': [t.allowances.savings.confirm, t.allowances.savings.action],
@@ -113,7 +114,7 @@ function newcomerStates(t: Texts): States {
 
 function newWorkerStates(t: Texts): States {
   return {
-    'Work.empty': [t.workers.assignment.none],
+    'Work.empty': [t.home.assignment.none],
     'Activity.empty': [t.statements.empty.title],
     'Diary.empty': [t.diary.empty.title],
     'PayCheck.empty': [t.salaries.empty.title],

@@ -1,23 +1,19 @@
-import { require as load } from 'tsx/cjs/api';
-import { alertRoutes } from '@shared/alerts/routes';
-import { applicationRoutes } from '@shared/applications/routes';
-import { cvRoutes } from '@shared/cvs/routes';
-import { slotName } from '@shared/documents/document';
-import { documentRoutes } from '@shared/documents/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { slotName } from '@shared/hiring/documents/document';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import { searchRoutes } from '@shared/hiring/search/routes';
+import { homeRoutes } from '@shared/home/routes';
+import { notificationRoutes } from '@shared/identity/notifications/routes';
 import type { Language } from '@shared/language';
-import { leaveRoutes } from '@shared/leave/routes';
-import { notificationRoutes } from '@shared/notifications/routes';
-import { salaryRoutes } from '@shared/salaries/routes';
-import { searchRoutes } from '@shared/search/routes';
-import { vaultRoutes } from '@shared/vault/routes';
-import { VAULT_KIND_NAMES } from '@shared/vault/vaultItem';
-import { workerRoutes } from '@shared/workers/routes';
-import type * as Domains from '../mobile/src/i18n/domains';
+import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
+import { leaveRoutes } from '@shared/work/leave/routes';
+import { vaultRoutes } from '@shared/work/vault/routes';
+import { VAULT_KIND_NAMES } from '@shared/work/vault/vaultItem';
 import type { Client } from './client';
 import type { LOGINS } from './logins';
-
-// The app is a CommonJS package, whose TypeScript Playwright cannot import from an ES module.
-const domains: typeof Domains = load('../mobile/src/i18n/domains.ts', import.meta.url);
+import { textsIn, type Texts } from './texts';
 
 export type Login = keyof typeof LOGINS;
 
@@ -45,12 +41,6 @@ type Row = [
   from?: string,
   ...taps: string[],
 ];
-export type Texts = { [Domain in keyof typeof domains]: (typeof domains)[Domain]['en'] };
-
-export function textsIn(language: Language): Texts {
-  const translated = Object.entries(domains).map(([domain, texts]) => [domain, texts[language]]);
-  return Object.fromEntries(translated) as Texts;
-}
 
 /** Every screen of the app, as the test logins meet it on a server that `seedDemo` has filled. */
 export async function demoScreens(
@@ -99,7 +89,6 @@ async function candidateRows(
   const cv = (await call(cvRoutes.list)).items[0]!;
   const paper = (await call(documentRoutes.list)).items.find(({ rejectReason }) => rejectReason)!;
   const news = (await call(notificationRoutes.list)).items[0]!.wording[language];
-  const { menu } = t.accounts;
   const drawn = t.files.zoomIn;
 
   // prettier-ignore
@@ -112,20 +101,20 @@ async function candidateRows(
     Alerts: ['alerts', alert.name, 'Search', t.alerts.tab],
     AlertResults: [['alerts/:id', alert.id], t.offers.contractTypes.INTERIM, 'Alerts', alert.name],
     AlertForm: ['alert-form', t.alerts.form.frequency, 'Alerts', t.alerts.create],
-    Account: ['account', menu.Cvs.hint, 'Search', t.accounts.tab],
+    Account: ['account', t.cvs.menuHint, 'Search', t.settings.tab],
     Profile: ['profile', t.accounts.email.title, 'Account', '@'],
     ChangeEmail: ['profile/email', t.accounts.email.newBody, 'Profile', t.accounts.email.title],
-    Cvs: ['cvs', cv.fileName, 'Account', menu.Cvs.hint],
+    Cvs: ['cvs', cv.fileName, 'Account', t.cvs.menuHint],
     CvFile: [['cvs/:id/file', cv.id], drawn, 'Cvs', cv.fileName, t.cvs.open],
     CvBuilder: ['cv-builder', t.cvBuilder.intro, 'Cvs', t.cvs.build],
-    Documents: ['documents', paper.rejectReason!, 'Account', menu.Documents.hint],
+    Documents: ['documents', paper.rejectReason!, 'Account', t.documents.menu.hint],
     Document: [['documents/:id', paper.id], t.documents.replace.body, 'Documents', slotName(paper, language)],
     DocumentFile: [['documents/:id/file', paper.id], drawn, 'Document', t.documents.open],
-    Inbox: ['inbox', news.title, 'Account', menu.Inbox.hint],
-    NotificationSettings: ['notification-settings', t.notifications.settings.intro, 'Account', menu.NotificationSettings.hint],
-    Display: ['display', t.accounts.display.dark, 'Account', menu.Display.hint],
-    Export: ['export', t.accounts.export.intro, 'Account', menu.Export.hint],
-    DeleteAccount: ['delete-account', t.accounts.deletion.lost.body, 'Account', menu.DeleteAccount.hint],
+    Inbox: ['inbox', news.title, 'Account', t.notifications.inboxMenu.hint],
+    NotificationSettings: ['notification-settings', t.notifications.settings.intro, 'Account', t.notifications.settingsMenu.hint],
+    Display: ['display', t.settings.display.dark, 'Account', t.settings.displayMenu.hint],
+    Export: ['export', t.privacy.export.intro, 'Account', t.privacy.exportMenu.hint],
+    DeleteAccount: ['delete-account', t.privacy.deletion.lost.body, 'Account', t.privacy.deletionMenu.hint],
   };
 }
 
@@ -134,41 +123,40 @@ async function workerRows(
   t: Texts,
   language: Language,
 ): Promise<Record<string, Row>> {
-  const { assignment, chores } = await call(workerRoutes.home);
+  const { assignment, chores } = await call(homeRoutes.read);
   const due = (kind: string): string => chores.find((chore) => chore.kind === kind)!.id;
   const salary = (await call(salaryRoutes.list)).items[0]!;
   const payslip = (await call(vaultRoutes.list, { query: { kind: 'payslip' } })).items[0]!;
   const sickLeave = (await call(leaveRoutes.list)).items.find(({ type }) => type === 'sick')!;
-  const { menu } = t.workers;
   const payslipRow = `${VAULT_KIND_NAMES.payslip[language]} ·`;
   const week = start(t.statements.weekOf);
   const drawn = t.files.zoomIn;
 
   // prettier-ignore
   return {
-    Work: ['work', t.workers.toDo],
-    Assignment: [['assignments/:id', assignment!.id], assignment!.address, 'Work', t.workers.assignment.prepare],
-    Activity: ['activity', t.statements.statuses.signed, 'Work', menu.Activity.hint],
+    Work: ['work', t.home.toDo],
+    Assignment: [['assignments/:id', assignment!.id], assignment!.address, 'Work', t.home.assignment.prepare],
+    Activity: ['activity', t.statements.statuses.signed, 'Work', t.statements.menuHint],
     Statement: [['statements/:id', due('statement')], t.statements.sign.action, 'Activity', week],
-    Diary: ['diary', '06:00', 'Work', menu.Diary.hint],
-    PayCheck: ['pay-check', t.pay.next.gross, 'Work', menu.PayCheck.hint],
+    Diary: ['diary', '06:00', 'Work', t.diary.menuHint],
+    PayCheck: ['pay-check', t.check.next.gross, 'Work', t.salaries.menuHint],
     Salary: [['salaries/:id', salary.id], t.salaries.query.ask, 'PayCheck', start(t.salaries.paidOn)],
     Payslips: [['payslips/:period', salary.period], drawn, 'Salary', t.salaries.payslip],
-    Declaration: ['declaration', t.pay.declaration.help, 'Work', menu.Declaration.hint],
-    Advances: ['advances', t.advances.history, 'Work', menu.Advances.hint],
-    Savings: ['savings', t.savings.movements, 'Work', menu.Savings.hint],
-    Allowances: ['allowances', t.allowances.payout.action, 'Work', menu.Allowances.hint],
-    Availability: ['availability', t.availability.tapFirst, 'Work', menu.Availability.title],
-    LeaveRequests: ['leave', t.leave.statuses.approved, 'Work', menu.LeaveRequests.hint],
+    Declaration: ['declaration', t.check.declaration.help, 'Work', t.check.menuHint],
+    Advances: ['advances', t.advances.history, 'Work', t.advances.menuHint],
+    Savings: ['savings', t.savings.movements, 'Work', t.savings.menuHint],
+    Allowances: ['allowances', t.allowances.payout.action, 'Work', t.allowances.menuHint],
+    Availability: ['availability', t.availability.tapFirst, 'Work', t.availability.title],
+    LeaveRequests: ['leave', t.leave.statuses.approved, 'Work', t.leave.menuHint],
     LeaveForm: ['leave/new', t.leave.attachment.optional, 'LeaveRequests', t.leave.request],
     LeaveAttachment: [['leave/:id/attachment', sickLeave.id], drawn, 'LeaveRequests', t.leave.attachment.name],
-    Proposals: ['proposals', t.proposals.standings.pending, 'Work', menu.Proposals.hint],
+    Proposals: ['proposals', t.proposals.standings.pending, 'Work', t.proposals.menuHint],
     Proposal: [['proposals/:id', due('proposal')], t.proposals.worthBasis, 'Proposals', t.proposals.standings.pending],
-    Assignments: ['assignments', t.assignments.stages.upcoming, 'Work', menu.Assignments.hint],
-    Contracts: ['contracts', t.contracts.statuses.signed, 'Work', menu.Contracts.hint],
+    Assignments: ['assignments', t.assignments.stages.upcoming, 'Work', t.assignments.menuHint],
+    Contracts: ['contracts', t.contracts.statuses.signed, 'Work', t.contracts.menuHint],
     Contract: [['contracts/:id', due('contract')], t.contracts.howTo, 'Contracts', t.contracts.statuses.toSign],
     ContractPdf: [['contracts/:id/pdf', due('contract')], drawn, 'Contract', t.contracts.read.toSign],
-    Vault: ['vault', payslipRow, 'Work', menu.Vault.hint],
+    Vault: ['vault', payslipRow, 'Work', t.vault.menuHint],
     VaultItem: [['vault/:id', payslip.id], drawn, 'Vault', payslipRow],
     PayslipObjection: ['paper-payslips', t.vault.objection.body, 'Vault', t.vault.objection.short],
   };

@@ -1,4 +1,4 @@
-import { contextOf } from '@server/context';
+import { contextOf } from '@server/platform/context';
 import { seedDemo } from './agency/demo';
 import { createClient } from './client';
 import { movableClock } from './clock';

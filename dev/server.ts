@@ -2,8 +2,9 @@ import cors from '@fastify/cors';
 import { sql } from 'drizzle-orm';
 import { realAdapters } from '@server/adapters';
 import { buildServer, type Server } from '@server/app';
-import type { Adapters, Services } from '@server/context';
-import { readSettings } from '@server/settings';
+import { readSettings } from '@server/platform/config/settings';
+import type { Services } from '@server/platform/context';
+import type { Adapters } from '@server/platform/context/adapters';
 import { until } from './until';
 
 export type Environment = Record<string, string>;

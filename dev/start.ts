@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { contextOf } from '@server/context';
-import type { SmsSender } from '@server/sms/sender';
+import { contextOf } from '@server/platform/context';
+import type { SmsSender } from '@server/platform/context/adapters';
 import { MINUTE_MS } from '@shared/time';
 import { DESKS } from './agency/desks';
 import type { DeskTools } from './agency/desks/desk';

@@ -1,6 +1,6 @@
-import { createAgencyKey } from '@server/agency/keys';
-import { contextOf, type Adapters, type Context, type Services } from '@server/context';
-import type { Sms } from '@server/sms/sender';
+import { createAgencyKey } from '@server/identity/keys/keys';
+import { contextOf, type Context, type Services } from '@server/platform/context';
+import type { Adapters, Sms } from '@server/platform/context/adapters';
 import { createClient, type Client } from './client';
 import { movableClock, type MovableClock } from './clock';
 import { peopleAt, type People } from './fixtures/people';

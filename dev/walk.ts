@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { LANGUAGES } from '@shared/language';
-import { textsIn, type DemoScreen } from './screens';
+import type { DemoScreen } from './screens';
+import { textsIn } from './texts';
 
 /**
  * Taps its way from the screen in view to every one of `screens` that it leads to. `arrive` is

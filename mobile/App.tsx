@@ -12,13 +12,16 @@ import { queryClient } from './src/data/cache';
 import { persistOptions } from './src/data/persistence';
 import { useStartup } from './src/hooks/useStartup';
 import { Navigation } from './src/navigation/Navigation';
-import { UpdateGate } from './src/screens/accounts/UpdateGate';
+import * as features from './src/screens';
+import { UpdateGate } from './src/screens/identity/accounts/UpdateGate';
 import { ServicesContext, type Services } from './src/services';
 import { useTheme } from './src/theme';
 
+const FEATURES = Object.values(features);
+
 export function App({ services }: { services: Services }): ReactNode {
   const theme = useTheme();
-  const ready = useStartup(services);
+  const ready = useStartup(services, FEATURES);
   if (!ready) return null;
 
   return (
@@ -30,7 +33,7 @@ export function App({ services }: { services: Services }): ReactNode {
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
               <ErrorBoundary FallbackComponent={CrashNotice}>
                 <UpdateGate>
-                  <Navigation />
+                  <Navigation features={FEATURES} />
                 </UpdateGate>
               </ErrorBoundary>
             </PaperProvider>

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './App';
-import { deviceServices } from './src/services/device';
+import { deviceServices } from './deviceServices';
 
 const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
 if (typeof apiUrl !== 'string') throw new Error('This app was built without API_URL.');

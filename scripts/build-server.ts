@@ -3,8 +3,8 @@ import { build } from 'esbuild';
 
 /** Files that the code opens beside itself. */
 const ASSETS = {
-  migrations: 'src/server/db/migrations',
-  'communes.tsv': 'src/server/cities/communes.tsv',
+  migrations: 'src/server/platform/db/migrations',
+  'communes.tsv': 'src/server/hiring/cities/communes.tsv',
 };
 
 await rm('dist', { recursive: true, force: true });

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { nameKey } from '@server/cities/nameKey';
+import { nameKey } from '@server/hiring/cities/nameKey';
 import type { Position } from '@shared/geo';
 
 interface Division {
@@ -123,4 +123,4 @@ const lines = current.map((division) => {
     .join('\t')
     .trimEnd();
 });
-writeFileSync('src/server/cities/communes.tsv', `${[CREDITS, ...lines].join('\n')}\n`);
+writeFileSync('src/server/hiring/cities/communes.tsv', `${[CREDITS, ...lines].join('\n')}\n`);

@@ -1,14 +1,13 @@
 import { expect, test } from 'vitest';
 import type { Language } from '@shared/language';
-import * as domains from '../mobile/src/i18n/domains';
+import { textsIn } from '../dev/texts';
 
 const flat = (texts: unknown, path: string): [key: string, text: string][] =>
   typeof texts === 'string'
     ? [[path, texts]]
     : Object.entries(texts as object).flatMap(([key, inner]) => flat(inner, `${path}.${key}`));
 
-const textsIn = (language: Language) =>
-  Object.entries(domains).flatMap(([domain, texts]) => flat(texts[language], domain));
+const flatTextsIn = (language: Language) => flat(textsIn(language), '');
 
 test.each([
   ['fr', 'a no-break space before ? ! : ; % and inside « »', /[^\u00a0][?!:;%»](?!\d)|«[^\u00a0]/],
@@ -16,13 +15,13 @@ test.each([
   ['en', 'typographic apostrophes, quotes and ellipses', /['"]|\.\.\./],
   ['en', 'no space before punctuation', /\s[?!:;%]/],
 ] as const)('%s has %s', (language, _rule, fault) => {
-  expect(textsIn(language).filter(([, text]) => fault.test(text))).toEqual([]);
+  expect(flatTextsIn(language).filter(([, text]) => fault.test(text))).toEqual([]);
 });
 
 test('both languages fill in the same placeholders', () => {
   const placeholdersIn = (language: Language) =>
     Object.fromEntries(
-      textsIn(language).map(([key, text]) => [key, text.match(/\{\{.*?\}\}/g)?.sort()]),
+      flatTextsIn(language).map(([key, text]) => [key, text.match(/\{\{.*?\}\}/g)?.sort()]),
     );
   expect(placeholdersIn('fr')).toEqual(placeholdersIn('en'));
 });

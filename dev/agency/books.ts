@@ -1,12 +1,12 @@
-import type { Advance } from '@shared/advances/advance';
-import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
-import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
-import type { Allowance } from '@shared/allowances/allowance';
-import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
-import type { Assignment } from '@shared/assignments/assignment';
-import { agencyStatementRoutes } from '@shared/statements/agencyRoutes';
-import type { Statement } from '@shared/statements/statement';
-import type { Worker } from '@shared/workers/worker';
+import type { Advance } from '@shared/pay/advances/advance';
+import { agencyAdvanceRoutes } from '@shared/pay/advances/agencyRoutes';
+import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
+import type { Allowance } from '@shared/pay/allowances/allowance';
+import { agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
+import type { Statement } from '@shared/pay/statements/statement';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import type { Assignment } from '@shared/work/assignments/assignment';
+import type { Worker } from '@shared/work/workers/worker';
 import { everyItem, type Client } from '../client';
 
 /** What one worker's pay is worked out from. */

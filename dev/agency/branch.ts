@@ -1,5 +1,5 @@
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
-import type { Worker } from '@shared/workers/worker';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
+import type { Worker } from '@shared/work/workers/worker';
 import type { Client } from '../client';
 
 export const BRANCH = {

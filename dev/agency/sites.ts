@@ -1,8 +1,8 @@
 import type { RouteInput } from '@shared/api/route';
-import type { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
-import type { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
-import type { Proposal } from '@shared/proposals/proposal';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type DayRange } from '@shared/time';
+import type { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import type { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
+import type { Proposal } from '@shared/work/proposals/proposal';
 
 /** The agency's clients, all invented. */
 export const SITES = [

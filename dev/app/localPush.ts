@@ -1,9 +1,9 @@
 import { call } from '@jalon/mobile/src/data/api';
 import type { PushService } from '@jalon/mobile/src/services/push';
 import i18next from 'i18next';
+import type { Wording } from '@shared/identity/notifications/notification';
+import { notificationRoutes } from '@shared/identity/notifications/routes';
 import type { Language } from '@shared/language';
-import type { Wording } from '@shared/notifications/notification';
-import { notificationRoutes } from '@shared/notifications/routes';
 
 const ASK_EVERY_MS = 5000;
 

@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import Papa from 'papaparse';
-import { offerSchema, type Offer } from '@shared/offers/offer';
+import { offerSchema, type Offer } from '@shared/hiring/offers/offer';
 
 const COLUMNS = offerSchema.keyof().options;
 

@@ -1,6 +1,6 @@
-import { allCommunes, cityByCode, type Commune } from '@server/cities/communes';
+import { allCommunes, cityByCode, type Commune } from '@server/hiring/cities/communes';
 import { haversineKm } from '@shared/geo';
-import { CONTRACT_TYPES, type ContractType, type Offer } from '@shared/offers/offer';
+import { CONTRACT_TYPES, type ContractType, type Offer } from '@shared/hiring/offers/offer';
 import {
   DAY_MS,
   dayIn,

@@ -1,4 +1,4 @@
-import type { ContractType } from '@shared/offers/offer';
+import type { ContractType } from '@shared/hiring/offers/offer';
 import type { Trade } from './trades';
 
 interface Workplaces {

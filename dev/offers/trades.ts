@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import type { Sector } from '@shared/offers/offer';
+import type { Sector } from '@shared/hiring/offers/offer';
 
 export interface Trade {
   sector: Exclude<Sector, 'other'>;

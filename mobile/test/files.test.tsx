@@ -100,7 +100,7 @@ describe('the vault', () => {
   const { getEnrolledLevelAsync, authenticateAsync } = native.ExpoLocalAuthentication;
 
   beforeEach(() => {
-    require('../src/screens/vault/lock').useLock.setState({ state: 'locked' });
+    require('../src/screens/work/vault/lock').useLock.setState({ state: 'locked' });
     authenticateAsync.mockClear();
     jest.mocked(Linking.openSettings).mockClear();
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
-import { accountRoutes } from '@shared/accounts/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { keyOf, queryClient } from '../src/data/cache';
 import { installApp, launch, nativeViews, tap } from './support/app';
 import { DENIED, GRANTED, INSETS, native } from './support/native';

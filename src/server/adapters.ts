@@ -1,7 +1,7 @@
-import type { Adapters } from './context';
-import { diskStore } from './files/store';
-import { smtpSender } from './mail/smtp';
-import type { Settings } from './settings';
+import type { Settings } from './platform/config/settings';
+import type { Adapters } from './platform/context/adapters';
+import { diskStore } from './platform/files/store';
+import { smtpSender } from './platform/mail/smtp';
 
 export function realAdapters(settings: Settings): Adapters {
   return {

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { accountRoutes } from '@shared/accounts/routes';
-import { liveRoutes } from '@shared/live/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { liveRoutes } from '@shared/identity/live/routes';
 import { serverForSuite } from '../../test/support/suite';
 import { realAdapters } from './adapters';
 import { buildServer } from './app';
 import { ENDPOINTS } from './domains';
-import { signal } from './live/signal';
-import { readSettings } from './settings';
+import { signal } from './identity/live/signal';
+import { readSettings } from './platform/config/settings';
 
 const server = await serverForSuite();
 

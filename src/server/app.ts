@@ -1,15 +1,16 @@
 import type { FastifyInstance } from 'fastify';
-import type { Adapters, Services } from './context';
-import { listen } from './db/listen';
 import { ENDPOINTS, JOBS } from './domains';
-import { bindEndpoint } from './http/bind';
-import { createHttpServer } from './http/server';
-import { JOB_CHANNEL } from './jobs/job';
-import { startWorkers } from './jobs/workers';
-import { liveEndpoint } from './live/endpoint';
-import { createHub } from './live/hub';
-import { LIVE_CHANNEL } from './live/signal';
-import { loadPdfTools } from './pdf/load';
+import { bindEndpoint } from './identity/access/bind';
+import { liveEndpoint } from './identity/live/endpoint';
+import { createHub } from './identity/live/hub';
+import { LIVE_CHANNEL } from './identity/live/signal';
+import type { Services } from './platform/context';
+import type { Adapters } from './platform/context/adapters';
+import { listen } from './platform/db/listen';
+import { createHttpServer } from './platform/http/server';
+import { JOB_CHANNEL } from './platform/jobs/job';
+import { startWorkers } from './platform/jobs/workers';
+import { loadPdfTools } from './platform/pdf/load';
 import { openServices } from './services';
 
 export interface Server {

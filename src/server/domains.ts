@@ -1,69 +1,83 @@
-import type { Domain } from './domain';
-import { accountsDomain } from './accounts';
-import { exportEndpoint } from './accounts/export';
-import { advancesDomain } from './advances';
-import { agencyDomain } from './agency';
-import { alertsDomain } from './alerts';
-import { allowancesDomain } from './allowances';
-import { applicationsDomain } from './applications';
-import { assignmentsDomain } from './assignments';
-import { availabilityDomain } from './availability';
-import { citiesDomain } from './cities';
-import { codesDomain } from './codes';
-import { contractsDomain } from './contracts';
-import { cvsDomain } from './cvs';
-import { diaryDomain } from './diary';
-import { documentsDomain } from './documents';
-import { filesDomain } from './files';
-import { idempotencyDomain } from './idempotency';
-import { leaveDomain } from './leave';
-import { limitsDomain } from './limits';
-import { mailDomain } from './mail';
-import { notificationsDomain } from './notifications';
-import { offersDomain } from './offers';
-import { payDomain } from './pay';
-import { proposalsDomain } from './proposals';
-import { salariesDomain } from './salaries';
-import { savingsDomain } from './savings';
-import { searchDomain } from './search';
-import { statementsDomain } from './statements';
-import { vaultDomain } from './vault';
-import { workersDomain } from './workers';
+import { alertsDomain } from './hiring/alerts';
+import { applicationsDomain } from './hiring/applications';
+import { citiesDomain } from './hiring/cities';
+import { cvBuilderDomain } from './hiring/cvBuilder';
+import { cvsDomain } from './hiring/cvs';
+import { documentsDomain } from './hiring/documents';
+import { offersDomain } from './hiring/offers';
+import { postingsDomain } from './hiring/postings';
+import { searchDomain } from './hiring/search';
+import { homeDomain } from './home';
+import { accessDomain } from './identity/access';
+import type { Domain } from './identity/access/domain';
+import { accountsDomain } from './identity/accounts';
+import { codesDomain } from './identity/codes';
+import { agencyDomain } from './identity/events';
+import { filesDomain } from './identity/files';
+import { keysDomain } from './identity/keys';
+import { notificationsDomain } from './identity/notifications';
+import { advancesDomain } from './pay/advances';
+import { allowancesDomain } from './pay/allowances';
+import { checkDomain } from './pay/check';
+import { diaryDomain } from './pay/diary';
+import { payrollDomain } from './pay/payroll';
+import { salariesDomain } from './pay/salaries';
+import { savingsDomain } from './pay/savings';
+import { statementsDomain } from './pay/statements';
+import { limitsDomain } from './platform/limits';
+import { mailDomain } from './platform/mail';
+import { privacyDomain } from './privacy';
+import { assignmentsDomain } from './work/assignments';
+import { pastJobs } from './work/assignments/pastJobs';
+import { availabilityDomain } from './work/availability';
+import { contractsDomain } from './work/contracts';
+import { leaveDomain } from './work/leave';
+import { proposalsDomain } from './work/proposals';
+import { signaturesDomain } from './work/signatures';
+import { vaultDomain } from './work/vault';
+import { workersDomain } from './work/workers';
 
-export const DOMAINS: Domain[] = [
-  accountsDomain,
-  advancesDomain,
-  agencyDomain,
-  alertsDomain,
-  allowancesDomain,
-  applicationsDomain,
-  assignmentsDomain,
-  availabilityDomain,
-  citiesDomain,
-  codesDomain,
-  contractsDomain,
-  cvsDomain,
-  diaryDomain,
-  documentsDomain,
-  filesDomain,
-  idempotencyDomain,
-  leaveDomain,
+const OF_THE_AREAS: Domain[] = [
   limitsDomain,
   mailDomain,
+
+  accessDomain,
+  accountsDomain,
+  codesDomain,
+  agencyDomain,
+  filesDomain,
+  keysDomain,
   notificationsDomain,
+
+  alertsDomain,
+  applicationsDomain,
+  citiesDomain,
+  cvBuilderDomain(pastJobs),
+  cvsDomain,
+  documentsDomain,
   offersDomain,
-  payDomain,
-  proposalsDomain,
-  salariesDomain,
-  savingsDomain,
+  postingsDomain,
   searchDomain,
-  statementsDomain,
+
+  assignmentsDomain,
+  availabilityDomain,
+  contractsDomain,
+  leaveDomain,
+  proposalsDomain,
+  signaturesDomain,
   vaultDomain,
   workersDomain,
+
+  advancesDomain,
+  allowancesDomain,
+  checkDomain,
+  diaryDomain,
+  payrollDomain,
+  salariesDomain,
+  savingsDomain,
+  statementsDomain,
 ];
 
-export const ENDPOINTS = [
-  ...DOMAINS.flatMap((domain) => domain.endpoints ?? []),
-  exportEndpoint(DOMAINS),
-];
+export const DOMAINS = [...OF_THE_AREAS, homeDomain, privacyDomain(OF_THE_AREAS)];
+export const ENDPOINTS = DOMAINS.flatMap((domain) => domain.endpoints ?? []);
 export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);

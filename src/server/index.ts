@@ -1,7 +1,7 @@
 import { realAdapters } from './adapters';
 import { buildServer } from './app';
-import { rootError } from './log';
-import { readSettings } from './settings';
+import { rootError } from './platform/config/log';
+import { readSettings } from './platform/config/settings';
 
 try {
   const settings = readSettings(process.env);

@@ -1,11 +1,12 @@
-import type { Adapters, Services } from './context';
-import { databaseOn, openPool } from './db/client';
-import { migrateUnderLock } from './db/migrate';
 import { JOBS } from './domains';
-import { createQueue } from './jobs/queue';
-import { createLog } from './log';
-import { checkKeyFingerprint } from './secrets/fingerprint';
-import { createKeyring } from './secrets/keyring';
+import { createLog } from './platform/config/log';
+import type { Services } from './platform/context';
+import type { Adapters } from './platform/context/adapters';
+import { databaseOn, openPool } from './platform/db/client';
+import { migrateUnderLock } from './platform/db/migrate';
+import { createQueue } from './platform/jobs/queue';
+import { checkKeyFingerprint } from './platform/secrets/fingerprint';
+import { createKeyring } from './platform/secrets/keyring';
 
 export interface OpenServices extends Services {
   close(): Promise<void>;

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { allowanceImport } from '@server/allowances/import';
-import { OWN_COLUMNS } from '@server/offers/import/ownColumns';
-import { salaryImport } from '@server/salaries/import';
-import { movementImport } from '@server/savings/import';
-import { statementImport } from '@server/statements/import';
-import { payslipImport } from '@server/vault/payslipImport';
-import { workerImport } from '@server/workers/import';
+import { OWN_COLUMNS } from '@server/hiring/postings/ownColumns';
+import { allowanceImport } from '@server/pay/allowances/import';
+import { salaryImport } from '@server/pay/payroll/import';
+import { movementImport } from '@server/pay/savings/import';
+import { statementImport } from '@server/pay/statements/import';
+import { payslipImport } from '@server/work/vault/payslipImport';
+import { workerImport } from '@server/work/workers/import';
 
 const page = await readFile('docs/imports.md', 'utf8');
 

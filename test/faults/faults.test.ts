@@ -1,12 +1,12 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { announceJob } from '@server/alerts/announcing';
-import { alertFinds } from '@server/alerts/tables';
-import { transact } from '@server/context';
-import { enqueue } from '@server/jobs/job';
-import { accountRoutes } from '@shared/accounts/routes';
-import { liveRoutes } from '@shared/live/routes';
+import { announceJob } from '@server/hiring/alerts/announcing';
+import { alertFinds } from '@server/hiring/alerts/tables';
+import { transact } from '@server/platform/context';
+import { enqueue } from '@server/platform/jobs/job';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { liveRoutes } from '@shared/identity/live/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { createClient } from '../../dev/client';
 import { addAlert } from '../../dev/fixtures/alerts';

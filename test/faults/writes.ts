@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished } from 'vitest';
-import { files } from '@server/files/tables';
-import { advanceRoutes } from '@shared/advances/routes';
-import { contractRoutes } from '@shared/contracts/routes';
-import { fileRoutes } from '@shared/files/routes';
-import { vaultRoutes } from '@shared/vault/routes';
+import { files } from '@server/identity/files/tables';
+import { fileRoutes } from '@shared/identity/files/routes';
+import { advanceRoutes } from '@shared/pay/advances/routes';
+import { contractRoutes } from '@shared/work/contracts/routes';
+import { vaultRoutes } from '@shared/work/vault/routes';
 import { createClient } from '../../dev/client';
 import { putContract, signingCode } from '../../dev/fixtures/contracts';
 import { makePdf } from '../../dev/fixtures/files';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import axe, { type Result, type RunOptions } from 'axe-core';
-import { cvRoutes } from '@shared/cvs/routes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { driveApp } from '../../dev/driver';
 import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { demoScenes } from '../../dev/scenes';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { accountRoutes } from '@shared/accounts/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { driveApp } from '../../dev/driver';
 import { addCv, makePdf } from '../../dev/fixtures/files';
 import { newEmail } from '../../dev/fixtures/people';

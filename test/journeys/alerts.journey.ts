@@ -1,4 +1,4 @@
-import { alertRoutes } from '@shared/alerts/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { addAlert } from '../../dev/fixtures/alerts';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { expect, proveAddress, test } from '../support/journey';

@@ -1,6 +1,6 @@
-import { accountRoutes } from '@shared/accounts/routes';
-import { agencyApplicationRoutes } from '@shared/applications/agencyRoutes';
-import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
+import { agencyApplicationRoutes } from '@shared/hiring/applications/agencyRoutes';
+import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { applyTo, decideApplication } from '../../dev/fixtures/applications';
 import { addCv, makePdf } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';

@@ -1,4 +1,4 @@
-import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
 

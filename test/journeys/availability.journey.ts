@@ -1,4 +1,4 @@
-import { agencyAvailabilityRoutes } from '@shared/availability/agencyRoutes';
+import { agencyAvailabilityRoutes } from '@shared/work/availability/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
 

@@ -1,6 +1,6 @@
-import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
-import { contractRoutes } from '@shared/contracts/routes';
-import { proposalRoutes } from '@shared/proposals/routes';
+import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
+import { contractRoutes } from '@shared/work/contracts/routes';
+import { proposalRoutes } from '@shared/work/proposals/routes';
 import { otherThan, putContract } from '../../dev/fixtures/contracts';
 import { putAssignment, putProposal } from '../../dev/fixtures/workers';
 import { expect, test, type DrivenApp } from '../support/journey';

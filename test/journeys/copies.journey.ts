@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { cvRoutes } from '@shared/cvs/routes';
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { addCv } from '../../dev/fixtures/files';
 import { pdfFrame, phoneLock, switchAppsAndBack } from '../support/viewer';

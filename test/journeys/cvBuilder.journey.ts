@@ -1,5 +1,5 @@
-import { cvRoutes } from '@shared/cvs/routes';
-import { fileRoutes } from '@shared/files/routes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/journey';

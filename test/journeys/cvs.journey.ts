@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { cvRoutes } from '@shared/cvs/routes';
-import { fileRoutes } from '@shared/files/routes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
 import { addCv, blankImage } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';

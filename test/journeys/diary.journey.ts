@@ -1,5 +1,5 @@
-import { accountRoutes } from '@shared/accounts/routes';
-import { diaryRoutes } from '@shared/diary/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { diaryRoutes } from '@shared/pay/diary/routes';
 import { noteShift } from '../../dev/fixtures/pay';
 import { expect, proveAddress, test } from '../support/journey';
 

@@ -1,8 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
-import { documentRoutes } from '@shared/documents/routes';
-import { fileRoutes } from '@shared/files/routes';
+import { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
 import { addDocument } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';

@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
-import { MIMES } from '@shared/files/file';
-import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
+import { MIMES } from '@shared/platform/files/file';
+import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { ownerFrom } from '../../dev/fixtures/owner';
 import { pdfFrame, phoneLock } from '../support/viewer';

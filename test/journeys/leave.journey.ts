@@ -1,5 +1,5 @@
-import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
-import { leaveRoutes } from '@shared/leave/routes';
+import { agencyLeaveRoutes } from '@shared/work/leave/agencyRoutes';
+import { leaveRoutes } from '@shared/work/leave/routes';
 import type { DrivenApp } from '../support/journey';
 import { importFile } from '../support/uploading';
 import { expect, test } from '../support/workerJourney';

@@ -1,4 +1,4 @@
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
 

@@ -1,6 +1,6 @@
-import { agencyAdvanceRoutes } from '@shared/advances/agencyRoutes';
-import { advanceRoutes } from '@shared/advances/routes';
-import { agencyAllowanceRoutes } from '@shared/allowances/agencyRoutes';
+import { agencyAdvanceRoutes } from '@shared/pay/advances/agencyRoutes';
+import { advanceRoutes } from '@shared/pay/advances/routes';
+import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { putAssignment } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/journey';
 

@@ -1,4 +1,5 @@
-import { demoScreens, textsIn } from '../../dev/screens';
+import { demoScreens } from '../../dev/screens';
+import { textsIn } from '../../dev/texts';
 import { gatherVisitors } from '../../dev/tour';
 import { walk } from '../../dev/walk';
 import { expect, test } from '../support/journey';
@@ -11,8 +12,8 @@ const FORMS = [
   ['Profile', null, t.accounts.firstName, t.common.save],
   ['CvBuilder', null, t.cvBuilder.headline, t.cvBuilder.build],
   ['AlertResults', t.common.edit, t.alerts.form.name, t.common.save],
-  ['Statement', t.statements.dispute.fromDiary, t.statements.dispute.comment, t.pay.send],
-  ['Salary', t.salaries.query.ask, t.salaries.query.message, t.pay.send],
+  ['Statement', t.statements.dispute.fromDiary, t.statements.dispute.comment, t.check.send],
+  ['Salary', t.salaries.query.ask, t.salaries.query.message, t.check.send],
   ['Proposal', t.proposals.decline.action, t.proposals.decline.reason, t.proposals.decline.confirm],
 ] as const;
 

@@ -1,5 +1,5 @@
-import { agencyPayQueryRoutes } from '@shared/pay/agencyRoutes';
-import { agencyDisputeRoutes } from '@shared/statements/agencyRoutes';
+import { agencyPayQueryRoutes } from '@shared/pay/check/agencyRoutes';
+import { agencyDisputeRoutes } from '@shared/pay/statements/agencyRoutes';
 import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { expect, test } from '../support/journey';
 

@@ -1,6 +1,6 @@
-import { accountRoutes } from '@shared/accounts/routes';
-import { availabilityRoutes } from '@shared/availability/routes';
-import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { availabilityRoutes } from '@shared/work/availability/routes';
+import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
 import { putAssignment, putProposal } from '../../dev/fixtures/workers';
 import { expect, test } from '../support/workerJourney';
 

@@ -1,4 +1,4 @@
-import { alertRoutes } from '@shared/alerts/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { driveApp } from '../../dev/driver';
 import { publishOffer } from '../../dev/fixtures/offers';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { agencyLeaveRoutes } from '@shared/leave/agencyRoutes';
-import { leaveRoutes } from '@shared/leave/routes';
+import { agencyLeaveRoutes } from '@shared/work/leave/agencyRoutes';
+import { leaveRoutes } from '@shared/work/leave/routes';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { expect, test } from '../support/workerJourney';
 

@@ -1,10 +1,10 @@
-import { agencyRoutes } from '@shared/agency/routes';
-import { cvRoutes } from '@shared/cvs/routes';
-import { DAY_MS } from '@shared/time';
-import { tokens } from '@server/accounts/tables';
-import { sweepFilesJob } from '@server/files/sweep';
-import { files } from '@server/files/tables';
 import type { Page } from '@playwright/test';
+import { sweepFilesJob } from '@server/identity/files/sweep';
+import { files } from '@server/identity/files/tables';
+import { tokens } from '@server/identity/profiles/tables';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
+import { DAY_MS } from '@shared/time';
 import { addCv } from '../../dev/fixtures/files';
 import type { TestServer } from '../../dev/testServer';
 import { expect, proveAddress, test, type DrivenApp } from '../support/journey';
@@ -21,7 +21,7 @@ const keptFiles = (page: Page) =>
   })`);
 
 const eventCount = async (server: TestServer, type: string) =>
-  (await server.agency.call(agencyRoutes.events)).items.filter((event) => event.type === type)
+  (await server.agency.call(agencyEventRoutes.list)).items.filter((event) => event.type === type)
     .length;
 
 test('a document added while cut off survives a restart, and is uploaded once', async ({

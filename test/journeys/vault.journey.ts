@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { MIMES } from '@shared/files/file';
+import { MIMES } from '@shared/platform/files/file';
 import { putContract, putVaultItem, signContract } from '../../dev/fixtures/contracts';
 import { makePdf } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';

@@ -1,12 +1,13 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
-import { files } from '@server/files/tables';
+import { files } from '@server/identity/files/tables';
 import type { Route } from '@shared/api/route';
-import { agencyFileRoutes } from '@shared/files/agencyRoutes';
-import { fileRoutes } from '@shared/files/routes';
-import { linkRoutes } from '@shared/notifications/linkRoutes';
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
+import { agencyFileRoutes } from '@shared/identity/files/agencyRoutes';
+import { fileRoutes } from '@shared/identity/files/routes';
+import { linkRoutes } from '@shared/identity/notifications/linkRoutes';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { signContract } from '../../dev/fixtures/contracts';
+import { fieldsOf } from '../../dev/fixtures/fields';
 import { newAccount, newOwner, newWorker, type Owner } from '../../dev/fixtures/owner';
 import {
   callRightly,
@@ -16,7 +17,6 @@ import {
   rightfulCaller,
   ROUTES,
 } from '../../dev/fixtures/probes';
-import { fieldsOf } from '../../dev/fixtures/fields';
 import { answerOf } from '../../dev/fixtures/replies';
 import { everyRow } from '../support/rows';
 import { serverForSuite } from '../support/suite';

@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
 import { refusalBodySchema } from '@shared/api/refusal';
-import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
-import { availabilityRoutes } from '@shared/availability/routes';
-import { leaveRoutes } from '@shared/leave/routes';
-import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
-import { agencySavingsRoutes } from '@shared/savings/agencyRoutes';
-import { agencyStatementRoutes } from '@shared/statements/agencyRoutes';
+import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
+import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
+import { agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import { availabilityRoutes } from '@shared/work/availability/routes';
+import { leaveRoutes } from '@shared/work/leave/routes';
 import { MOVEMENT, newOwner } from '../../dev/fixtures/owner';
 import { noteShift, SALARY } from '../../dev/fixtures/pay';
 import {

@@ -1,4 +1,4 @@
-import { encodeCursor } from '@server/db/page';
+import { encodeCursor } from '@server/platform/db/page';
 import type { Route } from '@shared/api/route';
 import { fieldsOf } from '../../dev/fixtures/fields';
 

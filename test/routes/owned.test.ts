@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { alertRoutes } from '@shared/alerts/routes';
-import { applicationRoutes } from '@shared/applications/routes';
-import { cvRoutes } from '@shared/cvs/routes';
-import { documentRoutes } from '@shared/documents/routes';
-import { savedOfferRoutes } from '@shared/offers/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
+import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { newOwner } from '../../dev/fixtures/owner';
 import { serverForSuite } from '../support/suite';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '@shared/time';
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { newOwner } from '../../dev/fixtures/owner';
 import { nameOf, probeFor, ROUTES } from '../../dev/fixtures/probes';
 import { everyRow } from '../support/rows';

@@ -1,12 +1,12 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import pg from 'pg';
-import { createAgencyKey } from '@server/agency/keys';
-import { databaseOn } from '@server/db/client';
-import { createQueue } from '@server/jobs/queue';
-import { createLog } from '@server/log';
-import { createKeyring } from '@server/secrets/keyring';
-import { readSettings } from '@server/settings';
+import { createAgencyKey } from '@server/identity/keys/keys';
+import { createLog } from '@server/platform/config/log';
+import { readSettings } from '@server/platform/config/settings';
+import { databaseOn } from '@server/platform/db/client';
+import { createQueue } from '@server/platform/jobs/queue';
+import { createKeyring } from '@server/platform/secrets/keyring';
 import { createClient } from '../../dev/client';
 import { peopleAt } from '../../dev/fixtures/people';
 import { jobsDone } from '../../dev/server';

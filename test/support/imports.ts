@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importFile, type ImportKind } from '@server/imports';
+import { importFile, type ImportKind } from '@server/platform/imports';
 import type { TestServer } from '../../dev/testServer';
 
 export async function withFile<T>(content: string | Buffer, use: (file: string) => Promise<T>) {

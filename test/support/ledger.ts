@@ -1,4 +1,4 @@
-import { payRunsOf, workOf, type LedgerSalary, type Work } from '@shared/pay/ledger';
+import { payRunsOf, workOf, type LedgerSalary, type Work } from '@shared/pay/check/ledger';
 import { monthRange, shiftDay } from '@shared/time';
 import { weekOf } from '../../dev/fixtures/week';
 import type { Posting } from './payroll';

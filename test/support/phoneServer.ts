@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createAgencyKey } from '@server/agency/keys';
+import { createAgencyKey } from '@server/identity/keys/keys';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { makeJpeg } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';

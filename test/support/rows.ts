@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from '@server/db/client';
+import type { Database } from '@server/platform/db/client';
 
 /** The rows of all of Jalon's tables that match a regular expression, as sorted text. */
 export async function everyRow(db: Database, pattern = '') {

@@ -1,5 +1,5 @@
 import { afterAll, afterEach } from 'vitest';
-import type { Adapters } from '@server/context';
+import type { Adapters } from '@server/platform/context/adapters';
 import { startTestServer } from '../../dev/testServer';
 
 /** One server for a whole test file: `const server = await serverForSuite();` */

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { realAdapters } from '@server/adapters';
+import { readSettings } from '@server/platform/config/settings';
 import { openServices } from '@server/services';
-import { readSettings } from '@server/settings';
 import { createDatabase, databaseUrl, dropDatabase } from '../../dev/postgres';
 import { LOCAL_SETTINGS } from '../../dev/server';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MIMES } from '@shared/files/file';
+import { MIMES } from '@shared/platform/files/file';
 import { makePdf } from '../../dev/fixtures/files';
 
 /** Taps Import on `what`, and picks a file: a small PDF unless told otherwise. */

@@ -1,5 +1,5 @@
-import { daysOfWeek } from '@shared/statements/rules';
-import type { WorkedDay } from '@shared/statements/statement';
+import { daysOfWeek } from '@shared/pay/statements/rules';
+import type { WorkedDay } from '@shared/pay/statements/statement';
 import { daysBetween, isWithin, mondayOf, shiftDay, type Day, type DayRange } from '@shared/time';
 import { SITES, type Site } from '../sites';
 

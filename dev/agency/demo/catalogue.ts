@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importOffers } from '@server/offers/import/importOffers';
-import { agencyDay } from '@shared/documents/rules';
-import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
+import { importOffers } from '@server/hiring/postings/importOffers';
+import { agencyDay } from '@shared/hiring/documents/rules';
+import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { orNull } from '../../client';
 import { writeOffersCsv } from '../../offers/file';
 import { generateOffers } from '../../offers/generate';

@@ -1,20 +1,20 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { accountRoutes } from '@shared/accounts/routes';
-import { advanceRoutes } from '@shared/advances/routes';
-import { applicationRoutes } from '@shared/applications/routes';
-import { assignmentStage } from '@shared/assignments/assignment';
-import { assignmentRoutes } from '@shared/assignments/routes';
-import { documentRoutes } from '@shared/documents/routes';
-import { fileRoutes } from '@shared/files/routes';
 import { formatFor } from '@shared/format';
-import { notificationRoutes } from '@shared/notifications/routes';
-import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
-import { salaryRoutes } from '@shared/salaries/routes';
-import { statementRoutes } from '@shared/statements/routes';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import { homeRoutes } from '@shared/home/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
+import { notificationRoutes } from '@shared/identity/notifications/routes';
+import { advanceRoutes } from '@shared/pay/advances/routes';
+import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
+import { statementRoutes } from '@shared/pay/statements/routes';
+import { privacyRoutes } from '@shared/privacy/routes';
 import { DAY_MS, DEFAULT_TIME_ZONE } from '@shared/time';
-import { vaultRoutes } from '@shared/vault/routes';
-import { workerRoutes } from '@shared/workers/routes';
+import { assignmentStage } from '@shared/work/assignments/assignment';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
+import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
+import { vaultRoutes } from '@shared/work/vault/routes';
 import { pdfPages } from '../../../test/support/pdfText';
 import { everyItem, type Client } from '../../client';
 import { LOGINS } from '../../logins';
@@ -33,7 +33,7 @@ async function expectDemo(server: TestServer) {
   const karim = await server.signIn(LOGINS.worker);
   const camille = await server.signIn(LOGINS.candidate);
 
-  const { chores } = await karim.call(workerRoutes.home);
+  const { chores } = await karim.call(homeRoutes.read);
   expect(chores.map(({ kind, count }) => `${count} ${kind}`).sort()).toEqual([
     '1 allowance',
     '1 contract',
@@ -91,7 +91,7 @@ test('the demo is coherent, and a second seed changes nothing, even for a delete
   await seedDemo(server);
   await expectDemo(server);
 
-  await (await server.signIn(LOGINS.candidate)).call(accountRoutes.remove);
+  await (await server.signIn(LOGINS.candidate)).call(privacyRoutes.deleteAccount);
   await server.settle();
   const before = await contents(server);
   await seedDemo(server);

@@ -1,9 +1,9 @@
-import { fullName } from '@shared/accounts/profile';
-import { agencyDocumentRoutes } from '@shared/documents/agencyRoutes';
-import { slotName, type DocumentType } from '@shared/documents/document';
-import { documentRoutes } from '@shared/documents/routes';
-import { isSameSlot } from '@shared/documents/rules';
-import { fileRoutes } from '@shared/files/routes';
+import { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
+import { slotName, type DocumentType } from '@shared/hiring/documents/document';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import { isSameSlot } from '@shared/hiring/documents/rules';
+import { fullName } from '@shared/identity/accounts/profile';
+import { fileRoutes } from '@shared/identity/files/routes';
 import { shiftDay, type Day } from '@shared/time';
 import { DECISIONS, type DecisionOn } from '../decisions';
 import { paper } from '../papers';

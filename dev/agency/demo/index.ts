@@ -1,7 +1,7 @@
-import { accountRoutes } from '@shared/accounts/routes';
-import { agencyDay } from '@shared/documents/rules';
-import { notificationRoutes } from '@shared/notifications/routes';
-import { TOPICS } from '@shared/notifications/topics';
+import { agencyDay } from '@shared/hiring/documents/rules';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { notificationRoutes } from '@shared/identity/notifications/routes';
+import { TOPICS } from '@shared/identity/notifications/topics';
 import {
   DAY_MS,
   DEFAULT_TIME_ZONE,
@@ -10,8 +10,8 @@ import {
   shiftInstant,
   type Day,
 } from '@shared/time';
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
-import type { Worker } from '@shared/workers/worker';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
+import type { Worker } from '@shared/work/workers/worker';
 import { orNull, type Client } from '../../client';
 import type { MovableClock } from '../../clock';
 import { LOGINS } from '../../logins';

@@ -1,6 +1,6 @@
-import type { Profile } from '@shared/accounts/profile';
+import type { Profile } from '@shared/identity/accounts/profile';
 import { DEFAULT_TIME_ZONE, instantAt, type Day, type Instant } from '@shared/time';
-import type { Worker } from '@shared/workers/worker';
+import type { Worker } from '@shared/work/workers/worker';
 import type { Client } from '../../client';
 import type { MovableClock } from '../../clock';
 import type { Books } from '../books';

@@ -1,9 +1,9 @@
-import { agencyAssignmentRoutes } from '@shared/assignments/agencyRoutes';
-import { agencyContractRoutes } from '@shared/contracts/agencyRoutes';
-import { agencyDay } from '@shared/documents/rules';
-import { agencyProposalRoutes } from '@shared/proposals/agencyRoutes';
-import type { Proposal } from '@shared/proposals/proposal';
+import { agencyDay } from '@shared/hiring/documents/rules';
 import { mondayOf, shiftDay } from '@shared/time';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
+import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
+import type { Proposal } from '@shared/work/proposals/proposal';
 import { everyItem, type Client } from '../../client';
 import { sendContract } from '../papers';
 import { assignmentConfirming, proposalAt, SITES } from '../sites';

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import type { Context } from '@server/context';
-import { fullName } from '@shared/accounts/profile';
+import type { Context } from '@server/platform/context';
 import { formatFor } from '@shared/format';
-import { agencyWorkerRoutes } from '@shared/workers/agencyRoutes';
-import type { Worker } from '@shared/workers/worker';
+import { fullName } from '@shared/identity/accounts/profile';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
+import type { Worker } from '@shared/work/workers/worker';
 import { everyItem, type Client } from '../../client';
 
 export interface DeskTools {

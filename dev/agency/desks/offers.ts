@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { agencyOfferRoutes } from '@shared/offers/agencyRoutes';
+import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { generateOffers } from '../../offers/generate';
 import type { Desk, DeskTools } from './desk';
 

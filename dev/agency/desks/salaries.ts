@@ -1,8 +1,8 @@
-import { agencyDay } from '@shared/documents/rules';
-import { agencyPayQueryRoutes } from '@shared/pay/agencyRoutes';
-import { agencySalaryRoutes } from '@shared/salaries/agencyRoutes';
+import { agencyDay } from '@shared/hiring/documents/rules';
+import { agencyPayQueryRoutes } from '@shared/pay/check/agencyRoutes';
+import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
 import { monthOf, type Month } from '@shared/time';
-import { agencyVaultRoutes } from '@shared/vault/agencyRoutes';
+import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
 import { everyItem } from '../../client';
 import { readBooks, type Books } from '../books';
 import { sendPayslip } from '../papers';

@@ -1,9 +1,9 @@
-import type { Assignment } from '@shared/assignments/assignment';
-import { agencyDay } from '@shared/documents/rules';
-import { minutesOf } from '@shared/pay/calculation';
-import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/statements/agencyRoutes';
-import type { Statement, WorkedDay } from '@shared/statements/statement';
+import { agencyDay } from '@shared/hiring/documents/rules';
+import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
+import type { Statement, WorkedDay } from '@shared/pay/statements/statement';
 import { daysBetween, daysFromTo, mondayOf } from '@shared/time';
+import type { Assignment } from '@shared/work/assignments/assignment';
+import { minutesOf } from '@shared/work/wages/calculation';
 import type { Client } from '../../client';
 import { readBooks } from '../books';
 import { format, newRef, workerDesk, type DeskRow } from './desk';

@@ -1,5 +1,5 @@
 import type { Services } from '@jalon/mobile/src/services';
-import { deviceServices } from '@jalon/mobile/src/services/device';
+import { deviceServices } from '@jalon/mobile/deviceServices';
 import Constants from 'expo-constants';
 import { API_PORT } from '../../ports';
 import { phonePush } from './push';

@@ -6,7 +6,7 @@ import {
   type TextInputProps as NativeInputProps,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { CODE_DIGITS } from '@shared/codes/code';
+import { CODE_DIGITS } from '@shared/identity/codes/code';
 import { TOUCH, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 

@@ -5,8 +5,8 @@ import i18next from 'i18next';
 import { defineRefusals, Refusal, refusalBodySchema } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { pathOf, type Route, type RouteInput, type RouteOutput } from '@shared/api/route';
-import { refusalFromBody } from '@shared/refusals';
 import { isOnline, reportReach } from './connection';
+import { readRefusal } from './refusals';
 import { adoptProfile, lapseSession, useSession } from './session';
 
 export const TIMEOUT_MS = 30_000;
@@ -74,7 +74,7 @@ export async function call<R extends Route>(
     if (isCancel(error) || !isAxiosError(error)) throw error;
     reportReach(!isUnanswered(error));
     const refusal = refusalOf(error);
-    if (token) heed(refusal, token);
+    if (token) updateSessionFrom(refusal, token);
     throw refusal;
   }
 }
@@ -96,13 +96,13 @@ function refusalOf(error: AxiosError): Refusal {
   if (!error.response || isUnanswered(error)) return networkRefusals.offline();
   const { status, data } = error.response;
   const body = refusalBodySchema.safeParse(data);
-  if (body.success) return refusalFromBody(status, body.data);
+  if (body.success) return readRefusal(status, body.data);
   // A download asks for bytes, so the JSON of its refusal arrives unread.
   if (status === 401) return commonRefusals.unauthenticated();
   return status === 404 ? commonRefusals.not_found() : commonRefusals.server_error();
 }
 
-function heed({ code }: Refusal, token: string): void {
+function updateSessionFrom({ code }: Refusal, token: string): void {
   const session = useSession.getState();
   if (code === 'unauthenticated') lapseSession(token);
   if (code === 'not_linked' && session.profile && session.token === token) {

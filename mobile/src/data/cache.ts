@@ -5,7 +5,7 @@ import {
   type Query,
   type QueryKey,
 } from '@tanstack/react-query';
-import type { Route, RouteInput } from '@shared/api/route';
+import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import { MINUTE_MS } from '@shared/time';
 
 export const FRESH_MS = MINUTE_MS;
@@ -24,6 +24,13 @@ export const queryClient = new QueryClient({
 /** Without `input`, it matches every call of the route. */
 export function keyOf<R extends Route>(route: R, input?: RouteInput<R>): QueryKey {
   return input ? [route.access, route.path, input] : [route.access, route.path];
+}
+
+/** What the phone holds of a route, whatever its input was. */
+export function answersOf<R extends Route>(route: R): RouteOutput<R>[] {
+  return queryClient
+    .getQueriesData<RouteOutput<R>>({ queryKey: keyOf(route) })
+    .flatMap(([, answer]) => (answer ? [answer] : []));
 }
 
 export function isPersonal({ queryKey }: Pick<Query, 'queryKey'>): boolean {

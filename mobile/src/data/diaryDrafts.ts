@@ -1,8 +1,8 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
-import type { DiaryEntry } from '@shared/diary/entry';
-import { diaryRoutes } from '@shared/diary/routes';
+import type { DiaryEntry } from '@shared/pay/diary/entry';
+import { diaryRoutes } from '@shared/pay/diary/routes';
 import type { Day } from '@shared/time';
 import { asRefusal, call, isTransient } from './api';
 import { keyOf, queryClient, refreshPersonalData } from './cache';

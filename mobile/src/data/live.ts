@@ -1,5 +1,5 @@
 import { createParser } from 'eventsource-parser';
-import { HEARTBEAT_MS, liveRoutes } from '@shared/live/routes';
+import { HEARTBEAT_MS, liveRoutes } from '@shared/identity/live/routes';
 import { lapseSession } from './session';
 
 const FIRST_RETRY_MS = 300;

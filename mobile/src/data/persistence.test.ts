@@ -1,5 +1,5 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import { alertRoutes } from '@shared/alerts/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { serializeWithinBudget } from './persistence';
 
 /** Stores answers given from the oldest read to the latest, and reads them back. */

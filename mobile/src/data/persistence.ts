@@ -4,7 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { alertRoutes } from '@shared/alerts/routes';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { firstPages, isPersonal } from './cache';
 
 /** Android cannot read back a value over 2 MB. */

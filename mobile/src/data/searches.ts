@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { EVERY_OFFER, type Search } from '@shared/search/search';
+import { EVERY_OFFER, type Search } from '@shared/hiring/search/search';
 import { onWipe } from './session';
 import { persistedStore } from './storage';
 

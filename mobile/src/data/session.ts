@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Profile } from '@shared/accounts/profile';
+import type { Profile } from '@shared/identity/accounts/profile';
 import type { Services } from '../services';
 import { isPersonal, queryClient } from './cache';
 import { persistOptions } from './persistence';

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@shared/accounts/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import type { Services } from '../services';
 import { asRefusal, call, isTransient } from './api';
 import { closeSession, useSession } from './session';

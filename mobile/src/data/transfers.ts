@@ -1,8 +1,8 @@
 import type { AxiosProgressEvent } from 'axios';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
-import type { StoredFile, UploadPurpose } from '@shared/files/file';
-import { fileRefusals } from '@shared/files/refusals';
-import { fileRoutes } from '@shared/files/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
+import type { StoredFile, UploadPurpose } from '@shared/platform/files/file';
+import { fileRefusals } from '@shared/platform/files/refusals';
 import type { FileLabel, FileService } from '../services/files';
 import { call, networkRefusals, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';

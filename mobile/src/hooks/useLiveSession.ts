@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { accountRoutes } from '@shared/accounts/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { call } from '../data/api';
 import { catchUp } from '../data/cache';
 import { useOnline } from '../data/connection';

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { isNamed } from '@shared/accounts/profile';
+import { isNamed } from '@shared/identity/accounts/profile';
 import { useSession } from '../data/session';
 
 function isSignedIn(): boolean {

@@ -1,6 +1,6 @@
 import { defineTexts } from './texts';
 
-export const common = defineTexts({
+export const texts = defineTexts('common', {
   en: {
     back: 'Back',
     cancel: 'Cancel',
@@ -113,3 +113,9 @@ export const common = defineTexts({
     },
   },
 });
+
+declare module './texts' {
+  interface Texts {
+    common: typeof texts.en;
+  }
+}

@@ -7,29 +7,27 @@ import { initReactI18next } from 'react-i18next';
 import type { Language } from '@shared/language';
 import { usePreferences } from '../data/preferences';
 import { deviceLanguage } from '../lib/locale';
-import * as domains from './domains';
-
-type Translation = { [Domain in keyof typeof domains]: (typeof domains)[Domain]['en'] };
+import { texts as common } from './common';
+import { gatherTexts, type NamedTexts, type Texts } from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Translation };
+    resources: { translation: Texts };
   }
-}
-
-function resourcesIn(language: Language): { translation: object } {
-  const entries = Object.entries(domains).map(([domain, texts]) => [domain, texts[language]]);
-  return { translation: Object.fromEntries(entries) };
 }
 
 function wantedLanguage(): Language {
   return usePreferences.getState().language ?? deviceLanguage();
 }
 
-export async function startTranslations(): Promise<void> {
+export async function startTranslations(ofFeatures: NamedTexts[]): Promise<void> {
+  const all = [common, ...ofFeatures];
   await i18next.use(initReactI18next).init({
     lng: wantedLanguage(),
-    resources: { fr: resourcesIn('fr'), en: resourcesIn('en') },
+    resources: {
+      fr: { translation: gatherTexts(all, 'fr') },
+      en: { translation: gatherTexts(all, 'en') },
+    },
     // React Native shows text as text.
     interpolation: { escapeValue: false },
   });

@@ -7,27 +7,30 @@ import { createURL } from 'expo-linking';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
+import { SCREEN_PATHS, type ScreenName } from '@shared/links';
 import { usePreferences } from '../data/preferences';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useTheme } from '../theme';
-import { FEATURES, SCREENS, TABS } from './destinations';
-import type { StackParams } from './feature';
+import { DestinationsContext, destinationsOf, type Destinations } from './destinations';
+import type { Feature, StackParams } from './feature';
 import { Header } from './Header';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 
-function pathsOf(destinations: { name: string; path: string }[]): Record<string, string> {
-  return Object.fromEntries(destinations.map(({ name, path }) => [name, path]));
+function pathsOf(destinations: { name: ScreenName }[]): Record<string, string> {
+  return Object.fromEntries(destinations.map(({ name }) => [name, SCREEN_PATHS[name]]));
 }
 
-const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [createURL('/')],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
-  },
-};
+function linkingOf({ tabs, screens }: Destinations): LinkingOptions<StackParams> {
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
+    },
+  };
+}
 
 function stackHeader({ options, navigation, back }: NativeStackHeaderProps): ReactNode {
   return (
@@ -40,10 +43,12 @@ function stackHeader({ options, navigation, back }: NativeStackHeaderProps): Rea
   );
 }
 
-export function Navigation(): ReactNode {
+export function Navigation({ features }: { features: Feature[] }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const [welcomed] = useState(() => usePreferences.getState().welcomed);
+  const [destinations] = useState(() => destinationsOf(features));
+  const [linking] = useState(() => linkingOf(destinations));
   useLiveSession();
 
   const navigationTheme = useMemo(() => {
@@ -56,25 +61,27 @@ export function Navigation(): ReactNode {
   }, [theme]);
 
   return (
-    <NavigationContainer linking={LINKING} theme={navigationTheme}>
-      {/* Sheets and dialogs open here, where they can still navigate. */}
-      <Portal.Host>
-        <Navigator
-          initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
-          screenOptions={{ header: stackHeader }}
-        >
-          <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-          {SCREENS.map(({ name, component, title, headerShown }) => (
-            <Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{ title: t(title), headerShown }}
-            />
-          ))}
-        </Navigator>
-        {FEATURES.map(({ Background }, index) => Background && <Background key={index} />)}
-      </Portal.Host>
-    </NavigationContainer>
+    <DestinationsContext value={destinations}>
+      <NavigationContainer linking={linking} theme={navigationTheme}>
+        {/* Sheets and dialogs open here, where they can still navigate. */}
+        <Portal.Host>
+          <Navigator
+            initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
+            screenOptions={{ header: stackHeader }}
+          >
+            <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+            {destinations.screens.map(({ name, component, title, headerShown }) => (
+              <Screen
+                key={name}
+                name={name}
+                component={component}
+                options={{ title: t(title), headerShown }}
+              />
+            ))}
+          </Navigator>
+          {features.map(({ Background }, index) => Background && <Background key={index} />)}
+        </Portal.Host>
+      </NavigationContainer>
+    </DestinationsContext>
   );
 }

@@ -6,15 +6,16 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { themedStyles, TOUCH } from '../theme';
-import { TABS } from './destinations';
+import { useDestinations } from './destinations';
 
 /** Tabs are as wide as their labels need: in five equal parts, "Candidatures" is cut on a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { tabs } = useDestinations();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, title, icon }, index) => {
+      {tabs.map(({ name, title, icon }, index) => {
         const selected = index === state.index;
         const ink = selected ? 'accent' : 'muted';
         return (

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../data/session';
-import { TABS } from './destinations';
+import { useDestinations } from './destinations';
 import type { TabParams } from './feature';
 import { Header } from './Header';
 import { TabBar } from './TabBar';
@@ -11,14 +11,15 @@ const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  const { tabs } = useDestinations();
   const [linked] = useState(() => Boolean(useSession.getState().profile?.workerRef));
   return (
     <Navigator
-      initialRouteName={TABS.find(({ name }) => linked && name === 'Work')?.name}
+      initialRouteName={tabs.find(({ name }) => linked && name === 'Work')?.name}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
     >
-      {TABS.map(({ name, component, title, icon }) => (
+      {tabs.map(({ name, component, title, icon }) => (
         <Screen
           key={name}
           name={name}

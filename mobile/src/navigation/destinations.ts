@@ -1,17 +1,42 @@
-import * as features from '../screens';
-import { TAB_NAMES, type Destination, type Feature, type StackParams } from './feature';
+import { createContext, use } from 'react';
+import {
+  TAB_NAMES,
+  type Destination,
+  type Feature,
+  type Gates,
+  type StackName,
+  type TabDestination,
+  type TabName,
+} from './feature';
 import { guarded } from './guarded';
 
-export const FEATURES: Feature[] = Object.values(features);
+export interface Destinations {
+  features: Feature[];
+  tabs: (TabDestination & { name: TabName })[];
+  screens: (Destination<object> & { name: StackName })[];
+}
 
-export const TABS = TAB_NAMES.flatMap((name) =>
-  FEATURES.flatMap(({ tabs }) => tabs?.[name] ?? []).map((tab) => ({
-    ...tab,
-    name,
-    component: guarded(tab),
-  })),
-);
+export function destinationsOf(features: Feature[]): Destinations {
+  const gates: Gates = Object.assign({}, ...features.map((feature) => feature.gates));
+  return {
+    features,
+    tabs: TAB_NAMES.flatMap((name) =>
+      features
+        .flatMap(({ tabs }) => tabs?.[name] ?? [])
+        .map((tab) => ({ ...tab, name, component: guarded(tab, gates) })),
+    ),
+    screens: features
+      .flatMap(({ screens = {} }) => Object.entries(screens) as [StackName, Destination<object>][])
+      .map(([name, screen]) => ({ ...screen, name, component: guarded(screen, gates) })),
+  };
+}
 
-export const SCREENS = FEATURES.flatMap(
-  ({ screens = {} }) => Object.entries(screens) as [keyof StackParams, Destination<object>][],
-).map(([name, screen]) => ({ ...screen, name, component: guarded(screen) }));
+export const DestinationsContext = createContext<Destinations>({
+  features: [],
+  tabs: [],
+  screens: [],
+});
+
+export function useDestinations(): Destinations {
+  return use(DestinationsContext);
+}

@@ -2,18 +2,30 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
+import type { RefusalTable } from '@shared/api/refusal';
 import type { Access } from '@shared/api/route';
+import type { PathParams, ScreenName } from '@shared/links';
 import type { IconName } from '../components/Icon';
+import type { NamedTexts } from '../i18n/texts';
 
 export const TAB_NAMES = ['Search', 'Applications', 'Alerts', 'Work', 'Account'] as const;
-type TabName = (typeof TAB_NAMES)[number];
+export type TabName = (typeof TAB_NAMES)[number];
 export type TabParams = Record<TabName, undefined>;
 
-/** Every stack screen and its parameters. Each domain adds its own, beside its screens. */
-export interface StackScreens {
+/** What a screen may be given beyond its path's parameters. They are strings, so that a link can hold them. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- A feature adds its own.
+export interface OptionalParams {}
+
+export type StackName = Exclude<ScreenName, TabName>;
+type ParamsOf<Name extends StackName> = Name extends keyof OptionalParams
+  ? PathParams<Name> extends undefined
+    ? OptionalParams[Name] | undefined
+    : OptionalParams[Name] & PathParams<Name>
+  : PathParams<Name>;
+
+export type StackParams = { [Name in StackName]: ParamsOf<Name> } & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-}
-export type StackParams = { [Name in keyof StackScreens]: StackScreens[Name] };
+};
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
@@ -24,24 +36,46 @@ declare global {
   }
 }
 
+/** The groups of the worker's home, then those of the Account tab. */
+export type MenuGroup = 'hours' | 'money' | 'schedule' | 'papers' | 'file' | 'settings' | 'data';
+
+interface MenuEntry {
+  group: MenuGroup;
+  /** Its place in the group, lowest first. */
+  rank: number;
+  icon: IconName;
+  /** Where it is not the screen's own. */
+  title?: ParseKeys;
+  hint: ParseKeys;
+}
+
 export interface Destination<Props> {
   component: ComponentType<Props>;
-  /** Its deep link: `contracts/:id`. Parameters are strings, so that a link can hold them. */
-  path: string;
   title: ParseKeys;
   /** Anyone else gets the way to sign in, or to link their account, in its place. */
   access: Exclude<Access, 'agency'>;
   headerShown?: false;
+  /** The row that leads here, for a screen that needs no parameter. */
+  menu?: MenuEntry;
 }
 
-interface TabDestination extends Destination<object> {
+export interface TabDestination extends Destination<object> {
   icon: { idle: IconName; active: IconName };
 }
 
+/** What stands in a screen's place for someone who lacks its access level. */
+export type Gates = Record<'account' | 'worker', ComponentType>;
+
 /** Everything that one folder of screens plugs into the app. */
 export interface Feature {
+  texts: NamedTexts;
+  /** Those that its routes answer with, so that the phone words them in its own language. */
+  refusals?: RefusalTable[];
   tabs?: Partial<Record<TabName, TabDestination>>;
-  screens?: { [Name in keyof StackParams]?: Destination<ScreenProps<Name>> };
+  screens?: { [Name in StackName]?: Destination<ScreenProps<Name>> };
+  gates?: Partial<Gates>;
+  /** The keys of its files whose copies stay on the phone, to be read with no signal. Never the vault's. */
+  lastingFiles?(): string[];
   /** Mounted for as long as the app runs, for work that belongs to no screen. */
   Background?: ComponentType;
 }

@@ -1,23 +1,21 @@
 import { useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useSession } from '../data/session';
-import { SignInPrompt } from '../screens/accounts/SignInPrompt';
-import { LinkPrompt } from '../screens/workers/LinkPrompt';
-import type { Destination } from './feature';
+import type { Gates, Destination } from './feature';
 
 /** Every screen is mounted through this, so a deep link passes the same gate as a tap. */
-export function guarded<Props extends object>({
-  component: Content,
-  access,
-}: Destination<Props>): ComponentType<Props> {
+export function guarded<Props extends object>(
+  { component: Content, access }: Destination<Props>,
+  gates: Gates,
+): ComponentType<Props> {
   if (access === 'public') return Content;
   return function Guarded(props: Props): ReactNode {
     const profileId = useSession(({ profile }) => profile?.id);
     const workerRef = useSession(({ profile }) => profile?.workerRef);
     // A link to another record reuses the open screen, which must not act on it with the old state.
     const key = JSON.stringify([access === 'worker' ? workerRef : profileId, useRoute().params]);
-    if (!profileId) return <SignInPrompt />;
-    if (access === 'worker' && !workerRef) return <LinkPrompt />;
+    if (!profileId) return <gates.account />;
+    if (access === 'worker' && !workerRef) return <gates.worker />;
     return <Content key={key} {...props} />;
   };
 }

@@ -1,16 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clamp } from 'date-fns/clamp';
-import { maxTime, minTime } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { Language } from '@shared/language';
 import type { Day } from '@shared/time';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { Touchable } from '../components/Touchable';
-import { useFormat } from '../hooks/useFormat';
-import { useTheme } from '../theme';
 
 /** Wraps a field's face, and opens a calendar when it is tapped. */
 export interface DatePickerProps {
@@ -22,70 +16,47 @@ export interface DatePickerProps {
   children: ReactNode;
 }
 
-export function DeviceDatePicker({
-  label,
-  value,
-  min,
-  max,
-  onChange,
-  children,
-}: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const theme = useTheme();
-  const [draft, setDraft] = useState<Date | null>(null);
+type Choice = Pick<DatePickerProps, 'min' | 'max' | 'onChange'> & { value: Day };
 
-  // The picker works in the phone's zone, and so do `parseISO` and `lightFormat`.
-  const bounds = {
+interface NativeChoice {
+  mode: 'date';
+  value: Date;
+  minimumDate: Date | undefined;
+  maximumDate: Date | undefined;
+  onValueChange(event: unknown, date: Date): void;
+}
+
+/** The picker works in the phone's zone, and so do `parseISO` and `lightFormat`. */
+function asNative({ value, min, max, onChange }: Choice): NativeChoice {
+  return {
+    mode: 'date',
+    value: parseISO(value),
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(max) : undefined,
+    onValueChange: (_event, date) => onChange(lightFormat(date, 'yyyy-MM-dd')),
   };
-  const choose = (date: Date): void => onChange(lightFormat(date, 'yyyy-MM-dd'));
+}
 
-  function open(): void {
-    const first = value ?? min;
-    const wanted = first ? parseISO(first) : new Date();
-    // iOS would show the nearest day within the bounds, without reporting it.
-    const { minimumDate = minTime, maximumDate = maxTime } = bounds;
-    const start = clamp(wanted, { start: minimumDate, end: maximumDate });
-    if (Platform.OS !== 'android') return setDraft(start);
-    DateTimePickerAndroid.open({
-      ...bounds,
-      mode: 'date',
-      value: start,
-      firstDayOfWeek: 1,
-      onValueChange: (_event, date) => choose(date),
-    });
-  }
+export function openAndroidCalendar(choice: Choice): void {
+  DateTimePickerAndroid.open({ ...asNative(choice), firstDayOfWeek: 1 });
+}
 
+export function IosCalendar({
+  language,
+  accent,
+  dark,
+  ...choice
+}: Choice & { language: Language; accent: string; dark: boolean }): ReactNode {
   return (
-    <>
-      <Touchable aria-label={value ? `${label}, ${format.date(value)}` : label} onPress={open}>
-        {children}
-      </Touchable>
-      {draft && (
-        <ConfirmDialog
-          visible
-          title={label}
-          confirm={t('common.choose')}
-          onConfirm={() => choose(draft)}
-          onClose={() => setDraft(null)}
-        >
-          <ShrunkToFit>
-            <DateTimePicker
-              {...bounds}
-              mode="date"
-              display="inline"
-              value={draft}
-              locale={format.language}
-              accentColor={theme.accent}
-              themeVariant={theme.dark ? 'dark' : 'light'}
-              onValueChange={(_event, date) => setDraft(date)}
-            />
-          </ShrunkToFit>
-        </ConfirmDialog>
-      )}
-    </>
+    <ShrunkToFit>
+      <DateTimePicker
+        {...asNative(choice)}
+        display="inline"
+        locale={language}
+        accentColor={accent}
+        themeVariant={dark ? 'dark' : 'light'}
+      />
+    </ShrunkToFit>
   );
 }
 

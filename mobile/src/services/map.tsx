@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } 
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Position } from '@shared/geo';
-import { useTheme } from '../theme';
 
 export interface Pin extends Position {
   id: string;
@@ -19,6 +18,7 @@ export interface PinMapProps {
   /** Without it the map is a still picture, which lets the page scroll. */
   onSelect?(id: string): void;
   onFail(): void;
+  theme: { dark: boolean; accent: string; highlight: string };
 }
 
 const LOAD_TIMEOUT_MS = 15_000;
@@ -34,8 +34,8 @@ export function GooglePinMap({
   selectedId,
   onSelect,
   onFail,
+  theme,
 }: PinMapProps): ReactNode {
-  const theme = useTheme();
   const [loaded, setLoaded] = useState(false);
   const map = useRef<MapView>(null);
   const region = useMemo(

@@ -1,12 +1,11 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { Command } from 'commander';
 import { realAdapters } from '../adapters';
-import { contextOf } from '../context';
-import type { RunCommand } from '../domain';
 import { DOMAINS } from '../domains';
-import { rootError } from '../log';
+import { rootError } from '../platform/config/log';
+import { readSettings } from '../platform/config/settings';
+import { contextOf, type RunCommand } from '../platform/context';
 import { openServices } from '../services';
-import { readSettings } from '../settings';
 
 // On the server's own machine, users' requests go before an import.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));

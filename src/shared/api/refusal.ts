@@ -86,3 +86,18 @@ export function defineRefusals<Reasons extends Record<string, Reason<never>>>(
 export function enforce(verdict: Refusal | null): void {
   if (verdict) throw verdict;
 }
+
+/** What `defineRefusals` gives. */
+export type RefusalTable = Record<string, (values: never) => Refusal>;
+
+/** Rebuilds a refusal from the server's answer. A code that no table has keeps the server's words. */
+export function refusalFromBody(
+  tables: RefusalTable[],
+  status: number,
+  { code, message, field, values }: RefusalBody,
+): Refusal {
+  const known = tables.find((table) => Object.hasOwn(table, code))?.[code];
+  const refusal =
+    known?.(values as never) ?? new Refusal(code, { status, text: { fr: message, en: message } });
+  return refusal.at(field);
+}

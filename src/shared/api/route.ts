@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { fillPath } from '../paths';
 
 export const ACCESS_LEVELS = ['public', 'account', 'worker', 'agency'] as const;
 export type Access = (typeof ACCESS_LEVELS)[number];
@@ -40,8 +41,6 @@ export type RouteOutput<R extends Route> = R extends { output: z.ZodType }
   ? z.output<R['output']>
   : void;
 
-export function pathOf(route: Route, params: Record<string, unknown> = {}): string {
-  return route.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
+export function pathOf(route: Route, params?: Record<string, unknown>): string {
+  return fillPath(route.path, params);
 }

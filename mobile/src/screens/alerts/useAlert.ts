@@ -1,7 +1,0 @@
-import type { Alert } from '@shared/alerts/alert';
-import { alertRoutes } from '@shared/alerts/routes';
-import { seenInList, useRead, type Read } from '../../hooks';
-
-export function useAlert(id: string): Read<Alert> {
-  return useRead(alertRoutes.read, { params: { id } }, { seed: seenInList(alertRoutes.list, id) });
-}

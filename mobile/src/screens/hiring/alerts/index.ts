@@ -1,0 +1,38 @@
+import { alertRefusals } from '@shared/hiring/alerts/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { AlertFormScreen } from './AlertFormScreen';
+import { AlertResultsScreen } from './AlertResultsScreen';
+import { AlertsScreen } from './AlertsScreen';
+import { texts } from './texts';
+
+declare module '../../../navigation/feature' {
+  interface OptionalParams {
+    /** `id` edits an alert. `criteria` starts a new one from a search, as `encodeCriteria` writes it. */
+    AlertForm: { id?: string; criteria?: string };
+  }
+}
+
+export const alerts: Feature = {
+  texts,
+  refusals: [alertRefusals],
+  tabs: {
+    Alerts: {
+      component: AlertsScreen,
+      title: 'alerts.tab',
+      access: 'public',
+      icon: { idle: 'notifications-outline', active: 'notifications' },
+    },
+  },
+  screens: {
+    AlertForm: {
+      component: AlertFormScreen,
+      title: 'alerts.form.new',
+      access: 'public',
+    },
+    AlertResults: {
+      component: AlertResultsScreen,
+      title: 'alerts.results.title',
+      access: 'account',
+    },
+  },
+};

@@ -1,0 +1,34 @@
+import { applicationRefusals } from '@shared/hiring/applications/refusals';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
+import { answersOf } from '../../../data/cache';
+import type { Feature } from '../../../navigation/feature';
+import { ApplicationScreen } from './ApplicationScreen';
+import { ApplicationsScreen } from './ApplicationsScreen';
+import { SentCvScreen } from './SentCvScreen';
+import { texts } from './texts';
+
+export const applications: Feature = {
+  texts,
+  refusals: [applicationRefusals],
+  tabs: {
+    Applications: {
+      component: ApplicationsScreen,
+      title: 'applications.tab',
+      access: 'account',
+      icon: { idle: 'paper-plane-outline', active: 'paper-plane' },
+    },
+  },
+  screens: {
+    Application: {
+      component: ApplicationScreen,
+      title: 'applications.title',
+      access: 'account',
+    },
+    SentCv: {
+      component: SentCvScreen,
+      title: 'applications.sentCv',
+      access: 'account',
+    },
+  },
+  lastingFiles: () => answersOf(applicationRoutes.read).map(({ cv }) => cv.storageKey),
+};

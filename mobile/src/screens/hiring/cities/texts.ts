@@ -1,0 +1,26 @@
+import { defineTexts } from '../../../i18n/texts';
+
+export const texts = defineTexts('cities', {
+  en: {
+    placeholder: 'City or postcode',
+    clear: 'Clear the city',
+    nearMe: 'Near me',
+    locating: 'Finding where you are…',
+    typeInstead: 'Your location is not available. Type a city instead.',
+    unknown: 'No city has this name. Check the spelling, or try its postcode.',
+  },
+  fr: {
+    placeholder: 'Ville, code postal',
+    clear: 'Effacer la ville',
+    nearMe: 'Autour de moi',
+    locating: 'Recherche de votre position…',
+    typeInstead: 'Votre position n’est pas disponible. Saisissez plutôt une ville.',
+    unknown: 'Aucune ville ne porte ce nom. Vérifiez l’orthographe ou essayez le code postal.',
+  },
+});
+
+declare module '../../../i18n/texts' {
+  interface Texts {
+    cities: typeof texts.en;
+  }
+}

@@ -1,0 +1,19 @@
+import type { Feature } from '../../../navigation/feature';
+import { OfferScreen } from './OfferScreen';
+import { SearchScreen } from './SearchScreen';
+import { texts } from './texts';
+
+export const search: Feature = {
+  texts,
+  tabs: {
+    Search: {
+      component: SearchScreen,
+      title: 'search.tab',
+      access: 'public',
+      icon: { idle: 'search-outline', active: 'search' },
+    },
+  },
+  screens: {
+    Offer: { component: OfferScreen, title: 'offers.title', access: 'public' },
+  },
+};

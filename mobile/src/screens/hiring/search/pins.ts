@@ -1,0 +1,46 @@
+import { haversineKm, type Position } from '@shared/geo';
+import type { SearchHit } from '@shared/hiring/search/routes';
+import type { PinMapProps } from '../../../services/map';
+
+const MAINLAND_FRANCE = { lat: 46.6, lng: 2.4, latSpan: 11, lngSpan: 15 };
+const MARGIN = 1.3;
+const MIN_SPAN = 0.06;
+/** From Brest to Bonifacio, and less than any ocean. */
+const TERRITORY_KM = 1400;
+
+/** Many offers give only their town, and so share one position. */
+export interface Spot extends Position {
+  id: string;
+  city: string;
+  offers: SearchHit[];
+}
+
+export function spotsOf(offers: SearchHit[]): Spot[] {
+  const spots = new Map<string, Spot>();
+  for (const offer of offers) {
+    const { lat, lng, city } = offer;
+    const id = `${lat.toFixed(3)} ${lng.toFixed(3)}`;
+    const spot = spots.get(id) ?? { id, lat, lng, city, offers: [] };
+    spot.offers.push(offer);
+    spots.set(id, spot);
+  }
+  return [...spots.values()];
+}
+
+/** The territory that holds most spots. Framing Réunion too would pile up all of the mainland's pins. */
+export function mainTerritoryOf(spots: Spot[]): Spot[] {
+  const median = [...spots].sort((a, b) => a.lat - b.lat)[Math.floor(spots.length / 2)];
+  return median ? spots.filter((spot) => haversineKm(median, spot) <= TERRITORY_KM) : [];
+}
+
+export function frameAround(positions: Position[]): PinMapProps['frame'] {
+  if (positions.length === 0) return MAINLAND_FRANCE;
+  const [lat, latSpan] = middleAndSpan(positions.map((position) => position.lat));
+  const [lng, lngSpan] = middleAndSpan(positions.map((position) => position.lng));
+  return { lat, lng, latSpan, lngSpan };
+}
+
+function middleAndSpan(degrees: number[]): [number, number] {
+  const [low, high] = [Math.min(...degrees), Math.max(...degrees)];
+  return [(low + high) / 2, Math.max(MIN_SPAN, (high - low) * MARGIN)];
+}

@@ -1,0 +1,15 @@
+import type { Feature } from '../../navigation/feature';
+import { texts } from './texts';
+import { WorkScreen } from './WorkScreen';
+
+export const home: Feature = {
+  texts,
+  tabs: {
+    Work: {
+      component: WorkScreen,
+      title: 'home.tab',
+      access: 'worker',
+      icon: { idle: 'briefcase-outline', active: 'briefcase' },
+    },
+  },
+};

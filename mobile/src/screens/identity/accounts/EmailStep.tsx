@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { Button, FormText, Screen, Text } from '../../../components';
+import { useFormat, useSchemaForm, useWrite } from '../../../hooks';
+
+export type CodeRequestRoute = (typeof accountRoutes)['requestCode' | 'requestEmailCode'];
+
+interface Props {
+  request: CodeRequestRoute;
+  title: string;
+  body: string;
+  email: string;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ request, title, body, email, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const form = useSchemaForm(accountRoutes.requestCode.body, { email, language });
+  const sending = useWrite(request, {
+    onRefusal: form.showRefusal,
+    onSuccess: () => onSent(form.getValues('email').trim()),
+  });
+  const submit = form.handleSubmit((values) => sending.send({ body: values }));
+
+  return (
+    <Screen
+      footer={
+        <Button
+          grow
+          label={t('accounts.signIn.sendCode')}
+          busy={sending.pending}
+          onPress={submit}
+        />
+      }
+    >
+      <Text variant="figure">{title}</Text>
+      <Text ink="muted">{body}</Text>
+      <FormText
+        control={form.control}
+        name="email"
+        label={t('accounts.signIn.email')}
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

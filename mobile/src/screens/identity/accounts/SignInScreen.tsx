@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isNamed } from '@shared/identity/accounts/profile';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { usePreferences } from '../../../data/preferences';
+import { openSession, useLapsedEmail, useProfile } from '../../../data/session';
+import type { ScreenProps } from '../../../navigation/feature';
+import { useServices } from '../../../services';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { NameStep } from './NameStep';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const profile = useProfile();
+  const [attempt, setAttempt] = useState({ email: useLapsedEmail() ?? '', sent: false });
+  const finished = profile !== null && isNamed(profile);
+
+  useEffect(() => {
+    if (!finished) return;
+    usePreferences.setState({ welcomed: true });
+    if (navigation.getState().routes[0]?.name === 'Tabs') navigation.goBack();
+    else navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }, [finished, navigation]);
+
+  if (finished) return null;
+  if (profile) return <NameStep />;
+  return attempt.sent ? (
+    <CodeStep
+      request={accountRoutes.requestCode}
+      redeem={accountRoutes.signIn}
+      email={attempt.email}
+      onAnswer={(answer) => openSession(services, answer.token, answer.profile)}
+      onChangeEmail={() => setAttempt({ ...attempt, sent: false })}
+    />
+  ) : (
+    <EmailStep
+      request={accountRoutes.requestCode}
+      title={t('accounts.signIn.emailTitle')}
+      body={t('accounts.signIn.emailBody')}
+      email={attempt.email}
+      onSent={(email) => setAttempt({ email, sent: true })}
+    />
+  );
+}

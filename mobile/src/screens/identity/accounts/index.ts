@@ -1,0 +1,34 @@
+import { accountRefusals } from '@shared/identity/accounts/refusals';
+import { codeRefusals } from '@shared/identity/codes/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { AccountUpkeep } from './AccountUpkeep';
+import { ChangeEmailScreen } from './ChangeEmailScreen';
+import { SignInPrompt } from './SignInPrompt';
+import { SignInScreen } from './SignInScreen';
+import { texts } from './texts';
+import { WelcomeScreen } from './WelcomeScreen';
+
+export const accounts: Feature = {
+  texts,
+  refusals: [accountRefusals, codeRefusals],
+  gates: { account: SignInPrompt },
+  screens: {
+    Welcome: {
+      component: WelcomeScreen,
+      title: 'accounts.welcome.title',
+      access: 'public',
+      headerShown: false,
+    },
+    SignIn: {
+      component: SignInScreen,
+      title: 'accounts.signIn.title',
+      access: 'public',
+    },
+    ChangeEmail: {
+      component: ChangeEmailScreen,
+      title: 'accounts.email.title',
+      access: 'account',
+    },
+  },
+  Background: AccountUpkeep,
+};

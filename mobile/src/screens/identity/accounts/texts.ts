@@ -1,0 +1,127 @@
+import { defineTexts } from '../../../i18n/texts';
+
+export const texts = defineTexts('accounts', {
+  en: {
+    welcome: {
+      title: 'Welcome',
+      tagline: 'From the job ad to the payslip.',
+      find: { title: 'Find work near you', body: 'And apply in two taps with your CV.' },
+      sign: { title: 'Sign your contracts', body: 'With no trip to the branch.' },
+      pay: { title: 'Check your hours and pay', body: 'Your payslips stay within reach.' },
+      browse: 'Browse jobs',
+    },
+    signIn: {
+      title: 'Sign in',
+      needed: 'Sign in to see this',
+      why: 'All it takes is your e-mail address. There is no password.',
+      lapsed:
+        'You have been signed out. Sign in again as {{email}} to find everything as you left it.',
+      emailTitle: 'Your e-mail address',
+      emailBody: 'We will send you a 6-digit code. If you are new, this creates your account.',
+      email: 'E-mail',
+      sendCode: 'Send me a code',
+      codeTitle: 'Check your mail',
+      codeBody: 'Enter the code sent to {{email}}. It is valid for {{minutes}} minutes.',
+      confirm: 'Continue',
+      otherEmail: 'Use another address',
+      nameTitle: 'What is your name?',
+      nameBody: 'Recruiters will see it on your applications.',
+      done: 'You are signed in.',
+    },
+    firstName: 'First name',
+    lastName: 'Last name',
+    phone: 'Phone (optional)',
+    phoneHint: 'So that a recruiter can call you back.',
+    email: {
+      title: 'Change my e-mail',
+      newTitle: 'Your new address',
+      newBody:
+        'We will send a code there. Once it is confirmed, you sign in with this address, and the old one is told.',
+      done: 'Your address has been changed.',
+    },
+    signOut: {
+      action: 'Sign out',
+      title: 'Sign out?',
+      body: 'What Jalon keeps on this phone will be erased. Your account stays as it is.',
+      uploads_one: '{{count}} file has not been sent yet, and will be lost.',
+      uploads_other: '{{count}} files have not been sent yet, and will be lost.',
+      everywhere: 'On all my devices',
+      everywhereHint: 'If you have lost or lent a phone',
+      doneEverywhere: 'You are signed out on all your devices.',
+      unconfirmed: 'You were signed out before this could be confirmed. Sign in again to check.',
+    },
+    update: {
+      title: 'Update Jalon to continue',
+      body: 'This version is too old to work with your agency. You will find everything as you left it.',
+      action: 'Update',
+    },
+  },
+  fr: {
+    welcome: {
+      title: 'Bienvenue',
+      tagline: 'De l’offre d’emploi au bulletin de paie.',
+      find: {
+        title: 'Trouvez un emploi près de chez vous',
+        body: 'Et postulez en deux gestes avec votre CV.',
+      },
+      sign: { title: 'Signez vos contrats', body: 'Sans passer à l’agence.' },
+      pay: {
+        title: 'Vérifiez vos heures et votre paie',
+        body: 'Vos bulletins restent à portée de main.',
+      },
+      browse: 'Voir les offres',
+    },
+    signIn: {
+      title: 'Se connecter',
+      needed: 'Connectez-vous pour continuer',
+      why: 'Votre adresse e-mail suffit. Il n’y a pas de mot de passe.',
+      lapsed: 'Votre connexion a pris fin. Reconnectez-vous avec {{email}} pour tout retrouver.',
+      emailTitle: 'Votre adresse e-mail',
+      emailBody:
+        'Nous vous envoyons un code à 6 chiffres. Si vous n’avez pas de compte, il sera créé.',
+      email: 'E-mail',
+      sendCode: 'Recevoir un code',
+      codeTitle: 'Consultez vos e-mails',
+      codeBody: 'Saisissez le code envoyé à {{email}}. Il est valable {{minutes}} minutes.',
+      confirm: 'Continuer',
+      otherEmail: 'Changer d’adresse',
+      nameTitle: 'Comment vous appelez-vous ?',
+      nameBody: 'Les recruteurs verront ce nom sur vos candidatures.',
+      done: 'Connexion réussie.',
+    },
+    firstName: 'Prénom',
+    lastName: 'Nom',
+    phone: 'Téléphone (facultatif)',
+    phoneHint: 'Pour qu’un recruteur puisse vous rappeler.',
+    email: {
+      title: 'Changer d’e-mail',
+      newTitle: 'Votre nouvelle adresse',
+      newBody:
+        'Nous y envoyons un code. Une fois confirmée, elle servira à vous connecter, et un message préviendra l’ancienne.',
+      done: 'Votre adresse a été changée.',
+    },
+    signOut: {
+      action: 'Se déconnecter',
+      title: 'Se déconnecter ?',
+      body: 'Ce que Jalon garde sur ce téléphone sera effacé. Votre compte reste intact.',
+      uploads_one: '{{count}} fichier n’est pas encore envoyé et sera perdu.',
+      uploads_other: '{{count}} fichiers ne sont pas encore envoyés et seront perdus.',
+      everywhere: 'Sur tous mes appareils',
+      everywhereHint: 'Si vous avez perdu ou prêté un téléphone',
+      doneEverywhere: 'Tous vos appareils sont déconnectés.',
+      unconfirmed:
+        'Votre connexion a pris fin avant la confirmation. Reconnectez-vous pour vérifier.',
+    },
+    update: {
+      title: 'Mettez Jalon à jour pour continuer',
+      body: 'Cette version est trop ancienne pour fonctionner avec votre agence. Vous retrouverez tout après la mise à jour.',
+      action: 'Mettre à jour',
+    },
+  },
+});
+
+declare module '../../../i18n/texts' {
+  interface Texts {
+    accounts: typeof texts.en;
+  }
+}

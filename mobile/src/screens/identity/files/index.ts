@@ -1,0 +1,10 @@
+import { fileRefusals } from '@shared/platform/files/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { CopySweeper } from './CopySweeper';
+import { texts } from './texts';
+
+export const files: Feature = {
+  texts,
+  refusals: [fileRefusals],
+  Background: CopySweeper,
+};

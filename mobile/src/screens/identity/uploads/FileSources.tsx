@@ -1,0 +1,98 @@
+import { Camera } from 'expo-camera';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enforce, Refusal } from '@shared/api/refusal';
+import { MIMES, type UploadPurpose } from '@shared/platform/files/file';
+import { fileNameFor } from '@shared/platform/files/names';
+import { checkFileSize } from '@shared/platform/files/rules';
+import { Button, Column, Field, PermissionNotice, Row } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { useServices } from '../../../services';
+import type { FileContent } from '../../../services/files';
+import { pdfOf, type Photo } from './photos';
+import { pickFile } from './pickFile';
+import { Scanner } from './Scanner';
+
+export interface FileSourcesProps {
+  purpose: UploadPurpose;
+  /** What is being added. It titles the camera, and names the PDF that its pages become. */
+  name: string;
+  disabled?: boolean;
+  onFile(file: FileContent): void | Promise<void>;
+}
+
+/** The two ways to add a file: photograph its pages, or import it. */
+export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProps): ReactNode {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const format = useFormat();
+  const [camera, setCamera] = useState<'closed' | 'open' | 'refused'>('closed');
+  const [picking, setPicking] = useState(false);
+  const [error, setError] = useState<string>();
+
+  async function deliver(getting: Promise<FileContent | null>): Promise<void> {
+    setError(undefined);
+    try {
+      const file = await getting;
+      if (!file) return;
+      enforce(checkFileSize(purpose, file.bytes.length));
+      await onFile(file);
+      setCamera('closed');
+    } catch (failure) {
+      setError(failure instanceof Refusal ? failure.worded(format) : t('uploads.unreadable'));
+    }
+  }
+
+  function importFile(): void {
+    setPicking(true);
+    void deliver(pickFile(files, purpose)).then(() => setPicking(false));
+  }
+
+  async function openCamera(): Promise<void> {
+    setError(undefined);
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    setCamera(granted ? 'open' : 'refused');
+  }
+
+  async function fileOf(pages: Photo[]): Promise<FileContent> {
+    return { fileName: fileNameFor(name, MIMES.pdf), mime: MIMES.pdf, bytes: pdfOf(pages) };
+  }
+
+  return (
+    <Column gap="sm">
+      {camera === 'refused' && <PermissionNotice text={t('uploads.camera.refused')} />}
+      <Field error={error}>
+        <Row wrap>
+          <Button
+            grow
+            kind="outlined"
+            icon="camera-outline"
+            label={t('uploads.photograph')}
+            aria-label={`${t('uploads.photograph')}, ${name}`}
+            disabled={disabled}
+            onPress={openCamera}
+          />
+          <Button
+            grow
+            kind={camera === 'refused' ? 'filled' : 'outlined'}
+            icon="folder-outline"
+            label={t('uploads.import')}
+            aria-label={`${t('uploads.import')}, ${name}`}
+            disabled={disabled}
+            busy={picking}
+            onPress={importFile}
+          />
+        </Row>
+      </Field>
+      {camera === 'open' && (
+        <Scanner
+          title={name}
+          hint={t(purpose === 'document' ? 'uploads.camera.sidesHint' : 'uploads.camera.pagesHint')}
+          error={error}
+          onDone={(pages) => deliver(fileOf(pages))}
+          onClose={() => setCamera('closed')}
+        />
+      )}
+    </Column>
+  );
+}

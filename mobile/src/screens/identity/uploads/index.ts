@@ -1,0 +1,8 @@
+import type { Feature } from '../../../navigation/feature';
+import { texts } from './texts';
+import { UploadRunner } from './UploadRunner';
+
+export const uploads: Feature = {
+  texts,
+  Background: UploadRunner,
+};

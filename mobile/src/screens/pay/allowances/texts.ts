@@ -1,0 +1,62 @@
+import { defineTexts } from '../../../i18n/texts';
+
+export const texts = defineTexts('allowances', {
+  en: {
+    title: 'End-of-assignment allowances',
+    gross: 'gross',
+    choice: { pending: 'Your choice', payout: 'Payout', savings: 'In time savings' },
+    decided: 'Chosen on {{date}}',
+    payout: {
+      action: 'Pay out',
+      title: 'Have {{amount}} paid out?',
+      body: 'The agency will add it to your pay. This choice is final.',
+      confirm: 'Confirm the payout',
+      done: 'The agency will pay this allowance out.',
+    },
+    savings: {
+      action: 'Move to time savings',
+      title: 'Move {{amount}} to time savings?',
+      body: 'It will add {{hours}} to your account, and will not be in your pay. This choice is final.',
+      confirm: 'Confirm the move',
+      done: 'The allowance is in your time savings.',
+    },
+    empty: {
+      title: 'No allowance yet',
+      body: 'When an assignment ends, you choose here between having its allowance paid out and saving it.',
+      action: 'See my assignments',
+    },
+    menuHint: 'Take them or save them',
+  },
+  fr: {
+    title: 'Indemnités de fin de mission',
+    gross: 'brut',
+    choice: { pending: 'À placer', payout: 'Versement', savings: 'Sur le CET' },
+    decided: 'Choix fait le {{date}}',
+    payout: {
+      action: 'Faire verser',
+      title: 'Faire verser {{amount}} ?',
+      body: 'L’agence ajoutera cette IFM à votre paie. Ce choix est définitif.',
+      confirm: 'Confirmer le versement',
+      done: 'L’agence va verser cette IFM.',
+    },
+    savings: {
+      action: 'Placer sur le CET',
+      title: 'Placer {{amount}} sur votre CET ?',
+      body: 'Cette IFM ajoutera {{hours}} à votre compte, et ne sera pas sur votre paie. Ce choix est définitif.',
+      confirm: 'Confirmer le placement',
+      done: 'L’IFM est sur votre CET.',
+    },
+    empty: {
+      title: 'Aucune IFM pour l’instant',
+      body: 'À la fin d’une mission, vous choisissez ici de faire verser votre indemnité ou de l’épargner.',
+      action: 'Voir mes missions',
+    },
+    menuHint: 'IFM à verser ou à épargner',
+  },
+});
+
+declare module '../../../i18n/texts' {
+  interface Texts {
+    allowances: typeof texts.en;
+  }
+}

@@ -1,0 +1,17 @@
+import { payRefusals } from '@shared/pay/check/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { DeclarationScreen } from './DeclarationScreen';
+import { texts } from './texts';
+
+export const check: Feature = {
+  texts,
+  refusals: [payRefusals],
+  screens: {
+    Declaration: {
+      component: DeclarationScreen,
+      title: 'check.declaration.title',
+      access: 'worker',
+      menu: { group: 'hours', rank: 4, icon: 'clipboard', hint: 'check.menuHint' },
+    },
+  },
+};

@@ -1,0 +1,19 @@
+import { diaryRefusals } from '@shared/pay/diary/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { DiaryScreen } from './DiaryScreen';
+import { DraftSender } from './DraftSender';
+import { texts } from './texts';
+
+export const diary: Feature = {
+  texts,
+  refusals: [diaryRefusals],
+  screens: {
+    Diary: {
+      component: DiaryScreen,
+      title: 'diary.title',
+      access: 'account',
+      menu: { group: 'hours', rank: 2, icon: 'book', hint: 'diary.menuHint' },
+    },
+  },
+  Background: DraftSender,
+};

@@ -1,0 +1,79 @@
+import { defineTexts } from '../../../i18n/texts';
+
+export const texts = defineTexts('diary', {
+  en: {
+    title: 'Hours diary',
+    note: 'Note my hours',
+    private: 'Only you can see this diary. The agency cannot.',
+    offline: 'Offline. What you note stays on this phone until the signal is back.',
+    empty: {
+      title: 'Nothing noted yet',
+      body: 'Note each day as you finish. If a statement says otherwise, Jalon will show you.',
+    },
+    lastNight: 'Last night',
+    sameAsYesterday: 'Same as yesterday',
+    sameAs: 'Same as {{day}}',
+    withBreak: '{{times}} · {{pause}} break',
+    draft: 'Draft',
+    unsaved_one: '{{count}} day of your hours diary is not saved yet, and will be lost.',
+    unsaved_other: '{{count}} days of your hours diary are not saved yet, and will be lost.',
+    day: 'Day the shift began',
+    start: 'Start',
+    end: 'End',
+    breakMinutes: 'Break (min)',
+    hint: 'Type 8 for 08:00, or 1730 for 17:30.',
+    worked: 'Time worked',
+    overnight: 'A night shift: it ends the next day.',
+    clockChange: 'The clocks change that night. This is the time really worked.',
+    noted: '{{hours}} noted',
+    erase: {
+      action: 'Erase',
+      title: 'Erase this day?',
+      body: 'The hours that you noted for {{date}} will be lost.',
+      confirm: 'Erase the day',
+      done: 'Day erased',
+    },
+    menuHint: 'Note your own hours',
+  },
+  fr: {
+    title: 'Carnet d’heures',
+    note: 'Noter mes heures',
+    private: 'Ce carnet est à vous : l’agence ne le voit pas.',
+    offline: 'Hors ligne. Vos heures restent sur ce téléphone jusqu’au retour du réseau.',
+    empty: {
+      title: 'Rien de noté pour l’instant',
+      body: 'Notez chaque journée en sortant. Si un relevé dit autre chose, Jalon vous le montrera.',
+    },
+    lastNight: 'La nuit dernière',
+    sameAsYesterday: 'Comme hier',
+    sameAs: 'Comme {{day}}',
+    withBreak: '{{times}} · pause {{pause}}',
+    draft: 'Brouillon',
+    unsaved_one: '{{count}} journée de votre carnet n’est pas encore enregistrée et sera perdue.',
+    unsaved_other:
+      '{{count}} journées de votre carnet ne sont pas encore enregistrées et seront perdues.',
+    day: 'Jour de la prise de poste',
+    start: 'Début',
+    end: 'Fin',
+    breakMinutes: 'Pause (min)',
+    hint: 'Tapez 8 pour 08:00, ou 1730 pour 17:30.',
+    worked: 'Temps travaillé',
+    overnight: 'Poste de nuit : il se termine le lendemain.',
+    clockChange: 'On change d’heure cette nuit-là. C’est le temps réellement travaillé.',
+    noted: 'C’est noté : {{hours}}',
+    erase: {
+      action: 'Effacer',
+      title: 'Effacer cette journée ?',
+      body: 'Les heures notées pour le {{date}} seront perdues.',
+      confirm: 'Effacer la journée',
+      done: 'Journée effacée',
+    },
+    menuHint: 'Notez vous-même vos heures',
+  },
+});
+
+declare module '../../../i18n/texts' {
+  interface Texts {
+    diary: typeof texts.en;
+  }
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import type { Shift } from '@shared/pay/diary/entry';
+import { useFormat } from '../../../hooks';
+
+/** "08:00 – 18:00 · pause 30 min". */
+export function useShiftText(): (shift: Shift) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ start, end, breakMinutes }) => {
+    const times = `${start} – ${end}`;
+    return breakMinutes > 0
+      ? t('diary.withBreak', { times, pause: format.duration(breakMinutes) })
+      : times;
+  };
+}

@@ -1,0 +1,50 @@
+import { defineTexts } from '../../../i18n/texts';
+
+export const texts = defineTexts('savings', {
+  en: {
+    title: 'Time-savings account',
+    hours: 'Balance in hours',
+    euros: 'Balance in euros, gross',
+    chart: 'Balance over 12 months',
+    peak: 'Peak: {{amount}}',
+    movements: 'Movements',
+    origin: {
+      allowance: 'Allowance · {{label}}',
+      reversal: 'Reversal · {{label}}',
+      agency: '{{label}}',
+    },
+    reversed: 'Reversed',
+    empty: {
+      title: 'Nothing saved yet',
+      body: 'At the end of an assignment, you can move your allowance here instead of having it paid out.',
+      action: 'See my allowances',
+    },
+    menuHint: 'Balance and movements',
+  },
+  fr: {
+    title: 'Compte épargne-temps',
+    hours: 'Solde en heures',
+    euros: 'Solde en euros, brut',
+    chart: 'Solde sur 12 mois',
+    peak: 'Au plus haut : {{amount}}',
+    movements: 'Mouvements',
+    origin: {
+      allowance: 'IFM · {{label}}',
+      reversal: 'Annulation · {{label}}',
+      agency: '{{label}}',
+    },
+    reversed: 'Annulé',
+    empty: {
+      title: 'Votre CET est vide',
+      body: 'En fin de mission, vous pouvez y placer votre IFM au lieu de la faire verser.',
+      action: 'Voir mes IFM',
+    },
+    menuHint: 'Solde et mouvements du CET',
+  },
+});
+
+declare module '../../../i18n/texts' {
+  interface Texts {
+    savings: typeof texts.en;
+  }
+}

@@ -1,0 +1,23 @@
+import { statementRefusals } from '@shared/pay/statements/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { ActivityScreen } from './ActivityScreen';
+import { StatementScreen } from './StatementScreen';
+import { texts } from './texts';
+
+export const statements: Feature = {
+  texts,
+  refusals: [statementRefusals],
+  screens: {
+    Activity: {
+      component: ActivityScreen,
+      title: 'statements.activity',
+      access: 'worker',
+      menu: { group: 'hours', rank: 1, icon: 'time', hint: 'statements.menuHint' },
+    },
+    Statement: {
+      component: StatementScreen,
+      title: 'statements.title',
+      access: 'worker',
+    },
+  },
+};

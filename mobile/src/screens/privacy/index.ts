@@ -1,0 +1,22 @@
+import type { Feature } from '../../navigation/feature';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportScreen } from './ExportScreen';
+import { texts } from './texts';
+
+export const privacy: Feature = {
+  texts,
+  screens: {
+    Export: {
+      component: ExportScreen,
+      title: 'privacy.exportMenu.title',
+      access: 'account',
+      menu: { group: 'data', rank: 1, icon: 'download', hint: 'privacy.exportMenu.hint' },
+    },
+    DeleteAccount: {
+      component: DeleteAccountScreen,
+      title: 'privacy.deletionMenu.title',
+      access: 'account',
+      menu: { group: 'data', rank: 2, icon: 'trash', hint: 'privacy.deletionMenu.hint' },
+    },
+  },
+};

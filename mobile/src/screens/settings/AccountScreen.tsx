@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isNamed } from '@shared/identity/accounts/profile';
+import { Button, Card, Menu, MenuRow, Screen, Summary, Text } from '../../components';
+import { useLapsedEmail, useProfile } from '../../data/session';
+import { APP_VERSION } from '../../lib/appVersion';
+import { HeaderOptions } from '../../navigation/HeaderOptions';
+import { MenuRows } from '../../navigation/MenuRows';
+import { SignOutButton } from '../identity/accounts/SignOutButton';
+import { InboxButton } from '../identity/notifications/InboxButton';
+import { BugReportRow } from './BugReportRow';
+
+function SignInCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const email = useLapsedEmail();
+  return (
+    <Card>
+      <Summary
+        icon="person"
+        title={t('settings.guest.title')}
+        subtitle={email ? t('accounts.signIn.lapsed', { email }) : t('settings.guest.body')}
+      />
+      <Button label={t('accounts.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+    </Card>
+  );
+}
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  return (
+    <Screen>
+      <HeaderOptions>
+        <InboxButton />
+      </HeaderOptions>
+      {profile ? (
+        <>
+          <MenuRow
+            icon="person"
+            title={
+              isNamed(profile)
+                ? `${profile.firstName} ${profile.lastName}`
+                : t('settings.profile.title')
+            }
+            subtitle={profile.email}
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <Menu title={t('settings.sections.file')}>
+            <MenuRows group="file" />
+          </Menu>
+        </>
+      ) : (
+        <SignInCard />
+      )}
+      <Menu title={t('settings.sections.settings')}>
+        <MenuRows group="settings" />
+        <BugReportRow />
+      </Menu>
+      {profile && (
+        <>
+          <Menu title={t('settings.sections.data')}>
+            <MenuRows group="data" />
+          </Menu>
+          <SignOutButton />
+        </>
+      )}
+      <Text center variant="caption">{`Jalon ${APP_VERSION}`}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Feature } from '../../navigation/feature';
+import { AccountScreen } from './AccountScreen';
+import { DisplayScreen } from './DisplayScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { texts } from './texts';
+
+export const settings: Feature = {
+  texts,
+  tabs: {
+    Account: {
+      component: AccountScreen,
+      title: 'settings.tab',
+      access: 'public',
+      icon: { idle: 'person-circle-outline', active: 'person-circle' },
+    },
+  },
+  screens: {
+    Profile: {
+      component: ProfileScreen,
+      title: 'settings.profile.title',
+      access: 'account',
+    },
+    Display: {
+      component: DisplayScreen,
+      title: 'settings.displayMenu.title',
+      access: 'public',
+      menu: { group: 'settings', rank: 2, icon: 'language', hint: 'settings.displayMenu.hint' },
+    },
+  },
+};

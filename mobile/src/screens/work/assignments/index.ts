@@ -1,0 +1,23 @@
+import type { Feature } from '../../../navigation/feature';
+import { AssignmentScreen } from './AssignmentScreen';
+import { AssignmentsScreen } from './AssignmentsScreen';
+import { FetchAhead } from './FetchAhead';
+import { texts } from './texts';
+
+export const assignments: Feature = {
+  texts,
+  screens: {
+    Assignments: {
+      component: AssignmentsScreen,
+      title: 'assignments.title',
+      access: 'worker',
+      menu: { group: 'schedule', rank: 4, icon: 'briefcase', hint: 'assignments.menuHint' },
+    },
+    Assignment: {
+      component: AssignmentScreen,
+      title: 'assignments.going',
+      access: 'worker',
+    },
+  },
+  Background: FetchAhead,
+};

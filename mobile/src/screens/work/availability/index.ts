@@ -1,0 +1,17 @@
+import { availabilityRefusals } from '@shared/work/availability/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { AvailabilityScreen } from './AvailabilityScreen';
+import { texts } from './texts';
+
+export const availability: Feature = {
+  texts,
+  refusals: [availabilityRefusals],
+  screens: {
+    Availability: {
+      component: AvailabilityScreen,
+      title: 'availability.title',
+      access: 'worker',
+      menu: { group: 'schedule', rank: 1, icon: 'calendar', hint: 'availability.menuHint' },
+    },
+  },
+};

@@ -1,0 +1,35 @@
+import { contractRefusals } from '@shared/work/contracts/refusals';
+import { contractRoutes } from '@shared/work/contracts/routes';
+import { answersOf } from '../../../data/cache';
+import type { Feature } from '../../../navigation/feature';
+import { ContractPdfScreen } from './ContractPdfScreen';
+import { ContractScreen } from './ContractScreen';
+import { ContractsScreen } from './ContractsScreen';
+import { texts } from './texts';
+
+export const contracts: Feature = {
+  texts,
+  refusals: [contractRefusals],
+  screens: {
+    Contracts: {
+      component: ContractsScreen,
+      title: 'contracts.title',
+      access: 'worker',
+      menu: { group: 'papers', rank: 1, icon: 'document-text', hint: 'contracts.menuHint' },
+    },
+    Contract: {
+      component: ContractScreen,
+      title: 'contracts.one',
+      access: 'worker',
+    },
+    ContractPdf: {
+      component: ContractPdfScreen,
+      title: 'contracts.one',
+      access: 'worker',
+    },
+  },
+  lastingFiles: () =>
+    answersOf(contractRoutes.read).flatMap(({ status, pdfKey }) =>
+      status === 'toSign' ? pdfKey : [],
+    ),
+};

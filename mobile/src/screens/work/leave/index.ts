@@ -1,0 +1,32 @@
+import { leaveRefusals } from '@shared/work/leave/refusals';
+import { leaveRoutes } from '@shared/work/leave/routes';
+import { answersOf } from '../../../data/cache';
+import type { Feature } from '../../../navigation/feature';
+import { LeaveAttachmentScreen } from './LeaveAttachmentScreen';
+import { LeaveFormScreen } from './LeaveFormScreen';
+import { LeaveRequestsScreen } from './LeaveRequestsScreen';
+import { texts } from './texts';
+
+export const leave: Feature = {
+  texts,
+  refusals: [leaveRefusals],
+  screens: {
+    LeaveRequests: {
+      component: LeaveRequestsScreen,
+      title: 'leave.title',
+      access: 'worker',
+      menu: { group: 'schedule', rank: 2, icon: 'sunny', hint: 'leave.menuHint' },
+    },
+    LeaveForm: {
+      component: LeaveFormScreen,
+      title: 'leave.request',
+      access: 'worker',
+    },
+    LeaveAttachment: {
+      component: LeaveAttachmentScreen,
+      title: 'leave.attachment.name',
+      access: 'worker',
+    },
+  },
+  lastingFiles: () => answersOf(leaveRoutes.attachment).map(({ storageKey }) => storageKey),
+};

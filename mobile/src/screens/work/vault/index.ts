@@ -1,0 +1,38 @@
+import { vaultRefusals } from '@shared/work/vault/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { LockInBackground } from './lock';
+import { PayslipObjectionScreen } from './PayslipObjectionScreen';
+import { PayslipsScreen } from './PayslipsScreen';
+import { texts } from './texts';
+import { behindUnlock } from './UnlockGate';
+import { VaultItemScreen } from './VaultItemScreen';
+import { VaultScreen } from './VaultScreen';
+
+export const vault: Feature = {
+  texts,
+  refusals: [vaultRefusals],
+  screens: {
+    Vault: {
+      component: behindUnlock(VaultScreen),
+      title: 'vault.title',
+      access: 'worker',
+      menu: { group: 'papers', rank: 2, icon: 'lock-closed', hint: 'vault.menuHint' },
+    },
+    VaultItem: {
+      component: behindUnlock(VaultItemScreen),
+      title: 'vault.title',
+      access: 'worker',
+    },
+    Payslips: {
+      component: behindUnlock(PayslipsScreen),
+      title: 'vault.kinds.payslip',
+      access: 'worker',
+    },
+    PayslipObjection: {
+      component: PayslipObjectionScreen,
+      title: 'vault.objection.title',
+      access: 'worker',
+    },
+  },
+  Background: LockInBackground,
+};

@@ -1,0 +1,161 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { sendingTime } from '@shared/hiring/alerts/rules';
+import type { Criteria } from '@shared/hiring/search/criteria';
+import type { Instant } from '@shared/time';
+import { transact, type Context } from '../../platform/context';
+import { tryTurn } from '../../platform/db/client';
+import { enqueue, type Job } from '../../platform/jobs/job';
+import { offers } from '../offers/tables';
+import { matchOffers } from '../search/match';
+import { announceJob } from './announcing';
+import { offerMatches, offersToMatch, type AlertRow, type FindRow } from './tables';
+
+const OFFERS_AT_ONCE = 1000;
+/** Each page looks its keywords up anew, and alerts share most of them. */
+const ALERTS_AT_ONCE = 50_000;
+
+type ActiveAlert = Criteria &
+  Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & {
+    activeSinceMs: number;
+    timeZone: string;
+  };
+
+interface Arrival {
+  updatedAt: Instant;
+  /** It is news to the alerts that were on by then. */
+  newAtMs: number;
+  /** The numbers of the alerts that had found it already, and of those that find it now. */
+  foundBefore: Set<number>;
+  foundNow: number[];
+}
+
+/** Has the alerts look at these offers. Call it in the transaction that wrote them. */
+export async function submitToAlerts(ctx: Context, offerIds: string[]): Promise<void> {
+  const { rowCount } = await ctx.db.execute(sql`
+    insert into offers_to_match (offer_id) select unnest(${sql.param(offerIds)}::text[])
+    where exists (select from alerts where active)`);
+  if (rowCount) await enqueue(ctx, matchJob, {});
+}
+
+export const matchJob: Job = {
+  name: 'match-alerts',
+  // For offers whose own job stood aside just as another instance was finishing.
+  cron: '* * * * *',
+  async run(ctx) {
+    // Announcing comes after the last batch, so that one message covers them all.
+    let batches = 0;
+    while (await transact(ctx, matchBatch)) batches += 1;
+    if (batches > 0) await enqueue(ctx, announceJob, {});
+  },
+};
+
+/** Offers leave the queue in the transaction that records their finds. False if there were none. */
+async function matchBatch(ctx: Context): Promise<boolean> {
+  if (!(await tryTurn(ctx.db, 'alert matching'))) return false;
+  const arrivals = await takeArrivals(ctx);
+  if (arrivals.size === 0) return false;
+
+  let page = await readActiveAlerts(ctx, 0);
+  while (page.length > 0) {
+    await saveFinds(ctx, await findNews(ctx, page, arrivals));
+    page = await readActiveAlerts(ctx, page.at(-1)!.number);
+  }
+  await saveMatches(ctx, arrivals);
+  return true;
+}
+
+async function takeArrivals({ db }: Context): Promise<Map<string, Arrival>> {
+  const oldest = db
+    .select({ id: offersToMatch.id })
+    .from(offersToMatch)
+    .orderBy(offersToMatch.id)
+    .limit(OFFERS_AT_ONCE);
+  const taken = await db.delete(offersToMatch).where(inArray(offersToMatch.id, oldest)).returning();
+  const offerIds = taken.map(({ offerId }) => offerId);
+  const { id, createdAt, publishedAt, updatedAt } = offers;
+  const newAt = sql`greatest(${createdAt}, ${publishedAt})`.mapWith(createdAt);
+  const rows = await db
+    .select({ id, updatedAt, newAt, numbers: offerMatches.alertNumbers })
+    .from(offers)
+    .leftJoin(offerMatches, eq(offerMatches.offerId, id))
+    .where(inArray(id, offerIds));
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      {
+        updatedAt: row.updatedAt,
+        newAtMs: Date.parse(row.newAt),
+        foundBefore: new Set(row.numbers),
+        foundNow: [],
+      },
+    ]),
+  );
+}
+
+/** Not through Drizzle, whose mapping of each cell would cost as much as the matching. */
+async function readActiveAlerts({ db }: Context, afterNumber: number): Promise<ActiveAlert[]> {
+  const { rows } = await db.execute<ActiveAlert>(sql`
+    select alerts.id, number, keywords, location, alerts.lat, alerts.lng, radius_km as "radiusKm",
+      contract_types as "contractTypes", sectors, working_time as "workingTime", frequency,
+      to_char(last_sent_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastSentAt",
+      round(date_part('epoch', active_since) * 1000) as "activeSinceMs", time_zone as "timeZone"
+    from alerts join profiles on profiles.id = profile_id
+    where active and number > ${afterNumber} order by number limit ${ALERTS_AT_ONCE}`);
+  return rows;
+}
+
+/** Gives what these alerts find for the first time, and notes it in the arrivals. */
+async function findNews(
+  ctx: Context,
+  page: ActiveAlert[],
+  arrivals: Map<string, Arrival>,
+): Promise<FindRow[]> {
+  const matches = await matchOffers(ctx, page, [...arrivals.keys()]);
+  const foundAt = [...arrivals.values()].map(({ updatedAt }) => updatedAt).sort()[0]!;
+  const dueTimeOf = dueTimes(foundAt, ctx.now);
+  return page.flatMap((alert, index) => {
+    const offerIds = matches[index]!.filter((id) => {
+      const { newAtMs, foundBefore } = arrivals.get(id)!;
+      return newAtMs >= alert.activeSinceMs && !foundBefore.has(alert.number);
+    });
+    if (offerIds.length === 0) return [];
+    for (const id of offerIds) arrivals.get(id)!.foundNow.push(alert.number);
+    const daily = alert.frequency === 'daily';
+    return { alertId: alert.id, offerIds, foundAt, dueAt: dueTimeOf(alert), daily };
+  });
+}
+
+/** Time zones are slow to work with, so daily alerts share one morning for each zone. */
+function dueTimes(foundAt: Instant, now: Instant): (alert: ActiveAlert) => Instant {
+  const mornings = new Map<string, Instant>();
+  return ({ frequency, lastSentAt, timeZone }) => {
+    const moment = { timeZone, foundAt, now };
+    if (frequency === 'instant') return sendingTime({ frequency, lastSentAt }, moment);
+    const morning = mornings.get(timeZone) ?? sendingTime({ frequency, lastSentAt: null }, moment);
+    mornings.set(timeZone, morning);
+    return morning;
+  };
+}
+
+async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
+  // An id is one line, and PostgreSQL splits a text far faster than it reads a JSON array.
+  const sent = finds.map((find) => ({ ...find, offerIds: find.offerIds.join('\n') }));
+  await db.execute(sql`
+    insert into alert_finds (alert_id, offer_ids, found_at, due_at, daily)
+    select "alertId", string_to_array("offerIds", chr(10)), "foundAt", "dueAt", daily
+    from json_to_recordset(${JSON.stringify(sent)})
+      as find ("alertId" uuid, "offerIds" text, "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
+    where exists (select from alerts where id = find."alertId" for key share)`);
+}
+
+async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
+  const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({
+    id,
+    // As PostgreSQL writes an array, which it reads far faster than JSON's.
+    numbers: `{${foundNow.concat([...foundBefore]).join()}}`,
+  }));
+  await db.execute(sql`
+    insert into offer_matches (offer_id, alert_numbers)
+    select * from json_to_recordset(${JSON.stringify(matches)}) as sent (id text, numbers int[])
+    on conflict (offer_id) do update set alert_numbers = excluded.alert_numbers`);
+}

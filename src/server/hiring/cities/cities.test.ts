@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { cityRoutes } from '@shared/hiring/cities/routes';
+import { serverForSuite } from '../../../../test/support/suite';
+import { allCommunes, cityByCode } from './communes';
+import { resolveCity } from './resolve';
+import { suggestCities } from './suggest';
+
+const server = await serverForSuite();
+const find = async (q) => (await server.stranger.call(cityRoutes.find, { query: { q } })).items;
+const anyCommune = fc.nat(allCommunes().length - 1).map((index) => allCommunes()[index]);
+
+test('the list covers every department, with the arrondissements', () => {
+  expect(new Set(allCommunes().map(({ department }) => department)).size).toBe(101);
+  expect(allCommunes().filter(({ name }) => /^(Paris|Lyon|Marseille) \d/.test(name))).toHaveLength(
+    45,
+  );
+  expect(allCommunes().filter(({ lat, lng }) => !Number.isFinite(lat + lng))).toEqual([]);
+});
+
+describe('suggestions', () => {
+  test.each([
+    ['st etienne', '42218'],
+    ['69003', '69383'],
+    ['Lyon 3', '69383'],
+    ['lyon 3ème arrondissement', '69383'],
+    ['Paris 1', '75101'],
+    ['lyon', '69123'],
+    ['marsei', '13055'],
+    ['havre', '76351'],
+    ['Valence (82)', '82186'],
+    ['93200 saint-denis', '93066'],
+    ['L’HAY LES ROSES', '94038'],
+    ['vandoeuvre', '54547'],
+    ['mamoudzou', '97611'],
+  ])('"%s" gives %s first', async (typed, code) => {
+    expect((await find(typed))[0].code).toBe(code);
+  });
+
+  test('namesakes come with their department, the larger first', async () => {
+    expect((await find('saint denis')).slice(0, 2)).toMatchObject([
+      { name: 'Saint-Denis', department: '974' },
+      { name: 'Saint-Denis', department: '93' },
+    ]);
+  });
+
+  test.each(['', '%', 'zzzz'])('"%s" gives nothing', async (typed) => {
+    expect(await find(typed)).toEqual([]);
+  });
+
+  test('any commune is found by its own name', () => {
+    fc.assert(fc.property(anyCommune, (commune) => suggestCities(commune.name).includes(commune)));
+  });
+});
+
+describe('resolving a place', () => {
+  test.each([
+    ['07 - AUBENAS', null, 'Aubenas'],
+    ['69 - LYON 05', '69005', 'Lyon 5e'],
+    ['Paris 9e Arrondissement', null, 'Paris 9e'],
+    ['Lyon', '69003', 'Lyon'],
+    ['NANTES CEDEX 1', '44041', 'Nantes'],
+    ['Villefranche', '69400', 'Villefranche-sur-Saône'],
+    ['Chalon s/ Saône', null, 'Chalon-sur-Saône'],
+    ['Sophia Antipolis', '06560', 'Valbonne'],
+    ['Lomme', '59160', 'Lille'],
+  ])('%s, %s is %s', (label, postcode, name) => {
+    expect(resolveCity(label, postcode).name).toBe(name);
+  });
+
+  test.each([
+    ['Valence', null, 'could be several communes: Valence (26), Valence (82)'],
+    ['Zone nord', '69400', 'could be several'],
+    ['France', null, 'does not name a commune'],
+    ['86 - Vienne', null, 'does not name a commune'],
+    ['53 - Mayenne', null, 'does not name a commune'],
+    ['Marseille', '69003', 'does not name a commune'],
+  ])('%s, %s is not guessed', (label, postcode, message) => {
+    expect(() => resolveCity(label, postcode)).toThrow(message);
+  });
+
+  test('any commune resolves by its name and postcode', () => {
+    fc.assert(
+      fc.property(
+        anyCommune,
+        (commune) => resolveCity(commune.name, commune.postcodes[0]) === commune,
+      ),
+    );
+  });
+
+  test('the code of a former commune gives the one that absorbed it', () => {
+    expect(cityByCode('74011').name).toBe('Annecy');
+  });
+});

@@ -1,0 +1,112 @@
+import { and, eq } from 'drizzle-orm';
+import { enforce } from '@shared/api/refusal';
+import type { ParsedInput } from '@shared/api/route';
+import type { documentRoutes } from '@shared/hiring/documents/routes';
+import { asOf, checkSlot, isSameSlot, prolongs } from '@shared/hiring/documents/rules';
+import type { AccountContext } from '../../identity/access/callers';
+import { recordEvent } from '../../identity/events/events';
+import { attachUpload, removeUpload } from '../../identity/files/attach';
+import { lockProfile } from '../../identity/profiles/lock';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/db/prepared';
+import { changeRow, found, only } from '../../platform/db/rows';
+import { documents, type DocumentRow } from './tables';
+
+const documentsOf = prepared(['id'], (db, { id }) =>
+  db
+    .select()
+    .from(documents)
+    .where(eq(documents.userId, id))
+    .orderBy(documents.type, documents.label),
+);
+
+export async function listDocuments({ db, profile, now }: AccountContext): Promise<DocumentRow[]> {
+  const rows = await documentsOf(db, profile);
+  return rows.map((row) => asOf(row, now));
+}
+
+export async function myDocument(ctx: AccountContext, id: string): Promise<DocumentRow> {
+  return found((await listDocuments(ctx)).filter((row) => row.id === id));
+}
+
+export async function addDocument(
+  ctx: AccountContext,
+  { body }: ParsedInput<typeof documentRoutes.create>,
+): Promise<DocumentRow> {
+  const { db, profile, now } = ctx;
+  await lockProfile(ctx, profile.id);
+  const file = await attachUpload(
+    ctx,
+    { storageKey: body.storageKey, field: 'storageKey', purpose: 'document' },
+    { agencyMayRead: true },
+  );
+  const mine = await listDocuments(ctx);
+  const made = mine.find(({ storageKey }) => storageKey === file.storageKey);
+  if (made) return made;
+
+  enforce(checkSlot(body, mine));
+  const replaced = mine.find((other) => isSameSlot(other, body));
+  if (replaced) await dropDocument(ctx, replaced, 'replaced');
+
+  const fresh = {
+    userId: profile.id,
+    status: 'uploaded',
+    createdAt: now,
+    updatedAt: now,
+  } as const;
+  const row = only(
+    await db
+      .insert(documents)
+      .values({ ...file, ...body, ...fresh })
+      .returning(),
+  );
+  await recordDocumentEvent(ctx, 'uploaded', row);
+  return asOf(row, now);
+}
+
+export async function setExpiry(
+  ctx: AccountContext,
+  { params, body: { expiresOn } }: ParsedInput<typeof documentRoutes.update>,
+): Promise<DocumentRow> {
+  const before = await lockOwnDocument(ctx, params.id);
+  if (before.expiresOn === expiresOn) return asOf(before, ctx.now);
+
+  const row = await changeRow(ctx, documents, before.id, {
+    expiresOn,
+    remindedAt: null,
+    ...(prolongs(before.expiresOn, expiresOn) && { status: 'uploaded', rejectReason: null }),
+  });
+  await recordDocumentEvent(ctx, 'updated', row);
+  return asOf(row, ctx.now);
+}
+
+export async function removeDocument(
+  ctx: AccountContext,
+  { params }: ParsedInput<typeof documentRoutes.remove>,
+): Promise<void> {
+  await dropDocument(ctx, await lockOwnDocument(ctx, params.id), 'deleted');
+}
+
+export function recordDocumentEvent(
+  ctx: Context,
+  what: 'uploaded' | 'updated' | 'replaced' | 'deleted' | 'expired',
+  { id, userId }: DocumentRow,
+): Promise<void> {
+  return recordEvent(ctx, `document.${what}`, { documentId: id, profileId: userId });
+}
+
+async function lockOwnDocument(ctx: AccountContext, id: string): Promise<DocumentRow> {
+  await lockProfile(ctx, ctx.profile.id);
+  const own = and(eq(documents.id, id), eq(documents.userId, ctx.profile.id));
+  return found(await ctx.db.select().from(documents).where(own).for('update'));
+}
+
+async function dropDocument(
+  ctx: AccountContext,
+  row: DocumentRow,
+  why: 'replaced' | 'deleted',
+): Promise<void> {
+  await ctx.db.delete(documents).where(eq(documents.id, row.id));
+  await removeUpload(ctx, row.storageKey);
+  await recordDocumentEvent(ctx, why, row);
+}

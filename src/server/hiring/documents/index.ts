@@ -1,0 +1,31 @@
+import { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
+import { documentSchema } from '@shared/hiring/documents/document';
+import { documentRoutes } from '@shared/hiring/documents/routes';
+import type { Domain } from '../../identity/access/domain';
+import { serve } from '../../identity/access/serve';
+import { downloadMyFile } from '../../identity/files/transfers';
+import { decideDocument, listChangedDocuments, readDocument } from './agency';
+import { addDocument, listDocuments, myDocument, removeDocument, setExpiry } from './documents';
+import { expiryJob } from './expiry';
+
+export const documentsDomain: Domain = {
+  endpoints: [
+    serve(documentRoutes.list, async (ctx) => ({
+      items: await listDocuments(ctx),
+      nextCursor: null,
+    })),
+    serve(documentRoutes.create, addDocument),
+    serve(documentRoutes.file, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myDocument(ctx, params.id)).storageKey),
+    ),
+    serve(documentRoutes.update, setExpiry),
+    serve(documentRoutes.remove, removeDocument),
+    serve(agencyDocumentRoutes.list, listChangedDocuments),
+    serve(agencyDocumentRoutes.read, readDocument),
+    serve(agencyDocumentRoutes.decide, decideDocument),
+  ],
+  jobs: [expiryJob],
+  personalData: async (ctx) => ({
+    documents: documentSchema.array().parse(await listDocuments(ctx)),
+  }),
+};

@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '@shared/hiring/documents/document';
+import { storedFileColumns } from '../../identity/files/tables';
+import { ownerProfile } from '../../identity/profiles/tables';
+import { day, instant, randomId, timestamps } from '../../platform/db/columns';
+
+/** A row's file never changes, so a decision on an id is a decision on the file that was seen. */
+export const documents = pgTable(
+  'documents',
+  {
+    id: randomId(),
+    userId: ownerProfile(),
+    type: text({ enum: DOCUMENT_TYPES }).notNull(),
+    label: text(),
+    ...storedFileColumns(),
+    expiresOn: day(),
+    status: text({ enum: DOCUMENT_STATUSES }).notNull(),
+    rejectReason: text(),
+    remindedAt: instant(),
+    ...timestamps(),
+  },
+  (table) => [
+    uniqueIndex('documents_one_per_slot').on(table.userId, table.type, sql`coalesce(label, '')`),
+    uniqueIndex().on(table.storageKey),
+    index().on(table.updatedAt, table.id),
+    index('documents_running')
+      .on(table.expiresOn)
+      .where(sql`status <> 'expired'`),
+  ],
+);
+export type DocumentRow = typeof documents.$inferSelect;

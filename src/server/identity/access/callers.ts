@@ -1,0 +1,56 @@
+import type { FastifyRequest } from 'fastify';
+import { commonRefusals } from '@shared/api/refusals';
+import type { Access } from '@shared/api/route';
+import type { Language } from '@shared/language';
+import { contextOf, type Context, type Services } from '../../platform/context';
+import { languageOf } from '../../platform/http/language';
+import { findAgencyKey } from '../keys/keys';
+import type { ProfileRow } from '../profiles/tables';
+import { findBearer } from './tokens';
+
+export interface PublicContext extends Context {
+  ip: string;
+  language: Language;
+}
+export interface AccountContext extends PublicContext {
+  profile: ProfileRow;
+  tokenHash: string;
+}
+export interface WorkerContext extends AccountContext {
+  workerRef: string;
+}
+export interface AgencyContext extends PublicContext {
+  agencyKeyId: string;
+}
+
+export type ContextFor<A extends Access> = {
+  public: PublicContext;
+  account: AccountContext;
+  worker: WorkerContext;
+  agency: AgencyContext;
+}[A];
+
+/** Says who is calling, or refuses. It runs before the body is read. */
+export async function authorise(
+  services: Services,
+  access: Access,
+  request: FastifyRequest,
+): Promise<ContextFor<Access>> {
+  const ctx = { ...contextOf(services), ip: request.ip, language: languageOf(request) };
+  if (access === 'public') return ctx;
+
+  const secret = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (access === 'agency') {
+    const agencyKeyId = secret && (await findAgencyKey(ctx, secret));
+    if (!agencyKeyId) throw commonRefusals.agency_key_required();
+    return { ...ctx, agencyKeyId };
+  }
+
+  const bearer = secret && (await findBearer(ctx, secret));
+  if (!bearer) throw commonRefusals.unauthenticated();
+  if (access === 'account') return { ...ctx, ...bearer };
+
+  const { workerRef } = bearer.profile;
+  if (workerRef === null) throw commonRefusals.not_linked();
+  return { ...ctx, ...bearer, workerRef };
+}

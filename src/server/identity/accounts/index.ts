@@ -1,0 +1,30 @@
+import { profileSchema } from '@shared/identity/accounts/profile';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { sweepJob } from '../../platform/jobs/sweep';
+import type { Domain } from '../access/domain';
+import { serve } from '../access/serve';
+import { tokens } from '../profiles/tables';
+import { changeEmail, requestEmailCode } from './emailChange';
+import { updateProfile } from './profiles';
+import { requestSignInCode, signIn } from './signIn';
+import { revokeAllTokens, revokeToken } from './signOut';
+
+export const accountsDomain: Domain = {
+  endpoints: [
+    serve(accountRoutes.serverSettings, async ({ settings, sms }) => ({
+      supportEmail: settings.SUPPORT_EMAIL,
+      smsAvailable: sms !== null,
+      minimumAppVersion: settings.MINIMUM_APP_VERSION ?? null,
+    })),
+    serve(accountRoutes.requestCode, requestSignInCode),
+    serve(accountRoutes.signIn, signIn),
+    serve(accountRoutes.signOut, revokeToken),
+    serve(accountRoutes.signOutEverywhere, revokeAllTokens),
+    serve(accountRoutes.read, async ({ profile }) => profile),
+    serve(accountRoutes.update, updateProfile),
+    serve(accountRoutes.requestEmailCode, requestEmailCode),
+    serve(accountRoutes.changeEmail, changeEmail),
+  ],
+  jobs: [sweepJob(tokens)],
+  personalData: async ({ profile }) => ({ profile: profileSchema.parse(profile) }),
+};

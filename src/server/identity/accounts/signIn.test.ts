@@ -1,0 +1,103 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { DAY_MS, MINUTE_MS } from '@shared/time';
+import { newEmail } from '../../../../dev/fixtures/people';
+import { race } from '../../../../test/support/race';
+import { serverForSuite } from '../../../../test/support/suite';
+
+const server = await serverForSuite();
+
+const ask = (email, headers = {}) =>
+  server.stranger.call(accountRoutes.requestCode, { body: { email }, headers });
+const enter = (email, code, headers = {}) =>
+  server.stranger.call(accountRoutes.signIn, { body: { email, code }, headers });
+
+async function codeInMail() {
+  const email = newEmail();
+  await ask(email);
+  const code = await server.nextCode(email);
+  return { email, code, wrong: code === '000000' ? '000001' : '000000' };
+}
+
+test('the first sign-in creates a profile, and the next finds it whatever the case', async () => {
+  const { email, code } = await codeInMail();
+  const { profile } = await enter(email, code);
+  expect(profile).toMatchObject({ email, role: 'candidate', workerRef: null, firstName: '' });
+
+  await ask(` ${email.toUpperCase()} `);
+  expect((await enter(email, await server.nextCode(email))).profile.id).toBe(profile.id);
+});
+
+test('a code works once, even when it is sent twenty times at once', async () => {
+  const { email, code } = await codeInMail();
+  expect(await race(20, () => enter(email, code))).toEqual({ ok: 1, code_expired: 19 });
+});
+
+test('twenty wrong codes at once use three tries, and lock the right one out', async () => {
+  const { email, code, wrong } = await codeInMail();
+  expect(await race(20, () => enter(email, wrong))).toEqual({ code_wrong: 2, code_locked: 18 });
+  await expect(enter(email, code)).rejects.toMatchObject({ code: 'code_locked', field: 'code' });
+});
+
+test('a code expires after ten minutes', async () => {
+  const { email, code } = await codeInMail();
+  server.clock.advance(10 * MINUTE_MS);
+  await expect(enter(email, code)).rejects.toMatchObject({ code: 'code_expired' });
+});
+
+test('asking again gives no unlimited guesses', async () => {
+  const email = newEmail();
+  expect(await race(8, () => ask(email))).toEqual({ ok: 5, too_many_requests: 3 });
+  server.clock.advance(15 * MINUTE_MS);
+  await expect(ask(email)).resolves.toMatchObject({ triesLeft: 3 });
+});
+
+test('a token dies after 90 days unused, and lives on while it is used', async () => {
+  const user = await server.signUp();
+  for (const days of [80, 80]) {
+    server.clock.advance(days * DAY_MS);
+    await expect(user.call(accountRoutes.read)).resolves.toMatchObject({ email: user.email });
+  }
+  server.clock.advance(90 * DAY_MS);
+  await expect(user.call(accountRoutes.read)).rejects.toMatchObject({ status: 401 });
+});
+
+test('signing out revokes that token alone', async () => {
+  const phone = await server.signUp();
+  const tablet = await server.signUp({ email: phone.email });
+  await phone.call(accountRoutes.signOut);
+  expect((await phone.fetch(accountRoutes.read)).status).toBe(401);
+  expect((await tablet.fetch(accountRoutes.read)).status).toBe(200);
+});
+
+test('signing out everywhere revokes every token of that account alone', async () => {
+  const [phone, other] = [await server.signUp(), await server.signUp()];
+  const tablet = await server.signUp({ email: phone.email });
+  await phone.call(accountRoutes.signOutEverywhere);
+  const answers = await Promise.all(
+    [phone, tablet, other].map((one) => one.fetch(accountRoutes.read)),
+  );
+  expect(answers.map(({ status }) => status)).toEqual([401, 401, 200]);
+});
+
+test('a user cannot make themselves a worker', async () => {
+  const { workerRef } = await server.signUpWorker();
+  const user = await server.signUp();
+  const profile = await user.call(accountRoutes.update, { body: { role: 'worker', workerRef } });
+  expect(profile).toMatchObject({ role: 'candidate', workerRef: null });
+});
+
+test('the database holds neither a code nor a token', async () => {
+  const { email, code } = await codeInMail();
+  const dump = async () => {
+    const { rows } = await server.db.execute(sql`
+      select code_hash from codes union all select token_hash from tokens
+      union all select data::text from pgboss.job
+      union all select encode(sealed, 'escape') from stored_answers`);
+    return JSON.stringify(rows);
+  };
+  expect(await dump()).not.toMatch(new RegExp(`\\b${code}\\b`));
+  const { token } = await enter(email, code, { 'idempotency-key': 'one' });
+  expect(await dump()).not.toContain(token);
+});

@@ -1,0 +1,10 @@
+import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
+import type { Domain } from '../access/domain';
+import { serve } from '../access/serve';
+import { addEventCommands } from './eventExport';
+import { readEvents } from './events';
+
+export const agencyDomain: Domain = {
+  endpoints: [serve(agencyEventRoutes.list, (ctx, { query }) => readEvents(ctx, query.cursor))],
+  commands: addEventCommands,
+};

@@ -1,0 +1,3 @@
+import { addKeyCommands } from './commands';
+
+export const keysDomain = { commands: addKeyCommands };

@@ -1,0 +1,60 @@
+import { and, desc, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import type { Page } from '@shared/api/list';
+import { DAY_MS, shiftInstant, type Instant } from '@shared/time';
+import { readPage } from '../../platform/db/page';
+import type { Job } from '../../platform/jobs/job';
+import type { AccountContext } from '../access/callers';
+import { signal } from '../live/signal';
+import { notifications, type NotificationRow } from './tables';
+
+const KEPT_MS = 365 * DAY_MS;
+
+export const sweepNotificationsJob: Job = {
+  name: 'sweep-notifications',
+  cron: '47 2 * * *',
+  async run({ db, now }) {
+    await db.delete(notifications).where(lte(notifications.createdAt, shiftInstant(now, -KEPT_MS)));
+  },
+};
+
+function isUnreadBy(profileId: string): SQL | undefined {
+  return and(eq(notifications.profileId, profileId), isNull(notifications.readAt));
+}
+
+export function listNotifications(
+  { db, profile }: AccountContext,
+  cursor: string | undefined,
+): Promise<Page<NotificationRow>> {
+  return readPage(db.select().from(notifications).$dynamic(), {
+    where: eq(notifications.profileId, profile.id),
+    by: { createdAt: notifications.createdAt, id: notifications.id },
+    cursor,
+  });
+}
+
+export async function countUnread({ db, profile }: AccountContext): Promise<{ count: number }> {
+  return { count: await db.$count(notifications, isUnreadBy(profile.id)) };
+}
+
+export async function markRead(ctx: AccountContext, until: Instant): Promise<void> {
+  const profileId = ctx.profile.id;
+  await ctx.db
+    .update(notifications)
+    .set({ readAt: ctx.now })
+    .where(and(isUnreadBy(profileId), lte(notifications.createdAt, until)));
+  await signal(ctx, { profileId });
+}
+
+export async function exportNotifications({ db, profile }: AccountContext): Promise<object[]> {
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.profileId, profile.id))
+    .orderBy(desc(notifications.createdAt));
+  return rows.map(({ topic, wording, createdAt, readAt }) => ({
+    topic,
+    ...wording[profile.language],
+    createdAt,
+    readAt,
+  }));
+}

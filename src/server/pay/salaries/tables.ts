@@ -1,0 +1,25 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { day } from '../../platform/db/columns';
+import { workerRecordColumns, workerRecordIndexes } from '../../work/workers/tables';
+
+export const salaries = pgTable(
+  'salaries',
+  {
+    ...workerRecordColumns(),
+    period: text().notNull(),
+    periodFrom: day().notNull(),
+    periodTo: day().notNull(),
+    minutes: integer().notNull(),
+    grossCents: integer().notNull(),
+    premiumsCents: integer().notNull(),
+    ifmCents: integer().notNull(),
+    iccpCents: integer().notNull(),
+    savingsCents: integer().notNull(),
+    advancesCents: integer().notNull(),
+    advanceIds: uuid().array(),
+    netCents: integer().notNull(),
+    paidOn: day().notNull(),
+  },
+  (table) => [...workerRecordIndexes(table), index().on(table.workerRef, table.periodTo, table.id)],
+);
+export type SalaryRow = typeof salaries.$inferSelect;

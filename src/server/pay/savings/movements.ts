@@ -1,0 +1,70 @@
+import { eq } from 'drizzle-orm';
+import type { MovementInput } from '@shared/pay/savings/movement';
+import { savingsRefusals } from '@shared/pay/savings/refusals';
+import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import type { WorkerRecordKey } from '@shared/work/workers/record';
+import { notify } from '../../identity/notifications/notify';
+import type { Context } from '../../platform/context';
+import { changeRow, found, only } from '../../platform/db/rows';
+import { hasKey, lockWorker, putWorkerRecord, type Put } from '../../work/workers/records';
+import { movementNotice } from './notices';
+import { movements, type MovementRow } from './tables';
+
+export async function putMovement(
+  ctx: Context,
+  key: WorkerRecordKey,
+  sent: MovementInput,
+): Promise<Put<MovementRow>> {
+  if (sent.minutes * sent.amountCents < 0) throw savingsRefusals.movement_signs_differ();
+  const put = await putWorkerRecord(ctx, movements, { ...key, sent }, (previous) => {
+    if (previous && (previous.origin !== 'agency' || previous.reversedAt))
+      throw savingsRefusals.movement_final();
+    return { ...sent, origin: 'agency' as const };
+  });
+  if (put.outcome !== 'unchanged') await notify(ctx, key, movementNotice(put.outcome, sent.date));
+  return put;
+}
+
+/** Adds a movement that follows from something else. The caller holds the worker's lock. */
+export async function deriveMovement(
+  { db, now }: Context,
+  movement: MovementInput & {
+    workerRef: string;
+    origin: 'allowance' | 'reversal';
+    sourceId: string;
+  },
+): Promise<MovementRow> {
+  const ref = `${movement.origin}-${movement.sourceId}`;
+  return only(
+    await db
+      .insert(movements)
+      .values({ ...movement, ref, fingerprint: '', createdAt: now, updatedAt: now })
+      .returning(),
+  );
+}
+
+/** Both movements stay on the account, so the worker sees what was undone and why. */
+export async function reverseMovement(
+  ctx: Context,
+  key: WorkerRecordKey,
+  reason: string,
+): Promise<MovementRow> {
+  const { db, now } = ctx;
+  await lockWorker(ctx, key.workerRef);
+  const original = found(await db.select().from(movements).where(hasKey(movements, key)));
+  if (original.origin === 'reversal') throw savingsRefusals.movement_final();
+  if (original.reversedAt)
+    return only(await db.select().from(movements).where(eq(movements.sourceId, original.id)));
+
+  await changeRow(ctx, movements, original.id, { reversedAt: now });
+  await notify(ctx, key, movementNotice('reversed', original.date));
+  return deriveMovement(ctx, {
+    workerRef: key.workerRef,
+    origin: 'reversal',
+    sourceId: original.id,
+    date: dayIn(DEFAULT_TIME_ZONE, now),
+    minutes: -original.minutes,
+    amountCents: -original.amountCents,
+    label: reason,
+  });
+}

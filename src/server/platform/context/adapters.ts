@@ -1,0 +1,47 @@
+import type { Instant } from '@shared/time';
+import type { Settings } from '../config/settings';
+
+/** What an entry point hands in. */
+export interface Adapters {
+  settings: Settings;
+  clock: () => Date;
+  mail: MailSender;
+  /** Null where no SMS gateway is plugged in. */
+  sms: SmsSender | null;
+  files: FileStore;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Plain text only, so nothing that a user or an offer wrote can become markup. */
+  text: string;
+  /** Takes a one-click POST (RFC 8058). */
+  unsubscribeUrl?: string;
+}
+
+export interface MailSender {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Sms {
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  send(sms: Sms): Promise<void>;
+}
+
+/** Where bytes are kept. They arrive encrypted, and a key is only ever written once. */
+export interface FileStore {
+  write(storageKey: string, sealed: Buffer): Promise<void>;
+  read(storageKey: string): Promise<Buffer>;
+  remove(storageKey: string): Promise<void>;
+  /**
+   * The keys written before that moment and not confirmed since. A sweep looks at no others, so a
+   * server started on the wrong database cannot empty the store.
+   */
+  unconfirmed(before: Instant): Promise<string[]>;
+  confirm(storageKey: string): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import type PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Instant } from '@shared/time';
+import { inTransaction, type Database } from '../db/client';
+import type { Keyring } from '../secrets/keyring';
+import type { Adapters } from './adapters';
+
+/** The adapters, and what the server builds on them for as long as it runs. */
+export interface Services extends Adapters {
+  db: Database;
+  queue: PgBoss;
+  keyring: Keyring;
+  log: Logger;
+}
+
+/** What one request, job or command works with. In a write, `db` is its transaction. */
+export interface Context extends Services {
+  now: Instant;
+}
+
+export function contextOf(services: Services): Context {
+  return { ...services, now: services.clock().toISOString() };
+}
+
+/** Runs `work` in a transaction, or in the one that `ctx` is already in. */
+export function transact<Ctx extends Pick<Context, 'db'>, T>(
+  ctx: Ctx,
+  work: (ctx: Ctx) => Promise<T>,
+): Promise<T> {
+  return inTransaction(ctx.db, (db) => work({ ...ctx, db }));
+}
+
+/** Opens the services, runs one command of the operator's tool, and closes them. */
+export type RunCommand = (work: (ctx: Context) => Promise<void>) => Promise<void>;

@@ -1,0 +1,22 @@
+import type { Readable } from 'node:stream';
+import type { FastifyRequest } from 'fastify';
+import type { Route } from '@shared/api/route';
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
+/** An answer sent as it is: a file, a page, a stream, or JSON that is already text. */
+export class Content {
+  constructor(
+    readonly type: string,
+    readonly body: string | Buffer | Readable,
+    /** Makes it a download. */
+    readonly fileName?: string,
+    readonly etag?: string,
+  ) {}
+}
+
+export interface Endpoint {
+  route: Route;
+  handle(ctx: never, input: never): Promise<unknown>;
+  receive?(request: FastifyRequest, input: never, ctx: never): Promise<{ digest: string }>;
+}

@@ -1,0 +1,44 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
+import { formatFor } from '@shared/format';
+import { rootError } from '../config/log';
+import { languageOf } from './language';
+
+/** PostgreSQL's class for a value that a column cannot hold, such as a forged cursor's. */
+const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
+/** The constraint that a write breaks when its account has been deleted meanwhile. */
+const OWNER_KEY = /_profile_id_profiles_id_fk$/;
+
+export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error);
+  if (refusal.status >= 500) {
+    request.log.error(
+      { err: error, method: request.method, route: request.routeOptions.url },
+      'a request failed',
+    );
+  }
+  if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
+  void reply
+    .code(refusal.status)
+    .removeHeader('content-disposition')
+    .type('application/json')
+    .send(refusal.body(formatFor(languageOf(request))));
+}
+
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  const {
+    code = '',
+    constraint = '',
+    statusCode = 500,
+  } = rootError(error) as {
+    code?: string;
+    constraint?: string;
+    statusCode?: number;
+  };
+  if (DATA_EXCEPTION.test(code)) return commonRefusals.invalid();
+  if (OWNER_KEY.test(constraint)) return commonRefusals.not_found();
+  if (statusCode === 413) return commonRefusals.body_too_large();
+  return statusCode < 500 ? commonRefusals.bad_request() : commonRefusals.server_error();
+}

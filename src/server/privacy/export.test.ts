@@ -1,0 +1,50 @@
+import { unzipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { accountRoutes } from '@shared/identity/accounts/routes';
+import { privacyRoutes } from '@shared/privacy/routes';
+import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
+import { addAlert } from '../../../dev/fixtures/alerts';
+import { addCv, makePdf, uploadFile } from '../../../dev/fixtures/files';
+import { serverForSuite } from '../../../test/support/suite';
+
+const server = await serverForSuite();
+
+async function exportOf(user, query = {}) {
+  const answer = await user.fetch(privacyRoutes.export, { query });
+  const entries = Object.entries(unzipSync(new Uint8Array(await answer.arrayBuffer())));
+  return Object.fromEntries(entries.map(([path, bytes]) => [path, Buffer.from(bytes)]));
+}
+
+test('the ZIP holds the user’s records and files, the vault’s included, and nobody else’s', async () => {
+  await addCv(await server.signUp(), 'Autre.pdf');
+  const user = await server.signUpWorker();
+  const [cv, payslip] = [await makePdf('CV'), await makePdf('Bulletin')];
+  await addCv(user, 'CV été.pdf', cv);
+  await addAlert(user);
+  const { storageKey: fileKey } = await uploadFile(server.agency, 'agency', payslip, 'Paie.pdf');
+  await server.agency.call(agencyVaultRoutes.put, {
+    params: { workerRef: user.workerRef, ref: 'B-1' },
+    body: { kind: 'payslip', period: '2027-01', fileKey },
+  });
+
+  const zip = await exportOf(user);
+  expect(JSON.parse(zip['data/profile.json'])).toEqual(user.profile);
+  expect(JSON.parse(zip['data/alerts.json'])).toMatchObject([{ name: 'Soudure' }]);
+  expect(Object.entries(zip).filter(([path]) => path.startsWith('files/'))).toEqual([
+    ['files/cv/1 - CV été.pdf', cv],
+    ['files/agency/2 - Paie.pdf', payslip],
+  ]);
+  expect(
+    Object.keys(await exportOf(user, { files: 'profile' })).filter((path) =>
+      path.startsWith('files/'),
+    ),
+  ).toEqual(['files/cv/1 - CV été.pdf']);
+});
+
+test('a file that cannot be read breaks the download, and not the server', async () => {
+  const user = await server.signUp();
+  const { storageKey } = await addCv(user);
+  await server.ctx().files.remove(storageKey);
+  await expect(exportOf(user)).rejects.toThrow('terminated');
+  expect((await user.fetch(accountRoutes.read)).status).toBe(200);
+});

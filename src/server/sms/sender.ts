@@ -1,8 +1,0 @@
-export interface Sms {
-  to: string;
-  text: string;
-}
-
-export interface SmsSender {
-  send(sms: Sms): Promise<void>;
-}

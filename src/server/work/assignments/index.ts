@@ -1,0 +1,22 @@
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import { assignmentSchema } from '@shared/work/assignments/assignment';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
+import type { Domain } from '../../identity/access/domain';
+import { serve } from '../../identity/access/serve';
+import { workerRowsAs } from '../workers/personalData';
+import { serveWorkerRecordReads } from '../workers/records';
+import { cancelAssignment, putAssignment } from './agency';
+import { listMyAssignments, myAssignment, tickChecklist } from './mine';
+import { assignments } from './tables';
+
+export const assignmentsDomain: Domain = {
+  endpoints: [
+    serve(assignmentRoutes.list, listMyAssignments),
+    serve(assignmentRoutes.read, (ctx, { params }) => myAssignment(ctx, params.id)),
+    serve(assignmentRoutes.tick, tickChecklist),
+    serve(agencyAssignmentRoutes.put, (ctx, { params, body }) => putAssignment(ctx, params, body)),
+    serve(agencyAssignmentRoutes.cancel, (ctx, { params }) => cancelAssignment(ctx, params)),
+    ...serveWorkerRecordReads(agencyAssignmentRoutes, assignments, (_ctx, rows) => rows),
+  ],
+  personalData: workerRowsAs('assignments', assignments, assignmentSchema),
+};

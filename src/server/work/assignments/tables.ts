@@ -1,0 +1,37 @@
+import { doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { CONTRACT_TYPES } from '@shared/hiring/offers/offer';
+import type { ChecklistItem } from '@shared/work/assignments/assignment';
+import type { PayRules } from '@shared/work/wages/rules';
+import { day, instant } from '../../platform/db/columns';
+import { workerRecordColumns, workerRecordIndexes } from '../workers/tables';
+
+export const assignments = pgTable(
+  'assignments',
+  {
+    ...workerRecordColumns(),
+    proposalRef: text(),
+    title: text().notNull(),
+    client: text().notNull(),
+    address: text().notNull(),
+    city: text(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    startAt: instant().notNull(),
+    endAt: day().notNull(),
+    contactRole: text().notNull(),
+    sitePhone: text(),
+    contractType: text({ enum: CONTRACT_TYPES }).notNull(),
+    hourlyRateCents: integer().notNull(),
+    payRules: jsonb().$type<Partial<PayRules>>().notNull(),
+    equipment: text().array().notNull(),
+    documentsToBring: text().array().notNull(),
+    checklist: jsonb().$type<ChecklistItem[]>().notNull(),
+    cancelledAt: instant(),
+  },
+  (table) => [
+    ...workerRecordIndexes(table),
+    index().on(table.workerRef, table.startAt, table.id),
+    index().on(table.workerRef, table.endAt),
+  ],
+);
+export type AssignmentRow = typeof assignments.$inferSelect;

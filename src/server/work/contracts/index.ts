@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
+import { contractSchema } from '@shared/work/contracts/contract';
+import { contractRoutes } from '@shared/work/contracts/routes';
+import type { Domain } from '../../identity/access/domain';
+import { serve } from '../../identity/access/serve';
+import { downloadMyFile } from '../../identity/files/transfers';
+import { withAssignments } from '../assignments/find';
+import { serveWorkerRecordReads } from '../workers/records';
+import { putContract, withdrawContract } from './agency';
+import { listMyContracts, myContractToSign, readMyContract } from './reads';
+import { contracts } from './tables';
+
+export const contractsDomain: Domain = {
+  endpoints: [
+    serve(contractRoutes.list, (ctx, { query }) => listMyContracts(ctx, query.cursor)),
+    serve(contractRoutes.read, (ctx, { params }) => readMyContract(ctx, params.id)),
+    serve(contractRoutes.fileToSign, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myContractToSign(ctx, params.id)).pdfKey),
+    ),
+    serve(agencyContractRoutes.put, putContract),
+    ...serveWorkerRecordReads(agencyContractRoutes, contracts, withAssignments),
+    serve(agencyContractRoutes.withdraw, (ctx, { params }) => withdrawContract(ctx, params)),
+  ],
+  async personalData(ctx) {
+    const { workerRef } = ctx.profile;
+    if (workerRef === null) return {};
+    const rows = await ctx.db.select().from(contracts).where(eq(contracts.workerRef, workerRef));
+    return { contracts: contractSchema.array().parse(await withAssignments(ctx, rows)) };
+  },
+};

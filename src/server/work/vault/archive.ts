@@ -1,0 +1,28 @@
+import { commonRefusals } from '@shared/api/refusals';
+import { withoutExtension } from '@shared/platform/files/names';
+import { HOUR_MS } from '@shared/time';
+import { vaultRoutes } from '@shared/work/vault/routes';
+import { archiveFileName, vaultFileName } from '@shared/work/vault/vaultItem';
+import type { WorkerContext } from '../../identity/access/callers';
+import { zipOf } from '../../identity/files/zip';
+import { Content } from '../../platform/http/endpoint';
+import { spend, type RateLimit } from '../../platform/limits/spend';
+import { wholeVault } from './items';
+
+const ARCHIVES: RateLimit = { name: 'vault archives', max: 60, windowMs: HOUR_MS };
+
+export async function archiveYear(ctx: WorkerContext, year: string): Promise<Content> {
+  await spend(ctx, ARCHIVES, ctx.workerRef);
+  const items = await wholeVault(ctx, ctx.workerRef, year);
+  if (items.length === 0) throw commonRefusals.not_found();
+
+  const namesakes = new Map<string, number>();
+  const entries = items.map((item) => {
+    const name = vaultFileName(item, ctx.profile.language);
+    const rank = (namesakes.get(name.toLowerCase()) ?? 0) + 1;
+    namesakes.set(name.toLowerCase(), rank);
+    const path = rank === 1 ? name : `${withoutExtension(name)} (${rank}).pdf`;
+    return { path, storageKey: item.fileKey, createdAt: item.createdAt };
+  });
+  return new Content(vaultRoutes.archive.produces, zipOf(ctx, entries), archiveFileName(year));
+}

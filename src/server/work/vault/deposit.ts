@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { vaultRefusals } from '@shared/work/vault/refusals';
+import type { VaultItemInput } from '@shared/work/vault/vaultItem';
+import type { WorkerRecordKey } from '@shared/work/workers/record';
+import { agencyPdfHash } from '../../identity/files/agencyPdf';
+import { attachAgencyFile } from '../../identity/files/attach';
+import { notify } from '../../identity/notifications/notify';
+import type { Context } from '../../platform/context';
+import { putWorkerRecord, type Put } from '../workers/records';
+import { depositNotice } from './notices';
+import { vaultItems, type VaultItemRow } from './tables';
+
+const FIELD = 'fileKey';
+
+/** `store` is called for a new item only, so a repeated import writes no file. */
+interface Pdf {
+  sha256: string;
+  store(): Promise<{ storageKey: string }>;
+}
+
+/** The agency's upsert. An item's kind, period and title can be corrected, and its bytes cannot. */
+export async function putVaultItem(
+  ctx: Context,
+  key: WorkerRecordKey,
+  { kind, period, title }: Omit<VaultItemInput, 'fileKey'>,
+  pdf: Pdf,
+): Promise<Put<VaultItemRow>> {
+  const { workerRef } = key;
+  const sent = [kind, period, title, pdf.sha256];
+  const put = await putWorkerRecord(ctx, vaultItems, { ...key, sent }, async (previous) => {
+    if (previous?.contractId || previous?.retraction) throw vaultRefusals.vault_item_final();
+    if (previous && (await agencyPdfHash(ctx, previous.fileKey, FIELD)) !== pdf.sha256) {
+      throw vaultRefusals.pdf_differs().at(FIELD);
+    }
+    const fileKey = previous?.fileKey ?? (await pdf.store()).storageKey;
+    await attachAgencyFile(ctx, { storageKey: fileKey, field: FIELD }, workerRef);
+    return { kind, period, title, fileKey };
+  });
+  if (put.outcome === 'created') await notify(ctx, { workerRef }, depositNotice(put.row));
+  return put;
+}
+
+/** Adds a signed contract, or its certificate. Its reference is random, so none of the agency's can be in the way. */
+export async function depositSigned(
+  { db, now }: Context,
+  item: VaultItemInput & { workerRef: string; contractId: string },
+): Promise<void> {
+  await db
+    .insert(vaultItems)
+    .values({ ...item, ref: randomUUID(), fingerprint: '', createdAt: now, updatedAt: now });
+}

@@ -1,0 +1,54 @@
+import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
+import { vaultRoutes } from '@shared/work/vault/routes';
+import { vaultItemSchema } from '@shared/work/vault/vaultItem';
+import type { Domain } from '../../identity/access/domain';
+import { serve } from '../../identity/access/serve';
+import { agencyPdfHash } from '../../identity/files/agencyPdf';
+import { downloadMyFile } from '../../identity/files/transfers';
+import { readChanges } from '../../platform/db/page';
+import { serveWorkerRecordReads } from '../workers/records';
+import { archiveYear } from './archive';
+import { putVaultItem } from './deposit';
+import { listVault, myOnlyPayslip, myVaultItem, wholeVault } from './items';
+import { readObjection, setObjection } from './objection';
+import { addPayslipCommands } from './payslipImport';
+import { retractVaultItem } from './retraction';
+import { payslipObjections, vaultItems } from './tables';
+
+export const vaultDomain: Domain = {
+  endpoints: [
+    serve(vaultRoutes.list, listVault),
+    serve(vaultRoutes.read, (ctx, { params }) => myVaultItem(ctx, params.id)),
+    serve(vaultRoutes.file, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myVaultItem(ctx, params.id)).fileKey),
+    ),
+    serve(vaultRoutes.payslipFile, async (ctx, { params }) =>
+      downloadMyFile(ctx, (await myOnlyPayslip(ctx, params.period)).fileKey),
+    ),
+    serve(vaultRoutes.archive, (ctx, { params }) => archiveYear(ctx, params.year)),
+    serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
+    serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),
+    serve(agencyVaultRoutes.put, async (ctx, { params, body }) => {
+      const sha256 = await agencyPdfHash(ctx, body.fileKey, 'fileKey');
+      const pdf = { sha256, store: async () => ({ storageKey: body.fileKey }) };
+      return (await putVaultItem(ctx, params, body, pdf)).row;
+    }),
+    ...serveWorkerRecordReads(agencyVaultRoutes, vaultItems, (_ctx, rows) => rows),
+    serve(agencyVaultRoutes.retract, retractVaultItem),
+    serve(agencyVaultRoutes.readObjection, (ctx, { params }) =>
+      readObjection(ctx, params.workerRef),
+    ),
+    serve(agencyVaultRoutes.listObjections, ({ db }, { query }) =>
+      readChanges(db.select().from(payslipObjections).$dynamic(), payslipObjections, query),
+    ),
+  ],
+  commands: addPayslipCommands,
+  async personalData(ctx) {
+    const { workerRef } = ctx.profile;
+    if (workerRef === null) return {};
+    return {
+      vault: vaultItemSchema.array().parse(await wholeVault(ctx, workerRef)),
+      payslipObjection: await readObjection(ctx, workerRef),
+    };
+  },
+};

@@ -1,0 +1,57 @@
+import { randomInt } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS, shiftInstant, type Instant } from '@shared/time';
+import {
+  LINK_CODE_ALPHABET,
+  LINK_CODE_DAYS,
+  LINK_CODE_LENGTH,
+  plainLinkCode,
+} from '@shared/work/workers/linkCode';
+import { workerRefusals } from '@shared/work/workers/refusals';
+import type { AccountContext } from '../../identity/access/callers';
+import type { ProfileRow } from '../../identity/profiles/tables';
+import type { Context } from '../../platform/context';
+import { spend, type RateLimit } from '../../platform/limits/spend';
+import { linkAccount } from './linking';
+import { lockWorker } from './records';
+import { linkCodes } from './tables';
+
+const TRIES: RateLimit = { name: 'link code tries', max: 5, windowMs: 15 * MINUTE_MS };
+
+export async function createLinkCode(
+  ctx: Context,
+  workerRef: string,
+): Promise<{ code: string; expiresAt: Instant }> {
+  await lockWorker(ctx, workerRef);
+  const code = Array.from(
+    { length: LINK_CODE_LENGTH },
+    () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)],
+  )
+    .join('')
+    .replace(/.{4}(?!$)/g, '$&-');
+  const state = {
+    codeHash: hashOf(ctx, code),
+    expiresAt: shiftInstant(ctx.now, LINK_CODE_DAYS * DAY_MS),
+  };
+  await ctx.db
+    .insert(linkCodes)
+    .values({ workerRef, ...state })
+    .onConflictDoUpdate({ target: linkCodes.workerRef, set: state });
+  return { code, expiresAt: state.expiresAt };
+}
+
+export async function linkByCode(ctx: AccountContext, code: string): Promise<ProfileRow> {
+  const { db, profile, now } = ctx;
+  await spend(ctx, TRIES, profile.id);
+  const isValid = and(eq(linkCodes.codeHash, hashOf(ctx, code)), gt(linkCodes.expiresAt, now));
+  const [held] = await db.select().from(linkCodes).where(isValid);
+  // The worker's row is always locked first, and the code may be used or voided during that wait.
+  if (held) await lockWorker(ctx, held.workerRef);
+  const [used] = await db.delete(linkCodes).where(isValid).returning();
+  if (!used) throw workerRefusals.link_code_wrong().keepingWrites();
+  return linkAccount(ctx, used.workerRef, profile.id);
+}
+
+function hashOf({ keyring }: Context, code: string): string {
+  return keyring.digest('link code', plainLinkCode(code));
+}

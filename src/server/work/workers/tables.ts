@@ -1,0 +1,63 @@
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+} from 'drizzle-orm/pg-core';
+import { instant, randomId, timestamps } from '../../platform/db/columns';
+
+export const workers = pgTable(
+  'workers',
+  {
+    workerRef: text().primaryKey(),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    advanceCeilingCents: integer().notNull(),
+    branchName: text(),
+    branchPhone: text(),
+    branchEmail: text(),
+    ...timestamps(),
+  },
+  (table) => [index().on(table.updatedAt, table.workerRef)],
+);
+export type WorkerRow = typeof workers.$inferSelect;
+
+export const linkCodes = pgTable(
+  'link_codes',
+  {
+    workerRef: ownerWorker().primaryKey(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.codeHash)],
+);
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers column types from the builder chain. */
+
+/** The column of a payroll record, which belongs to the worker and outlives any account. */
+export function ownerWorker() {
+  return text()
+    .notNull()
+    .references(() => workers.workerRef);
+}
+
+/** The columns of a record that the agency puts under its own reference. */
+export function workerRecordColumns() {
+  return {
+    id: randomId(),
+    workerRef: ownerWorker(),
+    ref: text().notNull(),
+    /** A hash of what the agency last sent, by which a repeat is known. */
+    fingerprint: text().notNull(),
+    ...timestamps(),
+  };
+}
+
+export function workerRecordIndexes(
+  table: Record<'id' | 'workerRef' | 'ref' | 'updatedAt', ExtraConfigColumn>,
+): IndexBuilder[] {
+  return [uniqueIndex().on(table.workerRef, table.ref), index().on(table.updatedAt, table.id)];
+}

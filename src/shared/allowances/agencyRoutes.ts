@@ -1,8 +1,0 @@
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { allowanceInputSchema, allowanceSchema } from './allowance';
-
-export const agencyAllowanceRoutes = workerRecordRoutes(
-  'allowances',
-  allowanceInputSchema,
-  allowanceSchema,
-);

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { idParams, refField } from '../../api/fields';
+import { pageOf, pageQuery } from '../../api/list';
+import { defineRoutes } from '../../api/route';
+import { recordFile } from '../../identity/files/routes';
+import { APPLICATION_STAGES, applicationInputSchema, applicationSchema } from './application';
+
+export const applicationRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/applications',
+    access: 'account',
+    summary: 'List my applications, latest first',
+    query: pageQuery.extend({ stage: z.enum(APPLICATION_STAGES), offerId: refField }).partial(),
+    output: pageOf(applicationSchema).extend({ openCount: z.int() }),
+  },
+  create: {
+    method: 'POST',
+    path: '/v1/applications',
+    access: 'account',
+    summary: 'Apply to an open offer, once',
+    body: applicationInputSchema,
+    output: applicationSchema,
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/applications/:id',
+    access: 'account',
+    summary: 'Read one of my applications',
+    params: idParams,
+    output: applicationSchema,
+  },
+  cvFile: {
+    ...recordFile,
+    path: '/v1/applications/:id/cv/file',
+    access: 'account',
+    summary: 'Download the CV that was sent with an application',
+  },
+  withdraw: {
+    method: 'POST',
+    path: '/v1/applications/:id/withdrawal',
+    access: 'account',
+    summary: 'Withdraw an application for good, while it is sent or viewed',
+    params: idParams,
+    output: applicationSchema,
+  },
+});

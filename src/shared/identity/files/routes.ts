@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idParams } from '../../api/fields';
+import { defineRoutes } from '../../api/route';
+import { storageKeyField, storedFileSchema, UPLOAD_PURPOSES } from '../../platform/files/file';
+
+export const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
+
+/** A record's file, for a caller who has not read its key yet. The answer's ETag is that key. */
+export const recordFile = {
+  method: 'GET',
+  params: idParams,
+  produces: 'application/octet-stream',
+} as const;
+
+export const download = { ...recordFile, params: z.object({ storageKey: storageKeyField }) };
+
+export const fileRoutes = defineRoutes({
+  upload: {
+    ...upload,
+    path: '/v1/files',
+    access: 'account',
+    summary: 'Upload a file, to be attached within a day',
+    query: z.object({ purpose: z.enum(UPLOAD_PURPOSES) }),
+  },
+  download: {
+    ...download,
+    path: '/v1/files/:storageKey',
+    access: 'account',
+    summary: 'Download one of my files',
+  },
+});

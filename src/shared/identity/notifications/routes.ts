@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { instantField } from '../../api/fields';
+import { pageOf, pageQuery } from '../../api/list';
+import { defineRoutes } from '../../api/route';
+import { notificationSchema, TOGGLES } from './notification';
+
+const togglesSchema = z.record(z.enum(TOGGLES), z.boolean());
+
+export const notificationRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/notifications',
+    access: 'account',
+    summary: 'List my notifications, latest first',
+    query: pageQuery,
+    output: pageOf(notificationSchema),
+  },
+  unread: {
+    method: 'GET',
+    path: '/v1/notifications/unread',
+    access: 'account',
+    summary: 'Count my unread notifications',
+    output: z.object({ count: z.int() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/v1/notifications/reading',
+    access: 'account',
+    summary: 'Mark my notifications as read, up to a moment',
+    body: z.object({ until: instantField }),
+  },
+  toggles: {
+    method: 'GET',
+    path: '/v1/me/notification-toggles',
+    access: 'account',
+    summary: 'Read what I receive by e-mail and by SMS',
+    output: togglesSchema,
+  },
+  setToggles: {
+    method: 'PATCH',
+    path: '/v1/me/notification-toggles',
+    access: 'account',
+    summary: 'Change what I receive by e-mail and by SMS',
+    body: z.partialRecord(z.enum(TOGGLES), z.boolean()),
+    output: togglesSchema,
+  },
+});

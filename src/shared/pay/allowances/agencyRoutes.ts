@@ -1,0 +1,8 @@
+import { workerRecordRoutes } from '../../work/workers/recordRoutes';
+import { allowanceInputSchema, allowanceSchema } from './allowance';
+
+export const agencyAllowanceRoutes = workerRecordRoutes(
+  'allowances',
+  allowanceInputSchema,
+  allowanceSchema,
+);

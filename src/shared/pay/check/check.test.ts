@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { weekOf } from '../../../../dev/fixtures/week';
+import {
+  ALLOWANCES,
+  ENDED,
+  HOURS_39,
+  ledgerOf,
+  pay,
+  RUNNING,
+  STRADDLING,
+  TWO_MONTHS,
+  type Assignment,
+  type Summary,
+} from '../../../../test/support/ledger';
+import { HABITS, postingsOf, runPayroll } from '../../../../test/support/payroll';
+import { checkRuns } from './check';
+
+const checks = (assignments: Assignment[], ...summaries: Summary[]) =>
+  checkRuns(ledgerOf(assignments, summaries)).map((run) => run.check);
+const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) =>
+  checks(assignments, ...summaries).map((check) => check.shortfallCents);
+
+describe('hours', () => {
+  test('missing hours are counted and priced, and premiums do not hide them', () => {
+    expect(checks([RUNNING], pay('01', 37, 48_750, { premiumsCents: 20_000 }))).toMatchObject([
+      { verdict: 'short', shortfallCents: 3250, missing: { minutes: 120, ifmCents: 0 } },
+    ]);
+  });
+
+  test('a lower rate or unpaid overtime is a shortfall, and rounding is not', () => {
+    expect(checks([RUNNING], pay('01', 39, 39 * 1300))).toMatchObject([
+      { missing: { minutes: 0, grossCents: 1300 } },
+    ]);
+    expect(checks([RUNNING], pay('01', 39, 51_996))).toMatchObject([{ verdict: 'right' }]);
+    expect(shortfalls([RUNNING], pay('01', 39, 40 * 1299))).toEqual([40]);
+  });
+
+  test('a straddling week is split by day, with its overtime at its end', () => {
+    expect(shortfalls([STRADDLING], pay('03', 24, 31_200), pay('04', 15, 20_800))).toEqual([0, 0]);
+    expect(shortfalls([STRADDLING], pay('03', 24, 31_200), pay('04', 15, 19_500))).toEqual([
+      0, 1300,
+    ]);
+  });
+
+  test('its overtime may be shared between the two months', () => {
+    expect(shortfalls([STRADDLING], pay('03', 24, 32_000), pay('04', 15, 20_000))).toEqual([0, 0]);
+    expect(shortfalls([STRADDLING], pay('03', 24, 32_000), pay('04', 15, 19_500))).toEqual([
+      0, 500,
+    ]);
+  });
+
+  test('overtime put off to the month in which its week ends is owed by that month', () => {
+    const work = [
+      { endAt: '2027-12-31', weeks: [weekOf('2027-04-26', HOURS_39), weekOf('2027-05-03', [7])] },
+    ];
+    const april = pay('04', 39, 50_700);
+    expect(checks(work, april)).toMatchObject([{ verdict: 'right', deferredCents: 1300 }]);
+    expect(shortfalls(work, april, pay('05', 7, 10_400))).toEqual([0, 0]);
+    expect(shortfalls(work, april, pay('05', 7, 9100))).toEqual([0, 1300]);
+  });
+
+  test('a salary that pays hours with no statement is not called right', () => {
+    expect(checks([RUNNING], pay('01', 74, 97_500))).toMatchObject([{ verdict: 'partial' }]);
+    expect(checks([], pay('01', 35, 45_500))).toMatchObject([{ verdict: 'partial' }]);
+  });
+
+  test('back pay makes up one shortfall, once', () => {
+    const verdicts = checks(
+      [RUNNING],
+      pay('01', 37, 48_750),
+      pay('02', 41, 55_250),
+      pay('03', 37, 48_750),
+    );
+    expect(verdicts.map(({ verdict }) => verdict)).toEqual(['madeUp', 'right', 'short']);
+  });
+
+  test('an overpayment may be taken back', () => {
+    expect(shortfalls([RUNNING], pay('01', 41, 55_250), pay('02', 37, 48_750))).toEqual([0, 0]);
+  });
+
+  test('two assignments in a week have their own overtime, and may have a summary each', () => {
+    const work = [RUNNING, { ...RUNNING, weeks: [weekOf('2027-01-11', [0, 0, 0, 0, 0, 6], 1500)] }];
+    expect(checks(work, pay('01', 39, 52_000), pay('01', 6, 9000))).toMatchObject([
+      { verdict: 'right', summaries: 2 },
+    ]);
+    expect(shortfalls(work, pay('01', 39, 52_000))).toEqual([9000]);
+  });
+});
+
+describe('IFM and ICCP', () => {
+  const january = (rest: Partial<Summary> = {}) => pay('01', 39, 52_000, rest);
+  const february = (rest: Partial<Summary> = {}) => pay('02', 39, 52_000, rest);
+  const placed = (choice: 'pending' | 'payout' | 'savings', decidedAt: string | null = null) => ({
+    ...ENDED,
+    allowances: [{ amountCents: 5200, choice, decidedAt }],
+  });
+
+  test('they are due at the end, on the whole assignment, and never on a CDI intérimaire', () => {
+    expect(
+      shortfalls([TWO_MONTHS], january(), february({ ifmCents: 10_400, iccpCents: 11_440 })),
+    ).toEqual([0, 0]);
+    expect(shortfalls([TWO_MONTHS], january(), february(ALLOWANCES))).toEqual([0, 10_920]);
+    expect(shortfalls([{ ...ENDED, contractType: 'CDI_INT' }], january())).toEqual([0]);
+  });
+
+  test('a cancelled assignment ends when it is cancelled', () => {
+    const cancelled = { ...ENDED, endAt: '2027-06-30', cancelledAt: '2027-02-02T09:00:00.000Z' };
+    expect(shortfalls([cancelled], january(), pay('02', 0, 0))).toEqual([0, 10_920]);
+  });
+
+  test('they may be paid month by month, or made up late', () => {
+    expect(shortfalls([TWO_MONTHS], january(ALLOWANCES), february(ALLOWANCES))).toEqual([0, 0]);
+    expect(checks([ENDED], january(), pay('02', 0, 0, ALLOWANCES))).toMatchObject([
+      { verdict: 'madeUp' },
+      { verdict: 'right' },
+    ]);
+  });
+
+  test('what premiums add to one assignment’s does not hide a gap in the next one’s', () => {
+    const both = pay('01', 78, 104_000, { premiumsCents: 10_000, ifmCents: 6200, iccpCents: 6820 });
+    expect(
+      shortfalls([ENDED, TWO_MONTHS], both, february({ ifmCents: 9400, iccpCents: 11_440 })),
+    ).toEqual([0, 1000]);
+  });
+
+  test.each([
+    ['left out of the IFM', { iccpCents: 5720, savingsCents: 5200 }, 0],
+    ['listed as IFM too', { ...ALLOWANCES, savingsCents: 5200 }, 0],
+    ['made of both allowances', { savingsCents: 10_920 }, 0],
+    ['too small', { iccpCents: 5720, savingsCents: 4000 }, 1200],
+    ['too small, and listed too', { ifmCents: 4000, iccpCents: 5720, savingsCents: 4000 }, 1200],
+    ['listed too, with no ICCP', { ifmCents: 5200, savingsCents: 5200 }, 5720],
+    ['beside short hours', { ...ALLOWANCES, grossCents: 50_000, savingsCents: 5200 }, 2000],
+  ])('an amount moved to savings counts once when it is %s', (_, figures, cents) => {
+    expect(shortfalls([ENDED], january(figures))).toEqual([cents]);
+  });
+
+  test('an allowance that is pending or saved is not missing, whichever summary reports it', () => {
+    expect(checks([placed('pending')], january({ iccpCents: 5720 }))).toMatchObject([
+      { verdict: 'right', setAsideCents: 5200 },
+    ]);
+    const saved = placed('savings', '2027-02-20T09:00:00.000Z');
+    expect(shortfalls([saved], january({ savingsCents: 5200 }))).toEqual([5720]);
+    const next = { endAt: '2027-02-12', weeks: [weekOf('2027-02-08', HOURS_39)] };
+    expect(
+      shortfalls(
+        [saved, next],
+        january({ iccpCents: 5720 }),
+        february({ iccpCents: 5720, savingsCents: 5200 }),
+      ),
+    ).toEqual([0, 5200]);
+  });
+
+  test('a payout chosen late is owed by the salary of that month, unless it was paid already', () => {
+    const work = [placed('payout', '2027-02-03T09:00:00.000Z')];
+    expect(shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0))).toEqual([0, 5200]);
+    expect(
+      shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0, { ifmCents: 5200 })),
+    ).toEqual([0, 0]);
+    expect(shortfalls(work, january(ALLOWANCES), pay('02', 0, 0))).toEqual([0, 0]);
+  });
+});
+
+describe('any year', () => {
+  const day = fc.integer({ min: 240, max: 600 }).map((minutes) => minutes / 60);
+  const weeks = fc.array(fc.array(day, { minLength: 3, maxLength: 6 }), {
+    minLength: 1,
+    maxLength: 12,
+  });
+  const year = fc
+    .tuple(
+      fc.array(weeks, { minLength: 3, maxLength: 8 }),
+      fc.integer({ min: 1188, max: 2500 }),
+      fc.constantFrom(...HABITS),
+      fc.nat(1500),
+    )
+    .map(([hours, rate, habit, premium]) => {
+      const postings = postingsOf(hours, (week) => rate + (week > 20 ? 37 : 0));
+      return { postings, summaries: runPayroll(postings, habit, premium) };
+    });
+
+  test('of correct pay raises no warning', () => {
+    fc.assert(
+      fc.property(year, ({ postings, summaries }) => {
+        expect(checks(postings, ...summaries).filter(({ verdict }) => verdict !== 'right')).toEqual(
+          [],
+        );
+      }),
+    );
+  });
+
+  test('with one month short raises one', () => {
+    fc.assert(
+      fc.property(
+        year,
+        fc.nat(10),
+        fc.integer({ min: 200, max: 4000 }),
+        ({ postings, summaries }, month, cents) => {
+          fc.pre(summaries[month]!.grossCents > cents);
+          const short = summaries.map((one, index) =>
+            index === month ? { ...one, grossCents: one.grossCents - cents } : one,
+          );
+          expect(Math.max(...shortfalls(postings, ...short))).toBeGreaterThan(cents - 120);
+        },
+      ),
+    );
+  });
+});

@@ -1,8 +1,0 @@
-import { workerRecordRoutes } from '../workers/recordRoutes';
-import { salaryInputSchema, salarySchema } from './salary';
-
-export const agencySalaryRoutes = workerRecordRoutes(
-  'salary-summaries',
-  salaryInputSchema,
-  salarySchema,
-);

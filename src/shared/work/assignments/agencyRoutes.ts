@@ -1,0 +1,9 @@
+import { defineRoutes } from '../../api/route';
+import { cancellationRoute } from '../workers/cancellationRoute';
+import { workerRecordRoutes } from '../workers/recordRoutes';
+import { assignmentInputSchema, assignmentSchema } from './assignment';
+
+export const agencyAssignmentRoutes = defineRoutes({
+  ...workerRecordRoutes('assignments', assignmentInputSchema, assignmentSchema),
+  cancel: cancellationRoute('assignments', assignmentSchema),
+});

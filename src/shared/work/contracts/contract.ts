@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { centsField, dayField, idField, instantField, line, refField } from '../../api/fields';
+import type { Refusal } from '../../api/refusal';
+import { storageKeyField } from '../../platform/files/file';
+import { workerRecordSchema } from '../workers/record';
+import { differenceSchema } from './differences';
+import { contractRefusals } from './refusals';
+
+export const CONTRACT_STATUSES = ['toSign', 'signed', 'withdrawn'] as const;
+
+export const contractInputSchema = z.object({
+  assignmentRef: refField,
+  pdfKey: storageKeyField,
+  /** Tells it from the assignment's other contracts: "Avenant du 18 au 29 janvier". */
+  title: line(120).nullable().default(null),
+});
+
+export const contractSchema = workerRecordSchema.extend({
+  assignmentId: idField,
+  assignmentRef: refField,
+  assignment: z.object({
+    title: z.string(),
+    client: z.string(),
+    address: z.string(),
+    startAt: instantField,
+    endAt: dayField,
+    hourlyRateCents: centsField,
+    cancelledAt: instantField.nullable(),
+  }),
+  title: z.string().nullable(),
+  pdfKey: storageKeyField,
+  pdfSha256: z.string(),
+  status: z.enum(CONTRACT_STATUSES),
+  openedAt: instantField.nullable(),
+  signedAt: instantField.nullable(),
+  signatureHash: z.string().nullable(),
+  certificateKey: storageKeyField.nullable(),
+});
+export type Contract = z.infer<typeof contractSchema>;
+
+export const comparedContractSchema = contractSchema.extend({
+  differences: z.array(differenceSchema),
+});
+export type ComparedContract = z.infer<typeof comparedContractSchema>;
+
+export function checkUnsigned({ status }: Pick<Contract, 'status'>): Refusal | null {
+  return status === 'toSign' ? null : contractRefusals[`contract_${status}`]();
+}

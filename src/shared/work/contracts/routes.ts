@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { idParams } from '../../api/fields';
+import { pageOf, pageQuery } from '../../api/list';
+import { defineRoutes } from '../../api/route';
+import { codeField, sentCodeSchema } from '../../identity/codes/code';
+import { recordFile } from '../../identity/files/routes';
+import { comparedContractSchema, contractSchema } from './contract';
+
+export const contractRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/v1/contracts',
+    access: 'worker',
+    summary: 'List my contracts to sign, then my signed ones',
+    query: pageQuery,
+    output: pageOf(contractSchema),
+  },
+  read: {
+    method: 'GET',
+    path: '/v1/contracts/:id',
+    access: 'worker',
+    summary: 'Read a contract, and how it differs from the proposal that I accepted',
+    params: idParams,
+    output: comparedContractSchema,
+  },
+  fileToSign: {
+    ...recordFile,
+    path: '/v1/contracts/:id/file-to-sign',
+    access: 'worker',
+    summary: 'Download a contract that awaits my signature. A signed one is in my vault',
+  },
+  open: {
+    method: 'POST',
+    path: '/v1/contracts/:id/opening',
+    access: 'worker',
+    summary: 'Record that the PDF was shown to me',
+    params: idParams,
+    output: contractSchema,
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/v1/contracts/:id/codes',
+    access: 'worker',
+    summary: 'E-mail me a code to sign a contract that I have opened',
+    params: idParams,
+    output: sentCodeSchema,
+  },
+  sign: {
+    method: 'POST',
+    path: '/v1/contracts/:id/signature',
+    access: 'worker',
+    summary: 'Sign a contract, and put it in my vault with its certificate',
+    params: idParams,
+    body: z.object({ code: codeField }),
+    output: contractSchema,
+  },
+});

@@ -1,0 +1,25 @@
+import { defineRefusals } from '../../api/refusal';
+
+export const proposalRefusals = defineRefusals({
+  proposal_expired: {
+    status: 409,
+    text: {
+      fr: 'Le délai de réponse à cette proposition est passé.',
+      en: 'The deadline to answer this proposal has passed.',
+    },
+  },
+  proposal_changed: {
+    status: 409,
+    text: {
+      fr: 'L’agence vient de modifier cette proposition. Relisez-la avant d’accepter.',
+      en: 'The agency has just changed this proposal. Read it again before you accept.',
+    },
+  },
+  proposal_answered: {
+    status: 409,
+    text: {
+      fr: 'L’intérimaire a déjà répondu à ces conditions. Envoyez les nouvelles sous une autre référence.',
+      en: 'The worker has already answered these terms. Send new ones under another reference.',
+    },
+  },
+});

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { centsField, emailField, idField, instantField, line, phoneField } from '../../api/fields';
+import { workerParams } from './record';
+
+/** The agency's local office, which the worker calls. */
+export const branchSchema = z.object({
+  branchName: line().nullable(),
+  branchPhone: phoneField.nullable(),
+  branchEmail: emailField.nullable(),
+});
+export type Branch = z.infer<typeof branchSchema>;
+
+/** A branch field that is left out stays as it is, and null clears it. */
+export const workerInputSchema = z.object({
+  firstName: line(80),
+  lastName: line(80),
+  advanceCeilingCents: centsField,
+  ...branchSchema.partial().shape,
+});
+export type WorkerInput = z.infer<typeof workerInputSchema>;
+
+export const workerSchema = z.object({
+  ...workerParams.shape,
+  ...workerInputSchema.shape,
+  ...branchSchema.shape,
+  /** The linked account. */
+  profileId: idField.nullable(),
+  createdAt: instantField,
+  updatedAt: instantField,
+});
+export type Worker = z.infer<typeof workerSchema>;
