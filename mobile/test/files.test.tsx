@@ -147,14 +147,14 @@ describe('the PDF viewer', () => {
     expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
   });
 
-  test('from a link, it downloads the file once, by its record', async () => {
+  test('from a link, it downloads the file once', async () => {
     const copy = new File(Paths.cache, 'copies', worker.contractKey);
     if (copy.exists) copy.delete();
     const open = jest.spyOn(XMLHttpRequest.prototype, 'open');
     await openContract();
     await downloaded();
     expect(open.mock.calls.map(([, url]) => url).filter((url) => url.includes('/file'))).toEqual([
-      `${site.url}/v1/contracts/${worker.contractId}/file-to-sign`,
+      `${site.url}/v1/files/${worker.contractKey}`,
     ]);
   });
 

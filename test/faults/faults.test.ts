@@ -88,10 +88,10 @@ test('killed in mid-work, it keeps what it acknowledged, and finishes the rest o
 test('a write whose answer is lost takes effect once, however often it is retried', async () => {
   const writes = await threeWrites(server);
   const commits = await blockCommits(server);
-  const line = new AbortController();
+  const controller = new AbortController();
   const sending = writes.send(line);
   await commits.caught(3);
-  line.abort();
+  controller.abort();
   expect(await sending).toEqual(['cut', 'cut', 'cut']);
 
   const retrying = writes.send();

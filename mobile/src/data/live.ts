@@ -10,7 +10,7 @@ export function followChanges(apiUrl: string, token: string, onChange: () => voi
   let stopped = false;
   let retryMs = FIRST_RETRY_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let line = new AbortController();
+  let controller = new AbortController();
 
   function after(ms: number, action: () => void): void {
     clearTimeout(timer);
@@ -18,14 +18,14 @@ export function followChanges(apiUrl: string, token: string, onChange: () => voi
   }
 
   // A mobile network drops a line without telling either end.
-  const expectHeartbeat = (): void => after(2 * HEARTBEAT_MS, () => line.abort());
+  const expectHeartbeat = (): void => after(2 * HEARTBEAT_MS, () => controller.abort());
 
   async function listen(): Promise<void> {
-    line = new AbortController();
+    controller = new AbortController();
     expectHeartbeat();
     const response = await fetch(apiUrl + liveRoutes.stream.path, {
       headers: { Authorization: `Bearer ${token}` },
-      signal: line.signal,
+      signal: controller.signal,
     });
     if (response.status === 401) lapseSession(token);
     if (!response.ok || !response.body) return;
@@ -53,6 +53,6 @@ export function followChanges(apiUrl: string, token: string, onChange: () => voi
   return () => {
     stopped = true;
     clearTimeout(timer);
-    line.abort();
+    controller.abort();
   };
 }

@@ -19,23 +19,17 @@ onWipe(async ({ files }) => {
   for (const id of await files.keptIds()) await files.forget(id);
 });
 
-export interface Downloaded {
-  bytes: Uint8Array;
-  etag: string | undefined;
-}
-
 /** Calls any route that answers with a file. */
 export async function download<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options: TransferOptions = {},
-): Promise<Downloaded> {
+): Promise<Uint8Array> {
   const answer: unknown = await transfer(route, input, {
     ...options,
     responseType: 'arraybuffer',
-    transformResponse: (data: ArrayBuffer, { etag }) => ({ bytes: new Uint8Array(data), etag }),
   });
-  return answer as Downloaded;
+  return new Uint8Array(answer as ArrayBuffer);
 }
 
 export async function uploadKept(
@@ -57,31 +51,36 @@ async function transfer<R extends Route>(
   input: RouteInput<R>,
   { signal, onProgress, ...options }: TransferOptions,
 ): Promise<RouteOutput<R>> {
-  const line = new AbortController();
-  const hangUp = (): void => line.abort();
-  let timer = setTimeout(hangUp, TIMEOUT_MS);
-  signal?.addEventListener('abort', hangUp);
-  if (signal?.aborted) hangUp();
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  let timer = setTimeout(abort, TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
 
   function advance({ progress }: AxiosProgressEvent): void {
     // axios throttles these events, so one can come after the end.
-    if (line.signal.aborted) return;
+    if (controller.signal.aborted) return;
     clearTimeout(timer);
-    timer = setTimeout(hangUp, TIMEOUT_MS);
+    timer = setTimeout(abort, TIMEOUT_MS);
     if (progress !== undefined) onProgress?.(progress);
   }
 
   try {
     const watch = route.upload ? { onUploadProgress: advance } : { onDownloadProgress: advance };
-    return await call(route, input, { ...options, ...watch, timeout: 0, signal: line.signal });
+    return await call(route, input, {
+      ...options,
+      ...watch,
+      timeout: 0,
+      signal: controller.signal,
+    });
   } catch (error) {
-    const stalled = line.signal.aborted && !signal?.aborted;
+    const stalled = controller.signal.aborted && !signal?.aborted;
     if (!stalled) throw error;
     reportReach(false);
     throw networkRefusals.offline();
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', hangUp);
-    hangUp();
+    signal?.removeEventListener('abort', abort);
+    abort();
   }
 }

@@ -24,7 +24,7 @@ export function ExportScreen(): ReactNode {
     // The agency may have linked this account a moment ago, and no unlock was asked for.
     const query = { files: isWorker ? 'all' : 'profile' } as const;
     saving.start(
-      download(route, { query }).then(({ bytes }) => ({ bytes, fileName, mime: route.produces })),
+      download(route, { query }).then((bytes) => ({ bytes, fileName, mime: route.produces })),
     );
   }
 

@@ -2,7 +2,6 @@ import { agencyApplicationRoutes } from '@shared/hiring/applications/agencyRoute
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { downloadMyFile } from '../../identity/files/transfers';
 import {
   apply,
   findApplications,
@@ -17,9 +16,6 @@ export const applicationsDomain: Domain = {
     serve(applicationRoutes.list, listApplications),
     serve(applicationRoutes.create, (ctx, { body }) => apply(ctx, body)),
     serve(applicationRoutes.read, (ctx, { params }) => readApplication(ctx, params.id)),
-    serve(applicationRoutes.cvFile, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await readApplication(ctx, params.id)).cv.storageKey),
-    ),
     serve(applicationRoutes.withdraw, (ctx, { params }) => withdrawApplication(ctx, params.id)),
     serve(agencyApplicationRoutes.list, (ctx, { query }) => listReceived(ctx, query)),
     serve(agencyApplicationRoutes.read, (ctx, { params }) => readReceived(ctx, params.id)),

@@ -22,10 +22,6 @@ export function listCvs({ db, profile }: AccountContext): Promise<CvRow[]> {
     .orderBy(desc(cvs.uploadedAt), cvs.id);
 }
 
-export async function myCv(ctx: AccountContext, id: string): Promise<CvRow> {
-  return found((await listCvs(ctx)).filter((cv) => cv.id === id));
-}
-
 /** The caller's CVs, which nobody else can change until the transaction ends. */
 export async function lockCvs(ctx: AccountContext): Promise<CvRow[]> {
   await lockProfile(ctx, ctx.profile.id);

@@ -25,10 +25,6 @@ export async function listDocuments({ db, profile, now }: AccountContext): Promi
   return rows.map((row) => asOf(row, now));
 }
 
-export async function myDocument(ctx: AccountContext, id: string): Promise<DocumentRow> {
-  return found((await listDocuments(ctx)).filter((row) => row.id === id));
-}
-
 export async function addDocument(
   ctx: AccountContext,
   { body }: ParsedInput<typeof documentRoutes.create>,

@@ -3,9 +3,8 @@ import { documentSchema } from '@shared/hiring/documents/document';
 import { documentRoutes } from '@shared/hiring/documents/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { downloadMyFile } from '../../identity/files/transfers';
 import { decideDocument, listChangedDocuments, readDocument } from './agency';
-import { addDocument, listDocuments, myDocument, removeDocument, setExpiry } from './documents';
+import { addDocument, listDocuments, removeDocument, setExpiry } from './documents';
 import { expiryJob } from './expiry';
 
 export const documentsDomain: Domain = {
@@ -15,9 +14,6 @@ export const documentsDomain: Domain = {
       nextCursor: null,
     })),
     serve(documentRoutes.create, addDocument),
-    serve(documentRoutes.file, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await myDocument(ctx, params.id)).storageKey),
-    ),
     serve(documentRoutes.update, setExpiry),
     serve(documentRoutes.remove, removeDocument),
     serve(agencyDocumentRoutes.list, listChangedDocuments),

@@ -53,7 +53,7 @@ export async function downloadFile(
       .from(files)
       .where(and(eq(files.storageKey, storageKey), allowed)),
   );
-  return new Content(mime, await readFileContent(ctx, storageKey), fileName, storageKey);
+  return new Content(mime, await readFileContent(ctx, storageKey), fileName);
 }
 
 export function downloadMyFile(ctx: AccountContext, storageKey: string): Promise<Content> {

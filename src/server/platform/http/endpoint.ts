@@ -11,7 +11,6 @@ export class Content {
     readonly body: string | Buffer | Readable,
     /** Makes it a download. */
     readonly fileName?: string,
-    readonly etag?: string,
   ) {}
 }
 

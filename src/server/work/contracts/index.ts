@@ -4,20 +4,16 @@ import { contractSchema } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { downloadMyFile } from '../../identity/files/transfers';
 import { withAssignments } from '../assignments/find';
 import { serveWorkerRecordReads } from '../workers/records';
 import { putContract, withdrawContract } from './agency';
-import { listMyContracts, myContractToSign, readMyContract } from './reads';
+import { listMyContracts, readMyContract } from './reads';
 import { contracts } from './tables';
 
 export const contractsDomain: Domain = {
   endpoints: [
     serve(contractRoutes.list, (ctx, { query }) => listMyContracts(ctx, query.cursor)),
     serve(contractRoutes.read, (ctx, { params }) => readMyContract(ctx, params.id)),
-    serve(contractRoutes.fileToSign, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await myContractToSign(ctx, params.id)).pdfKey),
-    ),
     serve(agencyContractRoutes.put, putContract),
     ...serveWorkerRecordReads(agencyContractRoutes, contracts, withAssignments),
     serve(agencyContractRoutes.withdraw, (ctx, { params }) => withdrawContract(ctx, params)),

@@ -1,6 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
-import { commonRefusals } from '@shared/api/refusals';
 import type { ComparedContract, Contract } from '@shared/work/contracts/contract';
 import { differencesBetween } from '@shared/work/contracts/differences';
 import type { WorkerContext } from '../../identity/access/callers';
@@ -16,12 +15,6 @@ export type FullContract = WithAssignment<ContractRow>;
 export async function myContract(ctx: WorkerContext, id: string): Promise<FullContract> {
   const mine = and(eq(contracts.workerRef, ctx.workerRef), eq(contracts.id, id));
   return found(await withAssignments(ctx, await ctx.db.select().from(contracts).where(mine)));
-}
-
-export async function myContractToSign(ctx: WorkerContext, id: string): Promise<FullContract> {
-  const contract = await myContract(ctx, id);
-  if (contract.status !== 'toSign') throw commonRefusals.not_found();
-  return contract;
 }
 
 export async function listMyContracts(

@@ -3,7 +3,6 @@ import { leaveRequestSchema } from '@shared/work/leave/leave';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { downloadMyFile } from '../../identity/files/transfers';
 import { readChanges } from '../../platform/db/page';
 import { workerRowsAs } from '../workers/personalData';
 import { decideLeave, readLeave } from './agency';
@@ -15,9 +14,6 @@ export const leaveDomain: Domain = {
     serve(leaveRoutes.list, (ctx, { query }) => listMyLeave(ctx, query.cursor)),
     serve(leaveRoutes.request, (ctx, { body }) => requestLeave(ctx, body)),
     serve(leaveRoutes.attachment, (ctx, { params }) => readAttachment(ctx, params.id)),
-    serve(leaveRoutes.attachmentFile, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await readAttachment(ctx, params.id)).storageKey),
-    ),
     serve(leaveRoutes.cancel, (ctx, { params }) => cancelLeave(ctx, params.id)),
     serve(agencyLeaveRoutes.list, ({ db }, { query }) =>
       readChanges(db.select().from(leaveRequests).$dynamic(), leaveRequests, query),

@@ -4,12 +4,11 @@ import { vaultItemSchema } from '@shared/work/vault/vaultItem';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { agencyPdfHash } from '../../identity/files/agencyPdf';
-import { downloadMyFile } from '../../identity/files/transfers';
 import { readChanges } from '../../platform/db/page';
 import { serveWorkerRecordReads } from '../workers/records';
 import { archiveYear } from './archive';
 import { putVaultItem } from './deposit';
-import { listVault, myOnlyPayslip, myVaultItem, wholeVault } from './items';
+import { listVault, myVaultItem, wholeVault } from './items';
 import { readObjection, setObjection } from './objection';
 import { addPayslipCommands } from './payslipImport';
 import { retractVaultItem } from './retraction';
@@ -19,12 +18,6 @@ export const vaultDomain: Domain = {
   endpoints: [
     serve(vaultRoutes.list, listVault),
     serve(vaultRoutes.read, (ctx, { params }) => myVaultItem(ctx, params.id)),
-    serve(vaultRoutes.file, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await myVaultItem(ctx, params.id)).fileKey),
-    ),
-    serve(vaultRoutes.payslipFile, async (ctx, { params }) =>
-      downloadMyFile(ctx, (await myOnlyPayslip(ctx, params.period)).fileKey),
-    ),
     serve(vaultRoutes.archive, (ctx, { params }) => archiveYear(ctx, params.year)),
     serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
     serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),

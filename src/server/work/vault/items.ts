@@ -1,8 +1,6 @@
 import { and, between, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ParsedInput, RouteOutput } from '@shared/api/route';
-import type { Month } from '@shared/time';
 import type { vaultRoutes } from '@shared/work/vault/routes';
-import type { VaultItem } from '@shared/work/vault/vaultItem';
 import type { WorkerContext } from '../../identity/access/callers';
 import type { Context } from '../../platform/context';
 import { readPage } from '../../platform/db/page';
@@ -48,11 +46,6 @@ export async function myVaultItem(
 ): Promise<VaultItemRow> {
   const mine = and(isInVaultOf(workerRef), eq(vaultItems.id, id));
   return found(await db.select().from(vaultItems).where(mine));
-}
-
-export async function myOnlyPayslip(ctx: WorkerContext, period: Month): Promise<VaultItem> {
-  const { items } = await listVault(ctx, { query: { kind: 'payslip', period } });
-  return found(items.length === 1 ? items : []);
 }
 
 /** A whole vault, or one year of it, oldest first. */

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idParams, refField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-import { recordFile } from '../../identity/files/routes';
 import { APPLICATION_STAGES, applicationInputSchema, applicationSchema } from './application';
 
 export const applicationRoutes = defineRoutes({
@@ -29,12 +28,6 @@ export const applicationRoutes = defineRoutes({
     summary: 'Read one of my applications',
     params: idParams,
     output: applicationSchema,
-  },
-  cvFile: {
-    ...recordFile,
-    path: '/v1/applications/:id/cv/file',
-    access: 'account',
-    summary: 'Download the CV that was sent with an application',
   },
   withdraw: {
     method: 'POST',

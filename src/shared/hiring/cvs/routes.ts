@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idParams, line } from '../../api/fields';
 import { pageOf } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-import { recordFile } from '../../identity/files/routes';
 import { storageKeyField } from '../../platform/files/file';
 import { MAX_NAME_LENGTH } from '../../platform/files/names';
 import { cvSchema } from './cv';
@@ -22,12 +21,6 @@ export const cvRoutes = defineRoutes({
     summary: 'Make a CV of an upload. The same upload always gives the same CV',
     body: z.object({ storageKey: storageKeyField }),
     output: cvSchema,
-  },
-  file: {
-    ...recordFile,
-    path: '/v1/cvs/:id/file',
-    access: 'account',
-    summary: "Download a CV's file",
   },
   update: {
     method: 'PATCH',

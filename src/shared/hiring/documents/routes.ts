@@ -1,7 +1,6 @@
 import { dayField, idParams } from '../../api/fields';
 import { pageOf } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-import { recordFile } from '../../identity/files/routes';
 import { storageKeyField } from '../../platform/files/file';
 import { documentSchema, slotSchema } from './document';
 
@@ -23,12 +22,6 @@ export const documentRoutes = defineRoutes({
       expiresOn: dayField.nullable().default(null),
     }),
     output: documentSchema,
-  },
-  file: {
-    ...recordFile,
-    path: '/v1/documents/:id/file',
-    access: 'account',
-    summary: "Download a document's file",
   },
   update: {
     method: 'PATCH',

@@ -1,18 +1,14 @@
 import { z } from 'zod';
-import { idParams } from '../../api/fields';
 import { defineRoutes } from '../../api/route';
 import { storageKeyField, storedFileSchema, UPLOAD_PURPOSES } from '../../platform/files/file';
 
 export const upload = { method: 'POST', upload: true, output: storedFileSchema } as const;
 
-/** A record's file, for a caller who has not read its key yet. The answer's ETag is that key. */
-export const recordFile = {
+export const download = {
   method: 'GET',
-  params: idParams,
+  params: z.object({ storageKey: storageKeyField }),
   produces: 'application/octet-stream',
 } as const;
-
-export const download = { ...recordFile, params: z.object({ storageKey: storageKeyField }) };
 
 export const fileRoutes = defineRoutes({
   upload: {

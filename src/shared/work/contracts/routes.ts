@@ -3,7 +3,6 @@ import { idParams } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { codeField, sentCodeSchema } from '../../identity/codes/code';
-import { recordFile } from '../../identity/files/routes';
 import { comparedContractSchema, contractSchema } from './contract';
 
 export const contractRoutes = defineRoutes({
@@ -22,12 +21,6 @@ export const contractRoutes = defineRoutes({
     summary: 'Read a contract, and how it differs from the proposal that I accepted',
     params: idParams,
     output: comparedContractSchema,
-  },
-  fileToSign: {
-    ...recordFile,
-    path: '/v1/contracts/:id/file-to-sign',
-    access: 'worker',
-    summary: 'Download a contract that awaits my signature. A signed one is in my vault',
   },
   open: {
     method: 'POST',

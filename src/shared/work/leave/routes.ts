@@ -1,7 +1,6 @@
 import { idParams } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-import { recordFile } from '../../identity/files/routes';
 import { storedFileSchema } from '../../platform/files/file';
 import { leaveInputSchema, leaveRequestSchema } from './leave';
 
@@ -29,12 +28,6 @@ export const leaveRoutes = defineRoutes({
     summary: "Read the name and the key of a leave request's attachment",
     params: idParams,
     output: storedFileSchema,
-  },
-  attachmentFile: {
-    ...recordFile,
-    path: '/v1/leave-requests/:id/attachment/file',
-    access: 'worker',
-    summary: "Download a leave request's attachment",
   },
   cancel: {
     method: 'POST',

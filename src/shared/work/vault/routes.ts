@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idParams, monthField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-import { recordFile } from '../../identity/files/routes';
 import { payslipObjectionSchema, VAULT_KINDS, vaultItemSchema } from './vaultItem';
 
 const yearField = z.string().regex(/^\d{4}$/);
@@ -30,19 +29,6 @@ export const vaultRoutes = defineRoutes({
     summary: 'Read one item of my vault',
     params: idParams,
     output: vaultItemSchema,
-  },
-  file: {
-    ...recordFile,
-    path: '/v1/vault-items/:id/file',
-    access: 'worker',
-    summary: 'Download one item of my vault',
-  },
-  payslipFile: {
-    ...recordFile,
-    path: '/v1/payslips/:period/file',
-    access: 'worker',
-    summary: "Download a month's payslip, if it has exactly one",
-    params: z.object({ period: monthField }),
   },
   archive: {
     method: 'GET',

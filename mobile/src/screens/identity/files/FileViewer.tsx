@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { StoredFile } from '@shared/platform/files/file';
 import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../../components';
 import { OpenFile, type ViewerOptions } from './OpenFile';
-import type { HeadStart } from './useHeadStart';
 import { useStoredBytes } from './useStoredBytes';
 
 export type ViewedFile = Omit<StoredFile, 'sizeBytes'>;
 
 interface Props extends ViewerOptions {
   file: ViewedFile;
-  headStart: HeadStart;
 }
 
 /**
@@ -35,9 +33,9 @@ interface AttemptProps extends Props {
   onRetry(): void;
 }
 
-function Attempt({ file, headStart, afresh, onRetry, ...options }: AttemptProps): ReactNode {
+function Attempt({ file, afresh, onRetry, ...options }: AttemptProps): ReactNode {
   const { t } = useTranslation();
-  const download = useStoredBytes(file.storageKey, afresh ? null : headStart, afresh);
+  const download = useStoredBytes(file.storageKey, afresh);
 
   if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
   const bytes = 'bytes' in download ? download.bytes : null;

@@ -43,11 +43,11 @@ export function UploadRunner(): ReactNode {
 
   useEffect(() => {
     if (!id || !token) return;
-    const line = new AbortController();
-    void sendUpload(files, id, { token, signal: line.signal }).then(
+    const controller = new AbortController();
+    void sendUpload(files, id, { token, signal: controller.signal }).then(
       (ended) => ended && announce(ended),
     );
-    return () => line.abort();
+    return () => controller.abort();
   }, [files, id, token, attempt]);
 
   useEffect(() => {

@@ -7,7 +7,6 @@ import { EmptyState, Screen, UnavailableScreen } from '../../../components';
 import { useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { FileViewer } from '../../identity/files/FileViewer';
-import { useHeadStart } from '../../identity/files/useHeadStart';
 import { UnlockGate } from '../vault/UnlockGate';
 import { Signing } from './Signing';
 
@@ -16,7 +15,6 @@ export function ContractPdfScreen({ route, navigation }: ScreenProps<'ContractPd
   const params = { id: route.params.id };
   const read = useRead(contractRoutes.read, { params });
   const contract = read.data;
-  const headStart = useHeadStart(contractRoutes.fileToSign, { params }, contract);
 
   if (!contract) return <UnavailableScreen read={read} />;
   if (contract.status === 'withdrawn') {
@@ -40,13 +38,12 @@ export function ContractPdfScreen({ route, navigation }: ScreenProps<'ContractPd
       <Signing
         contract={contract}
         file={file}
-        headStart={headStart}
         onSigned={() => navigation.popTo('Contract', params)}
       />
     );
   return (
     <UnlockGate>
-      <FileViewer file={file} headStart={null} />
+      <FileViewer file={file} />
     </UnlockGate>
   );
 }

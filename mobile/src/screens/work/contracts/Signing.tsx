@@ -6,18 +6,16 @@ import { Button } from '../../../components';
 import { isOnline } from '../../../data/connection';
 import { useWrite } from '../../../hooks';
 import { FileViewer, type ViewedFile } from '../../identity/files/FileViewer';
-import type { HeadStart } from '../../identity/files/useHeadStart';
 import { CodeSheet } from './CodeSheet';
 
 interface Props {
   contract: ComparedContract;
   file: ViewedFile;
-  headStart: HeadStart;
   onSigned(): void;
 }
 
 /** The PDF, then the code. Signing is offered only while the PDF is on screen. */
-export function Signing({ contract, file, headStart, onSigned }: Props): ReactNode {
+export function Signing({ contract, file, onSigned }: Props): ReactNode {
   const { t } = useTranslation();
   const about = contract.id;
   const input = { params: { id: about } };
@@ -43,7 +41,6 @@ export function Signing({ contract, file, headStart, onSigned }: Props): ReactNo
   return (
     <FileViewer
       file={file}
-      headStart={headStart}
       onRendered={() => step === 'unopened' && isOnline() && open.send(input)}
       mainAction={(rendered) => (
         <>

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { vaultRoutes } from '@shared/work/vault/routes';
 import { EmptyState, ListScreen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/feature';
-import { useHeadStart } from '../../identity/files/useHeadStart';
 import { usePayslips } from './usePayslips';
 import { VaultFile } from './VaultFile';
 import { VaultRow } from './VaultRow';
@@ -14,8 +12,7 @@ export function PayslipsScreen({ route, navigation }: ScreenProps<'Payslips'>): 
   const { period } = route.params;
   const read = usePayslips(period);
   const [first, second] = read.data ?? [];
-  const headStart = useHeadStart(vaultRoutes.payslipFile, { params: { period } }, first);
-  if (first && !second) return <VaultFile item={first} headStart={headStart} />;
+  if (first && !second) return <VaultFile item={first} />;
   return (
     <ListScreen
       read={read}

@@ -4,15 +4,8 @@ import { VAULT_KIND_NAMES, vaultFileName, type VaultItem } from '@shared/work/va
 import { useFormat } from '../../../hooks';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { FileViewer } from '../../identity/files/FileViewer';
-import type { HeadStart } from '../../identity/files/useHeadStart';
 
-export function VaultFile({
-  item,
-  headStart,
-}: {
-  item: VaultItem;
-  headStart: HeadStart;
-}): ReactNode {
+export function VaultFile({ item }: { item: VaultItem }): ReactNode {
   const { language, pattern } = useFormat();
   return (
     <>
@@ -25,7 +18,6 @@ export function VaultFile({
           fileName: vaultFileName(item, language),
           mime: MIMES.pdf,
         }}
-        headStart={headStart}
       />
     </>
   );

@@ -3,7 +3,6 @@ import { vaultRoutes } from '@shared/work/vault/routes';
 import { UnavailableScreen } from '../../../components';
 import { seenInList, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
-import { useHeadStart } from '../../identity/files/useHeadStart';
 import { VaultFile } from './VaultFile';
 
 export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode {
@@ -13,7 +12,6 @@ export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode 
     { params: { id } },
     { seed: seenInList(vaultRoutes.list, id), keep: false },
   );
-  const headStart = useHeadStart(vaultRoutes.file, { params: { id } }, read.data);
-  if (read.data) return <VaultFile item={read.data} headStart={headStart} />;
+  if (read.data) return <VaultFile item={read.data} />;
   return <UnavailableScreen read={read} />;
 }

@@ -8,7 +8,7 @@ import type { HandOver } from '../../../hooks';
 import type { FileContent } from '../../../services/files';
 
 async function downloadYear(year: string): Promise<FileContent> {
-  const { bytes } = await download(vaultRoutes.archive, { params: { year } });
+  const bytes = await download(vaultRoutes.archive, { params: { year } });
   return { fileName: archiveFileName(year), mime: vaultRoutes.archive.produces, bytes };
 }
 
