@@ -89,7 +89,7 @@ test('a write whose answer is lost takes effect once, however often it is retrie
   const writes = await threeWrites(server);
   const commits = await blockCommits(server);
   const controller = new AbortController();
-  const sending = writes.send(line);
+  const sending = writes.send(controller);
   await commits.caught(3);
   controller.abort();
   expect(await sending).toEqual(['cut', 'cut', 'cut']);

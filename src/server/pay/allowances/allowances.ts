@@ -1,7 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { ParsedInput } from '@shared/api/route';
 import { linkTo } from '@shared/links';
-import type { Allowance, AllowanceInput } from '@shared/pay/allowances/allowance';
+import {
+  allowanceInputSchema,
+  type Allowance,
+  type AllowanceInput,
+} from '@shared/pay/allowances/allowance';
 import { allowanceRefusals } from '@shared/pay/allowances/refusals';
 import type { allowanceRoutes } from '@shared/pay/allowances/routes';
 import { dayIn } from '@shared/time';
@@ -37,11 +41,16 @@ export async function putAllowance(
   key: WorkerRecordKey,
   sent: AllowanceInput,
 ): Promise<Put<AllowanceRow>> {
-  const put = await putWorkerRecord(ctx, allowances, { ...key, sent }, async (previous) => {
-    if (previous && previous.choice !== 'pending') throw allowanceRefusals.allowance_placed();
-    const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
-    return { assignmentId: assignment.id, amountCents: sent.amountCents };
-  });
+  const put = await putWorkerRecord(
+    ctx,
+    allowances,
+    { ...key, sent, schema: allowanceInputSchema },
+    async (previous) => {
+      if (previous && previous.choice !== 'pending') throw allowanceRefusals.allowance_placed();
+      const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
+      return { assignmentId: assignment.id, amountCents: sent.amountCents };
+    },
+  );
   if (put.outcome !== 'unchanged') await notify(ctx, key, TO_PLACE);
   return put;
 }

@@ -47,8 +47,7 @@ function isStatedIn(db: Database, scope: Scope): SQL | undefined {
   );
 }
 
-const { createdAt, updatedAt, fingerprint, advanceIds, ...SALARY_COLUMNS } =
-  getTableColumns(salaries);
+const { createdAt, updatedAt, lastSent, advanceIds, ...SALARY_COLUMNS } = getTableColumns(salaries);
 
 const salariesIn = prepared(['workerRef', 'asOf'], (db, scope) =>
   db

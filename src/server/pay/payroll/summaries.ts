@@ -1,6 +1,11 @@
 import { enforce } from '@shared/api/refusal';
 import { linkTo } from '@shared/links';
-import { checkPayPeriod, payslipMonth, type SalaryInput } from '@shared/pay/salaries/salary';
+import {
+  checkPayPeriod,
+  payslipMonth,
+  salaryInputSchema,
+  type SalaryInput,
+} from '@shared/pay/salaries/salary';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
@@ -16,14 +21,20 @@ const TITLES = {
 export async function putSalary(
   ctx: Context,
   key: WorkerRecordKey,
-  sent: SalaryInput,
+  input: SalaryInput,
 ): Promise<Put<SalaryRow>> {
   const { workerRef } = key;
-  enforce(checkPayPeriod(sent));
-  const put = await putWorkerRecord(ctx, salaries, { ...key, sent }, async () => {
-    await checkDeductible(ctx, workerRef, sent.advanceIds ?? []);
-    return { ...sent, period: payslipMonth(sent) };
-  });
+  enforce(checkPayPeriod(input));
+  const sent = { ...input, period: payslipMonth(input) };
+  const put = await putWorkerRecord(
+    ctx,
+    salaries,
+    { ...key, sent, schema: salaryInputSchema },
+    async () => {
+      await checkDeductible(ctx, workerRef, sent.advanceIds ?? []);
+      return sent;
+    },
+  );
   if (put.outcome === 'unchanged') return put;
 
   const { id, period } = put.row;

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { MovementInput } from '@shared/pay/savings/movement';
+import { movementInputSchema, type MovementInput } from '@shared/pay/savings/movement';
 import { savingsRefusals } from '@shared/pay/savings/refusals';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
@@ -16,11 +16,16 @@ export async function putMovement(
   sent: MovementInput,
 ): Promise<Put<MovementRow>> {
   if (sent.minutes * sent.amountCents < 0) throw savingsRefusals.movement_signs_differ();
-  const put = await putWorkerRecord(ctx, movements, { ...key, sent }, (previous) => {
-    if (previous && (previous.origin !== 'agency' || previous.reversedAt))
-      throw savingsRefusals.movement_final();
-    return { ...sent, origin: 'agency' as const };
-  });
+  const put = await putWorkerRecord(
+    ctx,
+    movements,
+    { ...key, sent, schema: movementInputSchema },
+    (previous) => {
+      if (previous && (previous.origin !== 'agency' || previous.reversedAt))
+        throw savingsRefusals.movement_final();
+      return { ...sent, origin: 'agency' as const };
+    },
+  );
   if (put.outcome !== 'unchanged') await notify(ctx, key, movementNotice(put.outcome, sent.date));
   return put;
 }
@@ -38,7 +43,7 @@ export async function deriveMovement(
   return only(
     await db
       .insert(movements)
-      .values({ ...movement, ref, fingerprint: '', createdAt: now, updatedAt: now })
+      .values({ ...movement, ref, createdAt: now, updatedAt: now })
       .returning(),
   );
 }

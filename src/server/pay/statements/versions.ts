@@ -2,7 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { enforce } from '@shared/api/refusal';
 import { statementRefusals } from '@shared/pay/statements/refusals';
 import { checkWeek, daysOfWeek, minutesOn } from '@shared/pay/statements/rules';
-import type { StatementInput } from '@shared/pay/statements/statement';
+import { statementInputSchema, type StatementInput } from '@shared/pay/statements/statement';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import type { Context } from '../../platform/context';
 import { namedAssignment } from '../../work/assignments/find';
@@ -23,14 +23,19 @@ export async function putStatement(
   sent: StatementInput,
 ): Promise<Put<StatementRow>> {
   enforce(checkWeek(sent));
-  const put = await putWorkerRecord(ctx, statements, { ...key, sent }, async (previous) => {
-    const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
-    const rated = previous?.assignmentId === assignment.id ? previous : assignment;
-    const hourlyRateCents = sent.hourlyRateCents ?? rated.hourlyRateCents;
-    const content = { ...sent, assignmentId: assignment.id, hourlyRateCents };
-    await refuseDaysStatedTwice(ctx, key.ref, content);
-    return { ...content, ...progressAfter(previous, content) };
-  });
+  const put = await putWorkerRecord(
+    ctx,
+    statements,
+    { ...key, sent, schema: statementInputSchema },
+    async (previous) => {
+      const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
+      const rated = previous?.assignmentId === assignment.id ? previous : assignment;
+      const hourlyRateCents = sent.hourlyRateCents ?? rated.hourlyRateCents;
+      const content = { ...sent, assignmentId: assignment.id, hourlyRateCents };
+      await refuseDaysStatedTwice(ctx, key.ref, content);
+      return { ...content, ...progressAfter(previous, content) };
+    },
+  );
   if (put.row.version !== put.previous?.version) {
     await announceStatement(ctx, put.row, put.previous ? 'corrected' : 'issued');
   }

@@ -1,6 +1,10 @@
 import { commonRefusals } from '@shared/api/refusals';
 import { dayIn } from '@shared/time';
-import { keepTicks, type AssignmentInput } from '@shared/work/assignments/assignment';
+import {
+  assignmentInputSchema,
+  keepTicks,
+  type AssignmentInput,
+} from '@shared/work/assignments/assignment';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
@@ -18,14 +22,21 @@ const ESSENTIALS = ['startAt', 'endAt', 'address', 'hourlyRateCents'] as const;
 export async function putAssignment(
   ctx: Context,
   key: WorkerRecordKey,
-  sent: AssignmentInput,
+  input: AssignmentInput,
 ): Promise<AssignmentRow> {
+  const labels = new Set(input.checklist.map(({ label }) => label));
+  const sent = { ...input, checklist: [...labels].map((label) => ({ label })) };
   if (sent.endAt < dayIn(WESTERNMOST_ZONE, sent.startAt))
     throw commonRefusals.range_reversed().at('endAt');
-  const { row, previous } = await putWorkerRecord(ctx, assignments, { ...key, sent }, (held) => ({
-    ...sent,
-    checklist: keepTicks(sent.checklist, held?.checklist ?? []),
-  }));
+  const { row, previous } = await putWorkerRecord(
+    ctx,
+    assignments,
+    { ...key, sent, schema: assignmentInputSchema },
+    (held) => ({
+      ...sent,
+      checklist: keepTicks(sent.checklist, held?.checklist ?? []),
+    }),
+  );
 
   // Loading years of history tells nobody.
   const today = dayIn(WESTERNMOST_ZONE, ctx.now);

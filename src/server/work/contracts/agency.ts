@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import { enforce } from '@shared/api/refusal';
 import type { ParsedInput } from '@shared/api/route';
 import type { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
-import { checkUnsigned, type Contract } from '@shared/work/contracts/contract';
+import { checkUnsigned, contractInputSchema, type Contract } from '@shared/work/contracts/contract';
 import { vaultRefusals } from '@shared/work/vault/refusals';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { voidCode } from '../../identity/codes/codes';
@@ -20,17 +21,19 @@ import { contracts } from './tables';
 
 const FIELD = 'pdfKey';
 
+const sentSchema = contractInputSchema.omit({ pdfKey: true }).extend({ pdfSha256: z.string() });
+
 export async function putContract(
   ctx: Context,
   { params, body: { assignmentRef, title, pdfKey } }: ParsedInput<typeof agencyContractRoutes.put>,
 ): Promise<Contract> {
   const { workerRef } = params;
   const pdfSha256 = await agencyPdfHash(ctx, pdfKey, FIELD);
-  const sent = [assignmentRef, title, pdfSha256];
+  const sent = { assignmentRef, title, pdfSha256 };
   const { row, outcome } = await putWorkerRecord(
     ctx,
     contracts,
-    { ...params, sent },
+    { ...params, sent, schema: sentSchema },
     async (previous) => {
       if (previous && previous.pdfSha256 !== pdfSha256) throw vaultRefusals.pdf_differs().at(FIELD);
       if (previous) enforce(checkUnsigned(previous));

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { commonRefusals } from '@shared/api/refusals';
 import {
+  proposalInputSchema,
   proposalStatusAt,
   proposalTermsSchema,
   type ProposalInput,
@@ -27,10 +28,15 @@ export async function putProposal(
 ): Promise<ProposalRow> {
   if (sent.endDate && sent.endDate < sent.startDate)
     throw commonRefusals.range_reversed().at('endDate');
-  const { row, previous } = await putWorkerRecord(ctx, proposals, { ...key, sent }, (held) => {
-    if (held?.answeredAt && !hasSameTerms(held, sent)) throw proposalRefusals.proposal_answered();
-    return sent;
-  });
+  const { row, previous } = await putWorkerRecord(
+    ctx,
+    proposals,
+    { ...key, sent, schema: proposalInputSchema },
+    (held) => {
+      if (held?.answeredAt && !hasSameTerms(held, sent)) throw proposalRefusals.proposal_answered();
+      return sent;
+    },
+  );
 
   const proposal = presentProposal(ctx, row);
   const isNews = previous?.respondBy !== sent.respondBy || !hasSameTerms(previous, sent);

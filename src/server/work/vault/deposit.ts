@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import { vaultRefusals } from '@shared/work/vault/refusals';
-import type { VaultItemInput } from '@shared/work/vault/vaultItem';
+import { vaultItemInputSchema, type VaultItemInput } from '@shared/work/vault/vaultItem';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { agencyPdfHash } from '../../identity/files/agencyPdf';
 import { attachAgencyFile } from '../../identity/files/attach';
@@ -11,6 +12,8 @@ import { depositNotice } from './notices';
 import { vaultItems, type VaultItemRow } from './tables';
 
 const FIELD = 'fileKey';
+
+const sentSchema = vaultItemInputSchema.omit({ fileKey: true }).extend({ sha256: z.string() });
 
 /** `store` is called for a new item only, so a repeated import writes no file. */
 interface Pdf {
@@ -26,16 +29,21 @@ export async function putVaultItem(
   pdf: Pdf,
 ): Promise<Put<VaultItemRow>> {
   const { workerRef } = key;
-  const sent = [kind, period, title, pdf.sha256];
-  const put = await putWorkerRecord(ctx, vaultItems, { ...key, sent }, async (previous) => {
-    if (previous?.contractId || previous?.retraction) throw vaultRefusals.vault_item_final();
-    if (previous && (await agencyPdfHash(ctx, previous.fileKey, FIELD)) !== pdf.sha256) {
-      throw vaultRefusals.pdf_differs().at(FIELD);
-    }
-    const fileKey = previous?.fileKey ?? (await pdf.store()).storageKey;
-    await attachAgencyFile(ctx, { storageKey: fileKey, field: FIELD }, workerRef);
-    return { kind, period, title, fileKey };
-  });
+  const sent = { kind, period, title, sha256: pdf.sha256 };
+  const put = await putWorkerRecord(
+    ctx,
+    vaultItems,
+    { ...key, sent, schema: sentSchema },
+    async (previous) => {
+      if (previous?.contractId || previous?.retraction) throw vaultRefusals.vault_item_final();
+      if (previous && (await agencyPdfHash(ctx, previous.fileKey, FIELD)) !== pdf.sha256) {
+        throw vaultRefusals.pdf_differs().at(FIELD);
+      }
+      const fileKey = previous?.fileKey ?? (await pdf.store()).storageKey;
+      await attachAgencyFile(ctx, { storageKey: fileKey, field: FIELD }, workerRef);
+      return { kind, period, title, fileKey };
+    },
+  );
   if (put.outcome === 'created') await notify(ctx, { workerRef }, depositNotice(put.row));
   return put;
 }
@@ -47,5 +55,5 @@ export async function depositSigned(
 ): Promise<void> {
   await db
     .insert(vaultItems)
-    .values({ ...item, ref: randomUUID(), fingerprint: '', createdAt: now, updatedAt: now });
+    .values({ ...item, ref: randomUUID(), createdAt: now, updatedAt: now });
 }

@@ -11,7 +11,7 @@ import type { Context } from '../../platform/context';
 import { readChanges } from '../../platform/db/page';
 import { found, only, type PutOutcome } from '../../platform/db/rows';
 import type { Endpoint } from '../../platform/http/endpoint';
-import { sha256 } from '../../platform/secrets/hash';
+import { isRepeat } from './repeats';
 import { workers, type workerRecordColumns, type WorkerRow } from './tables';
 
 type CommonColumn = keyof ReturnType<typeof workerRecordColumns>;
@@ -51,7 +51,7 @@ export function hasKey(table: RecordTable, { workerRef, ref }: WorkerRecordKey):
 export async function putWorkerRecord<Table extends RecordTable>(
   ctx: Context,
   table: Table,
-  { workerRef, ref, sent }: WorkerRecordKey & { sent: unknown },
+  { workerRef, ref, sent, schema }: WorkerRecordKey & { sent: object; schema: z.ZodType },
   valuesFor: (previous: Table['$inferSelect'] | null) => Values<Table> | Promise<Values<Table>>,
 ): Promise<Put<Table['$inferSelect']>> {
   const { db, now } = ctx;
@@ -59,11 +59,10 @@ export async function putWorkerRecord<Table extends RecordTable>(
   await lockWorker(ctx, workerRef);
   const where = hasKey(table, { workerRef, ref });
   const [previous = null] = await db.select().from(anyTable).where(where);
-  const fingerprint = sha256(JSON.stringify(sent));
-  if (previous?.fingerprint === fingerprint)
+  if (previous && isRepeat(schema, previous.lastSent, sent))
     return { outcome: 'unchanged', row: previous, previous };
 
-  const values = { ...(await valuesFor(previous)), fingerprint, updatedAt: now };
+  const values = { ...(await valuesFor(previous)), lastSent: sent, updatedAt: now };
   const rows = previous
     ? await db.update(anyTable).set(values).where(where).returning()
     : await db

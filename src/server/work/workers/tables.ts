@@ -1,6 +1,7 @@
 import {
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -50,8 +51,8 @@ export function workerRecordColumns() {
     id: randomId(),
     workerRef: ownerWorker(),
     ref: text().notNull(),
-    /** A hash of what the agency last sent, by which a repeat is known. */
-    fingerprint: text().notNull(),
+    /** What the agency last sent, by which a repeat is known. Null for a record that Jalon made. */
+    lastSent: jsonb(),
     ...timestamps(),
   };
 }

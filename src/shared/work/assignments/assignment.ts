@@ -68,8 +68,7 @@ export function assignmentStage(
 
 /** The agency's new list, with the ticks that the worker gave to the labels that remain. */
 export function keepTicks(sent: { label: string }[], held: ChecklistItem[]): ChecklistItem[] {
-  const labels = new Set(sent.map(({ label }) => label));
-  return [...labels].map((label) => ({
+  return sent.map(({ label }) => ({
     label,
     done: held.some((item) => item.label === label && item.done),
   }));
