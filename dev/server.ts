@@ -14,6 +14,10 @@ export const LOCAL_SETTINGS: Environment = {
   HOST: '127.0.0.1',
   MAIL_FROM: 'Jalon <jalon@agence.example>',
   SUPPORT_EMAIL: 'aide@agence.example',
+  AGENCY_NAME: 'Jalon Intérim',
+  AGENCY_EMAIL: 'contact@agence.example',
+  AGENCY_PHONE: '04 65 71 20 00',
+  AGENCY_ADDRESS: '12 rue de l’Exemple, 69007 Lyon',
   LOG_LEVEL: 'error',
 };
 

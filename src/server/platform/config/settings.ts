@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { phoneField } from '@shared/api/fields';
 
 function urlWith(protocol: RegExp, example: string): z.ZodType<string> {
   return z
@@ -20,6 +21,14 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email('must be an e-mail address'),
   FILES_DIR: z.string(),
   DATA_KEY: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64'),
+  AGENCY_NAME: z.string().optional(),
+  /** Where a candidate's requests go, and those of a worker who has no branch. */
+  AGENCY_EMAIL: z.email('must be an e-mail address').optional(),
+  AGENCY_PHONE: z
+    .string()
+    .refine((value) => phoneField.safeParse(value).success, 'must be a phone number')
+    .optional(),
+  AGENCY_ADDRESS: z.string().optional(),
   /** The scheme that the app was built with, by which a link in a mail opens it. */
   APP_SCHEME: z
     .string()

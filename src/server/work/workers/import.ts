@@ -38,5 +38,5 @@ export const workerImport = defineImport({
   write: async (ctx, { workerRef, ...worker }) => ({
     outcome: await putWorker(ctx, workerRef, worker),
   }),
-  totals: { advanceCeilingCents: (worker) => worker.advanceCeilingCents },
+  totals: { advanceCeilingCents: (worker) => worker.advanceCeilingCents ?? 0 },
 });

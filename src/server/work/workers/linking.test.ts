@@ -122,3 +122,18 @@ test('a change to a worker keeps the branch that it leaves out, and shows in the
   });
   expect(items).toEqual([changed]);
 });
+
+test('a worker needs only a name, and a resend of it erases nothing', async () => {
+  const params = { workerRef: newRef('W') };
+  const put = (more = {}) =>
+    agency.call(agencyWorkerRoutes.put, {
+      params,
+      body: { firstName: 'Awa', lastName: 'Diallo', ...more },
+    });
+  expect(await put()).toMatchObject({ advanceCeilingCents: 0, email: null, phone: null });
+
+  const details = { advanceCeilingCents: 100, email: 'awa@exemple.test', phone: '06 39 98 12 34' };
+  await put(details);
+  expect(await put()).toMatchObject(details);
+  expect(await put({ email: null })).toMatchObject({ ...details, email: null });
+});

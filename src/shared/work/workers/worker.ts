@@ -10,19 +10,23 @@ export const branchSchema = z.object({
 });
 export type Branch = z.infer<typeof branchSchema>;
 
-/** A branch field that is left out stays as it is, and null clears it. */
+/** How the agency reaches the worker. The linked account has an address of its own. */
+const contactSchema = z.object({ email: emailField.nullable(), phone: phoneField.nullable() });
+
+/** An optional field that is left out stays as it is, and null clears it. */
 export const workerInputSchema = z.object({
   firstName: line(80),
   lastName: line(80),
-  advanceCeilingCents: centsField,
+  /** A new worker's is 0. */
+  advanceCeilingCents: centsField.optional(),
+  ...contactSchema.partial().shape,
   ...branchSchema.partial().shape,
 });
 export type WorkerInput = z.infer<typeof workerInputSchema>;
 
 export const workerSchema = z.object({
   ...workerParams.shape,
-  ...workerInputSchema.shape,
-  ...branchSchema.shape,
+  ...workerInputSchema.required().shape,
   /** The linked account. */
   profileId: idField.nullable(),
   createdAt: instantField,
