@@ -97,6 +97,8 @@ async function readActiveAlerts({ db }: Context, afterNumber: number): Promise<A
   const { rows } = await db.execute<ActiveAlert>(sql`
     select alerts.id, number, keywords, location, alerts.lat, alerts.lng, radius_km as "radiusKm",
       contract_types as "contractTypes", sectors, working_time as "workingTime", frequency,
+      trades, area, min_hourly_cents as "minHourlyCents", schedules, starts_soon as "startsSoon",
+      beginners, no_licence as "noLicence",
       to_char(last_sent_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastSentAt",
       round(date_part('epoch', active_since) * 1000) as "activeSinceMs", time_zone as "timeZone"
     from alerts join profiles on profiles.id = profile_id

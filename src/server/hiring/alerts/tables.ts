@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { FREQUENCIES } from '@shared/hiring/alerts/alert';
-import { CONTRACT_TYPES, SECTORS, WORKING_TIMES } from '@shared/hiring/offers/offer';
+import { CONTRACT_TYPES, SCHEDULES, SECTORS, WORKING_TIMES } from '@shared/hiring/offers/offer';
 import type { RadiusKm } from '@shared/hiring/search/routes';
 import { ownerProfile } from '../../identity/profiles/tables';
 import { instant, randomId } from '../../platform/db/columns';
@@ -23,13 +23,20 @@ export const alerts = pgTable(
     userId: ownerProfile(),
     name: text().notNull(),
     keywords: text().notNull(),
+    trades: text().array().notNull().default([]),
     location: text().notNull(),
+    area: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     radiusKm: integer().$type<RadiusKm>().notNull(),
     contractTypes: text({ enum: CONTRACT_TYPES }).array().notNull(),
     sectors: text({ enum: SECTORS }).array().notNull(),
     workingTime: text({ enum: WORKING_TIMES }),
+    minHourlyCents: integer(),
+    schedules: text({ enum: SCHEDULES }).array().notNull().default([]),
+    startsSoon: boolean().notNull().default(false),
+    beginners: boolean().notNull().default(false),
+    noLicence: boolean().notNull().default(false),
     frequency: text({ enum: FREQUENCIES }).notNull(),
     active: boolean().notNull(),
     /** When it was last switched on. An older offer is no news. */

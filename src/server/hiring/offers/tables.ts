@@ -1,4 +1,12 @@
-import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import {
   CONTRACT_TYPES,
   SALARY_PERIODS,
@@ -19,6 +27,9 @@ export const offers = pgTable(
     workingTime: text({ enum: WORKING_TIMES }),
     hours: text(),
     sector: text({ enum: SECTORS }).notNull(),
+    romeCode: text(),
+    beginnersWelcome: boolean(),
+    licenceRequired: boolean(),
     city: text().notNull(),
     cityCode: text().notNull(),
     postcode: text().notNull(),

@@ -5,7 +5,7 @@ import {
   type SalaryPeriod,
   type WorkingTime,
 } from '@shared/hiring/offers/offer';
-import { checkPay, type PostedPay } from '@shared/hiring/postings/posting';
+import { checkPay, ROME_CODE, type PostedPay } from '@shared/hiring/postings/posting';
 import { parseEuros } from '@shared/money';
 import { cells, optional, required, type RowOf } from '../../platform/imports';
 import { cleanText, cleanTitle } from './feedText';
@@ -26,6 +26,13 @@ const CONTRACTS = new Map<string, ContractType>([
 
 /** A liberal profession, a franchise, a sales agency and a business to take over. */
 const SELF_EMPLOYED = ['LIB', 'FRA', 'CCE', 'REP'];
+
+/** Experience is not needed (débutant), wished for (souhaitée) or required (exigée). */
+const BEGINNERS = new Map([
+  ['D', true],
+  ['S', false],
+  ['E', false],
+]);
 
 const PERIODS: Record<string, SalaryPeriod | null> = {
   horaire: 'hour',
@@ -54,6 +61,8 @@ export const FRANCE_TRAVAIL_COLUMNS = {
   typeContrat: required(contractType),
   natureContrat: optional(cells.text),
   romeCode: optional(cells.text),
+  experienceExige: optional(cells.text),
+  permis: optional(cells.text),
   dureeTravailLibelle: optional(feedText),
   dureeTravailLibelleConverti: optional(cells.text),
   'entreprise.nom': optional(feedText),
@@ -77,6 +86,9 @@ export function fromFranceTravail(row: Row): Offer {
       workingTime: workingTime(row.dureeTravailLibelleConverti ?? row.dureeTravailLibelle ?? ''),
       hours: hours(row.dureeTravailLibelle ?? ''),
       sector: SECTORS['ABCDEFGHIJKLMN'.indexOf(row.romeCode?.[0]?.toUpperCase() ?? '?')],
+      romeCode: row.romeCode?.toUpperCase().match(ROME_CODE)?.[0],
+      beginnersWelcome: BEGINNERS.get(row.experienceExige ?? ''),
+      licenceRequired: licenceRequired(row.permis ?? ''),
       city: row['lieuTravail.libelle'].replace(/ \(Dept\.\)$/, ''),
       cityCode: row['lieuTravail.commune'],
       postcode: row['lieuTravail.codePostal'],
@@ -97,6 +109,12 @@ function workStudy(nature: string): ContractType | null {
 function workingTime(label: string): WorkingTime | null {
   if (/temps partiel/i.test(label)) return 'part';
   return /temps plein/i.test(label) ? 'full' : null;
+}
+
+/** The cell lists licences. One that is only wished for counts too, since it decides who is called. */
+function licenceRequired(list: string): boolean | null {
+  const named = Array.from(list.matchAll(/libelle\W+([^'"]+)/g), ([, name]) => name);
+  return named.length === 0 ? null : named.some((name) => name !== 'Aucun permis');
 }
 
 /** "temps partiel - 17H30 Travail en 2X8" becomes "17 h 30 par semaine, travail en 2x8". */

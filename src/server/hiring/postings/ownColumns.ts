@@ -51,6 +51,15 @@ const sectorCell = cells.choice<Sector>({
   other: ['autre'],
 });
 
+const answerCell = cells.choice({
+  yes: ['oui', 'true', 'vrai', '1'],
+  no: ['non', 'false', 'faux', '0'],
+});
+
+function yesOrNoCell(cell: string, header: string): boolean {
+  return answerCell(cell, header) === 'yes';
+}
+
 /** The fields of `PUT /agency/v1/offers/:id`. */
 export const OWN_COLUMNS = {
   id: required(cells.text, 'référence', 'réf', 'identifiant'),
@@ -64,6 +73,9 @@ export const OWN_COLUMNS = {
   workingTime: optional(workingTimeCell, 'temps de travail'),
   hours: optional(cells.text, 'horaires'),
   sector: optional(sectorCell, 'secteur'),
+  romeCode: optional((cell) => cells.text(cell).toUpperCase(), 'code ROME', 'ROME'),
+  beginnersWelcome: optional(yesOrNoCell, 'débutant accepté', 'débutants acceptés'),
+  licenceRequired: optional(yesOrNoCell, 'permis exigé', 'permis obligatoire'),
   cityCode: optional(cells.placeCode, 'code INSEE'),
   lat: optional(cells.decimal, 'latitude'),
   lng: optional(cells.decimal, 'longitude'),

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { instantField, refField } from '@shared/api/fields';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Position } from '@shared/geo';
-import { DEFAULT_RADIUS_KM, type SearchQuery } from '@shared/hiring/search/routes';
+import { DEFAULT_RADIUS_KM, type SearchQuery, type Understood } from '@shared/hiring/search/routes';
 import { DAY_MS, DEFAULT_TIME_ZONE, shiftInstant, type Instant } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { decodeCursor, encodeCursor } from '../../platform/db/page';
 import { only } from '../../platform/db/rows';
 import { Content, JSON_TYPE } from '../../platform/http/endpoint';
 import { cityByCode } from '../cities/communes';
+import { wordsOf } from './french';
 import { cellKey } from './keys';
 import { keywordsOf, listsOf } from './keywords';
 import { cellsAround, gapAt, pointAt } from './sphere';
@@ -43,9 +44,18 @@ export async function searchOffers(
   const { rows } = await db.$client.query<Answer>(statementFor(shape, values));
   const { items, last, total, newToday } = only(rows);
   const nextCursor = JSON.stringify(last && encodeCursor(last));
+  const understood: Understood = {
+    trades: [],
+    keywords: wordsOf(query.q ?? ''),
+    contractTypes: [],
+    workingTime: null,
+    beginners: false,
+    noLicence: false,
+    corrections: [],
+  };
   return new Content(
     JSON_TYPE,
-    `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday}}`,
+    `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday},"understood":${JSON.stringify(understood)}}`,
   );
 }
 

@@ -18,6 +18,7 @@ export interface Answer {
 
 const HIT = `
   select id, title, company, contract_type as "contractType", city, lat, lng,
+    working_time as "workingTime", hours, start_date as "startDate",
     salary_min_cents as "salaryMinCents", salary_max_cents as "salaryMaxCents",
     salary_period as "salaryPeriod",
     to_char(published_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "publishedAt",

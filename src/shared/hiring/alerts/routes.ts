@@ -1,13 +1,15 @@
-import { idParams, text } from '../../api/fields';
+import { z } from 'zod';
+import { idField, idParams, instantField, text } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
+import { offerCardSchema } from '../offers/offer';
 import { searchRoutes } from '../search/routes';
 import { alertInputSchema, alertSchema } from './alert';
 
 const changesSchema = alertInputSchema
   .extend({
     city: text(100).describe(
-      'An INSEE code. With no `lat` and `lng`, it or `location` is looked up.',
+      'A code from `GET /v1/cities`. With no `lat` and `lng`, it or `location` is looked up.',
     ),
   })
   .partial();
@@ -44,6 +46,15 @@ export const alertRoutes = defineRoutes({
     params: idParams,
     query: pageQuery,
     output: searchRoutes.offers.output,
+  },
+  notice: {
+    method: 'GET',
+    path: '/v1/alerts/:id/notices/:noticeId',
+    access: 'account',
+    summary: 'List the offers that one notice announced and that are still open, newest first',
+    params: idParams.extend({ noticeId: idField }),
+    query: pageQuery,
+    output: pageOf(offerCardSchema).extend({ total: z.int(), sentAt: instantField }),
   },
   update: {
     method: 'PATCH',

@@ -1,14 +1,15 @@
 import type { Refusal } from '../../api/refusal';
 import { dayIn, instantAt, MINUTE_MS, shiftDay, shiftInstant, type Instant } from '../../time';
-import type { Criteria } from '../search/criteria';
+import { hasPlace, type Criteria } from '../search/criteria';
 import { MAX_ACTIVE_ALERTS, MAX_ALERTS, type Alert } from './alert';
 import { alertRefusals } from './refusals';
 
 const INSTANT_GAP_MS = 5 * MINUTE_MS;
 const DAILY_TIME = '08:00';
 
-export function checkCriteria({ keywords, lat }: Criteria): Refusal | null {
-  return keywords === '' && lat === null ? alertRefusals.alert_too_broad() : null;
+export function checkCriteria(criteria: Criteria): Refusal | null {
+  const isNarrowed = criteria.keywords !== '' || criteria.trades.length > 0 || hasPlace(criteria);
+  return isNarrowed ? null : alertRefusals.alert_too_broad();
 }
 
 /** Whether an alert fits beside the user's other ones. */

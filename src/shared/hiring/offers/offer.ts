@@ -15,6 +15,10 @@ export type ContractType = (typeof CONTRACT_TYPES)[number];
 export const WORKING_TIMES = ['full', 'part'] as const;
 export type WorkingTime = (typeof WORKING_TIMES)[number];
 
+/** When in the day or the week the work is done. */
+export const SCHEDULES = ['morning', 'afternoon', 'night', 'weekend'] as const;
+export type Schedule = (typeof SCHEDULES)[number];
+
 export const SALARY_PERIODS = ['hour', 'month', 'year'] as const;
 export type SalaryPeriod = (typeof SALARY_PERIODS)[number];
 
@@ -49,6 +53,11 @@ export const offerSchema = z.object({
   workingTime: z.enum(WORKING_TIMES).nullable(),
   hours: z.string().nullable(),
   sector: z.enum(SECTORS),
+  /** Its trade in France Travail's list, such as N1101. */
+  romeCode: z.string().nullable(),
+  /** Null, here and for the licence, if the feed does not say. */
+  beginnersWelcome: z.boolean().nullable(),
+  licenceRequired: z.boolean().nullable(),
   city: z.string(),
   /** INSEE's code. */
   cityCode: z.string(),
@@ -70,12 +79,15 @@ export const offerCardSchema = offerSchema.pick({
   title: true,
   company: true,
   contractType: true,
+  workingTime: true,
+  hours: true,
   city: true,
   lat: true,
   lng: true,
   salaryMinCents: true,
   salaryMaxCents: true,
   salaryPeriod: true,
+  startDate: true,
   publishedAt: true,
 });
 export type OfferCard = z.infer<typeof offerCardSchema>;

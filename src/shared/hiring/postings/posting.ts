@@ -18,6 +18,8 @@ import {
 } from '../offers/offer';
 import { offerRefusals } from '../offers/refusals';
 
+export const ROME_CODE = /^[A-N]\d{4}$/;
+
 /** An offer as the agency sends it, by the API or in a file. */
 export const postingSchema = z.object({
   title: line(200),
@@ -32,6 +34,11 @@ export const postingSchema = z.object({
   workingTime: z.enum(WORKING_TIMES).nullish(),
   hours: text(200).nullish(),
   sector: z.enum(SECTORS).nullish(),
+  /** Gives the offer its trade, which is otherwise read from its title. */
+  romeCode: text(5).regex(ROME_CODE).nullish(),
+  beginnersWelcome: z.boolean().nullish(),
+  /** A driving licence of any kind. */
+  licenceRequired: z.boolean().nullish(),
   /** INSEE's code, which settles the place whatever `city` says. */
   cityCode: text(5).nullish(),
   lat: latField.nullish(),

@@ -1,4 +1,4 @@
-import { NO_CRITERIA, queryOf, type Criteria } from './criteria';
+import { ANYWHERE, hasPlace, NO_CRITERIA, queryOf, type Criteria } from './criteria';
 import { RADII_KM, type PUBLISHED_WINDOWS, type SearchQuery, type Sort } from './routes';
 
 /** Criteria, and the two choices that make sense for a list but not for an alert. */
@@ -13,11 +13,17 @@ export const EVERY_OFFER: Search = { ...NO_CRITERIA, published: null, sort: 'rel
 export const NO_FILTERS: Partial<Search> = {
   contractTypes: [],
   workingTime: null,
+  minHourlyCents: null,
+  schedules: [],
+  startsSoon: false,
+  beginners: false,
+  noLicence: false,
   published: null,
 };
 
-export function countFilters({ contractTypes, workingTime, published }: Search): number {
-  return [...contractTypes, workingTime, published].filter(Boolean).length;
+export function countFilters(search: Search): number {
+  const filters = Object.keys(NO_FILTERS) as (keyof Search)[];
+  return filters.flatMap<unknown>((filter) => search[filter]).filter(Boolean).length;
 }
 
 /** With no place there is no distance to sort by. */
@@ -38,11 +44,11 @@ interface Widening {
 /** The smallest step that could turn up more offers. Null if the search already takes them all. */
 export function widen(search: Search): Widening | null {
   const radiusKm = RADII_KM.find((radius) => radius > search.radiusKm);
-  const placed = search.lat !== null;
-  if (placed && radiusKm) return { what: 'radius', changes: { radiusKm } };
+  if (search.lat !== null && radiusKm) return { what: 'radius', changes: { radiusKm } };
   if (countFilters(search) + search.sectors.length > 0) {
     return { what: 'filters', changes: { ...NO_FILTERS, sectors: [] } };
   }
-  if (placed) return { what: 'place', changes: { location: '', lat: null, lng: null } };
-  return search.keywords === '' ? null : { what: 'keywords', changes: { keywords: '' } };
+  if (hasPlace(search)) return { what: 'place', changes: ANYWHERE };
+  if (search.keywords === '' && search.trades.length === 0) return null;
+  return { what: 'keywords', changes: { keywords: '', trades: [] } };
 }
