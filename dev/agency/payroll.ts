@@ -89,6 +89,8 @@ export function payFor(books: Books, period: Month): Pay {
       premiumsCents,
       ...closing,
       advancesCents,
+      expensesCents: 0,
+      netSocialCents: null,
       advanceIds: advances.map(({ id }) => id),
       netCents: Math.max(0, totalGrossCents - contributionsCents - advancesCents),
       paidOn: payDayOf(period),

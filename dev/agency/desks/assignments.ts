@@ -74,7 +74,10 @@ export const assignmentsDesk = workerDesk('Assignments', async ({ agency, ctx },
         actions: {
           'Send a contract': () => sendContract(agency, worker, assignment, next),
           async Cancel() {
-            await agency.call(agencyAssignmentRoutes.cancel, { params: assignment });
+            await agency.call(agencyAssignmentRoutes.cancel, {
+              params: assignment,
+              body: { by: 'agency' },
+            });
             for (const params of sent.filter(({ status }) => status === 'toSign')) {
               await agency.call(agencyContractRoutes.withdraw, { params });
             }

@@ -3,9 +3,10 @@ import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import {
   STATEMENT_STATUSES,
   type Dispute,
+  type StatedDay,
   type StatementVersion,
-  type WorkedDay,
 } from '@shared/pay/statements/statement';
+import type { Extra } from '@shared/work/wages/premiums';
 import { day, instant } from '../../platform/db/columns';
 import { assignments } from '../../work/assignments/tables';
 import { workerRecordColumns, workerRecordIndexes } from '../../work/workers/tables';
@@ -19,8 +20,11 @@ export const statements = pgTable(
       .references(() => assignments.id),
     assignmentRef: text().notNull(),
     weekStart: day().notNull(),
-    days: jsonb().$type<WorkedDay[]>().notNull(),
+    days: jsonb().$type<StatedDay[]>().notNull(),
+    extras: jsonb().$type<Extra[]>().notNull().default([]),
     hourlyRateCents: integer().notNull(),
+    /** The assignment's undated rate when the week was first sent. Null if the week gave its own. */
+    baseRateCents: integer(),
     version: integer().notNull(),
     status: text({ enum: STATEMENT_STATUSES }).notNull(),
     signedAt: instant(),

@@ -1,22 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, ne } from 'drizzle-orm';
 import { enforce } from '@shared/api/refusal';
 import { statementRefusals } from '@shared/pay/statements/refusals';
-import { checkWeek, daysOfWeek, minutesOn } from '@shared/pay/statements/rules';
-import { statementInputSchema, type StatementInput } from '@shared/pay/statements/statement';
+import { checkWeek } from '@shared/pay/statements/rules';
+import {
+  statementInputSchema,
+  type StatedDay,
+  type StatementInput,
+} from '@shared/pay/statements/statement';
+import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import type { Context } from '../../platform/context';
 import { namedAssignment } from '../../work/assignments/find';
+import type { AssignmentRow } from '../../work/assignments/tables';
 import { putWorkerRecord, type Put } from '../../work/workers/records';
 import { announceStatement } from './notices';
 import { statements, type StatementRow } from './tables';
 
-type Content = Pick<StatementRow, 'assignmentId' | 'weekStart' | 'days' | 'hourlyRateCents'>;
+type Content = Pick<
+  StatementRow,
+  'assignmentId' | 'weekStart' | 'days' | 'extras' | 'hourlyRateCents'
+>;
 type Progress = Pick<
   StatementRow,
   'version' | 'status' | 'signedAt' | 'dispute' | 'earlierVersions'
 >;
 
-/** Other hours or another rate make a new version to sign. The same ones, spelt otherwise, do not. */
+/** Other hours, sums or rates make a new version to sign. The same, spelt otherwise, do not. */
 export async function putStatement(
   ctx: Context,
   key: WorkerRecordKey,
@@ -29,9 +39,8 @@ export async function putStatement(
     { ...key, sent, schema: statementInputSchema },
     async (previous) => {
       const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
-      const rated = previous?.assignmentId === assignment.id ? previous : assignment;
-      const hourlyRateCents = sent.hourlyRateCents ?? rated.hourlyRateCents;
-      const content = { ...sent, assignmentId: assignment.id, hourlyRateCents };
+      const rates = ratesOf(sent, assignment, previous);
+      const content = { ...sent, ...rates, assignmentId: assignment.id };
       await refuseDaysStatedTwice(ctx, key.ref, content);
       return { ...content, ...progressAfter(previous, content) };
     },
@@ -46,23 +55,56 @@ function progressAfter(previous: StatementRow | null, content: Content): Progres
   const unsigned = { status: 'toSign', signedAt: null } as const;
   if (!previous) return { ...unsigned, version: 1, dispute: null, earlierVersions: [] };
 
-  const { version, status, signedAt, dispute, earlierVersions, days, hourlyRateCents } = previous;
+  const { version, status, signedAt, dispute, earlierVersions, days, extras, hourlyRateCents } =
+    previous;
   if (isSame(previous, content)) return { version, status, signedAt, dispute, earlierVersions };
   return {
     ...unsigned,
     version: version + 1,
     dispute: dispute?.status === 'open' ? { ...dispute, status: 'corrected' } : dispute,
-    earlierVersions: [...earlierVersions, { version, days, hourlyRateCents, signedAt }],
+    earlierVersions: [...earlierVersions, { version, days, extras, hourlyRateCents, signedAt }],
   };
 }
 
+function ratesOf(
+  { hourlyRateCents, days, weekStart }: StatementInput,
+  assignment: AssignmentRow,
+  previous: StatementRow | null,
+): Pick<StatementRow, 'hourlyRateCents' | 'baseRateCents'> {
+  if (hourlyRateCents) return { hourlyRateCents, baseRateCents: null };
+  const kept = previous?.assignmentId === assignment.id ? previous : null;
+  if (kept?.baseRateCents === null)
+    return { hourlyRateCents: kept.hourlyRateCents, baseRateCents: null };
+  const baseRateCents = kept?.baseRateCents ?? assignment.hourlyRateCents;
+  const firstDay = paidDays(days)[0]?.date ?? weekStart;
+  return { hourlyRateCents: rateOn(assignment.rates, firstDay) ?? baseRateCents, baseRateCents };
+}
+
 function isSame(a: Content, b: Content): boolean {
-  return (
-    a.assignmentId === b.assignmentId &&
-    a.weekStart === b.weekStart &&
-    a.hourlyRateCents === b.hourlyRateCents &&
-    daysOfWeek(a.weekStart).every((date) => minutesOn(a.days, date) === minutesOn(b.days, date))
-  );
+  return isDeepStrictEqual(meaningOf(a), meaningOf(b));
+}
+
+function meaningOf({ assignmentId, weekStart, hourlyRateCents, days, extras }: Content): unknown {
+  return {
+    assignmentId,
+    weekStart,
+    hourlyRateCents,
+    days: paidDays(days).map((day) => [
+      day.date,
+      day.minutes,
+      day.nightMinutes ?? 0,
+      day.holidayMinutes ?? 0,
+      day.rateCents ?? hourlyRateCents,
+    ]),
+    extras: extras.map(({ label, kind, cents }) => `${kind} ${cents} ${label}`).sort(),
+  };
+}
+
+/** The days that are not empty, in order. */
+function paidDays(days: readonly StatedDay[]): StatedDay[] {
+  return days
+    .filter(({ minutes, holidayMinutes }) => minutes > 0 || holidayMinutes)
+    .sort((a, b) => a.date.localeCompare(b.date));
 }
 
 /** A week may come in two statements, but a day counted by both would be expected twice. */
@@ -82,7 +124,8 @@ async function refuseDaysStatedTwice(
       ),
     );
   for (const other of others) {
-    const twice = days.find(({ date, minutes }) => minutes > 0 && minutesOn(other.days, date) > 0);
+    const taken = paidDays(other.days).map(({ date }) => date);
+    const twice = paidDays(days).find(({ date }) => taken.includes(date));
     if (twice) throw statementRefusals.day_already_stated({ date: twice.date, ref: other.ref });
   }
 }

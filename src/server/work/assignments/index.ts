@@ -14,8 +14,13 @@ export const assignmentsDomain: Domain = {
     serve(assignmentRoutes.list, listMyAssignments),
     serve(assignmentRoutes.read, (ctx, { params }) => myAssignment(ctx, params.id)),
     serve(assignmentRoutes.tick, tickChecklist),
-    serve(agencyAssignmentRoutes.put, (ctx, { params, body }) => putAssignment(ctx, params, body)),
-    serve(agencyAssignmentRoutes.cancel, (ctx, { params }) => cancelAssignment(ctx, params)),
+    serve(
+      agencyAssignmentRoutes.put,
+      async (ctx, { params, body }) => (await putAssignment(ctx, params, body)).row,
+    ),
+    serve(agencyAssignmentRoutes.cancel, (ctx, { params, body }) =>
+      cancelAssignment(ctx, params, body),
+    ),
     ...serveWorkerRecordReads(agencyAssignmentRoutes, assignments, (_ctx, rows) => rows),
   ],
   personalData: workerRowsAs('assignments', assignments, assignmentSchema),

@@ -11,6 +11,10 @@ const NEWS = {
     fr: { title: 'Mission modifiée', advice: 'Vérifiez les dates, l’adresse et le taux.' },
     en: { title: 'Assignment changed', advice: 'Check the dates, the address and the rate.' },
   },
+  shortened: {
+    fr: { title: 'Mission écourtée', advice: 'Notez votre nouveau dernier jour.' },
+    en: { title: 'Assignment cut short', advice: 'Note your new last day.' },
+  },
   cancelled: {
     fr: { title: 'Mission annulée', advice: 'Ne vous rendez pas sur le site.' },
     en: { title: 'Assignment cancelled', advice: 'Do not go to the site.' },

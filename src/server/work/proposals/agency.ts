@@ -13,7 +13,7 @@ import { signal } from '../../identity/live/signal';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
 import { changeRow, found } from '../../platform/db/rows';
-import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
+import { hasKey, lockWorker, putWorkerRecord, type Put } from '../workers/records';
 import { cancellationNotice, proposalNotice } from './notices';
 import { proposals, type ProposalRow } from './tables';
 
@@ -25,10 +25,10 @@ export async function putProposal(
   ctx: Context,
   key: WorkerRecordKey,
   sent: ProposalInput,
-): Promise<ProposalRow> {
+): Promise<Put<ProposalRow>> {
   if (sent.endDate && sent.endDate < sent.startDate)
     throw commonRefusals.range_reversed().at('endDate');
-  const { row, previous } = await putWorkerRecord(
+  const { row, previous, outcome } = await putWorkerRecord(
     ctx,
     proposals,
     { ...key, sent, schema: proposalInputSchema },
@@ -43,7 +43,7 @@ export async function putProposal(
   if (isNews && proposal.status === 'pending') {
     await notify(ctx, key, proposalNotice(previous ? 'updated' : 'created', proposal));
   }
-  return proposal;
+  return { outcome, row: proposal, previous };
 }
 
 export async function cancelProposal(ctx: Context, key: WorkerRecordKey): Promise<ProposalRow> {

@@ -19,7 +19,10 @@ export const proposalsDomain: Domain = {
     serve(proposalRoutes.decline, (ctx, { params, body }) =>
       answerProposal(ctx, params.id, { status: 'declined', declineReason: body.reason }),
     ),
-    serve(agencyProposalRoutes.put, (ctx, { params, body }) => putProposal(ctx, params, body)),
+    serve(
+      agencyProposalRoutes.put,
+      async (ctx, { params, body }) => (await putProposal(ctx, params, body)).row,
+    ),
     serve(agencyProposalRoutes.cancel, (ctx, { params }) => cancelProposal(ctx, params)),
     ...serveWorkerRecordReads(agencyProposalRoutes, proposals, (ctx, rows) =>
       rows.map((row) => presentProposal(ctx, row)),

@@ -18,8 +18,9 @@ export const salaryInputSchema = z.object({
     .int()
     .min(0)
     .max(MAX_PERIOD_DAYS * 24 * 60),
-  grossCents: centsField.describe('For those hours alone, overtime included.'),
-  premiumsCents: centsField.default(0),
+  grossCents: centsField.describe('For those hours alone, overtime and paid holidays included.'),
+  premiumsCents: centsField.default(0).describe('Premiums and bonuses.'),
+  expensesCents: centsField.default(0).describe('Meals and travel, which are outside the gross.'),
   ifmCents: centsField.default(0),
   iccpCents: centsField.default(0),
   savingsCents: centsField.default(0).describe('IFM or ICCP moved to the time-savings account.'),
@@ -29,8 +30,11 @@ export const salaryInputSchema = z.object({
     .max(100)
     .nullable()
     .default(null)
-    .describe('The advances that it deducts. By default, those paid within its period.'),
+    .describe(
+      'The advances that it deducts. By default, those paid within its period and by its pay day.',
+    ),
   netCents: centsField,
+  netSocialCents: centsField.nullable().default(null).describe('The "montant net social".'),
   paidOn: dayField,
 });
 export type SalaryInput = z.infer<typeof salaryInputSchema>;

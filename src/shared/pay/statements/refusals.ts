@@ -15,6 +15,14 @@ export const statementRefusals = defineRefusals({
       en: `${format.date(date)} is not in this week.`,
     }),
   },
+  night_exceeds_day: {
+    status: 422,
+    field: 'days',
+    text: ({ date }: { date: string }, format) => ({
+      fr: `Le ${format.date(date)} compte plus d’heures de nuit que d’heures travaillées.`,
+      en: `${format.date(date)} has more night hours than hours worked.`,
+    }),
+  },
   day_repeated: {
     status: 422,
     field: 'days',

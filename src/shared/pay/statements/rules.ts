@@ -19,6 +19,8 @@ export function checkWeek({ weekStart, days }: Week): Refusal | null {
   const dates = days.map(({ date }) => date);
   const outside = dates.find((date) => mondayOf(date) !== weekStart);
   if (outside) return statementRefusals.day_outside_week({ date: outside });
+  const overlong = days.find(({ minutes, nightMinutes }) => (nightMinutes ?? 0) > minutes);
+  if (overlong) return statementRefusals.night_exceeds_day({ date: overlong.date });
   const repeated = dates.find((date, index) => dates.indexOf(date) < index);
   return repeated ? statementRefusals.day_repeated({ date: repeated }) : null;
 }

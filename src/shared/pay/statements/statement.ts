@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { centsField, dayField, idField, instantField, refField, text } from '../../api/fields';
-import { assignmentInputSchema } from '../../work/assignments/assignment';
 import { earningsSchema } from '../../work/wages/calculation';
+import { extrasField } from '../../work/wages/premiums';
+import { hourlyRateField } from '../../work/wages/rates';
 import { payRulesSchema } from '../../work/wages/rules';
 import { workerRecordSchema } from '../../work/workers/record';
 
@@ -10,24 +11,35 @@ export type StatementStatus = (typeof STATEMENT_STATUSES)[number];
 
 export const MAX_COMMENT_LENGTH = 1000;
 
-const workedDaySchema = z.object({
-  date: dayField,
-  minutes: z
-    .int()
-    .min(0)
-    .max(24 * 60),
-});
+const dayMinutesField = z
+  .int()
+  .min(0)
+  .max(24 * 60);
+
+const workedDaySchema = z.object({ date: dayField, minutes: dayMinutesField });
 export type WorkedDay = z.infer<typeof workedDaySchema>;
 
-const daysField = z.array(workedDaySchema).max(7);
+const statedDaySchema = workedDaySchema.extend({
+  nightMinutes: dayMinutesField.nullish().describe('Among `minutes`.'),
+  holidayMinutes: dayMinutesField.nullish().describe('A public holiday, paid and not worked.'),
+  rateCents: hourlyRateField
+    .nullish()
+    .describe("The hourly rate, where it is not the statement's."),
+});
+export type StatedDay = z.infer<typeof statedDaySchema>;
+
+const daysField = z.array(statedDaySchema).max(7);
 
 export const statementInputSchema = z.object({
   assignmentRef: refField,
   weekStart: dayField.describe('A Monday.'),
   days: daysField,
-  hourlyRateCents: assignmentInputSchema.shape.hourlyRateCents
+  extras: extrasField,
+  hourlyRateCents: hourlyRateField
     .nullish()
-    .describe('By default, the rate that the assignment had when the week was first sent.'),
+    .describe(
+      "By default, the assignment's `rates` day by day, or else the rate that it had when the week was first sent.",
+    ),
 });
 export type StatementInput = z.infer<typeof statementInputSchema>;
 
@@ -36,7 +48,7 @@ export const shownVersionSchema = z.object({ version: z.int().min(1) });
 
 export const disputeInputSchema = shownVersionSchema.extend({
   /** The disputed days, with the time that the worker says they worked. */
-  days: daysField,
+  days: z.array(workedDaySchema).max(7),
   comment: text(MAX_COMMENT_LENGTH).min(1),
 });
 export type DisputeInput = z.infer<typeof disputeInputSchema>;
@@ -50,6 +62,7 @@ export type Dispute = z.infer<typeof disputeSchema>;
 
 const versionSchema = shownVersionSchema.extend({
   days: daysField,
+  extras: extrasField,
   hourlyRateCents: centsField,
   signedAt: instantField.nullable(),
 });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  centsField,
   dayField,
   instantField,
   latField,
@@ -11,8 +10,11 @@ import {
   text,
 } from '../../api/fields';
 import { CONTRACT_TYPES } from '../../hiring/offers/offer';
-import { dayIn, type Instant } from '../../time';
+import { dayIn, DEFAULT_TIME_ZONE, type Instant } from '../../time';
+import { premiumsField } from '../wages/premiums';
+import { datedRateSchema, hourlyRateField } from '../wages/rates';
 import { payRulesSchema } from '../wages/rules';
+import { shiftsField } from '../wages/shifts';
 import { workerRecordSchema } from '../workers/record';
 
 const MAX_ITEMS = 30;
@@ -23,19 +25,33 @@ export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 export const assignmentInputSchema = z.object({
   /** The accepted proposal that this assignment confirms. */
   proposalRef: refField.nullable().default(null),
+  renews: refField.nullable().default(null).describe('The assignment that this one prolongs.'),
   title: line(),
   client: line(),
   address: text(300).min(1),
   city: line(100).nullable().default(null),
-  lat: latField,
-  lng: lngField,
+  postcode: z
+    .string()
+    .trim()
+    .regex(/^\d{5}$/)
+    .nullable()
+    .default(null),
+  lat: latField.nullable().default(null).describe('By default, that of `city` and `postcode`.'),
+  lng: lngField.nullable().default(null),
   startAt: instantField,
   /** The last day. */
   endAt: dayField,
   contactRole: line(),
   sitePhone: phoneField.nullable().default(null),
   contractType: z.enum(CONTRACT_TYPES),
-  hourlyRateCents: centsField.min(1).max(100_000),
+  hourlyRateCents: hourlyRateField,
+  rates: z
+    .array(datedRateSchema)
+    .max(100)
+    .default([])
+    .describe('Raises: each replaces `hourlyRateCents` from its day.'),
+  premiums: premiumsField,
+  shifts: shiftsField,
   payRules: payRulesSchema.partial().default({}),
   equipment: z.array(line()).max(MAX_ITEMS).default([]),
   documentsToBring: z.array(line()).max(MAX_ITEMS).default([]),
@@ -47,23 +63,58 @@ export const assignmentInputSchema = z.object({
 });
 export type AssignmentInput = z.infer<typeof assignmentInputSchema>;
 
+/** `hired`: the client took the worker on. */
+export const ENDED_BY = ['agency', 'client', 'worker', 'hired'] as const;
+
+const cancellationSchema = z.object({
+  /** Null where the agency did not say. */
+  by: z.enum(ENDED_BY).nullable(),
+  lastDay: dayField,
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+export const cancellationInputSchema = z
+  .object({
+    by: z.enum(ENDED_BY).nullish(),
+    lastDay: dayField.nullish().describe('By default, today.'),
+  })
+  .nullish();
+export type CancellationInput = z.infer<typeof cancellationInputSchema>;
+
 export const assignmentSchema = workerRecordSchema.extend({
   ...assignmentInputSchema.shape,
+  lat: latField,
+  lng: lngField,
   checklist: z.array(checklistItemSchema),
   cancelledAt: instantField.nullable(),
+  cancellation: cancellationSchema.nullable(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
 export type AssignmentStage = 'upcoming' | 'current' | 'ended' | 'cancelled';
 
+type Dates = Pick<Assignment, 'startAt' | 'endAt' | 'cancelledAt' | 'cancellation'>;
+
 export function assignmentStage(
-  { startAt, endAt, cancelledAt }: Pick<Assignment, 'startAt' | 'endAt' | 'cancelledAt'>,
+  assignment: Dates,
   timeZone: string,
   now: Instant,
 ): AssignmentStage {
-  if (cancelledAt) return 'cancelled';
-  if (now < startAt) return 'upcoming';
-  return dayIn(timeZone, now) <= endAt ? 'current' : 'ended';
+  if (assignment.cancelledAt && !hasDaysLeft(assignment, timeZone, now)) return 'cancelled';
+  if (now < assignment.startAt) return 'upcoming';
+  return dayIn(timeZone, now) <= assignment.endAt ? 'current' : 'ended';
+}
+
+/** Whether a cancellation came with notice, so that the worker is still expected on the site. */
+export function hasDaysLeft(
+  { startAt, cancelledAt, cancellation }: Dates,
+  timeZone: string,
+  now: Instant,
+): boolean {
+  if (!cancellation) return false;
+  const { lastDay } = cancellation;
+  const withNotice = lastDay > dayIn(DEFAULT_TIME_ZONE, cancelledAt ?? now);
+  return withNotice && lastDay >= dayIn(timeZone, startAt) && lastDay >= dayIn(timeZone, now);
 }
 
 /** The agency's new list, with the ticks that the worker gave to the labels that remain. */

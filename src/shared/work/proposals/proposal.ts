@@ -29,7 +29,14 @@ export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 
 /** What the worker says yes or no to. It cannot change once they have. */
 export const proposalTermsSchema = assignmentInputSchema
-  .pick({ title: true, client: true, hourlyRateCents: true, payRules: true })
+  .pick({
+    title: true,
+    client: true,
+    hourlyRateCents: true,
+    payRules: true,
+    premiums: true,
+    shifts: true,
+  })
   .extend({
     contractType: assignmentInputSchema.shape.contractType.default('INTERIM'),
     city: line(100),
