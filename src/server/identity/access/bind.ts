@@ -66,5 +66,5 @@ function parseInput({ params, query, body }: Route, request: FastifyRequest): ob
 function send(reply: FastifyReply, content: Content | null): FastifyReply {
   if (!content) return reply.code(204).send();
   if (content.fileName) reply.header('content-disposition', contentDisposition(content.fileName));
-  return reply.type(content.type).send(content.body);
+  return reply.code(content.status).type(content.type).send(content.body);
 }
