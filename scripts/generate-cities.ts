@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { format } from 'prettier';
 import { nameKey } from '@server/hiring/cities/nameKey';
 import type { Position } from '@shared/geo';
 
@@ -124,3 +125,20 @@ const lines = current.map((division) => {
     .trimEnd();
 });
 writeFileSync('src/server/hiring/cities/communes.tsv', `${[CREDITS, ...lines].join('\n')}\n`);
+
+type Area = Pick<Division, 'code' | 'nom' | 'zone'> & { region?: string };
+const allRegions: Area[] = require('@etalab/decoupage-administratif/data/regions.json');
+const departments: Area[] = require('@etalab/decoupage-administratif/data/departements.json');
+const regions = allRegions
+  .filter(({ zone }) => zone !== 'com')
+  .map((region) => ({
+    code: region.code,
+    name: region.nom,
+    departments: departments
+      .filter((department) => department.region === region.code)
+      .map(({ code, nom }) => ({ code, name: nom })),
+  }));
+writeFileSync(
+  'src/server/hiring/cities/regions.json',
+  await format(JSON.stringify(regions), { parser: 'json', printWidth: 100 }),
+);

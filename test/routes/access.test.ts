@@ -78,6 +78,7 @@ test('only these routes are public, and only the agency’s take its key', () =>
     'GET /unsubscribe/:profileId/:topic/:signature',
     'GET /v1/cities',
     'GET /v1/job-titles',
+    'GET /v1/nearest-city',
     'GET /v1/offers',
     'GET /v1/offers/:id',
     'GET /v1/server-settings',

@@ -3,8 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { cityRoutes } from '@shared/hiring/cities/routes';
 import { serverForSuite } from '../../../../test/support/suite';
 import { allCommunes, cityByCode } from './communes';
+import { nearestCommune } from './nearest';
+import { allPlaces, placeByCode } from './places';
 import { resolveCity } from './resolve';
-import { suggestCities } from './suggest';
+import { resolvePlace, suggestPlaces } from './suggest';
 
 const server = await serverForSuite();
 const find = async (q) => (await server.stranger.call(cityRoutes.find, { query: { q } })).items;
@@ -33,6 +35,31 @@ describe('suggestions', () => {
     ['L’HAY LES ROSES', '94038'],
     ['vandoeuvre', '54547'],
     ['mamoudzou', '97611'],
+    ['13001', '13201'],
+    ['Aix', '13001'],
+    ['St-Ouen', '93070'],
+    ['St-Ouen 41', '41226'],
+    ['Boulogne', '92012'],
+    ['Toul', '54528'],
+    ['Vienne', '38544'],
+    ['Marseile', '13055'],
+    ['Lyno', '69123'],
+    ['Renes', '35238'],
+    ['Montpelier', '34172'],
+    ['Clairmont-Ferrand', '63113'],
+    ['Vénisieux 69', '69259'],
+    ['La Défense', 'Z01'],
+    ['defense', 'Z01'],
+    ['Marne la Vallée', 'Z02'],
+    ['Roissy', 'Z05'],
+    ['69', '69'],
+    ['2A', '2A'],
+    ['Rhône', '69'],
+    ['seine st denis', '93'],
+    ['Réunion', '974'],
+    ['Bretagne', 'R53'],
+    ['ile de france', 'R11'],
+    ['PACA', 'R93'],
   ])('"%s" gives %s first', async (typed, code) => {
     expect((await find(typed))[0].code).toBe(code);
   });
@@ -49,7 +76,60 @@ describe('suggestions', () => {
   });
 
   test('any commune is found by its own name', () => {
-    fc.assert(fc.property(anyCommune, (commune) => suggestCities(commune.name).includes(commune)));
+    fc.assert(
+      fc.property(anyCommune, ({ name, code }) =>
+        suggestPlaces(name).places.some((place) => place.code === code),
+      ),
+    );
+  });
+
+  test('the code of any place leads back to it', () => {
+    expect(allPlaces().filter(({ code, name }) => placeByCode(code).name !== name)).toEqual([]);
+    expect(placeByCode('R94').departments).toEqual(['2A', '2B']);
+  });
+});
+
+describe('what a user typed', () => {
+  test.each([
+    ['lyon', 'Lyon'],
+    ['Paris', 'Paris'],
+    ['La Rochelle', 'La Rochelle'],
+    ['La Défense', 'La Défense'],
+    ['13001', 'Marseille 1er'],
+    ['Lyon 69003', 'Lyon 3e'],
+    ['Valence (26)', 'Valence'],
+    ['Seynod', 'Annecy'],
+    ['Gironde', 'Gironde'],
+  ])('"%s" can only be %s', (typed, name) => {
+    expect(resolvePlace(typed).name).toBe(name);
+  });
+
+  test.each(['La Dé', 'Aix', 'St-Ouen', 'Saint-Denis', 'Vienne', '69400', 'Marseile', 'zzzz'])(
+    '"%s" is not taken without asking',
+    (typed) => {
+      expect(suggestPlaces(typed).certain).toBe(false);
+      expect(() => resolvePlace(typed)).toThrow(typed);
+    },
+  );
+});
+
+describe('the town at a position', () => {
+  const townAt = async (query) => (await server.stranger.call(cityRoutes.nearest, { query })).city;
+
+  test('is the nearest one, and none abroad', async () => {
+    expect(await townAt({ lat: 45.667, lng: 4.9 })).toMatchObject({ name: 'Corbas' });
+    expect(await townAt({ lat: 51.5, lng: -0.12 })).toBeNull();
+  });
+
+  test('each work area lies in its department, or on its border', () => {
+    const astray = allPlaces()
+      .filter(({ kind }) => kind === 'workArea')
+      .filter(({ lat, lng, department }) =>
+        [-0.02, 0, 0.02].every(
+          (north) => nearestCommune({ lat: lat + north, lng }).department !== department,
+        ),
+      );
+    expect(astray).toEqual([]);
   });
 });
 

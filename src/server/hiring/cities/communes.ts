@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import type { City } from '@shared/hiring/cities/routes';
+import type { City } from '@shared/hiring/cities/city';
+import { lookup } from './lookup';
 import { nameKey } from './nameKey';
 
 export interface Commune extends City {
@@ -20,13 +21,19 @@ export function allCommunes(): Commune[] {
   return (loaded ??= readFileSync(FILE, 'utf8').trimEnd().split(/\r?\n/).slice(1).map(parseLine));
 }
 
+/** The department in a commune's INSEE code. */
+export function departmentOf(cityCode: string): string {
+  return cityCode.slice(0, cityCode.startsWith('97') ? 3 : 2);
+}
+
 function parseLine(line: string): Commune {
   const [code = '', name = '', postcodes, population, lat, lng, formerCodes, formerNames] =
     line.split('\t');
   return {
+    kind: 'commune',
     code,
     name,
-    department: code.slice(0, code.startsWith('97') ? 3 : 2),
+    department: departmentOf(code),
     lat: Number(lat),
     lng: Number(lng),
     postcodes: listIn(postcodes),
@@ -40,24 +47,8 @@ function listIn(cell: string | undefined): string[] {
   return cell ? cell.split('|') : [];
 }
 
-/** A lookup that is built when it is first used. Its answers are most populous first. */
-export function communesBy(keysOf: (commune: Commune) => string[]): (key: string) => Commune[] {
-  const index = new Map<string, Commune[]>();
-  return (wanted) => {
-    if (index.size === 0) {
-      for (const commune of allCommunes()) {
-        for (const key of new Set(keysOf(commune))) {
-          if (!index.has(key)) index.set(key, []);
-          index.get(key)!.push(commune);
-        }
-      }
-    }
-    return index.get(wanted) ?? [];
-  };
-}
-
-const withCode = communesBy(({ code }) => [code]);
-const withFormerCode = communesBy(({ formerCodes }) => formerCodes);
+const withCode = lookup(allCommunes, ({ code }) => [code]);
+const withFormerCode = lookup(allCommunes, ({ formerCodes }) => formerCodes);
 
 /** By INSEE's code. That of a former commune gives the one that absorbed it. */
 export function cityByCode(code: string): Commune | null {

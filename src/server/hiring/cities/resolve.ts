@@ -1,5 +1,7 @@
+import { labelOf } from '@shared/hiring/cities/city';
 import { cityRefusals } from '@shared/hiring/cities/refusals';
-import { communesBy, type Commune } from './communes';
+import { allCommunes, type Commune } from './communes';
+import { lookup } from './lookup';
 import { nameKey } from './nameKey';
 
 /** Small communes whose name, with no postcode, means the department or the region. */
@@ -10,8 +12,8 @@ const WITH_DEPARTMENT = [
   /^(?<name>.+)\((?<department>\d[\dAB]\d?)\)$/,
 ];
 
-const withName = communesBy(({ keys }) => keys);
-const withPostcode = communesBy(({ postcodes }) => postcodes);
+const withName = lookup(allCommunes, ({ keys }) => keys);
+const withPostcode = lookup(allCommunes, ({ postcodes }) => postcodes);
 
 /**
  * The one commune that a name ("Aubenas", "07 - AUBENAS", "Valence (26)") and perhaps a postcode
@@ -30,7 +32,7 @@ export function resolveCity(label: string, postcode: string | null = null): Comm
 
   const place = postcode ? `${label}, ${postcode}` : label;
   if (best.length === 0) throw cityRefusals.place_unknown({ place });
-  const among = best.slice(0, 5).map((commune) => `${commune.name} (${commune.department})`);
+  const among = best.slice(0, 5).map(labelOf);
   throw cityRefusals.place_ambiguous({ place, among: among.join(', ') });
 }
 

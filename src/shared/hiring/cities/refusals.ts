@@ -17,4 +17,12 @@ export const cityRefusals = defineRefusals({
       en: `"${place}" could be several communes: ${among}.`,
     }),
   },
+  place_unsure: {
+    status: 422,
+    field: 'city',
+    text: ({ place, among }: { place: string; among: string }) => ({
+      fr: `Par «\u00a0${place}\u00a0», voulez-vous dire ${among}\u00a0? Choisissez le lieu.`,
+      en: `By "${place}", do you mean ${among}? Choose the place.`,
+    }),
+  },
 });

@@ -1,25 +1,29 @@
 import { z } from 'zod';
-import { text } from '../../api/fields';
+import { latField, lngField, text } from '../../api/fields';
 import { pageOf } from '../../api/list';
 import { defineRoutes } from '../../api/route';
-
-export const citySchema = z.object({
-  /** INSEE's code. */
-  code: z.string(),
-  name: z.string(),
-  department: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-});
-export type City = z.infer<typeof citySchema>;
+import { citySchema } from './city';
 
 export const cityRoutes = defineRoutes({
   find: {
     method: 'GET',
     path: '/v1/cities',
     access: 'public',
-    summary: 'Find communes by name or postcode, best first',
+    summary: 'Find communes, work areas, departments and regions by name or number, best first',
     query: z.object({ q: text(100) }),
-    output: pageOf(citySchema),
+    output: pageOf(citySchema).extend({
+      certain: z.boolean().describe('The text can only mean the first place.'),
+    }),
+  },
+  nearest: {
+    method: 'GET',
+    path: '/v1/nearest-city',
+    access: 'public',
+    summary: 'Name the commune whose centre is nearest to a position',
+    query: z.object({
+      lat: z.coerce.number<number>().pipe(latField),
+      lng: z.coerce.number<number>().pipe(lngField),
+    }),
+    output: z.object({ city: citySchema.nullable().describe('Null abroad and at sea.') }),
   },
 });

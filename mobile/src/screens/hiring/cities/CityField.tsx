@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cityRoutes, type City } from '@shared/hiring/cities/routes';
+import type { City } from '@shared/hiring/cities/city';
+import { cityRoutes } from '@shared/hiring/cities/routes';
 import type { Criteria } from '@shared/hiring/search/criteria';
 import { Callout, Column, IconButton, SearchBox } from '../../../components';
 import { useDebounced, useFormat, useRead } from '../../../hooks';
