@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { API_PORT } from './ports';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -16,7 +17,7 @@ const SELF_CONTAINED = {
 export function runExpo(args: string[], stdio: StdioOptions): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: fileURLToPath(new URL('./app', import.meta.url)),
-    env: { ...process.env, ...SELF_CONTAINED },
+    env: { ...process.env, ...SELF_CONTAINED, EXPO_PUBLIC_API_PORT: String(API_PORT) },
     stdio,
   });
 }

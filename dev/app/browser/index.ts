@@ -1,6 +1,5 @@
 import type { Services } from '@jalon/mobile/src/services';
 import { TextInput } from 'react-native';
-import { API_PORT } from '../../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
 import { BrowserPdfView } from './BrowserPdfView';
@@ -15,7 +14,9 @@ anchorSheets();
 
 export const browserServices: Services = {
   // Tests run their own server on a free port, and say where.
-  apiUrl: localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
+  apiUrl:
+    localStorage.getItem('dev.apiUrl') ??
+    `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
   tokenStore: browserTokenStore,
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
