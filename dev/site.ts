@@ -16,10 +16,16 @@ export interface Site {
 
 /**
  * What a server needs around it: a throw-away database, a folder and an SMTP inbox. In a test
- * run, the database is a copy of the run's, which is migrated already.
+ * run, the database is a copy of the run's, which is migrated already, unless `start` names no
+ * template.
  */
-export async function prepareSite(): Promise<Site> {
-  const { TEST_TEMPLATE: template, TEST_DATA_KEY: dataKey } = process.env;
+export async function prepareSite(
+  start: { template?: string; dataKey?: string } = {
+    template: process.env.TEST_TEMPLATE,
+    dataKey: process.env.TEST_DATA_KEY,
+  },
+): Promise<Site> {
+  const { template, dataKey } = start;
   const database = `${template ?? 'jalon_site'}_${randomBytes(4).toString('hex')}`;
   await createDatabase(database, template);
   const inbox = await startInbox();

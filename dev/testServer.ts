@@ -1,12 +1,13 @@
 import { createAgencyKey } from '@server/identity/keys/keys';
 import { contextOf, type Context, type Services } from '@server/platform/context';
 import type { Adapters, Sms } from '@server/platform/context/adapters';
+import type { Instant } from '@shared/time';
 import { createClient, type Client } from './client';
 import { movableClock, type MovableClock } from './clock';
 import { peopleAt, type People } from './fixtures/people';
 import type { ReceivedMail } from './inbox';
 import { jobsDone, startLocalServer, type Environment } from './server';
-import { prepareSite } from './site';
+import { prepareSite, type Site } from './site';
 
 export interface TestServer extends People {
   url: string;
@@ -24,9 +25,13 @@ export interface TestServer extends People {
 }
 
 /** A throw-away server in this process, for tests, benchmarks and screenshots. */
-export async function startTestServer(standIns: Partial<Adapters> = {}): Promise<TestServer> {
-  const site = await prepareSite();
+export async function startTestServer(
+  standIns: Partial<Adapters> = {},
+  start?: { site: Site; at: Instant },
+): Promise<TestServer> {
+  const site = start?.site ?? (await prepareSite());
   const clock = movableClock();
+  if (start) clock.set(start.at);
   const texts: Sms[] = [];
   const sms = { send: async (text: Sms) => void texts.push(text) };
   const { http, services, url } = await startLocalServer(site.env, {
