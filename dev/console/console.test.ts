@@ -69,8 +69,11 @@ test('every button does what it says, from an offer to a corrected salary', asyn
   await expectAfter('Documents: Validate', documentRoutes.list, { status: 'validated' });
   await expectAfter('Documents: Reject', documentRoutes.list, { status: 'rejected' });
 
-  const link = async (button: string) =>
-    user.call(workerRoutes.link, { body: { code: await press(button) } });
+  async function link(button: string) {
+    const [, code, firstName, lastName] = /^(\S+), .* named (\S+) (.+)$/.exec(await press(button));
+    await user.call(accountRoutes.update, { body: { firstName, lastName } });
+    return user.call(workerRoutes.link, { body: { code } });
+  }
   await link('Workers: Add, with a link code');
   await press('Workers: Unlink');
   expect(await user.call(accountRoutes.read)).toMatchObject({ role: 'candidate' });

@@ -13,7 +13,7 @@ test('acceptance 12: Candidate gating', async ({ app, server }) => {
   const params = { workerRef: 'W-1' };
   await server.agency.call(agencyWorkerRoutes.put, {
     params,
-    body: { firstName: 'Awa', lastName: 'Diallo', advanceCeilingCents: 45_000 },
+    body: { firstName: 'Camille', lastName: 'Durand', advanceCeilingCents: 45_000 },
   });
   const { code } = await server.agency.call(agencyWorkerRoutes.createLinkCode, { params });
   await app.field('Link code').fill(code.toLowerCase().replaceAll('-', ' '));

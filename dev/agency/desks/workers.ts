@@ -1,3 +1,4 @@
+import { fullName } from '@shared/identity/accounts/profile';
 import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import type { Worker } from '@shared/work/workers/worker';
 import type { Client } from '../../client';
@@ -9,7 +10,8 @@ import { newRef, workerDesk, type Desk, type DeskRow } from './desk';
 const FIRST_NAMES = ['Inès', 'Mamadou', 'Léa', 'Yanis', 'Fatou', 'Hugo'];
 
 async function linkCode(agency: Client, params: Worker): Promise<string> {
-  return (await agency.call(agencyWorkerRoutes.createLinkCode, { params })).code;
+  const { code } = await agency.call(agencyWorkerRoutes.createLinkCode, { params });
+  return `${code}, for an account named ${fullName(params)}`;
 }
 
 async function addWorker(agency: Client): Promise<string> {

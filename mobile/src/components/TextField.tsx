@@ -6,7 +6,6 @@ import {
   type TextInputProps as NativeInputProps,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { CODE_DIGITS } from '@shared/identity/codes/code';
 import { TOUCH, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 
@@ -60,7 +59,7 @@ export function FormText<Values extends FieldValues>({
   );
 }
 
-/** The field for a code that came by e-mail. */
+/** The field for a code that came by e-mail. A `maxLength` would cut one pasted with spaces. */
 export function FormCode<Values extends FieldValues>(
   props: TextFieldProps & Bound<Values>,
 ): ReactNode {
@@ -69,7 +68,6 @@ export function FormCode<Values extends FieldValues>(
       autoFocus
       inputMode="numeric"
       autoComplete="one-time-code"
-      maxLength={CODE_DIGITS}
       contentStyle={styles.code}
       {...props}
     />

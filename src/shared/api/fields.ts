@@ -43,10 +43,17 @@ export const instantField = z.iso
 
 export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());
 
+/** Anything shaped like a number. One pasted from contacts has direction marks and odd spaces. */
 export const phoneField = z
   .string()
+  .overwrite((typed) =>
+    typed
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\p{Zs}/gu, ' ')
+      .replace(/\p{Pd}/gu, '-'),
+  )
   .trim()
-  .regex(/^\+?[\d(](?:[ .()-]{0,2}\d){5,16}$/);
+  .check(z.stringFormat('phone', /^(?:\(?\+)?[\d(](?:[ .()-]{0,3}\d){5,16}$/));
 
 export const timeZoneField = z.string().max(64).refine(isTimeZone);
 

@@ -18,6 +18,18 @@ export const commonRefusals = defineRefusals({
       en: 'Enter an address such as name@example.com.',
     },
   },
+  invalid_phone: {
+    status: 400,
+    field: 'phone',
+    text: {
+      fr: 'Saisissez un numéro complet, comme 06 12 34 56 78, ou avec l’indicatif du pays (+32…).',
+      en: 'Enter a whole number, such as 06 12 34 56 78, or one with its country code (+32…).',
+    },
+  },
+  invalid_code: {
+    status: 400,
+    text: { fr: 'Saisissez les 6 chiffres du code.', en: 'Enter the 6 digits of the code.' },
+  },
   too_long: {
     status: 400,
     text: ({ max }: { max: number }, format) => ({
@@ -93,8 +105,10 @@ export function refusalForIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): 
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return commonRefusals.too_long({ max: Number(issue.maximum) });
   }
-  if (issue.code === 'invalid_format' && issue.format === 'email') {
-    return commonRefusals.invalid_email();
+  if (issue.code === 'invalid_format') {
+    if (issue.format === 'email') return commonRefusals.invalid_email();
+    if (issue.format === 'phone') return commonRefusals.invalid_phone();
+    if (issue.format === 'code') return commonRefusals.invalid_code();
   }
   return commonRefusals.invalid();
 }

@@ -11,6 +11,7 @@ import { findBearer } from './tokens';
 export interface PublicContext extends Context {
   ip: string;
   language: Language;
+  idempotencyKey?: string;
 }
 export interface AccountContext extends PublicContext {
   profile: ProfileRow;
@@ -36,7 +37,12 @@ export async function authorise(
   access: Access,
   request: FastifyRequest,
 ): Promise<ContextFor<Access>> {
-  const ctx = { ...contextOf(services), ip: request.ip, language: languageOf(request) };
+  const ctx = {
+    ...contextOf(services),
+    ip: request.ip,
+    language: languageOf(request),
+    idempotencyKey: request.headers['idempotency-key']?.toString(),
+  };
   if (access === 'public') return ctx;
 
   const secret = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

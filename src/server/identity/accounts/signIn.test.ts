@@ -1,10 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { DAY_MS, MINUTE_MS } from '@shared/time';
+import { createClient } from '../../../../dev/client';
 import { newEmail } from '../../../../dev/fixtures/people';
 import { race } from '../../../../test/support/race';
 import { serverForSuite } from '../../../../test/support/suite';
+import { mailJob } from '../../platform/mail/outbox';
+import { outbox } from '../../platform/mail/tables';
 
 const server = await serverForSuite();
 
@@ -38,6 +41,45 @@ test('twenty wrong codes at once use three tries, and lock the right one out', a
   const { email, code, wrong } = await codeInMail();
   expect(await race(20, () => enter(email, wrong))).toEqual({ code_wrong: 2, code_locked: 18 });
   await expect(enter(email, code)).rejects.toMatchObject({ code: 'code_locked', field: 'code' });
+});
+
+test('a pasted code may have spaces, and a short one is told what it lacks', async () => {
+  const { email, code } = await codeInMail();
+  await expect(enter(email, '123')).rejects.toMatchObject({ code: 'invalid_code', field: 'code' });
+  const pasted = ` \u202a${code.slice(0, 3)}\u00a0${code.slice(3)}\n`;
+  expect((await enter(email, pasted)).profile.email).toBe(email);
+});
+
+test('a sign-in whose answer was lost succeeds when it is retried, and no other does', async () => {
+  const { email, code, wrong } = await codeInMail();
+  const retry = { 'idempotency-key': 'mine' };
+  server.clock.advance(9 * MINUTE_MS);
+  const { profile } = await enter(email, code, retry);
+  for (const other of [{}, { 'idempotency-key': 'theirs' }]) {
+    await expect(enter(email, code, other)).rejects.toMatchObject({ code: 'code_expired' });
+  }
+  await expect(enter(email, wrong, retry)).rejects.toMatchObject({ code: 'code_wrong' });
+
+  server.clock.advance(5 * MINUTE_MS);
+  const { token } = await enter(email, code, retry);
+  expect(await createClient(server.url, token).call(accountRoutes.read)).toEqual(profile);
+  server.clock.advance(5 * MINUTE_MS);
+  await expect(enter(email, code, retry)).rejects.toMatchObject({ code: 'code_expired' });
+});
+
+test('a code that was replaced while mail was down is never sent', async () => {
+  await server.settle();
+  const email = newEmail();
+  vi.spyOn(server.ctx().mail, 'send').mockRejectedValueOnce(new Error('The relay is down.'));
+  await ask(email);
+  const [{ id: mailId }] = await server.db.select().from(outbox);
+  await vi.waitFor(() => expect(server.ctx().mail.send).toHaveBeenCalled(), 30_000);
+
+  await ask(email);
+  const code = await server.nextCode(email);
+  await mailJob.run(server.ctx(), { mailId });
+  expect(server.mails.filter(({ to }) => to === email)).toHaveLength(1);
+  expect((await enter(email, code)).profile.email).toBe(email);
 });
 
 test('a code expires after ten minutes', async () => {

@@ -34,7 +34,7 @@ export async function signIn(
   { body }: ParsedInput<typeof accountRoutes.signIn>,
 ): Promise<RouteOutput<typeof accountRoutes.signIn>> {
   const { email, code, language = ctx.language, timeZone = DEFAULT_TIME_ZONE } = body;
-  await redeemCode(ctx, { purpose: PURPOSE, email }, code);
+  await redeemCode(ctx, { purpose: PURPOSE, email }, code, ctx.idempotencyKey);
   const profile = only(
     await ctx.db
       .insert(profiles)

@@ -1,4 +1,4 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/db/columns';
 
 export const codes = pgTable('codes', {
@@ -6,5 +6,10 @@ export const codes = pgTable('codes', {
   slot: text().primaryKey(),
   codeHash: text().notNull(),
   triesLeft: integer().notNull(),
+  /** The mail that carries it, which may still be waiting to leave. */
+  mailId: uuid(),
+  /** Once it is used: a keyed hash of the idempotency key of the request that may still retry. */
+  usedBy: text(),
   expiresAt: instant().notNull(),
 });
+export type CodeRow = typeof codes.$inferSelect;

@@ -22,7 +22,7 @@ export function addKeyCommands(program: Command, run: RunCommand): void {
     );
   keys
     .command('revoke <name-or-id>')
-    .description('Stop a key from working, at once')
+    .description('Stop a key, and the link codes that it made, from working at once')
     .action((nameOrId: string) =>
       run(async (ctx) => {
         await revokeAgencyKey(ctx, nameOrId);

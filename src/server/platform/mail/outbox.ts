@@ -27,7 +27,7 @@ export const mailJob: Job<{ mailId: string }> = {
 };
 
 /** Sends once the transaction commits. Mail with a deadline goes first, and never after it. */
-export async function queueMail(ctx: Context, mail: Mail, deadline?: Instant): Promise<void> {
+export async function queueMail(ctx: Context, mail: Mail, deadline?: Instant): Promise<string> {
   const expiresAt = deadline ?? shiftInstant(ctx.now, KEPT_MS);
   const sealed = ctx.keyring.seal(Buffer.from(JSON.stringify(mail)), LABEL);
   const queued = await ctx.db
@@ -35,6 +35,12 @@ export async function queueMail(ctx: Context, mail: Mail, deadline?: Instant): P
     .values({ recipient: ctx.keyring.digest(LABEL, mail.to), sealed, expiresAt })
     .returning({ mailId: outbox.id });
   await enqueue(ctx, mailJob, only(queued), deadline ? 'urgent' : 'normal');
+  return only(queued).mailId;
+}
+
+/** Takes back a mail that has not left yet, by the id that `queueMail` gave. */
+export async function cancelMail({ db }: Context, mailId: string): Promise<void> {
+  await db.delete(outbox).where(eq(outbox.id, mailId));
 }
 
 export async function cancelMailTo({ db, keyring }: Context, address: string): Promise<void> {

@@ -22,7 +22,7 @@ export const workersDomain: Domain = {
     serve(agencyWorkerRoutes.read, (ctx, { params }) => readWorker(ctx, params.workerRef)),
     serve(agencyWorkerRoutes.list, (ctx, { query }) => listWorkers(ctx, query)),
     serve(agencyWorkerRoutes.createLinkCode, (ctx, { params }) =>
-      createLinkCode(ctx, params.workerRef),
+      createLinkCode(ctx, params.workerRef, ctx.agencyKeyId),
     ),
     serve(agencyWorkerRoutes.link, async (ctx, { params, body }) => {
       await linkByProfile(ctx, params.workerRef, body);

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, notExists, sql, type SQL } from 'drizzle-orm';
 import { DAY_MS, MINUTE_MS, shiftInstant, type Instant } from '@shared/time';
 import {
   LINK_CODE_ALPHABET,
@@ -8,7 +8,9 @@ import {
   plainLinkCode,
 } from '@shared/work/workers/linkCode';
 import { workerRefusals } from '@shared/work/workers/refusals';
+import { isSamePerson } from '@shared/work/workers/samePerson';
 import type { AccountContext } from '../../identity/access/callers';
+import { agencyKeys } from '../../identity/keys/tables';
 import type { ProfileRow } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
 import { spend, type RateLimit } from '../../platform/limits/spend';
@@ -21,6 +23,7 @@ const TRIES: RateLimit = { name: 'link code tries', max: 5, windowMs: 15 * MINUT
 export async function createLinkCode(
   ctx: Context,
   workerRef: string,
+  agencyKeyId?: string,
 ): Promise<{ code: string; expiresAt: Instant }> {
   await lockWorker(ctx, workerRef);
   const code = Array.from(
@@ -31,6 +34,7 @@ export async function createLinkCode(
     .replace(/.{4}(?!$)/g, '$&-');
   const state = {
     codeHash: hashOf(ctx, code),
+    agencyKeyIds: agencyKeyId ? [agencyKeyId] : [],
     expiresAt: shiftInstant(ctx.now, LINK_CODE_DAYS * DAY_MS),
   };
   await ctx.db
@@ -41,15 +45,28 @@ export async function createLinkCode(
 }
 
 export async function linkByCode(ctx: AccountContext, code: string): Promise<ProfileRow> {
-  const { db, profile, now } = ctx;
+  const { db, profile } = ctx;
   await spend(ctx, TRIES, profile.id);
-  const isValid = and(eq(linkCodes.codeHash, hashOf(ctx, code)), gt(linkCodes.expiresAt, now));
+  const isValid = and(eq(linkCodes.codeHash, hashOf(ctx, code)), isInForce(ctx));
   const [held] = await db.select().from(linkCodes).where(isValid);
-  // The worker's row is always locked first, and the code may be used or voided during that wait.
-  if (held) await lockWorker(ctx, held.workerRef);
+  if (!held) throw workerRefusals.link_code_wrong().keepingWrites();
+  const worker = await lockWorker(ctx, held.workerRef);
+  if (!isSamePerson(worker, profile)) throw workerRefusals.link_code_not_yours().keepingWrites();
+
+  // The code may have been used or voided during the wait for the worker's lock.
   const [used] = await db.delete(linkCodes).where(isValid).returning();
   if (!used) throw workerRefusals.link_code_wrong().keepingWrites();
   return linkAccount(ctx, used.workerRef, profile.id);
+}
+
+function isInForce({ db, now }: Context): SQL | undefined {
+  const revokedMakers = db
+    .select({ id: agencyKeys.id })
+    .from(agencyKeys)
+    .where(
+      and(sql`${agencyKeys.id} = any(${linkCodes.agencyKeyIds})`, isNotNull(agencyKeys.revokedAt)),
+    );
+  return and(gt(linkCodes.expiresAt, now), notExists(revokedMakers));
 }
 
 function hashOf({ keyring }: Context, code: string): string {

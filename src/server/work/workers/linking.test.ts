@@ -4,19 +4,20 @@ import { DAY_MS, MINUTE_MS } from '@shared/time';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { workerRoutes } from '@shared/work/workers/routes';
-import type { Client } from '../../../../dev/client';
+import { createClient, type Client } from '../../../../dev/client';
 import { eventsAbout, inboxTitles, newRef, putAssignment } from '../../../../dev/fixtures/workers';
 import { race } from '../../../../test/support/race';
 import { serverForSuite } from '../../../../test/support/suite';
+import { createAgencyKey, revokeAgencyKey } from '../../identity/keys/keys';
 
 const server = await serverForSuite();
 const { agency } = server;
-const AWA = { firstName: 'Awa', lastName: 'Diallo', advanceCeilingCents: 30_000 };
+const CAMILLE = { firstName: 'Camille', lastName: 'Durand', advanceCeilingCents: 30_000 };
 
-async function unlinkedWorker() {
+async function unlinkedWorker(details = {}, maker = agency) {
   const params = { workerRef: newRef('W') };
-  await agency.call(agencyWorkerRoutes.put, { params, body: AWA });
-  return { params, ...(await agency.call(agencyWorkerRoutes.createLinkCode, { params })) };
+  await agency.call(agencyWorkerRoutes.put, { params, body: { ...CAMILLE, ...details } });
+  return { params, ...(await maker.call(agencyWorkerRoutes.createLinkCode, { params })) };
 }
 
 const link = (user: Client, code: string) => user.call(workerRoutes.link, { body: { code } });
@@ -28,8 +29,31 @@ test('a code links one account, however it is typed, and the agency is told', as
   expect(await link(user, typed)).toMatchObject({ role: 'worker', ...params });
   expect(await agency.call(agencyWorkerRoutes.read, { params })).toMatchObject({
     profileId: user.profile.id,
+    account: { firstName: 'Camille', lastName: 'Durand', email: user.email },
   });
   expect(await eventsAbout(server, params.workerRef)).toEqual(['worker.linked']);
+});
+
+test('a code in the wrong hands links nobody, and still works for its worker', async () => {
+  const owner = await server.signUp({ lastName: 'Martin' });
+  const { params, code } = await unlinkedWorker({ email: owner.email });
+  await expect(link(await server.signUp(), code)).rejects.toMatchObject({
+    code: 'link_code_not_yours',
+  });
+  await expect(link(owner, (await unlinkedWorker()).code)).rejects.toMatchObject({
+    code: 'link_code_not_yours',
+  });
+  expect(await agency.call(agencyWorkerRoutes.read, { params })).toMatchObject({ account: null });
+  expect(await link(owner, code)).toMatchObject(params);
+});
+
+test('revoking a key voids the codes that it made, and no others', async () => {
+  const leaked = createClient(server.url, await createAgencyKey(server.ctx(), 'leaked'));
+  const [voided, kept] = [await unlinkedWorker({}, leaked), await unlinkedWorker()];
+  await revokeAgencyKey(server.ctx(), 'leaked');
+  const user = await server.signUp();
+  await expect(link(user, voided.code)).rejects.toMatchObject({ code: 'link_code_wrong' });
+  expect(await link(user, kept.code)).toMatchObject(kept.params);
 });
 
 test('of several accounts that type one code at once, one is linked', async () => {
@@ -110,11 +134,14 @@ test('unlinking ends access at once, and the records wait for the next account',
 
 test('a change to a worker keeps the branch that it leaves out, and shows in the changes', async () => {
   const params = { workerRef: newRef('W') };
-  await agency.call(agencyWorkerRoutes.put, { params, body: { ...AWA, branchName: 'Lyon Sud' } });
+  await agency.call(agencyWorkerRoutes.put, {
+    params,
+    body: { ...CAMILLE, branchName: 'Lyon Sud' },
+  });
   server.clock.advance(30 * DAY_MS);
   const changed = await agency.call(agencyWorkerRoutes.put, {
     params,
-    body: { ...AWA, advanceCeilingCents: 0 },
+    body: { ...CAMILLE, advanceCeilingCents: 0 },
   });
   expect(changed).toMatchObject({ advanceCeilingCents: 0, branchName: 'Lyon Sud' });
   const { items } = await agency.call(agencyWorkerRoutes.list, {

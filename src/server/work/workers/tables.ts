@@ -5,6 +5,7 @@ import {
   pgTable,
   text,
   uniqueIndex,
+  uuid,
   type ExtraConfigColumn,
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
@@ -33,6 +34,8 @@ export const linkCodes = pgTable(
   {
     workerRef: ownerWorker().primaryKey(),
     codeHash: text().notNull(),
+    /** The agency keys that may have made it. It is void once any of them is revoked. */
+    agencyKeyIds: uuid().array().notNull(),
     expiresAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.codeHash)],

@@ -10,7 +10,11 @@ import { found, type PutOutcome } from '../../platform/db/rows';
 import { lockWorker } from './records';
 import { workers } from './tables';
 
-const COLUMNS = { ...getTableColumns(workers), profileId: profiles.id };
+const COLUMNS = {
+  ...getTableColumns(workers),
+  profileId: profiles.id,
+  account: { email: profiles.email, firstName: profiles.firstName, lastName: profiles.lastName },
+};
 const IS_LINKED = eq(profiles.workerRef, workers.workerRef);
 
 export async function readWorker({ db }: Context, workerRef: string): Promise<Worker> {

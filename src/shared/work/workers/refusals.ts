@@ -9,6 +9,14 @@ export const workerRefusals = defineRefusals({
       en: 'This code is wrong, has expired or was already used. Check it, or ask your agency for another.',
     },
   },
+  link_code_not_yours: {
+    status: 422,
+    field: 'code',
+    text: {
+      fr: 'Ce code est prévu pour un autre nom ou une autre adresse e-mail. Vérifiez votre profil, ou demandez à votre agence de relier votre compte.',
+      en: 'This code is meant for another name or e-mail address. Check your profile, or ask your agency to link your account itself.',
+    },
+  },
   worker_already_linked: {
     status: 409,
     text: {

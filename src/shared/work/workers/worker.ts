@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { centsField, emailField, idField, instantField, line, phoneField } from '../../api/fields';
+import { profileSchema } from '../../identity/accounts/profile';
 import { workerParams } from './record';
 
 /** The agency's local office, which the worker calls. */
@@ -29,6 +30,7 @@ export const workerSchema = z.object({
   ...workerInputSchema.required().shape,
   /** The linked account. */
   profileId: idField.nullable(),
+  account: profileSchema.pick({ firstName: true, lastName: true, email: true }).nullable(),
   createdAt: instantField,
   updatedAt: instantField,
 });
