@@ -32,7 +32,7 @@ test('the ZIP holds the user’s records and files, the vault’s included, and 
   expect(JSON.parse(zip['data/alerts.json'])).toMatchObject([{ name: 'Soudure' }]);
   expect(Object.entries(zip).filter(([path]) => path.startsWith('files/'))).toEqual([
     ['files/cv/1 - CV été.pdf', cv],
-    ['files/agency/2 - Paie.pdf', payslip],
+    ['files/agency/2 - 2027-01 Payslip.pdf', payslip],
   ]);
   expect(
     Object.keys(await exportOf(user, { files: 'profile' })).filter((path) =>

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { eq, type SQL } from 'drizzle-orm';
 import { privacyRoutes } from '@shared/privacy/routes';
 import { HOUR_MS } from '@shared/time';
+import { vaultFileName } from '@shared/work/vault/vaultItem';
 import type { AccountContext } from '../identity/access/callers';
 import type { Domain } from '../identity/access/domain';
 import { serve } from '../identity/access/serve';
@@ -10,6 +11,7 @@ import { belongsTo } from '../identity/files/transfers';
 import { zipOf, type ZipEntry } from '../identity/files/zip';
 import { Content, type Endpoint } from '../platform/http/endpoint';
 import { spend, type RateLimit } from '../platform/limits/spend';
+import { wholeVault } from '../work/vault/items';
 
 const EXPORTS: RateLimit = { name: 'exports', max: 10, windowMs: HOUR_MS };
 
@@ -39,8 +41,17 @@ async function zipAccount(
   }
 
   const owned = await ctx.db.select().from(files).where(wantedFiles).orderBy(files.createdAt);
+  const vaultNames = await vaultNamesByKey(ctx);
   for (const [index, file] of owned.entries()) {
-    entries.push({ ...file, path: `files/${file.purpose}/${index + 1} - ${file.fileName}` });
+    const name = vaultNames.get(file.storageKey) ?? file.fileName;
+    entries.push({ ...file, path: `files/${file.purpose}/${index + 1} - ${name}` });
   }
   return zipOf(ctx, entries);
+}
+
+/** Payroll software gives every payslip the same name, where the vault's has the month. */
+async function vaultNamesByKey(ctx: AccountContext): Promise<Map<string, string>> {
+  const { workerRef, language } = ctx.profile;
+  const items = workerRef === null ? [] : await wholeVault(ctx, workerRef);
+  return new Map(items.map((item) => [item.fileKey, vaultFileName(item, language)]));
 }
