@@ -1,7 +1,8 @@
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lt, lte } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import { checkRange } from '@shared/api/refusals';
+import type { Day } from '@shared/time';
 import {
   MAX_RANGES_AHEAD,
   remainsOf,
@@ -21,10 +22,13 @@ import { availability, type AvailabilityRow } from './tables';
 export function listRanges(
   { db }: Context,
   workerRef: string,
-  cursor: string | undefined,
+  { cursor, before }: { cursor?: string; before?: Day },
 ): Promise<Page<AvailabilityRow>> {
   return readPage(db.select().from(availability).$dynamic(), {
-    where: eq(availability.workerRef, workerRef),
+    where: and(
+      eq(availability.workerRef, workerRef),
+      before ? lt(availability.to, before) : undefined,
+    ),
     by: { to: availability.to },
     cursor,
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayField, idParams } from '../../api/fields';
+import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { availabilityInputSchema, availabilitySchema } from './availability';
 import { calendarEntrySchema } from './calendar';
@@ -11,6 +12,14 @@ export const availabilityRoutes = defineRoutes({
     access: 'worker',
     summary: 'Read my availability, assignments and leave, from the start of last month',
     output: z.object({ from: dayField, entries: z.array(calendarEntrySchema) }),
+  },
+  list: {
+    method: 'GET',
+    path: '/v1/availability',
+    access: 'worker',
+    summary: 'List my ranges, or those that ended `before` a day, latest first',
+    query: pageQuery.extend({ before: dayField.optional() }),
+    output: pageOf(availabilitySchema),
   },
   add: {
     method: 'POST',
