@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { documentRoutes } from '@shared/hiring/documents/routes';
 import { fileRoutes } from '@shared/identity/files/routes';
 import { uploadFile } from '../../../../dev/fixtures/files';
+import { publishOffer } from '../../../../dev/fixtures/offers';
+import type { TestUser } from '../../../../dev/fixtures/people';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { pdfPages } from '../../../../test/support/pdfText';
 import { race } from '../../../../test/support/race';
@@ -11,6 +14,8 @@ import { serverForSuite } from '../../../../test/support/suite';
 
 const server = await serverForSuite();
 const least = { name: 'Awa Diallo', email: 'awa@exemple.test', headline: 'Soudeuse' };
+const textOf = async (user: TestUser, params: { storageKey: string }) =>
+  (await pdfPages(await user.fetch(fileRoutes.download, { params }))).join(' ');
 
 test('the draft holds the profile, valid certificates and work done, and becomes the default CV', async () => {
   server.clock.set('2027-03-10T09:00:00Z');
@@ -67,4 +72,43 @@ test('built CVs count toward the five', async () => {
     ok: 5,
     cv_limit: 1,
   });
+});
+
+test('a typed bullet is dropped, and a minus sign is not', async () => {
+  const user = await server.signUp();
+  const body = { ...least, skills: '- 3 ans de TIG\n-MIG\n-25 °C en chambre froide' };
+  expect(await textOf(user, await user.call(cvBuilderRoutes.build, { body }))).toContain(
+    '• 3 ans de TIG • MIG • -25 °C en chambre froide',
+  );
+});
+
+test('a second CV has a name of its own, and is the one that Apply preselects', async () => {
+  const user = await server.signUp();
+  await user.call(cvBuilderRoutes.build, { body: least });
+  await user.call(cvBuilderRoutes.build, { body: least });
+  const { items } = await user.call(cvRoutes.list);
+  expect(Object.fromEntries(items.map((cv) => [cv.fileName, cv.isDefault]))).toEqual({
+    'CV Awa Diallo.pdf': false,
+    'CV Awa Diallo (2).pdf': true,
+  });
+});
+
+test('an edited CV keeps its place and name, and an application keeps what it was sent', async () => {
+  const user = await server.signUp();
+  const params = await user.call(cvBuilderRoutes.build, { body: least });
+  const rewrite = (headline: string) =>
+    user.call(cvBuilderRoutes.rewrite, { params, body: { ...params.content!, headline } });
+  await user.call(cvRoutes.update, { params, body: { fileName: 'Soudure' } });
+  const application = await user.call(applicationRoutes.create, {
+    body: { offerId: (await publishOffer(server)).id, cvId: params.id, consent: true },
+  });
+
+  const neverSent = await rewrite('Chaudronnière');
+  const latest = await rewrite('Tuyauteuse');
+  expect((await user.call(cvRoutes.list)).items).toMatchObject([
+    { id: params.id, fileName: 'Soudure.pdf', content: { headline: 'Tuyauteuse' } },
+  ]);
+  expect(await textOf(user, latest)).toContain('Tuyauteuse');
+  expect(await textOf(user, application.cv)).toContain('Soudeuse');
+  expect((await user.fetch(fileRoutes.download, { params: neverSent })).status).toBe(404);
 });

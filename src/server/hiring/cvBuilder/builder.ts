@@ -1,29 +1,43 @@
 import { enforce } from '@shared/api/refusal';
-import type { CvContent } from '@shared/hiring/cvBuilder/builder';
+import { bullets, linesOf } from '@shared/hiring/cvBuilder/lines';
+import type { CvContent } from '@shared/hiring/cvs/content';
 import { checkRoomForCv } from '@shared/hiring/cvs/cv';
 import { cvRefusals } from '@shared/hiring/cvs/refusals';
-import type { Language } from '@shared/language';
+import { MIMES, type StoredFile } from '@shared/platform/files/file';
+import { fileNameFor } from '@shared/platform/files/names';
 import { HOUR_MS } from '@shared/time';
 import type { AccountContext } from '../../identity/access/callers';
+import { attachUpload } from '../../identity/files/attach';
+import { storeUpload } from '../../identity/files/transfers';
 import { spend, type RateLimit } from '../../platform/limits/spend';
 import { loadPdfTools, type PdfTools } from '../../platform/pdf/load';
-import type { Block } from '../../platform/pdf/writePdf';
-import { addGeneratedCv, lockCvs } from '../cvs/cvs';
+import { addCv, changeCv, lockCv, lockCvs } from '../cvs/cvs';
 import type { CvRow } from '../cvs/tables';
 
 const MAX_LINES = 30;
 const BUILDS: RateLimit = { name: 'built CVs', max: 20, windowMs: HOUR_MS };
 
-const HEADINGS = {
-  jobs: { fr: 'Expérience', en: 'Experience' },
-  certificates: { fr: 'Habilitations et permis', en: 'Certificates and licences' },
-  education: { fr: 'Formation', en: 'Education' },
-  skills: { fr: 'Compétences et langues', en: 'Skills and languages' },
-};
-
+/** Someone writes a CV in order to send it, so it becomes the default. */
 export async function buildCv(ctx: AccountContext, content: CvContent): Promise<CvRow> {
   // Laying a PDF out is costly, so whatever can refuse it comes first.
   enforce(checkRoomForCv((await lockCvs(ctx)).length));
+  const { storageKey } = await storePdf(ctx, content);
+  return changeCv(ctx, await addCv(ctx, storageKey), { content, isDefault: true });
+}
+
+export async function rewriteCv(
+  ctx: AccountContext,
+  id: string,
+  content: CvContent,
+): Promise<CvRow> {
+  const cv = await lockCv(ctx, id);
+  const { storageKey, mime, sizeBytes } = await storePdf(ctx, content);
+  await attachUpload(ctx, { storageKey, field: 'storageKey', purpose: 'cv' });
+  const file = { storageKey, mime, sizeBytes, fileName: fileNameFor(cv.fileName, mime) };
+  return changeCv(ctx, cv, { ...file, content, uploadedAt: ctx.now });
+}
+
+async function storePdf(ctx: AccountContext, content: CvContent): Promise<StoredFile> {
   await spend(ctx, BUILDS, ctx.profile.id);
   const tools = await loadPdfTools();
   refuseUnprintable(tools, content, []);
@@ -34,9 +48,9 @@ export async function buildCv(ctx: AccountContext, content: CvContent): Promise<
     title,
     language,
     createdAt: ctx.now,
-    blocks: blocksOf(content, language),
+    blocks: linesOf(content, language),
   });
-  return addGeneratedCv(ctx, title, pdf);
+  return storeUpload(ctx, 'cv', { name: title, mime: MIMES.pdf, content: pdf });
 }
 
 /** A recruiter must not be the first to see that a character could not be drawn. */
@@ -52,37 +66,4 @@ function refuseUnprintable(tools: PdfTools, value: unknown, path: string[]): voi
   for (const [key, inner] of Object.entries(value ?? {})) {
     refuseUnprintable(tools, inner, [...path, key]);
   }
-}
-
-function blocksOf(content: CvContent, language: Language): Block[] {
-  const { name, headline, city, phone, email, jobs } = content;
-
-  function section(part: keyof typeof HEADINGS, blocks: Block[]): Block[] {
-    return blocks.length > 0
-      ? [{ style: 'heading', text: HEADINGS[part][language] }, ...blocks]
-      : [];
-  }
-
-  return [
-    { style: 'title', text: name },
-    { style: 'subtitle', text: headline },
-    { style: 'label', text: [city, phone, email].filter(Boolean).join(' · ') },
-    ...section('jobs', jobs.flatMap(jobBlocks)),
-    ...(['certificates', 'education', 'skills'] as const).flatMap((part) =>
-      section(part, bullets(content[part])),
-    ),
-  ];
-}
-
-function jobBlocks({ title, employer, dates, tasks }: CvContent['jobs'][number]): Block[] {
-  const where: Block[] = employer ? [{ style: 'note', text: employer }] : [];
-  return [{ style: 'strong', text: title, aside: dates }, ...where, ...bullets(tasks)];
-}
-
-function bullets(lines: string): Block[] {
-  return lines
-    .split('\n')
-    .map((line) => line.replace(/^\s*[-–•*]/, '').trim())
-    .filter(Boolean)
-    .map((line) => ({ style: 'body', text: `• ${line}` }));
 }

@@ -1,4 +1,4 @@
-import type { CvContent } from '@shared/hiring/cvBuilder/builder';
+import type { CvContent } from '@shared/hiring/cvs/content';
 import { slotName } from '@shared/hiring/documents/document';
 import { fullName } from '@shared/identity/accounts/profile';
 import type { AccountContext } from '../../identity/access/callers';

@@ -1,7 +1,7 @@
 import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { buildCv } from './builder';
+import { buildCv, rewriteCv } from './builder';
 import { draftCv, type PastJobs } from './draft';
 
 export function cvBuilderDomain(pastJobs: PastJobs): Domain {
@@ -9,6 +9,7 @@ export function cvBuilderDomain(pastJobs: PastJobs): Domain {
     endpoints: [
       serve(cvBuilderRoutes.draft, (ctx) => draftCv(ctx, pastJobs)),
       serve(cvBuilderRoutes.build, (ctx, { body }) => buildCv(ctx, body)),
+      serve(cvBuilderRoutes.rewrite, (ctx, { params, body }) => rewriteCv(ctx, params.id, body)),
     ],
   };
 }

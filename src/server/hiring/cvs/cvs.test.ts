@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { fileRoutes } from '@shared/identity/files/routes';
 import { addCv, uploadFile } from '../../../../dev/fixtures/files';
 import type { TestUser } from '../../../../dev/fixtures/people';
 import { race } from '../../../../test/support/race';
@@ -25,6 +26,18 @@ test('there is always one default CV: the first, the chosen one, then the latest
   expect(await defaultsOf(user)).toEqual(['c.pdf']);
   await server.settle();
   await expect(server.ctx().files.read(params.storageKey)).rejects.toThrow('ENOENT');
+});
+
+test('a CV downloads under the name that the list shows', async () => {
+  const user = await server.signUp();
+  await addCv(user, 'scan.pdf');
+  const params = await addCv(user, 'Scan.pdf');
+  const disposition = async () =>
+    (await user.fetch(fileRoutes.download, { params })).headers.get('content-disposition');
+  expect(await disposition()).toContain('Scan (2).pdf');
+
+  await user.call(cvRoutes.update, { params, body: { fileName: 'Cariste' } });
+  expect(await disposition()).toContain('Cariste.pdf');
 });
 
 test('twenty simultaneous requests make neither a sixth CV nor a second default', async () => {

@@ -3,13 +3,11 @@ import { enforce } from '@shared/api/refusal';
 import type { ParsedInput } from '@shared/api/route';
 import { checkRoomForCv } from '@shared/hiring/cvs/cv';
 import type { cvRoutes } from '@shared/hiring/cvs/routes';
-import { MIMES } from '@shared/platform/files/file';
-import { fileNameFor } from '@shared/platform/files/names';
+import { distinctName, fileNameFor } from '@shared/platform/files/names';
 import type { AccountContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
 import { attachUpload, removeUpload } from '../../identity/files/attach';
 import { files } from '../../identity/files/tables';
-import { storeUpload } from '../../identity/files/transfers';
 import { lockProfile } from '../../identity/profiles/lock';
 import { found, only } from '../../platform/db/rows';
 import { cvs, type CvRow } from './tables';
@@ -36,40 +34,49 @@ export async function addCv(ctx: AccountContext, storageKey: string): Promise<Cv
   if (made) return made;
 
   enforce(checkRoomForCv(mine.length));
+  const fileName = distinctName(
+    file.fileName,
+    mine.map((other) => other.fileName),
+  );
+  const fresh = { fileName, userId: profile.id, isDefault: mine.length === 0, uploadedAt: now };
   const cv = only(
     await db
       .insert(cvs)
-      .values({ ...file, userId: profile.id, isDefault: mine.length === 0, uploadedAt: now })
+      .values({ ...file, ...fresh })
       .returning(),
   );
+  await nameFileAfter(ctx, cv);
   await recordEvent(ctx, 'cv.added', { cvId: cv.id, profileId: profile.id });
   return cv;
 }
 
-/** Adds a PDF that the server has written for the caller. */
-export async function addGeneratedCv(
-  ctx: AccountContext,
-  name: string,
-  content: Uint8Array,
-): Promise<CvRow> {
-  const { storageKey } = await storeUpload(ctx, 'cv', { name, mime: MIMES.pdf, content });
-  return addCv(ctx, storageKey);
+export async function lockCv(ctx: AccountContext, id: string): Promise<CvRow> {
+  return found((await lockCvs(ctx)).filter((cv) => cv.id === id));
 }
 
 export async function updateCv(
   ctx: AccountContext,
   { params, body }: ParsedInput<typeof cvRoutes.update>,
 ): Promise<CvRow> {
+  const cv = await lockCv(ctx, params.id);
+  const fileName = fileNameFor(body.fileName ?? cv.fileName, cv.mime);
+  return changeCv(ctx, cv, { fileName, isDefault: body.isDefault });
+}
+
+/** Changes a CV that is locked. A new `storageKey` must already be attached. */
+export async function changeCv(
+  ctx: AccountContext,
+  before: CvRow,
+  changes: Partial<CvRow>,
+): Promise<CvRow> {
   const { db, profile } = ctx;
-  const cv = found((await lockCvs(ctx)).filter(({ id }) => id === params.id));
-  if (body.isDefault) {
+  if (changes.isDefault) {
     await db.update(cvs).set({ isDefault: false }).where(eq(cvs.userId, profile.id));
   }
-  const changes = {
-    fileName: fileNameFor(body.fileName ?? cv.fileName, cv.mime),
-    isDefault: body.isDefault,
-  };
-  return only(await db.update(cvs).set(changes).where(eq(cvs.id, cv.id)).returning());
+  const cv = only(await db.update(cvs).set(changes).where(eq(cvs.id, before.id)).returning());
+  await nameFileAfter(ctx, cv);
+  if (cv.storageKey !== before.storageKey) await releaseFile(ctx, before);
+  return cv;
 }
 
 export async function removeCv(
@@ -84,7 +91,19 @@ export async function removeCv(
   const heir = cv.isDefault && mine.find((other) => other !== cv);
   if (heir) await db.update(cvs).set({ isDefault: true }).where(eq(cvs.id, heir.id));
 
-  // A CV is only ever opened to the agency by an application, which keeps its file.
-  await removeUpload(ctx, cv.storageKey, not(files.agencyMayRead));
+  await releaseFile(ctx, cv);
   await recordEvent(ctx, 'cv.deleted', { cvId: cv.id, profileId: profile.id });
+}
+
+/** A download and the export take their name from the file. */
+async function nameFileAfter(
+  { db }: AccountContext,
+  { storageKey, fileName }: CvRow,
+): Promise<void> {
+  await db.update(files).set({ fileName }).where(eq(files.storageKey, storageKey));
+}
+
+/** A CV is only ever opened to the agency by an application, which keeps its file. */
+function releaseFile(ctx: AccountContext, { storageKey }: CvRow): Promise<void> {
+  return removeUpload(ctx, storageKey, not(files.agencyMayRead));
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import type { CvContent } from '@shared/hiring/cvs/content';
 import { storedFileColumns } from '../../identity/files/tables';
 import { ownerProfile } from '../../identity/profiles/tables';
 import { instant, randomId } from '../../platform/db/columns';
@@ -12,6 +13,7 @@ export const cvs = pgTable(
     ...storedFileColumns(),
     isDefault: boolean().notNull(),
     uploadedAt: instant().notNull(),
+    content: jsonb().$type<CvContent>(),
   },
   (table) => [
     index().on(table.userId),

@@ -56,8 +56,8 @@ test('the agency reads a document and decides, and the user is told once', async
 
 test('a decision never applies to a newer file than the one that the agency saw', async () => {
   const user = await server.signUp();
-  const seen = await addDocument(user, { type: 'bank' });
-  const newer = await addDocument(user, { type: 'bank' });
+  const seen = await addDocument(user, { type: 'identity' });
+  const newer = await addDocument(user, { type: 'identity' });
 
   await expect(decide(seen, 'validated')).rejects.toMatchObject({ status: 404 });
   await expect(user.call(documentRoutes.create, { body: seen })).rejects.toMatchObject({
@@ -109,6 +109,48 @@ test('a later expiry date goes back to the agency, and an earlier one does not',
   expect(await statusWith('2030-02-28')).toBe('expired');
   await expect(decide(params, 'validated')).rejects.toMatchObject({ status: 409 });
   expect(await statusWith('2035-01-01')).toBe('uploaded');
+});
+
+test('no date lifts a rejection, even once the document has expired', async () => {
+  const user = await server.signUp();
+  const params = await decide(await addDocument(user, { type: 'identity' }), 'rejected', 'Flou');
+  const save = (expiresOn: string | null) =>
+    user.call(documentRoutes.update, { params, body: { expiresOn } });
+  const rejected = { status: 'rejected', rejectReason: 'Flou' };
+  for (const day of ['2031-01-01', '2032-01-01', null]) {
+    expect(await save(day)).toMatchObject(rejected);
+  }
+
+  await save('2030-01-01');
+  await expiryJob.run(server.ctx(), {});
+  expect(await save('2033-01-01')).toMatchObject(rejected);
+});
+
+test('new bank details are mailed whatever the toggles, and reach the agency as a change', async () => {
+  const user = await server.signUp();
+  await user.call(notificationRoutes.setToggles, { body: { documents: false, pay: false } });
+  async function send() {
+    const params = await addDocument(user, { type: 'bank' });
+    await server.settle();
+    const { subject } = server.mails.findLast(({ to }) => to === user.email)!;
+    return { subject, ...(await agency.call(agencyDocumentRoutes.read, { params })) };
+  }
+  const first = await send();
+  const second = await send();
+  await user.call(documentRoutes.remove, { params: second });
+  const third = await send();
+
+  const change = { changesBankDetails: true, subject: 'Your bank details were changed' };
+  expect([first, second, third]).toMatchObject([
+    { changesBankDetails: false, subject: 'Your bank details were added' },
+    change,
+    change,
+  ]);
+  const { items } = await agency.call(agencyEventRoutes.list);
+  expect(items.filter(({ type }) => type === 'bank-details.changed')).toMatchObject([
+    { data: { documentId: second.id } },
+    { data: { documentId: third.id } },
+  ]);
 });
 
 test('the user is reminded once, 30 days before, and told once when it has expired', async () => {

@@ -10,6 +10,7 @@ import { lockProfile } from '../../identity/profiles/lock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/db/prepared';
 import { changeRow, found, only } from '../../platform/db/rows';
+import { announceBankDetails, noteBankDetails } from './bankDetails';
 import { documents, type DocumentRow } from './tables';
 
 const documentsOf = prepared(['id'], (db, { id }) =>
@@ -47,6 +48,7 @@ export async function addDocument(
   const fresh = {
     userId: profile.id,
     status: 'uploaded',
+    changesBankDetails: body.type === 'bank' && (await noteBankDetails(ctx)),
     createdAt: now,
     updatedAt: now,
   } as const;
@@ -57,6 +59,7 @@ export async function addDocument(
       .returning(),
   );
   await recordDocumentEvent(ctx, 'uploaded', row);
+  if (row.type === 'bank') await announceBankDetails(ctx, row);
   return asOf(row, now);
 }
 
@@ -67,10 +70,12 @@ export async function setExpiry(
   const before = await lockOwnDocument(ctx, params.id);
   if (before.expiresOn === expiresOn) return asOf(before, ctx.now);
 
+  // A rejection is about the file, so no date lifts it. Its reason outlasts an expiry.
+  const status = before.rejectReason === null ? 'uploaded' : 'rejected';
   const row = await changeRow(ctx, documents, before.id, {
     expiresOn,
     remindedAt: null,
-    ...(prolongs(before.expiresOn, expiresOn) && { status: 'uploaded', rejectReason: null }),
+    ...(prolongs(before.expiresOn, expiresOn) && { status }),
   });
   await recordDocumentEvent(ctx, 'updated', row);
   return asOf(row, ctx.now);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '@shared/hiring/documents/document';
 import { storedFileColumns } from '../../identity/files/tables';
 import { ownerProfile } from '../../identity/profiles/tables';
@@ -17,6 +17,7 @@ export const documents = pgTable(
     expiresOn: day(),
     status: text({ enum: DOCUMENT_STATUSES }).notNull(),
     rejectReason: text(),
+    changesBankDetails: boolean().notNull().default(false),
     remindedAt: instant(),
     ...timestamps(),
   },
@@ -30,3 +31,8 @@ export const documents = pgTable(
   ],
 );
 export type DocumentRow = typeof documents.$inferSelect;
+
+/** Who has ever sent bank details. Deleting the old ones first does not make new ones the first. */
+export const bankDetailsSenders = pgTable('bank_details_senders', {
+  profileId: ownerProfile().primaryKey(),
+});

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, lte, max, min } from 'drizzle-orm';
 import { formatFor } from '@shared/format';
-import { MAX_JOBS, type CvContent } from '@shared/hiring/cvBuilder/builder';
+import { MAX_JOBS } from '@shared/hiring/cvBuilder/builder';
+import type { CvContent } from '@shared/hiring/cvs/content';
 import { dayIn } from '@shared/time';
 import type { AccountContext } from '../../identity/access/callers';
 import { assignments } from './tables';

@@ -1,5 +1,5 @@
 import { commonRefusals } from '@shared/api/refusals';
-import { withoutExtension } from '@shared/platform/files/names';
+import { distinctName } from '@shared/platform/files/names';
 import { HOUR_MS } from '@shared/time';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { archiveFileName, vaultFileName } from '@shared/work/vault/vaultItem';
@@ -16,12 +16,10 @@ export async function archiveYear(ctx: WorkerContext, year: string): Promise<Con
   const items = await wholeVault(ctx, ctx.workerRef, year);
   if (items.length === 0) throw commonRefusals.not_found();
 
-  const namesakes = new Map<string, number>();
+  const paths: string[] = [];
   const entries = items.map((item) => {
-    const name = vaultFileName(item, ctx.profile.language);
-    const rank = (namesakes.get(name.toLowerCase()) ?? 0) + 1;
-    namesakes.set(name.toLowerCase(), rank);
-    const path = rank === 1 ? name : `${withoutExtension(name)} (${rank}).pdf`;
+    const path = distinctName(vaultFileName(item, ctx.profile.language), paths);
+    paths.push(path);
     return { path, storageKey: item.fileKey, createdAt: item.createdAt };
   });
   return new Content(vaultRoutes.archive.produces, zipOf(ctx, entries), archiveFileName(year));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idField, instantField } from '../../api/fields';
 import type { Refusal } from '../../api/refusal';
 import { storedFileSchema } from '../../platform/files/file';
+import { cvContentSchema } from './content';
 import { cvRefusals } from './refusals';
 
 export const MAX_CVS = 5;
@@ -11,6 +12,8 @@ export const cvSchema = storedFileSchema.extend({
   userId: idField,
   isDefault: z.boolean(),
   uploadedAt: instantField,
+  /** Of a CV that was written in the app, and can be edited there. */
+  content: cvContentSchema.nullable().default(null),
 });
 export type Cv = z.infer<typeof cvSchema>;
 

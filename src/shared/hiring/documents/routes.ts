@@ -27,7 +27,8 @@ export const documentRoutes = defineRoutes({
     method: 'PATCH',
     path: '/v1/documents/:id',
     access: 'account',
-    summary: 'Set the expiry date. Putting it off sends the document back for checking',
+    summary:
+      'Set the expiry date. A later one has the document checked again, unless it is rejected',
     params: idParams,
     body: documentSchema.pick({ expiresOn: true }),
     output: documentSchema,

@@ -24,6 +24,7 @@ export interface AgencyEvents {
   'document.replaced': OfDocument;
   'document.deleted': OfDocument;
   'document.expired': OfDocument;
+  'bank-details.changed': OfDocument;
 
   'worker.linked': Ids<'workerRef' | 'profileId'>;
   'worker.unlinked': Ids<'workerRef' | 'profileId'>;

@@ -18,3 +18,16 @@ export function fileNameFor(given: string, mime: string): string {
   const extension = Object.entries(MIMES).find(([, known]) => known === mime)?.[0];
   return (stem || 'document') + (extension ? `.${extension}` : '');
 }
+
+/** "CV.pdf", or else the first of "CV (2).pdf", "CV (3).pdf"… that is not taken. Case is ignored. */
+export function distinctName(fileName: string, taken: string[]): string {
+  const stem = withoutExtension(fileName);
+  const others = new Set(taken.map((name) => name.toLowerCase()));
+  let name = fileName;
+  for (let rank = 2; others.has(name.toLowerCase()); rank++) {
+    const mark = ` (${rank})`;
+    const start = [...stem].slice(0, MAX_NAME_LENGTH - mark.length).join('');
+    name = start.trim() + mark + fileName.slice(stem.length);
+  }
+  return name;
+}

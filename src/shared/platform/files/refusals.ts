@@ -46,8 +46,8 @@ export const fileRefusals = defineRefusals({
     status: 422,
     field: 'file',
     text: {
-      fr: 'Ce fichier est abîmé et ne s’ouvre pas.',
-      en: 'This file is damaged and cannot be opened.',
+      fr: 'Ce fichier est incomplet ou abîmé. Son téléchargement a peut-être été coupé\u00a0: récupérez-le de nouveau.',
+      en: 'This file is incomplete or damaged. Its download may have been cut short: get it again.',
     },
   },
   photo_too_large: {

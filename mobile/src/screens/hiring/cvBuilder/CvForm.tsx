@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cvBuilderRoutes, cvContentSchema, type CvContent } from '@shared/hiring/cvBuilder/builder';
+import { cvBuilderRoutes, cvInputSchema } from '@shared/hiring/cvBuilder/builder';
+import type { CvContent } from '@shared/hiring/cvs/content';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { Button, FormText, Screen, Section, UnsavedGuard } from '../../../components';
 import { addToList } from '../../../data/answers';
@@ -13,7 +14,7 @@ const LISTS = ['certificates', 'education', 'skills'] as const;
 export function CvForm({ draft, children }: { draft: CvContent; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, showRefusal, reset, formState } = useSchemaForm(
-    cvContentSchema,
+    cvInputSchema,
     draft,
   );
   const [saved, setSaved] = useState(false);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { MAX_JOBS, type cvContentSchema } from '@shared/hiring/cvBuilder/builder';
+import { MAX_JOBS, type cvInputSchema } from '@shared/hiring/cvBuilder/builder';
 import { Button, Card, FormText, MenuRow, Section, type Bound } from '../../../components';
 
 const PARTS = ['title', 'employer', 'dates', 'tasks'] as const;
@@ -10,7 +10,7 @@ const PARTS = ['title', 'employer', 'dates', 'tasks'] as const;
 /** A job that came filled in stays folded until it is tapped, which keeps the form short. */
 export function JobFields({
   control,
-}: Pick<Bound<z.input<typeof cvContentSchema>>, 'control'>): ReactNode {
+}: Pick<Bound<z.input<typeof cvInputSchema>>, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
   const { errors } = useFormState({ control });
