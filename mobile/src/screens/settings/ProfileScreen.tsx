@@ -6,6 +6,7 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, MenuRow, Screen, UnsavedGuard } from '../../components';
 import { adoptProfile, useProfile } from '../../data/session';
 import { useSchemaForm, useWrite } from '../../hooks';
+import { changedFields } from '../../lib/changedFields';
 import type { ScreenProps } from '../../navigation/feature';
 import { CityField, type Place } from '../hiring/cities/CityField';
 import { ContactFields } from '../identity/accounts/ContactFields';
@@ -27,7 +28,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     onAnswer: adoptProfile,
     onSuccess: () => setSaved(true),
   });
-  const submit = form.handleSubmit((body) => update.send({ body }));
+  const submit = form.handleSubmit((values) =>
+    update.send({
+      body: changedFields(form.formState.defaultValues, values, ['city', 'lat', 'lng']),
+    }),
+  );
 
   function move(place: Place): void {
     form.setValue('city', place.location || null, { shouldDirty: true });
