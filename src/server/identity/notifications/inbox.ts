@@ -1,7 +1,8 @@
-import { and, desc, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { DAY_MS, shiftInstant, type Instant } from '@shared/time';
 import { readPage } from '../../platform/db/page';
+import { found } from '../../platform/db/rows';
 import type { Job } from '../../platform/jobs/job';
 import type { AccountContext } from '../access/callers';
 import { signal } from '../live/signal';
@@ -43,6 +44,19 @@ export async function markRead(ctx: AccountContext, until: Instant): Promise<voi
     .set({ readAt: ctx.now })
     .where(and(isUnreadBy(profileId), lte(notifications.createdAt, until)));
   await signal(ctx, { profileId });
+}
+
+export async function markOneRead(ctx: AccountContext, id: string): Promise<NotificationRow> {
+  const profileId = ctx.profile.id;
+  const read = found(
+    await ctx.db
+      .update(notifications)
+      .set({ readAt: sql`coalesce(${notifications.readAt}, ${ctx.now})` })
+      .where(and(eq(notifications.profileId, profileId), eq(notifications.id, id)))
+      .returning(),
+  );
+  await signal(ctx, { profileId });
+  return read;
 }
 
 export async function exportNotifications({ db, profile }: AccountContext): Promise<object[]> {

@@ -7,6 +7,7 @@ import {
   countUnread,
   exportNotifications,
   listNotifications,
+  markOneRead,
   markRead,
   sweepNotificationsJob,
 } from './inbox';
@@ -18,6 +19,7 @@ export const notificationsDomain: Domain = {
     serve(notificationRoutes.list, (ctx, { query }) => listNotifications(ctx, query.cursor)),
     serve(notificationRoutes.unread, countUnread),
     serve(notificationRoutes.markRead, (ctx, { body }) => markRead(ctx, body.until)),
+    serve(notificationRoutes.markOneRead, (ctx, { params }) => markOneRead(ctx, params.id)),
     serve(notificationRoutes.toggles, (ctx) => readToggles(ctx, ctx.profile)),
     serve(notificationRoutes.setToggles, (ctx, { body }) => setToggles(ctx, ctx.profile, body)),
     serve(linkRoutes.open, async (ctx, { query }) => openAppPage(ctx, query.to)),

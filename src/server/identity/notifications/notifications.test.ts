@@ -77,6 +77,15 @@ test('reading marks what was seen, and neither what came later nor someone elseâ
   expect(await other.call(notificationRoutes.unread)).toEqual({ count: 1 });
 });
 
+test('opening one notice leaves the others unread, the older ones too', async () => {
+  const user = await server.signUp();
+  for (const title of ['Older', 'Newer']) await tell(user, title);
+  const [params] = (await user.call(notificationRoutes.list)).items;
+  const read = await user.call(notificationRoutes.markOneRead, { params });
+  expect(await user.call(notificationRoutes.markOneRead, { params })).toEqual(read);
+  expect(await user.call(notificationRoutes.unread)).toEqual({ count: 1 });
+});
+
 test('a toggle stops the mail of its topic alone, and the inbox still gets it', async () => {
   const user = await server.signUp();
   await user.call(notificationRoutes.setToggles, { body: { contracts: false } });

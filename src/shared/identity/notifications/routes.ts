@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantField } from '../../api/fields';
+import { idParams, instantField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { notificationSchema, TOGGLES } from './notification';
@@ -28,6 +28,14 @@ export const notificationRoutes = defineRoutes({
     access: 'account',
     summary: 'Mark my notifications as read, up to a moment',
     body: z.object({ until: instantField }),
+  },
+  markOneRead: {
+    method: 'POST',
+    path: '/v1/notifications/:id/reading',
+    access: 'account',
+    summary: 'Mark one of my notifications as read',
+    params: idParams,
+    output: notificationSchema,
   },
   toggles: {
     method: 'GET',

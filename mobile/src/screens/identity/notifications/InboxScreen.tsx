@@ -1,47 +1,20 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Notification } from '@shared/identity/notifications/notification';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
-import type { Instant } from '@shared/time';
-import { EmptyState, IconButton, ListScreen } from '../../../components';
-import { call } from '../../../data/api';
-import { refreshPersonalData } from '../../../data/cache';
-import { usePages, useToday } from '../../../hooks';
+import { Button, EmptyState, IconButton, ListScreen } from '../../../components';
+import { usePages, useToday, useWrite } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { SPACE } from '../../../theme';
 import { NotificationCard } from './NotificationCard';
 
-/** What was shown counts as read on leaving, so that it stands out for the whole visit. */
-function useMarkReadOnLeaving(shown: Notification[] | undefined): void {
-  const latestUnread = useRef<Instant>(undefined);
-  useEffect(() => {
-    latestUnread.current = shown?.find(({ readAt }) => readAt === null)?.createdAt;
-  }, [shown]);
-
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        const until = latestUnread.current;
-        if (!until) return;
-        // Offline, they stay unread until the next visit.
-        call(notificationRoutes.markRead, { body: { until } }).then(
-          refreshPersonalData,
-          () => undefined,
-        );
-      },
-      [],
-    ),
-  );
-}
-
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const read = usePages(notificationRoutes.list, {});
-  useMarkReadOnLeaving(read.data);
+  const markRead = useWrite(notificationRoutes.markRead);
+  const until = read.data?.find(({ readAt }) => readAt === null)?.createdAt;
 
   return (
     <>
@@ -55,6 +28,17 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       </HeaderOptions>
       <ListScreen
         read={read}
+        header={
+          until && (
+            <Button
+              kind="plain"
+              icon="checkmark-done"
+              label={t('notifications.markAllRead')}
+              busy={markRead.pending}
+              onPress={() => markRead.send({ body: { until } })}
+            />
+          )
+        }
         row={(notification) => <NotificationCard notification={notification} today={today} />}
         empty={
           <EmptyState

@@ -6,6 +6,7 @@ export const texts = defineTexts('notifications', {
     unread_one: 'Notifications, {{count}} unread',
     unread_other: 'Notifications, {{count}} unread',
     new: 'New',
+    markAllRead: 'Mark all as read',
     empty: {
       title: 'Nothing new',
       body: 'Replies from your agency and the offers that your alerts find will arrive here.',
@@ -37,6 +38,7 @@ export const texts = defineTexts('notifications', {
     unread_one: 'Notifications, {{count}} non lue',
     unread_other: 'Notifications, {{count}} non lues',
     new: 'Nouveau',
+    markAllRead: 'Tout marquer comme lu',
     empty: {
       title: 'Rien de nouveau',
       body: 'Les réponses de votre agence et les offres trouvées par vos alertes arriveront ici.',
