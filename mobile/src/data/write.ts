@@ -10,10 +10,12 @@ let inDoubt: { request: string; idempotencyKey: string } | null = null;
 export async function sendWrite<R extends Route>(
   route: R,
   input: RouteInput<R>,
+  ownKey?: string,
 ): Promise<RouteOutput<R>> {
   if (!hasNetwork()) throw networkRefusals.offline();
   const request = JSON.stringify([route.method, route.path, input]);
-  const idempotencyKey = inDoubt?.request === request ? inDoubt.idempotencyKey : randomUUID();
+  const idempotencyKey =
+    ownKey ?? (inDoubt?.request === request ? inDoubt.idempotencyKey : randomUUID());
   inDoubt = null;
   try {
     return await call(route, input, { idempotencyKey });

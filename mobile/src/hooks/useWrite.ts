@@ -21,6 +21,8 @@ export interface Write<R extends Route> {
 interface WriteOptions<R extends Route> {
   /** The record that it acts on, where one route serves many. */
   about?: string;
+  /** A key that the caller has stored, for a write whose retry may come after a restart. */
+  idempotencyKey?: string;
   /** Confirmed with a toast and a haptic tap. */
   done?: string;
   /** Shows a refusal in place and returns true, as `form.showRefusal` does. The rest are toasts. */
@@ -41,7 +43,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
 
   const { mutate } = useMutation({
     mutationKey,
-    mutationFn: (input: RouteInput<R>) => sendWrite(route, input),
+    mutationFn: (input: RouteInput<R>) => sendWrite(route, input, options.idempotencyKey),
     async onSuccess(output, input) {
       const present = mounted.current;
       adoptAnswer(route, input, output);

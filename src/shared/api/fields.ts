@@ -53,7 +53,7 @@ export const phoneField = z
       .replace(/\p{Pd}/gu, '-'),
   )
   .trim()
-  .check(z.stringFormat('phone', /^(?:\(?\+)?[\d(](?:[ .()-]{0,3}\d){5,16}$/));
+  .check(z.stringFormat('phone', /^\+?[\d(](?:[ .()-]{0,3}\d){5,16}$/));
 
 export const timeZoneField = z.string().max(64).refine(isTimeZone);
 
