@@ -50,10 +50,11 @@ test('acceptance 11: Wrong codes', async ({ app, server }) => {
   await expect(app.text(/^Signed$/)).toBeVisible();
 });
 
-test('a PDF that did not render cannot be signed', async ({ app, server }) => {
+test('a PDF that did not render cannot be signed', async ({ app, page, server }) => {
   const worker = await server.signUpWorker();
-  const pdf = Buffer.from('%PDF-1.7\nnothing readable\n%%EOF\n');
-  const params = await putContract(server, worker.workerRef, { pdf });
+  const params = await putContract(server, worker.workerRef);
+  const body = '%PDF-1.7\nnothing readable\n%%EOF\n';
+  await page.route('**/v1/files/*', (route) => route.fulfill({ body }));
   await app.open(`contracts/${params.id}/pdf`, worker);
   await expect(app.text('This document cannot be shown')).toBeVisible();
   await expect(app.button('Sign')).toBeHidden();

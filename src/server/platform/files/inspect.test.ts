@@ -1,5 +1,7 @@
+import { createCipheriv, createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
+import { PDFDocument, PDFHexString } from 'pdf-lib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
@@ -20,12 +22,48 @@ function wordPackage(mainType: string) {
 function compoundFile(...streams: string[]) {
   const file = Buffer.alloc(2048);
   file.write('d0cf11e0a1b11ae1', 'hex');
+  // Three sectors of 512 bytes follow the header, and the second is their table.
+  file.writeUInt16LE(9, 30);
+  file.writeUInt32LE(1, 44);
+  file.writeUInt32LE(1, 76);
+  file.fill(0xff, 1024 + 3 * 4, 1536);
   ['Root Entry', ...streams].forEach((name, index) =>
     file.write(name, 512 + 128 * index, 'utf16le'),
   );
   return file;
 }
 
+/** A blank page under AES-256 (revision 5), whose password is checked by a salted SHA-256. */
+async function encryptedPdf(password: string) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.addPage();
+  const hex = (bytes: Buffer, length: number) =>
+    PDFHexString.of(Buffer.concat([bytes], length).toString('hex'));
+  const encrypt = (key: Buffer, bytes: Buffer) =>
+    hex(createCipheriv('aes-256-cbc', key, Buffer.alloc(16)).update(bytes), bytes.length);
+  const hash = createHash('sha256').update(password).update(Buffer.alloc(8)).digest();
+  const fileKey = Buffer.alloc(32);
+  const permissions = Buffer.concat([Buffer.alloc(8, 0xff), Buffer.from('Tadb')], 16);
+  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
+    Filter: 'Standard',
+    V: 5,
+    R: 5,
+    P: -1,
+    Length: 256,
+    CF: { StdCF: { CFM: 'AESV3' } },
+    StmF: 'StdCF',
+    StrF: 'StdCF',
+    U: hex(hash, 48),
+    UE: encrypt(hash, fileKey),
+    O: hex(fileKey, 48),
+    OE: hex(fileKey, 32),
+    Perms: encrypt(fileKey, permissions),
+  });
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+}
+
+const pdf = await makePdf('Bulletin', 4);
+const followedBy = (text: string) => Buffer.concat([pdf, Buffer.from(text)]);
 const docx = await wordPackage(MIMES.docx);
 const doc = compoundFile('WordDocument');
 
@@ -48,6 +86,27 @@ test.each([
   ['damaged', HEIC.subarray(0, -60)],
 ])('a refusal says "%s"', async (cause, content) => {
   await expect(inspect(content, 'cv')).rejects.toThrow(cause);
+});
+
+test.each(['cv', 'document', 'leave', 'agency'] as const)(
+  'a PDF that nobody could read whole is refused as %s, with its cause',
+  async (purpose) => {
+    await expect(inspect(await encryptedPdf('1234'), purpose)).rejects.toThrow('password');
+    for (const content of [
+      pdf.subarray(0, -10),
+      followedBy('\n12 0 obj\n<< /Type /Sig /Contents <3082'),
+      Buffer.from('%PDF-1.7\nnothing\n%%EOF'),
+    ]) {
+      await expect(inspect(content, purpose)).rejects.toThrow('incomplete or damaged');
+    }
+  },
+);
+
+test.each([
+  ['is encrypted with no password', await encryptedPdf('')],
+  ['a web site has padded', followedBy(`<html>${'\0'.repeat(5000)}`)],
+])('a PDF that %s is kept as it is', async (_what, content) => {
+  expect(await inspect(content, 'document')).toEqual({ mime: MIMES.pdf, content });
 });
 
 test.each(['jpeg', 'png'] as const)(
@@ -85,20 +144,13 @@ test('a picture of too many pixels is refused from its header', async () => {
   await expect(inspect(photo, 'document')).rejects.toThrow('65 megapixels at most');
 });
 
-test('a file that is cut short is either taken or refused', async () => {
-  const whole = fc.constantFrom<Buffer>(
-    doc,
-    docx,
-    await makePdf(),
-    await makeJpeg(),
-    await blankImage().png().toBuffer(),
-  );
+test('a file that is cut short is refused, whatever its format', async () => {
+  const png = await blankImage().png().toBuffer();
+  const whole = fc.constantFrom<Buffer>(doc, docx, pdf, await makeJpeg(), png);
   await fc.assert(
-    fc.asyncProperty(whole, fc.nat(), async (content, cut) => {
-      const outcome = await inspect(content.subarray(0, cut % content.length), 'cv').catch(
-        (error) => error,
-      );
-      expect(outcome instanceof Refusal || Object.values(MIMES).includes(outcome.mime)).toBe(true);
+    fc.asyncProperty(whole, fc.integer({ min: 1, max: 75 }), async (content, percent) => {
+      const start = content.subarray(0, Math.floor((content.length * percent) / 100));
+      await expect(inspect(start, 'cv')).rejects.toBeInstanceOf(Refusal);
     }),
   );
 });

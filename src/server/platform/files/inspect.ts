@@ -3,6 +3,8 @@ import { Refusal } from '@shared/api/refusal';
 import { MIMES, type FilePurpose } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import { mimesFor } from '@shared/platform/files/rules';
+import { withPdf } from '../pdf/read';
+import { isCutShort } from './cutShort';
 import { cleanPhoto } from './photos';
 
 export interface Inspected {
@@ -10,7 +12,7 @@ export interface Inspected {
   content: Buffer;
 }
 
-/** Reads a file's type from its content alone, and refuses what `purpose` does not take. */
+/** Reads a file's type from its content alone, and refuses what `purpose` does not take or nobody could open. */
 export async function inspect(content: Buffer, purpose: FilePurpose): Promise<Inspected> {
   try {
     const outer = await fileTypeFromBuffer(content);
@@ -22,12 +24,20 @@ export async function inspect(content: Buffer, purpose: FilePurpose): Promise<In
       const found = type?.ext.toUpperCase() ?? null;
       throw fileRefusals.file_type_refused({ found, word: accepted.includes(MIMES.doc) });
     }
-    return type.mime.startsWith('image/')
-      ? await cleanPhoto(content)
-      : { mime: type.mime, content };
+    if (type.mime.startsWith('image/')) return await cleanPhoto(content);
+
+    if (isCutShort(content, type.mime)) throw fileRefusals.file_damaged();
+    if (type.mime === MIMES.pdf) await checkPdf(content);
+    return { mime: type.mime, content };
   } catch (error) {
     throw error instanceof Refusal ? error : fileRefusals.file_damaged();
   }
+}
+
+/** Opening it refuses one that needs a password, but not one that is merely encrypted. */
+async function checkPdf(content: Buffer): Promise<void> {
+  const pageCount = await withPdf(content, (pdf) => pdf.pageCount);
+  if (pageCount === 0) throw fileRefusals.file_damaged();
 }
 
 /**
