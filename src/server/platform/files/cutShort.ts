@@ -4,9 +4,11 @@ const CHECKS: Record<string, (content: Buffer) => boolean> = {
   [MIMES.pdf]: isPdfCutShort,
   [MIMES.docx]: isZipCutShort,
   [MIMES.doc]: isCompoundFileCutShort,
+  [MIMES.heic]: isHeifCutShort,
+  [MIMES.heif]: isHeifCutShort,
 };
 
-/** Whether a document lacks its end, as after a download that broke off. */
+/** Whether a file lacks its end, as after a broken download. A JPEG's or PNG's decoder says so itself. */
 export function isCutShort(content: Buffer, mime: string): boolean {
   return CHECKS[mime]?.(content) ?? false;
 }
@@ -39,4 +41,21 @@ function isCompoundFileCutShort(content: Buffer): boolean {
   const tableSector = content.readUInt32LE(HEADER.tableSectors + 4 * part);
   const entry = (tableSector + 1) * sectorBytes + (offsetInTable % sectorBytes);
   return entry + 4 > content.length || content.readUInt32LE(entry) !== FREE_SECTOR;
+}
+
+/**
+ * The decoder leaves the tiles that are missing blank. The file is a row of boxes, each led by its
+ * size and its type, and `mdat` holds the pixels. Size 1 stands for a longer field, and 0 for the rest.
+ */
+function isHeifCutShort(content: Buffer): boolean {
+  for (let start = 0; start + 16 <= content.length;) {
+    const short = content.readUInt32BE(start);
+    const size = short === 1 ? Number(content.readBigUInt64BE(start + 8)) : short;
+    if (size < 8) return false;
+    if (start + size > content.length) {
+      return content.toString('latin1', start + 4, start + 8) === 'mdat';
+    }
+    start += size;
+  }
+  return false;
 }

@@ -1,7 +1,6 @@
-import { createCipheriv, createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
-import { PDFDocument, PDFHexString } from 'pdf-lib';
+import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
@@ -33,33 +32,10 @@ function compoundFile(...streams: string[]) {
   return file;
 }
 
-/** A blank page under AES-256 (revision 5), whose password is checked by a salted SHA-256. */
-async function encryptedPdf(password: string) {
-  const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.addPage();
-  const hex = (bytes: Buffer, length: number) =>
-    PDFHexString.of(Buffer.concat([bytes], length).toString('hex'));
-  const encrypt = (key: Buffer, bytes: Buffer) =>
-    hex(createCipheriv('aes-256-cbc', key, Buffer.alloc(16)).update(bytes), bytes.length);
-  const hash = createHash('sha256').update(password).update(Buffer.alloc(8)).digest();
-  const fileKey = Buffer.alloc(32);
-  const permissions = Buffer.concat([Buffer.alloc(8, 0xff), Buffer.from('Tadb')], 16);
-  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
-    Filter: 'Standard',
-    V: 5,
-    R: 5,
-    P: -1,
-    Length: 256,
-    CF: { StdCF: { CFM: 'AESV3' } },
-    StmF: 'StdCF',
-    StrF: 'StdCF',
-    U: hex(hash, 48),
-    UE: encrypt(hash, fileKey),
-    O: hex(fileKey, 48),
-    OE: hex(fileKey, 32),
-    Perms: encrypt(fileKey, permissions),
-  });
-  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+function encryptedPdf(userPassword: string) {
+  const pdf = new PDFDocument({ userPassword, ownerPassword: 'paie', pdfVersion: '1.7' });
+  pdf.end();
+  return buffer(pdf);
 }
 
 const pdf = await makePdf('Bulletin', 4);
@@ -84,6 +60,8 @@ test.each([
   ['This type of file', Buffer.from('<html>Mon CV</html>')],
   ['damaged', (await makeJpeg()).subarray(0, -20)],
   ['damaged', HEIC.subarray(0, -60)],
+  // What there is of it decodes, as with an iPhone's first tiles.
+  ['incomplete', Buffer.concat([HEIC, Buffer.from('\0\x01\0\0mdat'), Buffer.alloc(100)])],
 ])('a refusal says "%s"', async (cause, content) => {
   await expect(inspect(content, 'cv')).rejects.toThrow(cause);
 });

@@ -24,9 +24,8 @@ export async function inspect(content: Buffer, purpose: FilePurpose): Promise<In
       const found = type?.ext.toUpperCase() ?? null;
       throw fileRefusals.file_type_refused({ found, word: accepted.includes(MIMES.doc) });
     }
-    if (type.mime.startsWith('image/')) return await cleanPhoto(content);
-
     if (isCutShort(content, type.mime)) throw fileRefusals.file_damaged();
+    if (type.mime.startsWith('image/')) return await cleanPhoto(content);
     if (type.mime === MIMES.pdf) await checkPdf(content);
     return { mime: type.mime, content };
   } catch (error) {
