@@ -66,6 +66,14 @@ test('a character that cannot be printed, or a line too many, is refused at its 
   expect((await user.call(cvRoutes.list)).items).toEqual([]);
 });
 
+test('a number that no recruiter could call is refused', async () => {
+  const user = await server.signUp();
+  const body = { ...least, phone: '061234567' };
+  await expect(user.call(cvBuilderRoutes.build, { body })).rejects.toMatchObject({
+    field: 'phone',
+  });
+});
+
 test('built CVs count toward the five', async () => {
   const user = await server.signUp();
   expect(await race(6, () => user.call(cvBuilderRoutes.build, { body: least }))).toEqual({

@@ -9,6 +9,7 @@ import { HOUR_MS } from '@shared/time';
 import type { AccountContext } from '../../identity/access/callers';
 import { attachUpload } from '../../identity/files/attach';
 import { storeUpload } from '../../identity/files/transfers';
+import { checkPhone } from '../../identity/profiles/phone';
 import { spend, type RateLimit } from '../../platform/limits/spend';
 import { loadPdfTools, type PdfTools } from '../../platform/pdf/load';
 import { addCv, changeCv, lockCv, lockCvs } from '../cvs/cvs';
@@ -38,6 +39,7 @@ export async function rewriteCv(
 }
 
 async function storePdf(ctx: AccountContext, content: CvContent): Promise<StoredFile> {
+  enforce(checkPhone(content.phone, ctx.profile.phone));
   await spend(ctx, BUILDS, ctx.profile.id);
   const tools = await loadPdfTools();
   refuseUnprintable(tools, content, []);
