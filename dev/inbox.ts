@@ -22,11 +22,14 @@ export interface Inbox {
   stop(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it is sent. */
+/**
+ * A real SMTP server on loopback that keeps what it is sent. It answers once `onMail` has ended,
+ * with a refusal if that throws.
+ */
 export async function startInbox({
   port = 0,
   onMail,
-}: { port?: number; onMail?(mail: ReceivedMail): void } = {}): Promise<Inbox> {
+}: { port?: number; onMail?(mail: ReceivedMail): unknown } = {}): Promise<Inbox> {
   const mails: ReceivedMail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
@@ -34,19 +37,20 @@ export async function startInbox({
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', headerLines }) => {
-        const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-        const mail = {
-          to,
-          subject,
-          text,
-          headers: headerLines.map(({ line }) => line),
-          at: new Date(),
-        };
-        mails.push(mail);
-        onMail?.(mail);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then(async ({ subject = '', text = '', headerLines }) => {
+          const to = envelope.rcptTo.map(({ address }) => address).join(', ');
+          const mail = {
+            to,
+            subject,
+            text,
+            headers: headerLines.map(({ line }) => line),
+            at: new Date(),
+          };
+          await onMail?.(mail);
+          mails.push(mail);
+        })
+        .then(() => done(), done);
     },
   });
   // A sender that hangs up in mid-message must not take the inbox down.

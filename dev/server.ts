@@ -18,6 +18,7 @@ export const LOCAL_SETTINGS: Environment = {
   AGENCY_EMAIL: 'contact@agence.example',
   AGENCY_PHONE: '04 65 71 20 00',
   AGENCY_ADDRESS: '12 rue de l’Exemple, 69007 Lyon',
+  TRUSTED_PROXIES: '0',
   LOG_LEVEL: 'error',
 };
 

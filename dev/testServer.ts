@@ -1,6 +1,7 @@
 import { createAgencyKey } from '@server/identity/keys/keys';
 import { contextOf, type Context, type Services } from '@server/platform/context';
 import type { Adapters, Sms } from '@server/platform/context/adapters';
+import type { Workers } from '@server/platform/jobs/workers';
 import type { Instant } from '@shared/time';
 import { createClient, type Client } from './client';
 import { movableClock, type MovableClock } from './clock';
@@ -16,6 +17,7 @@ export interface TestServer extends People {
   ctx(): Context;
   agency: Client;
   env: Environment;
+  workers: Workers;
   db: Services['db'];
   mails: ReceivedMail[];
   stranger: Client;
@@ -27,14 +29,16 @@ export interface TestServer extends People {
 /** A throw-away server in this process, for tests, benchmarks and screenshots. */
 export async function startTestServer(
   standIns: Partial<Adapters> = {},
-  start?: { site: Site; at: Instant },
+  start: { site?: Site; at?: Instant; settings?: Environment } = {},
 ): Promise<TestServer> {
-  const site = start?.site ?? (await prepareSite());
+  const site = start.site ?? (await prepareSite());
+  // A busy machine must not pass for a silent database.
+  const env = { ...site.env, DATABASE_TIMEOUT_SECONDS: '60', ...start.settings };
   const clock = movableClock();
-  if (start) clock.set(start.at);
+  if (start.at) clock.set(start.at);
   const texts: Sms[] = [];
   const sms = { send: async (text: Sms) => void texts.push(text) };
-  const { http, services, url } = await startLocalServer(site.env, {
+  const { http, services, workers, url } = await startLocalServer(env, {
     clock: clock.now,
     sms,
     ...standIns,
@@ -49,7 +53,8 @@ export async function startTestServer(
     texts,
     ctx,
     agency,
-    env: site.env,
+    env,
+    workers,
     db: services.db,
     mails: site.inbox.mails,
     stranger: createClient(url),

@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { JOBS } from '@server/domains';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { newOwner, WORKER } from '../../dev/fixtures/owner';
 import { newEmail } from '../../dev/fixtures/people';
@@ -35,7 +34,7 @@ try {
   await server.settle();
 
   // The server is stopped with a mail to send, and an offer that an alert has yet to find.
-  for (const { name } of JOBS) await server.ctx().queue.offWork(name);
+  await server.workers.stopAll();
   const signingIn = newEmail();
   await sendCall(url, {
     method: 'POST',

@@ -6,8 +6,7 @@ import { smtpSender } from './platform/mail/smtp';
 export function realAdapters(settings: Settings): Adapters {
   return {
     settings,
-    clock: () => new Date(),
-    mail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM),
+    mail: smtpSender(settings),
     sms: null,
     files: diskStore(settings.FILES_DIR),
   };

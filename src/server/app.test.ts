@@ -18,6 +18,13 @@ test('a missing or bad setting is named, and its value is not shown', () => {
   );
 });
 
+test('an https address needs the number of proxies, even if it is zero', () => {
+  const env = { ...server.env, TRUSTED_PROXIES: '' };
+  expect(() => readSettings(env)).toThrow(/^TRUSTED_PROXIES is not set/);
+  expect(readSettings({ ...env, TRUSTED_PROXIES: '0' }).TRUSTED_PROXIES).toBe(0);
+  expect(readSettings({ ...env, PUBLIC_URL: 'http://localhost' }).TRUSTED_PROXIES).toBe(0);
+});
+
 test('another DATA_KEY stops the start', async () => {
   const settings = readSettings({ ...server.env, DATA_KEY: randomBytes(32).toString('base64') });
   await expect(buildServer(realAdapters(settings))).rejects.toThrow('DATA_KEY');

@@ -9,23 +9,26 @@ import type { Adapters } from './platform/context/adapters';
 import { listen } from './platform/db/listen';
 import { createHttpServer } from './platform/http/server';
 import { JOB_CHANNEL } from './platform/jobs/job';
-import { startWorkers } from './platform/jobs/workers';
+import { startWorkers, type Workers } from './platform/jobs/workers';
 import { loadPdfTools } from './platform/pdf/load';
+import { listenerName } from './platform/secrets/fingerprint';
 import { openServices } from './services';
 
 export interface Server {
   /** Not listening yet. Closing it stops everything. */
   http: FastifyInstance;
   services: Services;
+  workers: Workers;
 }
 
 export async function buildServer(adapters: Adapters): Promise<Server> {
   // Now, so that the first signature does not hold up every other request.
   await loadPdfTools();
   const services = await openServices(adapters);
-  const workers = await startWorkers(services, JOBS);
+  const workers = startWorkers(services, JOBS);
   const hub = createHub();
   const listener = await listen(services, {
+    name: listenerName(services.keyring),
     channels: { [LIVE_CHANNEL]: hub.receive, [JOB_CHANNEL]: workers.wake },
     // Signals were missed: phones reconnect, prove their token again and catch up.
     onReconnect: hub.endAll,
@@ -34,10 +37,15 @@ export async function buildServer(adapters: Adapters): Promise<Server> {
   const http = await createHttpServer(services);
   for (const endpoint of [...ENDPOINTS, liveEndpoint(hub)]) bindEndpoint(http, services, endpoint);
 
-  http.addHook('preClose', async () => hub.stop());
+  http.addHook('preClose', async () => {
+    hub.stop();
+    // Jobs finish while requests do.
+    void workers.stopAll();
+  });
   http.addHook('onClose', async () => {
-    await listener.stop();
+    listener.stop();
+    await workers.stopAll();
     await services.close();
   });
-  return { http, services };
+  return { http, services, workers };
 }

@@ -2,9 +2,13 @@ import { JOBS } from './domains';
 import { createLog } from './platform/config/log';
 import type { Services } from './platform/context';
 import type { Adapters } from './platform/context/adapters';
-import { databaseOn, openPool } from './platform/db/client';
+import { databaseOn } from './platform/db/client';
+import { databaseClock } from './platform/db/clock';
 import { migrateUnderLock } from './platform/db/migrate';
+import { openPatientPool, openPool } from './platform/db/pools';
 import { createQueue } from './platform/jobs/queue';
+import { createLanes } from './platform/lanes/lanes';
+import { createNoticePace } from './platform/mail/sending';
 import { checkKeyFingerprint } from './platform/secrets/fingerprint';
 import { createKeyring } from './platform/secrets/keyring';
 
@@ -17,23 +21,39 @@ export async function openServices(adapters: Adapters): Promise<OpenServices> {
   const { settings } = adapters;
   const log = createLog(settings.LOG_LEVEL);
   const pool = openPool(settings, log);
+  const patientPool = openPatientPool(settings, log);
   const db = databaseOn(pool);
-  const keyring = createKeyring(settings.DATA_KEY);
+  const clock = databaseClock(pool, log);
+  const keyring = createKeyring(settings.DATA_KEY, settings.OLD_DATA_KEYS);
   const jobs = createQueue(pool, log, JOBS);
 
   async function close(): Promise<void> {
+    clock.stop();
+    adapters.mail.close();
     await jobs.stop();
-    await pool.end();
+    await Promise.all([pool.end(), patientPool.end()]);
   }
 
   try {
-    await migrateUnderLock(pool, async () => {
+    await migrateUnderLock(patientPool, async () => {
       await checkKeyFingerprint(db, keyring);
       await jobs.start();
     });
+    await clock.start();
   } catch (error) {
     await close();
     throw error;
   }
-  return { ...adapters, db, queue: jobs.queue, keyring, log, close };
+  return {
+    ...adapters,
+    clock: adapters.clock ?? clock.now,
+    db,
+    patientDb: databaseOn(patientPool),
+    lanes: createLanes(settings),
+    noticePace: createNoticePace(settings),
+    queue: jobs.queue,
+    keyring,
+    log,
+    close,
+  };
 }

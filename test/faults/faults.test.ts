@@ -6,7 +6,6 @@ import { alertFinds } from '@server/hiring/alerts/tables';
 import { transact } from '@server/platform/context';
 import { enqueue } from '@server/platform/jobs/job';
 import { accountRoutes } from '@shared/identity/accounts/routes';
-import { liveRoutes } from '@shared/identity/live/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { createClient } from '../../dev/client';
 import { addAlert } from '../../dev/fixtures/alerts';
@@ -15,6 +14,7 @@ import { newEmail } from '../../dev/fixtures/people';
 import { inboxTitles, putProposal } from '../../dev/fixtures/workers';
 import { startDeployment } from '../support/deployment';
 import { race } from '../support/race';
+import { openStream } from './streams';
 import { block, blockCommits, threeWrites } from './writes';
 
 const server = await startDeployment();
@@ -36,18 +36,6 @@ const dropConnections = () =>
 
 const expectHealth = () =>
   expect.poll(async () => (await fetch(`${server.url}/health`)).status).toBe(200);
-
-async function openStream({ token }, url = server.url) {
-  const { body } = await createClient(url, token).fetch(liveRoutes.stream);
-  const reader = body.pipeThrough(new TextDecoderStream()).getReader();
-  async function next() {
-    const { done, value } = await reader.read();
-    return done ? null : (/event: (\w+)/.exec(value)?.[1] ?? next());
-  }
-  const ends = async () => (await next()) === null || ends();
-  await next();
-  return { next, ends };
-}
 
 test('killed in mid-work, it keeps what it acknowledged, and finishes the rest once', async () => {
   const [done, cut] = await Promise.all([threeWrites(server), threeWrites(server)]);
@@ -103,7 +91,7 @@ test('a write whose answer is lost takes effect once, however often it is retrie
 
 test('dropped database connections undo the writes under way, then all works again', async () => {
   const [writes, worker] = await Promise.all([threeWrites(server), server.signUpWorker()]);
-  const stream = await openStream(worker);
+  const stream = await openStream(worker, server.url);
   const commits = await blockCommits(server);
   const sending = writes.send();
   await commits.caught(3);
@@ -118,7 +106,7 @@ test('dropped database connections undo the writes under way, then all works aga
   expect(await writes.send()).toEqual(ANSWERED);
   expect(await writes.times()).toEqual([1, 1, 1]);
 
-  const reopened = await openStream(worker);
+  const reopened = await openStream(worker, server.url);
   await putProposal(server, worker.workerRef);
   expect(await reopened.next()).toBe('changed');
   expect(server.log()).toMatch(/"code":"57P01".*"route":"\/v1\/advances"/);

@@ -87,10 +87,11 @@ export async function block(server: Deployment, statement: string) {
   return {
     caught: (count: number) =>
       until(`${count} statements to wait for the lock`, async () => {
-        // An hourly sweep may be waiting too.
+        // An hourly sweep may be waiting too, and a write gives up its first, short wait.
         const { rowCount } = await server.db.execute(
           sql`select from pg_stat_activity where ${client.processID} = any(pg_blocking_pids(pid))
-            and datname = current_database() and query not like 'delete%'`,
+            and datname = current_database() and query not like 'delete%'
+            and query_start < now() - interval '500 ms'`,
         );
         return rowCount >= count;
       }),

@@ -23,7 +23,12 @@ const START_MS = 120_000;
 export async function startDeployment() {
   const site = await prepareSite();
   const smtp = await startRelay(site.inbox.url);
-  const env = { ...site.env, SMTP_URL: smtp.url, LOG_LEVEL: 'debug' };
+  const env = {
+    ...site.env,
+    SMTP_URL: smtp.url,
+    LOG_LEVEL: 'debug',
+    DATABASE_TIMEOUT_SECONDS: '60',
+  };
   const instances: { child: ChildProcess; closed: Promise<unknown>; log: string }[] = [];
 
   async function startInstance(port = '0') {

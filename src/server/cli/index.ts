@@ -13,7 +13,7 @@ setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 const run: RunCommand = async (work) => {
   const services = await openServices(realAdapters(readSettings(process.env)));
   try {
-    await work(contextOf(services));
+    await work(contextOf({ ...services, db: services.patientDb }));
   } finally {
     await services.close();
   }

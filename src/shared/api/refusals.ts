@@ -86,6 +86,13 @@ export const commonRefusals = defineRefusals({
       en: `Too many attempts. Try again in ${format.duration(minutes)}.`,
     }),
   },
+  server_busy: {
+    status: 503,
+    text: {
+      fr: 'Le service est occupé. Réessayez dans un instant.',
+      en: 'The service is busy. Try again in a moment.',
+    },
+  },
   server_error: {
     status: 500,
     text: {

@@ -20,6 +20,10 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
   const inputs = { ...route, query: route.query && z.compile(route.query) };
   const callers = new WeakMap<FastifyRequest, ContextFor<Access>>();
 
+  async function findCaller(request: FastifyRequest): Promise<void> {
+    callers.set(request, await authorise(services, route.access, request));
+  }
+
   async function answer(ctx: ContextFor<Access>, input: object): Promise<Content | null> {
     const result = await endpoint.handle(ctx as never, input as never);
     if (result instanceof Content) return result;
@@ -32,9 +36,7 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
     schema: describeRoute(route),
     // Files are compressed already, and an event must not wait in a compressor's buffer.
     ...(route.produces && { compress: false }),
-    async onRequest(request) {
-      callers.set(request, await authorise(services, route.access, request));
-    },
+    onRequest: route.access === 'public' ? [http.rateLimit(), findCaller] : findCaller,
     async handler(request, reply) {
       const caller = callers.get(request)!;
       const input = parseInput(inputs, request);
@@ -48,9 +50,10 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
         key: request.headers['idempotency-key'],
         input: [input, received?.digest],
       };
-      // The body may have taken minutes to arrive, and a deadline may have passed meanwhile.
-      const ctx = { ...caller, now: services.clock().toISOString() };
-      return send(reply, await writeOnce(ctx, write, (tx) => answer(tx, { ...input, received })));
+      return send(
+        reply,
+        await writeOnce(caller, write, (tx) => answer(tx, { ...input, received })),
+      );
     },
   });
 }

@@ -4,6 +4,7 @@ import type { Access } from '@shared/api/route';
 import type { Language } from '@shared/language';
 import { contextOf, type Context, type Services } from '../../platform/context';
 import { languageOf } from '../../platform/http/language';
+import { networkOf } from '../../platform/limits/network';
 import { findAgencyKey } from '../keys/keys';
 import type { ProfileRow } from '../profiles/tables';
 import { findBearer } from './tokens';
@@ -30,6 +31,12 @@ export type ContextFor<A extends Access> = {
   worker: WorkerContext;
   agency: AgencyContext;
 }[A];
+
+/** Whom a lane counts: the account, the agency's key, or else the address. */
+export function nameOfCaller(ctx: ContextFor<Access>): string {
+  if ('profile' in ctx) return ctx.profile.id;
+  return 'agencyKeyId' in ctx ? ctx.agencyKeyId : networkOf(ctx.ip);
+}
 
 /** Says who is calling, or refuses. It runs before the body is read. */
 export async function authorise(

@@ -1,13 +1,13 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, gt, inArray } from 'drizzle-orm';
 import { Refusal } from '@shared/api/refusal';
 import type { Access, Route } from '@shared/api/route';
 import { DAY_MS, shiftInstant } from '@shared/time';
-import { transact } from '../../platform/context';
 import { takeTurn } from '../../platform/db/client';
 import { Content } from '../../platform/http/endpoint';
 import { profiles } from '../profiles/tables';
 import type { ContextFor } from './callers';
 import { storedAnswers } from './tables';
+import { transactRequest } from './transactRequest';
 
 const KEPT_MS = DAY_MS;
 const IDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -30,7 +30,7 @@ export async function writeOnce(
   write: Write,
   perform: Perform,
 ): Promise<Content | null> {
-  const outcome = await transact(caller, async (ctx) => {
+  const outcome = await transactRequest(caller, async (ctx) => {
     try {
       return await (write.key && !write.route.secret
         ? replayOr(ctx, write, perform)
@@ -52,15 +52,23 @@ async function replayOr(
   const { db, keyring, now } = ctx;
   const callerId = 'profile' in ctx ? ctx.profile.id : null;
   const who = callerId ?? ('agencyKeyId' in ctx ? ctx.agencyKeyId : 'public');
-  const scope = keyring.digest(who, route.method, route.path, JSON.stringify([key, input]));
+  const request = [who, route.method, route.path, JSON.stringify([key, input])];
+  const scope = keyring.digest(...request);
 
   await takeTurn(db, scope);
   const [stored] = await db
     .select()
     .from(storedAnswers)
-    .where(and(eq(storedAnswers.scope, scope), gt(storedAnswers.expiresAt, now)));
+    .where(
+      and(
+        inArray(storedAnswers.scope, keyring.digests(...request)),
+        gt(storedAnswers.expiresAt, now),
+      ),
+    );
   if (stored) {
-    const replayed = JSON.parse(keyring.open(stored.sealed, scope).toString()) as Content | null;
+    const replayed = JSON.parse(
+      keyring.open(stored.sealed, stored.scope).toString(),
+    ) as Content | null;
     return replayed && new Content(replayed.type, replayed.body);
   }
 

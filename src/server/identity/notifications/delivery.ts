@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Toggles } from '@shared/identity/notifications/notification';
 import type { Context } from '../../platform/context';
 import type { Job } from '../../platform/jobs/job';
+import { noticesAtOnce, sendMail } from '../../platform/mail/sending';
 import { profiles, type ProfileRow } from '../profiles/tables';
 import { appLinkUrl, unsubscribeUrlOf } from './links';
 import { notifications, type NotificationRow } from './tables';
@@ -29,6 +30,7 @@ async function readDelivery(
 
 export const mailNotificationJob: Job<Delivery> = {
   name: 'mail-notification',
+  atOnce: noticesAtOnce,
   async run(ctx, data) {
     const delivery = await readDelivery(ctx, data);
     if (!delivery?.toggles[delivery.topic]) return;
@@ -36,7 +38,9 @@ export const mailNotificationJob: Job<Delivery> = {
     const { title, body } = wording[profile.language];
     const words = WORDS[profile.language];
     const unsubscribeUrl = unsubscribeUrlOf(ctx, profile, topic);
-    await ctx.mail.send({
+    return sendMail(ctx, {
+      id: data.notificationId,
+      kind: 'notice',
       to: profile.email,
       subject: title,
       text: [

@@ -4,8 +4,15 @@ import { pino, type Logger } from 'pino';
 /** What the system, PostgreSQL and the mail server say of a failure, without quoting any value. */
 const TELLING_FIELDS = ['code', 'syscall', 'table', 'constraint', 'command', 'responseCode'];
 
+interface RootError extends Error {
+  code?: string;
+  /** The SMTP command that failed, and the mail server's answer to it. */
+  command?: string;
+  responseCode?: number;
+}
+
 /** The driver's own error, without Drizzle's wrapper, whose message lists the query's values. */
-export function rootError(error: unknown): Error & { code?: string } {
+export function rootError(error: unknown): RootError {
   const inner = error instanceof DrizzleQueryError ? error.cause : error;
   return inner instanceof Error ? inner : new Error(String(inner));
 }

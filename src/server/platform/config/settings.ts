@@ -7,6 +7,8 @@ function urlWith(protocol: RegExp, example: string): z.ZodType<string> {
     .refine((value) => protocol.test(value) && URL.canParse(value), `must be like ${example}`);
 }
 
+const dataKey = z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64');
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -20,7 +22,13 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an e-mail address'),
   SUPPORT_EMAIL: z.email('must be an e-mail address'),
   FILES_DIR: z.string(),
-  DATA_KEY: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64'),
+  DATA_KEY: dataKey,
+  /** Keys that `DATA_KEY` has replaced, between commas. They only read. */
+  OLD_DATA_KEYS: z
+    .string()
+    .transform((keys) => keys.split(',').map((key) => key.trim()))
+    .pipe(z.array(dataKey))
+    .default([]),
   AGENCY_NAME: z.string().optional(),
   /** Where a candidate's requests go, and those of a worker who has no branch. */
   AGENCY_EMAIL: z.email('must be an e-mail address').optional(),
@@ -42,6 +50,13 @@ const settingsSchema = z.object({
   /** How many proxies stand in front, and so how much of X-Forwarded-For is believed. */
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  /** The longest that a request's statement may take. Every other wait for the database follows from it. */
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(10),
+  SMTP_CONNECTIONS: z.coerce.number().int().min(3).default(32),
+  /** Keeps the rest of a mail server's quota for codes. */
+  SMTP_NOTICES_PER_MINUTE: z.coerce.number().int().min(1).optional(),
+  /** From one address. A mobile carrier puts hundreds of subscribers behind each of its own. */
+  PUBLIC_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Settings = z.output<typeof settingsSchema>;
@@ -50,10 +65,16 @@ export type Settings = z.output<typeof settingsSchema>;
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const result = settingsSchema.safeParse(given);
-  if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => {
+  const faults = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
     return name in given ? `${name}: ${message}` : `${name} is not set`;
   });
-  throw new Error(faults.join('\n'));
+  // The server speaks plain HTTP, so with https there is a proxy, whose address would pass for every caller's.
+  if (given.PUBLIC_URL?.startsWith('https:') && !given.TRUSTED_PROXIES) {
+    faults.push(
+      'TRUSTED_PROXIES is not set: with an https PUBLIC_URL, give the number of proxies in front',
+    );
+  }
+  if (!result.success || faults.length > 0) throw new Error(faults.join('\n'));
+  return result.data;
 }

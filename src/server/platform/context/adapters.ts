@@ -4,7 +4,8 @@ import type { Settings } from '../config/settings';
 /** What an entry point hands in. */
 export interface Adapters {
   settings: Settings;
-  clock: () => Date;
+  /** Left out, the time is PostgreSQL's. */
+  clock?: () => Date;
   mail: MailSender;
   /** Null where no SMS gateway is plugged in. */
   sms: SmsSender | null;
@@ -20,8 +21,18 @@ export interface Mail {
   unsubscribeUrl?: string;
 }
 
+/** Someone is waiting for a code. A notice is any other mail. */
+export type MailKind = 'code' | 'notice';
+
+export interface OutgoingMail extends Mail {
+  /** The same at every try, so that a mailbox can drop a second copy. */
+  id: string;
+  kind: MailKind;
+}
+
 export interface MailSender {
-  send(mail: Mail): Promise<void>;
+  send(mail: OutgoingMail): Promise<void>;
+  close(): void;
 }
 
 export interface Sms {

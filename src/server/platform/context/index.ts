@@ -2,12 +2,19 @@ import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Instant } from '@shared/time';
 import { inTransaction, type Database } from '../db/client';
+import type { Lanes } from '../lanes/lanes';
+import type { Pace } from '../lanes/pace';
 import type { Keyring } from '../secrets/keyring';
 import type { Adapters } from './adapters';
 
 /** The adapters, and what the server builds on them for as long as it runs. */
 export interface Services extends Adapters {
+  clock: () => Date;
   db: Database;
+  /** Connections on which a statement may take minutes. Commands and scheduled jobs get them as `db`. */
+  patientDb: Database;
+  lanes: Lanes;
+  noticePace: Pace;
   queue: PgBoss;
   keyring: Keyring;
   log: Logger;

@@ -1,25 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import type { Logger } from 'pino';
-import type { Settings } from '../config/settings';
+
+/** Past this, closing the connection undoes the transaction just as well. */
+const ROLLBACK = { text: 'rollback', query_timeout: 1000 };
 
 /** The pool or one transaction. Drizzle's own `transaction` hides the client that jobs must share. */
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool | pg.PoolClient };
-
-export function openPool(settings: Settings, log: Logger): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    max: settings.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: 20_000,
-    application_name: 'jalon',
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
-  });
-  pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
-  // A lost connection also fails the next query, which is where it is handled.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return pool;
-}
 
 export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
@@ -28,19 +15,22 @@ export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
 export async function inTransaction<T>(
   db: Database,
   work: (db: Database) => Promise<T>,
+  lockTimeoutMs?: number,
 ): Promise<T> {
   if (!(db.$client instanceof pg.Pool)) return work(db);
   const client = await db.$client.connect();
   let broken = false;
   try {
-    await client.query('begin');
+    await client.query(
+      lockTimeoutMs ? `begin; set local lock_timeout = ${lockTimeoutMs}` : 'begin',
+    );
     const result = await work(databaseOn(client));
     const { command } = await client.query('commit');
     // PostgreSQL answers a commit with a silent rollback when an earlier error was swallowed.
     if (command !== 'COMMIT') throw new Error('The transaction had already failed.');
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (broken = true));
+    await client.query(ROLLBACK).catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

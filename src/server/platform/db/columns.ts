@@ -19,7 +19,7 @@ export function randomId() {
   return uuid().primaryKey().defaultRandom();
 }
 
-/** Both come from `ctx.now`, never from the database's clock. */
+/** Both come from `ctx.now`, never from SQL's `now()`. */
 export function timestamps() {
   return { createdAt: instant().notNull(), updatedAt: instant().notNull() };
 }

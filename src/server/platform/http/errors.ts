@@ -3,6 +3,7 @@ import { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { formatFor } from '@shared/format';
 import { rootError } from '../config/log';
+import { isDatabaseTimeout } from '../db/timeouts';
 import { languageOf } from './language';
 
 /** PostgreSQL's class for a value that a column cannot hold, such as a forged cursor's. */
@@ -28,6 +29,7 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (isDatabaseTimeout(error)) return commonRefusals.server_busy();
   const {
     code = '',
     constraint = '',

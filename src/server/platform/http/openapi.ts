@@ -26,7 +26,7 @@ export async function serveOpenApi(http: FastifyInstance, publicUrl: string): Pr
       },
     },
   });
-  http.get('/openapi.json', async () => http.swagger());
+  http.get('/openapi.json', { onRequest: http.rateLimit() }, async () => http.swagger());
 }
 
 export function describeRoute(route: Route): FastifySchema {

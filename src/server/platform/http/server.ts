@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
@@ -8,9 +9,11 @@ import type { Services } from '../context';
 import { drainOnClose } from './drain';
 import { answerError } from './errors';
 import { serveOpenApi } from './openapi';
+import { limitPublicRate } from './rateLimit';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const SILENCE_MS = MINUTE_MS;
+const HEALTH_MS = 3000;
 const FORM_TYPE = 'application/x-www-form-urlencoded';
 
 const SAFE_HEADERS = {
@@ -57,6 +60,7 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
 
   drainOnClose(http);
 
+  await limitPublicRate(http, settings);
   await http.register(multipart);
   await http.register(compress, {
     encodings: ['gzip'],
@@ -68,10 +72,11 @@ export async function createHttpServer({ settings, db, log }: Services): Promise
   await serveOpenApi(http, settings.PUBLIC_URL);
 
   http.get('/health', async (_request, reply) => {
-    const ready = await db.execute(sql`select 1`).then(
+    const answered = db.execute(sql`select 1`).then(
       () => true,
       () => false,
     );
+    const ready = await Promise.race([answered, setTimeout(HEALTH_MS, false, { ref: false })]);
     return reply.code(ready ? 200 : 503).send({ ready });
   });
   return http;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Context, Services } from '../context';
 
 export const JOB_CHANNEL = 'jalon_jobs';
 
@@ -13,11 +13,18 @@ export type Priority = (typeof PRIORITIES)[number];
  */
 export interface Job<Data extends object = object> {
   name: string;
-  /** Also runs on this schedule (UTC), once across all instances. */
+  /** Also runs on this schedule (UTC), once across all instances. Its statements may take minutes. */
   cron?: string;
   /** A try that has not ended by then, as after a crash, is given up for another. */
   timeoutSeconds?: number;
-  run(ctx: Context, data: Data): Promise<void>;
+  /** How many one instance may run at this moment. Four by default. */
+  atOnce?(services: Services): number | Promise<number>;
+  /** What it gives is recorded with the job. */
+  run(ctx: Context, data: Data): Promise<object | void>;
+}
+
+export function timeoutSecondsOf({ timeoutSeconds = 300 }: Job<never>): number {
+  return timeoutSeconds;
 }
 
 /** The job exists if, and only if, the transaction of `ctx` commits. */

@@ -8,7 +8,7 @@ import { openServices } from '../../services';
 import { readSettings } from '../config/settings';
 import { contextOf } from '../context';
 import { databaseOn } from '../db/client';
-import { mailJob, queueMail } from '../mail/outbox';
+import { noticeMailJob, queueMail } from '../mail/outbox';
 import { startWorkers } from './workers';
 
 test('a job that is being fetched as the server stops is run, and recorded as done', async () => {
@@ -22,14 +22,15 @@ test('a job that is being fetched as the server stops is run, and recorded as do
   await client.query('begin; lock table pgboss.job in exclusive mode');
   const mail = { to: newEmail(), subject: 'Last one', text: '' };
   await queueMail({ ...contextOf(services), db: databaseOn(client) }, mail);
-  await startWorkers(services, [mailJob]);
-  const closing = services.close();
+  const closing = startWorkers(services, [noticeMailJob]).stopAll().then(services.close);
   // Time enough for a stop that overlooks the fetch to close the pool.
   await setTimeout(200);
   await client.query('commit');
   await closing;
 
   expect(site.inbox.mails).toMatchObject([{ subject: 'Last one' }]);
-  const jobs = await client.query('select state from pgboss.job where name = $1', [mailJob.name]);
+  const jobs = await client.query('select state from pgboss.job where name = $1', [
+    noticeMailJob.name,
+  ]);
   expect(jobs.rows).toEqual([{ state: 'completed' }]);
 });

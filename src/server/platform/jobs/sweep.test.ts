@@ -19,9 +19,8 @@ const TABLES = { codes, files, linkCodes, notifications, rateWindows, storedAnsw
 
 async function leftAfter(days: number) {
   server.clock.advance(days * DAY_MS);
-  const scheduled = (await server.ctx().queue.getSchedules()).map(({ name }) => name);
   for (const job of JOBS) {
-    if (job.name.startsWith('sweep-') && scheduled.includes(job.name)) await job.run(server.ctx());
+    if (job.name.startsWith('sweep-') && job.cron) await job.run(server.ctx());
   }
   const counts = await Promise.all(Object.values(TABLES).map((table) => server.db.$count(table)));
   return Object.keys(TABLES).filter((_, index) => counts[index] > 0);

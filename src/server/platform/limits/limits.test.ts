@@ -64,3 +64,31 @@ test('behind a proxy, a limit follows the address that it saw, and a whole IPv6 
   expect(await askForCode(url, '2001:DB8::1:aaaa:bbbb:cccc:dddd')).toBe(429);
   expect(await askForCode(url, '2001:db8:0:2::1')).toBe(200);
 });
+
+test('the public routes share a limit for each address, which spares loopback and a user’s own data', async ({
+  onTestFinished,
+}) => {
+  const env = { ...server.env, TRUSTED_PROXIES: '1', PUBLIC_REQUESTS_PER_MINUTE: '2' };
+  const { http, url } = await startLocalServer(env, {});
+  onTestFinished(() => http.close());
+  await server.db.delete(rateWindows);
+  const { token } = await server.signUp();
+  const get = (path: string, from: string) =>
+    fetch(url + path, { headers: { 'x-forwarded-for': from, authorization: `Bearer ${token}` } });
+
+  for (const from of ['192.0.2.1', '127.0.0.1']) {
+    for (const path of ['/v1/offers', '/v1/cities?q=ly'])
+      expect((await get(path, from)).status).toBe(200);
+  }
+  const refused = await get('/v1/offers', '192.0.2.1');
+  expect([refused.status, await refused.json()]).toMatchObject([
+    429,
+    { code: 'too_many_requests' },
+  ]);
+  expect(refused.headers.get('retry-after')).toMatch(/^\d+$/);
+
+  expect((await get('/v1/me', '192.0.2.1')).status).toBe(200);
+  expect((await get('/health', '192.0.2.1')).status).toBe(200);
+  expect((await get('/v1/offers', '192.0.2.2')).status).toBe(200);
+  expect((await get('/v1/offers', '127.0.0.1')).status).toBe(200);
+});

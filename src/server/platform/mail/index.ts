@@ -1,5 +1,5 @@
 import { sweepJob } from '../jobs/sweep';
-import { mailJob } from './outbox';
+import { mailJob, noticeMailJob } from './outbox';
 import { outbox } from './tables';
 
-export const mailDomain = { jobs: [mailJob, sweepJob(outbox)] };
+export const mailDomain = { jobs: [mailJob, noticeMailJob, sweepJob(outbox)] };

@@ -1,4 +1,5 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import type { MailKind } from '../context/adapters';
 import { bytes, instant, randomId } from '../db/columns';
 
 /** Mail that has not left yet. It waits encrypted: it holds an address, often a code. */
@@ -8,6 +9,7 @@ export const outbox = pgTable(
     id: randomId(),
     /** A keyed hash of the address. */
     recipient: text().notNull(),
+    kind: text().$type<MailKind>().notNull().default('notice'),
     sealed: bytes().notNull(),
     expiresAt: instant().notNull(),
   },
