@@ -35,6 +35,7 @@ import { leaveDomain } from './work/leave';
 import { proposalsDomain } from './work/proposals';
 import { signaturesDomain } from './work/signatures';
 import { vaultDomain } from './work/vault';
+import { wagesDomain } from './work/wages';
 import { workersDomain } from './work/workers';
 
 const OF_THE_AREAS: Domain[] = [
@@ -66,6 +67,7 @@ const OF_THE_AREAS: Domain[] = [
   proposalsDomain,
   signaturesDomain,
   vaultDomain,
+  wagesDomain,
   workersDomain,
 
   advancesDomain,

@@ -34,3 +34,10 @@ UPDATE statements SET earlier_versions = (
 ALTER TABLE salaries
   ADD COLUMN expenses_cents integer DEFAULT 0 NOT NULL,
   ADD COLUMN net_social_cents integer;
+--> statement-breakpoint
+CREATE TABLE minimum_wages (
+  zone text NOT NULL,
+  "from" date NOT NULL,
+  hourly_rate_cents integer NOT NULL,
+  CONSTRAINT minimum_wages_zone_from_pk PRIMARY KEY (zone, "from")
+);

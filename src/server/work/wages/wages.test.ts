@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { minimumWageOn } from '@shared/work/wages/minimumWage';
+import { serverForSuite } from '../../../../test/support/suite';
+import { isPublicHoliday } from './holidays';
+import { readMinimumWages, setMinimumWage } from './minimumWages';
+
+const server = await serverForSuite();
+
+test.each([
+  ['69', '2026-04-06', true],
+  ['69', '2026-05-31', false],
+  [null, '2026-12-26', false],
+  ['57', '2026-12-26', true],
+  ['67', '2026-04-03', true],
+  ['971', '2026-05-27', true],
+  ['972', '2026-05-27', false],
+  ['972', '2026-05-22', true],
+  ['973', '2026-06-10', true],
+  ['974', '2026-12-20', true],
+  ['974', '2026-07-14', true],
+  ['976', '2026-04-27', true],
+])('in department %s, %s is a public holiday: %s', (department, day, is) => {
+  expect(isPublicHoliday(department, day)).toBe(is);
+});
+
+test('the operator adds a minimum wage, and corrects a bundled one', async () => {
+  await setMinimumWage(server, { zone: 'france', from: '2027-01-01', hourlyRateCents: 1260 });
+  await setMinimumWage(server, { zone: 'france', from: '2027-01-01', hourlyRateCents: 1270 });
+  await setMinimumWage(server, { zone: 'france', from: '2026-12-01', hourlyRateCents: 1231 });
+  const wages = await readMinimumWages(server);
+  const on = (day: string, work = {}) =>
+    minimumWageOn(wages, day, { contractType: 'INTERIM', ...work });
+  expect(['2026-05-31', '2026-12-31', '2027-01-01'].map((day) => on(day))).toEqual([
+    1202, 1231, 1270,
+  ]);
+  expect(on('2026-07-01', { department: '976' })).toBe(956);
+  expect(on('2026-07-01', { contractType: 'APPRENTISSAGE' })).toBe(0);
+});
