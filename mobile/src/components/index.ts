@@ -33,3 +33,4 @@ export * from './TextField';
 export * from './Toggle';
 export * from './Touchable';
 export * from './UnsavedGuard';
+export * from './UnsentLosses';

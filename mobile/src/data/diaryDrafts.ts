@@ -1,29 +1,25 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
-import type { DiaryEntry } from '@shared/pay/diary/entry';
+import { diaryEntrySchema, type DiaryEntry } from '@shared/pay/diary/entry';
 import { diaryRoutes } from '@shared/pay/diary/routes';
 import type { Day } from '@shared/time';
 import { asRefusal, call, isTransient } from './api';
 import { keyOf, queryClient, refreshPersonalData } from './cache';
-import { onWipe, useSession } from './session';
-import { persistedStore } from './storage';
+import { useSession } from './session';
+import { unsentStore } from './unsent';
 
 /** What the server has not taken yet, by day. Null erases the day. */
 type Drafts = Record<Day, DiaryEntry | null>;
 
-export const useDrafts = persistedStore<Drafts>('diaryDrafts', {});
-
-onWipe(() => useDrafts.setState({}, true));
-
-/** How many days signing out would lose. */
-export function useDraftCount(): number {
-  return useDrafts((drafts) => Object.keys(drafts).length);
-}
+export const useDrafts = unsentStore('diaryDrafts', diaryEntrySchema.nullable(), {
+  willBeLost: 'diary.unsaved',
+  wasLost: 'diary.lost',
+});
 
 /** Every change starts as a draft, so it takes the same path with or without a signal. */
 export function noteDay(date: Day, entry: DiaryEntry | null): void {
-  useDrafts.setState({ [date]: entry });
+  void useDrafts.put(date, entry);
 }
 
 /** Latest day first. */
@@ -77,7 +73,6 @@ function markSaved(date: Day, entry: DiaryEntry | null): void {
         })),
       },
   );
-  const { [date]: latest, ...others } = useDrafts.getState();
-  if (latest === entry) useDrafts.setState(others, true);
+  if (useDrafts.getState()[date] === entry) void useDrafts.remove(date);
   void refreshPersonalData();
 }

@@ -6,6 +6,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { firstPages, isPersonal } from './cache';
+import { readStoredAnswers } from './storedAnswers';
 
 /** Android cannot read back a value over 2 MB. */
 const MAX_BYTES = 1_300_000;
@@ -27,9 +28,10 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: 'jalon.cache',
     throttleTime: 500,
     serialize: serializeWithinBudget,
+    deserialize: readStoredAnswers,
   }),
   maxAge: Infinity,
-  // Change it when an answer changes shape in a way that a screen cannot read.
+  // Changing it drops every answer: for a field that keeps its shape but changes its meaning.
   buster: '1',
   dehydrateOptions: {
     // Whatever its status: a refresh that failed must not cost the list that was seen.

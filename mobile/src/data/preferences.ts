@@ -1,18 +1,19 @@
-import type { Language } from '@shared/language';
+import { z } from 'zod';
+import { LANGUAGES } from '@shared/language';
 import { persistedStore } from './storage';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
 /** What belongs to the phone rather than to an account. */
-interface Preferences {
-  welcomed: boolean;
-  appearance: Appearance;
+const preferencesSchema = z.object({
+  welcomed: z.boolean(),
+  appearance: z.enum(APPEARANCES),
   /** Null follows the phone. */
-  language: Language | null;
-}
+  language: z.enum(LANGUAGES).nullable(),
+});
 
-export const usePreferences = persistedStore<Preferences>('preferences', {
+export const usePreferences = persistedStore('preferences', preferencesSchema, {
   welcomed: false,
   appearance: 'system',
   language: null,

@@ -1,7 +1,7 @@
-import { onWipe } from './session';
-import { persistedStore } from './storage';
+import { z } from 'zod';
+import { personalStore } from './storage';
 
 /** The server knows nothing of push, so the choice is this phone's. */
-export const usePushChoice = persistedStore('push', { enabled: false });
-
-onWipe(() => usePushChoice.setState({ enabled: false }));
+export const usePushChoice = personalStore('push', z.object({ enabled: z.boolean() }), {
+  enabled: false,
+});

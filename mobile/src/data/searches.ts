@@ -1,21 +1,28 @@
+import { z } from 'zod';
 import { create } from 'zustand';
+import { criteriaSchema } from '@shared/hiring/search/criteria';
+import { PUBLISHED_WINDOWS, SORTS } from '@shared/hiring/search/routes';
 import { EVERY_OFFER, type Search } from '@shared/hiring/search/search';
-import { onWipe } from './session';
-import { persistedStore } from './storage';
+import { personalStore, withFallbacks } from './storage';
+import { onWipe } from './wipes';
 
 const RECENT_KEPT = 4;
 
-const NOTHING_SEARCHED = { answered: EVERY_OFFER, recent: [] as Search[] };
+const storedSearchSchema: z.ZodType<Search> = withFallbacks(
+  criteriaSchema.extend({ published: z.enum(PUBLISHED_WINDOWS).nullable(), sort: z.enum(SORTS) }),
+  EVERY_OFFER,
+);
 
 /** `answered` is the last search whose results are on the phone, so it is where a restart resumes. */
-export const usePastSearches = persistedStore('searches', NOTHING_SEARCHED);
+export const usePastSearches = personalStore(
+  'searches',
+  z.object({ answered: storedSearchSchema, recent: z.array(storedSearchSchema) }),
+  { answered: EVERY_OFFER, recent: [] },
+);
 
 const useEdited = create<{ search: Search | null }>(() => ({ search: null }));
 
-onWipe(() => {
-  useEdited.setState({ search: null });
-  usePastSearches.setState(NOTHING_SEARCHED);
-});
+onWipe(() => useEdited.setState({ search: null }));
 
 export function useSearch(): Search {
   const answered = usePastSearches((past) => past.answered);

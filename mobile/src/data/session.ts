@@ -1,14 +1,28 @@
+import { z } from 'zod';
 import { create } from 'zustand';
-import type { Profile } from '@shared/identity/accounts/profile';
+import { profileSchema, type Profile } from '@shared/identity/accounts/profile';
 import type { Services } from '../services';
 import { isPersonal, queryClient } from './cache';
 import { persistOptions } from './persistence';
-import { persistedStore } from './storage';
+import { persistedStore, withFallbacks } from './storage';
+import { runWipes } from './wipes';
 
 const TOKEN_NAME = 'jalon.token';
 
+/** A detail that no longer fits must not sign anyone out. The server's next answer restores it. */
+const storedProfileSchema = withFallbacks(profileSchema, {
+  phone: null,
+  city: null,
+  lat: null,
+  lng: null,
+  language: 'fr',
+  timeZone: 'Europe/Paris',
+});
+
 /** Whose data is on this phone. It outlasts an expired token, but not a sign-out. */
-const useOwner = persistedStore<{ profile: Profile | null }>('owner', { profile: null });
+const useOwner = persistedStore('owner', z.object({ profile: storedProfileSchema.nullable() }), {
+  profile: null,
+});
 
 /** Both are set, or neither. */
 export const useSession = create<{ token: string | null; profile: Profile | null }>(() => ({
@@ -24,14 +38,6 @@ export function useProfile(): Profile | null {
 export function useLapsedEmail(): string | null {
   const signedIn = useProfile() !== null;
   return useOwner(({ profile }) => (signedIn ? null : (profile?.email ?? null)));
-}
-
-type Wipe = (services: Services) => void | Promise<void>;
-const wipes: Wipe[] = [];
-
-/** Whatever keeps personal data on the phone says here, at its top level, how to erase it. */
-export function onWipe(wipe: Wipe): void {
-  wipes.push(wipe);
 }
 
 export async function restoreSession({ tokenStore }: Services): Promise<void> {
@@ -79,9 +85,6 @@ export async function closeSession(services: Services): Promise<void> {
 
 async function wipePhone(services: Services): Promise<void> {
   queryClient.clear();
-  await Promise.all([
-    persistOptions.persister.removeClient(),
-    ...wipes.map((wipe) => wipe(services)),
-  ]);
+  await Promise.all([persistOptions.persister.removeClient(), runWipes(services)]);
   useOwner.setState({ profile: null });
 }

@@ -6,7 +6,7 @@ import { fileRefusals } from '@shared/platform/files/refusals';
 import type { FileLabel, FileService } from '../services/files';
 import { call, networkRefusals, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';
-import { onWipe } from './session';
+import { onWipe } from './wipes';
 
 interface TransferOptions extends CallOptions {
   signal?: AbortSignal;

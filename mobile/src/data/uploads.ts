@@ -1,40 +1,63 @@
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Refusal, RefusalBody } from '@shared/api/refusal';
+import { refusalBodySchema, type Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { formatFor } from '@shared/format';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
-import type { Slot } from '@shared/hiring/documents/document';
+import { slotSchema } from '@shared/hiring/documents/document';
 import { documentRoutes } from '@shared/hiring/documents/routes';
-import type { Absence } from '@shared/work/leave/leave';
+import { leaveInputSchema } from '@shared/work/leave/leave';
 import { leaveRoutes } from '@shared/work/leave/routes';
-import type { FileContent, FileLabel, FileService } from '../services/files';
+import type { FileContent, FileService } from '../services/files';
 import { asRefusal, call, isTransient } from './api';
 import { refreshPersonalData } from './cache';
-import { onWipe, useProfile, useSession } from './session';
-import { persistedStore } from './storage';
+import { useProfile, useSession } from './session';
 import { uploadKept } from './transfers';
+import { isKeptForUnsent, unsentStore } from './unsent';
 
-export type UploadTarget =
-  { purpose: 'cv' } | { purpose: 'document'; slot: Slot } | { purpose: 'leave'; absence: Absence };
+const targetSchema = z.discriminatedUnion('purpose', [
+  z.object({ purpose: z.literal('cv') }),
+  z.object({ purpose: z.literal('document'), slot: slotSchema }),
+  z.object({
+    purpose: z.literal('leave'),
+    absence: leaveInputSchema.omit({ attachmentKey: true }),
+  }),
+]);
+export type UploadTarget = z.infer<typeof targetSchema>;
 
-export type Upload = UploadTarget &
-  FileLabel & {
-    id: string;
-    profileId: string;
-    idempotencyKey: string;
+const uploadSchema = targetSchema.and(
+  z.object({
+    id: z.string(),
+    profileId: z.string(),
+    fileName: z.string(),
+    mime: z.string(),
+    idempotencyKey: z.string(),
     /** Set once the server has the bytes. */
-    storageKey: string | null;
-    refusal: (RefusalBody & { status: number }) | null;
-  };
+    storageKey: z.string().nullable().catch(null),
+    refusal: refusalBodySchema.extend({ status: z.int() }).nullable().catch(null),
+  }),
+);
+export type Upload = z.infer<typeof uploadSchema>;
 
 interface Line {
   token: string;
   signal: AbortSignal;
 }
 
-const useQueue = persistedStore<{ uploads: Upload[] }>('uploads', { uploads: [] });
+/** By id, in the order in which they were queued. */
+const useQueue = unsentStore('uploads', uploadSchema, {
+  willBeLost: 'uploads.willBeLost',
+  wasLost: 'uploads.wasLost',
+  earlierLayout: z
+    .object({ uploads: z.array(z.unknown()) })
+    .transform(({ uploads }) =>
+      Object.fromEntries(
+        uploads.map((upload, at) => [(upload as Upload | null)?.id ?? at, upload]),
+      ),
+    ),
+});
 
 /** How the upload in hand is doing. Each new `attempt` sends it again. */
 export const useSending = create<{
@@ -44,8 +67,6 @@ export const useSending = create<{
   attempt: number;
 }>(() => ({ id: null, progress: 0, failed: false, attempt: 0 }));
 
-onWipe(() => useQueue.setState({ uploads: [] }));
-
 /** The signed-in user's unfinished uploads, oldest first. Signing out would lose them. */
 export function useUploads<Purpose extends Upload['purpose']>(
   purpose?: Purpose,
@@ -53,7 +74,7 @@ export function useUploads<Purpose extends Upload['purpose']>(
   const profileId = useProfile()?.id;
   const wanted = (upload: Upload): upload is Extract<Upload, { purpose: Purpose }> =>
     upload.profileId === profileId && upload.purpose === (purpose ?? upload.purpose);
-  return useQueue(useShallow(({ uploads }) => uploads.filter(wanted)));
+  return useQueue(useShallow((uploads) => Object.values(uploads).filter(wanted)));
 }
 
 export async function queueUpload(
@@ -74,11 +95,11 @@ export async function queueUpload(
     storageKey: null,
     refusal: null,
   };
-  await save((uploads) => [...uploads, upload]);
+  await useQueue.put(id, upload);
 }
 
 export async function dropUpload(files: FileService, id: string): Promise<void> {
-  await save((uploads) => uploads.filter((upload) => upload.id !== id));
+  await useQueue.remove(id);
   await files.forget(id);
 }
 
@@ -89,7 +110,7 @@ export function retryUpload({ id, refusal }: Upload): void {
 
 /** At start-up: bytes that were kept for an upload which the app did not live to list or to clear. */
 export async function forgetStrayFiles(files: FileService): Promise<void> {
-  for (const id of await files.keptIds()) if (!find(id)) await files.forget(id);
+  for (const id of await files.keptIds()) if (!isKeptForUnsent(id)) await files.forget(id);
 }
 
 /** Makes one attempt. Gives the upload back once it is done or refused, and null until then. */
@@ -153,19 +174,13 @@ async function heed(files: FileService, id: string, refusal: Refusal): Promise<v
 }
 
 function find(id: string): Upload | undefined {
-  return useQueue.getState().uploads.find((upload) => upload.id === id);
+  return useQueue.getState()[id];
 }
 
-function amend(
+async function amend(
   id: string,
   changes: Partial<Pick<Upload, 'idempotencyKey' | 'storageKey' | 'refusal'>>,
 ): Promise<void> {
-  return save((uploads) =>
-    uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
-  );
-}
-
-/** A persisted store's `setState` resolves once the phone has written it. */
-async function save(change: (uploads: Upload[]) => Upload[]): Promise<void> {
-  return useQueue.setState(({ uploads }) => ({ uploads: change(uploads) }));
+  const upload = find(id);
+  if (upload) await useQueue.put(id, { ...upload, ...changes });
 }

@@ -23,8 +23,18 @@ export interface Route {
   secret?: true;
 }
 
+const answerSchemas = new Map<string, z.ZodType>();
+
 export function defineRoutes<const Routes extends Record<string, Route>>(routes: Routes): Routes {
+  for (const { method, path, output } of Object.values(routes)) {
+    if (method === 'GET' && output) answerSchemas.set(path, output);
+  }
   return routes;
+}
+
+/** What a GET of this path answers. The phone stores its answers by path, and checks them with it. */
+export function answerSchemaAt(path: string): z.ZodType | undefined {
+  return answerSchemas.get(path);
 }
 
 type Part = 'params' | 'query' | 'body';

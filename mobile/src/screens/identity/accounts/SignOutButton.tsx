@@ -1,18 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@shared/identity/accounts/routes';
-import { Button, Callout, ConfirmDialog, OptionRow } from '../../../components';
-import { useDraftCount } from '../../../data/diaryDrafts';
+import { Button, ConfirmDialog, OptionRow, UnsentLosses } from '../../../components';
 import { signOutHere } from '../../../data/signOut';
-import { useUploads } from '../../../data/uploads';
+import { useHasUnsent } from '../../../data/unsent';
 import { useServices } from '../../../services';
 import { useLastWrite } from './useLastWrite';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const uploads = useUploads().length;
-  const drafts = useDraftCount();
+  const hasUnsent = useHasUnsent();
   const [asking, setAsking] = useState(false);
   const [everywhere, setEverywhere] = useState(false);
   const revokeAll = useLastWrite(
@@ -31,17 +29,14 @@ export function SignOutButton(): ReactNode {
       />
       <ConfirmDialog
         visible={asking}
-        destructive={uploads + drafts > 0}
+        destructive={hasUnsent}
         title={t('accounts.signOut.title')}
         body={t('accounts.signOut.body')}
         confirm={t('accounts.signOut.action')}
         onConfirm={everywhere ? revokeAll.send : () => signOutHere(services)}
         onClose={() => setAsking(false)}
       >
-        {uploads > 0 && (
-          <Callout mood="warning" text={t('accounts.signOut.uploads', { count: uploads })} />
-        )}
-        {drafts > 0 && <Callout mood="warning" text={t('diary.unsaved', { count: drafts })} />}
+        <UnsentLosses />
         <OptionRow
           role="checkbox"
           label={t('accounts.signOut.everywhere')}

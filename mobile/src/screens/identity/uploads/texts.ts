@@ -2,6 +2,10 @@ import { defineTexts } from '../../../i18n/texts';
 
 export const texts = defineTexts('uploads', {
   en: {
+    willBeLost_one: '{{count}} file has not been sent yet, and will be lost.',
+    willBeLost_other: '{{count}} files have not been sent yet, and will be lost.',
+    wasLost_one: '{{count}} file had not been sent, and was lost.',
+    wasLost_other: '{{count}} files had not been sent, and were lost.',
     photograph: 'Take a photo',
     import: 'Import',
     cvFormats: 'PDF, Word or photos of its pages. 5 MB at most.',
@@ -46,6 +50,10 @@ export const texts = defineTexts('uploads', {
     },
   },
   fr: {
+    willBeLost_one: '{{count}} fichier n’est pas encore envoyé et sera perdu.',
+    willBeLost_other: '{{count}} fichiers ne sont pas encore envoyés et seront perdus.',
+    wasLost_one: '{{count}} fichier n’était pas envoyé et a été perdu.',
+    wasLost_other: '{{count}} fichiers n’étaient pas envoyés et ont été perdus.',
     photograph: 'Photographier',
     import: 'Importer',
     cvFormats: 'PDF, Word ou photos des pages. 5 Mo au plus.',

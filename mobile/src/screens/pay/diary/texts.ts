@@ -17,6 +17,8 @@ export const texts = defineTexts('diary', {
     draft: 'Draft',
     unsaved_one: '{{count}} day of your hours diary is not saved yet, and will be lost.',
     unsaved_other: '{{count}} days of your hours diary are not saved yet, and will be lost.',
+    lost_one: '{{count}} day of your hours diary had not been sent, and was lost.',
+    lost_other: '{{count}} days of your hours diary had not been sent, and were lost.',
     day: 'Day the shift began',
     start: 'Start',
     end: 'End',
@@ -52,6 +54,8 @@ export const texts = defineTexts('diary', {
     unsaved_one: '{{count}} journée de votre carnet n’est pas encore enregistrée et sera perdue.',
     unsaved_other:
       '{{count}} journées de votre carnet ne sont pas encore enregistrées et seront perdues.',
+    lost_one: '{{count}} journée de votre carnet n’était pas envoyée et a été perdue.',
+    lost_other: '{{count}} journées de votre carnet n’étaient pas envoyées et ont été perdues.',
     day: 'Jour de la prise de poste',
     start: 'Début',
     end: 'Fin',

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { onWipe } from '../../../data/session';
+import { onWipe } from '../../../data/wipes';
 import { useOnBackground } from '../../../hooks';
 import type { Unlock, UnlockOutcome } from '../../../services/unlock';
 

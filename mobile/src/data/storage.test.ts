@@ -1,0 +1,113 @@
+import { dehydrate, QueryClient } from '@tanstack/react-query';
+import { entryOf } from '@shared/pay/diary/entry';
+import { diaryRoutes } from '@shared/pay/diary/routes';
+import { notificationRoutes } from '@shared/identity/notifications/routes';
+import { readStoredAnswers } from './storedAnswers';
+
+/** Loads modules afresh on a phone that holds these values. A string is stored as it is. */
+async function startWith(stored: Record<string, unknown>, ...modules: string[]) {
+  jest.resetModules();
+  const disk = require('@react-native-async-storage/async-storage');
+  const storage = disk.default ?? disk;
+  await storage.clear();
+  for (const [name, state] of Object.entries(stored)) {
+    const text = typeof state === 'string' ? state : JSON.stringify({ state, version: 0 });
+    await storage.setItem(`jalon.${name}`, text);
+  }
+  const app = Object.assign(
+    {},
+    ...[...modules, './storage', './unsent'].map((path) => jest.requireActual(path)),
+  );
+  await app.storesLoaded();
+  return { ...app, storage };
+}
+
+async function survivorsOfSweep(app, keptIds: string[]) {
+  const kept = new Set(keptIds);
+  await app.forgetStrayFiles({ keptIds: () => keptIds, forget: (id) => kept.delete(id) });
+  return [...kept];
+}
+
+const shift = { start: '06:00', end: '14:00', breakMinutes: 30, timeZone: 'Europe/Paris' };
+const monday = entryOf('2027-01-04', shift);
+
+test('a preference that does not fit costs no other', async () => {
+  const preferences = { welcomed: true, appearance: 'sepia' };
+  const app = await startWith({ preferences }, './preferences');
+  expect(app.usePreferences.getState()).toEqual({
+    welcomed: true,
+    appearance: 'system',
+    language: null,
+  });
+});
+
+test.each(['{"state":', 'null', '[]', '{"state":7}'])(
+  'a store that holds %s opens',
+  async (text) => {
+    const app = await startWith(
+      { searches: text, diaryDrafts: text },
+      './searches',
+      './diaryDrafts',
+    );
+    expect(app.usePastSearches.getState().recent).toEqual([]);
+    expect(app.useDrafts.getState()).toEqual({});
+  },
+);
+
+test('a search keeps its words when one of its filters no longer exists', async () => {
+  const searches = { answered: { keywords: 'cariste', contractTypes: ['GONE'] } };
+  const app = await startWith({ searches }, './searches');
+  expect(app.usePastSearches.getState().answered).toMatchObject({
+    keywords: 'cariste',
+    contractTypes: [],
+    sectors: [],
+  });
+});
+
+test('a draft that cannot be read stays stored and counted, and spares its neighbours', async () => {
+  const diaryDrafts = { '2027-01-04': monday, '2027-01-05': { start: 6 }, '2027-01-06': null };
+  const app = await startWith({ diaryDrafts }, './diaryDrafts');
+  expect(app.useDrafts.getState()).toEqual({ '2027-01-04': monday, '2027-01-06': null });
+  expect(app.useUnsentCounts.getState()).toEqual({ diaryDrafts: 3 });
+
+  await app.useDrafts.remove('2027-01-04');
+  const { state } = JSON.parse(await app.storage.getItem('jalon.diaryDrafts'));
+  expect(state).toEqual({ '2027-01-05': { start: 6 }, '2027-01-06': null });
+});
+
+test('only bytes that no upload names are swept, whether or not the upload can be read', async () => {
+  const good = {
+    id: 'kept-good',
+    purpose: 'cv',
+    profileId: 'me',
+    fileName: 'cv.pdf',
+    mime: 'application/pdf',
+    idempotencyKey: 'once',
+    storageKey: null,
+    refusal: null,
+  };
+  const uploads = { uploads: [{ id: 'kept-odd', purpose: 'video' }, good] };
+  const ids = ['kept-odd', 'kept-good'];
+
+  const app = await startWith({ uploads }, './uploads');
+  expect(app.useUnsentCounts.getState().uploads).toBe(2);
+  expect(await survivorsOfSweep(app, [...ids, 'stray'])).toEqual(ids);
+
+  const cutShort = await startWith({ uploads: JSON.stringify(uploads).slice(0, -9) }, './uploads');
+  expect(await survivorsOfSweep(cutShort, [...ids, 'stray'])).toEqual(ids);
+});
+
+test('a stored answer that no longer fits its route is dropped, alone', () => {
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const { path } = notificationRoutes.unread;
+  const pagesWith = (entry) => ({ pages: [{ items: [entry], nextCursor: null }], pageParams: [] });
+  client.setQueryDefaults(['worker'], { meta: { paged: true } });
+  client.setQueryData(['account', path, 'fits'], { count: 2 });
+  client.setQueryData(['account', path, 'stale'], { count: 'two' });
+  client.setQueryData(['account', '/v1/withdrawn', 'unknown'], { count: 2 });
+  client.setQueryData(['worker', diaryRoutes.list.path, 'pages fit'], pagesWith(monday));
+  client.setQueryData(['worker', diaryRoutes.list.path, 'stale pages'], pagesWith(shift));
+
+  const { clientState } = readStoredAnswers(JSON.stringify({ clientState: dehydrate(client) }));
+  expect(clientState.queries.map(({ queryKey }) => queryKey[2])).toEqual(['fits', 'pages fit']);
+});
