@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../data/connection';
@@ -22,7 +22,8 @@ interface Props<Item> extends FrameProps {
   offlineText?: string;
 }
 
-const FROM_THE_TOP = { disabled: true };
+/** Near the top, rows that arrive above show. Past this, they must not move what is being read. */
+const NEAR_THE_TOP = 400;
 
 /** A virtual list, with its paging and its loading, empty, error and offline states. */
 export function ListScreen<Item extends { id: string }>({
@@ -36,6 +37,7 @@ export function ListScreen<Item extends { id: string }>({
   const { t } = useTranslation();
   const online = useOnline();
   const inView = useInView();
+  const [nearTop, setNearTop] = useState(true);
   const { data, error, hasMore, loadMore = () => undefined } = read;
   const troubled = !online || error !== null;
   const more = troubled ? (
@@ -61,7 +63,8 @@ export function ListScreen<Item extends { id: string }>({
         onEndReached={inView ? loadMore : null}
         onEndReachedThreshold={1.5}
         refreshControl={usePullToRefresh()}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        maintainVisibleContentPosition={{ disabled: nearTop }}
+        onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_THE_TOP)}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -20,7 +20,7 @@ import { isOnline } from '../data/connection';
 import { useSession } from '../data/session';
 import { useInView } from './useInView';
 
-/** Pages are read one after the other, so age alone does not have a longer list read again. */
+/** Pages are read one after the other, so a longer list is read again only if its top has changed. */
 const SHORT_LIST_PAGES = 3;
 const JOIN = { cancelRefetch: false };
 
@@ -90,6 +90,18 @@ export function usePages<R extends Route>(
     staleTime: ({ state }) => (state.data?.pages[SHORT_LIST_PAGES] ? Infinity : FRESH_MS),
   });
   const { data, hasNextPage } = query;
+
+  useQuery({
+    ...shared,
+    enabled: shared.enabled && data?.pages[SHORT_LIST_PAGES] !== undefined,
+    queryKey: [route.access, 'top', hashKey(list.queryKey)],
+    meta: { keep: false },
+    async queryFn({ signal }) {
+      const changed = hashKey([await call(route, input, { signal })]) !== hashKey([data?.pages[0]]);
+      if (changed) void query.refetch();
+      return null;
+    },
+  });
 
   // A list opens at its top, so it reads its first page again and the rest as it scrolls.
   const readTop = useEffectEvent(() => {
