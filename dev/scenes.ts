@@ -60,6 +60,12 @@ function guestStates(t: Texts): States {
     'Account.guest': [t.settings.guest.title],
     'Applications.guest': [signIn.needed],
     'Search.empty': [t.search.empty.title, [t.search.keywords, 'zzzz']],
+    'Wishes.kept': [
+      t.search.forMe.edit,
+      [t.search.place, 'lyon'],
+      'Lyon (69)',
+      start(t.search.show),
+    ],
   };
 }
 
@@ -76,6 +82,13 @@ function candidateStates(t: Texts): States {
     'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
     'Documents.offline': [t.uploads.offline],
+    'Search.trades': ['Soudeur', [t.search.keywords, 'soud']],
+    'Search.trade': ['Soudeur', [t.search.keywords, 'soud'], 'Soudeur'],
+    'Search.understood': [start(t.search.corrected), [t.search.keywords, 'carriste de nuit en CDI']],
+    'Search.places': [t.cities.kinds.department, [t.search.place, 'marne']],
+    'Offer.similar': [t.search.similar],
+    'Wishes.answered': [t.wishes.noLicence, [t.search.place, 'lyon'], 'Lyon (69)', t.wishes.transports.transit],
+    'OpenApplication.withdraw': [t.openApplications.withdraw.body, t.openApplications.withdraw.action],
     'Search.map': [t.search.map.hide, t.search.map.show],
     'Search.radius': ['50', [t.search.place, 'lyon'], 'Lyon (69)', start(t.search.radiusIs)],
   };
@@ -109,6 +122,13 @@ function newcomerStates(t: Texts): States {
     'Cvs.empty': [t.cvs.empty.title],
     'Documents.empty': [t.documents.statuses.missing],
     'Inbox.empty': [t.notifications.empty.title],
+    'OpenApplication.empty': [t.openApplications.empty],
+    'Wishes.apply': [
+      t.openApplications.send,
+      [t.search.place, 'lyon'],
+      'Lyon (69)',
+      t.openApplications.hint,
+    ],
   };
 }
 

@@ -36,7 +36,7 @@ export interface DemoScreen {
 }
 
 type Row = [
-  link: string | [path: string, value: string],
+  link: string | [path: string, ...values: string[]],
   shows: string,
   from?: string,
   ...taps: string[],
@@ -61,8 +61,9 @@ export async function demoScreens(
 
 function screensOf(login: Login | null, rows: Record<string, Row>): Omit<DemoScreen, 'file'>[] {
   return Object.entries(rows).map(([name, [target, shows, from = null, ...taps]]) => {
-    const [path, value] = typeof target === 'string' ? [target, ''] : target;
-    return { name, login, path, link: path.replace(/:\w+/, value), shows, from, taps };
+    const [path, ...values] = typeof target === 'string' ? [target] : target;
+    const link = path.replace(/:\w+/g, () => values.shift()!);
+    return { name, login, path, link, shows, from, taps };
   });
 }
 
@@ -88,13 +89,17 @@ async function candidateRows(
   const alert = (await call(alertRoutes.list)).items[0]!;
   const cv = (await call(cvRoutes.list)).items[0]!;
   const paper = (await call(documentRoutes.list)).items.find(({ rejectReason }) => rejectReason)!;
-  const news = (await call(notificationRoutes.list)).items[0]!.wording[language];
+  const notices = (await call(notificationRoutes.list)).items;
+  const news = notices[0]!.wording[language];
+  const finds = notices.find(({ topic }) => topic === 'alerts')!;
+  const noticeId = finds.link.split('/').at(-1)!;
   const drawn = t.files.zoomIn;
 
   // prettier-ignore
   return {
     Search: ['offers', offer.title],
     Offer: [['offers/:id', offer.id], t.offers.commute, 'Search', offer.title],
+    Wishes: ['looking-for-work', t.wishes.intro, 'Search', t.wishes.title],
     Applications: ['applications', application.offerSnapshot.title, 'Search', t.applications.tab],
     Application: [['applications/:id', application.id], t.applications.snapshot, 'Applications', application.offerSnapshot.title],
     SentCv: [['applications/:id/cv', application.id], drawn, 'Application', cv.fileName],
@@ -111,6 +116,8 @@ async function candidateRows(
     Document: [['documents/:id', paper.id], t.documents.replace.body, 'Documents', slotName(paper, language)],
     DocumentFile: [['documents/:id/file', paper.id], drawn, 'Document', t.documents.open],
     Inbox: ['inbox', news.title, 'Account', t.notifications.inboxMenu.hint],
+    AlertNotice: [['alerts/:id/notices/:noticeId', alert.id, noticeId], start(t.alerts.notice.sentOn), 'Inbox', finds.wording[language].title],
+    OpenApplication: ['open-application', start(t.openApplications.sentOn), 'Account', t.openApplications.hint],
     NotificationSettings: ['notification-settings', t.notifications.settings.intro, 'Account', t.notifications.settingsMenu.hint],
     Display: ['display', t.settings.display.dark, 'Account', t.settings.displayMenu.hint],
     Export: ['export', t.privacy.export.intro, 'Account', t.privacy.exportMenu.hint],

@@ -4,6 +4,7 @@ import type { Services } from './src/services';
 import { deviceFiles } from './src/services/files';
 import { GooglePinMap, hasMapKey } from './src/services/map';
 import { DevicePdfView } from './src/services/pdfView';
+import { shareText } from './src/services/share';
 import { deviceTokenStore } from './src/services/tokenStore';
 import { deviceUnlock, openLockSettings } from './src/services/unlock';
 
@@ -14,6 +15,7 @@ export function deviceServices(apiUrl: string): Services {
     unlock: deviceUnlock,
     openLockSettings,
     files: deviceFiles,
+    shareText,
     push: null,
     PinMap: hasMapKey() ? GooglePinMap : null,
     PdfView: DevicePdfView,

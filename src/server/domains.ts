@@ -1,12 +1,16 @@
 import { alertsDomain } from './hiring/alerts';
 import { applicationsDomain } from './hiring/applications';
 import { citiesDomain } from './hiring/cities';
+import { findHome } from './hiring/cities/home';
 import { cvBuilderDomain } from './hiring/cvBuilder';
 import { cvsDomain } from './hiring/cvs';
 import { documentsDomain } from './hiring/documents';
 import { offersDomain } from './hiring/offers';
+import { openApplicationsDomain } from './hiring/openApplications';
 import { postingsDomain } from './hiring/postings';
 import { searchDomain } from './hiring/search';
+import { sharingDomain } from './hiring/sharing';
+import { wishesDomain } from './hiring/wishes';
 import { homeDomain } from './home';
 import { accessDomain } from './identity/access';
 import type { Domain } from './identity/access/domain';
@@ -43,7 +47,7 @@ const OF_THE_AREAS: Domain[] = [
   mailDomain,
 
   accessDomain,
-  accountsDomain,
+  accountsDomain(findHome),
   codesDomain,
   agencyDomain,
   filesDomain,
@@ -57,8 +61,11 @@ const OF_THE_AREAS: Domain[] = [
   cvsDomain,
   documentsDomain,
   offersDomain,
+  openApplicationsDomain,
   postingsDomain,
   searchDomain,
+  sharingDomain,
+  wishesDomain,
 
   assignmentsDomain,
   availabilityDomain,

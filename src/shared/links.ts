@@ -19,6 +19,7 @@ export const SCREEN_PATHS = {
   Alerts: 'alerts',
   AlertForm: 'alert-form',
   AlertResults: 'alerts/:id',
+  AlertNotice: 'alerts/:id/notices/:noticeId',
   Applications: 'applications',
   Application: 'applications/:id',
   SentCv: 'applications/:id/cv',
@@ -29,7 +30,9 @@ export const SCREEN_PATHS = {
   Document: 'documents/:id',
   DocumentFile: 'documents/:id/file',
   Offer: 'offers/:id',
+  OpenApplication: 'open-application',
   Search: 'offers',
+  Wishes: 'looking-for-work',
 
   Assignments: 'assignments',
   Assignment: 'assignments/:id',

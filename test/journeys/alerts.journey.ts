@@ -1,7 +1,7 @@
 import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { addAlert } from '../../dev/fixtures/alerts';
 import { publishOffer } from '../../dev/fixtures/offers';
-import { expect, proveAddress, test } from '../support/journey';
+import { expect, offerCards, proveAddress, test } from '../support/journey';
 import { race } from '../support/race';
 
 test('acceptance 4: Alert limit', async ({ app, server }) => {
@@ -59,21 +59,24 @@ test('an alert is switched off, edited and deleted', async ({ app, server }) => 
   await expect(app.text('Let the offers come to you')).toBeVisible();
 });
 
-test('a new offer lights the inbox, and its notification opens the results', async ({
+test('a new offer lights the inbox, and its notification singles it out', async ({
   app,
   server,
 }) => {
   const user = await server.signUp();
+  await publishOffer(server, { title: 'Soudeur naval', publishedAt: '2026-01-05T08:00:00Z' });
   await addAlert(user);
   await app.open('alerts', user);
   await app.button(/^Soudure/).click();
-  await expect(app.text('No offers for now')).toBeVisible();
+  await expect(offerCards(app)).toHaveCount(1);
   await app.button('Back').click();
 
   await publishOffer(server);
   await app.button('Notifications, 1 unread').click();
   await app.button(/^1 new offer for “Soudure”/).click();
-  await expect(app.button(/^Soudeur TIG/)).toBeVisible();
+  await expect(offerCards(app)).toHaveText([/^Soudeur TIG/]);
+  await app.button('See all the alert’s offers').click();
+  await expect(offerCards(app)).toHaveCount(2);
   await app.button('Back').click();
   await app.button('Back').click();
   await expect(app.button('Notifications')).toBeVisible();
@@ -102,4 +105,16 @@ test('a push notification opens the results, and a toggle is kept', async ({
   await publishOffer(server);
   await page.waitForFunction(`window.shown?.dispatchEvent(new Event('click'))`);
   await expect(app.button(/^Soudeur TIG/)).toBeVisible();
+});
+
+test('an open form leaves alone what another phone has changed', async ({ app, server }) => {
+  const user = await server.signUp();
+  const params = await addAlert(user);
+  await app.open(`alert-form?id=${params.id}`, user);
+  await app.field('Alert name').fill('Inox');
+  await user.call(alertRoutes.update, { params, body: { active: false, location: 'Brest' } });
+  await app.button('Save').click();
+  await expect
+    .poll(() => user.call(alertRoutes.read, { params }))
+    .toMatchObject({ name: 'Inox', active: false, location: 'Brest (29)' });
 });

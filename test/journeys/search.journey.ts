@@ -1,13 +1,10 @@
-import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { driveApp } from '../../dev/driver';
 import { publishOffer } from '../../dev/fixtures/offers';
-import { expect, test, type DrivenApp } from '../support/journey';
+import { expect, offerCards, test, type DrivenApp } from '../support/journey';
 
 const NOON = '2027-03-10T11:00:00.000Z';
 const daysAgo = (days: number) => shiftInstant(NOON, -days * DAY_MS);
-
-const cards = (app: DrivenApp) => app.button(/Confidential · /);
 
 async function searchNearLyon(app: DrivenApp, keywords: string) {
   await app.field('Job title or keyword').fill(keywords);
@@ -40,7 +37,7 @@ test('acceptance 1: Empty search', async ({ app }) => {
   await app.field('Job title or keyword').press('Enter');
   await expect(app.text('No offers match; widen radius or filters.')).toBeVisible();
   await app.button('Widen to 25 km').click();
-  await expect(cards(app)).toHaveText([/Cariste.*Givors/]);
+  await expect(offerCards(app)).toHaveText([/Cariste.*Givors/]);
 });
 
 test('acceptance 5: Location denied', async ({ app, context }) => {
@@ -54,21 +51,7 @@ test('acceptance 5: Location denied', async ({ app, context }) => {
   await app.field('Location').fill('brest');
   await app.field('Location').press('Enter');
   await expect(app.field('Location')).toHaveValue('Brest (29)');
-  await expect(cards(app)).toHaveText([/Soudeur naval/]);
-});
-
-test('near me searches around the phone, without sending its exact position', async ({
-  app,
-  page,
-  context,
-}) => {
-  await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 48.390_394, longitude: -4.486_076 });
-  await app.open('offers');
-  const asked = page.waitForRequest(/lat=48\.39&lng=-4\.486&/);
-  await app.button('Near me').click();
-  await asked;
-  await expect(cards(app)).toHaveText([/Soudeur naval/]);
+  await expect(offerCards(app)).toHaveText([/Soudeur naval/]);
 });
 
 test('filters, the New today chip and the sort each act on the list', async ({ app }) => {
@@ -85,7 +68,7 @@ test('filters, the New today chip and the sort each act on the list', async ({ a
   await expect.poll(lyonIsFirst).toBe(false);
 
   await app.role('checkbox', 'New today · 1').click();
-  await expect(cards(app)).toHaveText([/Soudeuse inox/]);
+  await expect(offerCards(app)).toHaveText([/Soudeuse inox/]);
 
   await app.button('Filters · 1').click();
   await app.role('radio', 'Last 7 days').click();
@@ -100,7 +83,7 @@ test('filters, the New today chip and the sort each act on the list', async ({ a
   await app.button('Sector').click();
   await app.role('checkbox', 'Industry').click();
   await app.button('Show 1 offer').click();
-  await expect(cards(app)).toHaveText([/Soudeur TIG/]);
+  await expect(offerCards(app)).toHaveText([/Soudeur TIG/]);
 });
 
 test('a pin holds every offer at its position', async ({ app }) => {
@@ -108,9 +91,9 @@ test('a pin holds every offer at its position', async ({ app }) => {
   await searchNearLyon(app, 'soudeur');
   await app.button('Map').click();
   await app.button('Lyon · 1 offer').click();
-  await expect(cards(app)).toHaveText([/Soudeur TIG/]);
+  await expect(offerCards(app)).toHaveText([/Soudeur TIG/]);
   await app.button('Vénissieux · 2 offers').click();
-  await expect(cards(app)).toHaveCount(2);
+  await expect(offerCards(app)).toHaveCount(2);
   await app.button(/^Tuyauteur soudeur/).click();
   await expect(app.text('69200 Vénissieux')).toBeVisible();
 });
@@ -119,7 +102,7 @@ test('a map that fails leaves the list and the address', async ({ page, server }
   // The `app` fixture would object to the crash, which React logs.
   const app = driveApp(page, server.url);
   await app.open('offers');
-  await expect(cards(app)).toHaveCount(5);
+  await expect(offerCards(app)).toHaveCount(5);
   await page.evaluate('document.createElementNS = null');
   await app.button('Map').click();
   await expect(app.text('The map could not be loaded.')).toBeVisible();
@@ -128,7 +111,7 @@ test('a map that fails leaves the list and the address', async ({ page, server }
 });
 
 test('an alert starts from the search, or from an offer', async ({ app, server }) => {
-  await publishOffer(server, { title: 'Chaudronnier (H/F)', city: 'Bron' });
+  await publishOffer(server, { title: 'Chaudronnier (H/F/X)', city: 'Bron' });
   await app.open('offers');
   await searchNearLyon(app, 'chaudronnier');
   await app.button('Create alert').click();
@@ -141,25 +124,7 @@ test('an alert starts from the search, or from an offer', async ({ app, server }
   await expect(app.field('Location')).toHaveValue('Bron');
 });
 
-test('a city counts in an alert that is saved before the suggestions come', async ({
-  app,
-  page,
-  server,
-}) => {
-  const user = await server.signUp();
-  await app.open('offers', user);
-  await searchNearLyon(app, 'soudeur');
-  await app.button('Create alert').click();
-  await page.route(/\/v1\/cities/, () => undefined);
-  await app.field('Alert name').fill('Brittany');
-  await app.field('Location').fill('brest');
-  await app.button('Save').click();
-  await expect
-    .poll(() => user.call(alertRoutes.list))
-    .toMatchObject({ items: [{ location: 'Brest (29)' }] });
-});
-
-test('titles are suggested, and recent searches are kept until sign-out', async ({
+test('trades are suggested, and recent searches are kept until sign-out', async ({
   app,
   page,
   server,
@@ -168,24 +133,24 @@ test('titles are suggested, and recent searches are kept until sign-out', async 
   await app.open('offers', await server.signUp());
   await app.field('Job title or keyword').fill('cari');
   await app.button('Cariste').click();
-  await expect(cards(app)).toHaveCount(1);
-  await app.button('Clear the keywords').click();
-  await expect(cards(app)).toHaveCount(5);
+  await expect(offerCards(app)).toHaveCount(1);
+  await app.role('checkbox', 'Cariste').click();
+  await expect(offerCards(app)).toHaveCount(5);
 
   await page.reload();
   await app.field('Job title or keyword').click();
   await recent.click();
-  await expect(cards(app)).toHaveCount(1);
+  await expect(offerCards(app)).toHaveCount(1);
 
   await app.field('Location').fill('brest');
   await app.field('Location').press('Enter');
-  await expect(cards(app)).toHaveCount(0);
+  await expect(offerCards(app)).toHaveCount(0);
   await app.role('tab', 'Account').click();
   await app.button('Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await app.role('tab', 'Offers').click();
   await app.field('Job title or keyword').click();
-  await expect(cards(app)).toHaveCount(5);
+  await expect(offerCards(app)).toHaveCount(5);
   await expect(recent).toBeHidden();
   await expect(app.field('Location')).toBeEmpty();
 });
@@ -201,7 +166,7 @@ test('typing on cancels the search that is under way', async ({ app, page }) => 
   const cancelled = page.waitForEvent('requestfailed', (request) => slow.test(request.url()));
   await app.field('Job title or keyword').fill('cariste');
   await cancelled;
-  await expect(cards(app)).toHaveText([/Cariste/]);
+  await expect(offerCards(app)).toHaveText([/Cariste/]);
 });
 
 test('the list goes on to its last offer, but not from under another screen', async ({
@@ -217,17 +182,17 @@ test('the list goes on to its last offer, but not from under another screen', as
   const asked: string[] = [];
   page.on('request', (request) => asked.push(request.url()));
   await app.open('offers');
-  await cards(app).first().click();
+  await offerCards(app).first().click();
   await expect(app.text('Workplace')).toBeVisible();
   expect(asked.filter((url) => url.includes('cursor='))).toEqual([]);
 
   await app.button('Back').click();
-  await cards(app).first().hover();
+  await offerCards(app).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(app.button(/^Maçon 69 /)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
-  expect(await cards(app).count()).toBeLessThan(40);
+  expect(await offerCards(app).count()).toBeLessThan(40);
 });
 
 test('offline, the last results stay under a banner, also after a restart', async ({
@@ -236,10 +201,17 @@ test('offline, the last results stay under a banner, also after a restart', asyn
 }) => {
   await app.open('offers');
   await app.field('Job title or keyword').fill('naval');
-  await expect(cards(app)).toHaveCount(1);
+  await expect(offerCards(app)).toHaveCount(1);
   await app.stored('"total":1,');
 
   await app.cutOff();
+  await app.button(/^Sort:/).click();
+  await app.role('radio', 'Newest').click();
+  await expect(app.text('this choice was not applied')).toBeVisible();
+  await expect(app.button(/^Sort:.*by relevance/)).toBeVisible();
+  await app.role('checkbox', /^New today/).click();
+  await expect(app.role('checkbox', /^New today/)).not.toBeChecked();
+
   await app.field('Job title or keyword').fill('cariste');
   await expect(app.text('These are your last results, for: naval')).toBeVisible();
   await page.reload();

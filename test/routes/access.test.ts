@@ -74,6 +74,7 @@ test('only these routes are public, and only the agency’s take its key', () =>
   const at = (access) => ROUTES.filter((route) => route.access === access);
   expect(at('agency')).toEqual(ROUTES.filter(({ path }) => path.startsWith('/agency/')));
   expect(at('public').map(nameOf).sort()).toEqual([
+    'GET /offers/:id',
     'GET /open',
     'GET /unsubscribe/:profileId/:topic/:signature',
     'GET /v1/cities',

@@ -43,4 +43,6 @@ export async function proveAddress(app: DrivenApp, server: TestServer, email: st
   await app.button('Continue').click();
 }
 
+export const offerCards = (app: DrivenApp) => app.button(/Confidential · /);
+
 export { expect, type DrivenApp };

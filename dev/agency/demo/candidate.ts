@@ -7,6 +7,8 @@ import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { agencyDay } from '@shared/hiring/documents/rules';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { savedOfferRoutes } from '@shared/hiring/offers/routes';
+import { openApplicationRoutes } from '@shared/hiring/openApplications/routes';
+import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
 import { generateOffers, SHOWCASE } from '../../offers/generate';
 import { DECISIONS, type DecisionOn } from '../decisions';
@@ -43,6 +45,17 @@ const CV = {
   skills: 'Inox, acier et aluminium\nLecture de plans isométriques',
 };
 
+/** Published after her alert was made, so that she is told of it. */
+const LATE_OFFER = {
+  title: 'Soudeur TIG inox (H/F)',
+  description: 'Vous assemblez des cuves en inox pour l’agroalimentaire, en atelier.',
+  contractType: 'INTERIM',
+  city: 'Saint-Fons',
+  hours: 'En journée, 7 h 30 – 15 h 30',
+  salaryMinCents: 1450,
+  salaryPeriod: 'hour',
+} as const;
+
 /** What the agency decided on each application, oldest first, one decision every two days. */
 const OUTCOMES: DecisionOn<'application'>[][] = [
   ['View', 'Reject'],
@@ -67,6 +80,30 @@ export function candidateStory(story: Story, camille: Person): void {
     const criteria = { keywords: 'soudeur', city: SHOWCASE.cityCode };
     await camille.call(alertRoutes.create, {
       body: { name: 'Soudure autour de Lyon', frequency: 'instant', ...criteria },
+    });
+  });
+
+  on(ago(1), '09:10', (publishedAt) =>
+    story.agency.call(agencyOfferRoutes.put, {
+      params: { id: 'LY-INOX' },
+      body: { ...LATE_OFFER, publishedAt },
+    }),
+  );
+
+  on(ago(5), '19:10', async () => {
+    if ((await camille.call(openApplicationRoutes.list)).items.length > 0) return;
+    const [cv] = (await camille.call(cvRoutes.list)).items;
+    await camille.call(openApplicationRoutes.create, {
+      body: {
+        wishes: {
+          trades: ['Soudeur', 'Chaudronnier'],
+          location: CAMILLE.city,
+          transport: 'car',
+          start: 'now',
+        },
+        cvId: cv!.id,
+        consent: true,
+      },
     });
   });
 

@@ -3,14 +3,17 @@ import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
 import { BrowserPdfView } from './BrowserPdfView';
+import { keepCoveredScreens } from './coveredScreens';
 import { browserFiles } from './files';
 import './nativeDriver';
 import { browserPush } from './push';
+import { browserShareText } from './share';
 import { anchorSheets } from './sheets';
 import { browserTokenStore } from './tokenStore';
 import { browserUnlock, setPretendLock } from './unlock';
 
 anchorSheets();
+keepCoveredScreens();
 
 export const browserServices: Services = {
   // Tests run their own server on a free port, and say where.
@@ -21,6 +24,7 @@ export const browserServices: Services = {
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
   files: browserFiles,
+  shareText: browserShareText,
   push: 'Notification' in window ? browserPush : null,
   PinMap: BrowserMap,
   PdfView: BrowserPdfView,

@@ -15,6 +15,8 @@ export interface Services {
   unlock: Unlock;
   openLockSettings(): void;
   files: FileService;
+  /** Offers a text to the phone's other apps. */
+  shareText(text: string): Promise<void>;
   /** Null where no push service is plugged in. */
   push: PushService | null;
   /** Null where the app was built without a map key. */

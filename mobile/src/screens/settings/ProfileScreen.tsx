@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Location } from '@shared/hiring/cities/location';
 import { profileInputSchema } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, MenuRow, Screen, UnsavedGuard } from '../../components';
@@ -8,7 +9,7 @@ import { adoptProfile, useProfile } from '../../data/session';
 import { useSchemaForm, useWrite } from '../../hooks';
 import { changedFields } from '../../lib/changedFields';
 import type { ScreenProps } from '../../navigation/feature';
-import { CityField, type Place } from '../hiring/cities/CityField';
+import { CityField } from '../hiring/cities/CityField';
 import { ContactFields } from '../identity/accounts/ContactFields';
 
 const formSchema = profileInputSchema.omit({ language: true, timeZone: true });
@@ -19,7 +20,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const form = useSchemaForm(formSchema, { firstName, lastName, phone, city, lat, lng });
   const home = useWatch({
     control: form.control,
-    compute: (values): Place => ({ location: values.city ?? '', lat: values.lat, lng: values.lng }),
+    compute: (values): Location => ({
+      location: values.city ?? '',
+      area: null,
+      lat: values.lat,
+      lng: values.lng,
+    }),
   });
   const [saved, setSaved] = useState(false);
   const update = useWrite(accountRoutes.update, {
@@ -34,7 +40,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     }),
   );
 
-  function move(place: Place): void {
+  function move(place: Location): void {
     form.setValue('city', place.location || null, { shouldDirty: true });
     form.setValue('lat', place.lat, { shouldDirty: true });
     form.setValue('lng', place.lng, { shouldDirty: true });

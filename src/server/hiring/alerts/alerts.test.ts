@@ -21,7 +21,7 @@ test('an alert needs a name, and keywords or a location', async () => {
   await expect(change(user, alert, { keywords: '' })).rejects.toMatchObject(tooBroad);
 });
 
-test.each([{ location: 'lyon' }, { location: '69123' }, { city: '69123' }])(
+test.each([{ location: 'lyon' }, { location: '69000' }, { city: '69123' }])(
   'a place given as %o gets its position',
   async (place) => {
     const alert = await addAlert(await server.signUp(), { keywords: undefined, ...place });
@@ -29,11 +29,24 @@ test.each([{ location: 'lyon' }, { location: '69123' }, { city: '69123' }])(
   },
 );
 
+test('typed figures are a postcode, and an area is watched whole', async () => {
+  const user = await server.signUp();
+  expect((await addAlert(user, { location: '13001' })).location).toBe('Marseille 1er (13)');
+  for (const place of [{ location: 'bretagne' }, { city: 'R53' }, { area: 'R53' }]) {
+    expect(await addAlert(user, place)).toMatchObject({
+      location: 'Bretagne',
+      area: 'R53',
+      lat: null,
+    });
+  }
+});
+
 test('a place that is unknown, ambiguous or half given is refused at its field', async () => {
   const user = await server.signUp();
   for (const [place, code, field] of [
     [{ location: 'Nulle-Part' }, 'place_unknown', 'location'],
     [{ location: 'Saint-Denis' }, 'place_ambiguous', 'location'],
+    [{ area: 'R99' }, 'place_unknown', 'area'],
     [{ lat: 45 }, 'required', 'lng'],
   ]) {
     await expect(addAlert(user, place)).rejects.toMatchObject({ code, field });

@@ -7,7 +7,7 @@ import { NO_CRITERIA } from '@shared/hiring/search/criteria';
 import type { AccountContext } from '../../identity/access/callers';
 import { lockProfile } from '../../identity/profiles/lock';
 import { found, only } from '../../platform/db/rows';
-import { placeIn } from './place';
+import { placeIn } from '../cities/placeIn';
 import { alertFinds, alerts, type AlertRow } from './tables';
 
 function isOwn({ profile }: AccountContext, id: string): SQL | undefined {

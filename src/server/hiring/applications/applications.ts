@@ -102,6 +102,16 @@ export async function listApplications(
   return { ...mapPage(page, presentApplication), openCount };
 }
 
+export async function appliedOfferIds(ctx: AccountContext): Promise<string[]> {
+  const { offerId } = applications;
+  const rows = await ctx.db
+    .select({ offerId })
+    .from(applications)
+    .where(isMine(ctx))
+    .orderBy(offerId);
+  return rows.map((row) => row.offerId);
+}
+
 export async function findApplications(ctx: AccountContext, where?: SQL): Promise<Application[]> {
   const rows = await ctx.db
     .select()

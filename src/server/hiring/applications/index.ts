@@ -3,6 +3,7 @@ import { applicationRoutes } from '@shared/hiring/applications/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import {
+  appliedOfferIds,
   apply,
   findApplications,
   listApplications,
@@ -14,6 +15,7 @@ import { decide, listReceived, readReceived } from './decisions';
 export const applicationsDomain: Domain = {
   endpoints: [
     serve(applicationRoutes.list, listApplications),
+    serve(applicationRoutes.offerIds, async (ctx) => ({ ids: await appliedOfferIds(ctx) })),
     serve(applicationRoutes.create, (ctx, { body }) => apply(ctx, body)),
     serve(applicationRoutes.read, (ctx, { params }) => readApplication(ctx, params.id)),
     serve(applicationRoutes.withdraw, (ctx, { params }) => withdrawApplication(ctx, params.id)),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { cityRoutes } from '@shared/hiring/cities/routes';
+import { accountRoutes } from '@shared/identity/accounts/routes';
 import { serverForSuite } from '../../../../test/support/suite';
 import { allCommunes, cityByCode } from './communes';
 import { nearestCommune } from './nearest';
@@ -111,6 +112,15 @@ describe('what a user typed', () => {
       expect(() => resolvePlace(typed)).toThrow(typed);
     },
   );
+});
+
+test('a profile takes only a town that is known, with its position', async () => {
+  const user = await server.signUp();
+  const moveTo = (city) => user.call(accountRoutes.update, { body: { city } });
+  expect(await moveTo('brest')).toMatchObject({ city: 'Brest (29)', lat: expect.closeTo(48.4, 1) });
+  for (const city of ['zzzz', 'Saint-Denis', 'Gironde']) {
+    await expect(moveTo(city)).rejects.toMatchObject({ status: 422, field: 'city' });
+  }
 });
 
 describe('the town at a position', () => {

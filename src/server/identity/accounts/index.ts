@@ -5,11 +5,11 @@ import type { Domain } from '../access/domain';
 import { serve } from '../access/serve';
 import { tokens } from '../profiles/tables';
 import { changeEmail, requestEmailCode } from './emailChange';
-import { updateProfile } from './profiles';
+import { updateProfile, type FindHome } from './profiles';
 import { requestSignInCode, signIn } from './signIn';
 import { revokeAllTokens, revokeToken } from './signOut';
 
-export const accountsDomain: Domain = {
+export const accountsDomain = (findHome: FindHome): Domain => ({
   endpoints: [
     serve(accountRoutes.serverSettings, async ({ settings, sms }) => ({
       supportEmail: settings.SUPPORT_EMAIL,
@@ -21,10 +21,10 @@ export const accountsDomain: Domain = {
     serve(accountRoutes.signOut, revokeToken),
     serve(accountRoutes.signOutEverywhere, revokeAllTokens),
     serve(accountRoutes.read, async ({ profile }) => profile),
-    serve(accountRoutes.update, updateProfile),
+    serve(accountRoutes.update, (ctx, input) => updateProfile(ctx, input, findHome)),
     serve(accountRoutes.requestEmailCode, requestEmailCode),
     serve(accountRoutes.changeEmail, changeEmail),
   ],
   jobs: [sweepJob(tokens)],
   personalData: async ({ profile }) => ({ profile: profileSchema.parse(profile) }),
-};
+});

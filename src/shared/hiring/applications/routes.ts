@@ -13,6 +13,13 @@ export const applicationRoutes = defineRoutes({
     query: pageQuery.extend({ stage: z.enum(APPLICATION_STAGES), offerId: refField }).partial(),
     output: pageOf(applicationSchema).extend({ openCount: z.int() }),
   },
+  offerIds: {
+    method: 'GET',
+    path: '/v1/applied-offer-ids',
+    access: 'account',
+    summary: 'List the ids of the offers that I applied to',
+    output: z.object({ ids: z.array(z.string()) }),
+  },
   create: {
     method: 'POST',
     path: '/v1/applications',

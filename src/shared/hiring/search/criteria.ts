@@ -85,6 +85,10 @@ export function queryOf({
   };
 }
 
+export function findsTheSame(a: Criteria, b: Criteria): boolean {
+  return JSON.stringify(queryOf(a)) === JSON.stringify(queryOf(b));
+}
+
 /** Criteria as a screen's parameter, which has to be a string. */
 export function encodeCriteria(criteria: Criteria): string {
   return JSON.stringify(criteria);

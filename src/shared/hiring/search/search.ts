@@ -1,13 +1,24 @@
+import type { Instant } from '../../time';
 import { ANYWHERE, hasPlace, NO_CRITERIA, queryOf, type Criteria } from './criteria';
 import { RADII_KM, type PUBLISHED_WINDOWS, type SearchQuery, type Sort } from './routes';
 
-/** Criteria, and the two choices that make sense for a list but not for an alert. */
+/** Criteria, and what makes sense for a list but not for an alert. */
 export interface Search extends Criteria {
   published: (typeof PUBLISHED_WINDOWS)[number] | null;
+  /** Keeps to what is new since then: the user's last visit. */
+  since: Instant | null;
   sort: Sort;
+  /** For a search around the phone, when it gave its position. */
+  locatedAt: Instant | null;
 }
 
-export const EVERY_OFFER: Search = { ...NO_CRITERIA, published: null, sort: 'relevance' };
+export const EVERY_OFFER: Search = {
+  ...NO_CRITERIA,
+  published: null,
+  since: null,
+  sort: 'relevance',
+  locatedAt: null,
+};
 
 /** What the filters sheet sets. Sectors have a sheet of their own. */
 export const NO_FILTERS: Partial<Search> = {
@@ -19,11 +30,17 @@ export const NO_FILTERS: Partial<Search> = {
   beginners: false,
   noLicence: false,
   published: null,
+  since: null,
 };
 
 export function countFilters(search: Search): number {
   const filters = Object.keys(NO_FILTERS) as (keyof Search)[];
   return filters.flatMap<unknown>((filter) => search[filter]).filter(Boolean).length;
+}
+
+/** What is sought, without the where and the how: "Cariste, Magasinier, nuit". */
+export function wordsOf({ trades, keywords }: Criteria): string {
+  return [...trades, keywords.trim()].filter(Boolean).join(', ');
 }
 
 /** With no place there is no distance to sort by. */
@@ -32,8 +49,14 @@ export function sortOf({ sort, lat }: Search): Sort {
 }
 
 export function searchQueryOf(search: Search, timeZone: string): SearchQuery {
-  const { published } = search;
-  return { ...queryOf(search), ...(published && { published }), sort: sortOf(search), timeZone };
+  const { published, since } = search;
+  return {
+    ...queryOf(search),
+    ...(published && { published }),
+    ...(since && { since }),
+    sort: sortOf(search),
+    timeZone,
+  };
 }
 
 interface Widening {

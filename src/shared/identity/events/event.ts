@@ -17,6 +17,8 @@ export interface AgencyEvents {
 
   'application.sent': OfApplication & Ids<'storageKey'>;
   'application.withdrawn': OfApplication;
+  'open-application.sent': Ids<'openApplicationId' | 'profileId'>;
+  'open-application.withdrawn': Ids<'openApplicationId' | 'profileId'>;
   'cv.added': OfCv;
   'cv.deleted': OfCv;
   'document.uploaded': OfDocument;

@@ -1,20 +1,29 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { alertInputSchema, FREQUENCIES, type AlertInput } from '@shared/hiring/alerts/alert';
 import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { checkCriteria } from '@shared/hiring/alerts/rules';
-import { Button, Callout, ChipChoice, FormText, Screen, UnsavedGuard } from '../../../components';
+import {
+  Button,
+  Callout,
+  ChipChoice,
+  Field,
+  FormText,
+  Screen,
+  UnsavedGuard,
+} from '../../../components';
 import { useSchemaForm, useSignedInAction, useWrite } from '../../../hooks';
-import { CriteriaFields } from '../search/CriteriaFields';
+import { changedFields } from '../../../lib/changedFields';
+import { SectorChoices } from '../search/CriteriaChoices';
+import { FilterFields, PlaceField } from '../search/CriteriaFields';
 import { KeywordField } from '../search/KeywordField';
+import { useCriteriaForm } from '../search/useCriteriaForm';
 
 export function AlertForm({ id, initial }: { id: string | null; initial: AlertInput }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(alertInputSchema, initial);
-  const values = useWatch({ control: form.control }) as AlertInput;
-  const { errors, isDirty, submitCount } = form.formState;
+  const { values, change, page } = useCriteriaForm<AlertInput>(form);
+  const { errors, isDirty, defaultValues } = form.formState;
   const [saved, setSaved] = useState(false);
 
   const outcome = {
@@ -24,24 +33,12 @@ export function AlertForm({ id, initial }: { id: string | null; initial: AlertIn
   };
   const create = useWrite(alertRoutes.create, outcome);
   const update = useWrite(alertRoutes.update, outcome);
-  const save = useSignedInAction((body: AlertInput) =>
-    id ? update.send({ params: { id }, body }) : create.send({ body }),
-  );
+  const save = useSignedInAction((alert: AlertInput) => {
+    if (!id) return create.send({ body: alert });
+    const body = changedFields(defaultValues, alert, ['location', 'area', 'lat', 'lng']);
+    update.send({ params: { id }, body });
+  });
   const submit = form.handleSubmit((body) => form.showRefusal(checkCriteria(body)) || save(body));
-
-  // Every error shows at the top, and the form is longer than the screen.
-  const page = useRef<ScrollView>(null);
-  const refused = Object.keys(errors).length > 0;
-  useEffect(() => {
-    if (refused) page.current?.scrollTo({ y: 0 });
-  }, [refused, submitCount]);
-
-  function change(changes: Partial<AlertInput>): void {
-    form.clearErrors('keywords');
-    for (const [name, value] of Object.entries(changes)) {
-      form.setValue(name as keyof AlertInput, value, { shouldDirty: true });
-    }
-  }
 
   return (
     <Screen
@@ -65,12 +62,12 @@ export function AlertForm({ id, initial }: { id: string | null; initial: AlertIn
         value={values.frequency}
         onChange={(frequency) => change({ frequency })}
       />
-      <KeywordField
-        value={values.keywords}
-        error={errors.keywords?.message}
-        onChange={(keywords) => change({ keywords })}
-      />
-      <CriteriaFields criteria={values} placeError={errors.location?.message} onChange={change} />
+      <KeywordField value={values} error={errors.keywords?.message} onChange={change} />
+      <PlaceField value={values} error={errors.location?.message} onChange={change} />
+      <FilterFields criteria={values} onChange={change} />
+      <Field label={t('offers.sector')}>
+        <SectorChoices criteria={values} onChange={change} />
+      </Field>
       <UnsavedGuard dirty={isDirty} saved={saved} />
     </Screen>
   );

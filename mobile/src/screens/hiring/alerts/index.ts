@@ -1,6 +1,7 @@
 import { alertRefusals } from '@shared/hiring/alerts/refusals';
 import type { Feature } from '../../../navigation/feature';
 import { AlertFormScreen } from './AlertFormScreen';
+import { AlertNoticeScreen } from './AlertNoticeScreen';
 import { AlertResultsScreen } from './AlertResultsScreen';
 import { AlertsScreen } from './AlertsScreen';
 import { texts } from './texts';
@@ -29,6 +30,7 @@ export const alerts: Feature = {
       title: 'alerts.form.new',
       access: 'public',
     },
+    AlertNotice: { component: AlertNoticeScreen, title: 'alerts.notice.title', access: 'account' },
     AlertResults: {
       component: AlertResultsScreen,
       title: 'alerts.results.title',

@@ -29,6 +29,14 @@ export const texts = defineTexts('alerts', {
         body: 'New ones will appear here. A wider radius or fewer filters would find more.',
       },
     },
+    notice: {
+      title: 'New offers',
+      count_one: '{{count}} new offer',
+      count_other: '{{count}} new offers',
+      sentOn: 'From the alert of {{date}}',
+      all: 'See all the alert’s offers',
+      empty: { title: 'These offers have closed', body: 'Your alert may have found others.' },
+    },
     deletion: {
       title: 'Delete “{{name}}”?',
       body: 'Its criteria will be lost, and you will no longer be told of its offers.',
@@ -62,6 +70,17 @@ export const texts = defineTexts('alerts', {
       empty: {
         title: 'Aucune offre pour l’instant',
         body: 'Les nouvelles offres apparaîtront ici. Un rayon plus large ou moins de filtres en trouveraient davantage.',
+      },
+    },
+    notice: {
+      title: 'Nouvelles offres',
+      count_one: '{{count}} nouvelle offre',
+      count_other: '{{count}} nouvelles offres',
+      sentOn: 'Alerte du {{date}}',
+      all: 'Voir toutes les offres de l’alerte',
+      empty: {
+        title: 'Ces offres sont clôturées',
+        body: 'Votre alerte en a peut-être trouvé d’autres.',
       },
     },
     deletion: {

@@ -1,105 +1,112 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { City } from '@shared/hiring/cities/city';
-import { cityRoutes } from '@shared/hiring/cities/routes';
-import type { Criteria } from '@shared/hiring/search/criteria';
-import { Callout, Column, IconButton, SearchBox } from '../../../components';
-import { useDebounced, useFormat, useRead } from '../../../hooks';
+import { labelOf } from '@shared/hiring/cities/city';
+import { locationOf, type Location } from '@shared/hiring/cities/location';
+import { ANYWHERE, hasPlace } from '@shared/hiring/search/criteria';
+import { Callout, Chip, ChipGroup, Column, IconButton, SearchBox } from '../../../components';
 import { locate } from './locate';
+import { useCitySuggestions } from './useCitySuggestions';
 
-export type Place = Pick<Criteria, 'location' | 'lat' | 'lng'>;
+const ICONS = {
+  commune: 'location-outline',
+  workArea: 'business-outline',
+  department: 'map-outline',
+  region: 'map-outline',
+} as const;
 
-function placeOf({ name, department, lat, lng }: City): Place {
-  return { location: `${name} (${department})`, lat, lng };
-}
+const MAX_CHOICES = 4;
 
 interface Props {
   label: string;
   hideLabel?: boolean;
-  value: Place;
+  value: Location;
   /** Until it has been recognised, what was typed comes with no position. */
-  onChange(place: Place): void;
-  /** Also offers the phone's position. */
-  nearMe?: boolean;
+  onChange(place: Location): void;
+  /** For a search that runs at each change: says nothing of a name until it is finished and known. */
+  settledOnly?: boolean;
+  /** Also offers departments and regions. */
+  withAreas?: boolean;
+  /** Also offers the phone's position, and gives it here. */
+  onLocated?(place: Location): void;
   error?: string;
   /** Shown beside the chosen place. */
   children?: ReactNode;
 }
 
-export function CityField({ value, onChange, nearMe, error, children, ...box }: Props): ReactNode {
+export function CityField({
+  value,
+  onChange,
+  settledOnly,
+  withAreas = false,
+  onLocated,
+  error,
+  children,
+  ...box
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const locating = useMutation({ mutationFn: locate });
+  const { cities, answered, meant, trouble } = useCitySuggestions(typed.trim(), withAreas);
 
-  const q = useDebounced(typed.trim());
-  const asked = q !== '' && q === typed.trim();
-  const read = useRead(
-    cityRoutes.find,
-    { query: { q } },
-    { enabled: q !== '', keep: false, holdPrevious: true },
-  );
-  const cities = (typed !== '' && read.data?.items) || [];
-  const answered = asked && read.data !== undefined && !read.provisional;
-  const best = answered ? cities[0] : undefined;
-
-  // Someone who types "Lyon" and moves on means Lyon, so the best match counts without a tap.
-  const adopt = useEffectEvent((city: City) => onChange(placeOf(city)));
+  // Someone who types "Lyon" and moves on means Lyon. Any doubt is put to the user instead.
+  const taken = settledOnly && open ? undefined : meant;
+  const take = useEffectEvent(onChange);
   useEffect(() => {
-    if (best) adopt(best);
-  }, [best]);
+    if (taken) take(locationOf(taken));
+  }, [taken]);
 
-  // Once it has become the value, what was typed must not come back over a later one.
-  if (!open && best && best.lat === value.lat && best.lng === value.lng) setTyped('');
+  // A new place replaces the typed text, though not under the user's fingers.
+  const [shown, setShown] = useState(value.location);
+  if (!open && shown !== value.location) {
+    setShown(value.location);
+    if (hasPlace(value) || value.location === '') setTyped('');
+  }
+  if (!open && meant && labelOf(meant) === value.location) setTyped('');
 
-  function choose(place: Place): void {
+  function choose(place: Location, report = onChange): void {
     setTyped('');
-    onChange(place);
+    report(place);
   }
 
   function type(text: string): void {
     locating.reset();
     setTyped(text);
-    onChange({ location: text.trim(), lat: null, lng: null });
-  }
-
-  function toggle(opened: boolean): void {
-    setOpen(opened);
-    if (opened && value.lat !== null) setTyped('');
+    const location = text.trim();
+    if (settledOnly && location !== '') return;
+    setShown(location);
+    onChange({ ...ANYWHERE, location });
   }
 
   function findMe(): void {
-    locating.mutate(undefined, {
-      onSuccess: (position) => position && choose({ location: t('cities.nearMe'), ...position }),
-    });
+    locating.mutate({ mayAsk: true }, { onSuccess: (place) => place && choose(place, onLocated) });
   }
 
-  const unresolved = typed !== '' && (open || value.lat === null);
-  const trouble = answered && !best ? t('cities.unknown') : read.error?.worded(format);
+  const inDoubt = !open && answered && !meant && cities.length > 0;
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <SearchBox
         {...box}
         icon="location-outline"
-        placeholder={t('cities.placeholder')}
+        placeholder={t(withAreas ? 'cities.placeholderWithAreas' : 'cities.placeholder')}
         maxLength={100}
         selectTextOnFocus
-        value={unresolved ? typed : value.location}
+        value={typed || value.location}
         onChangeText={type}
-        onToggle={toggle}
-        clearLabel={open || !children ? t('cities.clear') : null}
+        onToggle={setOpen}
+        clearLabel={open || typed || !children ? t('cities.clear') : null}
         hint={locating.isPending ? t('cities.locating') : undefined}
-        error={(unresolved && asked && trouble) || error}
+        error={inDoubt ? t('cities.which') : (trouble ?? error)}
         suggestions={cities.map((city) => ({
-          icon: city === best ? 'checkmark-circle' : 'location-outline',
-          label: placeOf(city).location,
-          onPick: () => choose(placeOf(city)),
+          icon: city === meant ? 'checkmark-circle' : ICONS[city.kind],
+          label: labelOf(city),
+          detail: city.kind === 'commune' ? undefined : t(`cities.kinds.${city.kind}`),
+          onPick: () => choose(locationOf(city)),
         }))}
       >
-        {!open && children}
-        {nearMe && (
+        {!open && !typed && children}
+        {onLocated && (
           <IconButton
             icon="locate"
             ink="accent"
@@ -109,6 +116,18 @@ export function CityField({ value, onChange, nearMe, error, children, ...box }: 
           />
         )}
       </SearchBox>
+      {inDoubt && (
+        <ChipGroup role="group" label={t('cities.which')}>
+          {cities.slice(0, MAX_CHOICES).map((city) => (
+            <Chip
+              key={city.code}
+              icon={ICONS[city.kind]}
+              label={labelOf(city)}
+              onPress={() => choose(locationOf(city))}
+            />
+          ))}
+        </ChipGroup>
+      )}
       {locating.data === null && (
         <Column role="alert">
           <Callout mood="info" icon="navigate-outline" text={t('cities.typeInstead')} />

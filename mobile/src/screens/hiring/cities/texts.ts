@@ -3,6 +3,14 @@ import { defineTexts } from '../../../i18n/texts';
 export const texts = defineTexts('cities', {
   en: {
     placeholder: 'City or postcode',
+    placeholderWithAreas: 'City, postcode or department',
+    kinds: {
+      workArea: 'Work area',
+      department: 'The whole department',
+      region: 'The whole region',
+    },
+    which: 'Which place do you mean?',
+    near: 'Near {{city}}',
     clear: 'Clear the city',
     nearMe: 'Near me',
     locating: 'Finding where you are…',
@@ -11,6 +19,14 @@ export const texts = defineTexts('cities', {
   },
   fr: {
     placeholder: 'Ville, code postal',
+    placeholderWithAreas: 'Ville, code postal, département',
+    kinds: {
+      workArea: 'Zone d’activité',
+      department: 'Tout le département',
+      region: 'Toute la région',
+    },
+    which: 'Quel lieu voulez-vous dire ?',
+    near: 'Autour de {{city}}',
     clear: 'Effacer la ville',
     nearMe: 'Autour de moi',
     locating: 'Recherche de votre position…',

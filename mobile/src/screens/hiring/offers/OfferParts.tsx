@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer, OfferCard } from '@shared/hiring/offers/offer';
+import { hoursOf, payOf } from '@shared/hiring/offers/wording';
 import {
   Badge,
   Button,
@@ -37,12 +38,10 @@ export function OfferHeading({ offer }: { offer: OfferCard }): ReactNode {
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const pay = useOfferWording().pay(offer);
-  const { workingTime, hours, startDate, sector } = offer;
-  const time = [workingTime && t(`offers.workingTimes.${workingTime}`), hours];
+  const { startDate, sector } = offer;
   const facts = [
-    { name: 'pay', icon: 'cash', value: pay },
-    { name: 'hours', icon: 'time', value: time.filter(Boolean).join(' · ') },
+    { name: 'pay', icon: 'cash', value: payOf(offer, format) },
+    { name: 'hours', icon: 'time', value: hoursOf(offer, format) },
     { name: 'startDate', icon: 'calendar', value: startDate && format.date(startDate) },
     { name: 'sector', icon: 'business', value: t(`offers.sectors.${sector}`) },
   ] as const;

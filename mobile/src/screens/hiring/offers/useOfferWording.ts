@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { OfferCard } from '@shared/hiring/offers/offer';
+import { employerOf } from '@shared/hiring/offers/wording';
 import { dayIn, daysBetween, type Instant } from '@shared/time';
 import { useFormat, useToday } from '../../../hooks';
 
@@ -8,8 +9,8 @@ const COUNTED_DAYS = 30;
 interface OfferWording {
   /** "Confidentiel · Vénissieux". */
   employer(offer: OfferCard): string;
-  /** "14,50–16 € /h". Null if the offer gives no pay. */
-  pay(offer: OfferCard): string | null;
+  /** "Dès le 4 janv." Null if the offer gives no date. */
+  start(offer: OfferCard): string | null;
   /** "Hier", "Il y a 3 j". */
   age(instant: Instant): string;
   isToday(instant: Instant): boolean;
@@ -23,16 +24,13 @@ export function useOfferWording(): OfferWording {
     daysBetween(dayIn(format.timeZone, instant), today);
 
   return {
-    employer: ({ company, city }) => `${company ?? t('offers.confidential')} · ${city}`,
+    employer: (offer) => employerOf(offer, format),
     isToday: (instant) => daysSince(instant) === 0,
 
-    pay({ salaryMinCents, salaryMaxCents, salaryPeriod }) {
-      const bounds = [...new Set([salaryMinCents, salaryMaxCents])].filter(
-        (cents) => cents !== null,
-      );
-      if (bounds.length === 0) return null;
-      const amount = bounds.map(format.money).join('–').replace(/\s€–/, '–');
-      return salaryPeriod ? t(`offers.payPer.${salaryPeriod}`, { amount }) : amount;
+    start({ startDate }) {
+      if (!startDate) return null;
+      if (startDate <= today) return t('offers.startsNow');
+      return t('offers.startsOn', { date: format.shortDate(startDate) });
     },
 
     age(instant) {

@@ -1,85 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CONTRACT_TYPES, SECTORS, WORKING_TIMES } from '@shared/hiring/offers/offer';
+import type { Location } from '@shared/hiring/cities/location';
 import type { Criteria } from '@shared/hiring/search/criteria';
-import { RADII_KM } from '@shared/hiring/search/routes';
-import { ChipChoice, ChipChoices, Field } from '../../../components';
-import { useFormat } from '../../../hooks';
 import { CityField } from '../cities/CityField';
+import {
+  ConditionChoices,
+  ContractChoices,
+  HoursChoices,
+  PayChoice,
+  RadiusChoice,
+} from './CriteriaChoices';
 
-interface CriteriaProps {
+/** Where to look, in a form. */
+export function PlaceField(props: {
+  value: Location;
+  onChange(place: Location): void;
+  error: string | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  return <CityField withAreas label={t('search.place')} onLocated={props.onChange} {...props} />;
+}
+
+/** The filters that a search and an alert share. */
+export function FilterFields(props: {
   criteria: Criteria;
   onChange(changes: Partial<Criteria>): void;
-}
-
-/** Every criterion but the keywords, for a form. */
-export function CriteriaFields({
-  placeError,
-  ...props
-}: CriteriaProps & { placeError?: string }): ReactNode {
-  const { t } = useTranslation();
-  const { criteria, onChange } = props;
+}): ReactNode {
   return (
     <>
-      <CityField
-        nearMe
-        label={t('search.place')}
-        value={criteria}
-        onChange={onChange}
-        error={placeError}
-      />
-      <FilterFields {...props} />
-      <Field label={t('offers.sector')}>
-        <SectorChoices {...props} />
-      </Field>
+      <RadiusChoice {...props} />
+      <ContractChoices {...props} />
+      <HoursChoices {...props} />
+      <PayChoice {...props} />
+      <ConditionChoices {...props} />
     </>
-  );
-}
-
-export function FilterFields({ criteria, onChange }: CriteriaProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <>
-      {criteria.lat !== null && (
-        <ChipChoice
-          showLabel
-          label={t('search.radius')}
-          options={RADII_KM}
-          labelOf={(km) => format.distance(km)}
-          value={criteria.radiusKm}
-          onChange={(radiusKm) => onChange({ radiusKm })}
-        />
-      )}
-      <ChipChoices
-        showLabel
-        label={t('offers.contractType')}
-        options={CONTRACT_TYPES}
-        labelOf={(type) => t(`offers.contractTypes.${type}`)}
-        values={criteria.contractTypes}
-        onChange={(contractTypes) => onChange({ contractTypes })}
-      />
-      <ChipChoice
-        showLabel
-        label={t('offers.workingTime')}
-        options={['any', ...WORKING_TIMES] as const}
-        labelOf={(time) => t(time === 'any' ? 'search.anyTime' : `offers.workingTimes.${time}`)}
-        value={criteria.workingTime ?? 'any'}
-        onChange={(time) => onChange({ workingTime: time === 'any' ? null : time })}
-      />
-    </>
-  );
-}
-
-export function SectorChoices({ criteria, onChange }: CriteriaProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ChipChoices
-      label={t('offers.sector')}
-      options={SECTORS}
-      labelOf={(sector) => t(`offers.sectors.${sector}`)}
-      values={criteria.sectors}
-      onChange={(sectors) => onChange({ sectors })}
-    />
   );
 }

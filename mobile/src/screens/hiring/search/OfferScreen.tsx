@@ -15,9 +15,17 @@ import { ApplySheet } from '../applications/ApplySheet';
 import { StatusBadge } from '../applications/StatusBadge';
 import { OfferDetails, OfferHeading } from '../offers/OfferParts';
 import { SaveButton } from '../offers/SaveButton';
+import { ShareButton } from '../offers/ShareButton';
+import { SimilarOffers } from './SimilarOffers';
 
-const LISTS = [searchRoutes.offers, alertRoutes.offers, savedOfferRoutes.list];
-const GENDER_MENTION = /[(-]? ?\b[HF] ?\/ ?[HF]\b\)?/i;
+const LISTS = [
+  searchRoutes.offers,
+  searchRoutes.similar,
+  alertRoutes.offers,
+  alertRoutes.notice,
+  savedOfferRoutes.list,
+];
+const GENDER_MENTION = /[(-]? ?\b[HF]( ?\/ ?([HFXD]|NB))+\b\)?/gi;
 
 export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactNode {
   const { id } = route.params;
@@ -39,7 +47,8 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
 
   const actions = (offer: OfferCard): ReactNode => (
     <>
-      <SaveButton offer={offer} style={styles.save} />
+      <SaveButton offer={offer} style={styles.framed} />
+      <ShareButton offer={offer} style={styles.framed} />
       <Button
         grow
         icon={application && 'checkmark'}
@@ -79,6 +88,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
             />
           )}
           {read.data ? <OfferDetails offer={read.data} /> : <Unavailable read={read} />}
+          <SimilarOffers id={id} />
         </>
       )}
     </ReadScreen>
@@ -86,5 +96,5 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
 }
 
 const useStyles = themedStyles((theme) => ({
-  save: { borderRadius: RADIUS.control, borderWidth: 1, borderColor: theme.outline },
+  framed: { borderRadius: RADIUS.control, borderWidth: 1, borderColor: theme.outline },
 }));

@@ -1,30 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, GuardedMap, Row, Text } from '../../../components';
+import { ScrollView, View } from 'react-native';
+import { searchRoutes, type OfferSpot } from '@shared/hiring/search/routes';
+import { searchQueryOf, type Search } from '@shared/hiring/search/search';
+import { GuardedMap, Row, Text, UnavailableScreen } from '../../../components';
+import { useFormat, useRead } from '../../../hooks';
 import { SPACE, themedStyles, TOUCH } from '../../../theme';
-import { OfferCard } from '../offers/OfferCard';
-import { frameAround, mainTerritoryOf, spotsOf, type Spot } from './pins';
-import type { Results } from './useResults';
+import { frameAround, mainTerritoryOf } from './pins';
+import { SpotOffers } from './SpotOffers';
 
-/** How much of the next card shows, to say that there is one. */
-const PEEK = 28;
-
-/** The results as pins, above the offers of the selected pin. */
-export function ResultsMap({ results, onFail }: { results: Results; onFail(): void }): ReactNode {
+/** Every match of a search as pins, above the offers of the selected pin. */
+export function ResultsMap({ search, onFail }: { search: Search; onFail(): void }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const styles = useStyles();
-  const room = useWindowDimensions().width - 2 * SPACE.lg;
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const query = searchQueryOf(search, format.timeZone);
+  const read = useRead(searchRoutes.spots, { query }, { keep: false, holdPrevious: true });
+  if (!read.data || (read.provisional && read.error)) return <UnavailableScreen read={read} />;
 
-  const { data: offers = [], answered, count, hasMore, loadMore } = results;
-  const { lat, lng } = answered;
-  const spots = spotsOf(offers);
+  const { lat, lng } = search;
+  const { items: spots, total } = read.data;
   const framed = mainTerritoryOf(spots);
   const selected = spots.find(({ id }) => id === chosenId) ?? framed[0];
-  const width = selected?.offers.length === 1 ? room : room - PEEK;
-  const labelOf = ({ city, offers: { length } }: Spot): string =>
-    `${city} · ${t('search.count', { count: length, figure: length })}`;
+  const offers = (count: number): string =>
+    t('search.count', { count, figure: format.number(count) });
+  const labelOf = ({ name, count }: OfferSpot): string => `${name} · ${offers(count)}`;
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
@@ -37,33 +38,15 @@ export function ResultsMap({ results, onFail }: { results: Results; onFail(): vo
           onFail={onFail}
         />
       </View>
-      <Row style={styles.caption}>
+      <Row wrap style={styles.caption}>
         <Text grow variant="title" aria-live="polite">
           {selected ? labelOf(selected) : t('search.empty.title')}
         </Text>
-      </Row>
-      <FlatList
-        key={selected?.id}
-        horizontal
-        data={selected?.offers}
-        renderItem={({ item }) => (
-          <View style={[styles.card, { width }]}>
-            <OfferCard offer={item} />
-          </View>
+        {spots.length > 1 && (
+          <Text variant="secondary">{t('search.map.total', { offers: offers(total) })}</Text>
         )}
-        snapToInterval={width + SPACE.sm}
-        decelerationRate="fast"
-        style={styles.cards}
-        contentContainerStyle={styles.cardsContent}
-      />
-      {hasMore && (
-        <Row style={[styles.caption, styles.more]}>
-          <Text grow variant="secondary">
-            {t('search.map.partial', { shown: offers.length, offers: count })}
-          </Text>
-          <Button kind="plain" label={t('common.loadMore')} onPress={loadMore} />
-        </Row>
-      )}
+      </Row>
+      {selected && <SpotOffers key={selected.id} query={{ ...query, spot: selected.id }} />}
     </ScrollView>
   );
 }
@@ -79,9 +62,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.surface,
   },
-  caption: { minHeight: TOUCH, paddingHorizontal: SPACE.lg },
-  cards: { flexGrow: 0, flexShrink: 0 },
-  cardsContent: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingBottom: SPACE.md },
-  card: { marginRight: SPACE.sm },
-  more: { marginTop: -SPACE.md },
+  caption: { minHeight: TOUCH, alignContent: 'center', paddingHorizontal: SPACE.lg },
 }));

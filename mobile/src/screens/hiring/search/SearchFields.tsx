@@ -1,17 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordsOf } from '@shared/hiring/search/search';
 import type { Suggestion } from '../../../components';
-import { editSearch, rememberSearch, usePastSearches, useSearch } from '../../../data/searches';
+import {
+  editSearch,
+  rememberSearch,
+  searchAroundPhone,
+  usePastSearches,
+  useSearch,
+} from '../../../data/searches';
 import { useFormat } from '../../../hooks';
-import { CityField, type Place } from '../cities/CityField';
+import { CityField } from '../cities/CityField';
 import { ChoiceButton } from './ChoiceButton';
 import { KeywordField } from './KeywordField';
 import { useCriteriaSummary } from './useCriteriaSummary';
-
-/** A name that is still being typed must not set off a search of the whole country. */
-function move(place: Place): void {
-  if (place.lat !== null || place.location === '') editSearch(place);
-}
 
 /** What and where. */
 export function SearchFields({ onOpenRadius }: { onOpenRadius(): void }): ReactNode {
@@ -28,8 +30,8 @@ export function SearchFields({ onOpenRadius }: { onOpenRadius(): void }): ReactN
 
   const shortcuts = recent.map((past): Suggestion => ({
     icon: 'time-outline',
-    label: past.keywords,
-    detail: summaryOf({ ...past, keywords: '' }),
+    label: wordsOf(past),
+    detail: summaryOf({ ...past, keywords: '', trades: [] }),
     onPick: () => editSearch(past),
   }));
   const forget: Suggestion = {
@@ -42,12 +44,20 @@ export function SearchFields({ onOpenRadius }: { onOpenRadius(): void }): ReactN
     <>
       <KeywordField
         hideLabel
-        value={search.keywords}
-        onChange={(keywords) => editSearch({ keywords })}
+        value={search}
+        onChange={editSearch}
         shortcuts={recent.length > 0 ? [...shortcuts, forget] : []}
         onToggle={setTyping}
       />
-      <CityField nearMe hideLabel label={t('search.place')} value={search} onChange={move}>
+      <CityField
+        settledOnly
+        withAreas
+        hideLabel
+        label={t('search.place')}
+        value={search}
+        onChange={(place) => editSearch({ ...place, locatedAt: null })}
+        onLocated={searchAroundPhone}
+      >
         {search.lat !== null && (
           <ChoiceButton
             choice={radius}

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Column, ListScreen, Skeleton, StaleBanner, Text } from '../../../components';
 import { useSearch } from '../../../data/searches';
+import { useVisits } from '../../../data/wishes';
 import { showToast } from '../../../lib/feedback';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { useServices } from '../../../services';
 import { SPACE } from '../../../theme';
 import { OfferCard } from '../offers/OfferCard';
 import { FilterRail } from './FilterRail';
+import { ForMe } from './ForMe';
 import { NoResults } from './NoResults';
 import { ResultsBar } from './ResultsBar';
 import { ResultsMap } from './ResultsMap';
 import { SearchFields } from './SearchFields';
 import { SearchSheets, type SheetName } from './SearchSheets';
+import { UnderstoodLine } from './UnderstoodLine';
 import { useCriteriaSummary } from './useCriteriaSummary';
+import { useFreshPosition } from './useFreshPosition';
 import { useResults } from './useResults';
 
 export function SearchScreen(): ReactNode {
@@ -25,6 +29,9 @@ export function SearchScreen(): ReactNode {
   const results = useResults(search);
   const [mapped, setMapped] = useState(false);
   const [sheet, setSheet] = useState<SheetName | null>(null);
+  const lastVisit = useVisits((visits) => visits.last);
+  const understood = results.firstPage?.understood;
+  useFreshPosition();
 
   function fallBackToList(): void {
     setMapped(false);
@@ -48,11 +55,11 @@ export function SearchScreen(): ReactNode {
           <Column gap="sm" style={styles.aboveMap}>
             <StaleBanner read={results} offlineText={results.offlineText} />
             <Text variant="label" numberOfLines={1}>
-              {summaryOf(search)}
+              {summaryOf(results.answered)}
             </Text>
             {rail}
           </Column>
-          <ResultsMap results={results} onFail={fallBackToList} />
+          <ResultsMap search={results.answered} onFail={fallBackToList} />
         </>
       ) : (
         <ListScreen
@@ -61,11 +68,13 @@ export function SearchScreen(): ReactNode {
           header={
             <Column gap="sm">
               <SearchFields onOpenRadius={() => setSheet('radius')} />
+              {understood && <UnderstoodLine understood={understood} />}
+              <ForMe />
               {rail}
               <ResultsBar results={results} onOpenSort={() => setSheet('sort')} />
             </Column>
           }
-          row={(offer) => <OfferCard offer={offer} />}
+          row={(offer) => <OfferCard offer={offer} newSince={lastVisit} />}
           empty={results.provisional && !results.error ? <Skeleton /> : <NoResults />}
         />
       )}

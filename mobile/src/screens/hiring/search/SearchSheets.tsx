@@ -5,7 +5,8 @@ import { NO_FILTERS, sortOf, type Search } from '@shared/hiring/search/search';
 import { Button, ChipChoice, OptionChoice, Row, Sheet } from '../../../components';
 import { editSearch, useSearch } from '../../../data/searches';
 import { useFormat } from '../../../hooks';
-import { FilterFields, SectorChoices } from './CriteriaFields';
+import { SectorChoices } from './CriteriaChoices';
+import { FilterFields } from './CriteriaFields';
 import type { Results } from './useResults';
 
 export type SheetName = 'filters' | 'sectors' | 'radius' | 'sort';

@@ -1,5 +1,4 @@
 import { haversineKm, type Position } from '@shared/geo';
-import type { SearchHit } from '@shared/hiring/search/routes';
 import type { PinMapProps } from '../../../services/map';
 
 const MAINLAND_FRANCE = { lat: 46.6, lng: 2.4, latSpan: 11, lngSpan: 15 };
@@ -8,27 +7,8 @@ const MIN_SPAN = 0.06;
 /** From Brest to Bonifacio, and less than any ocean. */
 const TERRITORY_KM = 1400;
 
-/** Many offers give only their town, and so share one position. */
-export interface Spot extends Position {
-  id: string;
-  city: string;
-  offers: SearchHit[];
-}
-
-export function spotsOf(offers: SearchHit[]): Spot[] {
-  const spots = new Map<string, Spot>();
-  for (const offer of offers) {
-    const { lat, lng, city } = offer;
-    const id = `${lat.toFixed(3)} ${lng.toFixed(3)}`;
-    const spot = spots.get(id) ?? { id, lat, lng, city, offers: [] };
-    spot.offers.push(offer);
-    spots.set(id, spot);
-  }
-  return [...spots.values()];
-}
-
 /** The territory that holds most spots. Framing Réunion too would pile up all of the mainland's pins. */
-export function mainTerritoryOf(spots: Spot[]): Spot[] {
+export function mainTerritoryOf<Spot extends Position>(spots: Spot[]): Spot[] {
   const median = [...spots].sort((a, b) => a.lat - b.lat)[Math.floor(spots.length / 2)];
   return median ? spots.filter((spot) => haversineKm(median, spot) <= TERRITORY_KM) : [];
 }

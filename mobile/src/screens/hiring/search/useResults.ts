@@ -1,11 +1,14 @@
+import { hashKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { searchRoutes, type SearchHit } from '@shared/hiring/search/routes';
 import { searchQueryOf, type Search } from '@shared/hiring/search/search';
-import { usePastSearches } from '../../../data/searches';
+import { editSearch, usePastSearches } from '../../../data/searches';
 import { useDebounced, useFormat, usePages, useRead, type PagedRead } from '../../../hooks';
+import { showToast } from '../../../lib/feedback';
 import { useCriteriaSummary } from './useCriteriaSummary';
 import { useOfferCount } from './useOfferCount';
 
@@ -30,8 +33,9 @@ export function useResults(search: Search): Results {
   });
   const current = usePages(searchRoutes.offers, inputOf({ ...search, keywords }));
   const earlier = usePages(searchRoutes.offers, inputOf(answered), { enabled: false });
-  // The cards would only ask for their bookmarks a round trip later.
+  // The cards would only ask what is saved and applied to a round trip later.
   useRead(savedOfferRoutes.ids, {});
+  useRead(applicationRoutes.offerIds, {});
 
   const upToDate = current.data !== undefined && keywords === search.keywords.trim();
   useEffect(() => {
@@ -42,6 +46,19 @@ export function useResults(search: Search): Results {
 
   const provisional = !current.data && (!current.error || current.error.code === 'offline');
   const { data, firstPage } = provisional ? earlier : current;
+
+  // A choice that cannot reach the server is undone, or it would look applied. Typed words stay.
+  const unapplied =
+    provisional &&
+    current.error !== null &&
+    data !== undefined &&
+    hashKey([inputOf({ ...search, keywords: answered.keywords })]) !== hashKey([inputOf(answered)]);
+  useEffect(() => {
+    if (!unapplied) return;
+    editSearch({ ...answered, keywords: search.keywords });
+    showToast('warning', t('search.notApplied'));
+  }, [unapplied, answered, search.keywords, t]);
+
   const count = useOfferCount(firstPage?.total);
   return {
     ...current,

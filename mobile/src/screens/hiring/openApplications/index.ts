@@ -1,0 +1,17 @@
+import { openApplicationRefusals } from '@shared/hiring/openApplications/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { OpenApplicationScreen } from './OpenApplicationScreen';
+import { texts } from './texts';
+
+export const openApplications: Feature = {
+  texts,
+  refusals: [openApplicationRefusals],
+  screens: {
+    OpenApplication: {
+      component: OpenApplicationScreen,
+      title: 'openApplications.title',
+      access: 'account',
+      menu: { group: 'file', rank: 9, icon: 'paper-plane', hint: 'openApplications.hint' },
+    },
+  },
+};
