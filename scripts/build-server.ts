@@ -5,6 +5,7 @@ import { build } from 'esbuild';
 const ASSETS = {
   migrations: 'src/server/platform/db/migrations',
   'communes.tsv': 'src/server/hiring/cities/communes.tsv',
+  'trades.txt': 'src/server/hiring/trades/trades.txt',
 };
 
 await rm('dist', { recursive: true, force: true });

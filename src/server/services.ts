@@ -1,4 +1,5 @@
 import { JOBS } from './domains';
+import { refreshIndex } from './hiring/search/reindex';
 import { createLog } from './platform/config/log';
 import type { Services } from './platform/context';
 import type { Adapters } from './platform/context/adapters';
@@ -16,14 +17,16 @@ export interface OpenServices extends Services {
   close(): Promise<void>;
 }
 
-/** Connects, migrates and checks the key: what the server and the operator's tool both need. */
+/** Connects, and brings the database up to date: what the server and the operator's tool both need. */
 export async function openServices(adapters: Adapters): Promise<OpenServices> {
   const { settings } = adapters;
   const log = createLog(settings.LOG_LEVEL);
   const pool = openPool(settings, log);
   const patientPool = openPatientPool(settings, log);
   const db = databaseOn(pool);
+  const patientDb = databaseOn(patientPool);
   const clock = databaseClock(pool, log);
+  const now = adapters.clock ?? clock.now;
   const keyring = createKeyring(settings.DATA_KEY, settings.OLD_DATA_KEYS);
   const jobs = createQueue(pool, log, JOBS);
 
@@ -38,17 +41,18 @@ export async function openServices(adapters: Adapters): Promise<OpenServices> {
     await migrateUnderLock(patientPool, async () => {
       await checkKeyFingerprint(db, keyring);
       await jobs.start();
+      await clock.start();
+      await refreshIndex({ db: patientDb, now: now().toISOString(), log });
     });
-    await clock.start();
   } catch (error) {
     await close();
     throw error;
   }
   return {
     ...adapters,
-    clock: adapters.clock ?? clock.now,
+    clock: now,
     db,
-    patientDb: databaseOn(patientPool),
+    patientDb,
     lanes: createLanes(settings),
     noticePace: createNoticePace(settings),
     queue: jobs.queue,

@@ -14,7 +14,10 @@ test('an alert needs a name, and keywords or a location', async () => {
   const user = await server.signUp();
   await expect(addAlert(user, { name: ' ' })).rejects.toMatchObject({ field: 'name' });
   const tooBroad = { code: 'alert_too_broad', field: 'keywords' };
-  await expect(addAlert(user, { keywords: ' ' })).rejects.toMatchObject(tooBroad);
+  for (const keywords of [' ', 'H/F', '(h/f/x) ?', 'offre d’emploi']) {
+    await expect(addAlert(user, { keywords })).rejects.toMatchObject(tooBroad);
+  }
+  await expect(addAlert(user, { trades: ['Rêveur'] })).rejects.toMatchObject({ field: 'trades' });
 
   const alert = await addAlert(user);
   expect(alert).toMatchObject({ active: true, lastSentAt: null, location: '', lat: null });

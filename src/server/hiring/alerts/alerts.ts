@@ -1,17 +1,28 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { enforce } from '@shared/api/refusal';
+import { enforce, type Refusal } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
 import type { ParsedInput } from '@shared/api/route';
 import type { alertRoutes } from '@shared/hiring/alerts/routes';
 import { checkCriteria, checkRoom } from '@shared/hiring/alerts/rules';
-import { NO_CRITERIA } from '@shared/hiring/search/criteria';
+import { NO_CRITERIA, type Criteria } from '@shared/hiring/search/criteria';
 import type { AccountContext } from '../../identity/access/callers';
 import { lockProfile } from '../../identity/profiles/lock';
 import { found, only } from '../../platform/db/rows';
 import { placeIn } from '../cities/placeIn';
+import { asksForSomething } from '../search/reading';
+import { tradeNamed } from '../trades/trades';
 import { alertFinds, alerts, type AlertRow } from './tables';
 
 function isOwn({ profile }: AccountContext, id: string): SQL | undefined {
   return and(eq(alerts.id, id), eq(alerts.userId, profile.id));
+}
+
+/** The form's own check, and what it cannot tell: that "H/F" is no keyword, and which trades exist. */
+function checkMeaning(criteria: Criteria): Refusal | null {
+  if (!criteria.trades.every(tradeNamed)) return commonRefusals.invalid().at('trades');
+  return checkCriteria(
+    asksForSomething(criteria.keywords) ? criteria : { ...criteria, keywords: '' },
+  );
 }
 
 export function listAlerts({ db, profile }: AccountContext): Promise<AlertRow[]> {
@@ -29,7 +40,7 @@ export async function createAlert(
   const { db, profile, now } = ctx;
   const alert = { ...NO_CRITERIA, active: true, ...body, ...placeIn(body) };
   await lockProfile(ctx, profile.id);
-  enforce(checkCriteria(alert) ?? checkRoom(alert, await listAlerts(ctx)));
+  enforce(checkMeaning(alert) ?? checkRoom(alert, await listAlerts(ctx)));
   return only(
     await db
       .insert(alerts)
@@ -53,7 +64,7 @@ export async function updateAlert(
     activeSince: before.active ? before.activeSince : now,
   };
   const after = { ...before, ...changes };
-  enforce(checkCriteria(after) ?? checkRoom(after, others));
+  enforce((after.active ? checkMeaning(after) : checkCriteria(after)) ?? checkRoom(after, others));
 
   // What is waiting may be due sooner under the new frequency.
   await db.update(alertFinds).set({ dueAt: now }).where(eq(alertFinds.alertId, id));

@@ -11,10 +11,11 @@ import { publishOffer } from '../../../../dev/fixtures/offers';
 import { startLocalServer } from '../../../../dev/server';
 import { serverForSuite } from '../../../../test/support/suite';
 import { contextOf, transact } from '../../platform/context';
+import { sweepJob } from '../../platform/jobs/sweep';
 import { withdrawOffers, writeOffers } from '../postings/writes';
 import { announceJob } from './announcing';
-import { matchJob } from './matching';
-import { alerts } from './tables';
+import { matchJob, submitToAlerts } from './matching';
+import { alerts, offerMatches } from './tables';
 
 const server = await serverForSuite();
 
@@ -72,7 +73,11 @@ test.each([
 ])('%s: an import of %i offers is one message', async (frequency, length, ending) => {
   const model = await publish({ title: 'Tuyauteur' });
   const user = await subscriber({ keywords: 'tuyauteur', frequency });
-  const batch = Array.from({ length }, (_, index) => ({ ...model, id: `${frequency}-${index}` }));
+  const batch = Array.from({ length }, (_, index) => ({
+    ...model,
+    id: `${frequency}-${index}`,
+    company: `${frequency} ${index}`,
+  }));
   await writeOffers(server.ctx(), batch, null);
   await tick('2027-03-27T07:00:00Z');
   expect(await user.told()).toEqual([expect.stringContaining(ending)]);
@@ -106,10 +111,12 @@ test('an edit announces an offer that now matches, but no offer twice and no old
 });
 
 test('an offer whose transaction commits late is not passed over', async () => {
-  const model = await publish({ title: 'Soudeur', description: 'Atelier', city: 'Grenoble' });
+  const publishedAt = '2027-03-26T12:30:00Z';
+  const { id } = await publish({ title: 'Soudeur', city: 'Grenoble', publishedAt });
   const user = await subscriber();
+  server.clock.set(publishedAt);
   await transact(server.ctx(), async (slow) => {
-    await writeOffers(slow, [{ ...model, id: 'slow' }], null);
+    await submitToAlerts(slow, [id]);
     await publish({ title: 'Soudeuse' });
     expect(await user.told()).toEqual(['Soudeuse · Lyon']);
   });
@@ -181,6 +188,51 @@ test('what waits for the morning goes at once when the alert becomes instant', a
   const user = await subscriber({ frequency: 'daily' });
   await publish({ title: 'Soudeur A' });
   await user.change({ frequency: 'instant' });
+  await tick();
+  expect(await user.told()).toEqual(['Soudeur A · Lyon']);
+});
+
+test('two alerts announce an offer once between them, and its copy never', async () => {
+  const user = await subscriber();
+  await addAlert(user, { keywords: 'soudure' });
+  await addAlert(user, { keywords: '', location: 'Lyon', frequency: 'daily' });
+  await publish({ title: 'Soudeur A', description: 'Cuves en inox' });
+  await tick('2027-03-26T13:00:00Z');
+  await publish({ title: 'Soudeur A', description: 'Cuves en inox' });
+  await publish({ title: 'Peintre' });
+  await tick('2027-03-27T07:00:00Z');
+  expect(await user.told()).toEqual(['Peintre · Lyon', 'Soudeur A · Lyon']);
+});
+
+test('a notice opens the offers that it announced, and no other', async () => {
+  await publish();
+  const user = await subscriber();
+  const offer = await publish({ publishedAt: '2027-03-01T08:00:00Z' });
+  const [{ link }] = (await user.call(notificationRoutes.list)).items;
+  const [, id, , noticeId] = link.split('/');
+  expect(await user.call(alertRoutes.notice, { params: { id, noticeId } })).toMatchObject({
+    total: 1,
+    items: [{ id: offer.id }],
+  });
+});
+
+test('an offer dated in the future is announced on its day', async () => {
+  const user = await subscriber();
+  await publish({ title: 'Soudeur A', publishedAt: '2027-03-29T09:00:00Z' });
+  await tick('2027-03-29T08:59:00Z');
+  expect(await user.told()).toEqual([]);
+  await tick('2027-03-29T09:00:00Z');
+  expect(await user.told()).toEqual(['Soudeur A · Lyon']);
+});
+
+test('old matches are swept, and an edit does not announce their offer again', async () => {
+  const user = await subscriber();
+  const { id, publishedAt } = await publish({ title: 'Soudeur A' });
+  server.clock.set('2027-05-10T12:00:00Z');
+  await sweepJob(offerMatches).run(server.ctx(), {});
+  expect(await server.db.$count(offerMatches)).toBe(0);
+
+  await publish({ id, publishedAt, title: 'Soudeur B' });
   await tick();
   expect(await user.told()).toEqual(['Soudeur A · Lyon']);
 });

@@ -6,6 +6,7 @@ import { contextOf, transact, type Context } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs/job';
 import { offers } from '../offers/tables';
 import { matchOffers } from '../search/match';
+import { notYetAnnounced, recordNotice } from './announced';
 import { newOffersNotice } from './notices';
 import { alertFinds, alerts, type AlertRow } from './tables';
 
@@ -54,7 +55,8 @@ async function settleNextAlert(ctx: Context): Promise<boolean> {
 async function announce(ctx: Context, alert: AlertRow, foundIds: string[]): Promise<void> {
   const { db, now } = ctx;
   // Matched again, because an offer may have closed and the alert may have been edited.
-  const [offerIds = []] = await matchOffers(ctx, [alert], foundIds);
+  const [matched = []] = await matchOffers(ctx, [alert], foundIds);
+  const offerIds = await notYetAnnounced(ctx, alert.userId, matched);
   if (offerIds.length === 0) return;
   const named = await db
     .select({ title: offers.title, city: offers.city })
@@ -62,5 +64,10 @@ async function announce(ctx: Context, alert: AlertRow, foundIds: string[]): Prom
     .where(inArray(offers.id, offerIds.slice(0, OFFERS_NAMED)))
     .orderBy(desc(offers.publishedAt));
   await db.update(alerts).set({ lastSentAt: now }).where(eq(alerts.id, alert.id));
-  await notify(ctx, { profileId: alert.userId }, newOffersNotice(alert, offerIds.length, named));
+  const noticeId = await recordNotice(ctx, alert, offerIds);
+  await notify(
+    ctx,
+    { profileId: alert.userId },
+    newOffersNotice(alert, noticeId, offerIds.length, named),
+  );
 }

@@ -1,7 +1,7 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { sendingTime } from '@shared/hiring/alerts/rules';
 import type { Criteria } from '@shared/hiring/search/criteria';
-import type { Instant } from '@shared/time';
+import { DAY_MS, type Instant } from '@shared/time';
 import { transact, type Context } from '../../platform/context';
 import { tryTurn } from '../../platform/db/client';
 import { enqueue, type Job } from '../../platform/jobs/job';
@@ -11,8 +11,10 @@ import { announceJob } from './announcing';
 import { offerMatches, offersToMatch, type AlertRow, type FindRow } from './tables';
 
 const OFFERS_AT_ONCE = 1000;
-/** Each page looks its keywords up anew, and alerts share most of them. */
+/** A large page is cheaper, since the alerts that share their words are matched together. */
 const ALERTS_AT_ONCE = 50_000;
+/** How long an offer is news. After that no alert announces it, so its matches can be swept. */
+const NEWS_MS = 30 * DAY_MS;
 
 type ActiveAlert = Criteria &
   Pick<AlertRow, 'id' | 'number' | 'frequency' | 'lastSentAt'> & {
@@ -21,7 +23,8 @@ type ActiveAlert = Criteria &
   };
 
 interface Arrival {
-  updatedAt: Instant;
+  /** When it could first be seen as it now reads. */
+  shownAt: Instant;
   /** It is news to the alerts that were on by then. */
   newAtMs: number;
   /** The numbers of the alerts that had found it already, and of those that find it now. */
@@ -39,7 +42,7 @@ export async function submitToAlerts(ctx: Context, offerIds: string[]): Promise<
 
 export const matchJob: Job = {
   name: 'match-alerts',
-  // For offers whose own job stood aside just as another instance was finishing.
+  // For offers dated in the future, and those whose job gave way to one that was about to end.
   cron: '* * * * *',
   async run(ctx) {
     // Announcing comes after the last batch, so that one message covers them all.
@@ -64,18 +67,21 @@ async function matchBatch(ctx: Context): Promise<boolean> {
   return true;
 }
 
-async function takeArrivals({ db }: Context): Promise<Map<string, Arrival>> {
+async function takeArrivals({ db, now }: Context): Promise<Map<string, Arrival>> {
   const oldest = db
     .select({ id: offersToMatch.id })
     .from(offersToMatch)
+    .innerJoin(offers, eq(offers.id, offersToMatch.offerId))
+    .where(lte(offers.publishedAt, now))
     .orderBy(offersToMatch.id)
     .limit(OFFERS_AT_ONCE);
   const taken = await db.delete(offersToMatch).where(inArray(offersToMatch.id, oldest)).returning();
   const offerIds = taken.map(({ offerId }) => offerId);
   const { id, createdAt, publishedAt, updatedAt } = offers;
   const newAt = sql`greatest(${createdAt}, ${publishedAt})`.mapWith(createdAt);
+  const shownAt = sql`greatest(${updatedAt}, ${publishedAt})`.mapWith(updatedAt);
   const rows = await db
-    .select({ id, updatedAt, newAt, numbers: offerMatches.alertNumbers })
+    .select({ id, shownAt, newAt, numbers: offerMatches.alertNumbers })
     .from(offers)
     .leftJoin(offerMatches, eq(offerMatches.offerId, id))
     .where(inArray(id, offerIds));
@@ -83,7 +89,7 @@ async function takeArrivals({ db }: Context): Promise<Map<string, Arrival>> {
     rows.map((row) => [
       row.id,
       {
-        updatedAt: row.updatedAt,
+        shownAt: row.shownAt,
         newAtMs: Date.parse(row.newAt),
         foundBefore: new Set(row.numbers),
         foundNow: [],
@@ -113,12 +119,14 @@ async function findNews(
   arrivals: Map<string, Arrival>,
 ): Promise<FindRow[]> {
   const matches = await matchOffers(ctx, page, [...arrivals.keys()]);
-  const foundAt = [...arrivals.values()].map(({ updatedAt }) => updatedAt).sort()[0]!;
+  const foundAt = [...arrivals.values()].map(({ shownAt }) => shownAt).sort()[0]!;
   const dueTimeOf = dueTimes(foundAt, ctx.now);
+  const oldestNewsMs = Date.parse(ctx.now) - NEWS_MS;
   return page.flatMap((alert, index) => {
+    const sinceMs = Math.max(alert.activeSinceMs, oldestNewsMs);
     const offerIds = matches[index]!.filter((id) => {
       const { newAtMs, foundBefore } = arrivals.get(id)!;
-      return newAtMs >= alert.activeSinceMs && !foundBefore.has(alert.number);
+      return newAtMs >= sinceMs && !foundBefore.has(alert.number);
     });
     if (offerIds.length === 0) return [];
     for (const id of offerIds) arrivals.get(id)!.foundNow.push(alert.number);
@@ -140,24 +148,24 @@ function dueTimes(foundAt: Instant, now: Instant): (alert: ActiveAlert) => Insta
 }
 
 async function saveFinds({ db }: Context, finds: FindRow[]): Promise<void> {
-  // An id is one line, and PostgreSQL splits a text far faster than it reads a JSON array.
-  const sent = finds.map((find) => ({ ...find, offerIds: find.offerIds.join('\n') }));
   await db.execute(sql`
     insert into alert_finds (alert_id, offer_ids, found_at, due_at, daily)
-    select "alertId", string_to_array("offerIds", chr(10)), "foundAt", "dueAt", daily
-    from json_to_recordset(${JSON.stringify(sent)})
-      as find ("alertId" uuid, "offerIds" text, "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
+    select * from json_to_recordset(${JSON.stringify(finds)})
+      as find ("alertId" uuid, "offerIds" text[], "foundAt" timestamptz, "dueAt" timestamptz, daily boolean)
     where exists (select from alerts where id = find."alertId" for key share)`);
 }
 
 async function saveMatches({ db }: Context, arrivals: Map<string, Arrival>): Promise<void> {
-  const matches = [...arrivals].map(([id, { foundBefore, foundNow }]) => ({
-    id,
-    // As PostgreSQL writes an array, which it reads far faster than JSON's.
-    numbers: `{${foundNow.concat([...foundBefore]).join()}}`,
+  const matches = [...arrivals].map(([offerId, { newAtMs, foundBefore, foundNow }]) => ({
+    offerId,
+    alertNumbers: [...foundBefore, ...foundNow],
+    expiresAt: new Date(newAtMs + NEWS_MS).toISOString(),
   }));
-  await db.execute(sql`
-    insert into offer_matches (offer_id, alert_numbers)
-    select * from json_to_recordset(${JSON.stringify(matches)}) as sent (id text, numbers int[])
-    on conflict (offer_id) do update set alert_numbers = excluded.alert_numbers`);
+  await db
+    .insert(offerMatches)
+    .values(matches)
+    .onConflictDoUpdate({
+      target: offerMatches.offerId,
+      set: { alertNumbers: sql`excluded.alert_numbers`, expiresAt: sql`excluded.expires_at` },
+    });
 }

@@ -5,6 +5,7 @@ import type { AlertRow } from './tables';
 
 export function newOffersNotice(
   { id, name, frequency }: AlertRow,
+  noticeId: string,
   count: number,
   named: Pick<Offer, 'title' | 'city'>[],
 ): Notice {
@@ -13,7 +14,7 @@ export function newOffersNotice(
   const bodyEndingIn = (more: string): string => (rest > 0 ? [...lines, more] : lines).join('\n');
   return {
     topic: 'alerts',
-    link: linkTo('AlertResults', { id }),
+    link: linkTo('AlertNotice', { id, noticeId }),
     priority: frequency === 'daily' ? 'lowest' : 'low',
     wording: (format) => ({
       fr: {

@@ -48,7 +48,7 @@ export const alerts = pgTable(
 );
 export type AlertRow = typeof alerts.$inferSelect;
 
-/** A queue and not a cursor, which could pass over a transaction that commits late. */
+/** Offers that the alerts have yet to look at. A cursor could miss a transaction that commits late. */
 export const offersToMatch = pgTable('offers_to_match', {
   id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
   offerId: text().notNull(),
@@ -58,6 +58,8 @@ export const offersToMatch = pgTable('offers_to_match', {
 export const offerMatches = pgTable('offer_matches', {
   offerId: text().primaryKey(),
   alertNumbers: integer().array().notNull(),
+  /** By then the offer is too old to be news to any alert. */
+  expiresAt: instant().notNull(),
 });
 
 /** What an alert has found and not announced yet. */
@@ -71,9 +73,23 @@ export const alertFinds = pgTable(
     foundAt: instant().notNull(),
     /** When to look at it next. */
     dueAt: instant().notNull(),
-    /** These all fall due at 08:00, so the others are looked at first. */
+    /** Daily alerts all fall due at 08:00, so instant ones are looked at before them. */
     daily: boolean().notNull(),
   },
   (table) => [index().on(table.alertId), index().on(table.daily, table.dueAt)],
 );
 export type FindRow = typeof alertFinds.$inferSelect;
+
+/** The offers that one message announced. It outlives its alert, as the message does. */
+export const alertNotices = pgTable(
+  'alert_notices',
+  {
+    id: randomId(),
+    userId: ownerProfile(),
+    alertId: uuid().notNull(),
+    offerIds: text().array().notNull(),
+    sentAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { offerCardSchema, type OfferCard } from '@shared/hiring/offers/offer';
 import type { Instant } from '@shared/time';
 import type { Context } from '../../platform/context';
@@ -9,8 +9,13 @@ export const CARD_COLUMNS = Object.fromEntries(
   offerCardSchema.keyof().options.map((name) => [name, offers[name]]),
 ) as Pick<typeof offers, keyof OfferCard>;
 
-export function isOpen(now: Instant): SQL | undefined {
+/** Neither withdrawn nor expired, though its date of publication may be still to come. */
+export function isListed(now: Instant): SQL | undefined {
   return and(isNull(offers.withdrawnAt), or(isNull(offers.expiresAt), gt(offers.expiresAt, now)));
+}
+
+export function isOpen(now: Instant): SQL | undefined {
+  return and(isListed(now), lte(offers.publishedAt, now));
 }
 
 export async function readOpenOffer(

@@ -5,7 +5,7 @@ import { defineImport, importFile, type ImportKind, type RowOf } from '../../pla
 import type { Columns } from '../../platform/imports/columns';
 import type { ImportOptions, ImportResult } from '../../platform/imports/importFile';
 import { acceptedIn } from '../../platform/imports/report';
-import { isOpen } from '../offers/offers';
+import { isListed } from '../offers/offers';
 import { offers } from '../offers/tables';
 import { FRANCE_TRAVAIL_COLUMNS, fromFranceTravail } from './franceTravail';
 import { checkedOffer, OWN_COLUMNS } from './ownColumns';
@@ -61,7 +61,7 @@ export async function withdrawAbsent(
   const open = await ctx.db
     .select({ id: offers.id })
     .from(offers)
-    .where(and(eq(offers.source, source), isOpen(ctx.now), lt(offers.createdAt, ctx.now)));
+    .where(and(eq(offers.source, source), isListed(ctx.now), lt(offers.createdAt, ctx.now)));
   const absent = open.map(({ id }) => id).filter((id) => !mentions(id));
   if (!force && absent.length * 100 > open.length * MAX_WITHDRAWN_PERCENT) {
     throw new Error(

@@ -1,10 +1,37 @@
+import type { ContractType, Schedule, WorkingTime } from '@shared/hiring/offers/offer';
 import { DAY_MS, HOUR_MS, type Instant } from '@shared/time';
+import type { Trade } from '../trades/trades';
 
 // An entry's keys are the stems of its offer, and these. No stem starts with a sign.
 
-/** The function `search_query` writes these too. */
 export function titleKey(stem: string): string {
   return `^${stem}`;
+}
+
+export function companyKey(stem: string): string {
+  return `=${stem}`;
+}
+
+export function tradeKey({ number }: Trade): string {
+  return `$${number}`;
+}
+
+export function mainTradeKey({ number }: Trade): string {
+  return `$$${number}`;
+}
+
+/** The title does not name the offer's trade, so its own words must be able to find it. */
+export const UNEXPLAINED_TITLE_KEY = '$none';
+
+export type Fact = ContractType | WorkingTime | Schedule | 'beginners' | 'noLicence';
+
+export function factKey(fact: Fact): string {
+  return `%${fact}`;
+}
+
+/** By the code of a commune or of a department. */
+export function placeKey(code: string): string {
+  return `~${code}`;
 }
 
 export function cellKey(cell: number): string {

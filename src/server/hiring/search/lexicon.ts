@@ -1,6 +1,6 @@
 import type { Database } from '../../platform/db/client';
-import { otherFormsOf } from './abbreviations';
-import { piecesOf, stemOf, wordsIn } from './french';
+import { otherFormsOf } from '../words/abbreviations';
+import { piecesOf, stemOf, wordsIn } from '../words/french';
 import type { searchWords } from './tables';
 
 type Word = typeof searchWords.$inferSelect;

@@ -1,15 +1,27 @@
+import { Refusal } from '@shared/api/refusal';
 import { queryOf, type Criteria } from '@shared/hiring/search/criteria';
+import type { Day } from '@shared/time';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/db/client';
-import { keywordsOf, type Keyword } from './keywords';
-import { gapAt, gapBetween, pointAt, type Point } from './sphere';
-import { unwantedTraits } from './traits';
+import { filterOf, type Filter } from './filter';
+import { passes, tsqueryOf, type KeyTest } from './keyTest';
+import { IS_SHOWN } from './plans';
+import { pointAt, squaredChord, squaredChordOf, type Point } from './sphere';
+import { statementFor } from './statement';
+import { understand } from './understanding';
 
 interface Entry extends Point {
   offerId: string;
   traits: number;
-  keys: string[];
+  hourlyCents: number | null;
+  startsOn: Day | null;
+  keys: Set<string>;
 }
+
+const ENTRIES = `
+  select offer_id as "offerId", x, y, z, traits, hourly_cents as "hourlyCents",
+    starts_on::text as "startsOn", to_json(tsvector_to_array(keys)) as keys
+  from search_entries where offer_id = any(:offerIds) and ${IS_SHOWN}
+  order by published_at desc, offer_id desc`;
 
 /** For each of the criteria, in order: which of these offers the same search finds, newest first. */
 export async function matchOffers(
@@ -17,74 +29,47 @@ export async function matchOffers(
   criteria: Criteria[],
   offerIds: string[],
 ): Promise<string[][]> {
-  const { rows: entries } = await db.$client.query<Entry>(
-    `select offer_id as "offerId", x, y, z, traits, to_json(tsvector_to_array(keys)) as keys
-     from search_entries where offer_id = any($1) and expires_at > $2
-     order by published_at desc, offer_id desc`,
-    [offerIds, now],
+  const { rows } = await db.$client.query<Omit<Entry, 'keys'> & { keys: string[] }>(
+    statementFor('entries', () => ENTRIES, { offerIds, now }),
   );
-  const byText = await matchTexts(
-    db,
-    [...new Set(criteria.map(({ keywords }) => keywords))],
-    entries,
-  );
+  const holdersOf = holdersAmong(rows.map((row) => ({ ...row, keys: new Set(row.keys) })));
+  const texts = [...new Set(criteria.map(({ keywords }) => keywords))];
+  const meanings = new Map((await understand(db, texts)).map((words, at) => [texts[at], words]));
 
   return criteria.map((wanted) => {
-    const { keywords, lat, lng, radiusKm } = wanted;
-    const unwanted = unwantedTraits(queryOf(wanted));
-    const centre = lat !== null && lng !== null ? pointAt({ lat, lng }) : null;
-    const reach = gapAt(radiusKm);
-    return byText
-      .get(keywords)!
-      .filter(
-        (entry) =>
-          (entry.traits & unwanted) === 0 && (!centre || gapBetween(entry, centre) <= reach),
-      )
-      .map(({ offerId }) => offerId);
+    try {
+      const filter = filterOf(queryOf(wanted), meanings.get(wanted.keywords)!, now);
+      return holdersOf(filter.keys)
+        .filter(passesColumns(filter))
+        .map(({ offerId }) => offerId);
+    } catch (error) {
+      // A trade or an area that has left its list must not stop everyone else's alerts.
+      if (error instanceof Refusal) return [];
+      throw error;
+    }
   });
 }
 
-/** The entries that hold every keyword of each text. */
-async function matchTexts(
-  db: Database,
-  texts: string[],
-  entries: Entry[],
-): Promise<Map<string, Entry[]>> {
-  const parsed = texts.map((text) => ({ text, keywords: keywordsOf(text) }));
-  const holdersOf = await matchKeywords(
-    db,
-    parsed.flatMap(({ keywords }) => keywords),
-    entries,
-  );
-  return new Map(
-    parsed.map(({ text, keywords }) => {
-      const [first = entries, ...others] = keywords.map(holdersOf);
-      return [text, [...first].filter((entry) => others.every((holders) => holders.has(entry)))];
-    }),
-  );
+/** Many alerts ask for the same keys, so each test is run over the entries once. */
+function holdersAmong(entries: Entry[]): (test: KeyTest | null) => Entry[] {
+  const known = new Map<string, Entry[]>();
+  return (test) => {
+    if (!test) return entries;
+    const text = tsqueryOf(test);
+    const holders = known.get(text) ?? entries.filter(({ keys }) => passes(test, keys));
+    known.set(text, holders);
+    return holders;
+  };
 }
 
-/** Looks each distinct keyword up once. Its holders keep the order of `entries`. */
-async function matchKeywords(
-  db: Database,
-  keywords: Keyword[],
-  entries: Entry[],
-): Promise<(keyword: Keyword) => Set<Entry>> {
-  const nameOf = ({ word, stem }: Keyword): string => `${stem} ${word ?? ''}`;
-  const distinct = new Map(keywords.map((keyword) => [nameOf(keyword), keyword]));
-  const { rows } = await db.$client.query<Keyword & { meant: string[] }>(
-    `select word, stem, search_stems(word, stem) as meant
-     from json_to_recordset($1) keyword (word text, stem text)`,
-    [JSON.stringify([...distinct.values()])],
-  );
-
-  const places = new Map(rows.flatMap(({ meant }) => meant.map((stem) => [stem, [] as number[]])));
-  entries.forEach(({ keys }, place) => keys.forEach((key) => places.get(key)?.push(place)));
-  const holders = new Map(
-    rows.map((row) => {
-      const found = row.meant.flatMap((stem) => places.get(stem)!).sort((a, b) => a - b);
-      return [nameOf(row), new Set(found.map((place) => entries[place]!))];
-    }),
-  );
-  return (keyword) => holders.get(nameOf(keyword))!;
+/** The tests that `matches`, in plans.ts, makes in SQL. */
+function passesColumns(filter: Filter): (entry: Entry) => boolean {
+  const { circle, unwantedTraits, minHourlyCents, startsBy } = filter;
+  const centre = circle && pointAt(circle.centre);
+  const maxSquaredChord = squaredChordOf(circle?.radiusKm ?? 0);
+  return (entry) =>
+    (entry.traits & unwantedTraits) === 0 &&
+    (!centre || squaredChord(entry, centre) <= maxSquaredChord) &&
+    (minHourlyCents === null || (entry.hourlyCents ?? -1) >= minHourlyCents) &&
+    (startsBy === null || (entry.startsOn !== null && entry.startsOn <= startsBy));
 }

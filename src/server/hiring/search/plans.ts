@@ -2,12 +2,16 @@ import { SEARCH_PAGE_SIZE, type Sort } from '@shared/hiring/search/routes';
 
 /** All that the text of a search's SQL depends on. The rest is in its `:values`. */
 export interface Shape {
-  hasKeywords: boolean;
-  hasPlace: boolean;
+  hasKeys: boolean;
+  hasCircle: boolean;
   hasTraits: boolean;
+  hasPay: boolean;
+  hasStart: boolean;
   hasDates: boolean;
   hasCursor: boolean;
   sort: Sort;
+  /** How many of `:preference0`, `:preference1`… rank the entries, when the sort is by relevance. */
+  preferences: number;
 }
 
 /** How one shape of search reads its matches. Each part is a `select` of entries. */
@@ -21,25 +25,14 @@ export interface Plan {
   page: string;
 }
 
-/** The same sum as `gapBetween`, so that an alert and a search agree to the last bit. */
-const GAP = '(x - :x) * (x - :x) + (y - :y) * (y - :y) + (z - :z) * (z - :z)';
+/** The same sum as `squaredChord`, so that an alert and a search agree to the last bit. */
+const SQUARED_CHORD = '(x - :x) * (x - :x) + (y - :y) * (y - :y) + (z - :z) * (z - :z)';
 
+export const IS_SHOWN = 'shown_from <= :now and expires_at > :now';
 export const BEST_FIRST = 'order by rank desc, published_at desc, offer_id desc';
 const ONE_PAGE = `limit ${SEARCH_PAGE_SIZE + 1}`;
 
-const ASKED = 'asked as materialized (select * from search_query(:words, :stems))';
-const asked = (part: string): string => `keys @@ (select ${part} from asked)`;
-const ANYWHERE = asked('anywhere');
-const IN_TITLE = asked('in_title');
-
-/** Higher comes first. */
-const RANKS: Record<Sort, string> = {
-  relevance: `(${IN_TITLE})::int`,
-  newest: '0',
-  distance: `-(${GAP})`,
-};
-
-/** Keeps a value from the planner, which would otherwise plan anew whenever it looks selective. */
+/** PostgreSQL cannot see a value inside a subquery, so it keeps one plan for all values. */
 function hidden(value: string, type: string): string {
   return `(select ${value}::${type})`;
 }
@@ -48,28 +41,45 @@ function holds(keys: string): string {
   return `keys @@ ${hidden(keys, 'tsquery')}`;
 }
 
-function publishedIn(from: string, until: string): string {
-  return `published_at >= ${hidden(from, 'timestamptz')} and published_at < ${hidden(until, 'timestamptz')}`;
+function publishedSince(from: string): string {
+  return `published_at >= ${hidden(from, 'timestamptz')}`;
 }
 
-const IS_TODAY = publishedIn(':todayFrom', ':todayUntil');
+const IS_TODAY = publishedSince(':todayFrom');
 
-/** The rows of `source` that pass every test but the keywords. */
-function matches({ hasPlace, hasTraits, hasDates }: Shape, source: string, rank = '0'): string {
+function preferenceTests({ preferences }: Shape): string[] {
+  return Array.from({ length: preferences }, (_, at) => holds(`:preference${at}`));
+}
+
+/** Higher comes first. */
+function rankOf(shape: Shape): string {
+  if (shape.sort === 'distance') return `-(${SQUARED_CHORD})`;
+  const cases = preferenceTests(shape).map(
+    (test, at) => `when ${test} then ${shape.preferences - at}`,
+  );
+  return cases.length > 0 ? `case ${cases.join(' ')} else 0 end` : '0';
+}
+
+/** The rows of `source` that pass every test but that of the keys. */
+function matches(shape: Shape, source: string, rank = '0'): string {
   const tests = [
-    ...(hasTraits ? ['traits & :unwanted = 0'] : []),
-    ...(hasDates ? [publishedIn(':from', ':until')] : []),
-    ...(hasPlace ? [`${GAP} <= :reach`] : []),
-    'expires_at > :now',
-  ];
+    shape.hasTraits && 'traits & :unwantedTraits = 0',
+    shape.hasPay && `hourly_cents >= ${hidden(':minHourlyCents', 'int')}`,
+    shape.hasStart && `starts_on <= ${hidden(':startsBy', 'date')}`,
+    shape.hasDates && publishedSince(':from'),
+    shape.hasCircle && `${SQUARED_CHORD} <= :maxSquaredChord`,
+    IS_SHOWN,
+  ].filter(Boolean);
   return `
-    select ${rank} as rank, published_at, offer_id, ${hasPlace ? GAP : 'null::float8'} as gap
+    select ${rank} as rank, published_at, offer_id, city_code,
+      ${shape.hasCircle ? SQUARED_CHORD : 'null::float8'} as squared_chord
     from ${source} entry where ${tests.join(' and ')}`;
 }
 
 /** `offset 0` leaves the planner no index to choose but that of the keys. */
-function entriesWhere(...keyTests: string[]): string {
-  return `(select * from search_entries where ${keyTests.join(' and ')} offset 0)`;
+function entriesWhere(...otherKeyTests: string[]): string {
+  const tests = [holds(':keys'), ...otherKeyTests];
+  return `(select * from search_entries where ${tests.join(' and ')} offset 0)`;
 }
 
 function best({ hasCursor, sort }: Shape, rows: string): string {
@@ -77,7 +87,10 @@ function best({ hasCursor, sort }: Shape, rows: string): string {
     sort === 'newest'
       ? 'where (published_at, offer_id) < (:publishedAt, :offerId)'
       : 'where (rank, published_at, offer_id) < (:rank::float8, :publishedAt, :offerId)';
-  return `(select * from (${rows}) found ${hasCursor ? after : ''} ${BEST_FIRST} ${ONE_PAGE})`;
+  return `(
+    select rank, published_at, offer_id, squared_chord from (${rows}) found
+    ${hasCursor ? after : ''} ${BEST_FIRST} ${ONE_PAGE}
+  )`;
 }
 
 /** Walks the index of dates. */
@@ -93,7 +106,7 @@ function latest(shape: Shape): Plan {
 
 /** Walks the index of places or that of traits, in which each group is in order of date. */
 function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan {
-  const inGroup = `${matches(shape, 'search_entries', RANKS[shape.sort])} and ${column} = wanted`;
+  const inGroup = `${matches(shape, 'search_entries', rankOf(shape))} and ${column} = wanted`;
   // `offset 0` keeps this a loop, where the planner might prefer a join that reads every group.
   const eachGroup = (rows: string): string =>
     `select found.* from unnest(${hidden(groups, 'int[]')}) wanted, lateral (${rows} offset 0) found`;
@@ -105,43 +118,42 @@ function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan
   };
 }
 
-/** Few offers have both the keywords and the place, so each is read once, for all three parts. */
-function byKeywordsAndPlace(shape: Shape): Plan {
-  const nearby = matches(shape, entriesWhere(ANYWHERE, holds(':cellKeys')), RANKS[shape.sort]);
+/** Few offers have both the keys and the place, so each is read once, for all three parts. */
+function byKeysAndCircle(shape: Shape): Plan {
+  const nearby = matches(shape, entriesWhere(holds(':cellKeys')), rankOf(shape));
   return {
-    shared: [ASKED, `nearby as materialized (${nearby})`],
-    all: 'select from nearby',
+    shared: [`nearby as materialized (${nearby})`],
+    all: 'select * from nearby',
     today: `select from nearby where ${IS_TODAY}`,
     page: best(shape, 'select * from nearby'),
   };
 }
 
-/** Fills the page from slices, best first. A slice is read only if those before it fall short. */
-function byKeywords(shape: Shape): Plan {
-  const recentThenOlder = (keywords: string, rank: string): string[] =>
-    [holds(':recentKeys'), `not ${holds(':recentKeys')}`].map((age) =>
-      best(shape, matches(shape, entriesWhere(keywords, age), rank)),
-    );
-  const slices =
-    shape.sort === 'relevance'
-      ? [
-          ...recentThenOlder(IN_TITLE, '1'),
-          ...recentThenOlder(`${ANYWHERE} and not ${IN_TITLE}`, '0'),
-        ]
-      : recentThenOlder(ANYWHERE, '0');
+/**
+ * Fills the page from slices: the recent offers of the best rank, its older ones, then the same for
+ * each lower rank. PostgreSQL reads a slice only if those before it leave the page short.
+ */
+function byKeys(shape: Shape): Plan {
+  const preferred = preferenceTests(shape);
+  const slices: string[] = [];
+  for (let at = 0; at <= preferred.length; at += 1) {
+    const noBetter = preferred.slice(0, at).map((test) => `not ${test}`);
+    const ofThisRank = [...preferred.slice(at, at + 1), ...noBetter];
+    for (const age of [holds(':recentKeys'), `not ${holds(':recentKeys')}`]) {
+      const rank = String(preferred.length - at);
+      slices.push(best(shape, matches(shape, entriesWhere(...ofThisRank, age), rank)));
+    }
+  }
   return {
-    shared: [ASKED],
-    // The index is slow to merge the many stems of a prefix, and one of them often fills the count.
-    all: ['likeliest', 'others']
-      .map((part) => matches(shape, entriesWhere(asked(part))))
-      .join(' union all '),
-    today: `${matches(shape, entriesWhere(ANYWHERE, holds(':todayKeys')))} and ${IS_TODAY}`,
+    shared: [],
+    all: matches(shape, entriesWhere()),
+    today: `${matches(shape, entriesWhere(holds(':todayKeys')))} and ${IS_TODAY}`,
     page: `${slices.join(' union all ')} ${ONE_PAGE}`,
   };
 }
 
 export function planFor(shape: Shape): Plan {
-  if (shape.hasKeywords) return shape.hasPlace ? byKeywordsAndPlace(shape) : byKeywords(shape);
-  if (shape.hasPlace) return byGroups(shape, 'cell', ':cells');
-  return shape.hasTraits ? byGroups(shape, 'traits', ':kinds') : latest(shape);
+  if (shape.hasKeys) return shape.hasCircle ? byKeysAndCircle(shape) : byKeys(shape);
+  if (shape.hasCircle) return byGroups(shape, 'cell', ':cells');
+  return shape.hasTraits ? byGroups(shape, 'traits', ':wantedTraits') : latest(shape);
 }

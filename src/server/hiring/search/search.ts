@@ -1,100 +1,66 @@
-import { z } from 'zod';
-import { instantField, refField } from '@shared/api/fields';
-import { commonRefusals } from '@shared/api/refusals';
-import type { Position } from '@shared/geo';
-import { DEFAULT_RADIUS_KM, type SearchQuery, type Understood } from '@shared/hiring/search/routes';
-import { DAY_MS, DEFAULT_TIME_ZONE, shiftInstant, type Instant } from '@shared/time';
+import { EARTH_RADIUS_KM } from '@shared/geo';
+import { MAX_TOTAL, SEARCH_PAGE_SIZE, type SearchQuery } from '@shared/hiring/search/routes';
 import type { Context } from '../../platform/context';
-import { decodeCursor, encodeCursor } from '../../platform/db/page';
+import { encodeCursor } from '../../platform/db/page';
 import { only } from '../../platform/db/rows';
 import { Content, JSON_TYPE } from '../../platform/http/endpoint';
-import { cityByCode } from '../cities/communes';
-import { wordsOf } from './french';
-import { cellKey } from './keys';
-import { keywordsOf, listsOf } from './keywords';
-import { cellsAround, gapAt, pointAt } from './sphere';
-import { statementFor, type Answer, type Values } from './statement';
-import { todayIn, type Today } from './today';
-import { kindsWithout, unwantedTraits } from './traits';
+import { BEST_FIRST, planFor, type Plan } from './plans';
+import { requestFor } from './request';
+import { statementFor } from './statement';
 
-const cursorSchema = z.tuple([z.number(), instantField, refField]);
+/** The one row that a search gives. */
+interface Answer {
+  total: string;
+  newToday: string;
+  /** A JSON array of hits. Null if there are none. */
+  items: string | null;
+  /** Where the page ends, if another follows. */
+  last: unknown[] | null;
+}
+
+const HIT = `
+  select id, title, company, contract_type as "contractType", city, lat, lng,
+    working_time as "workingTime", hours, start_date as "startDate",
+    salary_min_cents as "salaryMinCents", salary_max_cents as "salaryMaxCents",
+    salary_period as "salaryPeriod",
+    to_char(published_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "publishedAt",
+    round(${2 * EARTH_RADIUS_KM} * asin(sqrt(squared_chord) / 2) * 100) / 100 as "distanceKm"
+  from offers where id = offer_id`;
+
+function answerFrom({ shared, all, today, page }: Plan): string {
+  return `
+    with ${[...shared, `page as (${page})`].join(', ')}
+    select "newToday", items, last,
+      case when "newToday" > ${MAX_TOTAL} then ${MAX_TOTAL + 1}
+        else (select count(*) from (${all} limit ${MAX_TOTAL + 1}) found) end as total
+    from (select count(*) as "newToday" from (${today}) found) counted, (
+      select
+        json_agg((select hit from (${HIT}) hit)) filter (where place <= ${SEARCH_PAGE_SIZE})::text as items,
+        case when count(*) > ${SEARCH_PAGE_SIZE} then
+          json_agg(json_build_array(rank, published_at, offer_id)) filter (where place = ${SEARCH_PAGE_SIZE}) -> 0
+        end as last
+      from (select *, row_number() over (${BEST_FIRST}) as place from page) numbered
+    ) listed`;
+}
 
 /** One page of the open offers that match, with their counts, ready to send. */
 export async function searchOffers(
-  { db, now }: Pick<Context, 'db' | 'now'>,
+  ctx: Pick<Context, 'db' | 'now'>,
   query: SearchQuery,
 ): Promise<Content> {
-  const today = todayIn(query.timeZone ?? DEFAULT_TIME_ZONE, now);
-  const keywords = keywordValues(query);
-  const place = placeValues(query);
-  const traits = traitValues(query);
-  const dates = dateValues(query, now, today);
-  const cursor = cursorValues(query);
-  const { sort = 'relevance' } = query;
-  const shape = {
-    hasKeywords: keywords !== null,
-    hasPlace: place !== null,
-    hasTraits: traits !== null,
-    hasDates: dates !== null,
-    hasCursor: cursor !== null,
-    sort: (sort === 'relevance' && keywords) || (sort === 'distance' && place) ? sort : 'newest',
-  } as const;
-  const values = Object.assign({ now }, today, keywords, place, traits, dates, cursor);
+  return new Content(JSON_TYPE, await searchAsJson(ctx, query));
+}
 
-  const { rows } = await db.$client.query<Answer>(statementFor(shape, values));
+/** PostgreSQL writes the hits as JSON, and they are passed on without being parsed. */
+export async function searchAsJson(
+  ctx: Pick<Context, 'db' | 'now'>,
+  query: SearchQuery,
+): Promise<string> {
+  const { shape, values, understood } = await requestFor(ctx, query);
+  const { rows } = await ctx.db.$client.query<Answer>(
+    statementFor(`page ${Object.values(shape)}`, () => answerFrom(planFor(shape)), values),
+  );
   const { items, last, total, newToday } = only(rows);
   const nextCursor = JSON.stringify(last && encodeCursor(last));
-  const understood: Understood = {
-    trades: [],
-    keywords: wordsOf(query.q ?? ''),
-    contractTypes: [],
-    workingTime: null,
-    beginners: false,
-    noLicence: false,
-    corrections: [],
-  };
-  return new Content(
-    JSON_TYPE,
-    `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday},"understood":${JSON.stringify(understood)}}`,
-  );
-}
-
-function keywordValues({ q = '' }: SearchQuery): Values | null {
-  const keywords = keywordsOf(q);
-  return keywords.length > 0 ? listsOf(keywords) : null;
-}
-
-function centreOf({ city, lat, lng }: SearchQuery): Position | null {
-  if (lat !== undefined && lng !== undefined) return { lat, lng };
-  if (lat !== lng) throw commonRefusals.required().at(lat === undefined ? 'lat' : 'lng');
-  if (!city) return null;
-  const known = cityByCode(city);
-  if (!known) throw commonRefusals.invalid().at('city');
-  return known;
-}
-
-function placeValues(query: SearchQuery): Values | null {
-  const centre = centreOf(query);
-  if (!centre) return null;
-  const km = query.radiusKm ?? DEFAULT_RADIUS_KM;
-  const cells = cellsAround(centre, km);
-  return { reach: gapAt(km), cells, cellKeys: cells.map(cellKey).join('|'), ...pointAt(centre) };
-}
-
-function traitValues(query: SearchQuery): Values | null {
-  const unwanted = unwantedTraits(query);
-  return unwanted === 0 ? null : { unwanted, kinds: kindsWithout(unwanted) };
-}
-
-function dateValues({ published }: SearchQuery, now: Instant, today: Today): Values | null {
-  if (!published) return null;
-  return published === 'today'
-    ? { from: today.todayFrom, until: today.todayUntil }
-    : { from: shiftInstant(now, -7 * DAY_MS), until: 'infinity' };
-}
-
-function cursorValues({ cursor }: SearchQuery): Values | null {
-  if (!cursor) return null;
-  const [rank, publishedAt, offerId] = decodeCursor(cursor, cursorSchema);
-  return { rank, publishedAt, offerId };
+  return `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday},"understood":${JSON.stringify(understood)}}`;
 }

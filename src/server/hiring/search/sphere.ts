@@ -18,12 +18,16 @@ export function pointAt({ lat, lng }: Position): Point {
   };
 }
 
-/** The squared chord. It is four times the haversine, so it orders places as distance does. */
-export function gapBetween(a: Point, b: Point): number {
+/**
+ * The square of the straight line between two points, through the sphere. It grows with the distance
+ * on the ground, and costs no trigonometry, so places are compared and ordered by it.
+ */
+export function squaredChord(a: Point, b: Point): number {
   return (a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y) + (a.z - b.z) * (a.z - b.z);
 }
 
-export function gapAt(km: number): number {
+/** The squared chord of two points that are this far apart on the ground. */
+export function squaredChordOf(km: number): number {
   return 4 * Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
 }
 

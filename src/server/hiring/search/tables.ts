@@ -8,7 +8,7 @@ import {
   pgTable,
   text,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../../platform/db/columns';
+import { day, instant } from '../../platform/db/columns';
 
 /** Sorted by code point, so the words that share a prefix are one range of an index. */
 const spelling = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
@@ -25,11 +25,13 @@ export const searchWords = pgTable(
   (table) => [index().on(table.stem), index('search_words_ending_index').on(sql`reverse(stem)`)],
 );
 
-/** What search needs of each offer that is not withdrawn. `0002_search.sql` adds three indexes. */
+/** What search needs of each offer that is not withdrawn. `0010_search.sql` adds three indexes. */
 export const searchEntries = pgTable(
   'search_entries',
   {
     publishedAt: instant().notNull(),
+    /** Its publication, or later while another copy of the offer is shown in its place. */
+    shownFrom: instant().notNull(),
     /** Infinity for an offer that never expires. */
     expiresAt: instant().notNull(),
     x: doublePrecision().notNull(),
@@ -37,9 +39,21 @@ export const searchEntries = pgTable(
     z: doublePrecision().notNull(),
     cell: integer().notNull(),
     traits: integer().notNull(),
+    hourlyCents: integer(),
+    startsOn: day(),
+    mainTrade: integer(),
     offerId: text().primaryKey(),
+    cityCode: text().notNull(),
+    /** The same for the copies of one offer under several ids. */
+    fingerprint: text().notNull(),
     keys: keySet().notNull(),
   },
   // GIN keeps new keys in a list that every search reads through, so the list is kept to 256 kB.
-  (table) => [index().using('gin', table.keys).with({ gin_pending_list_limit: 256 })],
+  (table) => [
+    index().using('gin', table.keys).with({ gin_pending_list_limit: 256 }),
+    index().on(table.fingerprint),
+  ],
 );
+
+/** One row: the `indexKind` of the release that built the two tables above. */
+export const searchIndexKind = pgTable('search_index_kind', { kind: text().primaryKey() });

@@ -3,8 +3,8 @@ import type { SearchQuery } from '@shared/hiring/search/routes';
 
 const TIMES = [...WORKING_TIMES, null];
 
-/** Each has one bit of a stored integer, so a change to these lists needs `agency reindex`. */
-const TRAITS = [...CONTRACT_TYPES, ...TIMES, ...SECTORS];
+/** Each has one bit of an entry's `traits`, a 32-bit integer, by its place in this list. */
+export const TRAITS = [...CONTRACT_TYPES, ...TIMES, ...SECTORS];
 type Trait = (typeof TRAITS)[number];
 
 function bitsOf(traits: readonly Trait[]): number {
@@ -26,13 +26,13 @@ export function unwantedTraits({ contractType, workingTime, sector }: SearchQuer
   );
 }
 
-const KINDS = CONTRACT_TYPES.flatMap((contractType) =>
+const COMBINATIONS = CONTRACT_TYPES.flatMap((contractType) =>
   TIMES.flatMap((workingTime) =>
     SECTORS.map((sector) => traitsOf({ contractType, workingTime, sector })),
   ),
 );
 
 /** Every value of `traitsOf` that passes the filters. */
-export function kindsWithout(unwanted: number): number[] {
-  return KINDS.filter((traits) => (traits & unwanted) === 0);
+export function traitsWithout(unwanted: number): number[] {
+  return COMBINATIONS.filter((traits) => (traits & unwanted) === 0);
 }

@@ -11,10 +11,15 @@ export const STOP_WORDS = new Set(
 export const GENDER_NOTICE =
   /\b(?=[hfm])(?<![À-ÿ])(?:h ?[/.-]? ?f|f ?[/.-]? ?h|m\/f|f\/m)(?: ?\/ ?(?:x|d|nb?))?(?![\wÀ-ÿ])/gi;
 
-/** An elision typed without its apostrophe ("agent d entretien"), and a verb that is no AS. */
+/** An elision typed without its apostrophe ("agent d entretien"), and the verb of "tu as", which is no aide-soignant (AS). */
 const FILLER = /(?<!permis) [dl] (?=[aeéèêiouh])|\btu as\b|\bas-tu\b/gi;
 
+/** Only its accent tells the town from the mason, so it gets a word of its own. */
+const THE_TOWN_OF_MACON: Rewrite = [/mâcon(?!\p{L})/giu, 'villedemacon'];
+
 const FEMININE = '(?:e|[nlstfv]e|i?ere|t?euse|t?rice|t?ive|i?enne|e?sse)s?';
+
+const BEFORE_SPLITTING: Rewrite[] = [[GENDER_NOTICE, ' '], [FILLER, ' '], THE_TOWN_OF_MACON];
 
 /** Applied in order to a piece that has a sign in it, once it has lost its case and its accents. */
 const RESPELLINGS: Rewrite[] = [
@@ -35,7 +40,7 @@ function rewrite(text: string, rules: Rewrite[]): string {
 
 /** What stands between a text's spaces. A piece gives the same words wherever it stands. */
 export function piecesOf(text: string): string[] {
-  return text.replace(GENDER_NOTICE, ' ').replace(FILLER, ' ').match(/\S+/g) ?? [];
+  return rewrite(text, BEFORE_SPLITTING).match(/\S+/g) ?? [];
 }
 
 /** The words that carry meaning, without case, accents or inclusive endings. */
@@ -69,6 +74,9 @@ const ENDINGS: Rewrite[] = [
   // Commis has lost its s as if it were a plural, so commise must too.
   [/(?<=...i)s$/, ''],
 ];
+
+/** Every rule above, for the search index to notice a change. */
+export const FRENCH_RULES = [...STOP_WORDS, ...BEFORE_SPLITTING, ...RESPELLINGS, ...ENDINGS];
 
 /** What the masculine, the feminine and their plurals have in common. */
 export function stemOf(word: string): string {

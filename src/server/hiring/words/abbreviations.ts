@@ -24,6 +24,8 @@ export const MEANINGS: [short: string, long: string][] = [
   ['aes', 'accompagnant éducatif et social'],
   ['avs', 'auxiliaire de vie sociale'],
   ['advf', 'assistant de vie aux familles'],
+  ['cc', 'centre commercial'],
+  ['weekend', 'week-end'],
   ['eje', 'éducateur de jeunes enfants'],
 ];
 

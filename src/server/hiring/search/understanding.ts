@@ -1,0 +1,74 @@
+import { CONTRACT_TYPES, WORKING_TIMES } from '@shared/hiring/offers/offer';
+import type { Understood } from '@shared/hiring/search/routes';
+import type { Database } from '../../platform/db/client';
+import { isTradeWord } from '../trades/trades';
+import { stemOf, wordsOf } from '../words/french';
+import { anyOf } from './keyTest';
+import { meaningOfWords, tradesMeantBy, type Meaning } from './meaning';
+import { readQuery, type Reading } from './reading';
+import { doubtfulWords, lookUpSpellings, type Spelling, type Spellings } from './spelling';
+
+const TYPED_WORD = /[\p{L}\p{M}\d+#]+/gu;
+
+export interface Understanding extends Meaning {
+  understood: Understood;
+}
+
+/** What each of these queries means, with one look-up of spellings for all of them. */
+export async function understand(db: Database, queries: string[]): Promise<Understanding[]> {
+  const readings = queries.map(readQuery);
+  const spellings = await lookUpSpellings(db, readings.flatMap(doubtfulWords));
+  return queries.map((q, at) => withCorrections(q, readings[at]!, spellings));
+}
+
+/** The word that was meant: the one misspelt, or the only one begun, if it speaks of a trade. */
+function wordMeant({ completions, correction }: Spelling): string | null {
+  const [stem, another] = new Set(completions.map(stemOf));
+  return stem && !another && isTradeWord(stem) ? completions[0]! : correction;
+}
+
+function withCorrections(q: string, typed: Reading, spellings: Spellings): Understanding {
+  const slips = doubtfulWords(typed).flatMap(({ word }) => {
+    const spelling = spellings.get(word)!;
+    const meant = wordMeant(spelling);
+    return meant ? { word, meant, isUsed: spelling.isUsed } : [];
+  });
+  const asTyped = meaningOfWords(typed, spellings);
+  if (slips.length === 0) return { ...asTyped, understood: describe(q, typed, []) };
+
+  // A corrected word may name a trade or a filter, so the query is read again.
+  const text = q.replace(
+    TYPED_WORD,
+    (piece) => slips.find(({ word }) => word === wordsOf(piece)[0])?.meant ?? piece,
+  );
+  const reading = readQuery(text);
+  const { test, preferences } = meaningOfWords(reading, spellings);
+  const corrections = slips.map(({ word, meant }) => ({ typed: asTypedIn(q, word), meant }));
+  const understood = describe(text, reading, corrections);
+
+  // A rare word may be right after all, such as a company's name. Its offers come first.
+  return slips.every(({ isUsed }) => isUsed)
+    ? { test: anyOf([asTyped.test, test]), preferences: [asTyped.test, ...preferences], understood }
+    : { test, preferences, understood };
+}
+
+/** A word with the case and the accents that the query gave it. */
+function asTypedIn(q: string, word: string): string {
+  return q.match(TYPED_WORD)?.find((piece) => wordsOf(piece)[0] === word) ?? word;
+}
+
+function describe(
+  q: string,
+  { phrases, facts, keywords }: Reading,
+  corrections: Understood['corrections'],
+): Understood {
+  return {
+    trades: tradesMeantBy(phrases).map(({ name }) => name),
+    keywords: keywords.map(({ word }) => asTypedIn(q, word)),
+    contractTypes: CONTRACT_TYPES.filter((type) => facts.includes(type)),
+    workingTime: WORKING_TIMES.find((time) => facts.includes(time)) ?? null,
+    beginners: facts.includes('beginners'),
+    noLicence: facts.includes('noLicence'),
+    corrections,
+  };
+}

@@ -1,0 +1,36 @@
+import type { Offer } from '@shared/hiring/offers/offer';
+import { isList, stemsOf } from '../words/terms';
+import { tradeMentions } from './mentions';
+import { TRADES, type Trade } from './trades';
+
+/** An activity that more trades share ("bâtiment") does not tell which of them a title means. */
+const MAX_TRADES_OF_ACTIVITY = 2;
+
+/** A ROME code's first three characters. When the list splits a code, the parts keep them. */
+const familyOf = (code: string): string => code.slice(0, 3);
+
+/** The trades that a title names, the main one first. */
+export function tradesInTitle(title: string): Trade[] {
+  const trades = tradeMentions(stemsOf(title), { isList: isList(title) }).flatMap(
+    ({ phrase: { nameOf, activityOf } }) =>
+      nameOf.length === 0 && activityOf.length <= MAX_TRADES_OF_ACTIVITY ? activityOf : nameOf,
+  );
+  return [...new Set(trades)];
+}
+
+/**
+ * An offer's trades, the main one first: those of its ROME code, else those of its title. A code
+ * can cover several trades, and an old one a whole family, so the title chooses among those.
+ */
+export function tradesOf({ title, romeCode }: Pick<Offer, 'title' | 'romeCode'>): Trade[] {
+  const named = tradesInTitle(title);
+  if (!romeCode) return named;
+  const coded = TRADES.filter(({ romeCodes }) => romeCodes.includes(romeCode));
+  if (coded.length === 0 || named.some((trade) => coded.includes(trade))) return named;
+
+  const inFamily = named.filter(({ romeCodes }) =>
+    romeCodes.some((code) => familyOf(code) === familyOf(romeCode)),
+  );
+  const likeliest = coded.find(({ romeCodes }) => romeCodes[0] === romeCode) ?? coded[0]!;
+  return [...inFamily, likeliest];
+}

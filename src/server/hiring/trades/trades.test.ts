@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { ROME_CODE } from '@shared/hiring/postings/posting';
+import { tradesInTitle, tradesOf } from './offerTrades';
+import { tradeNamed, TRADES } from './trades';
+
+const namesOf = (trades) => trades.map(({ name }) => name);
+
+test('every trade has ROME codes, and is the one that its own name gives', () => {
+  for (const trade of TRADES) {
+    expect(trade.romeCodes.filter((code) => !ROME_CODE.test(code))).toEqual([]);
+    expect(tradeNamed(trade.name)?.name).toBe(trade.name);
+    expect(tradesInTitle(trade.name)[0]?.name).toBe(trade.name);
+  }
+});
+
+test.each([
+  ['Conductrice de chariot élévateur (H/F)', ['Cariste']],
+  ['Magasinier / Magasinière cariste', ['Magasinier', 'Cariste']],
+  ['Technicien de maintenance', ['Technicien de maintenance']],
+  ['Technicien de maintenance itinérant en ascenseurs', ['Ascensoriste']],
+  ['Opérateur soudeur', ['Soudeur']],
+  ['Assistante commerciale', ['Assistant commercial']],
+  ['Agent d’entretien en centre commercial', ['Agent d’entretien']],
+  ['Formateur cariste', ['Formateur']],
+  ['COMPTABLE MACON', ['Comptable']],
+  ['Apprenti en boucherie', ['Boucher']],
+  ['Ingénieur en soudure', []],
+  ['Recrutement à Mâcon', ['Chargé de recrutement']],
+])('“%s” is %j', (title, expected) => {
+  expect(namesOf(tradesInTitle(title))).toEqual(expected);
+});
+
+test.each([
+  ['Rejoignez-nous !', 'N1101', ['Cariste']],
+  ['Opérateur polyvalent', 'N1101', ['Cariste']],
+  ['Inventoriste', 'N1103', ['Inventoriste']],
+  // G1602 stood for the whole kitchen before it was split.
+  ['Cuisinier', 'G1602', ['Cuisinier', 'Commis de cuisine']],
+  ['Cariste', 'N9999', ['Cariste']],
+])('“%s” with the code %s is %j', (title, romeCode, expected) => {
+  expect(namesOf(tradesOf({ title, romeCode }))).toEqual(expected);
+});
