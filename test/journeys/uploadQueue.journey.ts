@@ -145,7 +145,7 @@ test.describe('when the token expires with an upload waiting', () => {
     await app.open('documents', await server.signUp({ email: owner }));
     await importFile(page, 'Identity');
     await expect(app.text('Waiting for a connection')).toBeVisible();
-    await server.db.delete(tokens);
+    await server.db.update(tokens).set({ expiresAt: server.ctx().now });
     await app.reconnect();
   });
 

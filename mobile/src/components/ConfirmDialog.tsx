@@ -14,9 +14,10 @@ interface Props {
   body?: string;
   /** Names the action: "Withdraw", never "OK". */
   confirm: string;
-  cancel?: string;
+  /** Null for a notice, which leaves nothing to choose. */
+  cancel?: string | null;
   destructive?: boolean;
-  onConfirm(): void;
+  onConfirm?(): void;
   /** Called whichever way it is closed, confirming included. */
   onClose(): void;
   children?: ReactNode;
@@ -40,7 +41,7 @@ export function ConfirmDialog({
 
   function accept(): void {
     onClose();
-    onConfirm();
+    onConfirm?.();
   }
 
   return (
@@ -59,7 +60,9 @@ export function ConfirmDialog({
           {body ? <Text>{body}</Text> : null}
           {children}
           <Button kind={destructive ? 'danger' : 'filled'} label={confirm} onPress={accept} />
-          <Button kind="plain" label={cancel ?? t('common.cancel')} onPress={onClose} />
+          {cancel !== null && (
+            <Button kind="plain" label={cancel ?? t('common.cancel')} onPress={onClose} />
+          )}
         </ScrollView>
       </Dialog>
     </Portal>

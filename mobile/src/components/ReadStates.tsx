@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Refusal } from '@shared/api/refusal';
-import { useOnline } from '../data/connection';
+import { useOnline, useServerDown } from '../data/connection';
 import { useFormat } from '../hooks/useFormat';
 import type { Read } from '../hooks/useRead';
 import { RADIUS, themedStyles } from '../theme';
@@ -37,6 +37,7 @@ export function Unavailable({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const outage = useServerDown() ? 'serverDown' : 'offline';
   if (!error) return <Skeleton />;
 
   if (error.status === 404) {
@@ -54,8 +55,8 @@ export function Unavailable({
   return error.code === 'offline' ? (
     <EmptyState
       icon="cloud-offline"
-      title={t('common.offline.title')}
-      body={t('common.offline.body')}
+      title={t(`common.${outage}.title`)}
+      body={t(`common.${outage}.body`)}
       action={retry}
     />
   ) : (
@@ -77,8 +78,11 @@ export function StaleBanner({
   offlineText?: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
+  const serverDown = useServerDown();
   if (read.data === undefined) return null;
+  if (serverDown) return <Callout mood="warning" text={t('common.serverDownBanner')} />;
   if (!online) {
     return (
       <Callout
@@ -90,7 +94,9 @@ export function StaleBanner({
   }
   return (
     read.error &&
-    read.error.code !== 'offline' && <Callout mood="warning" text={t('common.staleBanner')} />
+    read.error.code !== 'offline' && (
+      <Callout mood="warning" title={t('common.staleBanner')} text={read.error.worded(format)} />
+    )
   );
 }
 

@@ -2,27 +2,15 @@ import { create, isAxiosError, isCancel, type AxiosError, type AxiosRequestConfi
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
-import { defineRefusals, Refusal, refusalBodySchema } from '@shared/api/refusal';
+import { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { pathOf, type Route, type RouteInput, type RouteOutput } from '@shared/api/route';
 import { isOnline, reportReach } from './connection';
-import { readRefusal } from './refusals';
-import { adoptProfile, lapseSession, useSession } from './session';
+import { diagnose, GATEWAY_STATUSES } from './failures';
+import { adoptProfile, endSession, useSession } from './session';
 
 export const TIMEOUT_MS = 30_000;
 const PROBE_TIMEOUT_MS = 10_000;
-/** What a proxy answers when it cannot reach the server. */
-const GATEWAY_STATUSES = [502, 503, 504];
-
-export const networkRefusals = defineRefusals({
-  offline: {
-    status: 0,
-    text: {
-      fr: 'Vous êtes hors ligne. Réessayez quand le réseau revient.',
-      en: 'You are offline. Try again when you have a connection.',
-    },
-  },
-});
 
 const http = create({ adapter: 'xhr', timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
@@ -38,8 +26,11 @@ export function connectApi(apiUrl: string): void {
 }
 
 export async function probeServer(): Promise<void> {
-  await http.get('/health', { timeout: PROBE_TIMEOUT_MS });
-  reportReach(true);
+  await http.get('/health', { timeout: PROBE_TIMEOUT_MS }).then(
+    () => reportReach('answered'),
+    // Probes overlap, so an old one may fail after a later one has been answered.
+    ({ response }: AxiosError) => isOnline() || reportReach(response ? 'serverDown' : 'silent'),
+  );
 }
 
 export interface CallOptions extends AxiosRequestConfig {
@@ -68,13 +59,13 @@ export async function call<R extends Route>(
         ...(route.method !== 'GET' && { 'Idempotency-Key': idempotencyKey ?? randomUUID() }),
       },
     });
-    reportReach(true);
+    reportReach('answered');
     return data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
-    reportReach(!isUnanswered(error));
-    const refusal = refusalOf(error);
-    if (token) updateSessionFrom(refusal, token);
+    const { refusal, reach } = diagnose(error.response);
+    reportReach(reach);
+    if (token) await updateSessionFrom(refusal, token);
     throw refusal;
   }
 }
@@ -92,20 +83,10 @@ function isUnanswered({ response }: AxiosError): boolean {
   return !response || GATEWAY_STATUSES.includes(response.status);
 }
 
-function refusalOf(error: AxiosError): Refusal {
-  if (!error.response || isUnanswered(error)) return networkRefusals.offline();
-  const { status, data } = error.response;
-  const body = refusalBodySchema.safeParse(data);
-  if (body.success) return readRefusal(status, body.data);
-  // A download asks for bytes, so the JSON of its refusal arrives unread.
-  if (status === 401) return commonRefusals.unauthenticated();
-  return status === 404 ? commonRefusals.not_found() : commonRefusals.server_error();
-}
-
-function updateSessionFrom({ code }: Refusal, token: string): void {
-  const session = useSession.getState();
-  if (code === 'unauthenticated') lapseSession(token);
-  if (code === 'not_linked' && session.profile && session.token === token) {
-    adoptProfile({ ...session.profile, role: 'candidate', workerRef: null });
-  }
+async function updateSessionFrom({ code }: Refusal, token: string): Promise<void> {
+  const { token: current, profile } = useSession.getState();
+  if (!profile || token !== current) return;
+  if (code === 'unauthenticated') await endSession('expired');
+  if (code === 'token_revoked') await endSession('revoked');
+  if (code === 'not_linked') adoptProfile({ ...profile, role: 'candidate', workerRef: null });
 }

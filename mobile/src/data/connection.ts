@@ -4,16 +4,36 @@ import { create } from 'zustand';
 
 const PROBE_EVERY_MS = 3000;
 
+/** How the last call went. With `serverDown`, a proxy answered in the server's place. */
+export type Reach = 'answered' | 'silent' | 'serverDown';
+
+interface Connection {
+  connected: boolean;
+  reach: Reach;
+}
+
 /** One bar of signal often means a phone that is connected and a server that is out of reach. */
-const useConnection = create(() => ({ connected: true, reachable: true }));
+const useConnection = create<Connection>(() => ({ connected: true, reach: 'answered' }));
+
+const online = ({ connected, reach }: Connection): boolean => connected && reach === 'answered';
+const serverDown = ({ connected, reach }: Connection): boolean =>
+  connected && reach === 'serverDown';
 
 export function useOnline(): boolean {
-  return useConnection(({ connected, reachable }) => connected && reachable);
+  return useConnection(online);
 }
 
 export function isOnline(): boolean {
-  const { connected, reachable } = useConnection.getState();
-  return connected && reachable;
+  return online(useConnection.getState());
+}
+
+/** The app is offline, but the phone's signal is not to blame. */
+export function useServerDown(): boolean {
+  return useConnection(serverDown);
+}
+
+export function isServerDown(): boolean {
+  return serverDown(useConnection.getState());
 }
 
 export function hasNetwork(): boolean {
@@ -21,8 +41,8 @@ export function hasNetwork(): boolean {
 }
 
 /** Every call reports whether the server answered. */
-export function reportReach(reachable: boolean): void {
-  useConnection.setState(reachable ? { connected: true, reachable } : { reachable });
+export function reportReach(reach: Reach): void {
+  useConnection.setState(reach === 'silent' ? { reach } : { connected: true, reach });
 }
 
 /** Follows the network and, for as long as the server is out of reach, keeps calling `probe`. */

@@ -1,6 +1,5 @@
 import { createParser } from 'eventsource-parser';
 import { HEARTBEAT_MS, liveRoutes } from '@shared/identity/live/routes';
-import { lapseSession } from './session';
 
 const FIRST_RETRY_MS = 300;
 const LAST_RETRY_MS = 15_000;
@@ -27,7 +26,8 @@ export function followChanges(apiUrl: string, token: string, onChange: () => voi
       headers: { Authorization: `Bearer ${token}` },
       signal: controller.signal,
     });
-    if (response.status === 401) lapseSession(token);
+    // The calls that follow a change are refused too, and end the session as their refusal says.
+    if (response.status === 401) onChange();
     if (!response.ok || !response.body) return;
 
     retryMs = FIRST_RETRY_MS;

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { profileSchema, type Profile } from '@shared/identity/accounts/profile';
@@ -5,6 +6,7 @@ import type { Services } from '../services';
 import { isPersonal, queryClient } from './cache';
 import { persistOptions } from './persistence';
 import { persistedStore, withFallbacks } from './storage';
+import { useUnsentCounts, type UnsentCounts } from './unsent';
 import { runWipes } from './wipes';
 
 const TOKEN_NAME = 'jalon.token';
@@ -19,10 +21,29 @@ const storedProfileSchema = withFallbacks(profileSchema, {
   timeZone: 'Europe/Paris',
 });
 
-/** Whose data is on this phone. It outlasts an expired token, but not a sign-out. */
-const useOwner = persistedStore('owner', z.object({ profile: storedProfileSchema.nullable() }), {
-  profile: null,
+const ENDINGS = ['expired', 'revoked'] as const;
+type Ending = (typeof ENDINGS)[number];
+
+const ownerSchema = z.object({
+  /** Whose data is on this phone. It outlasts an expired token, but not a wipe. */
+  profile: storedProfileSchema.nullable(),
+  /** How the server ended the last session, if it did. */
+  ending: z.enum(ENDINGS).nullable(),
+  /** Set for the length of a wipe, so that one which is cut short is finished at the next start. */
+  wiping: z.boolean(),
+  /** Unsent work that was wiped, and that the user has yet to be told of. */
+  losses: z.record(z.string(), z.int()),
 });
+
+const useOwner = persistedStore('owner', ownerSchema, {
+  profile: null,
+  ending: null,
+  wiping: false,
+  losses: {},
+});
+
+/** Kept from the start, since any call may learn that the session is over. */
+let phone: Services;
 
 /** Both are set, or neither. */
 export const useSession = create<{ token: string | null; profile: Profile | null }>(() => ({
@@ -34,16 +55,25 @@ export function useProfile(): Profile | null {
   return useSession((session) => session.profile);
 }
 
-/** The address of someone whose token expired, and whose data is waiting for them. */
-export function useLapsedEmail(): string | null {
-  const signedIn = useProfile() !== null;
-  return useOwner(({ profile }) => (signedIn ? null : (profile?.email ?? null)));
+export function useEnding(): Ending | null {
+  return useOwner((owner) => owner.ending);
 }
 
-export async function restoreSession({ tokenStore }: Services): Promise<void> {
-  const { profile } = useOwner.getState();
+export function useLosses(): UnsentCounts {
+  return useOwner((owner) => owner.losses);
+}
+
+export function dismissLosses(): void {
+  useOwner.setState({ losses: {} });
+}
+
+export async function restoreSession(services: Services): Promise<void> {
+  phone = services;
+  const { profile, ending, wiping } = useOwner.getState();
+  if (wiping) return closeSession(services).catch(noop);
+  if (ending) return;
   // A keystore that has lost its key throws. That only means signing in again.
-  const token = await tokenStore.read(TOKEN_NAME).catch(() => null);
+  const token = await services.tokenStore.read(TOKEN_NAME).catch(() => null);
   // On iOS a token outlives an uninstall, and the profile does not.
   if (token && profile) useSession.setState({ token, profile });
 }
@@ -53,11 +83,12 @@ export async function openSession(
   token: string,
   profile: Profile,
 ): Promise<void> {
-  const owner = useOwner.getState().profile;
-  if (owner && owner.id !== profile.id) await wipePhone(services);
+  const { profile: owner, wiping } = useOwner.getState();
+  if (wiping || (owner && owner.id !== profile.id)) await wipeUnasked(services);
   // An answer to the previous user may have come in after they signed out.
   if (!owner) queryClient.removeQueries({ predicate: isPersonal });
   await services.tokenStore.write(TOKEN_NAME, token);
+  useOwner.setState({ ending: null });
   useSession.setState({ token, profile });
   adoptProfile(profile);
 }
@@ -72,19 +103,30 @@ export function adoptProfile(profile: Profile): void {
   useSession.setState({ profile });
 }
 
-/** The server no longer takes this token. Nothing is wiped, in case the same person comes back. */
-export function lapseSession(token: string): void {
-  if (useSession.getState().token === token) useSession.setState({ token: null, profile: null });
+/** The server no longer takes the token. Expiry wipes nothing, in case the same person comes back. */
+export async function endSession(ending: Ending): Promise<void> {
+  useSession.setState({ token: null, profile: null });
+  useOwner.setState({ ending, wiping: ending === 'revoked' });
+  const forgetting =
+    ending === 'revoked' ? wipeUnasked(phone) : phone.tokenStore.remove(TOKEN_NAME);
+  await forgetting.catch(noop);
 }
 
 /** Forgets the user on this phone. It needs no network. */
 export async function closeSession(services: Services): Promise<void> {
   useSession.setState({ token: null, profile: null });
-  await Promise.all([services.tokenStore.remove(TOKEN_NAME), wipePhone(services)]);
+  useOwner.setState({ profile: null, wiping: true });
+  queryClient.clear();
+  await Promise.all([
+    services.tokenStore.remove(TOKEN_NAME),
+    persistOptions.persister.removeClient(),
+    runWipes(services),
+  ]);
+  useOwner.setState({ wiping: false });
 }
 
-async function wipePhone(services: Services): Promise<void> {
-  queryClient.clear();
-  await Promise.all([persistOptions.persister.removeClient(), runWipes(services)]);
-  useOwner.setState({ profile: null });
+/** No confirmation has named what is lost, so the user is told afterwards. */
+function wipeUnasked(services: Services): Promise<void> {
+  useOwner.setState({ losses: useUnsentCounts.getState() });
+  return closeSession(services);
 }

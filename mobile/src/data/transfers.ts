@@ -4,8 +4,9 @@ import { fileRoutes } from '@shared/identity/files/routes';
 import type { StoredFile, UploadPurpose } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import type { FileLabel, FileService } from '../services/files';
-import { call, networkRefusals, TIMEOUT_MS, type CallOptions } from './api';
+import { call, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';
+import { networkRefusals } from './failures';
 import { onWipe } from './wipes';
 
 interface TransferOptions extends CallOptions {
@@ -76,7 +77,7 @@ async function transfer<R extends Route>(
   } catch (error) {
     const stalled = controller.signal.aborted && !signal?.aborted;
     if (!stalled) throw error;
-    reportReach(false);
+    reportReach('silent');
     throw networkRefusals.offline();
   } finally {
     clearTimeout(timer);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
-import { asRefusal, call, isTransient, networkRefusals } from './api';
+import { asRefusal, call, isTransient } from './api';
 import { hasNetwork } from './connection';
+import { networkRefusals } from './failures';
 
 /** The last write, if the server gave no verdict on it. It may or may not have been carried out. */
 let inDoubt: { request: string; idempotencyKey: string } | null = null;

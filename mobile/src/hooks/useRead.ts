@@ -14,9 +14,10 @@ import type { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import { itemsOf } from '../data/answers';
-import { asRefusal, call, networkRefusals } from '../data/api';
+import { asRefusal, call } from '../data/api';
 import { FRESH_MS, keyOf, queryClient } from '../data/cache';
 import { isOnline } from '../data/connection';
+import { networkRefusals } from '../data/failures';
 import { useSession } from '../data/session';
 import { useInView } from './useInView';
 

@@ -26,7 +26,24 @@ export const texts = defineTexts('common', {
       dated: '{{date}} at {{time}}',
     },
     offlineBanner: 'Offline. This is what you last saw.',
-    staleBanner: 'This could not be refreshed. Pull down to try again.',
+    staleBanner: 'This could not be refreshed',
+    serverDownBanner: 'Jalon is not answering. This is what you last saw.',
+    serverDown: {
+      title: 'Jalon is not answering',
+      body: 'Your connection is fine. This will load by itself when the service is back.',
+    },
+    signedOut: {
+      expired:
+        'You were signed out after a long time away. Sign in with the address that your account has now.',
+      revoked:
+        'This phone was signed out from elsewhere, or the account was deleted. What Jalon kept here has been erased. If you changed your address, sign in with the new one.',
+      unsent:
+        'Something on this phone has not been sent yet. It will be lost if you sign in to another account.',
+    },
+    lost: {
+      title: 'Something was not sent',
+      body: 'The account that was on this phone has been signed out, and its data erased from here.',
+    },
     offline: { title: 'No connection', body: 'This will load by itself when the signal is back.' },
     openSettings: 'Open settings',
     findSettings: 'Open your phone’s settings, then Jalon.',
@@ -78,7 +95,24 @@ export const texts = defineTexts('common', {
       dated: 'le {{date}} à {{time}}',
     },
     offlineBanner: 'Hors ligne. Dernières données reçues.',
-    staleBanner: 'Mise à jour impossible. Tirez vers le bas pour réessayer.',
+    staleBanner: 'Mise à jour impossible',
+    serverDownBanner: 'Jalon ne répond pas. Dernières données reçues.',
+    serverDown: {
+      title: 'Jalon ne répond pas',
+      body: 'Votre connexion n’est pas en cause. Le chargement reprendra dès le retour du service.',
+    },
+    signedOut: {
+      expired:
+        'Votre connexion a pris fin après une longue absence. Reconnectez-vous avec l’adresse actuelle de votre compte.',
+      revoked:
+        'Ce téléphone a été déconnecté à distance, ou le compte a été supprimé. Ce que Jalon gardait ici a été effacé. Si vous avez changé d’adresse, connectez-vous avec la nouvelle.',
+      unsent:
+        'Il reste des envois en attente sur ce téléphone. Ils seront perdus si vous vous connectez à un autre compte.',
+    },
+    lost: {
+      title: 'Tout n’a pas été envoyé',
+      body: 'Le compte qui était sur ce téléphone a été déconnecté, et ses données en ont été effacées.',
+    },
     offline: {
       title: 'Pas de connexion',
       body: 'Le chargement reprendra dès le retour du réseau.',

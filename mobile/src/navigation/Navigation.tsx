@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { SCREEN_PATHS, type ScreenName } from '@shared/links';
+import { LossNotice } from '../components/LossNotice';
 import { usePreferences } from '../data/preferences';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useTheme } from '../theme';
@@ -80,6 +81,7 @@ export function Navigation({ features }: { features: Feature[] }): ReactNode {
             ))}
           </Navigator>
           {features.map(({ Background }, index) => Background && <Background key={index} />)}
+          <LossNotice />
         </Portal.Host>
       </NavigationContainer>
     </DestinationsContext>

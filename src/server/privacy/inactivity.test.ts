@@ -40,9 +40,9 @@ test('a candidate inactive for two years is warned, then deleted unless they com
   expect(await accounts(users)).toEqual([0, 1, 1]);
 });
 
-test('expired tokens are swept, and live ones are not', async () => {
+test('long-expired tokens are swept, and live ones are not', async () => {
   const { email, profile } = await server.signUp();
-  server.clock.advance(91 * DAY_MS);
+  server.clock.advance(4 * 365 * DAY_MS);
   await server.signUp({ email });
   await JOBS.find(({ name }) => name === 'sweep-tokens').run(server.ctx());
   expect(await server.db.$count(tokens, eq(tokens.profileId, profile.id))).toBe(1);

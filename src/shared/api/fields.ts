@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from './causes';
 
 /** PostgreSQL stores neither a NUL nor half of a surrogate pair. */
 const STORABLE = /^[^\0\ud800-\udfff]*$/u;
@@ -9,14 +10,14 @@ export function text(max: number): z.ZodString {
     .string()
     .trim()
     .max(max)
-    .refine((value) => STORABLE.test(value));
+    .refine((value) => STORABLE.test(value), expecting('storable'));
 }
 
 /** One line that is not empty: a name, a title. */
 export function line(max = 200): z.ZodString {
   return text(max)
     .min(1)
-    .regex(/^[^\r\n]*$/);
+    .regex(/^[^\r\n]*$/, expecting('oneLine'));
 }
 
 function isPlausibleYear(value: string): boolean {
@@ -28,18 +29,18 @@ export const idField = z.uuid();
 /** The agency's own reference for one of its records. */
 export const refField = line(100);
 
-export const dayField = z.iso.date().refine(isPlausibleYear);
+export const dayField = z.iso.date().refine(isPlausibleYear, expecting('year'));
 
 export const monthField = z
   .string()
-  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
-  .refine(isPlausibleYear);
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, expecting('month'))
+  .refine(isPlausibleYear, expecting('year'));
 
 /** Takes any offset, and gives UTC. */
 export const instantField = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((value) => new Date(value).toISOString())
-  .refine(isPlausibleYear);
+  .refine(isPlausibleYear, expecting('year'));
 
 export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());
 
@@ -55,7 +56,7 @@ export const phoneField = z
   .trim()
   .check(z.stringFormat('phone', /^\+?[\d(](?:[ .()-]{0,3}\d){5,16}$/));
 
-export const timeZoneField = z.string().max(64).refine(isTimeZone);
+export const timeZoneField = z.string().max(64).refine(isTimeZone, expecting('timeZone'));
 
 /** Up to a million euros, so that sums stay inside PostgreSQL's integers. */
 export const centsField = z.int().min(0).max(100_000_000);

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { DayRange } from '../time';
+import { causeOf, wordCause, type Cause } from './causes';
 import { defineRefusals, type Refusal } from './refusal';
 
 export const commonRefusals = defineRefusals({
@@ -9,7 +10,11 @@ export const commonRefusals = defineRefusals({
   },
   invalid: {
     status: 400,
-    text: { fr: 'Cette valeur n’est pas valide.', en: 'This value is not valid.' },
+    text: (cause: Cause | void, format) =>
+      (cause ? wordCause(cause, format) : undefined) ?? {
+        fr: 'Cette valeur n’est pas valide.',
+        en: 'This value is not valid.',
+      },
   },
   invalid_email: {
     status: 400,
@@ -52,6 +57,11 @@ export const commonRefusals = defineRefusals({
   unauthenticated: {
     status: 401,
     text: { fr: 'Connectez-vous pour continuer.', en: 'Sign in to continue.' },
+  },
+  /** Unlike a token that has merely expired, this one has the phone wipe itself. */
+  token_revoked: {
+    status: 401,
+    text: { fr: 'Cet appareil a été déconnecté.', en: 'This device has been signed out.' },
   },
   agency_key_required: {
     status: 401,
@@ -107,7 +117,7 @@ export function checkRange({ from, to }: DayRange): Refusal | null {
 }
 
 /** Words a schema's complaint the same way in a form and in the server's answer. */
-export function refusalForIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): Refusal {
+export function refusalForIssue(issue: z.core.$ZodIssue): Refusal {
   if (issue.input == null || issue.input === '') return commonRefusals.required();
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return commonRefusals.too_long({ max: Number(issue.maximum) });
@@ -117,7 +127,7 @@ export function refusalForIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): 
     if (issue.format === 'phone') return commonRefusals.invalid_phone();
     if (issue.format === 'code') return commonRefusals.invalid_code();
   }
-  return commonRefusals.invalid();
+  return commonRefusals.invalid(causeOf(issue));
 }
 
 /** Validates, or throws a refusal that names the first field at fault. */

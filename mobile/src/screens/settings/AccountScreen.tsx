@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNamed } from '@shared/identity/accounts/profile';
 import { Button, Card, Menu, MenuRow, Screen, Summary, Text } from '../../components';
-import { useLapsedEmail, useProfile } from '../../data/session';
+import { useProfile } from '../../data/session';
 import { APP_VERSION } from '../../lib/appVersion';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { MenuRows } from '../../navigation/MenuRows';
+import { SignedOutNotice } from '../identity/accounts/SignedOutNotice';
 import { SignOutButton } from '../identity/accounts/SignOutButton';
 import { InboxButton } from '../identity/notifications/InboxButton';
 import { BugReportRow } from './BugReportRow';
@@ -14,14 +15,14 @@ import { BugReportRow } from './BugReportRow';
 function SignInCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const email = useLapsedEmail();
   return (
     <Card>
       <Summary
         icon="person"
         title={t('settings.guest.title')}
-        subtitle={email ? t('accounts.signIn.lapsed', { email }) : t('settings.guest.body')}
+        subtitle={t('settings.guest.body')}
       />
+      <SignedOutNotice />
       <Button label={t('accounts.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
     </Card>
   );

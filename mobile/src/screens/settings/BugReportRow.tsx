@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { ConfirmDialog, MenuRow, Text } from '../../components';
-import { networkRefusals } from '../../data/api';
+import { networkRefusals } from '../../data/failures';
 import { useRead } from '../../hooks';
 import { APP_VERSION } from '../../lib/appVersion';
 import { confirmDone, showRefusal } from '../../lib/feedback';

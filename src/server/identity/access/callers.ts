@@ -7,7 +7,7 @@ import { languageOf } from '../../platform/http/language';
 import { networkOf } from '../../platform/limits/network';
 import { findAgencyKey } from '../keys/keys';
 import type { ProfileRow } from '../profiles/tables';
-import { findBearer } from './tokens';
+import { requireBearer } from './tokens';
 
 export interface PublicContext extends Context {
   ip: string;
@@ -59,8 +59,8 @@ export async function authorise(
     return { ...ctx, agencyKeyId };
   }
 
-  const bearer = secret && (await findBearer(ctx, secret));
-  if (!bearer) throw commonRefusals.unauthenticated();
+  if (!secret) throw commonRefusals.unauthenticated();
+  const bearer = await requireBearer(ctx, secret);
   if (access === 'account') return { ...ctx, ...bearer };
 
   const { workerRef } = bearer.profile;

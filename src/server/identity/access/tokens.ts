@@ -1,4 +1,5 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { commonRefusals } from '@shared/api/refusals';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/db/prepared';
@@ -6,6 +7,8 @@ import { randomSecret, sha256 } from '../../platform/secrets/hash';
 import { profiles, tokens, type ProfileRow } from '../profiles/tables';
 
 const UNUSED_LIFE_MS = 90 * DAY_MS;
+/** For this long, an expired token is told from a revoked one, and its phone keeps its data. */
+export const EXPIRED_TOKEN_KEPT_MS = 3 * 365 * DAY_MS;
 
 export interface Bearer {
   profile: ProfileRow;
@@ -20,18 +23,20 @@ export async function issueToken({ db, now }: Context, profileId: string): Promi
   return token;
 }
 
-const bearerOf = prepared(['tokenHash', 'now'], (db, { tokenHash, now }) =>
+const bearerOf = prepared(['tokenHash'], (db, { tokenHash }) =>
   db
     .select({ profile: profiles, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(profiles, eq(profiles.id, tokens.profileId))
-    .where(and(eq(tokens.tokenHash, tokenHash), gt(tokens.expiresAt, now))),
+    .where(eq(tokens.tokenHash, tokenHash)),
 );
 
-export async function findBearer({ db, now }: Context, token: string): Promise<Bearer | null> {
+/** Signing out and deleting the account both remove the row, so an unknown token is a revoked one. */
+export async function requireBearer({ db, now }: Context, token: string): Promise<Bearer> {
   const tokenHash = sha256(token);
-  const [row] = await bearerOf(db, { tokenHash, now });
-  if (!row) return null;
+  const [row] = await bearerOf(db, { tokenHash });
+  if (!row) throw commonRefusals.token_revoked();
+  if (row.expiresAt <= now) throw commonRefusals.unauthenticated();
 
   // Use renews a token, but only once a day, so that reads stay reads.
   if (row.expiresAt < shiftInstant(now, UNUSED_LIFE_MS - DAY_MS)) {

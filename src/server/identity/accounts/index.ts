@@ -3,6 +3,7 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { sweepJob } from '../../platform/jobs/sweep';
 import type { Domain } from '../access/domain';
 import { serve } from '../access/serve';
+import { EXPIRED_TOKEN_KEPT_MS } from '../access/tokens';
 import { tokens } from '../profiles/tables';
 import { changeEmail, requestEmailCode } from './emailChange';
 import { updateProfile, type FindHome } from './profiles';
@@ -25,6 +26,6 @@ export const accountsDomain = (findHome: FindHome): Domain => ({
     serve(accountRoutes.requestEmailCode, requestEmailCode),
     serve(accountRoutes.changeEmail, changeEmail),
   ],
-  jobs: [sweepJob(tokens)],
+  jobs: [sweepJob(tokens, EXPIRED_TOKEN_KEPT_MS)],
   personalData: async ({ profile }) => ({ profile: profileSchema.parse(profile) }),
 });

@@ -38,6 +38,7 @@ test('the scheduled sweeps remove each thing once it has expired, and not before
 
   expect(await leftAfter(0)).toEqual(Object.keys(TABLES));
   expect(await leftAfter(2)).toEqual(['linkCodes', 'notifications', 'tokens']);
-  expect(await leftAfter(90)).toEqual(['notifications']);
-  expect(await leftAfter(275)).toEqual([]);
+  expect(await leftAfter(90)).toEqual(['notifications', 'tokens']);
+  expect(await leftAfter(275)).toEqual(['tokens']);
+  expect(await leftAfter(3 * 365)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isNamed } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { usePreferences } from '../../../data/preferences';
-import { openSession, useLapsedEmail, useProfile } from '../../../data/session';
+import { openSession, useProfile } from '../../../data/session';
 import type { ScreenProps } from '../../../navigation/feature';
 import { useServices } from '../../../services';
 import { CodeStep } from './CodeStep';
@@ -14,7 +14,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const profile = useProfile();
-  const [attempt, setAttempt] = useState({ email: useLapsedEmail() ?? '', sent: false });
+  const [attempt, setAttempt] = useState({ email: '', sent: false });
   const finished = profile !== null && isNamed(profile);
 
   useEffect(() => {

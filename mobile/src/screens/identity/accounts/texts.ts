@@ -14,8 +14,6 @@ export const texts = defineTexts('accounts', {
       title: 'Sign in',
       needed: 'Sign in to see this',
       why: 'All it takes is your e-mail address. There is no password.',
-      lapsed:
-        'You have been signed out. Sign in again as {{email}} to find everything as you left it.',
       emailTitle: 'Your e-mail address',
       emailBody: 'We will send you a 6-digit code. If you are new, this creates your account.',
       email: 'E-mail',
@@ -73,7 +71,6 @@ export const texts = defineTexts('accounts', {
       title: 'Se connecter',
       needed: 'Connectez-vous pour continuer',
       why: 'Votre adresse e-mail suffit. Il n’y a pas de mot de passe.',
-      lapsed: 'Votre connexion a pris fin. Reconnectez-vous avec {{email}} pour tout retrouver.',
       emailTitle: 'Votre adresse e-mail',
       emailBody:
         'Nous vous envoyons un code à 6 chiffres. Si vous n’avez pas de compte, il sera créé.',

@@ -30,7 +30,7 @@ export function useLastWrite(
     onSuccess: () => leave().then(() => confirmDone(done)),
     async onError(error) {
       const refusal = asRefusal(error);
-      if (refusal.code !== 'unauthenticated') return showRefusal(refusal);
+      if (refusal.status !== 401) return showRefusal(refusal);
       await leave();
       showToast('warning', t('accounts.signOut.unconfirmed'));
     },
