@@ -79,6 +79,7 @@ function candidateStates(t: Texts): States {
     'Applications.saved': [start(t.offers.save), t.applications.lists.saved],
     'Application.withdraw': [t.applications.withdraw.body, t.applications.withdraw.action],
     'Cvs.edit': [t.cvs.open, t.cvs.default],
+    'CvBuilder.preview': [t.common.close, t.cvBuilder.preview],
     'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
     'Documents.offline': [t.uploads.offline],

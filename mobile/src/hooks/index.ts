@@ -5,6 +5,7 @@ export * from './useHandOver';
 export * from './useInView';
 export * from './useMoment';
 export * from './useNow';
+export * from './useOnEdit';
 export * from './useRead';
 export * from './useSchemaForm';
 export * from './useSignedInAction';

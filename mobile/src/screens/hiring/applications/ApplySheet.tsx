@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
@@ -17,6 +17,7 @@ import { keyOf, queryClient } from '../../../data/cache';
 import { useFormat, useRead, useSchemaForm, useWrite } from '../../../hooks';
 import { CvChoice } from './CvChoice';
 import { CvPrompt } from './CvPrompt';
+import { useChosenCv } from './useChosenCv';
 
 const formSchema = applicationInputSchema.pick({ message: true, consent: true });
 
@@ -41,9 +42,8 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const read = useRead(cvRoutes.list, {});
-  const [chosenId, setChosenId] = useState<string | null>(null);
   const cvs = read.data?.items;
-  const cv = cvs?.find(({ id }) => id === chosenId) ?? cvs?.find(({ isDefault }) => isDefault);
+  const [cv, chooseCv] = useChosenCv(cvs, visible);
 
   const { control, handleSubmit, showRefusal } = useSchemaForm(formSchema, {
     message: '',
@@ -79,7 +79,7 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
       {cvs && !cv && <CvPrompt />}
       {cvs && cv && (
         <>
-          <CvChoice cvs={cvs} chosen={cv} onChoose={setChosenId} />
+          <CvChoice cvs={cvs} chosen={cv} onChoose={chooseCv} />
           <FormText
             control={control}
             name="message"

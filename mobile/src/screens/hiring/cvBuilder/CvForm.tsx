@@ -1,27 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Refusal } from '@shared/api/refusal';
 import { cvBuilderRoutes, cvInputSchema } from '@shared/hiring/cvBuilder/builder';
-import type { CvContent } from '@shared/hiring/cvs/content';
+import { cvContentSchema, type CvContent } from '@shared/hiring/cvs/content';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
-import { Button, FormText, Screen, Section, UnsavedGuard } from '../../../components';
+import { Button, Callout, ConfirmButton, Screen } from '../../../components';
 import { addToList } from '../../../data/answers';
-import { useSchemaForm, useWrite } from '../../../hooks';
+import { useOnEdit, useSchemaForm, useWrite } from '../../../hooks';
 import { showToast } from '../../../lib/feedback';
-import { JobFields } from './JobFields';
+import { NEW_CV, useCvDrafts } from '../cvs/drafts';
+import { keepOneDefault } from '../cvs/keepOneDefault';
+import { CvFields } from './CvFields';
+import { CvPreview } from './CvPreview';
 
-const LISTS = ['certificates', 'education', 'skills'] as const;
+interface Props {
+  /** The CV that is edited, if it is not a new one. */
+  id?: string;
+  /** What the form holds until something is typed. */
+  start: CvContent;
+  children: ReactNode;
+}
 
-export function CvForm({ draft, children }: { draft: CvContent; children: ReactNode }): ReactNode {
+/** Whatever is typed is kept as a draft, so leaving the form asks nothing and loses nothing. */
+export function CvForm({ id, start, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, showRefusal, reset, formState } = useSchemaForm(
-    cvInputSchema,
-    draft,
-  );
-  const [saved, setSaved] = useState(false);
+  const navigation = useNavigation();
+  const key = id ?? NEW_CV;
+  const [resumed, setResumed] = useState(() => useCvDrafts.getState()[key]);
+  const [previewed, setPreviewed] = useState<CvContent | null>(null);
+  const form = useSchemaForm(cvInputSchema, resumed ?? start);
+  const dropDraft = (): Promise<void> => useCvDrafts.remove(key);
 
-  // The phone's copy of the draft comes first, and the server's may know of a newer certificate.
-  const adopt = useEffectEvent((fresh: CvContent) => formState.isDirty || reset(fresh));
-  useEffect(() => void adopt(draft), [draft]);
+  const startText = JSON.stringify(cvContentSchema.parse(start));
+  useOnEdit(form, (values) => {
+    const typed = cvContentSchema.parse(values);
+    void (JSON.stringify(typed) === startText ? dropDraft() : useCvDrafts.put(key, typed));
+  });
+
+  // The phone's copy of `start` comes first, and the server's may know of a newer certificate.
+  const adopt = useEffectEvent(() => key in useCvDrafts.getState() || form.reset(start));
+  useEffect(() => void adopt(), [startText]);
+
+  function startAgain(): void {
+    form.reset(start);
+    setResumed(undefined);
+  }
 
   // The form is long, so the field at fault may be out of view.
   function pointOutFault(): true {
@@ -29,62 +53,64 @@ export function CvForm({ draft, children }: { draft: CvContent; children: ReactN
     return true;
   }
 
+  const saving = {
+    onRefusal: (refusal: Refusal) => form.showRefusal(refusal) && pointOutFault(),
+    onSuccess: () => navigation.goBack(),
+  };
   const build = useWrite(cvBuilderRoutes.build, {
+    ...saving,
     done: t('cvBuilder.done'),
-    onRefusal: (refusal) => showRefusal(refusal) && pointOutFault(),
-    onAnswer: (cv) => addToList(cvRoutes.list, {}, cv),
-    onSuccess: () => setSaved(true),
+    async onAnswer(cv) {
+      addToList(cvRoutes.list, {}, cv);
+      keepOneDefault(cv);
+      await dropDraft();
+    },
   });
-  const submit = handleSubmit((body) => build.send({ body }), pointOutFault);
+  const rewrite = useWrite(cvBuilderRoutes.rewrite, {
+    ...saving,
+    about: id,
+    done: t('cvs.updated'),
+    onAnswer: dropDraft,
+  });
+  const submit = form.handleSubmit(
+    (body) => (id ? rewrite.send({ params: { id }, body }) : build.send({ body })),
+    pointOutFault,
+  );
 
-  return (
-    <Screen
-      footer={<Button grow label={t('cvBuilder.build')} busy={build.pending} onPress={submit} />}
-    >
-      <UnsavedGuard dirty={formState.isDirty} saved={saved} />
-      {children}
-      <FormText
-        control={control}
-        name="headline"
-        label={t('cvBuilder.headline')}
-        placeholder={t('cvBuilder.examples.headline')}
+  const footer = (
+    <>
+      <Button
+        kind="outlined"
+        icon="eye-outline"
+        label={t('cvBuilder.preview')}
+        onPress={() => setPreviewed(cvContentSchema.parse(form.getValues()))}
       />
-      <JobFields control={control} />
-      {LISTS.map((name) => (
-        <FormText
-          key={name}
-          control={control}
-          name={name}
-          multiline
-          label={t(`cvBuilder.${name}`)}
-          placeholder={t(`cvBuilder.examples.${name}`)}
-          hint={t('cvBuilder.onePerLine')}
-        />
-      ))}
-      <Section title={t('cvBuilder.contact')}>
-        <FormText
-          control={control}
-          name="name"
-          label={t('cvBuilder.name')}
-          autoCapitalize="words"
-        />
-        <FormText
-          control={control}
-          name="phone"
-          nullable
-          label={t('cvBuilder.phone')}
-          inputMode="tel"
-          autoComplete="tel"
-        />
-        <FormText
-          control={control}
-          name="email"
-          label={t('cvBuilder.email')}
-          inputMode="email"
-          autoCapitalize="none"
-        />
-        <FormText control={control} name="city" label={t('cvBuilder.city')} />
-      </Section>
+      <Button
+        grow
+        label={t(id ? 'common.save' : 'cvBuilder.build')}
+        busy={build.pending || rewrite.pending}
+        onPress={submit}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      {children}
+      {resumed && (
+        <Callout mood="info" text={t('cvBuilder.draft.resumed')}>
+          <ConfirmButton
+            destructive
+            kind="outlined"
+            label={t('cvBuilder.draft.startAgain')}
+            title={t('cvBuilder.draft.discardTitle')}
+            body={t('cvBuilder.draft.discardBody')}
+            confirm={t('cvBuilder.draft.discard')}
+            onConfirm={startAgain}
+          />
+        </Callout>
+      )}
+      <CvFields control={form.control} />
+      {previewed && <CvPreview content={previewed} onClose={() => setPreviewed(null)} />}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function JobFields({
   return (
     <Section title={t('cvBuilder.jobs')}>
       {fields.map(({ id, title, employer, dates }, index) =>
-        unfolded.includes(index) || errors.jobs?.[index] ? (
+        !title || unfolded.includes(index) || errors.jobs?.[index] ? (
           <Card key={id}>
             {PARTS.map((part) => (
               <FormText
@@ -61,7 +61,7 @@ export function JobFields({
             key={id}
             icon="briefcase"
             title={title}
-            subtitle={`${employer} · ${dates}`}
+            subtitle={[employer, dates].filter(Boolean).join(' · ')}
             onPress={() => unfold(index)}
           />
         ),

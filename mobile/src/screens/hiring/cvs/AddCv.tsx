@@ -8,6 +8,7 @@ import { useUploads } from '../../../data/uploads';
 import { useFormat } from '../../../hooks';
 import { QueueSources } from '../../identity/uploads/QueueSources';
 import { UploadRow } from '../../identity/uploads/UploadRow';
+import { NEW_CV, useCvDrafts } from './drafts';
 
 interface Props {
   /** How many CVs the user has. */
@@ -21,6 +22,7 @@ export function AddCv({ count }: Props): ReactNode {
   const format = useFormat();
   const profile = useProfile();
   const uploads = useUploads('cv');
+  const hasDraft = useCvDrafts((drafts) => NEW_CV in drafts);
   const full = checkRoomForCv(count + uploads.filter((upload) => !upload.refusal).length);
   const name = ['CV', profile?.firstName, profile?.lastName].join(' ').trim();
 
@@ -40,7 +42,7 @@ export function AddCv({ count }: Props): ReactNode {
           <Button
             kind="plain"
             icon="create-outline"
-            label={t('cvs.build')}
+            label={t(hasDraft ? 'cvs.resume' : 'cvs.build')}
             onPress={() => navigation.navigate('CvBuilder')}
           />
         </Column>

@@ -1,22 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Page } from '@shared/api/list';
 import type { Cv } from '@shared/hiring/cvs/cv';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { withoutExtension } from '@shared/platform/files/names';
 import { Button, ConfirmButton, FormText, Sheet } from '../../../components';
-import { keyOf, queryClient } from '../../../data/cache';
 import { useSchemaForm, useWrite } from '../../../hooks';
-
-function keepOneDefault({ id, isDefault }: Cv): void {
-  if (!isDefault) return;
-  queryClient.setQueryData<Page<Cv>>(
-    keyOf(cvRoutes.list, {}),
-    (list) =>
-      list && { ...list, items: list.items.map((cv) => ({ ...cv, isDefault: cv.id === id })) },
-  );
-}
+import { useCvDrafts } from './drafts';
+import { keepOneDefault } from './keepOneDefault';
 
 interface Props {
   cv: Cv;
@@ -41,7 +32,11 @@ export function CvSheet({ cv, visible, onSetAside, onClose }: Props): ReactNode 
     onRefusal: showRefusal,
     onAnswer: keepOneDefault,
   });
-  const remove = useWrite(cvRoutes.remove, { ...closing, done: t('cvs.delete.done') });
+  const remove = useWrite(cvRoutes.remove, {
+    ...closing,
+    done: t('cvs.delete.done'),
+    onAnswer: () => useCvDrafts.remove(cv.id),
+  });
   const rename = handleSubmit((body) => update.send({ params, body }));
 
   return (
@@ -61,6 +56,14 @@ export function CvSheet({ cv, visible, onSetAside, onClose }: Props): ReactNode 
             label={t('cvs.open')}
             onPress={() => navigation.navigate('CvFile', params)}
           />
+          {cv.content && (
+            <Button
+              kind="outlined"
+              icon="create-outline"
+              label={t('cvs.edit')}
+              onPress={() => navigation.navigate('CvBuilder', params)}
+            />
+          )}
           {!cv.isDefault && (
             <Button
               kind="outlined"

@@ -13,6 +13,8 @@ export const texts = defineTexts('cvs', {
     name: 'Name',
     rename: 'Save the name',
     open: 'Open',
+    edit: 'Edit',
+    resume: 'Finish the CV that you began',
     makeDefault: 'Set as default',
     updated: 'CV updated',
     delete: {
@@ -35,6 +37,8 @@ export const texts = defineTexts('cvs', {
     name: 'Nom',
     rename: 'Enregistrer le nom',
     open: 'Ouvrir',
+    edit: 'Modifier',
+    resume: 'Terminer le CV commencé',
     makeDefault: 'Utiliser par défaut',
     updated: 'CV mis à jour',
     delete: {
