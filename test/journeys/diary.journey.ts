@@ -37,6 +37,29 @@ test('with no signal, "same as yesterday" stays a draft through a restart, and i
   await expect.poll(async () => (await worker.call(diaryRoutes.list)).items).toHaveLength(1);
 });
 
+test('an entry moves with its date, and asks before it takes the place of another', async ({
+  app,
+  server,
+}) => {
+  const worker = await server.signUpWorker();
+  const noted = async () =>
+    (await worker.call(diaryRoutes.list)).items.map(({ date, start }) => `${date} ${start}`);
+  await noteShift(worker, '2027-10-26', '06:00', '13:00', 0);
+  await noteShift(worker, '2027-10-29', '09:00', '17:00', 0);
+  await app.open('diary', worker);
+  await app.button(/Friday 29 October/).click();
+  await app.field('Day the shift began').fill('2027-10-28');
+  await app.button('Save').click();
+  await expect.poll(noted).toEqual(['2027-10-28 09:00', '2027-10-26 06:00']);
+
+  await app.button(/Thursday 28 October/).click();
+  await app.field('Day the shift began').fill('2027-10-26');
+  await app.button('Save').click();
+  await expect(app.text('You had noted 06:00 – 13:00 for Tuesday 26 October.')).toBeVisible();
+  await app.button('Replace the hours').click();
+  await expect.poll(noted).toEqual(['2027-10-26 09:00']);
+});
+
 test('signing out warns of a draft, and it is never sent under another account', async ({
   app,
   page,

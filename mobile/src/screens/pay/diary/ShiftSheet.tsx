@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Refusal } from '@shared/api/refusal';
 import {
   endsNextDay,
@@ -13,98 +12,113 @@ import type { Day } from '@shared/time';
 import { LEGAL_PAY_RULES } from '@shared/work/wages/rules';
 import {
   Button,
-  ClockField,
-  Column,
   ConfirmButton,
   DateField,
-  Field,
   FigureLine,
   Row,
   Sheet,
   Text,
-  TextField,
   UnsavedGuard,
 } from '../../../components';
 import { noteDay } from '../../../data/diaryDrafts';
 import { useFormat, useToday } from '../../../hooks';
 import { confirmDone } from '../../../lib/feedback';
 import { MaximaNotice } from '../../work/wages/MaximaNotice';
+import { ShiftFields } from './ShiftFields';
+import { useShiftText } from './useShiftText';
 
-interface Props {
-  /** The day being noted. Null closes the sheet. */
-  date: Day | null;
-  entries: DiaryEntry[];
-  onDate(date: Day | null): void;
+/** The day on which the sheet opens. If it `isEntry`, choosing another day moves that entry. */
+export interface OpenedDay {
+  date: Day;
+  isEntry: boolean;
 }
 
-export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
+interface Props {
+  /** Null while the sheet is closed. */
+  opened: OpenedDay | null;
+  entries: DiaryEntry[];
+  /** Set if the diary goes on before this day, in pages that have not been read. */
+  unreadBefore: Day | undefined;
+  onClose(): void;
+}
+
+type Edits = Partial<TypedShift> & { openedOn?: Day; date?: Day };
+
+export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [edits, setEdits] = useState<Partial<TypedShift> & { date?: Day }>({});
+  const shiftText = useShiftText();
+  const [edits, setEdits] = useState<Edits>({});
   const [tried, setTried] = useState(false);
   const dirty = Boolean(edits.start || edits.end || edits.breakMinutes);
-  if (!date) return <UnsavedGuard dirty={dirty} />;
+  if (!opened) return <UnsavedGuard dirty={dirty} />;
 
-  const noted = entries.find((entry) => entry.date === date);
-  const edited = edits.date === date ? edits : { date };
+  const entryOn = (day: Day): DiaryEntry | undefined => entries.find(({ date }) => date === day);
+  const edited = edits.openedOn === opened.date ? edits : { openedOn: opened.date };
+  const date = edited.date ?? opened.date;
+  const shown = entryOn(opened.isEntry ? opened.date : date);
   const typed = {
-    start: noted?.start ?? '',
-    end: noted?.end ?? '',
-    breakMinutes: String(noted?.breakMinutes ?? ''),
+    start: shown?.start ?? '',
+    end: shown?.end ?? '',
+    breakMinutes: String(shown?.breakMinutes ?? ''),
     ...edited,
   };
   const reading = readShift(date, typed, format.timeZone);
   const entry = reading instanceof Refusal ? null : reading;
+  const edit = (changes: Edits): void => setEdits({ ...edited, ...changes });
 
-  const bind = (
-    name: keyof TypedShift,
-  ): { label: string; value: string; onChangeText(text: string): void } => ({
-    label: t(`diary.${name}`),
-    value: typed[name],
-    onChangeText: (text) => setEdits({ ...edited, [name]: text }),
-  });
+  function lossOn(day: Day): string | null {
+    const noted = entryOn(day);
+    const words = { date: format.weekdayDate(day), shift: noted && shiftText(noted) };
+    if (noted) return t('diary.replace.body', words);
+    return unreadBefore && day < unreadBefore ? t('diary.replace.unread', words) : null;
+  }
+  const loss = date === opened.date ? null : lossOn(date);
 
-  const finish = (kept: DiaryEntry | null): void => {
-    noteDay(date, kept);
-    confirmDone(
-      kept ? t('diary.noted', { hours: format.duration(kept.minutes) }) : t('diary.erase.done'),
-    );
+  function finish(message: string): void {
+    confirmDone(message);
     setEdits({});
     setTried(false);
-    onDate(null);
-  };
+    onClose();
+  }
 
-  function moveTo(day: Day): void {
-    setEdits({ ...edited, date: day });
-    onDate(day);
+  function save(): void {
+    if (!entry) return setTried(true);
+    noteDay(date, entry);
+    if (shown && shown.date !== date) noteDay(shown.date, null);
+    finish(t('diary.noted', { hours: format.duration(entry.minutes) }));
+  }
+
+  function erase(day: Day): void {
+    noteDay(day, null);
+    finish(t('diary.erase.done'));
+  }
+
+  function setAside(): void {
+    if (!dirty) setEdits({});
+    onClose();
   }
 
   return (
-    <Sheet dirty={dirty} visible title={t('diary.note')} onClose={() => onDate(null)}>
-      <DateField label={t('diary.day')} value={date} max={today} onChange={moveTo} />
-      <Field
-        hint={t('diary.hint')}
+    <Sheet dirty={dirty} visible title={t('diary.note')} onClose={setAside}>
+      <DateField
+        label={t('diary.day')}
+        hint={
+          shown && shown.date !== date
+            ? t('diary.moves', { date: format.weekdayDate(shown.date) })
+            : undefined
+        }
+        value={date}
+        max={today}
+        onChange={(day) => edit({ date: day })}
+      />
+      <ShiftFields
+        typed={typed}
         error={tried && reading instanceof Refusal ? reading.worded(format) : undefined}
-      >
-        <Row style={styles.times}>
-          <Column grow>
-            <ClockField autoFocus={!noted} {...bind('start')} />
-          </Column>
-          <Column grow>
-            <ClockField {...bind('end')} />
-          </Column>
-          <Column grow>
-            <TextField
-              selectTextOnFocus
-              inputMode="numeric"
-              maxLength={3}
-              placeholder="0"
-              {...bind('breakMinutes')}
-            />
-          </Column>
-        </Row>
-      </Field>
+        autoFocus={!shown}
+        onType={edit}
+      />
       {entry && (
         <>
           <FigureLine total label={t('diary.worked')} value={format.duration(entry.minutes)} />
@@ -114,26 +128,32 @@ export function ShiftSheet({ date, entries, onDate }: Props): ReactNode {
         </>
       )}
       <Row wrap>
-        {noted && (
+        {shown && (
           <ConfirmButton
             grow
             kind="danger"
             label={t('diary.erase.action')}
 
             title={t('diary.erase.title')}
-            body={t('diary.erase.body', { date: format.weekdayDate(date) })}
+            body={t('diary.erase.body', { date: format.weekdayDate(shown.date) })}
             confirm={t('diary.erase.confirm')}
-            onConfirm={() => finish(null)}
+            onConfirm={() => erase(shown.date)}
           />
         )}
-        <Button
-          grow
-          label={t('common.save')}
-          onPress={() => (entry ? finish(entry) : setTried(true))}
-        />
+        {entry && loss ? (
+          <ConfirmButton
+            grow
+            destructive
+            label={t('common.save')}
+            title={t('diary.replace.title')}
+            body={loss}
+            confirm={t('diary.replace.confirm')}
+            onConfirm={save}
+          />
+        ) : (
+          <Button grow label={t('common.save')} onPress={save} />
+        )}
       </Row>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ times: { alignItems: 'flex-end' } });

@@ -28,6 +28,13 @@ export const texts = defineTexts('diary', {
     overnight: 'A night shift: it ends the next day.',
     clockChange: 'The clocks change that night. This is the time really worked.',
     noted: '{{hours}} noted',
+    moves: 'These hours will move here from {{date}}.',
+    replace: {
+      title: 'Replace that day’s hours?',
+      body: 'You had noted {{shift}} for {{date}}. Those hours will be lost.',
+      unread: 'If you had already noted hours for {{date}}, they will be lost.',
+      confirm: 'Replace the hours',
+    },
     erase: {
       action: 'Erase',
       title: 'Erase this day?',
@@ -65,6 +72,13 @@ export const texts = defineTexts('diary', {
     overnight: 'Poste de nuit : il se termine le lendemain.',
     clockChange: 'On change d’heure cette nuit-là. C’est le temps réellement travaillé.',
     noted: 'C’est noté : {{hours}}',
+    moves: 'Les heures du {{date}} seront déplacées à ce jour.',
+    replace: {
+      title: 'Remplacer les heures de ce jour ?',
+      body: 'Vous aviez noté {{shift}} pour le {{date}}. Ces heures seront perdues.',
+      unread: 'Si vous aviez déjà noté des heures pour le {{date}}, elles seront perdues.',
+      confirm: 'Remplacer les heures',
+    },
     erase: {
       action: 'Effacer',
       title: 'Effacer cette journée ?',
