@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
 import { documentRoutes } from '@shared/hiring/documents/routes';
 import { fileRoutes } from '@shared/identity/files/routes';
-import { addDocument } from '../../dev/fixtures/files';
+import { addDocument, makePdf } from '../../dev/fixtures/files';
 import { expect, test } from '../support/journey';
 import { importFile, takePhoto } from '../support/uploading';
 
@@ -89,4 +89,52 @@ test('a named certificate is added, reads as expired past its date, and is delet
   await app.button('Delete the document').click();
   await expect(app.button('Add a certificate')).toBeVisible();
   await expect(app.button(/^CACES R489/)).toHaveCount(0);
+});
+
+test('photographed pages survive a restart, with the name of their certificate', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.signUp();
+  await page.context().grantPermissions(['camera']);
+  await app.open('documents', user);
+  await app.button('Add a certificate').click();
+  await app.role('radio', 'SST').click();
+  await app.button('Take a photo, SST').click();
+  await takePhoto(page);
+  await app.stored('certificate/SST');
+  await page.reload();
+
+  await app.button('Go back to the photos, SST').click();
+  await app.role('radio', 'New page').click();
+  await takePhoto(page);
+  await app.button('Use these 2 pages').click();
+  await expect(app.button(/^SST Add its expiry date.*Uploaded/)).toBeVisible();
+});
+
+test('a renewed document takes the date that was just given', async ({ app, page, server }) => {
+  const user = await server.signUp();
+  await addDocument(user, { type: 'identity', expiresOn: '2020-05-03' });
+  await app.open('documents', user);
+  await app.button(/^Identity.*Expired/).click();
+  await app.field('Expiry date').fill('2099-05-03');
+  await importFile(page, 'Identity');
+  await app.button(/^Identity Expires on 3 May 2099.*Uploaded/).click();
+
+  // Another phone replaces it while it is open.
+  const params = await addDocument(user, { type: 'identity', expiresOn: '2098-01-01' });
+  await server.agency.call(agencyDocumentRoutes.decide, { params, body: { status: 'validated' } });
+  await expect(app.field('Expiry date')).toHaveValue('2098-01-01');
+});
+
+test('a refused replacement leaves the valid document in view', async ({ app, page, server }) => {
+  const user = await server.signUp();
+  const params = await addDocument(user, { type: 'identity' });
+  await server.agency.call(agencyDocumentRoutes.decide, { params, body: { status: 'validated' } });
+  await app.open('documents', user);
+  await app.button(/^Identity.*Validated/).click();
+  await importFile(page, 'Identity', 'carte.pdf', (await makePdf()).subarray(0, 400));
+  await expect(app.text('This file is incomplete or damaged.')).toBeVisible();
+  await expect(app.button(/^Identity.*Validated/)).toBeVisible();
 });

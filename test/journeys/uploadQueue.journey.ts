@@ -45,6 +45,37 @@ test('a document added while cut off survives a restart, and is uploaded once', 
   await expect.poll(() => keptFiles(page)).toBe(0);
 });
 
+/** The file goes through, and the line is cut on the request that makes a CV of it. */
+async function importCvUnanswered(app: DrivenApp, page: Page, arrives: boolean) {
+  await page.route('**/v1/cvs', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    if (arrives) await route.fetch();
+    await app.cutOff();
+    await route.abort();
+  });
+  await importFile(page, 'CV');
+  await expect(app.text('Waiting for a connection')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+}
+
+for (const [outcome, arrives] of [
+  ['cancelling an upload that has arrived says that it is too late', true],
+  ['an upload that is cancelled before it has arrived is never completed', false],
+] as const) {
+  test(outcome, async ({ app, page, server }) => {
+    const user = await server.signUp();
+    await app.open('cvs', user);
+    await importCvUnanswered(app, page, arrives);
+    await app.button('Cancel sending scan.pdf').click();
+    await app.button('Cancel the upload').click();
+    await expect(app.text('It may have arrived already.')).toBeVisible();
+
+    await app.reconnect();
+    await expect(app.text(arrives ? 'Already sent' : 'No CV yet')).toBeVisible();
+    expect((await user.call(cvRoutes.list)).items).toHaveLength(arrives ? 1 : 0);
+  });
+}
+
 for (const [outcome, arrives] of [
   ['a CV whose answer was lost is not made again two days later', true],
   ['a file that the server has swept is uploaded again', false],
@@ -52,15 +83,7 @@ for (const [outcome, arrives] of [
   test(outcome, async ({ app, page, server }) => {
     const user = await server.signUp();
     await app.open('cvs', user);
-    await page.route('**/v1/cvs', async (route) => {
-      if (route.request().method() !== 'POST') return route.fallback();
-      if (arrives) await route.fetch();
-      await app.cutOff();
-      await route.abort();
-    });
-    await importFile(page, 'CV');
-    await expect(app.text('Waiting for a connection')).toBeVisible();
-    await page.unrouteAll({ behavior: 'wait' });
+    await importCvUnanswered(app, page, arrives);
     await page.reload();
 
     server.clock.advance(2 * DAY_MS);

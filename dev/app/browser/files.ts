@@ -33,6 +33,7 @@ export const browserFiles: FileService = {
   discard: async (uri) => URL.revokeObjectURL(uri),
 
   keep: (id, bytes) => set(id, bytes, outbox),
+  readKept: (id) => get<Uint8Array>(id, outbox),
   keptIds: () => keys<string>(outbox),
   async formPart(id, { fileName, mime }) {
     const bytes = await get<Uint8Array>(id, outbox);

@@ -30,6 +30,7 @@ export interface FileService {
 
   /** Keeps bytes that wait to be uploaded, where the system will not clear them. */
   keep(id: string, bytes: Uint8Array): Promise<void>;
+  readKept(id: string): Promise<Uint8Array | undefined>;
   keptIds(): Promise<string[]>;
   /** Kept bytes as `FormData` takes them, or null if they are gone. */
   formPart(id: string, label: FileLabel): Promise<Blob | null>;
@@ -47,6 +48,10 @@ function folderIn(parent: Directory, name: string): Directory {
 
 const outbox = (): Directory => folderIn(Paths.document, 'uploads');
 const copies = (): Directory => folderIn(Paths.cache, 'copies');
+
+async function bytesOf(file: File): Promise<Uint8Array | undefined> {
+  return file.exists ? file.bytes() : undefined;
+}
 
 function remove(file: File): void {
   if (file.exists) file.delete();
@@ -91,10 +96,7 @@ export const deviceFiles: FileService = {
     remove(new File(copies(), storageKey));
     draft.rename(storageKey);
   },
-  async readCopy(storageKey) {
-    const copy = new File(copies(), storageKey);
-    return copy.exists ? copy.bytes() : undefined;
-  },
+  readCopy: async (storageKey) => bytesOf(new File(copies(), storageKey)),
   async clearCopies(sparedKeys) {
     const spared = new Set([...sparedKeys, ...beingShared]);
     for (const entry of copies().list()) if (!spared.has(entry.name)) entry.delete();
@@ -104,6 +106,7 @@ export const deviceFiles: FileService = {
   discard: async (uri) => remove(new File(uri)),
 
   keep: async (id, bytes) => new File(outbox(), id).write(bytes),
+  readKept: async (id) => bytesOf(new File(outbox(), id)),
   keptIds: async () =>
     outbox()
       .list()

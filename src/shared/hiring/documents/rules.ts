@@ -31,6 +31,19 @@ export function prolongs(before: Day | null, after: Day | null): boolean {
   return before !== null && (after === null || after > before);
 }
 
+/**
+ * The expiry date of a file that replaces another: the one just `given`, unless it has passed. With
+ * none given, it is a better copy and keeps the `current` date, unless that was due for renewal.
+ */
+export function expiryOfReplacement(
+  current: Day | null,
+  given: Day | null | undefined,
+  now: Instant,
+): Day | null {
+  if (given === undefined) return current && current > renewalHorizon(now) ? current : null;
+  return given && given >= agencyDay(now) ? given : null;
+}
+
 export function isSameSlot(a: Slot, b: Slot): boolean {
   return a.type === b.type && a.label?.toLowerCase() === b.label?.toLowerCase();
 }

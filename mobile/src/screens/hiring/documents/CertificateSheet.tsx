@@ -4,7 +4,7 @@ import { MAX_LABEL_LENGTH, type Slot } from '@shared/hiring/documents/document';
 import { checkSlot, isSameSlot } from '@shared/hiring/documents/rules';
 import { ChipChoice, Sheet, TextField } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { QueueSources } from '../../identity/uploads/QueueSources';
+import { SlotSources } from './SlotSources';
 
 /** As they are printed on the certificates, whatever the app's language. */
 const USUAL_NAMES = ['CACES R489', 'CACES R486', 'CACES R482', 'Habilitation électrique', 'SST'];
@@ -50,12 +50,7 @@ export function CertificateSheet({ visible, certificates, onClose }: Props): Rea
         value={slot.label}
         onChange={setTyped}
       />
-      <QueueSources
-        target={{ purpose: 'document', slot }}
-        name={slot.label}
-        disabled={slot.label === '' || refusal !== null}
-        onQueued={finish}
-      />
+      <SlotSources slot={slot} disabled={slot.label === '' || refusal !== null} onQueued={finish} />
     </Sheet>
   );
 }

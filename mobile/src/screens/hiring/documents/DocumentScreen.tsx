@@ -1,37 +1,42 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { slotName, type Document } from '@shared/hiring/documents/document';
+import { slotName, type Document, type Slot } from '@shared/hiring/documents/document';
 import { documentRoutes } from '@shared/hiring/documents/routes';
-import { asOf } from '@shared/hiring/documents/rules';
-import { Callout, ConfirmButton, MenuRow, ReadScreen, Section, Text } from '../../../components';
-import { itemOf, useFormat, useNow, useRead, useWrite } from '../../../hooks';
+import { asOf, isSameSlot } from '@shared/hiring/documents/rules';
+import { Callout, ConfirmButton, MenuRow, ReadScreen } from '../../../components';
+import { itemOf, useFormat, useNow, useRead, useWrite, type Read } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
-import { QueueSources } from '../../identity/uploads/QueueSources';
-import { ExpiryField } from './ExpiryField';
+import { Renewal } from './Renewal';
 import { SLOT_ICONS } from './slots';
 import { StatusBadge } from './StatusBadge';
 
-export function DocumentScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'Document'>): ReactNode {
+/** A new file is a new document, so this follows the slot of the one that was opened. */
+function useDocument(id: string): Read<Document> {
+  const list = useRead(documentRoutes.list, {});
+  const [slot, setSlot] = useState<Slot>();
+  const opened = itemOf(list, id).data;
+  if (opened && !(slot && isSameSlot(slot, opened))) setSlot(opened);
+  const inSlot = slot && list.data?.items.find((document) => isSameSlot(document, slot));
+  return itemOf(list, inSlot?.id ?? id);
+}
+
+export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const read = itemOf(useRead(documentRoutes.list, {}), params.id);
+  const read = useDocument(route.params.id);
   const remove = useWrite(documentRoutes.remove, {
-    about: params.id,
+    about: route.params.id,
     done: t('documents.delete.done'),
     onSuccess: navigation.goBack,
   });
 
   function details(document: Document): ReactNode {
-    const { type, label, status, rejectReason } = document;
-    const name = slotName(document, format.language);
+    const { id, type, status, rejectReason } = document;
     return (
       <>
-        <HeaderOptions title={name}>
+        <HeaderOptions title={slotName(document, format.language)}>
           <StatusBadge status={status} />
         </HeaderOptions>
         {status === 'rejected' && (
@@ -43,17 +48,9 @@ export function DocumentScreen({
           icon={SLOT_ICONS[type]}
           title={t('documents.open')}
           subtitle={t('documents.received', { date: format.date(document.createdAt) })}
-          onPress={() => navigation.navigate('DocumentFile', params)}
+          onPress={() => navigation.navigate('DocumentFile', { id })}
         />
-        <ExpiryField document={document} />
-        <Section title={t('documents.replace.title')}>
-          <Text variant="secondary">{t('documents.replace.body')}</Text>
-          <QueueSources
-            target={{ purpose: 'document', slot: { type, label } }}
-            name={name}
-            onQueued={() => navigation.popTo('Documents')}
-          />
-        </Section>
+        <Renewal key={id} document={document} onQueued={() => navigation.popTo('Documents')} />
         <ConfirmButton
           kind="danger"
           icon="trash-outline"
@@ -63,7 +60,7 @@ export function DocumentScreen({
           title={t('documents.delete.title')}
           body={t('documents.delete.body')}
           confirm={t('documents.delete.confirm')}
-          onConfirm={() => remove.send({ params })}
+          onConfirm={() => remove.send({ params: { id } })}
         />
       </>
     );

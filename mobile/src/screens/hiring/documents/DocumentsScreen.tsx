@@ -5,10 +5,11 @@ import { certificateSlots } from '@shared/hiring/documents/rules';
 import { Button, ReadScreen, Section, Text } from '../../../components';
 import { useUploads } from '../../../data/uploads';
 import { useRead } from '../../../hooks';
+import { useScans } from '../../identity/uploads/scans';
 import { useUsableOffline } from '../../identity/uploads/useUsableOffline';
 import { CertificateSheet } from './CertificateSheet';
 import { SlotCard } from './SlotCard';
-import { FIXED_SLOTS } from './slots';
+import { certificatesBeingScanned, FIXED_SLOTS } from './slots';
 
 export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function DocumentsScreen(): ReactNode {
   const documents = list.data?.items;
   const onTheirWay = useUploads('document').map((upload) => upload.slot);
   const certificates = certificateSlots([...(documents ?? []), ...onTheirWay]);
+  const beingScanned = certificatesBeingScanned(Object.keys(useScans()));
   const [adding, setAdding] = useState(false);
 
   return (
@@ -27,7 +29,7 @@ export function DocumentsScreen(): ReactNode {
           ))}
           <Section title={t('documents.certificates.title')}>
             <Text variant="secondary">{t('documents.examples.certificate')}</Text>
-            {certificates.map((slot) => (
+            {certificateSlots([...certificates, ...beingScanned]).map((slot) => (
               <SlotCard key={slot.label} slot={slot} documents={documents} />
             ))}
             <Button

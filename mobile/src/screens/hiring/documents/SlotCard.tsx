@@ -6,9 +6,10 @@ import { asOf, isSameSlot, renewalHorizon } from '@shared/hiring/documents/rules
 import { Card, MenuRow, Summary } from '../../../components';
 import { useUploads } from '../../../data/uploads';
 import { useFormat, useNow } from '../../../hooks';
-import { QueueSources } from '../../identity/uploads/QueueSources';
+import { useScans } from '../../identity/uploads/scans';
 import { UploadRow } from '../../identity/uploads/UploadRow';
-import { SLOT_ICONS, UNDATED_TYPES } from './slots';
+import { scanKeyOf, SLOT_ICONS, UNDATED_TYPES } from './slots';
+import { SlotSources } from './SlotSources';
 import { StatusBadge } from './StatusBadge';
 
 interface Props {
@@ -22,11 +23,13 @@ export function SlotCard({ slot, documents }: Props): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
-  const upload = useUploads('document').find((waiting) => isSameSlot(waiting.slot, slot));
+  const uploads = useUploads('document').filter((upload) => isSameSlot(upload.slot, slot));
+  const scannedPages = useScans((scans) => scans[scanKeyOf(slot)]?.length);
   const sent = documents?.find((document) => isSameSlot(document, slot));
   const heading = { icon: SLOT_ICONS[slot.type], title: slotName(slot, format.language) };
 
   function noteOn({ status, rejectReason, expiresOn, createdAt }: Document): string | null {
+    if (scannedPages) return t('uploads.scan.waiting', { count: scannedPages });
     if (status === 'rejected') return rejectReason;
     if (expiresOn === null) {
       return status === 'uploaded' && !UNDATED_TYPES.includes(slot.type)
@@ -40,25 +43,34 @@ export function SlotCard({ slot, documents }: Props): ReactNode {
     });
   }
 
-  if (upload) return <UploadRow upload={upload} {...heading} />;
+  const uploadTitle = sent
+    ? t('documents.replace.newFile', { name: heading.title })
+    : heading.title;
+  const uploadRows = uploads.map((upload) => (
+    <UploadRow key={upload.id} upload={upload} icon={heading.icon} title={uploadTitle} />
+  ));
   if (!sent) {
+    if (uploads.length > 0) return uploadRows;
     return (
       <Card>
-        <Summary {...heading} subtitle={t(`documents.examples.${slot.type}`)}>
+        <Summary {...heading} subtitle={slot.label ? null : t(`documents.examples.${slot.type}`)}>
           {documents && <StatusBadge status="missing" />}
         </Summary>
-        <QueueSources target={{ purpose: 'document', slot }} name={heading.title} />
+        <SlotSources slot={slot} />
       </Card>
     );
   }
   const document = asOf(sent, now);
   return (
-    <MenuRow
-      {...heading}
-      subtitle={noteOn(document)}
-      onPress={() => navigation.navigate('Document', { id: document.id })}
-    >
-      <StatusBadge status={document.status} />
-    </MenuRow>
+    <>
+      <MenuRow
+        {...heading}
+        subtitle={noteOn(document)}
+        onPress={() => navigation.navigate('Document', { id: document.id })}
+      >
+        <StatusBadge status={document.status} />
+      </MenuRow>
+      {uploadRows}
+    </>
   );
 }

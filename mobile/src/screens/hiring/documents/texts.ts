@@ -37,7 +37,12 @@ export const texts = defineTexts('documents', {
       save: 'Save the date',
       saved: 'Date saved',
     },
-    replace: { title: 'Send a new one', body: 'It replaces this one, and your agency checks it.' },
+    replace: {
+      title: 'Send a new one',
+      body: 'It replaces this one, and your agency checks it.',
+      expiresOn: 'It goes with the expiry date above: {{date}}.',
+      newFile: '{{name}} (new file)',
+    },
     delete: {
       title: 'Delete this document?',
       body: 'Its file is erased, and your agency can no longer open it.',
@@ -93,6 +98,8 @@ export const texts = defineTexts('documents', {
     replace: {
       title: 'En envoyer un nouveau',
       body: 'Il remplace celui-ci, et votre agence le vérifie.',
+      expiresOn: 'Il partira avec la date d’expiration ci-dessus : {{date}}.',
+      newFile: '{{name}} (nouveau fichier)',
     },
     delete: {
       title: 'Supprimer ce document ?',

@@ -5,39 +5,54 @@ import { enforce, Refusal } from '@shared/api/refusal';
 import { MIMES, type UploadPurpose } from '@shared/platform/files/file';
 import { fileNameFor } from '@shared/platform/files/names';
 import { checkFileSize } from '@shared/platform/files/rules';
-import { Button, Column, Field, PermissionNotice, Row } from '../../../components';
+import { Button, Callout, Column, Field, PermissionNotice, Row } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 import type { FileContent } from '../../../services/files';
 import { pdfOf, type Photo } from './photos';
 import { pickFile } from './pickFile';
 import { Scanner } from './Scanner';
+import { keepScan, readScan, useScans } from './scans';
 
 export interface FileSourcesProps {
   purpose: UploadPurpose;
   /** What is being added. It titles the camera, and names the PDF that its pages become. */
   name: string;
+  /** Tells its photographed pages from others of the same purpose. */
+  scanKey?: string;
   disabled?: boolean;
   onFile(file: FileContent): void | Promise<void>;
 }
 
 /** The two ways to add a file: photograph its pages, or import it. */
-export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProps): ReactNode {
+export function FileSources({
+  purpose,
+  name,
+  scanKey = purpose,
+  disabled,
+  onFile,
+}: FileSourcesProps): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
   const format = useFormat();
-  const [camera, setCamera] = useState<'closed' | 'open' | 'refused'>('closed');
+  const [cameraRefused, setCameraRefused] = useState(false);
+  /** The pages that the camera opened with. Null while it is closed. */
+  const [firstPages, setFirstPages] = useState<Photo[] | null>(null);
+  const keptPages = useScans((scans) => scans[scanKey]?.length ?? 0);
   const [picking, setPicking] = useState(false);
   const [error, setError] = useState<string>();
 
-  async function deliver(getting: Promise<FileContent | null>): Promise<void> {
+  async function deliver(
+    getting: Promise<FileContent | null>,
+    onDelivered?: () => void,
+  ): Promise<void> {
     setError(undefined);
     try {
       const file = await getting;
       if (!file) return;
       enforce(checkFileSize(purpose, file.bytes.length));
       await onFile(file);
-      setCamera('closed');
+      onDelivered?.();
     } catch (failure) {
       setError(failure instanceof Refusal ? failure.worded(format) : t('uploads.unreadable'));
     }
@@ -45,13 +60,21 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
 
   function importFile(): void {
     setPicking(true);
-    void deliver(pickFile(files, purpose)).then(() => setPicking(false));
+    void deliver(pickFile(files, purpose), () => setCameraRefused(false)).then(() =>
+      setPicking(false),
+    );
   }
 
   async function openCamera(): Promise<void> {
     setError(undefined);
     const { granted } = await Camera.requestCameraPermissionsAsync();
-    setCamera(granted ? 'open' : 'refused');
+    setCameraRefused(!granted);
+    if (granted || keptPages > 0) setFirstPages(await readScan(files, scanKey));
+  }
+
+  function endScan(): void {
+    setFirstPages(null);
+    void keepScan(files, scanKey, []);
   }
 
   async function fileOf(pages: Photo[]): Promise<FileContent> {
@@ -60,7 +83,16 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
 
   return (
     <Column gap="sm">
-      {camera === 'refused' && <PermissionNotice text={t('uploads.camera.refused')} />}
+      {cameraRefused && <PermissionNotice text={t('uploads.camera.refused')} />}
+      {keptPages > 0 && !firstPages && (
+        <Callout mood="warning" text={t('uploads.scan.waiting', { count: keptPages })}>
+          <Button
+            label={t('uploads.scan.resume')}
+            aria-label={`${t('uploads.scan.resume')}, ${name}`}
+            onPress={openCamera}
+          />
+        </Callout>
+      )}
       <Field error={error}>
         <Row wrap>
           <Button
@@ -74,7 +106,7 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
           />
           <Button
             grow
-            kind={camera === 'refused' ? 'filled' : 'outlined'}
+            kind={cameraRefused ? 'filled' : 'outlined'}
             icon="folder-outline"
             label={t('uploads.import')}
             aria-label={`${t('uploads.import')}, ${name}`}
@@ -84,13 +116,15 @@ export function FileSources({ purpose, name, disabled, onFile }: FileSourcesProp
           />
         </Row>
       </Field>
-      {camera === 'open' && (
+      {firstPages && (
         <Scanner
           title={name}
           hint={t(purpose === 'document' ? 'uploads.camera.sidesHint' : 'uploads.camera.pagesHint')}
           error={error}
-          onDone={(pages) => deliver(fileOf(pages))}
-          onClose={() => setCamera('closed')}
+          firstPages={firstPages}
+          onPages={(pages) => void keepScan(files, scanKey, pages)}
+          onDone={(pages) => deliver(fileOf(pages), endScan)}
+          onClose={endScan}
         />
       )}
     </Column>

@@ -3,7 +3,7 @@ import { queueUpload, type UploadTarget } from '../../../data/uploads';
 import { useServices } from '../../../services';
 import { FileSources, type FileSourcesProps } from './FileSources';
 
-interface Props extends Pick<FileSourcesProps, 'name' | 'disabled'> {
+interface Props extends Pick<FileSourcesProps, 'name' | 'scanKey' | 'disabled'> {
   target: UploadTarget;
   onQueued?(): void;
 }

@@ -19,32 +19,48 @@ interface Props {
   hint: string;
   /** Why the pages could not be used. They stay, to be changed. */
   error: string | undefined;
+  /** Those of a scan that was interrupted. */
+  firstPages: Photo[];
+  onPages(pages: Photo[]): void;
   onDone(pages: Photo[]): Promise<void>;
   onClose(): void;
 }
 
 /** Covers the screen while pages are photographed, retaken, reordered and removed. */
-export function Scanner({ title, hint, error, onDone, onClose }: Props): ReactNode {
+export function Scanner({
+  title,
+  hint,
+  error,
+  firstPages,
+  onPages,
+  onDone,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [pages, setPages] = useState<Photo[]>([]);
+  const [pages, setPages] = useState(firstPages);
   /** The page on show or, while `shooting`, the one that the next photo becomes. */
-  const [{ index, shooting }, setView] = useState({ index: 0, shooting: true });
+  const [{ index, shooting }, setView] = useState({ index: 0, shooting: pages.length === 0 });
   const [leaving, setLeaving] = useState(false);
   const [busy, setBusy] = useState(false);
 
   const others = pages.filter((_, at) => at !== index);
   const leave = (): void => (pages.length > 0 ? setLeaving(true) : onClose());
 
+  function change(changed: Photo[]): void {
+    setPages(changed);
+    onPages(changed);
+  }
+
   function place(photo: Photo, at: number): void {
-    setPages([...others.slice(0, at), photo, ...others.slice(at)]);
+    change([...others.slice(0, at), photo, ...others.slice(at)]);
     const goesOn = at === pages.length && at + 1 < MAX_PAGES;
     setView({ index: goesOn ? at + 1 : at, shooting: goesOn });
   }
 
   function remove(): void {
-    setPages(others);
+    change(others);
     setView({ index: others.length, shooting: true });
   }
 

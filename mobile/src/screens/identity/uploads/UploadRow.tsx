@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useOnline } from '../../../data/connection';
 import { readRefusal } from '../../../data/refusals';
-import { dropUpload, retryUpload, useSending, type Upload } from '../../../data/uploads';
+import { cancelUpload, retryUpload, useSending, type Upload } from '../../../data/uploads';
 import { useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 
@@ -23,6 +23,10 @@ interface Props {
   upload: Upload;
   icon?: IconName;
   title?: string;
+  /** What giving it up would lose, where that is more than a file. */
+  loss?: string;
+  /** A way out of a refusal. */
+  remedy?: ReactNode;
 }
 
 /** One unfinished upload: its progress or its refusal, and the ways to retry and to cancel. */
@@ -30,6 +34,8 @@ export function UploadRow({
   upload,
   icon = 'document-text',
   title = upload.fileName,
+  loss,
+  remedy,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
@@ -41,9 +47,12 @@ export function UploadRow({
   const refusal = upload.refusal && readRefusal(upload.refusal.status, upload.refusal);
   const progress = sending?.progress ?? 0;
   const mayRetry = refusal ? LIFTABLE.includes(refusal.code) : online && sending?.failed;
-  const drop = (): void => void dropUpload(files, upload.id);
+  const { cancelled } = upload;
+  const losesNothing = cancelled || (refusal && !mayRetry && !loss);
+  const cancel = (): void => void cancelUpload(files, upload.id);
 
   function stage(): string {
+    if (cancelled) return t(refusal ? 'uploads.cancel.arrived' : 'uploads.cancel.checking');
     if (refusal) return t('uploads.refused');
     if (!online) return t('uploads.waitingForNetwork');
     if (!sending) return t('uploads.queued');
@@ -54,17 +63,16 @@ export function UploadRow({
   return (
     <Card>
       <Summary icon={icon} title={title} subtitle={stage()}>
-        <IconButton
-          icon="close"
-          label={t(refusal ? 'uploads.dismiss' : 'uploads.cancel.of', { name: title })}
-          onPress={refusal && !mayRetry ? drop : () => setCancelling(true)}
-        />
+        {(refusal || !cancelled) && (
+          <IconButton
+            icon="close"
+            label={t(refusal ? 'uploads.dismiss' : 'uploads.cancel.of', { name: title })}
+            onPress={losesNothing ? cancel : () => setCancelling(true)}
+          />
+        )}
       </Summary>
-      {refusal ? (
-        <Callout mood="danger" text={refusal.worded(format)} />
-      ) : (
-        <ProgressBar label={title} progress={progress} />
-      )}
+      {refusal && <Callout mood={cancelled ? 'warning' : 'danger'} text={refusal.worded(format)} />}
+      {!cancelled && (refusal ? remedy : <ProgressBar label={title} progress={progress} />)}
       {mayRetry && (
         <Button kind="outlined" label={t('common.retry')} onPress={() => retryUpload(upload)} />
       )}
@@ -72,10 +80,10 @@ export function UploadRow({
         destructive
         visible={cancelling}
         title={t('uploads.cancel.title')}
-        body={t('uploads.cancel.body')}
+        body={loss ?? t('uploads.cancel.body')}
         confirm={t('uploads.cancel.confirm')}
         cancel={t('uploads.cancel.keep')}
-        onConfirm={drop}
+        onConfirm={cancel}
         onClose={() => setCancelling(false)}
       />
     </Card>

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { MINUTE_MS } from '@shared/time';
 import { useOnline } from '../../../data/connection';
+import { sendUpload } from '../../../data/sendUpload';
 import { useSession } from '../../../data/session';
 import {
   forgetStrayFiles,
   retryUpload,
-  sendUpload,
   useSending,
   useUploads,
   type Upload,
@@ -17,8 +17,9 @@ import { useServices } from '../../../services';
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 5 * MINUTE_MS;
 
-function announce({ purpose, fileName, refusal }: Upload): void {
-  if (refusal) showToast('danger', t('uploads.failed', { name: fileName }));
+function announce({ purpose, fileName, cancelled, refusal }: Upload): void {
+  if (cancelled) showToast('warning', t('uploads.cancel.tooLate', { name: fileName }));
+  else if (refusal) showToast('danger', t('uploads.failed', { name: fileName }));
   else confirmDone(t(purpose === 'leave' ? 'common.request.sent' : 'uploads.done'));
 }
 

@@ -1,4 +1,5 @@
-import { toByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { pdf } from 'tinypdf';
 import type { FileService } from '../../../services/files';
@@ -8,8 +9,9 @@ const LONGEST_SIDE = 1754;
 const QUALITY = 0.6;
 const A4_LENGTH_POINTS = 842;
 
-/** A small, upright JPEG with no metadata. It lives in memory, so nothing is left on the phone. */
+/** A small, upright JPEG with no metadata. */
 export interface Photo {
+  id: string;
   uri: `data:${string}`;
   bytes: Uint8Array;
   /** Its width over its height. */
@@ -25,11 +27,12 @@ export async function shrinkPhoto(files: FileService, uri: string): Promise<Phot
   // A cheap phone cannot wait for the garbage collector to free these bitmaps.
   for (const shared of [context, original, small]) shared.release();
   await files.discard(saved.uri);
-  return {
-    uri: `data:image/jpeg;base64,${saved.base64}`,
-    bytes: toByteArray(saved.base64!),
-    aspectRatio: saved.width / saved.height,
-  };
+  const bytes = toByteArray(saved.base64!);
+  return { id: randomUUID(), uri: jpegUri(bytes), bytes, aspectRatio: saved.width / saved.height };
+}
+
+export function jpegUri(bytes: Uint8Array): Photo['uri'] {
+  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 }
 
 /** One page for each photo, of its own shape and as long as an A4 sheet. */

@@ -26,6 +26,16 @@ export const texts = defineTexts('uploads', {
       body: 'To send it later, you will have to photograph or import it again.',
       confirm: 'Cancel the upload',
       keep: 'Keep sending',
+      checking: 'It may have arrived already. Jalon will check, and cancel it if it has not.',
+      arrived: 'Already sent',
+      tooLate: '{{name}} could not be cancelled.',
+    },
+    scan: {
+      waiting_one: '{{count}} page is photographed, and not sent yet.',
+      waiting_other: '{{count}} pages are photographed, and not sent yet.',
+      resume: 'Go back to the photos',
+      willBeLost: 'Pages that you photographed and have not sent will be lost.',
+      wasLost: 'Pages that you had photographed and not sent were lost.',
     },
     camera: {
       refused:
@@ -74,6 +84,16 @@ export const texts = defineTexts('uploads', {
       body: 'Pour l’envoyer plus tard, il faudra le photographier ou l’importer de nouveau.',
       confirm: 'Annuler l’envoi',
       keep: 'Continuer l’envoi',
+      checking: 'L’envoi est peut-être déjà arrivé. Jalon va vérifier, et l’annuler sinon.',
+      arrived: 'Déjà envoyé',
+      tooLate: 'L’envoi de {{name}} n’a pas pu être annulé.',
+    },
+    scan: {
+      waiting_one: '{{count}} page photographiée n’est pas encore envoyée.',
+      waiting_other: '{{count}} pages photographiées ne sont pas encore envoyées.',
+      resume: 'Revenir aux photos',
+      willBeLost: 'Les pages photographiées que vous n’avez pas envoyées seront perdues.',
+      wasLost: 'Des pages photographiées que vous n’aviez pas envoyées ont été perdues.',
     },
     camera: {
       refused:
