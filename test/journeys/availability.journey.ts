@@ -32,3 +32,22 @@ test('a range is drawn on the calendar, cut by another, edited and deleted', asy
     { kind: 'available', from: '2027-01-11', to: '2027-01-14' },
   ]);
 });
+
+test('a range of last year is questioned, and can still be deleted', async ({
+  app,
+  server,
+  worker,
+}) => {
+  await app.open('availability', worker);
+  await app.button('Add a period').click();
+  await app.field('First day').fill('2026-01-11');
+  await app.field('Last day').fill('2026-01-22');
+  await app.button('Save').click();
+  await app.button('Confirm these dates').click();
+
+  await app.button(/^Available 11 – 22 Jan 2026/).click();
+  await app.button('Delete this period').click();
+  await expect(app.text('Older periods')).toBeHidden();
+  const { items } = await server.agency.call(agencyAvailabilityRoutes.list, { params: worker });
+  expect(items).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { agencyLeaveRoutes } from '@shared/work/leave/agencyRoutes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import type { DrivenApp } from '../support/journey';
-import { importFile } from '../support/uploading';
+import { importFile, takePhoto } from '../support/uploading';
 import { expect, test } from '../support/workerJourney';
 
 async function ask(app: DrivenApp, from: string, to: string) {
@@ -50,6 +50,70 @@ test('a sick note sent with no signal survives a restart, and makes one request'
   await app.button('Attachment, 2 – 5 Jan 2027').click();
   await expect(app.text('arret.pdf')).toBeVisible();
   expect((await worker.call(leaveRoutes.list)).items).toMatchObject([{ type: 'sick' }]);
+});
+
+test('a sick note’s photo and dates survive a restart before they are sent', async ({
+  app,
+  page,
+  worker,
+}) => {
+  await page.context().grantPermissions(['camera']);
+  await app.open('leave/new', worker);
+  await app.role('radio', 'Sickness').click();
+  await app.field('First day').fill('2027-01-02');
+  await app.button('Take a photo, Attachment').click();
+  await takePhoto(page);
+  await app.button('Use this page').click();
+  await app.stored('Attachment.pdf');
+
+  await page.goto('/leave');
+  await app.button('Finish it').click();
+  await app.button('Send the request').click();
+  await expect(app.button('Attachment, 2 Jan 2027')).toBeVisible();
+  await expect(app.button('Finish it')).toBeHidden();
+  expect((await worker.call(leaveRoutes.list)).items).toMatchObject([{ type: 'sick' }]);
+});
+
+test('a refused note keeps its request, which only needs another file', async ({
+  app,
+  page,
+  worker,
+}) => {
+  await app.open('leave', worker);
+  await app.button('New request').click();
+  await app.role('radio', 'Sickness').click();
+  await importFile(page, 'Attachment', 'arret.pdf', Buffer.from('Not a PDF'));
+  await expect(app.text('Ready to go with the request')).toBeVisible();
+  await ask(app, '2027-01-02', '2027-01-05');
+
+  await app.button('Correct the request').click();
+  await importFile(page, 'Attachment');
+  await expect(app.text('Ready to go with the request')).toBeVisible();
+  await app.button('Send the request').click();
+  await expect(app.button('Attachment, 2 – 5 Jan 2027')).toBeVisible();
+  expect((await worker.call(leaveRoutes.list)).items).toMatchObject([{ type: 'sick' }]);
+});
+
+test('unlikely dates are questioned, and past sick leave then goes through', async ({
+  app,
+  page,
+  worker,
+}) => {
+  await app.open('leave', worker);
+  await app.button('New request').click();
+  await ask(app, '2027-02-01', '2072-02-05');
+  await expect(app.text('this ends more than a year from now')).toBeVisible();
+  await app.button('Change the dates').click();
+
+  await app.role('radio', 'Sickness').click();
+  await importFile(page, 'Attachment');
+  await expect(app.text('Ready to go with the request')).toBeVisible();
+  await ask(app, '2026-01-05', '2026-01-09');
+  await expect(app.text('this starts in the past')).toBeVisible();
+  await app.button('Confirm these dates').click();
+  await expect
+    .poll(async () => (await worker.call(leaveRoutes.list)).items)
+    .toMatchObject([{ type: 'sick', from: '2026-01-05' }]);
 });
 
 for (const timezoneId of ['Indian/Reunion', 'America/Guadeloupe', 'Europe/Paris']) {

@@ -8,6 +8,7 @@ import { useFormat, useRead, useToday } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { MARKS } from './marks';
 import { MonthCalendar } from './MonthCalendar';
+import { OlderRanges } from './OlderRanges';
 import { RangeSheet, type RangeDraft } from './RangeSheet';
 
 export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>): ReactNode {
@@ -70,6 +71,7 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>):
                 {entry.pending && <Badge mood="warning" label={t('leave.statuses.pending')} />}
               </MenuRow>
             ))}
+          <OlderRanges before={from} onOpen={setDraft} />
           {draft && <RangeSheet draft={draft} onClose={() => setDraft(null)} />}
         </>
       )}

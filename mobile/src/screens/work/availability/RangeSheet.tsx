@@ -11,7 +11,8 @@ import {
 import { availabilityRoutes } from '@shared/work/availability/routes';
 import { Button, ChipChoice, RangeFields, Sheet, Text } from '../../../components';
 import { keyOf, queryClient } from '../../../data/cache';
-import { useSchemaForm, useWrite } from '../../../hooks';
+import { useSchemaForm, useToday, useWrite } from '../../../hooks';
+import { useDateCheck } from './useDateCheck';
 
 /** A new range has no id yet. */
 export type RangeDraft = AvailabilityInput & { id: string | null };
@@ -39,6 +40,9 @@ export function RangeSheet({
   const { t } = useTranslation();
   const { control, handleSubmit, showRefusal } = useSchemaForm(availabilityInputSchema, range);
   const kind = useController({ control, name: 'kind' }).field;
+  const today = useToday();
+  // A range that has begun may keep its first day.
+  const dateCheck = useDateCheck(range.from < today ? range.from : today);
   const options = { done: t('availability.sent'), onRefusal: showRefusal, onSuccess: onClose };
   const add = useWrite(availabilityRoutes.add, {
     ...options,
@@ -52,8 +56,7 @@ export function RangeSheet({
 
   const submit = handleSubmit((body) => {
     if (showRefusal(checkRange(body))) return;
-    if (id) change.send({ params: { id }, body });
-    else add.send({ body });
+    dateCheck.before(body, () => (id ? change.send({ params: { id }, body }) : add.send({ body })));
   });
 
   return (
@@ -80,6 +83,7 @@ export function RangeSheet({
           onPress={() => remove.send({ params: { id } })}
         />
       )}
+      {dateCheck.dialog}
     </Sheet>
   );
 }

@@ -18,6 +18,14 @@ export const texts = defineTexts('availability', {
     remove: 'Delete this period',
     replaces: 'This replaces what you had said for these days. It cancels no assignment.',
     sent: 'Your availability has been sent to the agency.',
+    older: { title: 'Older periods', more: 'Show more' },
+    oddDates: {
+      title: 'Are these dates right?',
+      past: 'From {{from}} to {{to}}: this starts in the past.',
+      far: 'From {{from}} to {{to}}: this ends more than a year from now.',
+      confirm: 'Confirm these dates',
+      change: 'Change the dates',
+    },
     menuHint: 'Say when you can work',
   },
   fr: {
@@ -38,6 +46,14 @@ export const texts = defineTexts('availability', {
     replaces:
       'Cette période remplace ce que vous aviez indiqué pour ces jours. Elle n’annule aucune mission.',
     sent: 'Vos disponibilités sont envoyées à l’agence.',
+    older: { title: 'Périodes plus anciennes', more: 'Voir plus' },
+    oddDates: {
+      title: 'Ces dates sont-elles les bonnes ?',
+      past: 'Du {{from}} au {{to}} : cette période commence dans le passé.',
+      far: 'Du {{from}} au {{to}} : cette période se termine dans plus d’un an.',
+      confirm: 'Confirmer ces dates',
+      change: 'Modifier les dates',
+    },
     menuHint: 'Dites quand vous êtes libre',
   },
 });

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shiftDay } from '@shared/time';
 import { LEAVE_TYPES, leaveInputSchema, type Absence } from '@shared/work/leave/leave';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { checkLeave } from '@shared/work/leave/rules';
@@ -15,29 +16,37 @@ import {
   RangeFields,
   Screen,
   Summary,
-  UnsavedGuard,
 } from '../../../components';
-import { queueUpload, useUploads } from '../../../data/uploads';
-import { usePages, useSchemaForm, useWrite } from '../../../hooks';
+import { useUploads } from '../../../data/uploads';
+import { useOnEdit, usePages, useSchemaForm, useToday, useWrite } from '../../../hooks';
 import { showToast } from '../../../lib/feedback';
+import type { ScreenProps } from '../../../navigation/feature';
 import { useServices } from '../../../services';
 import type { FileContent } from '../../../services/files';
 import { FileSources } from '../../identity/uploads/FileSources';
+import { useDateCheck } from '../availability/useDateCheck';
+import {
+  attachToDraft,
+  BLANK_DRAFT,
+  changeDraft,
+  discardDraft,
+  queueDraft,
+  useLeaveDraft,
+} from './draft';
 
-export function LeaveFormScreen(): ReactNode {
+/** An absence is often reported afterwards, but seldom later than this. */
+const USUAL_DELAY_DAYS = 30;
+
+export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
-  const form = useSchemaForm(leaveInputSchema, {
-    type: 'paid',
-    from: '',
-    to: '',
-    attachmentKey: null,
-  });
-  const { control, formState, showRefusal } = form;
+  const { absence: begun, attachment: file } = useLeaveDraft() ?? BLANK_DRAFT;
+  const form = useSchemaForm(leaveInputSchema, { ...begun, attachmentKey: null });
+  useOnEdit(form, ({ type, from, to }) => void changeDraft(files, { absence: { type, from, to } }));
+  const dateCheck = useDateCheck(shiftDay(useToday(), -USUAL_DELAY_DAYS));
+  const { control, showRefusal } = form;
   const type = useController({ control, name: 'type', rules: { deps: ['attachmentKey'] } }).field;
   const attachment = useController({ control, name: 'attachmentKey' });
-  const [file, setFile] = useState<FileContent | null>(null);
-  const [saved, setSaved] = useState(false);
   const sent = usePages(leaveRoutes.list, {}).data ?? [];
   const waiting = useUploads('leave')
     .filter(({ refusal }) => !refusal)
@@ -46,27 +55,26 @@ export function LeaveFormScreen(): ReactNode {
   const request = useWrite(leaveRoutes.request, {
     done: t('common.request.sent'),
     onRefusal: showRefusal,
-    onSuccess: () => setSaved(true),
+    onAnswer: () => discardDraft(files),
+    onSuccess: navigation.goBack,
   });
-  // With a file, the whole request joins the upload queue, which outlasts a lost signal.
   const queue = useMutation({
-    gcTime: 0,
-    mutationFn: (chosen: { absence: Absence; file: FileContent }) =>
-      queueUpload(files, { purpose: 'leave', absence: chosen.absence }, chosen.file),
-    onSuccess: () => setSaved(true),
+    mutationFn: (absence: Absence) => queueDraft(files, absence),
     onError: () => showToast('danger', t('uploads.unreadable')),
   });
 
   const submit = form.handleSubmit((absence) => {
     if (showRefusal(checkLeave({ ...absence, attached: file !== null }, [...sent, ...waiting])))
       return;
-    if (file) queue.mutate({ absence, file });
-    else request.send({ body: absence });
+    dateCheck.before(absence, () => {
+      if (file) queue.mutate(absence, { onSuccess: () => navigation.goBack() });
+      else request.send({ body: absence });
+    });
   });
 
-  function attach(chosen: FileContent): void {
+  function attach(chosen: FileContent): Promise<void> {
     form.clearErrors('attachmentKey');
-    setFile(chosen);
+    return attachToDraft(files, chosen);
   }
 
   const sick = type.value === 'sick';
@@ -105,7 +113,7 @@ export function LeaveFormScreen(): ReactNode {
               <IconButton
                 icon="close"
                 label={t('leave.attachment.remove')}
-                onPress={() => setFile(null)}
+                onPress={() => changeDraft(files, { attachment: null })}
               />
             </Summary>
           </Card>
@@ -113,7 +121,7 @@ export function LeaveFormScreen(): ReactNode {
           <FileSources purpose="leave" name={t('leave.attachment.name')} onFile={attach} />
         )}
       </Field>
-      <UnsavedGuard dirty={formState.isDirty || file !== null} saved={saved} />
+      {dateCheck.dialog}
     </Screen>
   );
 }

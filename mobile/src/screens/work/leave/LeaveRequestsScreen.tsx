@@ -3,22 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { Button, EmptyState, ListScreen } from '../../../components';
 import { useUploads } from '../../../data/uploads';
-import { useFormat, usePages } from '../../../hooks';
+import { usePages } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
-import { UploadRow } from '../../identity/uploads/UploadRow';
-import { LEAVE_ICONS, LeaveCard } from './LeaveCard';
+import { useLeaveDraft } from './draft';
+import { LeaveCard } from './LeaveCard';
+import { DraftNotice, QueuedRequest } from './UnsentRequests';
 
 export function LeaveRequestsScreen({ navigation }: ScreenProps<'LeaveRequests'>): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const waiting = useUploads('leave').map((upload) => (
-    <UploadRow
-      key={upload.id}
-      upload={upload}
-      icon={LEAVE_ICONS[upload.absence.type]}
-      title={`${t(`leave.types.${upload.absence.type}`)} · ${format.range(upload.absence)}`}
-    />
-  ));
+  const hasDraft = useLeaveDraft() !== undefined;
+  const waiting = [
+    ...(hasDraft ? [<DraftNotice key="draft" />] : []),
+    ...useUploads('leave').map((upload) => <QueuedRequest key={upload.id} upload={upload} />),
+  ];
   return (
     <ListScreen
       read={usePages(leaveRoutes.list, {})}

@@ -27,6 +27,16 @@ export const texts = defineTexts('leave', {
       remove: 'Remove the attachment',
     },
     cancelBody: 'The agency will be told that you no longer need these days ({{dates}}).',
+    correct: 'Correct the request',
+    giveUp: 'The agency will get neither this request nor its attachment.',
+    draft: {
+      notice: 'You began a request, and have not sent it yet.',
+      resume: 'Finish it',
+      discardTitle: 'Discard the request that you began?',
+      discard: 'Discard the request',
+      willBeLost: 'The leave request that you have not sent will be lost.',
+      wasLost: 'A leave request that you had not sent was lost.',
+    },
     menuHint: 'Paid leave, sickness',
   },
   fr: {
@@ -55,6 +65,16 @@ export const texts = defineTexts('leave', {
       remove: 'Retirer le justificatif',
     },
     cancelBody: 'L’agence saura que vous n’avez plus besoin de ces jours ({{dates}}).',
+    correct: 'Corriger la demande',
+    giveUp: 'L’agence ne recevra ni cette demande ni son justificatif.',
+    draft: {
+      notice: 'Vous avez commencé une demande. Elle n’est pas encore envoyée.',
+      resume: 'La terminer',
+      discardTitle: 'Supprimer la demande commencée ?',
+      discard: 'Supprimer la demande',
+      willBeLost: 'La demande d’absence que vous n’avez pas envoyée sera perdue.',
+      wasLost: 'Une demande d’absence que vous n’aviez pas envoyée a été perdue.',
+    },
     menuHint: 'Congés payés, arrêt maladie',
   },
 });
