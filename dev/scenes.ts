@@ -81,6 +81,7 @@ function candidateStates(t: Texts): States {
     'Cvs.edit': [t.cvs.open, t.cvs.default],
     'CvBuilder.preview': [t.common.close, t.cvBuilder.preview],
     'Documents.certificate': [t.documents.certificates.nameHint, t.documents.certificates.add],
+    'ChangeEmail.codes': [t.accounts.email.lost, [t.accounts.signIn.email, 'lea@exemple.test'], t.accounts.signIn.sendCode],
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
     'Documents.offline': [t.uploads.offline],
     'Search.trades': ['Soudeur', [t.search.keywords, 'soud']],

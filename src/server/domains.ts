@@ -14,7 +14,7 @@ import { wishesDomain } from './hiring/wishes';
 import { homeDomain } from './home';
 import { accessDomain } from './identity/access';
 import type { Domain } from './identity/access/domain';
-import { accountsDomain } from './identity/accounts';
+import { accountsDomain, emailChangeDomain } from './identity/accounts';
 import { codesDomain } from './identity/codes';
 import { agencyDomain } from './identity/events';
 import { filesDomain } from './identity/files';
@@ -49,6 +49,7 @@ const OF_THE_AREAS: Domain[] = [
   accessDomain,
   accountsDomain(findHome),
   codesDomain,
+  emailChangeDomain,
   agencyDomain,
   filesDomain,
   keysDomain,

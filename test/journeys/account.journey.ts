@@ -6,7 +6,7 @@ import { driveApp } from '../../dev/driver';
 import { addCv, makePdf } from '../../dev/fixtures/files';
 import { newEmail } from '../../dev/fixtures/people';
 import { startTestServer } from '../../dev/testServer';
-import { expect, proveAddress, test } from '../support/journey';
+import { expect, test } from '../support/journey';
 
 const onThePhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const confirmSignOut = (page: Page) =>
@@ -22,7 +22,11 @@ test('the profile and the e-mail address are changed', async ({ app, server }) =
   await app.button('Bron (69)').click();
 
   await app.button(/^Change my e-mail/).click();
-  await proveAddress(app, server, email);
+  await app.field('E-mail').fill(email);
+  await app.button('Send me a code').click();
+  await app.field('Code sent to the new address').fill(await server.nextCode(email));
+  await app.field('Code sent to the current address').fill(await server.nextCode(user.email));
+  await app.button('Continue').click();
   await app.button('Save').click();
 
   await expect(app.button(`Awa Durand ${email}`)).toBeVisible();

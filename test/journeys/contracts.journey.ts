@@ -1,7 +1,7 @@
 import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { proposalRoutes } from '@shared/work/proposals/routes';
-import { otherThan, putContract } from '../../dev/fixtures/contracts';
+import { otherThan, putContract, signContract } from '../../dev/fixtures/contracts';
 import { putAssignment, putProposal } from '../../dev/fixtures/workers';
 import { expect, test, type DrivenApp } from '../support/journey';
 import { pdfFrame, phoneLock, switchAppsAndBack } from '../support/viewer';
@@ -99,4 +99,24 @@ test('a lower rate than the accepted one shows before signing, and so does a wit
   await server.agency.call(agencyContractRoutes.withdraw, { params });
   await expect(app.text('The agency has withdrawn this contract')).toBeVisible();
   await expect(app.field('6-digit code')).toBeHidden();
+});
+
+test('a signed contract keeps its terms, and says what the assignment has become', async ({
+  app,
+  server,
+}) => {
+  const worker = await server.signUpWorker();
+  const { id, assignmentRef: ref } = await putContract(server, worker.workerRef);
+  await signContract(server, worker, id);
+  const premiums = [{ label: 'Panier', kind: 'expense', per: 'day', cents: 710 } as const];
+  await putAssignment(server, worker.workerRef, {
+    ref,
+    hourlyRateCents: 1210,
+    address: '38200 Vienne',
+    premiums,
+  });
+
+  await app.open(`contracts/${id}`, worker);
+  await expect(app.text(/Gross hourly rate€13.00Place.*Corbas/)).toBeVisible();
+  await expect(app.text(/The assignment today.*€12.10.*Panier: €7.10 a day.*Vienne/)).toBeVisible();
 });

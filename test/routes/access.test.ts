@@ -74,6 +74,7 @@ test('only these routes are public, and only the agency’s take its key', () =>
   const at = (access) => ROUTES.filter((route) => route.access === access);
   expect(at('agency')).toEqual(ROUTES.filter(({ path }) => path.startsWith('/agency/')));
   expect(at('public').map(nameOf).sort()).toEqual([
+    'GET /keep-address/:profileId/:signature',
     'GET /offers/:id',
     'GET /open',
     'GET /unsubscribe/:profileId/:topic/:signature',
@@ -83,6 +84,7 @@ test('only these routes are public, and only the agency’s take its key', () =>
     'GET /v1/offers',
     'GET /v1/offers/:id',
     'GET /v1/server-settings',
+    'POST /keep-address/:profileId/:signature',
     'POST /unsubscribe/:profileId/:topic/:signature',
     'POST /v1/auth/codes',
     'POST /v1/auth/tokens',

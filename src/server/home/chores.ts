@@ -35,7 +35,7 @@ const contractsToSign = prepared(['workerRef'], (db, { workerRef }) =>
   db
     .select({
       id: contracts.id,
-      title: sql<string>`coalesce(${contracts.title}, ${assignments.title})`,
+      title: sql<string>`coalesce(${contracts.title}, ${contracts.terms} ->> 'title')`,
       dueAt: assignments.startAt,
     })
     .from(contracts)

@@ -28,7 +28,7 @@ export const commonRefusals = defineRefusals({
     field: 'phone',
     text: {
       fr: 'Saisissez un numéro complet, comme 06 12 34 56 78, ou avec l’indicatif du pays (+32…).',
-      en: 'Enter a whole number, such as 06 12 34 56 78, or one with its country code (+32…).',
+      en: 'Enter a full number, such as 06 12 34 56 78, or one with its country code (+32…).',
     },
   },
   invalid_code: {

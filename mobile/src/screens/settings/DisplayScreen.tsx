@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Translated } from '@shared/language';
-import { Card, OptionChoice, Screen, Section, type ChoiceProps } from '../../components';
+import { Card, OptionChoice, Screen, Section, Text, type ChoiceProps } from '../../components';
 import { APPEARANCES, usePreferences } from '../../data/preferences';
+import { useProfile } from '../../data/session';
+import { chooseLanguage } from '../identity/accounts/mailLanguage';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Translated = { fr: 'Français', en: 'English' };
@@ -20,6 +22,7 @@ function Choice<Value>(props: ChoiceProps<Value>): ReactNode {
 export function DisplayScreen(): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferences();
+  const profile = useProfile();
   return (
     <Screen>
       <Choice
@@ -27,8 +30,13 @@ export function DisplayScreen(): ReactNode {
         options={[null, ...LANGUAGES]}
         labelOf={(language) => (language ? LANGUAGE_NAMES[language] : t('settings.display.system'))}
         value={preferences.language}
-        onChange={(language) => usePreferences.setState({ language })}
+        onChange={chooseLanguage}
       />
+      {profile && (
+        <Text variant="secondary">
+          {t('settings.display.mails', { language: LANGUAGE_NAMES[profile.language] })}
+        </Text>
+      )}
       <Choice
         label={t('settings.display.appearance')}
         options={APPEARANCES}

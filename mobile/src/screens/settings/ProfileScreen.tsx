@@ -2,11 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Location } from '@shared/hiring/cities/location';
+import { emailChangeRoutes } from '@shared/identity/accounts/emailChange';
 import { profileInputSchema } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, MenuRow, Screen, UnsavedGuard } from '../../components';
 import { adoptProfile, useProfile } from '../../data/session';
-import { useSchemaForm, useWrite } from '../../hooks';
+import { useRead, useSchemaForm, useWrite } from '../../hooks';
 import { changedFields } from '../../lib/changedFields';
 import type { ScreenProps } from '../../navigation/feature';
 import { CityField } from '../hiring/cities/CityField';
@@ -27,6 +28,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       lng: values.lng,
     }),
   });
+  const waiting = useRead(emailChangeRoutes.read, {}).data?.waiting;
   const [saved, setSaved] = useState(false);
   const update = useWrite(accountRoutes.update, {
     done: t('settings.profile.saved'),
@@ -60,7 +62,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       <MenuRow
         icon="at"
         title={t('accounts.email.title')}
-        subtitle={email}
+        subtitle={waiting ? t('accounts.email.waiting.row', { email: waiting.email }) : email}
         onPress={() => navigation.navigate('ChangeEmail')}
       />
       <UnsavedGuard dirty={form.formState.isDirty} saved={saved} />

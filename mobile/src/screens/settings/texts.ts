@@ -12,6 +12,7 @@ export const texts = defineTexts('settings', {
     profile: { title: 'My profile', city: 'Home city (optional)', saved: 'Your profile is saved.' },
     display: {
       language: 'Language',
+      mails: 'Language of your e-mails: {{language}}. It follows what you choose here.',
       appearance: 'Appearance',
       system: 'Same as the phone',
       light: 'Light',
@@ -43,6 +44,7 @@ export const texts = defineTexts('settings', {
     },
     display: {
       language: 'Langue',
+      mails: 'Langue de vos e-mails : {{language}}. Elle suit le choix que vous faites ici.',
       appearance: 'Apparence',
       system: 'Comme le téléphone',
       light: 'Claire',

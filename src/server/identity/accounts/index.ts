@@ -1,3 +1,4 @@
+import { emailChangeRoutes } from '@shared/identity/accounts/emailChange';
 import { profileSchema } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { sweepJob } from '../../platform/jobs/sweep';
@@ -5,10 +6,18 @@ import type { Domain } from '../access/domain';
 import { serve } from '../access/serve';
 import { EXPIRED_TOKEN_KEPT_MS } from '../access/tokens';
 import { tokens } from '../profiles/tables';
-import { changeEmail, requestEmailCode } from './emailChange';
+import { changeEmailNow, requestEmailCodes } from './emailChange';
+import { askToKeepAddress, keepAddress } from './keepPages';
 import { updateProfile, type FindHome } from './profiles';
 import { requestSignInCode, signIn } from './signIn';
 import { revokeAllTokens, revokeToken } from './signOut';
+import {
+  cancelChange,
+  cancelChangeAskedElsewhere,
+  changeEmailLater,
+  dueChangesJob,
+  waitingChangeOf,
+} from './waitingChange';
 
 export const accountsDomain = (findHome: FindHome): Domain => ({
   endpoints: [
@@ -20,12 +29,35 @@ export const accountsDomain = (findHome: FindHome): Domain => ({
     serve(accountRoutes.requestCode, requestSignInCode),
     serve(accountRoutes.signIn, signIn),
     serve(accountRoutes.signOut, revokeToken),
-    serve(accountRoutes.signOutEverywhere, revokeAllTokens),
+    serve(accountRoutes.signOutEverywhere, async (ctx) => {
+      await cancelChangeAskedElsewhere(ctx);
+      await revokeAllTokens(ctx);
+    }),
     serve(accountRoutes.read, async ({ profile }) => profile),
     serve(accountRoutes.update, (ctx, input) => updateProfile(ctx, input, findHome)),
-    serve(accountRoutes.requestEmailCode, requestEmailCode),
-    serve(accountRoutes.changeEmail, changeEmail),
   ],
   jobs: [sweepJob(tokens, EXPIRED_TOKEN_KEPT_MS)],
   personalData: async ({ profile }) => ({ profile: profileSchema.parse(profile) }),
 });
+
+export const emailChangeDomain: Domain = {
+  endpoints: [
+    serve(emailChangeRoutes.requestCodes, (ctx, { body }) => requestEmailCodes(ctx, body.email)),
+    serve(emailChangeRoutes.changeNow, changeEmailNow),
+    serve(emailChangeRoutes.changeLater, changeEmailLater),
+    serve(emailChangeRoutes.read, async (ctx) => ({
+      waiting: await waitingChangeOf(ctx, ctx.profile.id),
+    })),
+    serve(emailChangeRoutes.cancel, async (ctx) => {
+      await cancelChange(ctx, ctx.profile.id);
+      return { waiting: null };
+    }),
+    serve(emailChangeRoutes.askToKeep, (ctx, { params }) => askToKeepAddress(ctx, params)),
+    serve(emailChangeRoutes.keep, (ctx, { params }) => keepAddress(ctx, params)),
+  ],
+  jobs: [dueChangesJob],
+  async personalData(ctx) {
+    const emailChange = await waitingChangeOf(ctx, ctx.profile.id);
+    return emailChange ? { emailChange } : {};
+  },
+};

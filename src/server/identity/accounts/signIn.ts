@@ -9,6 +9,7 @@ import type { PublicContext } from '../access/callers';
 import { issueToken } from '../access/tokens';
 import { redeemCode, sendCode } from '../codes/codes';
 import { profiles } from '../profiles/tables';
+import { makeDueChanges } from './waitingChange';
 
 const PURPOSE = 'sign-in';
 
@@ -35,6 +36,8 @@ export async function signIn(
 ): Promise<RouteOutput<typeof accountRoutes.signIn>> {
   const { email, code, language = ctx.language, timeZone = DEFAULT_TIME_ZONE } = body;
   await redeemCode(ctx, { purpose: PURPOSE, email }, code, ctx.idempotencyKey);
+  // The job may be minutes late, and the address would then get a new, empty account.
+  await makeDueChanges(ctx, email);
   const profile = only(
     await ctx.db
       .insert(profiles)

@@ -9,7 +9,7 @@ export async function revokeToken(ctx: Context & Bearer): Promise<void> {
   await signal(ctx, { profileId: ctx.profile.id }, 'revoked');
 }
 
-export async function revokeAllTokens(ctx: Context & Bearer): Promise<void> {
+export async function revokeAllTokens(ctx: Context & Pick<Bearer, 'profile'>): Promise<void> {
   await ctx.db.delete(tokens).where(eq(tokens.profileId, ctx.profile.id));
   await signal(ctx, { profileId: ctx.profile.id }, 'revoked');
 }

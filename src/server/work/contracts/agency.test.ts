@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
 import { contractRoutes } from '@shared/work/contracts/routes';
+import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
 import { proposalRoutes } from '@shared/work/proposals/routes';
 import { putContract, signContract, signingCode } from '../../../../dev/fixtures/contracts';
 import { makeJpeg, makePdf } from '../../../../dev/fixtures/files';
@@ -97,4 +98,39 @@ test('a contract is compared with its proposal once that is accepted', async () 
   expect(await differences()).toEqual([]);
   await worker.call(proposalRoutes.accept, { params: proposal, body: {} });
   expect(await differences()).toEqual([{ term: 'rate', accepted: 1300, written: 1250 }]);
+});
+
+test('a contract keeps the terms that it was sent with, and says that the assignment has changed', async () => {
+  const worker = await server.signUpWorker();
+  const { id, ref, assignmentRef, assignment } = await putContract(server, worker.workerRef);
+  const moved = { hourlyRateCents: 1210, address: '38200 Vienne' };
+  await putAssignment(server, worker.workerRef, { ref: assignmentRef, ...moved });
+  await putContract(server, worker.workerRef, { ref, assignmentRef, title: 'Renamed' });
+
+  const kept = { assignment: { ...assignment, hourlyRateCents: 1300 }, assignmentNow: moved };
+  expect(await signContract(server, worker, id)).toMatchObject(kept);
+  expect((await worker.call(contractRoutes.list)).items).toMatchObject([kept]);
+  const read = () => worker.call(contractRoutes.read, { params: { id } });
+  expect(await read()).toMatchObject(kept);
+
+  await putAssignment(server, worker.workerRef, { ref: assignmentRef, equipment: ['Gants'] });
+  expect(await read()).toMatchObject({ assignmentNow: null });
+});
+
+test('no change to the assignment or the proposal hides how a contract differs from what was accepted', async () => {
+  const worker = await server.signUpWorker();
+  const { workerRef } = worker;
+  const proposal = await putProposal(server, workerRef);
+  await worker.call(proposalRoutes.accept, { params: proposal, body: {} });
+  const { ref } = await putAssignment(server, workerRef, {
+    proposalRef: proposal.ref,
+    hourlyRateCents: 1250,
+  });
+  const params = await putContract(server, workerRef, { assignmentRef: ref });
+
+  await putAssignment(server, workerRef, { ref, proposalRef: null, hourlyRateCents: 1300 });
+  await server.agency.call(agencyProposalRoutes.cancel, { params: proposal });
+  expect((await worker.call(contractRoutes.read, { params })).differences).toEqual([
+    { term: 'rate', accepted: 1300, written: 1250 },
+  ]);
 });

@@ -3,6 +3,7 @@ import { enforce } from '@shared/api/refusal';
 import type { ParsedInput } from '@shared/api/route';
 import type { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
 import { checkUnsigned, contractInputSchema, type Contract } from '@shared/work/contracts/contract';
+import { keptTermsSchema } from '@shared/work/contracts/terms';
 import { vaultRefusals } from '@shared/work/vault/refusals';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { voidCode } from '../../identity/codes/codes';
@@ -13,9 +14,10 @@ import { notify } from '../../identity/notifications/notify';
 import { profiles } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
 import { found, only } from '../../platform/db/rows';
-import { namedAssignment, withAssignments } from '../assignments/find';
+import { namedAssignment } from '../assignments/find';
 import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
 import { toSignNotice, withdrawalNotice } from './notices';
+import { presentContracts } from './reads';
 import { codeUse, updateContract } from './signingState';
 import { contracts } from './tables';
 
@@ -40,10 +42,11 @@ export async function putContract(
       const assignment = await namedAssignment(ctx, workerRef, assignmentRef);
       const storageKey = previous?.pdfKey ?? pdfKey;
       await attachAgencyFile(ctx, { storageKey, field: FIELD }, workerRef);
-      return { assignmentId: assignment.id, title, pdfKey: storageKey, pdfSha256 };
+      const terms = previous?.terms ?? keptTermsSchema.parse(assignment);
+      return { assignmentId: assignment.id, terms, title, pdfKey: storageKey, pdfSha256 };
     },
   );
-  const contract = only(await withAssignments(ctx, [row]));
+  const contract = only(await presentContracts(ctx, [row]));
   if (outcome === 'created') await notify(ctx, { workerRef }, toSignNotice(contract));
   return contract;
 }
@@ -52,7 +55,7 @@ export async function withdrawContract(ctx: Context, key: WorkerRecordKey): Prom
   const { db } = ctx;
   const { workerRef } = await lockWorker(ctx, key.workerRef);
   const contract = found(
-    await withAssignments(ctx, await db.select().from(contracts).where(hasKey(contracts, key))),
+    await presentContracts(ctx, await db.select().from(contracts).where(hasKey(contracts, key))),
   );
   if (contract.status === 'withdrawn') return contract;
   enforce(checkUnsigned(contract));

@@ -4,10 +4,9 @@ import { contractSchema } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { withAssignments } from '../assignments/find';
 import { serveWorkerRecordReads } from '../workers/records';
 import { putContract, withdrawContract } from './agency';
-import { listMyContracts, readMyContract } from './reads';
+import { listMyContracts, presentContracts, readMyContract } from './reads';
 import { contracts } from './tables';
 
 export const contractsDomain: Domain = {
@@ -15,13 +14,13 @@ export const contractsDomain: Domain = {
     serve(contractRoutes.list, (ctx, { query }) => listMyContracts(ctx, query.cursor)),
     serve(contractRoutes.read, (ctx, { params }) => readMyContract(ctx, params.id)),
     serve(agencyContractRoutes.put, putContract),
-    ...serveWorkerRecordReads(agencyContractRoutes, contracts, withAssignments),
+    ...serveWorkerRecordReads(agencyContractRoutes, contracts, presentContracts),
     serve(agencyContractRoutes.withdraw, (ctx, { params }) => withdrawContract(ctx, params)),
   ],
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     if (workerRef === null) return {};
     const rows = await ctx.db.select().from(contracts).where(eq(contracts.workerRef, workerRef));
-    return { contracts: contractSchema.array().parse(await withAssignments(ctx, rows)) };
+    return { contracts: contractSchema.array().parse(await presentContracts(ctx, rows)) };
   },
 };

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CONTRACT_STATUSES } from '@shared/work/contracts/contract';
+import type { KeptTerms } from '@shared/work/contracts/terms';
 import { files } from '../../identity/files/tables';
 import { instant } from '../../platform/db/columns';
 import { assignments } from '../assignments/tables';
@@ -23,6 +24,7 @@ export const contracts = pgTable(
     assignmentId: uuid()
       .notNull()
       .references(() => assignments.id),
+    terms: jsonb().$type<KeptTerms>().notNull(),
     title: text(),
     pdfKey: uuid()
       .notNull()

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { and, eq, isNull } from 'drizzle-orm';
 import { commonRefusals } from '@shared/api/refusals';
 import {
   proposalInputSchema,
@@ -13,6 +14,7 @@ import { signal } from '../../identity/live/signal';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
 import { changeRow, found } from '../../platform/db/rows';
+import { assignments } from '../assignments/tables';
 import { hasKey, lockWorker, putWorkerRecord, type Put } from '../workers/records';
 import { cancellationNotice, proposalNotice } from './notices';
 import { proposals, type ProposalRow } from './tables';
@@ -54,8 +56,20 @@ export async function cancelProposal(ctx: Context, key: WorkerRecordKey): Promis
   );
   if (held.status === 'cancelled') return held;
 
-  const wasOpen = held.status === 'pending' || held.status === 'accepted';
-  await (wasOpen ? notify(ctx, key, cancellationNotice(held)) : signal(ctx, key));
+  const [standing] = await ctx.db
+    .select({ ref: assignments.ref })
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.workerRef, key.workerRef),
+        eq(assignments.proposalRef, key.ref),
+        isNull(assignments.cancelledAt),
+      ),
+    );
+  if (standing && held.status === 'accepted') throw proposalRefusals.proposal_confirmed(standing);
+
+  const isJobLost = !standing && (held.status === 'pending' || held.status === 'accepted');
+  await (isJobLost ? notify(ctx, key, cancellationNotice(held)) : signal(ctx, key));
   return changeRow(ctx, proposals, held.id, { status: 'cancelled' });
 }
 

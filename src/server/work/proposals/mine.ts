@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import type { Instant } from '@shared/time';
+import { hasDaysLeft } from '@shared/work/assignments/assignment';
 import { clashesWith } from '@shared/work/availability/calendar';
 import { checkAnswerable, type MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRefusals } from '@shared/work/proposals/refusals';
@@ -71,10 +72,10 @@ async function myProposal({ db, workerRef }: WorkerContext, id: string): Promise
 
 async function presentMine(ctx: WorkerContext, rows: ProposalRow[]): Promise<MyProposal[]> {
   const shown = rows.map((row) => presentProposal(ctx, row));
-  const { id, proposalRef, cancelledAt, workerRef, startAt } = assignments;
-  const [confirmations, calendar] = await Promise.all([
+  const { id, proposalRef, cancelledAt, cancellation, workerRef, startAt, endAt } = assignments;
+  const [named, calendar] = await Promise.all([
     ctx.db
-      .select({ id, proposalRef, cancelledAt })
+      .select({ id, proposalRef, cancelledAt, cancellation, startAt, endAt })
       .from(assignments)
       .where(
         and(
@@ -88,6 +89,13 @@ async function presentMine(ctx: WorkerContext, rows: ProposalRow[]): Promise<MyP
       .orderBy(startAt),
     shown.some(({ status }) => status === 'pending') ? entriesSince(ctx, todayOf(ctx)) : [],
   ]);
+
+  // One that was cancelled with notice stands until its last day.
+  const confirmations = named.map((assignment) =>
+    hasDaysLeft(assignment, ctx.profile.timeZone, ctx.now)
+      ? { ...assignment, cancelledAt: null }
+      : assignment,
+  );
 
   return shown.map((proposal) => {
     const own = confirmations.filter((assignment) => assignment.proposalRef === proposal.ref);

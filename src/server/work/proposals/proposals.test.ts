@@ -1,8 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import { DAY_MS } from '@shared/time';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import { availabilityRoutes } from '@shared/work/availability/routes';
 import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
+import { standingOf } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
 import {
   eventsAbout,
@@ -88,6 +90,32 @@ test('a cancelled proposal cannot be accepted, and the worker is told', async ()
   await server.agency.call(agencyProposalRoutes.cancel, { params: { workerRef, ref } });
   await expect(accept()).rejects.toMatchObject({ status: 409 });
   expect(await inboxTitles(worker)).toEqual(['New job proposal', 'Proposal cancelled']);
+});
+
+test('a confirmed job is called off only through its assignment, once that has no day left', async () => {
+  const { workerRef, ref, accept, read } = await proposed();
+  const standing = async () => standingOf(await read(), server.ctx().now);
+  await accept();
+  const params = await putAssignment(server, workerRef, { proposalRef: ref });
+  await expect(
+    server.agency.call(agencyProposalRoutes.cancel, { params: { workerRef, ref } }),
+  ).rejects.toMatchObject({ status: 409, code: 'proposal_confirmed' });
+
+  await server.agency.call(agencyAssignmentRoutes.cancel, {
+    params,
+    body: { lastDay: '2027-01-05' },
+  });
+  expect(await standing()).toBe('confirmed');
+  server.clock.advance(5 * DAY_MS);
+  expect(await standing()).toBe('cancelled');
+});
+
+test('a proposal that is cancelled while its assignment stands does not read as called off', async () => {
+  const { worker, workerRef, ref, read } = await proposed();
+  await putAssignment(server, workerRef, { proposalRef: ref });
+  await server.agency.call(agencyProposalRoutes.cancel, { params: { workerRef, ref } });
+  expect(standingOf(await read(), server.ctx().now)).toBe('confirmed');
+  expect(await inboxTitles(worker)).not.toContain('Proposal cancelled');
 });
 
 test('a proposal names the assignment and the unavailability that it clashes with', async () => {

@@ -62,20 +62,4 @@ export const accountRoutes = defineRoutes({
     body: profileInputSchema.partial(),
     output: profileSchema,
   },
-  requestEmailCode: {
-    method: 'POST',
-    path: '/v1/me/email/codes',
-    access: 'account',
-    summary: 'Send a code to the address that I want to use',
-    body: z.object({ email: emailField }),
-    output: sentCodeSchema,
-  },
-  changeEmail: {
-    method: 'PUT',
-    path: '/v1/me/email',
-    access: 'account',
-    summary: 'Confirm my new address with its code; the old one is told',
-    body: z.object({ email: emailField, code: codeField }),
-    output: profileSchema,
-  },
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { centsField, dayField, idField, instantField, line, refField } from '../../api/fields';
+import { idField, instantField, line, refField } from '../../api/fields';
 import type { Refusal } from '../../api/refusal';
 import { storageKeyField } from '../../platform/files/file';
 import { workerRecordSchema } from '../workers/record';
 import { differenceSchema } from './differences';
 import { contractRefusals } from './refusals';
+import { termsSchema } from './terms';
 
 export const CONTRACT_STATUSES = ['toSign', 'signed', 'withdrawn'] as const;
 
@@ -18,15 +19,13 @@ export const contractInputSchema = z.object({
 export const contractSchema = workerRecordSchema.extend({
   assignmentId: idField,
   assignmentRef: refField,
-  assignment: z.object({
-    title: z.string(),
-    client: z.string(),
-    address: z.string(),
-    startAt: instantField,
-    endAt: dayField,
-    hourlyRateCents: centsField,
-    cancelledAt: instantField.nullable(),
-  }),
+  assignment: termsSchema
+    .extend({ cancelledAt: instantField.nullable() })
+    .describe("The assignment's terms when the contract was sent. Only `cancelledAt` is today's."),
+  assignmentNow: termsSchema
+    .nullable()
+    .default(null)
+    .describe("The assignment's terms today, if they have changed since."),
   title: z.string().nullable(),
   pdfKey: storageKeyField,
   pdfSha256: z.string(),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { differencesBetween } from './differences';
 
-const site = { lat: 45.696, lng: 4.944, hourlyRateCents: 1300 };
+const site = { lat: 45.696, lng: 4.944, hourlyRateCents: 1300, rates: [], premiums: [] };
 const proposal = { ...site, city: 'Saint-Priest', startDate: '2027-01-04', endDate: '2027-01-29' };
 const assignment = {
   ...site,
@@ -10,6 +10,7 @@ const assignment = {
   startAt: '2027-01-04T05:00:00.000Z',
   endAt: '2027-01-29',
 };
+const meal = { label: 'Panier', kind: 'expense', per: 'day', cents: 710 };
 const unplaced = { lat: null, lng: null };
 
 test.each([
@@ -20,6 +21,15 @@ test.each([
     { startAt: '2027-01-03T23:30:00.000Z' },
     [],
   ],
+  ['a premium that was dropped', { premiums: [meal] }, {}, ['premiums']],
+  ['a premium that was added', {}, { premiums: [meal] }, []],
+  [
+    'another rate from the first day',
+    {},
+    { rates: [{ from: '2027-01-04', hourlyRateCents: 1210 }] },
+    ['rate'],
+  ],
+  ['a city given apart', unplaced, { address: 'ZI Mi-Plaine', city: 'Saint-Priest' }, []],
   ['a proposal with no end', { endDate: null }, {}, []],
   [
     'the city as the post office spells it',
@@ -35,7 +45,12 @@ test.each([
     ['start', 'end'],
   ],
   ['the next town', {}, { address: '69960 Corbas', lat: 45.668, lng: 4.902 }, ['place']],
-  ['another town, with no coordinates', unplaced, { address: '69960 Corbas' }, ['place']],
+  [
+    'another town, with no coordinates',
+    unplaced,
+    { address: '69960 Corbas', city: 'Saint-Priest' },
+    ['place'],
+  ],
   [
     'a far street named after the city',
     {},

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { centsField, dayField } from '../../api/fields';
 import { haversineKm } from '../../geo';
-import { plainWords } from '../../plainWords';
 import { dayIn, DEFAULT_TIME_ZONE } from '../../time';
-import type { Assignment } from '../assignments/assignment';
 import type { ProposalTerms } from '../proposals/proposal';
+import { premiumsField } from '../wages/premiums';
+import { rateOn } from '../wages/rates';
+import { keepsPremiums, namesCity, placeOf, type KeptTerms } from './terms';
 
 const SAME_SITE_KM = 1;
 /** A proposal may give only the centre of its city. */
@@ -14,39 +15,32 @@ export const differenceSchema = z.discriminatedUnion('term', [
   z.object({ term: z.literal('rate'), accepted: centsField, written: centsField }),
   z.object({ term: z.literal(['start', 'end']), accepted: dayField, written: dayField }),
   z.object({ term: z.literal('place'), accepted: z.string(), written: z.string() }),
+  z.object({ term: z.literal('premiums'), accepted: premiumsField, written: premiumsField }),
 ]);
 export type Difference = z.infer<typeof differenceSchema>;
 
-type Accepted = Pick<
-  ProposalTerms,
-  'hourlyRateCents' | 'startDate' | 'endDate' | 'city' | 'lat' | 'lng'
->;
-type Written = Pick<
-  Assignment,
-  'hourlyRateCents' | 'startAt' | 'endAt' | 'address' | 'lat' | 'lng'
->;
-
-/** Where a contract's assignment departs from the proposal that the worker said yes to. */
-export function differencesBetween(proposal: Accepted, assignment: Written): Difference[] {
-  const terms: Difference[] = [
-    { term: 'rate', accepted: proposal.hourlyRateCents, written: assignment.hourlyRateCents },
-    {
-      term: 'start',
-      accepted: proposal.startDate,
-      written: dayIn(DEFAULT_TIME_ZONE, assignment.startAt),
-    },
+/** Where a contract departs from the proposal that the worker said yes to. */
+export function differencesBetween(proposal: ProposalTerms, contract: KeptTerms): Difference[] {
+  const firstDay = dayIn(DEFAULT_TIME_ZONE, contract.startAt);
+  const firstRate = rateOn(contract.rates, firstDay) ?? contract.hourlyRateCents;
+  const figures: Difference[] = [
+    { term: 'rate', accepted: proposal.hourlyRateCents, written: firstRate },
+    { term: 'start', accepted: proposal.startDate, written: firstDay },
     // A proposal with no end promised none.
-    { term: 'end', accepted: proposal.endDate ?? assignment.endAt, written: assignment.endAt },
+    { term: 'end', accepted: proposal.endDate ?? contract.endAt, written: contract.endAt },
   ];
-  const differences = terms.filter(({ accepted, written }) => accepted !== written);
-  if (isSamePlace(proposal, assignment)) return differences;
-  return [...differences, { term: 'place', accepted: proposal.city, written: assignment.address }];
+  const differences = figures.filter(({ accepted, written }) => accepted !== written);
+  if (!isSamePlace(proposal, contract)) {
+    differences.push({ term: 'place', accepted: proposal.city, written: placeOf(contract) });
+  }
+  if (!keepsPremiums(proposal.premiums, contract.premiums)) {
+    differences.push({ term: 'premiums', accepted: proposal.premiums, written: contract.premiums });
+  }
+  return differences;
 }
 
-function isSamePlace({ city, lat, lng }: Accepted, site: Written): boolean {
-  const spaced = (text: string): string =>
-    ` ${plainWords(text)} `.replace(/ st(e?) /g, ' saint$1 ');
-  const namesCity = spaced(site.address).includes(spaced(city));
-  if (lat === null || lng === null) return namesCity;
-  return haversineKm({ lat, lng }, site) <= (namesCity ? SAME_CITY_KM : SAME_SITE_KM);
+function isSamePlace({ city, lat, lng }: ProposalTerms, site: KeptTerms): boolean {
+  const named = namesCity(placeOf(site), city);
+  if (lat === null || lng === null) return named;
+  return haversineKm({ lat, lng }, site) <= (named ? SAME_CITY_KM : SAME_SITE_KM);
 }

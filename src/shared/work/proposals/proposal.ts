@@ -87,6 +87,7 @@ export function checkAnswerable(proposal: Deadline, now: Instant): Refusal | nul
 /** A proposal's status, and once it is accepted, what the agency made of it. */
 export function standingOf(proposal: MyProposal, now: Instant): ProposalStatus | 'confirmed' {
   const status = proposalStatusAt(proposal, now);
-  if (status !== 'accepted' || !proposal.assignment) return status;
+  // Once an assignment names it, that says whether the job is on, even if the proposal was cancelled.
+  if (!proposal.assignment || (status !== 'accepted' && status !== 'cancelled')) return status;
   return proposal.assignment.cancelledAt ? 'cancelled' : 'confirmed';
 }

@@ -15,6 +15,13 @@ export const proposalRefusals = defineRefusals({
       en: 'The agency has just changed this proposal. Read it again before you accept.',
     },
   },
+  proposal_confirmed: {
+    status: 409,
+    text: ({ ref }: { ref: string }) => ({
+      fr: `La mission ${ref} confirme cette proposition. Pour l’annuler, annulez cette mission.`,
+      en: `Assignment ${ref} confirms this proposal. To call the job off, cancel that assignment.`,
+    }),
+  },
   proposal_answered: {
     status: 409,
     text: {

@@ -1,38 +1,51 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { emailChangeRoutes } from '@shared/identity/accounts/emailChange';
 import type { Profile } from '@shared/identity/accounts/profile';
-import { accountRoutes } from '@shared/identity/accounts/routes';
+import { UnavailableScreen } from '../../../components';
 import { adoptProfile } from '../../../data/session';
-import { confirmDone } from '../../../lib/feedback';
+import { useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
-import { CodeStep } from './CodeStep';
+import { EmailCodesStep } from './EmailCodesStep';
 import { EmailStep } from './EmailStep';
+import { useAwaitedCode } from './useAwaitedCode';
+import { WaitingChangeStep } from './WaitingChangeStep';
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
   const { t } = useTranslation();
-  const [attempt, setAttempt] = useState({ email: '', sent: false });
+  const read = useRead(emailChangeRoutes.read, {});
+  const { awaited, remember, forget } = useAwaitedCode('email-change');
+  const [typed, setTyped] = useState('');
 
   function finish(profile: Profile): void {
     adoptProfile(profile);
-    confirmDone(t('accounts.email.done'));
+    forget();
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return attempt.sent ? (
-    <CodeStep
-      request={accountRoutes.requestEmailCode}
-      redeem={accountRoutes.changeEmail}
-      email={attempt.email}
-      onAnswer={finish}
-      onChangeEmail={() => setAttempt({ ...attempt, sent: false })}
-    />
-  ) : (
+  if (read.data?.waiting) return <WaitingChangeStep {...read.data.waiting} />;
+  if (awaited) {
+    return (
+      <EmailCodesStep
+        email={awaited.email}
+        onChanged={finish}
+        onWaiting={() => read.refresh().then(forget)}
+        onResent={remember}
+        onChangeEmail={() => {
+          setTyped(awaited.email);
+          forget();
+        }}
+      />
+    );
+  }
+  if (!read.data) return <UnavailableScreen read={read} />;
+  return (
     <EmailStep
-      request={accountRoutes.requestEmailCode}
+      request={emailChangeRoutes.requestCodes}
       title={t('accounts.email.newTitle')}
       body={t('accounts.email.newBody')}
-      email={attempt.email}
-      onSent={(email) => setAttempt({ email, sent: true })}
+      email={typed}
+      onSent={remember}
     />
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { emailChangeRoutes } from '@shared/identity/accounts/emailChange';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, FormText, Screen, Text } from '../../../components';
+import { isTransient } from '../../../data/api';
 import { useFormat, useSchemaForm, useWrite } from '../../../hooks';
 
-export type CodeRequestRoute = (typeof accountRoutes)['requestCode' | 'requestEmailCode'];
+export type CodeRequestRoute =
+  typeof accountRoutes.requestCode | typeof emailChangeRoutes.requestCodes;
 
 interface Props {
   request: CodeRequestRoute;
@@ -20,9 +23,12 @@ export function EmailStep({ request, title, body, email, onSent }: Props): React
   const form = useSchemaForm(accountRoutes.requestCode.body, { email, language });
   const sending = useWrite(request, {
     onRefusal: form.showRefusal,
-    onSuccess: () => onSent(form.getValues('email').trim()),
+    onAnswer: () => onSent(form.getValues('email').trim()),
   });
   const submit = form.handleSubmit((values) => sending.send({ body: values }));
+  // Past the limit an earlier code is still good, and a request with no answer may have gone through.
+  const { refusal } = sending;
+  const mayHaveCode = refusal && (refusal.code === 'too_many_requests' || isTransient(refusal));
 
   return (
     <Screen
@@ -49,6 +55,13 @@ export function EmailStep({ request, title, body, email, onSent }: Props): React
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
+      {mayHaveCode && (
+        <Button
+          kind="outlined"
+          label={t('accounts.signIn.haveCode')}
+          onPress={form.handleSubmit((values) => onSent(values.email))}
+        />
+      )}
     </Screen>
   );
 }

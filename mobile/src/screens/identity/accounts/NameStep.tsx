@@ -1,11 +1,15 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileInputSchema } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, Screen, Text } from '../../../components';
+import { useOnline } from '../../../data/connection';
 import { adoptProfile } from '../../../data/session';
 import { useSchemaForm, useWrite } from '../../../hooks';
+import { showToast } from '../../../lib/feedback';
 import { ContactFields } from './ContactFields';
+import { SignOutButton } from './SignOutButton';
 
 const nameSchema = profileInputSchema.pick({ firstName: true, lastName: true, phone: true });
 
@@ -22,6 +26,8 @@ export function NameStep(): ReactNode {
     onAnswer: adoptProfile,
   });
   const submit = handleSubmit((body) => update.send({ body }));
+  // With no signal a name cannot be saved, so the user may leave, and is asked again later.
+  usePreventRemove(useOnline(), () => showToast('warning', t('accounts.signIn.nameNeeded')));
 
   return (
     <Screen
@@ -32,6 +38,7 @@ export function NameStep(): ReactNode {
       <Text variant="figure">{t('accounts.signIn.nameTitle')}</Text>
       <Text ink="muted">{t('accounts.signIn.nameBody')}</Text>
       <ContactFields autoFocus control={control} />
+      <SignOutButton />
     </Screen>
   );
 }

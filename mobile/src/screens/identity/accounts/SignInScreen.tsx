@@ -6,15 +6,17 @@ import { usePreferences } from '../../../data/preferences';
 import { openSession, useProfile } from '../../../data/session';
 import type { ScreenProps } from '../../../navigation/feature';
 import { useServices } from '../../../services';
-import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
+import { SignInCodeStep } from './SignInCodeStep';
+import { useAwaitedCode } from './useAwaitedCode';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const profile = useProfile();
-  const [attempt, setAttempt] = useState({ email: '', sent: false });
+  const [typed, setTyped] = useState('');
+  const { awaited, remember, forget } = useAwaitedCode('sign-in');
   const finished = profile !== null && isNamed(profile);
 
   useEffect(() => {
@@ -26,21 +28,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   if (finished) return null;
   if (profile) return <NameStep />;
-  return attempt.sent ? (
-    <CodeStep
-      request={accountRoutes.requestCode}
-      redeem={accountRoutes.signIn}
-      email={attempt.email}
-      onAnswer={(answer) => openSession(services, answer.token, answer.profile)}
-      onChangeEmail={() => setAttempt({ ...attempt, sent: false })}
+  return awaited ? (
+    <SignInCodeStep
+      awaited={awaited}
+      onAnswer={(answer) => openSession(services, answer.token, answer.profile).then(forget)}
+      onResent={remember}
+      onChangeEmail={() => {
+        setTyped(awaited.email);
+        forget();
+      }}
     />
   ) : (
     <EmailStep
       request={accountRoutes.requestCode}
       title={t('accounts.signIn.emailTitle')}
       body={t('accounts.signIn.emailBody')}
-      email={attempt.email}
-      onSent={(email) => setAttempt({ email, sent: true })}
+      email={typed}
+      onSent={remember}
     />
   );
 }

@@ -11,14 +11,14 @@ interface Props {
   contract: ComparedContract;
   visible: boolean;
   onClose(): void;
-  onSigned(): void;
+  onResent(): void;
 }
 
 export function CodeSheet({
-  contract: { id, differences },
+  contract: { id, differences, assignmentNow },
   visible,
   onClose,
-  onSigned,
+  onResent,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const email = useProfile()?.email;
@@ -26,13 +26,13 @@ export function CodeSheet({
   const form = useSchemaForm(contractRoutes.sign.body, { code: '' });
   const sign = useWrite(contractRoutes.sign, {
     about: id,
-    done: t('contracts.code.done'),
-    onRefusal: form.showRefusal,
-    onSuccess: onSigned,
+    // An earlier try went through unanswered. The contract is being read again, and will say so.
+    onRefusal: (refusal) => refusal.code === 'contract_signed' || form.showRefusal(refusal),
   });
   const resend = useWrite(contractRoutes.requestCode, {
     about: id,
     done: t('common.code.resent'),
+    onAnswer: onResent,
     onSuccess: () => form.reset(),
   });
   const submit = form.handleSubmit((body) => sign.send({ params, body }));
@@ -48,6 +48,7 @@ export function CodeSheet({
           text={differences.map(({ term }) => t(`contracts.terms.${term}`)).join(' · ')}
         />
       )}
+      {assignmentNow && <Callout mood="warning" text={t('contracts.changes.title')} />}
       <Text ink="muted">
         {t('contracts.code.body', { email, minutes: CODE_MINUTES, tries: CODE_TRIES })}
       </Text>

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ComparedContract, Contract } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
+import type { Term } from '@shared/work/contracts/terms';
 import { Button, Callout, Card, Divider, FigureLine, ReadScreen, Text } from '../../../components';
 import { seenInList, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AssignmentChanges } from './AssignmentChanges';
 import { ContractHeading } from './ContractHeading';
 import { Differences } from './Differences';
+import { useTermWording } from './useTermWording';
 
 /** A list leaves out how a contract differs from its proposal, which one to sign must show. */
 function settledInList(id: string): ComparedContract | undefined {
@@ -50,6 +53,7 @@ export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): 
           <Standing contract={contract} />
           {contract.status === 'toSign' && <Differences differences={contract.differences} />}
           <Terms contract={contract} />
+          {contract.status !== 'withdrawn' && <AssignmentChanges contract={contract} />}
           {contract.status === 'toSign' && <Text variant="secondary">{t('contracts.howTo')}</Text>}
         </>
       )}
@@ -69,7 +73,14 @@ function Standing({
       date: format.date(signedAt),
       time: format.time(signedAt),
     });
-    return <Callout mood="success" title={title} text={t('contracts.inVault')} />;
+    return (
+      <>
+        <Callout mood="success" title={title} text={t('contracts.inVault')} />
+        {assignment.cancelledAt !== null && (
+          <Callout mood="warning" text={t('contracts.cancelledSince')} />
+        )}
+      </>
+    );
   }
   if (status === 'withdrawn') return <Callout mood="neutral" text={t('contracts.withdrawn')} />;
   return (
@@ -79,16 +90,21 @@ function Standing({
 
 function Terms({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { startAt, endAt, hourlyRateCents, address } = contract.assignment;
+  const wording = useTermWording();
+  const { assignment } = contract;
+  const line = (term: Term): ReactNode => (
+    <FigureLine label={t(`contracts.terms.${term}`)} value={wording[term]?.(assignment) ?? ''} />
+  );
   return (
     <Card>
       <ContractHeading contract={contract} />
       <Divider />
-      <FigureLine label={t('contracts.terms.start')} value={format.date(startAt)} />
-      <FigureLine label={t('contracts.terms.end')} value={format.date(endAt)} />
-      <FigureLine label={t('contracts.terms.rate')} value={format.exactMoney(hourlyRateCents)} />
-      <FigureLine label={t('contracts.terms.place')} value={address} />
+      {line('start')}
+      {line('end')}
+      {line('rate')}
+      {assignment.rates.length > 0 && line('raises')}
+      {assignment.premiums.length > 0 && line('premiums')}
+      {line('place')}
     </Card>
   );
 }
