@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { agencyKeys } from '@server/identity/keys/tables';
 import { sha256 } from '@server/platform/secrets/hash';
 import { searchRoutes } from '@shared/hiring/search/routes';
 import { accountRoutes } from '@shared/identity/accounts/routes';
@@ -89,10 +90,13 @@ describe.each(FORMATS)('started on stored format %s', async (format) => {
     expect((await server.nextMail(worker.email)).text).toContain('Ébéniste');
   });
 
-  test('a link code that was given out still works', async () => {
+  test('a link code that was given out works for as long as its key does', async () => {
     const user = await server.signUp({ firstName: 'Awa', lastName: 'Diallo' });
-    const profile = await user.call(workerRoutes.link, { body: { code: release.linkCode } });
-    expect(profile.workerRef).toBe('unlinked');
+    const link = () => user.call(workerRoutes.link, { body: { code: release.linkCode } });
+    await server.db.update(agencyKeys).set({ revokedAt: server.ctx().now });
+    await expect(link()).rejects.toMatchObject({ code: 'link_code_wrong' });
+    await server.db.update(agencyKeys).set({ revokedAt: null });
+    expect((await link()).workerRef).toBe('unlinked');
   });
 
   test('the agency sends everything again: no row changes, and so nobody is told', async () => {

@@ -14,10 +14,11 @@ interface Props {
   title: string;
   body: string;
   email: string;
+  notice?: ReactNode;
   onSent(email: string): void;
 }
 
-export function EmailStep({ request, title, body, email, onSent }: Props): ReactNode {
+export function EmailStep({ request, title, body, email, notice, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const form = useSchemaForm(accountRoutes.requestCode.body, { email, language });
@@ -43,6 +44,7 @@ export function EmailStep({ request, title, body, email, onSent }: Props): React
     >
       <Text variant="figure">{title}</Text>
       <Text ink="muted">{body}</Text>
+      {notice}
       <FormText
         control={form.control}
         name="email"

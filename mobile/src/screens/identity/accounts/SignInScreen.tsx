@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../navigation/feature';
 import { useServices } from '../../../services';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
+import { SignedOutNotice } from './SignedOutNotice';
 import { SignInCodeStep } from './SignInCodeStep';
 import { useAwaitedCode } from './useAwaitedCode';
 
@@ -44,6 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       title={t('accounts.signIn.emailTitle')}
       body={t('accounts.signIn.emailBody')}
       email={typed}
+      notice={<SignedOutNotice />}
       onSent={remember}
     />
   );
