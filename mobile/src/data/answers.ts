@@ -1,16 +1,35 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import type { Page } from '@shared/api/list';
-import type { Route, RouteInput } from '@shared/api/route';
+import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
+import { asRefusal, call } from './api';
 import { keyOf, queryClient } from './cache';
+import {
+  collectionOf,
+  kindAt,
+  latestRecords,
+  mapRecords,
+  pathOfAnswer,
+  withRecords,
+  type Identified,
+} from './records';
 
-interface Identified {
-  id: string;
-}
 type List = Page<Identified> | InfiniteData<Page<Identified>>;
 
-/** `/v1/alerts`, for the list, for one alert and for whatever is done to one. */
-function collectionOf(path: string): string {
-  return path.split('/:')[0]!;
+/** Every reading goes through here, so that no two screens hold a record in two versions. */
+export async function readAnswer<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  signal: AbortSignal,
+): Promise<RouteOutput<R>> {
+  try {
+    const answer = await call(route, input, { signal });
+    adoptRecords(route, answer);
+    return answer;
+  } catch (error) {
+    const isOwnRecord = route.access !== 'public' && route.path.endsWith('/:id');
+    if (isOwnRecord && asRefusal(error).status === 404) forgetRecord(route, input);
+    throw error;
+  }
 }
 
 /**
@@ -23,11 +42,10 @@ export function adoptAnswer<R extends Route>(
   output: unknown,
 ): void {
   const record = output as Identified | undefined;
-  const id = record?.id ?? (input as { params?: Identified }).params?.id;
-  if (id === undefined) return;
-  if (route.method === 'DELETE') replaceRecord(route, id, null);
-  else if (route.path === collectionOf(route.path)) addToList(route, {} as RouteInput<R>, record!);
-  else if (record?.id) replaceRecord(route, id, record);
+  if (route.method === 'DELETE') forgetRecord(route, input);
+  else adoptRecords(route, output);
+  if (record?.id && route.path === collectionOf(route.path))
+    addToList(route, {} as RouteInput<R>, record);
 }
 
 /** Puts a new record at the top of a list, if the phone has that list. */
@@ -41,19 +59,33 @@ export function addToList<R extends Route>(list: R, input: RouteInput<R>, added:
   }
 }
 
-function replaceRecord({ path }: Route, id: string, record: Identified | null): void {
-  // A screen's record may hold more than the answer does.
-  const replace = (seen: Identified): Identified[] =>
-    seen.id === id ? (record ? [{ ...seen, ...record }] : []) : [seen];
+/** The answers that may hold the same records as this path's. */
+export function answersOfKind(path: string): Query[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => kindAt(pathOfAnswer(query)) === kindAt(path) });
+}
 
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    const seen = state.data as List | Identified | undefined;
-    if (!seen || collectionOf(queryKey[1] as string) !== collectionOf(path)) continue;
-    const data = isList(seen)
-      ? withItems(seen, (items) => items.flatMap(replace))
-      : replace(seen)[0];
-    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+function adoptRecords(route: Route, data: unknown): void {
+  const brought = latestRecords([{ queryKey: keyOf(route), state: { data, dataUpdatedAt: 0 } }]);
+  for (const query of answersOfKind(route.path)) amend(query, withRecords(query, brought));
+}
+
+/** Only from its own collection: an offer that is no longer saved is still an offer. */
+function forgetRecord({ path }: Route, input: object): void {
+  const id = (input as { params?: Identified }).params?.id;
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (collectionOf(pathOfAnswer(query)) !== collectionOf(path)) continue;
+    amend(
+      query,
+      mapRecords(query, (seen) => (seen.id === id ? undefined : seen)),
+    );
   }
+}
+
+/** The rest of the answer is no fresher for it, so its age stays as it is. */
+function amend(query: Query, data: unknown): void {
+  if (data !== query.state.data) query.setState({ data });
 }
 
 /** What is read at a write's path need not be a list: the CV builder's is its draft. */

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { dayIn, type Day, type Instant } from '@shared/time';
 import { useFormat } from './useFormat';
 
@@ -6,8 +7,14 @@ import { useFormat } from './useFormat';
 export function useNow(everyMs = 30_000): Instant {
   const [now, setNow] = useState(() => new Date().toISOString());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date().toISOString()), everyMs);
-    return () => clearInterval(timer);
+    const tick = (): void => setNow(new Date().toISOString());
+    const timer = setInterval(tick, everyMs);
+    // Timers stop in the background, where the app may have spent the night.
+    const waking = AppState.addEventListener('change', tick);
+    return () => {
+      clearInterval(timer);
+      waking.remove();
+    };
   }, [everyMs]);
   return now;
 }

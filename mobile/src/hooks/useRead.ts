@@ -13,16 +13,19 @@ import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
-import { itemsOf } from '../data/answers';
+import { itemsOf, readAnswer } from '../data/answers';
 import { asRefusal, call } from '../data/api';
 import { FRESH_MS, keyOf, queryClient } from '../data/cache';
 import { isOnline } from '../data/connection';
 import { networkRefusals } from '../data/failures';
+import { completeList, type Listing } from '../data/listing';
 import { useSession } from '../data/session';
 import { useInView } from './useInView';
+import { useRecords, type ItemOf } from './useRecords';
 
 /** Pages are read one after the other, so a longer list is read again only if its top has changed. */
 const SHORT_LIST_PAGES = 3;
+const UNFILTERED = {};
 const JOIN = { cancelRefetch: false };
 
 /** Data, once there has been any, stays through a failed refresh. Neither data nor error is loading. */
@@ -48,8 +51,6 @@ interface ReadOptions {
   holdPrevious?: boolean;
 }
 
-type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : never;
-
 /** Reads a route: from the phone at once if it was seen before, then from the server. */
 export function useRead<R extends Route>(
   route: R,
@@ -59,7 +60,7 @@ export function useRead<R extends Route>(
   const query = useQuery<RouteOutput<R>>({
     ...useSharedOptions(route, options),
     queryKey: keyOf(route, input),
-    queryFn: ({ signal }) => call(route, input, { signal }),
+    queryFn: ({ signal }) => readAnswer(route, input, signal),
     meta: { keep: options.keep },
     initialData: options.seed,
     initialDataUpdatedAt: 0,
@@ -68,17 +69,20 @@ export function useRead<R extends Route>(
   return readOf(query, useAllowed(route) ? query.data : undefined);
 }
 
-/** Reads a list route, page after page. */
+/**
+ * Reads a list route, page after page. Records that other screens brought join it, if it has no
+ * query or `listing` says what its query means.
+ */
 export function usePages<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  options: ReadOptions = {},
+  options: ReadOptions & { listing?: Listing<ItemOf<R>> } = {},
 ): PagedRead<ItemOf<R>, RouteOutput<R>> {
   const list = infiniteQueryOptions({
     queryKey: [...keyOf(route, input), 'pages'],
     queryFn: ({ pageParam: cursor, signal }) => {
       const paged = { ...input, query: { ...(input as { query?: object }).query, cursor } };
-      return call(route, paged, { signal }) as Promise<RouteOutput<R> & Page<ItemOf<R>>>;
+      return readAnswer(route, paged, signal) as Promise<RouteOutput<R> & Page<ItemOf<R>>>;
     },
     meta: { keep: options.keep, paged: true },
     initialPageParam: undefined as string | undefined,
@@ -120,7 +124,13 @@ export function usePages<R extends Route>(
     await query.fetchNextPage(JOIN);
   }
 
-  const items = useMemo(() => data && itemsOf<ItemOf<R>>(data), [data]);
+  const held = useRecords(route);
+  const listing = options.listing ?? ('query' in input ? null : UNFILTERED);
+  const { dataUpdatedAt: readAt } = query;
+  const items = useMemo(() => {
+    const read = data && { items: itemsOf<ItemOf<R>>(data), readAt, hasMore: hasNextPage };
+    return listing && shared.enabled ? completeList(read, held, listing) : read?.items;
+  }, [data, readAt, hasNextPage, held, listing, shared.enabled]);
   return {
     ...readOf(query, items),
     firstPage: data?.pages[0],

@@ -2,12 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checklistProgress, type Assignment } from '@shared/work/assignments/assignment';
+import { assignmentAtHand } from '@shared/work/assignments/atHand';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { Badge, Button, Card, Column, Row, Summary, Text } from '../../components';
 import { useFormat, useMoment, useNow } from '../../hooks';
+import { useRecords } from '../../hooks/useRecords';
 import { openDirections } from '../../lib/handoff';
 import { siteOf } from '../work/assignments/wording';
 
-export function AssignmentCard({ assignment }: { assignment: Assignment }): ReactNode {
+/** Chosen by the phone's clock, so that it is still right the next morning with no signal. */
+export function AssignmentAtHand({ sayNone }: { sayNone: boolean }): ReactNode {
+  const held = useRecords(assignmentRoutes.list).map(({ record }) => record);
+  const assignment = assignmentAtHand(held, useFormat().timeZone, useNow());
+  return assignment ? <AssignmentCard assignment={assignment} /> : sayNone && <NoAssignmentCard />;
+}
+
+function AssignmentCard({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -49,7 +59,7 @@ export function AssignmentCard({ assignment }: { assignment: Assignment }): Reac
   );
 }
 
-export function NoAssignmentCard(): ReactNode {
+function NoAssignmentCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

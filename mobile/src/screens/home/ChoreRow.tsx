@@ -17,12 +17,19 @@ const WAYS = {
   allowance: { icon: 'gift', mood: 'warning', one: null, many: 'Allowances' },
 } as const;
 
-export function ChoreRow({ chore }: { chore: Chore }): ReactNode {
+interface Props {
+  chore: Chore;
+  /** The record that the chore describes no longer waits, and the row stands for the others. */
+  firstSettled: boolean;
+}
+
+export function ChoreRow({ chore, firstSettled }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const moment = useMoment();
-  const { id, count } = chore;
+  const { id } = chore;
+  const count = firstSettled ? chore.count - 1 : chore.count;
   const { icon, mood, one, many } = WAYS[chore.kind];
 
   function detail(): string {
@@ -51,9 +58,9 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactNode {
       icon={icon}
       mood={mood}
       title={t(`home.chores.${chore.kind}`, { count })}
-      subtitle={detail()}
+      subtitle={firstSettled ? undefined : detail()}
       onPress={() =>
-        one && count === 1 ? navigation.navigate(one, { id }) : navigation.navigate(many)
+        one && chore.count === 1 ? navigation.navigate(one, { id }) : navigation.navigate(many)
       }
     >
       {count > 1 && <Badge mood={mood} label={format.number(count)} />}

@@ -3,39 +3,46 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Home } from '@shared/home/home';
 import { homeRoutes } from '@shared/home/routes';
-import { Column, FigureTile, FigureTiles, Menu, ReadScreen, Text } from '../../components';
+import {
+  Column,
+  FigureTile,
+  FigureTiles,
+  Screen,
+  StaleBanner,
+  Unavailable,
+  Text,
+} from '../../components';
 import { useFormat, useRead } from '../../hooks';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { InboxButton } from '../identity/notifications/InboxButton';
 import { BranchCard } from '../work/workers/BranchCard';
-import { AssignmentCard, NoAssignmentCard } from './AssignmentCard';
-import { ChoreRow } from './ChoreRow';
+import { AssignmentAtHand } from './AssignmentCard';
+import { Chores } from './Chores';
 import { WorkMenu } from './WorkMenu';
 
 export function WorkScreen(): ReactNode {
-  const { t } = useTranslation();
+  const read = useRead(homeRoutes.read, {});
+  const home = read.data;
   return (
     <>
       <HeaderOptions>
         <InboxButton />
       </HeaderOptions>
-      <ReadScreen read={useRead(homeRoutes.read, {})}>
-        {({ assignment, chores, freeFrom, branch, ...figures }) => (
+      <Screen refreshControl={usePullToRefresh()}>
+        <StaleBanner read={read} />
+        <AssignmentAtHand sayNone={home !== undefined} />
+        {home ? (
           <>
-            {assignment ? <AssignmentCard assignment={assignment} /> : <NoAssignmentCard />}
-            {chores.length > 0 && (
-              <Menu title={t('home.toDo')}>
-                {chores.map((chore) => (
-                  <ChoreRow key={chore.kind} chore={chore} />
-                ))}
-              </Menu>
-            )}
-            <PayTiles {...figures} />
-            <WorkMenu freeFrom={freeFrom} />
-            <BranchCard {...branch} />
+            <Chores chores={home.chores} />
+            <PayTiles {...home} />
+            <WorkMenu freeFrom={home.freeFrom} />
+            <BranchCard {...home.branch} />
           </>
+        ) : (
+          <Unavailable read={read} />
         )}
-      </ReadScreen>
+      </Screen>
     </>
   );
 }

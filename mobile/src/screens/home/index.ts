@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { FetchAhead } from './FetchAhead';
 import { texts } from './texts';
 import { WorkScreen } from './WorkScreen';
 
@@ -12,4 +13,5 @@ export const home: Feature = {
       icon: { idle: 'briefcase-outline', active: 'briefcase' },
     },
   },
+  Background: FetchAhead,
 };

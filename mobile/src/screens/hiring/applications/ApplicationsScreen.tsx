@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { APPLICATION_STAGES } from '@shared/hiring/applications/application';
+import {
+  APPLICATION_STAGES,
+  OPEN_STATUSES,
+  type Application,
+} from '@shared/hiring/applications/application';
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { ChipChoice, ChipRail, EmptyState, ListScreen } from '../../../components';
+import type { Listing } from '../../../data/listing';
 import { usePages } from '../../../hooks';
 import { OfferCard } from '../offers/OfferCard';
 import { ApplicationCard } from './ApplicationCard';
@@ -14,6 +19,9 @@ type ListName = (typeof LISTS)[number];
 
 const EMPTY_ICONS = { open: 'paper-plane', closed: 'archive', saved: 'bookmark' } as const;
 
+const OPEN: Listing<Application> = { matches: ({ status }) => OPEN_STATUSES.includes(status) };
+const CLOSED: Listing<Application> = { matches: ({ status }) => !OPEN_STATUSES.includes(status) };
+
 export function ApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,11 +29,11 @@ export function ApplicationsScreen(): ReactNode {
 
   // All three are read together, so that switching needs no signal.
   const reads = {
-    open: usePages(applicationRoutes.list, { query: { stage: 'open' } }),
-    closed: usePages(applicationRoutes.list, { query: { stage: 'closed' } }),
+    open: usePages(applicationRoutes.list, { query: { stage: 'open' } }, { listing: OPEN }),
+    closed: usePages(applicationRoutes.list, { query: { stage: 'closed' } }, { listing: CLOSED }),
     saved: usePages(savedOfferRoutes.list, {}),
   };
-  const openCount = reads.open.firstPage?.openCount;
+  const openCount = reads.open.hasMore ? reads.open.firstPage?.openCount : reads.open.data?.length;
   const labelOf = (name: ListName): string =>
     t(`applications.lists.${name}`) + (name === 'open' && openCount ? ` · ${openCount}` : '');
 

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignmentStage } from '@shared/work/assignments/assignment';
+import { assignmentStage, type Assignment } from '@shared/work/assignments/assignment';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { Card, CardTitle, EmptyState, ListScreen, Text } from '../../../components';
+import type { Listing } from '../../../data/listing';
 import { useFormat, useNow, usePages } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { StageBadge } from './StageBadge';
 import { datesOf, siteOf } from './wording';
+
+const LATEST_FIRST: Listing<Assignment> = { compare: (a, b) => b.startAt.localeCompare(a.startAt) };
 
 export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +17,7 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
   const now = useNow();
   return (
     <ListScreen
-      read={usePages(assignmentRoutes.list, {})}
+      read={usePages(assignmentRoutes.list, {}, { listing: LATEST_FIRST })}
       row={(assignment) => (
         <Card onPress={() => navigation.navigate('Assignment', { id: assignment.id })}>
           <CardTitle title={assignment.title} subtitle={siteOf(assignment)}>

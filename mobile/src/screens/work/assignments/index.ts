@@ -1,7 +1,6 @@
 import type { Feature } from '../../../navigation/feature';
 import { AssignmentScreen } from './AssignmentScreen';
 import { AssignmentsScreen } from './AssignmentsScreen';
-import { FetchAhead } from './FetchAhead';
 import { texts } from './texts';
 
 export const assignments: Feature = {
@@ -19,5 +18,4 @@ export const assignments: Feature = {
       access: 'worker',
     },
   },
-  Background: FetchAhead,
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { VAULT_KINDS, type VaultItem, type VaultKind } from '@shared/work/vault/vaultItem';
 import { Chip, ChipChoice, ChipRail, EmptyState, ListScreen } from '../../../components';
+import type { Listing } from '../../../data/listing';
 import { useHandOver, usePages } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
@@ -20,9 +21,13 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactNode {
   const [year, setYear] = useState(ALL);
   const [kind, setKind] = useState<VaultKind | typeof ALL>(ALL);
   const query = { year: year === ALL ? undefined : year, kind: kind === ALL ? undefined : kind };
-  const read = usePages(vaultRoutes.list, { query }, { holdPrevious: true });
+  const listing: Listing<VaultItem> = {
+    matches: (item) => [ALL, yearOf(item)].includes(year) && [ALL, item.kind].includes(kind),
+    compare: (a, b) => b.period.localeCompare(a.period),
+  };
+  const read = usePages(vaultRoutes.list, { query }, { listing });
   const save = useHandOver('save');
-  const years = read.firstPage?.years ?? [];
+  const years = usePages(vaultRoutes.list, { query: {} }).firstPage?.years ?? [];
 
   function startsYear(item: VaultItem, index: number): boolean {
     const above = read.data?.[index - 1];
