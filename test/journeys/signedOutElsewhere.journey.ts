@@ -46,8 +46,8 @@ for (const [what, route] of [
     await app.stored('"keywords":"chaudronnier"');
     await app.cutOff();
     await app.role('tab', 'Account').click();
-    await app.button(/^Documents/).click();
-    await importFile(page, 'Identity');
+    await app.button(/^My CVs/).click();
+    await importFile(page, 'CV');
     await app.stored('scan.pdf');
 
     await worker.call(route);

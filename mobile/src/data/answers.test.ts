@@ -1,5 +1,5 @@
 import { commonRefusals } from '@shared/api/refusals';
-import { offerRoutes, savedOfferRoutes } from '@shared/hiring/offers/routes';
+import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { searchRoutes } from '@shared/hiring/search/routes';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { adoptAnswer, readAnswer } from './answers';

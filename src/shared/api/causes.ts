@@ -28,6 +28,7 @@ const EXPECTED = {
   },
   postcode: { fr: 'Un code postal a 5 chiffres.', en: 'A postcode has 5 digits.' },
   place: { fr: 'Aucun lieu n’a ce code.', en: 'No place has this code.' },
+  trade: { fr: 'Ce métier n’est pas dans notre liste.', en: 'This trade is not in our list.' },
   romeCode: {
     fr: 'Il faut un code ROME, comme N1101.',
     en: 'This must be a ROME code, such as N1101.',

@@ -19,7 +19,8 @@ function isOwn({ profile }: AccountContext, id: string): SQL | undefined {
 
 /** The form's own check, and what it cannot tell: that "H/F" is no keyword, and which trades exist. */
 function checkMeaning(criteria: Criteria): Refusal | null {
-  if (!criteria.trades.every(tradeNamed)) return commonRefusals.invalid().at('trades');
+  if (!criteria.trades.every(tradeNamed))
+    return commonRefusals.invalid({ expected: 'trade' }).at('trades');
   return checkCriteria(
     asksForSomething(criteria.keywords) ? criteria : { ...criteria, keywords: '' },
   );

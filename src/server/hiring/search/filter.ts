@@ -26,7 +26,7 @@ export function filterOf(query: SearchQuery, words: Meaning, now: Instant): Filt
   const trades = meaningOfTrades(
     (query.trade ?? []).map((name) => {
       const trade = tradeNamed(name);
-      if (!trade) throw commonRefusals.invalid().at('trade');
+      if (!trade) throw commonRefusals.invalid({ expected: 'trade' }).at('trade');
       return trade;
     }),
   );
@@ -56,6 +56,6 @@ function whereOf({ city, lat, lng }: SearchQuery): {
   if (lat !== lng) throw commonRefusals.required().at(lat === undefined ? 'lat' : 'lng');
   if (!city) return { centre: null, departments: [] };
   const place = placeByCode(city);
-  if (!place) throw commonRefusals.invalid().at('city');
+  if (!place) throw commonRefusals.invalid({ expected: 'place' }).at('city');
   return { centre: place.departments ? null : place, departments: place.departments ?? [] };
 }

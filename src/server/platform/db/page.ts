@@ -16,7 +16,7 @@ export function decodeCursor<T>(cursor: string, schema: z.ZodType<T>): T {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw commonRefusals.invalid().at('cursor');
+    throw commonRefusals.invalid({ expected: 'cursor' }).at('cursor');
   }
 }
 

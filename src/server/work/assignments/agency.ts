@@ -33,7 +33,8 @@ export async function putAssignment(
   const sent = { ...input, checklist: [...labels].map((label) => ({ label })) };
   if (sent.endAt < dayIn(WESTERNMOST_ZONE, sent.startAt))
     throw commonRefusals.range_reversed().at('endAt');
-  if (sent.renews === key.ref) throw commonRefusals.invalid().at('renews');
+  if (sent.renews === key.ref)
+    throw commonRefusals.invalid({ expected: 'anotherRecord' }).at('renews');
   const put = await putWorkerRecord(
     ctx,
     assignments,

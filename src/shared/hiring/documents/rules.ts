@@ -60,7 +60,7 @@ export function certificateSlots(slots: Slot[]): Slot[] {
 
 export function checkSlot(slot: Slot, filled: Slot[]): Refusal | null {
   if (slot.type !== 'certificate') {
-    return slot.label === null ? null : commonRefusals.invalid().at('label');
+    return slot.label === null ? null : commonRefusals.invalid({ expected: 'nothing' }).at('label');
   }
   if (slot.label === null) return commonRefusals.required().at('label');
   const others = filled.filter((other) => other.type === slot.type && !isSameSlot(other, slot));

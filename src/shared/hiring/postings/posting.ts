@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import {
   centsField,
   dayField,
@@ -27,7 +28,7 @@ export const postingSchema = z.object({
   contractType: z.enum(CONTRACT_TYPES),
   city: line(100),
   postcode: text(5)
-    .regex(/^(\d{5})?$/)
+    .regex(/^(\d{5})?$/, expecting('postcode'))
     .nullish(),
   publishedAt: instantField,
   company: text(200).nullish(),
@@ -35,7 +36,7 @@ export const postingSchema = z.object({
   hours: text(200).nullish(),
   sector: z.enum(SECTORS).nullish(),
   /** Gives the offer its trade, which is otherwise read from its title. */
-  romeCode: text(5).regex(ROME_CODE).nullish(),
+  romeCode: text(5).regex(ROME_CODE, expecting('romeCode')).nullish(),
   beginnersWelcome: z.boolean().nullish(),
   /** A driving licence of any kind. */
   licenceRequired: z.boolean().nullish(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import {
   centsField,
   instantField,
@@ -80,7 +81,7 @@ export const searchQuerySchema = pageQuery
     since: instantField.describe('Only what was published from this moment on'),
     spot: z
       .string()
-      .regex(/^\d[\dAB]\d{0,3}$/)
+      .regex(/^\d[\dAB]\d{0,3}$/, expecting('place'))
       .describe('Only the offers of one spot of the map, by its `id`'),
     sort: z.enum(SORTS),
     timeZone: timeZoneField,

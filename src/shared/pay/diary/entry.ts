@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import { dayField, timeZoneField } from '../../api/fields';
 import type { Refusal } from '../../api/refusal';
 import {
@@ -13,7 +14,7 @@ import {
 import { clockText, DAY_MINUTES, parseClock } from './clock';
 import { diaryRefusals } from './refusals';
 
-const timeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const timeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, expecting('time'));
 
 export const shiftSchema = z.object({
   start: timeField,

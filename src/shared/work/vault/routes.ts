@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import { idParams, monthField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { payslipObjectionSchema, VAULT_KINDS, vaultItemSchema } from './vaultItem';
 
-const yearField = z.string().regex(/^\d{4}$/);
+const yearField = z.string().regex(/^\d{4}$/, expecting('year'));
 
 export const vaultRoutes = defineRoutes({
   list: {

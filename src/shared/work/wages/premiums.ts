@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import { centsField, line } from '../../api/fields';
 
 /** A `premium` counts for both allowances, a `bonus` for the IFM alone. An `expense` is not pay. */
@@ -24,7 +25,10 @@ export const premiumSchema = labelledSchema
       .nullish()
       .describe('Of the hourly rate, in place of `cents`.'),
   })
-  .refine(({ cents, percent }) => (cents == null) !== (percent == null));
+  .refine(
+    ({ cents, percent }) => (cents == null) !== (percent == null),
+    expecting('centsOrPercent'),
+  );
 export type Premium = z.infer<typeof premiumSchema>;
 
 export const premiumsField = z.array(premiumSchema).max(MAX_PREMIUMS).default([]);
