@@ -28,6 +28,7 @@ import { payrollDomain } from './pay/payroll';
 import { salariesDomain } from './pay/salaries';
 import { savingsDomain } from './pay/savings';
 import { statementsDomain } from './pay/statements';
+import { timesheetsDomain } from './pay/timesheets';
 import { limitsDomain } from './platform/limits';
 import { mailDomain } from './platform/mail';
 import { privacyDomain } from './privacy';
@@ -36,6 +37,7 @@ import { pastJobs } from './work/assignments/pastJobs';
 import { availabilityDomain } from './work/availability';
 import { contractsDomain } from './work/contracts';
 import { leaveDomain } from './work/leave';
+import { payslipsDomain } from './work/payslips';
 import { proposalsDomain } from './work/proposals';
 import { signaturesDomain } from './work/signatures';
 import { vaultDomain } from './work/vault';
@@ -72,6 +74,7 @@ const OF_THE_AREAS: Domain[] = [
   availabilityDomain,
   contractsDomain,
   leaveDomain,
+  payslipsDomain,
   proposalsDomain,
   signaturesDomain,
   vaultDomain,
@@ -86,8 +89,10 @@ const OF_THE_AREAS: Domain[] = [
   salariesDomain,
   savingsDomain,
   statementsDomain,
+  timesheetsDomain,
 ];
 
 export const DOMAINS = [...OF_THE_AREAS, homeDomain, privacyDomain(OF_THE_AREAS)];
 export const ENDPOINTS = DOMAINS.flatMap((domain) => domain.endpoints ?? []);
+export const IMPORTERS = DOMAINS.flatMap((domain) => domain.imports ?? []);
 export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);

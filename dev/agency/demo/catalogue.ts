@@ -1,7 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importOffers } from '@server/hiring/postings/importOffers';
+import { offerImport } from '@server/hiring/postings/importOffers';
+import { importFile } from '@server/platform/imports';
 import { agencyDay } from '@shared/hiring/documents/rules';
 import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { orNull } from '../../client';
@@ -22,7 +23,7 @@ export async function publishCatalogue({ agency, ctx }: DeskTools): Promise<void
   const file = join(folder, 'offers.csv');
   try {
     await writeOffersCsv(file, offers);
-    await importOffers(ctx(), file, { source: 'demo' });
+    await importFile(ctx(), offerImport, file, { options: { source: 'demo' } });
   } finally {
     await rm(folder, { recursive: true });
   }

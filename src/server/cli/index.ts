@@ -1,11 +1,10 @@
 import { constants, getPriority, setPriority } from 'node:os';
-import { Command } from 'commander';
 import { realAdapters } from '../adapters';
-import { DOMAINS } from '../domains';
 import { rootError } from '../platform/config/log';
 import { readSettings } from '../platform/config/settings';
 import { contextOf, type RunCommand } from '../platform/context';
 import { openServices } from '../services';
+import { agencyProgram } from './program';
 
 // On the server's own machine, users' requests go before an import.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
@@ -19,11 +18,8 @@ const run: RunCommand = async (work) => {
   }
 };
 
-const program = new Command('agency').description("The operator's tool for a Jalon server");
-for (const domain of DOMAINS) domain.commands?.(program, run);
-
 try {
-  await program.parseAsync();
+  await agencyProgram(run).parseAsync();
 } catch (error) {
   const { message, code } = rootError(error);
   console.error(message || code);

@@ -44,8 +44,15 @@ const PERIODS: Record<string, SalaryPeriod | null> = {
 const PAY = /^(horaire|mensuel|annuel|autre) de ([\d.,]+) euros(?: à ([\d.,]+) euros)?/i;
 
 function contractType(code: string): ContractType {
-  if (SELF_EMPLOYED.includes(code)) cells.reject(code, 'is not an employment contract');
-  return CONTRACTS.get(code.toUpperCase()) ?? cells.reject(code, 'is not a known contract');
+  if (SELF_EMPLOYED.includes(code))
+    cells.reject(code, {
+      fr: 'n’est pas un contrat de travail',
+      en: 'is not an employment contract',
+    });
+  return (
+    CONTRACTS.get(code.toUpperCase()) ??
+    cells.reject(code, { fr: 'n’est pas un contrat connu', en: 'is not a known contract' })
+  );
 }
 
 function feedText(cell: string): string {

@@ -10,16 +10,15 @@ import { publishCatalogue } from '../../../../dev/agency/demo/catalogue';
 import { offersDesk } from '../../../../dev/agency/desks/offers';
 import { publishOffer } from '../../../../dev/fixtures/offers';
 import { generateOffers } from '../../../../dev/offers/generate';
-import { withFile } from '../../../../test/support/imports';
+import { importText, withFile } from '../../../../test/support/imports';
 import { serverForSuite } from '../../../../test/support/suite';
 import { readOffer } from '../offers/offers';
 import { offers } from '../offers/tables';
 import { cleanText, cleanTitle } from './feedText';
-import { importOffers, withdrawAbsent } from './importOffers';
+import { offerImport } from './importOffers';
 
 const server = await serverForSuite();
-const load = (content, options) =>
-  withFile(content, async (file) => (await importOffers(server.ctx(), file, options)).report);
+const load = (content, options) => importText(server, offerImport, content, { options });
 const openIn = (source) =>
   server.db.$count(offers, and(eq(offers.source, source), isNull(offers.withdrawnAt)));
 
@@ -78,7 +77,13 @@ describe('France Travail’s feed', () => {
       JSON.stringify({ filtresPossibles: [{}], resultats: [sent] }),
       iconv.encode(excel, 'windows-1252'),
     ]) {
-      expect(await load(same)).toEqual({ created: 0, updated: 0, unchanged: 1, rejected: [] });
+      expect(await load(same)).toEqual({
+        created: 0,
+        updated: 0,
+        unchanged: 1,
+        rejected: [],
+        ignoredColumns: [],
+      });
     }
   });
 
@@ -181,12 +186,43 @@ OWN2;"Cariste\nde nuit";À quai.;CDI intérimaire;AUBENAS;7200;02/03/2026;Temps 
   });
 });
 
+test('an agency’s own sheet needs no publication date, and is not news a second time', async () => {
+  const csv = `Réf.;Poste;Descriptif;Type de contrat;Ville;Client;Secteur;Taux horaire;Recruteur
+OWN3;Cariste;À quai.;CTT;Corbas;Plateforme Sud;Logistique / Transport;12,50 €/h;Sophie`;
+  expect(await load(csv)).toMatchObject({ created: 1, ignoredColumns: ['Recruteur'] });
+  const offer = await readOffer(server.ctx(), 'OWN3');
+  expect(offer).toMatchObject({
+    company: 'Plateforme Sud',
+    contractType: 'INTERIM',
+    sector: 'transport',
+    salaryMinCents: 1250,
+    salaryPeriod: 'hour',
+    publishedAt: offer.createdAt,
+  });
+  expect(await load(csv)).toMatchObject({ unchanged: 1 });
+});
+
+test.each([
+  [
+    '<h2>Poste</h2><p>Vous <b>g&eacute;rez</b> :</p><ul><li>le quai</li><li>le stock</li></ul><script>x()</script>',
+    'Poste\n\nVous gérez :\n\n• le quai\n• le stock',
+  ],
+  ['<strong>Urgent</strong>\nDe nuit', 'Urgent\nDe nuit'],
+  [
+    'Charges < 25 kg, <a discuter>\nÉcrire à <rh@agence.example>, R&D',
+    'Charges < 25 kg, <a discuter>\nÉcrire à <rh@agence.example>, R&D',
+  ],
+])('a description shows no HTML, through the API too (%#)', async (sent, description) => {
+  expect(await publishOffer(server, { description: sent })).toMatchObject({ description });
+});
+
 describe('replacing a source', () => {
-  const replace = (source, content, flags = {}) =>
-    withFile(content, async (file) => {
-      const ctx = server.ctx();
-      return withdrawAbsent(ctx, await importOffers(ctx, file, { source, ...flags }), flags);
-    });
+  async function replace(source, content, { dryRun, force } = {}) {
+    const options = { source, force, replace: true };
+    const report = await importText(server, offerImport, content, { dryRun, options });
+    if (report.notWithdrawn) throw new Error(report.notWithdrawn);
+    return report.withdrawn;
+  }
 
   test('withdraws its absent offers, and spares rejected rows and other sources', async () => {
     await load(HEADER + rowsOf('a', 10), { source: 'a' });
@@ -244,6 +280,7 @@ test('the command ends with its report in JSON', async () => {
     updated: 0,
     unchanged: 0,
     rejected: [{ row: 4, reason: 'description is empty.' }],
+    ignoredColumns: [],
   });
 }, 60_000);
 

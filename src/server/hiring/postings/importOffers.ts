@@ -1,75 +1,79 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Offer } from '@shared/hiring/offers/offer';
-import { contextOf, type Context } from '../../platform/context';
-import { defineImport, importFile, type ImportKind, type RowOf } from '../../platform/imports';
+import type { Context } from '../../platform/context';
+import { defineImport, type Importer, type ImportKind, type RowOf } from '../../platform/imports';
 import type { Columns } from '../../platform/imports/columns';
-import type { ImportOptions, ImportResult } from '../../platform/imports/importFile';
-import { acceptedIn } from '../../platform/imports/report';
-import { isListed } from '../offers/offers';
 import { offers } from '../offers/tables';
+import { tidyIndex } from '../search/indexing';
 import { FRANCE_TRAVAIL_COLUMNS, fromFranceTravail } from './franceTravail';
-import { checkedOffer, OWN_COLUMNS } from './ownColumns';
-import { withdrawOffers, writeOffers } from './writes';
-
-export const MAX_WITHDRAWN_PERCENT = 20;
-const WITHDRAWN_AT_ONCE = 1000;
-
-type OfferKind = ImportKind & { source: string };
-export type OfferImport = ImportResult<OfferKind>;
+import { fromOwnColumns, OWN_COLUMNS, UNDATED } from './ownColumns';
+import { MAX_WITHDRAWN_PERCENT, withdrawAbsent } from './replace';
+import { writeOffers } from './writes';
 
 function offerKind<Of extends Columns>(
-  source: string,
+  usualSource: string,
   columns: Of,
   fromRow: (row: RowOf<Of>) => Offer,
-): OfferKind {
-  const kind = defineImport({
+): ImportKind {
+  return defineImport({
     columns,
     key: ['id'],
     fromRow,
-    writeBatch: (ctx, batch) => writeOffers(ctx, batch, source),
+    writeBatch: async (ctx, batch) =>
+      writeOffers(ctx, await dated(ctx, batch), String(ctx.options.source ?? usualSource)),
+    async finish(ctx, outcome) {
+      const { source = usualSource, replace } = ctx.options;
+      const withdrawn = replace ? await withdrawAbsent(ctx, String(source), outcome) : undefined;
+      await tidyIndex(ctx.db);
+      return withdrawn;
+    },
   });
-  return { ...kind, source };
 }
 
-export function importOffers(
-  ctx: Context,
-  file: string,
-  { source, ...options }: ImportOptions & { source?: string } = {},
-): Promise<OfferImport> {
-  const kinds = [
-    offerKind(source ?? 'agency', OWN_COLUMNS, checkedOffer),
-    offerKind(source ?? 'france-travail', FRANCE_TRAVAIL_COLUMNS, fromFranceTravail),
-  ];
-  return importFile(ctx, kinds, file, options);
-}
-
-/**
- * Withdraws the source's offers that the file did not mention, and says how many. `ctx` is the one
- * that the import began with, so the share is that of the offers which were open before it.
- */
-export async function withdrawAbsent(
-  ctx: Context,
-  { kind: { source }, mentions, damagedRow, report }: OfferImport,
-  { dryRun, force }: { dryRun?: boolean; force?: boolean },
-): Promise<number> {
-  if (damagedRow) {
-    throw new Error(
-      `Nothing was withdrawn: the file is cut short or damaged at row ${damagedRow}.`,
-    );
-  }
-  if (acceptedIn(report) === 0) throw new Error('Nothing was withdrawn: the file holds no offer.');
-  const open = await ctx.db
-    .select({ id: offers.id })
+/** An offer with no date is published when it is first imported, and is not news again the next day. */
+async function dated({ db, now }: Context, batch: Offer[]): Promise<Offer[]> {
+  const ids = batch.filter(({ publishedAt }) => publishedAt === UNDATED).map(({ id }) => id);
+  if (ids.length === 0) return batch;
+  const held = await db
+    .select({ id: offers.id, publishedAt: offers.publishedAt })
     .from(offers)
-    .where(and(eq(offers.source, source), isListed(ctx.now), lt(offers.createdAt, ctx.now)));
-  const absent = open.map(({ id }) => id).filter((id) => !mentions(id));
-  if (!force && absent.length * 100 > open.length * MAX_WITHDRAWN_PERCENT) {
-    throw new Error(
-      `Nothing was withdrawn: the file lacks ${absent.length} of the ${open.length} open offers from "${source}", which is over ${MAX_WITHDRAWN_PERCENT}%. If that is meant, add --force.`,
-    );
-  }
-  for (let start = 0; !dryRun && start < absent.length; start += WITHDRAWN_AT_ONCE) {
-    await withdrawOffers(contextOf(ctx), absent.slice(start, start + WITHDRAWN_AT_ONCE));
-  }
-  return absent.length;
+    .where(sql`${offers.id} = any(${sql.param(ids)})`);
+  const dates = new Map(held.map(({ id, publishedAt }) => [id, publishedAt]));
+  return batch.map((offer) =>
+    offer.publishedAt === UNDATED ? { ...offer, publishedAt: dates.get(offer.id) ?? now } : offer,
+  );
 }
+
+export const offerImport: Importer = {
+  name: 'offers',
+  title: { fr: 'Offres d’emploi', en: 'Job offers' },
+  job: 'recruiting',
+  options: [
+    {
+      name: 'source',
+      value: 'name',
+      text: {
+        fr: 'Le flux d’où vient le fichier (par défaut "france-travail" ou "agency", selon ses colonnes)',
+        en: 'The feed that the file comes from (by default "france-travail" or "agency", by its columns)',
+      },
+    },
+    {
+      name: 'replace',
+      text: {
+        fr: 'Retirer les offres de ce flux qui ne sont pas dans le fichier',
+        en: 'Withdraw the feed’s offers that are not in the file',
+      },
+    },
+    {
+      name: 'force',
+      text: {
+        fr: `Permettre d’en retirer plus de ${MAX_WITHDRAWN_PERCENT} %`,
+        en: `Allow over ${MAX_WITHDRAWN_PERCENT}% of them to be withdrawn`,
+      },
+    },
+  ],
+  kinds: [
+    offerKind('agency', OWN_COLUMNS, fromOwnColumns),
+    offerKind('france-travail', FRANCE_TRAVAIL_COLUMNS, fromFranceTravail),
+  ],
+};

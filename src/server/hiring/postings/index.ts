@@ -4,7 +4,7 @@ import { serve } from '../../identity/access/serve';
 import { readChanges } from '../../platform/db/page';
 import { readOffer } from '../offers/offers';
 import { offers } from '../offers/tables';
-import { addOfferCommands } from './command';
+import { offerImport } from './importOffers';
 import { offerFrom } from './posting';
 import { withdrawOffers, writeOffers } from './writes';
 
@@ -23,5 +23,5 @@ export const postingsDomain: Domain = {
       readChanges(db.select().from(offers).$dynamic(), offers, query),
     ),
   ],
-  commands: addOfferCommands,
+  imports: [offerImport],
 };

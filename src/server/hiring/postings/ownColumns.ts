@@ -8,17 +8,31 @@ import type {
   WorkingTime,
 } from '@shared/hiring/offers/offer';
 import { offerParams } from '@shared/hiring/offers/routes';
-import { postingSchema, type Posting } from '@shared/hiring/postings/posting';
-import { cells, optional, required } from '../../platform/imports';
+import { postingSchema, type PostedPay, type Posting } from '@shared/hiring/postings/posting';
+import { cells, optional, required, type RowOf } from '../../platform/imports';
 import { offerFrom } from './posting';
 
-const contractTypeCell = cells.choice<ContractType>({
-  CDI: ['permanent'],
-  CDD: ['fixed-term', 'saisonnier'],
-  CDI_INT: ['CDI intérimaire', 'CDII', 'permanent-temporary'],
-  INTERIM: ['mission', 'mission intérimaire', 'temporary'],
-  ALTERNANCE: ['professionnalisation', 'work-study'],
-  APPRENTISSAGE: ['apprenticeship'],
+export const contractTypeCell = cells.choice<ContractType>({
+  CDI: ['contrat à durée indéterminée', 'permanent'],
+  CDD: ['contrat à durée déterminée', 'fixed-term', 'saisonnier'],
+  CDI_INT: ['CDI intérimaire', 'CDII', 'CDI-I', 'permanent-temporary'],
+  INTERIM: [
+    'mission',
+    'mission intérimaire',
+    'mission d’intérim',
+    'CTT',
+    'contrat de travail temporaire',
+    'travail temporaire',
+    'contrat de mission',
+    'temporary',
+  ],
+  ALTERNANCE: [
+    'contrat de professionnalisation',
+    'contrat pro',
+    'professionnalisation',
+    'work-study',
+  ],
+  APPRENTISSAGE: ['contrat d’apprentissage', 'apprenticeship'],
   JOB: ['job étudiant', 'short job'],
 });
 
@@ -37,17 +51,28 @@ const sectorCell = cells.choice<Sector>({
   agriculture: ['espaces verts'],
   crafts: ['artisanat'],
   finance: ['banque', 'assurance', 'immobilier'],
-  sales: ['commerce', 'vente'],
+  sales: ['commerce', 'vente', 'distribution', 'grande distribution'],
   media: ['communication', 'médias'],
-  construction: ['BTP', 'bâtiment'],
+  construction: ['BTP', 'bâtiment', 'travaux publics', 'gros œuvre', 'second œuvre'],
   hospitality: ['hôtellerie', 'restauration', 'hôtellerie-restauration', 'tourisme'],
-  industry: ['industrie'],
+  industry: [
+    'industrie',
+    'agroalimentaire',
+    'agro-alimentaire',
+    'production',
+    'métallurgie',
+    'chimie',
+    'plasturgie',
+    'pharmaceutique',
+    'automobile',
+    'aéronautique',
+  ],
   maintenance: ['installation'],
-  health: ['santé'],
-  services: ['services à la personne'],
+  health: ['santé', 'médical', 'paramédical'],
+  services: ['services à la personne', 'nettoyage', 'propreté', 'sécurité'],
   entertainment: ['spectacle'],
-  office: ['tertiaire', 'support à l’entreprise'],
-  transport: ['logistique', 'transport et logistique'],
+  office: ['tertiaire', 'administratif', 'comptabilité', 'informatique', 'support à l’entreprise'],
+  transport: ['logistique', 'transports', 'transport logistique', 'manutention'],
   other: ['autre'],
 });
 
@@ -56,8 +81,17 @@ const answerCell = cells.choice({
   no: ['non', 'false', 'faux', '0'],
 });
 
-function yesOrNoCell(cell: string, header: string): boolean {
-  return answerCell(cell, header) === 'yes';
+function yesOrNoCell(cell: string): boolean {
+  return answerCell(cell) === 'yes';
+}
+
+/** "12,50 €", or "12,50 à 13,20". */
+function hourlyRange(cell: string, header: string): PostedPay {
+  const [least, most = least] = cell
+    .replace(/^de /i, '')
+    .split(/ à |[-–]/, 2)
+    .map((rate) => cells.hourlyRate(rate.trim(), header));
+  return { salaryMinCents: least, salaryMaxCents: most, salaryPeriod: 'hour' };
 }
 
 /** The fields of `PUT /agency/v1/offers/:id`. */
@@ -68,8 +102,9 @@ export const OWN_COLUMNS = {
   contractType: required(contractTypeCell, 'contrat', 'type de contrat', 'contract'),
   city: required(cells.text, 'ville', 'commune'),
   postcode: optional(cells.placeCode, 'code postal', 'CP'),
-  publishedAt: required(cells.instant, 'date de publication', 'publiée le', 'published'),
+  publishedAt: optional(cells.instant, 'date de publication', 'publiée le', 'published'),
   company: optional(cells.line, 'entreprise', 'société'),
+  client: optional(cells.line),
   workingTime: optional(workingTimeCell, 'temps de travail'),
   hours: optional(cells.text, 'horaires'),
   sector: optional(sectorCell, 'secteur'),
@@ -81,6 +116,7 @@ export const OWN_COLUMNS = {
   lng: optional(cells.decimal, 'longitude'),
   salaryMinCents: optional(cells.money, 'salaire min', 'salaire minimum'),
   salaryMaxCents: optional(cells.money, 'salaire max', 'salaire maximum'),
+  hourlyRateCents: optional(hourlyRange, 'taux horaire', 'taux horaire brut', 'taux'),
   salaryPeriod: optional(periodCell, 'période du salaire', 'période'),
   startDate: optional(cells.day, 'date de début', 'début'),
   expiresAt: optional(cells.deadline, 'date d’expiration', 'expire le'),
@@ -92,4 +128,17 @@ const rowSchema = z.compile(postingSchema.extend(offerParams.shape));
 export function checkedOffer(row: Posting & { id: string }, reachKm?: number): Offer {
   const posting = parseOrRefuse(rowSchema, row);
   return offerFrom(posting.id, posting, reachKm);
+}
+
+/** The date of an offer whose row gives none, until it is written. */
+export const UNDATED = '1900-01-01T00:00:00.000Z';
+
+export function fromOwnColumns(row: RowOf<typeof OWN_COLUMNS>): Offer {
+  const hasSalary = row.salaryMinCents !== null || row.salaryMaxCents !== null;
+  return checkedOffer({
+    ...row,
+    ...(hasSalary ? null : row.hourlyRateCents),
+    company: row.company ?? row.client,
+    publishedAt: row.publishedAt ?? UNDATED,
+  });
 }

@@ -1,9 +1,11 @@
 import { enforce } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
 import { haversineKm, type Position } from '@shared/geo';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { checkPay, periodOf, type Posting } from '@shared/hiring/postings/posting';
 import { cityByCode } from '../cities/communes';
 import { arrondissementOf, resolveCity } from '../cities/resolve';
+import { withoutHtml } from './html';
 
 /** An agency may advertise a site under the name of the nearest large town. */
 const SITE_REACH_KM = 100;
@@ -14,13 +16,15 @@ const SITE_REACH_KM = 100;
  */
 export function offerFrom(id: string, posting: Posting, reachKm = SITE_REACH_KM): Offer {
   enforce(checkPay(posting));
+  const description = withoutHtml(posting.description);
+  if (!description) throw commonRefusals.required().at('description');
   const city = cityByCode(posting.cityCode ?? '') ?? resolveCity(posting.city, posting.postcode);
   const postcode = posting.postcode || (city.postcodes[0] ?? '');
   const { lat, lng } = positionNear(arrondissementOf(city, postcode) ?? city, posting, reachKm);
   return {
     id,
     title: posting.title,
-    description: posting.description,
+    description,
     company: posting.company || null,
     contractType: posting.contractType,
     workingTime: posting.workingTime ?? null,

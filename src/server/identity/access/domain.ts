@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { RunCommand } from '../../platform/context';
 import type { Endpoint } from '../../platform/http/endpoint';
+import type { Importer } from '../../platform/imports';
 import type { Job } from '../../platform/jobs/job';
 import type { AccountContext } from './callers';
 
@@ -10,6 +11,8 @@ export interface Domain {
   jobs?: Job<never>[];
   /** Adds its commands to `npm run agency`. */
   commands?(program: Command, run: RunCommand): void;
+  /** The kinds of file that it reads. Each becomes a command. */
+  imports?: Importer[];
   /** Its part of "export my data". Each key becomes one JSON file. */
   personalData?(ctx: AccountContext): Promise<Record<string, unknown>>;
 }

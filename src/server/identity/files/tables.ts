@@ -25,6 +25,7 @@ export const files = pgTable(
   (table) => [
     index().on(table.profileId),
     index().on(table.workerRef),
+    index().on(table.sha256),
     index('files_unattached')
       .on(table.createdAt)
       .where(sql`attached_at is null`),

@@ -4,7 +4,6 @@ import { allowanceRoutes } from '@shared/pay/allowances/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { only } from '../../platform/db/rows';
-import { addImportCommand } from '../../platform/imports';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
 import { placeAllowance, putAllowance } from './allowances';
@@ -22,11 +21,6 @@ export const allowancesDomain: Domain = {
     }),
     ...serveWorkerRecordReads(agencyAllowanceRoutes, allowances, presentAllowances),
   ],
-  commands: (program, run) =>
-    addImportCommand(
-      program.command('allowances').description('End-of-assignment allowances'),
-      run,
-      allowanceImport,
-    ),
+  imports: [allowanceImport],
   personalData: workerRowsAs('allowances', allowances, allowanceSchema.partial()),
 };

@@ -1,40 +1,93 @@
-import { parseOrRefuse } from '@shared/api/refusals';
-import { salaryInputSchema } from '@shared/pay/salaries/salary';
-import { workerRecordParams } from '@shared/work/workers/record';
-import { cells, defineImport, optional, required } from '../../platform/imports';
-import { RECORD_COLUMNS } from '../../work/workers/importColumns';
+import { and, eq } from 'drizzle-orm';
+import { sumOf } from '@shared/lists';
+import { salaryInputSchema, type SalaryInput } from '@shared/pay/salaries/salary';
+import { monthRange } from '@shared/time';
+import type { WorkerRecordKey } from '@shared/work/workers/record';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/db/prepared';
+import { defineImport, RowError, type Importer, type RowOf } from '../../platform/imports';
+import { recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
+import { salaries } from '../salaries/tables';
+import { SALARY_COLUMNS } from './importColumns';
 import { putSalary } from './summaries';
 
-export const salaryImport = defineImport({
-  columns: {
-    ...RECORD_COLUMNS,
-    period: optional(cells.month, 'mois', 'période', 'month'),
-    periodFrom: required(cells.day, 'du', 'début', 'début de période', 'from'),
-    periodTo: required(cells.day, 'au', 'fin', 'fin de période', 'to'),
-    minutes: required(cells.duration, 'heures', 'heures payées', 'hours'),
-    // Not "brut" alone, which on a payslip includes premiums and would hide missing hours.
-    grossCents: required(cells.money, 'brut des heures', 'brut heures'),
-    premiumsCents: optional(cells.money, 'primes'),
-    ifmCents: optional(cells.money, 'indemnité de fin de mission'),
-    iccpCents: optional(cells.money, 'congés payés', 'icp'),
-    savingsCents: optional(cells.money, 'cet', 'épargne'),
-    advancesCents: optional(cells.money, 'acomptes', 'acompte'),
-    advanceIds: optional((cell) => cell.split(/[\s,;|]+/)),
-    netCents: required(cells.money, 'net à payer', 'net payé'),
-    paidOn: required(cells.day, 'date de paiement', 'payé le', 'payment date'),
-  },
-  key: ['workerRef', 'ref'],
+type Row = RowOf<typeof SALARY_COLUMNS>;
+
+function refOf(row: Row): string {
+  return row.ref ?? `salary-${row.periodFrom ?? row.period}`;
+}
+
+/** A payslip's gross holds the premiums and both allowances, which would hide missing hours. */
+function grossForHours(row: Row): number | null {
+  if (row.grossCents !== null) return row.grossCents + (row.addedGrossCents ?? 0);
+  if (row.totalGrossCents === null) return null;
+  const others = sumOf([row.premiumsCents, row.ifmCents, row.iccpCents], (cents) => cents ?? 0);
+  if (others <= row.totalGrossCents) return row.totalGrossCents - others;
+  throw new RowError({
+    fr: 'Le brut total est inférieur aux primes et aux indemnités qu’il comprend.',
+    en: 'The total gross is less than the premiums and allowances that it includes.',
+  });
+}
+
+const refsForPeriod = prepared(['workerRef', 'periodFrom', 'periodTo'], (db, wanted) =>
+  db
+    .select({ ref: salaries.ref })
+    .from(salaries)
+    .where(
+      and(
+        eq(salaries.workerRef, wanted.workerRef),
+        eq(salaries.periodFrom, wanted.periodFrom),
+        eq(salaries.periodTo, wanted.periodTo),
+      ),
+    ),
+);
+
+/** A row with no reference corrects the worker's salary for those days, however that one was sent. */
+async function keyForPeriod(
+  { db }: Context,
+  { workerRef, ref }: WorkerRecordKey,
+  { periodFrom, periodTo }: SalaryInput,
+): Promise<WorkerRecordKey> {
+  const [held, another] = await refsForPeriod(db, { workerRef, periodFrom, periodTo });
+  if (!another) return { workerRef, ref: held?.ref ?? ref };
+  throw new RowError({
+    fr: 'Cet intérimaire a plusieurs paies sur cette période. Donnez la référence de celle-ci.',
+    en: 'This worker has several salaries for that period. Give this one its reference.',
+  });
+}
+
+const salaryRows = defineImport({
+  columns: SALARY_COLUMNS,
+  key: ['workerRef', refOf],
   fromRow(row) {
-    const filled = Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
-    return {
-      key: parseOrRefuse(workerRecordParams, row),
-      sent: parseOrRefuse(salaryInputSchema, filled),
-    };
+    const month = row.period && !row.periodFrom && !row.periodTo ? monthRange(row.period) : null;
+    const salary = recordFrom(salaryInputSchema, {
+      ...row,
+      ...(month && { periodFrom: month.from, periodTo: month.to }),
+      ref: refOf(row),
+      minutes: row.minutes + (row.addedMinutes ?? 0),
+      grossCents: grossForHours(row),
+      // A payslip shows a deduction with or without its sign.
+      advancesCents: Math.abs(row.advancesCents ?? 0),
+    });
+    return { ...salary, hasRef: row.ref !== null };
   },
-  write: (ctx, { key, sent }) => putSalary(ctx, key, sent),
+  async write(ctx, { key, sent, hasRef }) {
+    return putSalary(ctx, hasRef ? key : await keyForPeriod(ctx, key, sent), sent);
+  },
   totals: {
-    minutes: ({ sent }) => sent.minutes,
-    grossCents: ({ sent }) => sent.grossCents,
-    netCents: ({ sent }) => sent.netCents,
+    minutes: { label: TOTAL_LABELS.hours, of: ({ sent }) => sent.minutes },
+    grossCents: {
+      label: { fr: 'du brut des heures', en: 'gross' },
+      of: ({ sent }) => sent.grossCents,
+    },
+    netCents: { label: { fr: 'du net', en: 'net' }, of: ({ sent }) => sent.netCents },
   },
 });
+
+export const salaryImport: Importer = {
+  name: 'salaries',
+  title: { fr: 'Paies', en: 'Salary summaries' },
+  job: 'payroll',
+  kinds: [salaryRows],
+};

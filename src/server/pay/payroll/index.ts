@@ -1,7 +1,6 @@
 import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { addImportCommand } from '../../platform/imports';
 import { salaryImport } from './import';
 import { putSalary } from './summaries';
 
@@ -12,10 +11,5 @@ export const payrollDomain: Domain = {
       async (ctx, { params, body }) => (await putSalary(ctx, params, body)).row,
     ),
   ],
-  commands: (program, run) =>
-    addImportCommand(
-      program.command('salaries').description('Salary summaries'),
-      run,
-      salaryImport,
-    ),
+  imports: [salaryImport],
 };

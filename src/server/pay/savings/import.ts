@@ -1,11 +1,9 @@
-import { parseOrRefuse } from '@shared/api/refusals';
 import { movementInputSchema } from '@shared/pay/savings/movement';
-import { workerRecordParams } from '@shared/work/workers/record';
-import { cells, defineImport, required } from '../../platform/imports';
-import { RECORD_COLUMNS } from '../../work/workers/importColumns';
+import { cells, defineImport, required, type Importer } from '../../platform/imports';
+import { RECORD_COLUMNS, recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
 import { putMovement } from './movements';
 
-export const movementImport = defineImport({
+const movementRows = defineImport({
   columns: {
     ...RECORD_COLUMNS,
     date: required(cells.day, 'jour'),
@@ -14,10 +12,17 @@ export const movementImport = defineImport({
     label: required(cells.line, 'libellé'),
   },
   key: ['workerRef', 'ref'],
-  fromRow: (row) => ({
-    key: parseOrRefuse(workerRecordParams, row),
-    sent: parseOrRefuse(movementInputSchema, row),
-  }),
+  fromRow: (row) => recordFrom(movementInputSchema, row),
   write: (ctx, { key, sent }) => putMovement(ctx, key, sent),
-  totals: { minutes: ({ sent }) => sent.minutes, amountCents: ({ sent }) => sent.amountCents },
+  totals: {
+    minutes: { label: TOTAL_LABELS.hours, of: ({ sent }) => sent.minutes },
+    amountCents: { label: TOTAL_LABELS.amount, of: ({ sent }) => sent.amountCents },
+  },
 });
+
+export const movementImport: Importer = {
+  name: 'savings',
+  title: { fr: 'Mouvements d’épargne (CET)', en: 'Time-savings movements' },
+  job: 'payroll',
+  kinds: [movementRows],
+};

@@ -3,7 +3,6 @@ import { movementSchema } from '@shared/pay/savings/movement';
 import { savingsRoutes } from '@shared/pay/savings/routes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { addImportCommand } from '../../platform/imports';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
 import { readSavings } from './account';
@@ -23,11 +22,6 @@ export const savingsDomain: Domain = {
     ),
     ...serveWorkerRecordReads(agencySavingsRoutes, movements, (_ctx, rows) => rows),
   ],
-  commands: (program, run) =>
-    addImportCommand(
-      program.command('savings').description('Time-savings movements'),
-      run,
-      movementImport,
-    ),
+  imports: [movementImport],
   personalData: workerRowsAs('savings', movements, movementSchema),
 };

@@ -3,11 +3,9 @@ import { statementRoutes } from '@shared/pay/statements/routes';
 import { statementSchema } from '@shared/pay/statements/statement';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { addImportCommand } from '../../platform/imports';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
 import { disputeStatement, signStatement, turnDownDispute } from './answers';
-import { statementImport } from './import';
 import { findStatement, listStatements } from './reads';
 import { reviewStatement } from './review';
 import { statements } from './tables';
@@ -35,11 +33,5 @@ export const statementsDomain: Domain = {
       turnDownDispute(ctx, params.id, body.reason),
     ),
   ],
-  commands: (program, run) =>
-    addImportCommand(
-      program.command('statements').description('Weekly activity statements'),
-      run,
-      statementImport,
-    ),
   personalData: workerRowsAs('statements', statements, statementSchema),
 };

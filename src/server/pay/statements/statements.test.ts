@@ -1,16 +1,13 @@
 import { expect, test } from 'vitest';
 import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
-import { payRoutes } from '@shared/pay/check/routes';
-import { agencyDisputeRoutes, agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
+import { agencyDisputeRoutes } from '@shared/pay/statements/agencyRoutes';
 import { statementRoutes } from '@shared/pay/statements/routes';
 import type { Client } from '../../../../dev/client';
 import { workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { putAssignment } from '../../../../dev/fixtures/workers';
-import { importText } from '../../../../test/support/imports';
 import { race } from '../../../../test/support/race';
 import { serverForSuite } from '../../../../test/support/suite';
-import { statementImport } from './import';
 
 const server = await serverForSuite();
 
@@ -133,47 +130,4 @@ test('the second statement of a week carries its overtime', async () => {
   expect((await worker.call(statementRoutes.read, { params })).earnings.grossCents).toBe(
     11 * 1300 + 6500,
   );
-});
-
-test('a file of days becomes weekly statements, and one bad day rejects its whole week', async () => {
-  const { workerRef } = (await workerOnAssignment(server)).worker;
-  const rows = [
-    '05/01/2027;7h30',
-    '11/01/2027;7',
-    '04/01/2027;8,25',
-    '18/01/2027;7',
-    '19/01/2027;sept',
-  ];
-  const file = [
-    'Matricule;Mission;Jour;Heures',
-    ...rows.map((row) => `${workerRef};A;${row}`),
-  ].join('\r\n');
-  const stored = async () =>
-    (await server.agency.call(agencyStatementRoutes.listForWorker, { params: { workerRef } }))
-      .items;
-  const report = { created: 2, rejected: [{ row: 5 }, { row: 6 }], totals: { minutes: 1365 } };
-
-  expect(await importText(server, statementImport, file, { dryRun: true })).toMatchObject(report);
-  expect(await stored()).toEqual([]);
-  expect(await importText(server, statementImport, file)).toMatchObject(report);
-  expect(await importText(server, statementImport, file)).toMatchObject({
-    created: 0,
-    unchanged: 2,
-  });
-  expect((await stored()).find(({ ref }) => ref === 'A-2027-01-04')?.days).toEqual([
-    { date: '2027-01-04', minutes: 495 },
-    { date: '2027-01-05', minutes: 450 },
-  ]);
-});
-
-test('two monthly files that share a week add up', async () => {
-  const { worker, assignment: params } = await workerOnAssignment(server);
-  for (const day of ['31/03/2027', '01/04/2027']) {
-    await importText(
-      server,
-      statementImport,
-      `Matricule;Mission;Jour;Heures\n${worker.workerRef};A;${day};7`,
-    );
-  }
-  expect((await worker.call(payRoutes.earnings, { params })).minutes).toBe(14 * 60);
 });

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatFor } from '@shared/format';
 import { LANGUAGES } from '@shared/language';
-import { shiftDay } from '@shared/time';
+import { mondayOf, shiftDay } from '@shared/time';
 import { cells, RowError } from '.';
+import { parseWeek } from './dates';
 
 test.each([
   ['day', '01/02/2027', '2027-02-01'],
@@ -27,6 +28,10 @@ test.each([
   ['duration', '(7h30)', -450],
   ['money', '(1 200,50 €)', -120_050],
   ['money', '45,50-', -4550],
+  ['money', '12,5000', 1250],
+  ['money', '1.005e+0', 101],
+  ['hourlyRate', '12,50 € brut/h', 1250],
+  ['time', '8h', '08:00'],
   ['placeCode', '6560.0', '06560'],
   ['placeCode', '2a004', '2A004'],
 ])('%s reads %s', (reader, cell, value) => {
@@ -67,4 +72,18 @@ test('what Jalon writes, in either language, reads back the same', () => {
       expect(cells.duration(format.duration(figure + 60), 'hours')).toBe(figure + 60);
     }),
   );
+});
+
+test('an ISO week gives its Monday, however it is spelt', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(20_000),
+      fc.constantFrom("RRRR-'S'II", "RRRR'W'II", "'S'I RRRR", 'II/RRRR'),
+      (days, spelling) => {
+        const day = shiftDay('2001-01-01', days);
+        expect(parseWeek(formatFor('fr').pattern(day, spelling))).toBe(mondayOf(day));
+      },
+    ),
+  );
+  expect(['2027-S53', '2027-S00', '52'].map(parseWeek)).toEqual([null, null, null]);
 });

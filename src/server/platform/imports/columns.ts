@@ -1,12 +1,23 @@
-import { plainWords } from '@shared/plainWords';
+import type { Translated } from '@shared/language';
+import type { Context } from '../context';
 import type { CellReader } from './cells';
-import { RowError, type SourceRow } from './rows';
+
+export type Values = Record<string, unknown>;
 
 export interface Column<Value> {
   read: CellReader<Value>;
   required: boolean;
   /** Its other headers. Case, accents, punctuation and a unit in brackets do not count. */
   aliases: string[];
+  /** Set if the file must have this column, or else one of those, though its cells may be empty. */
+  or?: string[];
+  /**
+   * Makes it a choice for a column of figures that the importer does not know, under this name.
+   * Where several of a file's columns stand for it, their figures or their lists add up.
+   */
+  offeredAs?: Translated;
+  /** Set on the column that says whose record a row is. It gives the name that they are stored under. */
+  findOwners?(ctx: Context): Promise<(row: Values) => string>;
 }
 
 export type Columns = Record<string, Column<unknown>>;
@@ -25,71 +36,7 @@ export function optional<Value>(
   return { read, aliases, required: false };
 }
 
-export interface Layout {
-  countKnown(headers: string[]): number;
-  /** The required columns that these headers lack, worded for a message. */
-  missing(headers: string[]): string[];
-  /** A cell that cannot be read is left out of `values`, and the first such is the `problem`. */
-  read(row: SourceRow): { values: Record<string, unknown>; problem: string | null };
-}
-
-/** How exports from databases and data tools write an empty cell. */
-const NO_VALUE = /^(NULL|null|NaN|N\/?A|n\/a)$/;
-
-function headerKey(header: string): string {
-  return plainWords(header.replace(/[([][^([]*[)\]]\s*$/, '')).replaceAll(' ', '');
-}
-
-export function layoutOf(columns: Columns): Layout {
-  const entries = Object.entries(columns);
-  const names = new Map(
-    entries.flatMap(([name, { aliases }]) =>
-      [name, name.replace(/Cents$/, ''), ...aliases].map(
-        (header) => [headerKey(header), name] as const,
-      ),
-    ),
-  );
-  // In JSON, every row brings its own headers.
-  const met = new Map<string, string | undefined>();
-
-  function nameOf(header: string): string | undefined {
-    if (!met.has(header)) met.set(header, names.get(headerKey(header)));
-    return met.get(header);
-  }
-
-  return {
-    countKnown: (headers) => headers.filter(nameOf).length,
-    missing: (headers) =>
-      entries
-        .filter(([name, column]) => column.required && !headers.map(nameOf).includes(name))
-        .map(([name, { aliases }]) => (aliases[0] ? `${name} (or "${aliases[0]}")` : name)),
-
-    read({ headers, cells, damage }) {
-      const values: Record<string, unknown> = {};
-      let problem = damage;
-      for (const [index, header] of headers.entries()) {
-        const name = nameOf(header);
-        const cell = name && cells[index]?.trim();
-        if (!name || !cell || (!columns[name]!.required && NO_VALUE.test(cell))) continue;
-        try {
-          const value = columns[name]!.read(cell, header);
-          if (name in values && values[name] !== value) {
-            throw new RowError(`another column gives a different ${name}.`);
-          }
-          values[name] = value;
-        } catch (error) {
-          if (!(error instanceof RowError)) throw error;
-          values[name] = undefined;
-          problem ??= `${header.trim()}: ${error.message}`;
-        }
-      }
-      for (const [name, column] of entries) {
-        if (name in values) continue;
-        if (!column.required) values[name] = null;
-        else
-          problem ??= `${headers.find((header) => nameOf(header) === name)?.trim() ?? name} is empty.`;
-      }
-      return { values, problem };
-    },
-  };
+/** Leaves out a row's empty cells, so that a schema gives them its defaults. */
+export function filledIn(row: Values): Values {
+  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
 }

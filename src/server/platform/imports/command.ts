@@ -1,57 +1,86 @@
-import type { Command } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { formatFor } from '@shared/format';
+import { LANGUAGES, type Language } from '@shared/language';
 import type { RunCommand } from '../context';
-import { importFile, type ImportOptions } from './importFile';
-import type { ImportKind } from './kind';
-import { acceptedIn, describeReport, type ImportReport } from './report';
+import { FileError } from '../sheets/faults';
+import { describeReport } from './describe';
+import type { Importer, ImportRequest } from './importer';
+import { importFile } from './importFile';
+import type { Answers } from './questions';
+import { acceptedIn, type ImportReport } from './report';
 
 const PROGRESS_EVERY_MS = 1000;
 
-export interface ImportFlags {
+const DRY_RUN = { fr: 'Essai : rien n’a été modifié.', en: 'Dry run: nothing was changed.' };
+
+interface Flags {
   dryRun?: boolean;
   json?: boolean;
+  language: Language;
+  answer?: Answers;
 }
 
-/**
- * Adds `import <file>` under `parent`. Where the kind depends on options, add them to the command
- * that this returns, and give a function that reads them.
- */
-export function addImportCommand<Flags>(
-  parent: Command,
-  run: RunCommand,
-  kind: ImportKind | ((flags: Flags) => ImportKind),
-): Command {
-  return declareImportCommand(parent).action((file: string, flags: Flags & ImportFlags) =>
+/** Adds `<name> import <file>`, beside whatever commands the domain has under that name. */
+export function addImportCommand(program: Command, run: RunCommand, importer: Importer): void {
+  const parent =
+    program.commands.find((command) => command.name() === importer.name) ??
+    program.command(importer.name).description(importer.title.en);
+  const command = parent
+    .command('import <file>')
+    .description(
+      'Import a workbook, a CSV or a JSON file. Bad rows are listed, and the others kept.',
+    )
+    .option('--dry-run', 'check the file and report, but change nothing')
+    .option('--json', 'print the report as one line of JSON')
+    .option(
+      '--answer <id=choice>',
+      'answer a question, or map a header to a column or to "ignore"',
+      addAnswer,
+    )
+    .addOption(
+      new Option('--language <code>', 'of the report').choices(LANGUAGES).default(systemLanguage()),
+    );
+  for (const { name, value, text } of importer.options ?? []) {
+    command.option(value ? `--${name} <${value}>` : `--${name}`, text.en);
+  }
+  command.action((file: string, flags: Flags) =>
     run(async (ctx) => {
-      const kinds = [typeof kind === 'function' ? kind(flags) : kind];
-      const { report } = await importFile(ctx, kinds, file, optionsFor(flags));
-      printReport(report, flags);
+      const { dryRun, json, language, answer: answers, ...options } = flags;
+      const request = { dryRun, language, answers, options, onProgress: progressIn(language) };
+      const report = await importFile(ctx, importer, file, request).catch((error: unknown) => {
+        throw error instanceof FileError ? new Error(error.text[language]) : error;
+      });
+      if (dryRun) console.error(DRY_RUN[language]);
+      if (report.notWithdrawn) console.error(report.notWithdrawn);
+      if (json && report.questions) console.error(describeReport(importer, report, language));
+      console.log(json ? JSON.stringify(report) : describeReport(importer, report, language));
+      if (hasFailed(report)) process.exitCode = 1;
     }),
   );
 }
 
-export function declareImportCommand(parent: Command): Command {
-  return parent
-    .command('import <file>')
-    .description('Import a CSV or JSON file. Bad rows are listed, and the others kept.')
-    .option('--dry-run', 'check the file and report, but change nothing')
-    .option('--json', 'print the report as one line of JSON');
+function addAnswer(typed: string, answers: Answers = {}): Answers {
+  const [, id, value] = /^(.+)=(.+)$/s.exec(typed) ?? [];
+  if (!id || !value) throw new InvalidArgumentError('Write it as id=choice.');
+  return { ...answers, [id]: value };
 }
 
-export function optionsFor({ dryRun }: ImportFlags): ImportOptions {
+function systemLanguage(): Language {
+  return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('fr') ? 'fr' : 'en';
+}
+
+function progressIn(language: Language): ImportRequest['onProgress'] {
+  const format = formatFor(language);
   let shownAt = performance.now();
-  return {
-    dryRun,
-    onProgress(rowsRead) {
-      if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
-      shownAt = performance.now();
-      console.error(`${rowsRead.toLocaleString('en')} rows read`);
-    },
+  return (done, total) => {
+    if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
+    shownAt = performance.now();
+    console.error(`${format.number(done)} / ${format.number(total)}`);
   };
 }
 
 /** A few bad rows are usual, but a file with no good one fails the command. */
-export function printReport(report: ImportReport, { dryRun, json }: ImportFlags): void {
-  if (dryRun) console.error('Dry run: nothing was changed.');
-  console.log(json ? JSON.stringify(report) : describeReport(report));
-  if (report.rejected.length > 0 && acceptedIn(report) === 0) process.exitCode = 1;
+function hasFailed(report: ImportReport): boolean {
+  const nothingKept = report.rejected.length > 0 && acceptedIn(report) === 0;
+  return nothingKept || Boolean(report.questions ?? report.notWithdrawn);
 }

@@ -1,6 +1,13 @@
 import { dayField, instantField, monthField } from '@shared/api/fields';
 import { plainWords } from '@shared/plainWords';
-import { DEFAULT_TIME_ZONE, instantAt, type Day, type Instant } from '@shared/time';
+import {
+  DEFAULT_TIME_ZONE,
+  instantAt,
+  mondayOf,
+  shiftDay,
+  type Day,
+  type Instant,
+} from '@shared/time';
 
 const MONTH_NAMES = [
   'janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre',
@@ -91,4 +98,29 @@ export function parseMonth(typed: string): string | null {
   return (
     monthField.safeParse(`${named ? fullYear(year) : year}-${monthNumber(month)}`).data ?? null
   );
+}
+
+/** "8h", "8h30", "08:30:00". Gives `HH:mm`. */
+export function parseTime(typed: string): string | null {
+  const [, hours, minutes = '00'] = /^(\d\d?) ?[h:] ?([0-5]\d)?(?::00)?$/i.exec(typed) ?? [];
+  return Number(hours) <= 24 ? `${twoDigits(Number(hours) % 24)}:${minutes}` : null;
+}
+
+/** The Monday of an ISO week ("2026-S52", "2026-W52", "S52 2026", "52/2026"), or of any of its days. */
+export function parseWeek(typed: string): Day | null {
+  const figures = plainWords(typed)
+    .replace(/(?<![a-z])(s|w|sem|semaine|week)(?![a-z])/, ' ')
+    .trim();
+  const { year, week } =
+    (
+      /^(?<year>20\d\d) *(?<week>\d\d?)$/.exec(figures) ??
+      /^(?<week>\d\d?) +(?<year>20\d\d)$/.exec(figures)
+    )?.groups ?? {};
+  if (!year) {
+    const day = parseDay(typed.replace(/^(semaine )?du | au .*/gi, ''));
+    return day && mondayOf(day);
+  }
+  // The first week holds 4 January, and a week belongs to the year of its Thursday.
+  const monday = shiftDay(mondayOf(`${year}-01-04`), 7 * (Number(week) - 1));
+  return shiftDay(monday, 3).startsWith(year) ? monday : null;
 }

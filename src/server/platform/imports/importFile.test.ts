@@ -5,10 +5,10 @@ import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { commonRefusals } from '@shared/api/refusals';
 import { mondayOf } from '@shared/time';
-import { importText } from '../../../../test/support/imports';
+import { importText, workbookOf } from '../../../../test/support/imports';
 import { serverForSuite } from '../../../../test/support/suite';
 import { cells, defineImport, optional, required } from '.';
-import { describeReport } from './report';
+import { describeReport } from './describe';
 
 const server = await serverForSuite();
 await server.db.execute(sql`create table tips (place serial, ref text, name text, cents int)`);
@@ -16,7 +16,10 @@ beforeEach(() => server.db.execute(sql`delete from tips`));
 const stored = async () =>
   (await server.db.execute(sql`select ref, name, cents from tips order by place`)).rows;
 
-const tips = defineImport({
+const importerOf = (kind) => ({ name: 'tips', kinds: [defineImport(kind)] });
+const label = { fr: 'des montants', en: 'amount' };
+
+const tips = importerOf({
   columns: {
     ref: required(cells.text, 'référence'),
     name: optional(cells.text, 'prénom'),
@@ -31,7 +34,7 @@ const tips = defineImport({
     if (name === 'nobody') throw commonRefusals.not_found().at('name');
     return { outcome: 'created' };
   },
-  totals: { amountCents: (tip) => tip.amountCents },
+  totals: { amountCents: { label, of: (tip) => tip.amountCents } },
 });
 
 describe('a file as people save it', () => {
@@ -44,6 +47,18 @@ describe('a file as people save it', () => {
     ['as Unicode text', iconv.encode(excel.replaceAll(';', '\t'), 'utf-16')],
     ['with a title and empty rows', `Primes, janvier, Lyon\n;;\n${excel};;\n\n`],
     ['joined to another', 'ref,name,amount\nA,Hélène,1200.50\nref,name,amount\nB,,3\n'],
+    [
+      'as a workbook',
+      workbookOf({
+        Primes: [
+          ['Janvier'],
+          [],
+          ['Référence', 'Prénom', 'Montant'],
+          ['A', 'Hélène', [1200.5, '#,##0.00 "€"']],
+          ['B', null, 2.999999],
+        ],
+      }),
+    ],
     ['as JSON', '[{"ref":"A","name":"Hélène","amount":1200.5},{"ref":"B","amountCents":300}]'],
   ])('%s', async (_, content) => {
     expect(await importText(server, tips, content)).toEqual({
@@ -51,6 +66,7 @@ describe('a file as people save it', () => {
       updated: 0,
       unchanged: 0,
       rejected: [],
+      ignoredColumns: [],
       totals: { amountCents: 1203_50 },
     });
     expect(await stored()).toEqual([
@@ -79,7 +95,7 @@ describe('bad rows', () => {
     'Title\nref,name,amount\nA,"two\nlines",1\n\nB,,1.200\nC,nobody,2\nA,,3\n,,4\nD,,5,50\nE,,6\nF,Ann';
 
   test('are rejected alone, under the number that a spreadsheet shows', async () => {
-    expect(describeReport(await importText(server, tips, csv)).split('\n')).toEqual([
+    expect(describeReport(tips, await importText(server, tips, csv), 'en').split('\n')).toEqual([
       'Row 5: amount: "1.200" is not a clear amount in euros, such as 1200 or 1 200,50.',
       'Row 6: name: This item could not be found.',
       'Row 7: "A" is already on row 3.',
@@ -92,6 +108,18 @@ describe('bad rows', () => {
     expect((await stored()).map(({ ref }) => ref)).toEqual(['A', 'E']);
   });
 
+  test('are reported in French too, with the columns that were ignored', async () => {
+    const report = await importText(server, tips, 'ref;name;amount;Note;\nA;nobody;1;;x\n;;2\n', {
+      language: 'fr',
+    });
+    expect(describeReport(tips, report, 'fr').split('\n')).toEqual([
+      'Ligne 2 : name : Cet élément est introuvable.',
+      'Ligne 3 : ref est vide.',
+      'Colonnes ignorées : Note, #5',
+      '0 créé(s), 0 modifié(s), 0 inchangé(s), 2 rejeté(s)',
+    ]);
+  });
+
   test('are found by a dry run, which writes nothing', async () => {
     const report = await importText(server, tips, csv, { dryRun: true });
     expect(await stored()).toEqual([]);
@@ -99,22 +127,55 @@ describe('bad rows', () => {
   });
 });
 
+const rowsOf = (count) =>
+  `ref,amount\n${Array.from({ length: count }, (_, n) => `${n},1\n`).join('')}`;
+
 test.each([
   ['is empty', ' \n'],
   ['lacks these columns: amountCents (or "montant")', 'ref,name\nA,Ann\n'],
-  ['neither JSON nor CSV', Buffer.from([0x50, 0x4b, 3, 4, 0, 0x9c, 0xff])],
+  ['neither JSON nor CSV', 'Bonjour\n'],
+  ['workbook is damaged', Buffer.from([0x50, 0x4b, 3, 4, 0, 0x9c, 0xff])],
   ['month first (2/15/2027 on row 3)', 'ref,amount,date\nA,1,1/4/2027\nB,1,2/15/2027\n'],
   ['holds no record', '{"message":"quota exceeded"}'],
   ['cut short or malformed', '[{"ref":"A","amount":1},{"ref":'],
   ['cut short or malformed', `[{"ref":${'['.repeat(100)}${']'.repeat(100)}}]`],
-  ['over a million characters', `ref,amount\n"A,1\n${'B,2\n'.repeat(300_000)}`],
-])('a file is refused with its cause: %s', async (cause, content) => {
+  ['over a million characters', `${rowsOf(60)}"A,1\n${'B,2\n'.repeat(300_000)}`],
+  ['over a million rows', rowsOf(60) + 'B\n'.repeat(1_000_000)],
+])('a file is refused with its cause, before anything is written: %s', async (cause, content) => {
   await expect(importText(server, tips, content)).rejects.toThrow(cause);
+  expect(await stored()).toEqual([]);
+});
+
+test('a header is mapped once for files like it, and a dry run remembers nothing', async () => {
+  const answers = { Pourboire: 'amountCents' };
+  await importText(server, tips, 'ref;Pourboire\nA;1', { answers, dryRun: true });
+  await expect(importText(server, tips, 'ref;Pourboire\nA;1')).rejects.toThrow('lacks');
+  await importText(server, tips, 'ref;Pourboire\nA;1', { answers });
+  expect(await importText(server, tips, 'POURBOIRE;ref\n2;B')).toMatchObject({
+    created: 1,
+    answers,
+  });
+  await expect(importText(server, tips, 'ref;name;Pourboire\nC;;1')).rejects.toThrow('lacks');
+});
+
+test('of a workbook’s sheets, the operator chooses between those that fit, each time', async () => {
+  const sheet = (ref) => [
+    ['ref', 'amount'],
+    [ref, 1],
+  ];
+  const workbook = workbookOf({ Notice: [['Mode d’emploi']], Mai: sheet('A'), Juin: sheet('B') });
+  expect(await importText(server, tips, workbook, { answers: { sheet: 'Juin' } })).toMatchObject({
+    ignoredSheets: ['Notice', 'Mai'],
+  });
+  expect((await importText(server, tips, workbook)).questions).toMatchObject([
+    { id: 'sheet', choices: [{ value: 'Mai' }, { value: 'Juin' }] },
+  ]);
+  expect(await stored()).toMatchObject([{ ref: 'B' }]);
 });
 
 test('a failing database stops the import, and is not blamed on a row', async () => {
   let batches = 0;
-  const failing = defineImport({
+  const failing = importerOf({
     columns: { ref: required(cells.text) },
     key: ['ref'],
     fromRow: (row) => row,
@@ -133,7 +194,7 @@ test('a failing database stops the import, and is not blamed on a row', async ()
 });
 
 describe('records of several rows', () => {
-  const weeks = defineImport({
+  const weeks = importerOf({
     columns: {
       who: required(cells.text),
       date: required(cells.day),
@@ -142,7 +203,7 @@ describe('records of several rows', () => {
     key: ['who', (row) => mondayOf(row.date)],
     fromRows: (rows) => rows.reduce((sum, row) => sum + row.hours, 0),
     write: async () => ({ outcome: 'created' }),
-    totals: { minutes: (minutes) => minutes },
+    totals: { minutes: { label, of: (minutes) => minutes } },
   });
   const csv = 'who;date;hours\nA;04/01/2027;7\nB;04/01/2027;1\nA;11/01/2027;2\nA;05/01/2027;7h30\n';
 
@@ -151,6 +212,16 @@ describe('records of several rows', () => {
       created: 3,
       totals: { minutes: 1050 },
     });
+  });
+
+  test('are whole in a file too long to be held at once', async () => {
+    const rows = Array.from({ length: 45_000 }, (_, n) => `W${n % 50};2027-01-04;1`);
+    const progress = [];
+    const onProgress = (...figures) => progress.push(figures);
+    expect(
+      await importText(server, weeks, ['who;date;hours', ...rows].join('\n'), { onProgress }),
+    ).toMatchObject({ created: 50, totals: { minutes: 45_000 * 60 } });
+    expect(progress.at(-1)).toEqual([45_000, 45_000]);
   });
 
   test.each([

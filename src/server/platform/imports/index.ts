@@ -1,6 +1,15 @@
+export { FileError, RowError } from '../sheets/faults';
 export * as cells from './cells';
-export { optional, required, type RowOf } from './columns';
-export { addImportCommand } from './command';
+export { filledIn, optional, required, type RowOf } from './columns';
+export type { Importer } from './importer';
 export { importFile } from './importFile';
-export { defineImport, type ImportKind } from './kind';
-export { RowError } from './rows';
+export {
+  defineImport,
+  type ImportContext,
+  type ImportKind,
+  type Study,
+  type Warning,
+  type Written,
+} from './kind';
+export { IGNORE, questionOf, type Interview, type Question } from './questions';
+export { isEmpty } from './readRow';

@@ -1,102 +1,111 @@
+import { crc32 } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { transact } from '../context';
 import { takeTurn } from '../db/client';
-import type { PutOutcome } from '../db/rows';
-import type { ImportContext, ImportKind } from './kind';
-import type { Entry } from './records';
-import { rejectionFor, type ImportReport, type Rejected } from './report';
+import { rejectionFor, type Accepted, type Entry, type Rejected } from './entry';
+import type { ImportContext, Writing, Written } from './kind';
+import type { Tally } from './report';
 
-/** With several at once, PostgreSQL writes while the next one is being prepared. */
-const BULK = { size: 2000, atOnce: 3 };
+/** With several transactions at once, PostgreSQL and the disk work while the next is being prepared. */
+const BULK = { records: 2000, lanes: 3 };
 /** Past 64 savepoints in one transaction, PostgreSQL slows every other session. */
-const ONE_BY_ONE = { size: 50, atOnce: 1 };
+const ONE_BY_ONE = { records: 50, lanes: 4 };
+/** Long records make smaller batches, so that memory does not grow with them. */
+const CHARACTERS_A_BATCH = 2_000_000;
 
-type Result = { outcome: PutOutcome } | Rejected;
-type Accepted = Extract<Entry, { record: unknown }>;
+type Waiting<Item> = Accepted<Item> & { rows: number[] };
+type Result = Written[] | Rejected;
 
-export interface Writer {
-  add(entry: Entry): Promise<void>;
-  end(): Promise<void>;
-}
+/** Writes entries in short transactions while the file is being read. */
+export async function writeEntries<Item>(
+  ctx: ImportContext,
+  writing: Writing<Item>,
+  entries: AsyncIterable<Entry<Item>> | Iterable<Entry<Item>>,
+  tally: Tally,
+): Promise<void> {
+  const bulk = 'writeBatch' in writing;
+  const limits = bulk ? BULK : ONE_BY_ONE;
+  const lanes = Array.from({ length: limits.lanes }, (_, number) => ({
+    number,
+    waiting: [] as Waiting<Item>[],
+    characters: 0,
+    underWay: Promise.resolve(),
+  }));
+  let batches = 0;
 
-/** Writes entries in short transactions while the file is being read, and fills in the report. */
-export function writerFor(ctx: ImportContext, kind: ImportKind, report: ImportReport): Writer {
-  const { size, atOnce } = 'writeBatch' in kind ? BULK : ONE_BY_ONE;
-  const waiting: Accepted[] = [];
-  const writing: Promise<void>[] = [];
-
-  function reject(rows: number[], { reason }: Rejected): void {
-    // A copy, since a piece of a cell would keep a whole chunk of the file in memory.
-    for (const row of rows) report.rejected.push({ row, reason: structuredClone(reason) });
+  function count({ rows, record }: Waiting<Item>, result: Result): void {
+    if ('reason' in result) tally.reject(rows, result.reason);
+    else tally.accept(rows, result, record, writing);
   }
 
-  function count({ rows, record }: Accepted, result: Result): void {
-    if ('reason' in result) return reject(rows, result);
-    report[result.outcome] += 1;
-    for (const [name, amountOf] of Object.entries(kind.totals ?? {})) {
-      report.totals = {
-        ...report.totals,
-        [name]: (report.totals?.[name] ?? 0) + amountOf!(record),
-      };
-    }
-  }
-
-  async function flush(): Promise<void> {
-    // A batch that failed stays first in line, so that nothing more is written.
-    if (writing.length === atOnce) await writing[0]!.then(() => void writing.shift());
-    const batch = waiting.splice(0);
+  async function flush(lane: (typeof lanes)[number]): Promise<void> {
+    await lane.underWay;
+    const batch = lane.waiting.splice(0);
     if (batch.length === 0) return;
+    batches += 1;
+    lane.characters = 0;
     const records = batch.map(({ record }) => record);
-    const written = writeRecords(ctx, kind, records).then((results) =>
+    lane.underWay = writeRecords(ctx, writing, records, lane.number).then((results) =>
       results.forEach((result, index) => count(batch[index]!, result)),
     );
     // Its failure is thrown where it is awaited.
-    written.catch(() => undefined);
-    writing.push(written);
+    lane.underWay.catch(() => undefined);
   }
 
-  return {
-    async add(entry) {
-      if ('reason' in entry) reject(entry.rows, entry);
-      else if (waiting.push(entry) >= size) await flush();
-    },
-    async end() {
-      await flush();
-      await Promise.all(writing);
-    },
-  };
+  try {
+    for await (const entry of entries) {
+      if ('reason' in entry) {
+        tally.reject(entry.rows, entry.reason);
+        continue;
+      }
+      // An owner always has the same lane, so no two lanes wait for one another's locks.
+      const lane = lanes[(bulk ? batches : crc32(entry.owner)) % lanes.length]!;
+      lane.characters += entry.characters;
+      const full = lane.waiting.push(entry) >= limits.records;
+      if (full || lane.characters >= CHARACTERS_A_BATCH) await flush(lane);
+    }
+    for (const lane of lanes) await flush(lane);
+    for (const lane of lanes) await lane.underWay;
+  } finally {
+    await Promise.allSettled(lanes.map((lane) => lane.underWay));
+  }
 }
 
-function writeRecords(ctx: ImportContext, kind: ImportKind, records: unknown[]): Promise<Result[]> {
+function writeRecords<Item>(
+  ctx: ImportContext,
+  writing: Writing<Item>,
+  records: Item[],
+  lane: number,
+): Promise<Result[]> {
   // An import can last minutes, and `updatedSince` must not pass over its later batches.
   return transact({ ...ctx, now: ctx.clock().toISOString() }, async (tx) => {
     if (tx.dryRun) await tx.db.execute(sql`savepoint dry_run`);
     const results =
-      'writeBatch' in kind
-        ? (await kind.writeBatch(tx, records)).map((outcome) => ({ outcome }))
-        : await writeOneByOne(tx, kind.write, records);
+      'writeBatch' in writing
+        ? (await writing.writeBatch(tx, records)).map((outcome) => [{ outcome }])
+        : await writeOneByOne(tx, writing.write, records, lane);
     if (tx.dryRun) await tx.db.execute(sql`rollback to dry_run`);
     return results;
   });
 }
 
-async function writeOneByOne(
+async function writeOneByOne<Item>(
   ctx: ImportContext,
-  write: (ctx: ImportContext, record: unknown) => Promise<{ outcome: PutOutcome }>,
-  records: unknown[],
+  write: (ctx: ImportContext, record: Item) => Promise<Written | Written[]>,
+  records: Item[],
+  lane: number,
 ): Promise<Result[]> {
   // Two imports could otherwise lock the same workers in opposite orders.
-  await takeTurn(ctx.db, 'imports');
+  await takeTurn(ctx.db, `imports ${lane}`);
   const results: Result[] = [];
   for (const record of records) {
     await ctx.db.execute(sql`savepoint record`);
     try {
-      results.push({ outcome: (await write(ctx, record)).outcome });
+      results.push([await write(ctx, record)].flat());
     } catch (error) {
       results.push(rejectionFor(error));
       await ctx.db.execute(sql`rollback to record`);
     }
-    await ctx.db.execute(sql`release record`);
   }
   return results;
 }

@@ -6,6 +6,7 @@ import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { cancelAssignment, putAssignment } from './agency';
+import { assignmentImport } from './import';
 import { listMyAssignments, myAssignment, tickChecklist } from './mine';
 import { assignments } from './tables';
 
@@ -23,5 +24,6 @@ export const assignmentsDomain: Domain = {
     ),
     ...serveWorkerRecordReads(agencyAssignmentRoutes, assignments, (_ctx, rows) => rows),
   ],
+  imports: [assignmentImport],
   personalData: workerRowsAs('assignments', assignments, assignmentSchema),
 };

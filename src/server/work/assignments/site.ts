@@ -10,7 +10,12 @@ type Site = Pick<AssignmentRow, 'lat' | 'lng' | 'department'>;
 const REACH_DEGREES = 1;
 
 /** Where an assignment is: at its coordinates, or else at the centre of its commune. */
-export function siteOf({ lat, lng, city, postcode }: AssignmentInput): Site {
+export function siteOf({
+  lat,
+  lng,
+  city,
+  postcode,
+}: Pick<AssignmentInput, 'lat' | 'lng' | 'city' | 'postcode'>): Site {
   if (lat !== null && lng !== null) return { lat, lng, department: departmentAt(lat, lng) };
   if (!city || lat !== null || lng !== null)
     throw commonRefusals.required().at(lat === null ? 'lat' : 'lng');

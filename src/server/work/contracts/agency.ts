@@ -1,20 +1,19 @@
 import { z } from 'zod';
 import { enforce } from '@shared/api/refusal';
-import type { ParsedInput } from '@shared/api/route';
-import type { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
 import { checkUnsigned, contractInputSchema, type Contract } from '@shared/work/contracts/contract';
 import { keptTermsSchema } from '@shared/work/contracts/terms';
 import { vaultRefusals } from '@shared/work/vault/refusals';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { voidCode } from '../../identity/codes/codes';
-import { agencyPdfHash } from '../../identity/files/agencyPdf';
 import { attachAgencyFile } from '../../identity/files/attach';
 import { isAudience } from '../../identity/live/signal';
 import { notify } from '../../identity/notifications/notify';
 import { profiles } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
-import { found, only } from '../../platform/db/rows';
+import { found, only, type PutOutcome } from '../../platform/db/rows';
 import { namedAssignment } from '../assignments/find';
+import { refuseAnothersPdf } from '../pdfs/addressee';
+import type { AgencyPdf } from '../pdfs/agencyPdf';
 import { hasKey, lockWorker, putWorkerRecord } from '../workers/records';
 import { toSignNotice, withdrawalNotice } from './notices';
 import { presentContracts } from './reads';
@@ -27,20 +26,24 @@ const sentSchema = contractInputSchema.omit({ pdfKey: true }).extend({ pdfSha256
 
 export async function putContract(
   ctx: Context,
-  { params, body: { assignmentRef, title, pdfKey } }: ParsedInput<typeof agencyContractRoutes.put>,
-): Promise<Contract> {
-  const { workerRef } = params;
-  const pdfSha256 = await agencyPdfHash(ctx, pdfKey, FIELD);
+  key: WorkerRecordKey,
+  { assignmentRef, title }: Pick<Contract, 'assignmentRef' | 'title'>,
+  pdf: AgencyPdf,
+): Promise<{ outcome: PutOutcome; contract: Contract }> {
+  const { workerRef } = key;
+  const pdfSha256 = pdf.sha256;
   const sent = { assignmentRef, title, pdfSha256 };
   const { row, outcome } = await putWorkerRecord(
     ctx,
     contracts,
-    { ...params, sent, schema: sentSchema },
+    { ...key, sent, schema: sentSchema },
     async (previous) => {
       if (previous && previous.pdfSha256 !== pdfSha256) throw vaultRefusals.pdf_differs().at(FIELD);
       if (previous) enforce(checkUnsigned(previous));
       const assignment = await namedAssignment(ctx, workerRef, assignmentRef);
-      const storageKey = previous?.pdfKey ?? pdfKey;
+      if (!previous)
+        await refuseAnothersPdf(ctx, pdf, { workerRef, field: FIELD, isPayslip: false });
+      const storageKey = previous?.pdfKey ?? (await pdf.store());
       await attachAgencyFile(ctx, { storageKey, field: FIELD }, workerRef);
       const terms = previous?.terms ?? keptTermsSchema.parse(assignment);
       return { assignmentId: assignment.id, terms, title, pdfKey: storageKey, pdfSha256 };
@@ -48,7 +51,7 @@ export async function putContract(
   );
   const contract = only(await presentContracts(ctx, [row]));
   if (outcome === 'created') await notify(ctx, { workerRef }, toSignNotice(contract));
-  return contract;
+  return { outcome, contract };
 }
 
 export async function withdrawContract(ctx: Context, key: WorkerRecordKey): Promise<Contract> {

@@ -6,6 +6,7 @@ import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { cancelProposal, presentProposal, putProposal } from './agency';
+import { proposalImport } from './import';
 import { answerProposal, listMyProposals, readMyProposal } from './mine';
 import { proposals } from './tables';
 
@@ -28,5 +29,6 @@ export const proposalsDomain: Domain = {
       rows.map((row) => presentProposal(ctx, row)),
     ),
   ],
+  imports: [proposalImport],
   personalData: workerRowsAs('proposals', proposals, proposalSchema),
 };

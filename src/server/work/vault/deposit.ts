@@ -7,6 +7,8 @@ import { agencyPdfHash } from '../../identity/files/agencyPdf';
 import { attachAgencyFile } from '../../identity/files/attach';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
+import { refuseAnothersPdf } from '../pdfs/addressee';
+import type { AgencyPdf } from '../pdfs/agencyPdf';
 import { putWorkerRecord, type Put } from '../workers/records';
 import { depositNotice } from './notices';
 import { vaultItems, type VaultItemRow } from './tables';
@@ -15,18 +17,12 @@ const FIELD = 'fileKey';
 
 const sentSchema = vaultItemInputSchema.omit({ fileKey: true }).extend({ sha256: z.string() });
 
-/** `store` is called for a new item only, so a repeated import writes no file. */
-interface Pdf {
-  sha256: string;
-  store(): Promise<{ storageKey: string }>;
-}
-
 /** The agency's upsert. An item's kind, period and title can be corrected, and its bytes cannot. */
 export async function putVaultItem(
   ctx: Context,
   key: WorkerRecordKey,
   { kind, period, title }: Omit<VaultItemInput, 'fileKey'>,
-  pdf: Pdf,
+  pdf: AgencyPdf,
 ): Promise<Put<VaultItemRow>> {
   const { workerRef } = key;
   const sent = { kind, period, title, sha256: pdf.sha256 };
@@ -39,7 +35,14 @@ export async function putVaultItem(
       if (previous && (await agencyPdfHash(ctx, previous.fileKey, FIELD)) !== pdf.sha256) {
         throw vaultRefusals.pdf_differs().at(FIELD);
       }
-      const fileKey = previous?.fileKey ?? (await pdf.store()).storageKey;
+      if (previous?.kind !== kind) {
+        await refuseAnothersPdf(ctx, pdf, {
+          workerRef,
+          field: FIELD,
+          isPayslip: kind === 'payslip',
+        });
+      }
+      const fileKey = previous?.fileKey ?? (await pdf.store());
       await attachAgencyFile(ctx, { storageKey: fileKey, field: FIELD }, workerRef);
       return { kind, period, title, fileKey };
     },

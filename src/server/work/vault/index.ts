@@ -3,14 +3,13 @@ import { vaultRoutes } from '@shared/work/vault/routes';
 import { vaultItemSchema } from '@shared/work/vault/vaultItem';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { agencyPdfHash } from '../../identity/files/agencyPdf';
 import { readChanges } from '../../platform/db/page';
+import { uploadedPdf } from '../pdfs/agencyPdf';
 import { serveWorkerRecordReads } from '../workers/records';
 import { archiveYear } from './archive';
 import { putVaultItem } from './deposit';
 import { listVault, myVaultItem, wholeVault } from './items';
 import { readObjection, setObjection } from './objection';
-import { addPayslipCommands } from './payslipImport';
 import { retractVaultItem } from './retraction';
 import { payslipObjections, vaultItems } from './tables';
 
@@ -22,8 +21,7 @@ export const vaultDomain: Domain = {
     serve(vaultRoutes.readObjection, (ctx) => readObjection(ctx, ctx.workerRef)),
     serve(vaultRoutes.setObjection, (ctx, { body }) => setObjection(ctx, body.objects)),
     serve(agencyVaultRoutes.put, async (ctx, { params, body }) => {
-      const sha256 = await agencyPdfHash(ctx, body.fileKey, 'fileKey');
-      const pdf = { sha256, store: async () => ({ storageKey: body.fileKey }) };
+      const pdf = await uploadedPdf(ctx, body.fileKey, 'fileKey');
       return (await putVaultItem(ctx, params, body, pdf)).row;
     }),
     ...serveWorkerRecordReads(agencyVaultRoutes, vaultItems, (_ctx, rows) => rows),
@@ -35,7 +33,6 @@ export const vaultDomain: Domain = {
       readChanges(db.select().from(payslipObjections).$dynamic(), payslipObjections, query),
     ),
   ],
-  commands: addPayslipCommands,
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     if (workerRef === null) return {};

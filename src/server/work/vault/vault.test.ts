@@ -64,7 +64,7 @@ test('a misdirected payslip is retracted for good, logged, and free for the righ
   const item = await putVaultItem(server, wrong.workerRef);
   const { ref, fileKey } = item;
   await expect(putVaultItem(server, right.workerRef, { fileKey })).rejects.toMatchObject({
-    status: 404,
+    code: 'pdf_held_by_another',
   });
 
   const retracted = await retract(item);

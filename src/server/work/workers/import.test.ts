@@ -30,3 +30,40 @@ test('workers are imported from a payroll export, once, and a later file of ceil
     branchPhone: '0465710000',
   });
 });
+
+test('a worker needs no ceiling, and keeps an address and a mobile number', async () => {
+  await importText(
+    server,
+    workerImport,
+    'Matricule;Nom;Prénom;E-mail;Tél;Portable\n7;Roy;Léa;Lea@mail.example;0465710000;639980000',
+  );
+  expect(await read('7')).toMatchObject({
+    advanceCeilingCents: 0,
+    email: 'lea@mail.example',
+    phone: '0639980000',
+  });
+});
+
+test('a reference that lost its zeros is the known worker’s only if nothing says otherwise', async () => {
+  const load = (rows) =>
+    importText(server, workerImport, ['Matricule;Nom;Prénom;Plafond', ...rows].join('\n'));
+  await load(
+    ['001001', '001002', '001003', '01003', '001004', '1004'].map((ref) => `${ref};DIALLO;Léa;0`),
+  );
+  await load([
+    '1001;Diallo;Lea;1',
+    '1002;DIALLO;Karim;1',
+    '1003;DIALLO;Léa;1',
+    '1004;DIALLO;Léa;1',
+  ]);
+
+  const { items } = await server.agency.call(agencyWorkerRoutes.list);
+  const changed = items.filter(({ advanceCeilingCents }) => advanceCeilingCents === 100);
+  expect(changed.map(({ workerRef }) => workerRef).sort()).toEqual([
+    '001001',
+    '1002',
+    '1003',
+    '1004',
+  ]);
+  await expect(read('1001')).rejects.toMatchObject({ status: 404 });
+});

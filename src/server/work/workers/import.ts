@@ -1,42 +1,56 @@
 import { parseOrRefuse } from '@shared/api/refusals';
 import { workerParams } from '@shared/work/workers/record';
 import { workerInputSchema } from '@shared/work/workers/worker';
-import { cells, defineImport, optional, required } from '../../platform/imports';
-import { RECORD_COLUMNS } from './importColumns';
+import {
+  cells,
+  defineImport,
+  filledIn,
+  optional,
+  required,
+  type Importer,
+} from '../../platform/imports';
+import { WORKER_COLUMNS } from './importColumns';
 import { putWorker } from './workers';
 
 const rowSchema = workerParams.extend(workerInputSchema.shape);
 
-/** Puts back the leading zero that a spreadsheet drops. */
-function phone(cell: string): string {
-  return cell.replace(/^[1-9]\d{8}$/, '0$&');
-}
-
-export const workerImport = defineImport({
+const workerRows = defineImport({
   columns: {
-    workerRef: RECORD_COLUMNS.workerRef,
-    firstName: required(cells.text, 'prénom'),
-    lastName: required(cells.text, 'nom', 'nom de famille'),
-    advanceCeilingCents: required(
+    workerRef: WORKER_COLUMNS.workerRef,
+    firstName: required(cells.line, 'prénom'),
+    lastName: required(cells.line, 'nom', 'nom de famille'),
+    email: optional(cells.text, 'courriel', 'mail', 'adresse e-mail', 'adresse mail'),
+    phone: optional(cells.phone, 'téléphone', 'tél'),
+    mobile: optional(cells.phone, 'portable', 'téléphone portable', 'tél portable'),
+    advanceCeilingCents: optional(
       cells.money,
       'plafond d’acompte',
       'plafond acompte',
       'plafond',
       'ceiling',
     ),
-    branchName: optional(cells.text, 'agence', 'branch'),
-    branchPhone: optional(phone, 'téléphone agence', 'téléphone de l’agence', 'tél agence'),
+    branchName: optional(cells.line, 'agence', 'branch'),
+    branchPhone: optional(cells.phone, 'téléphone agence', 'téléphone de l’agence', 'tél agence'),
     branchEmail: optional(cells.text, 'e-mail agence', 'e-mail de l’agence', 'courriel agence'),
   },
   key: ['workerRef'],
   // A file of new ceilings alone must not erase everyone's branch.
-  fromRow: (row) =>
-    parseOrRefuse(
-      rowSchema,
-      Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)),
-    ),
+  fromRow: (row) => parseOrRefuse(rowSchema, filledIn({ ...row, phone: row.mobile ?? row.phone })),
   write: async (ctx, { workerRef, ...worker }) => ({
     outcome: await putWorker(ctx, workerRef, worker),
   }),
-  totals: { advanceCeilingCents: (worker) => worker.advanceCeilingCents ?? 0 },
+  totals: {
+    advanceCeilingCents: {
+      label: { fr: 'des plafonds d’acompte', en: 'advance ceiling' },
+      of: (worker) => worker.advanceCeilingCents ?? 0,
+    },
+  },
 });
+
+export const workerImport: Importer = {
+  name: 'workers',
+  title: { fr: 'Intérimaires', en: 'Workers' },
+  // A worker's address decides who may open their payslips.
+  job: 'payroll',
+  kinds: [workerRows],
+};

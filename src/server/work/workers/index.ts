@@ -3,7 +3,6 @@ import { workerRoutes } from '@shared/work/workers/routes';
 import { workerSchema } from '@shared/work/workers/worker';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
-import { addImportCommand } from '../../platform/imports';
 import { sweepJob } from '../../platform/jobs/sweep';
 import { workerImport } from './import';
 import { createLinkCode, linkByCode } from './linkCodes';
@@ -34,13 +33,7 @@ export const workersDomain: Domain = {
     }),
   ],
   jobs: [sweepJob(linkCodes)],
-  commands(program, run) {
-    addImportCommand(
-      program.command('workers').description('Load worker records'),
-      run,
-      workerImport,
-    );
-  },
+  imports: [workerImport],
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     return workerRef ? { worker: workerSchema.parse(await readWorker(ctx, workerRef)) } : {};

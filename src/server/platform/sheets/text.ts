@@ -2,11 +2,18 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
+import { FileError } from './faults';
 
 const SAMPLE_BYTES = 128 * 1024;
 
 /** Unicode, and what French Excel saves. */
 const detectEncodings = ['utf-8', 'utf-16', 'windows-1252'];
+
+export const EMPTY = { fr: 'Le fichier est vide.', en: 'The file is empty.' };
+const NOT_TEXT = {
+  fr: 'Le fichier n’est ni du JSON, ni du CSV, ni un classeur. Enregistrez-le en .xlsx ou en CSV.',
+  en: 'The file is neither JSON nor CSV, nor a workbook. Save it as .xlsx or CSV.',
+};
 
 export interface TextFile {
   /** Enough to find the format and the header. */
@@ -19,10 +26,12 @@ export interface TextFile {
 export async function openText(path: string): Promise<TextFile> {
   const sample = await buffer(createReadStream(path, { end: SAMPLE_BYTES - 1 }));
   const { encoding } = detect(sample, { detectEncodings });
-  if (!encoding) throw new Error(`${path} is neither JSON nor CSV. Save it as CSV.`);
+  if (!encoding) throw new FileError(sample.length === 0 ? EMPTY : NOT_TEXT);
+  const start = withPlainLineEnds(iconv.decode(sample, encoding));
+  if (start.trim() === '') throw new FileError(EMPTY);
 
   return {
-    start: withPlainLineEnds(iconv.decode(sample, encoding)),
+    start,
     async *chunks() {
       const decoder = iconv.getDecoder(encoding, { fatal: true });
       let previous = '';

@@ -1,0 +1,87 @@
+import { FileError } from '../sheets/faults';
+import { surveyOf } from '../sheets/survey';
+import { columnQuestions, ignoredColumns } from './columnQuestions';
+import type { Values } from './columns';
+import { severalRowsEach } from './groups';
+import { requireColumns } from './headers';
+import type { Importer } from './importer';
+import { keyText } from './keys';
+import type { ImportContext, ImportKind } from './kind';
+import { linesOf, type Lines } from './lines';
+import { interviewWith, type Answers } from './questions';
+import { chooseSheet, fitter, SHEET } from './recognise';
+import { oneRowEach, type Trail } from './records';
+import { acceptedIn, type Tally } from './report';
+import { answersFor, filesLike, saveAnswers } from './savedAnswers';
+import { writeEntries } from './writer';
+
+/** Settles how a table is to be read, then imports it, unless a question is left open. */
+export async function importSheet(
+  ctx: ImportContext,
+  importer: Importer,
+  given: Answers,
+  tally: Tally,
+): Promise<void> {
+  const { report } = tally;
+  const aboutSheets = interviewWith(given);
+  const { sheet, others } = await chooseSheet(ctx.file, importer.kinds, aboutSheets);
+  if (!sheet) return tally.ask(aboutSheets.open());
+  if (others.length > 0) report.ignoredSheets = others;
+
+  const likeFiles = filesLike(importer.name, sheet.headers);
+  const answers = await answersFor(ctx, likeFiles, given);
+  delete answers[SHEET];
+  if (Object.keys(answers).length > 0) report.answers = answers;
+  const interview = interviewWith(answers);
+  const { kind, headings } = fitter(importer.kinds, interview)(sheet.headers);
+  if (!sheet.headersVary) requireColumns(kind.columns, headings, sheet.headers);
+
+  const survey = await surveyOf(sheet);
+  report.ignoredColumns = ignoredColumns(survey, headings);
+  columnQuestions(kind.columns, headings, survey).forEach(interview.ask);
+  const lines = await linesOf(ctx, { kind, sheet, headings, interview });
+  const facts = await kind.study?.({
+    ctx,
+    interview,
+    rows: valuesIn(lines),
+    headerOf: (name) =>
+      [...survey.columns.keys()].find((header) => headings.nameOf(header) === name),
+  });
+  if (report.answers && !ctx.dryRun) await saveAnswers(ctx, likeFiles, answers);
+  if (interview.open().length > 0) return tally.ask(interview.open());
+
+  tally.expect(survey.rowCount);
+  await importRows(ctx, kind, lines, facts, tally);
+  if (lines.totalRows.size > 0) report.totalRows = [...lines.totalRows];
+}
+
+async function* valuesIn(lines: Lines): AsyncGenerator<Values> {
+  for await (const { values } of lines.read()) yield values;
+}
+
+async function importRows(
+  ctx: ImportContext,
+  kind: ImportKind,
+  lines: Lines,
+  facts: unknown,
+  tally: Tally,
+): Promise<void> {
+  const { report, language } = tally;
+  const trail: Trail = { firstRows: new Map(), damagedRow: null };
+  const entries =
+    'fromRow' in kind
+      ? oneRowEach(kind, lines, (row) => kind.fromRow(row, facts), trail)
+      : severalRowsEach(kind, lines, (rows) => kind.fromRows(rows, facts));
+  await writeEntries(ctx, kind, entries, tally);
+  try {
+    const withdrawn = await kind.finish?.(ctx, {
+      accepted: acceptedIn(report),
+      damagedRow: trail.damagedRow,
+      mentions: (...key) => trail.firstRows.has(keyText(key)),
+    });
+    if (withdrawn !== undefined) report.withdrawn = withdrawn;
+  } catch (error) {
+    if (!(error instanceof FileError)) throw error;
+    report.notWithdrawn = error.text[language];
+  }
+}

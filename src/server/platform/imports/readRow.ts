@@ -1,0 +1,68 @@
+import type { Translated } from '@shared/language';
+import { RowError } from '../sheets/faults';
+import type { SourceRow } from '../sheets/rows';
+import { reject } from './cells';
+import type { Columns, Values } from './columns';
+import type { Headings } from './headers';
+import type { Interview } from './questions';
+
+/** How exports from databases and data tools write an empty cell. */
+const NO_VALUE = /^(NULL|null|NaN|N\/?A|n\/a|[-–—](\s+€)?)$/;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
+/** A cell that cannot be read is left out of `values`, and the first such is the `problem`. */
+export interface ReadRow {
+  values: Values;
+  problem: Translated | null;
+}
+
+export function rowReader(
+  columns: Columns,
+  { nameOf }: Headings,
+  interview: Interview,
+): (row: SourceRow) => ReadRow {
+  const entries = Object.entries(columns);
+
+  return ({ headers, cells, damage }) => {
+    const values: Values = {};
+    let problem = damage;
+    for (const [index, header] of headers.entries()) {
+      const name = nameOf(header);
+      const cell = name && cells[index]?.trim();
+      const column = columns[name ?? ''];
+      if (!name || !column || !cell || (!column.required && NO_VALUE.test(cell))) continue;
+      try {
+        if (FORMULA_ERROR.test(cell)) {
+          reject(cell, { fr: 'est une formule sans résultat', en: 'is a formula with no result' });
+        }
+        const value = column.read(cell, header, interview);
+        const addsUp = Boolean(column.offeredAs) && headers.indexOf(header) === index;
+        values[name] = name in values ? combined(name, values[name], value, addsUp) : value;
+      } catch (error) {
+        if (!(error instanceof RowError)) throw error;
+        values[name] = undefined;
+        problem ??= { fr: `${header} : ${error.text.fr}`, en: `${header}: ${error.text.en}` };
+      }
+    }
+    for (const [name, column] of entries) {
+      if (name in values) continue;
+      if (column.required) problem ??= isEmpty(headers.find((one) => nameOf(one) === name) ?? name);
+      else values[name] = null;
+    }
+    return { values, problem };
+  };
+}
+
+export function isEmpty(column: string): Translated {
+  return { fr: `${column} est vide.`, en: `${column} is empty.` };
+}
+
+/** Two of a file's columns stand for one of ours. */
+function combined(name: string, held: unknown, value: unknown, addsUp: boolean): unknown {
+  if (addsUp) return typeof value === 'number' ? Number(held) + value : [held, value].flat();
+  if (JSON.stringify(held) === JSON.stringify(value)) return value;
+  throw new RowError({
+    fr: `une autre colonne donne une autre valeur à ${name}.`,
+    en: `another column gives a different ${name}.`,
+  });
+}

@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import { assignmentInputSchema } from '@shared/work/assignments/assignment';
+import { putAssignment } from '../../../../dev/fixtures/workers';
+import { importText } from '../../../../test/support/imports';
+import { serverForSuite } from '../../../../test/support/suite';
+import { assignmentImport } from './import';
+
+const server = await serverForSuite();
+const { workerRef } = await server.signUpWorker();
+
+const read = (ref) =>
+  server.agency.call(agencyAssignmentRoutes.read, { params: { workerRef, ref } });
+const load = (headers, rows, request) =>
+  importText(
+    server,
+    assignmentImport,
+    [
+      `Matricule;Poste;Client;Ville;CP;N° mission;Début;Fin;Taux horaire;${headers}`,
+      ...rows.map((row) => `${workerRef};Cariste;Total;CORBAS;69960;${row}`),
+      '',
+    ].join('\n'),
+    request,
+  );
+
+test('an assignment is placed by its commune, with its premiums, shifts, raises and renewal', async () => {
+  const headers = 'Horaires;Panier;Majoration de nuit (%);Primes;Augmentations;Renouvelle;EPI';
+  const rows = [
+    'M2;08/01/2027;12/01/2027;13,00;lun-ven 6h-13h30 pause 30 | 12/01/2027 21:00-05:00;7,00;25;13e mois : 8,33 %/heure | Salissure (frais) 1,50 €/jour;11/01/2027 : 13,80;M1;Gants | Casque',
+  ];
+  expect(await load(headers, rows)).toMatchObject({ created: 1, rejected: [], ignoredColumns: [] });
+  const morning = { start: '06:00', end: '13:30', breakMinutes: 30 };
+  expect(await read('M2')).toMatchObject({
+    address: '69960 CORBAS',
+    lat: expect.closeTo(45.67, 1),
+    startAt: '2027-01-08T05:00:00.000Z',
+    contractType: 'INTERIM',
+    renews: 'M1',
+    equipment: ['Gants', 'Casque'],
+    rates: [{ from: '2027-01-11', hourlyRateCents: 1380 }],
+    shifts: [
+      { date: '2027-01-08', ...morning },
+      { date: '2027-01-11', ...morning },
+      { date: '2027-01-12', start: '21:00', end: '05:00' },
+    ],
+    premiums: [
+      { label: '13e mois', kind: 'bonus', per: 'hour', percent: 8.33 },
+      { label: 'Salissure', kind: 'expense', per: 'day', cents: 150 },
+      { label: 'Panier', kind: 'expense', per: 'day', cents: 700 },
+      { kind: 'premium', per: 'nightHour', percent: 25 },
+    ],
+  });
+  expect(await load(headers, rows)).toMatchObject({ unchanged: 1 });
+});
+
+test.each([
+  ['Prime de nuit', '25', '€ or %'],
+  ['Primes', 'Outillage : 2 €/jour', 'is not a premium'],
+  ['Primes', 'Prime de froid : 2 €', 'is not a premium'],
+  ['Horaires', 'en 2x8', 'is not a shift'],
+  ['Horaires', '[null]', 'JSON list'],
+])('%s does not guess at %s', async (header, cell, why) => {
+  const { rejected } = await load(header, [`X;04/01/2027;08/01/2027;13;${cell}`]);
+  expect(rejected).toEqual([{ row: 2, reason: expect.stringContaining(why) }]);
+});
+
+test('the API’s own JSON is a file too', async () => {
+  const sent = await putAssignment(server, workerRef, {
+    payRules: { ifmPercent: 0 },
+    checklist: [{ label: 'Badge' }],
+    premiums: [{ label: 'Panier', kind: 'expense', per: 'day', cents: 700 }],
+    shifts: [{ date: '2027-01-04', start: '06:00', end: '13:00' }],
+  });
+  const json = JSON.stringify([{ ...assignmentInputSchema.parse(sent), workerRef, ref: sent.ref }]);
+  expect(await importText(server, assignmentImport, json)).toMatchObject({
+    unchanged: 1,
+    ignoredColumns: [],
+  });
+});
+
+test('a dry run lists the rates that are, or come to be, under the minimum wage', async () => {
+  const rows = [
+    'L1;05/10/2026;30/10/2026;12,02;',
+    'L2;02/11/2026;18/12/2026;12,31;',
+    'L3;02/11/2026;27/11/2026;12,31;',
+    'L4;05/10/2026;30/10/2026;8;apprentissage',
+  ];
+  expect((await load('Contrat', rows, { dryRun: true })).warnings).toMatchObject([
+    { row: 2, workerRef, code: 'below_minimum_wage', message: expect.stringContaining('€12.31') },
+    { row: 3, message: expect.stringContaining('1 December 2026') },
+  ]);
+});

@@ -1,0 +1,76 @@
+import { unaccented } from '@shared/plainWords';
+import { daysBetween, daysFromTo, mondayOf, type Day } from '@shared/time';
+import { plannedShiftSchema, type PlannedShift } from '@shared/work/wages/shifts';
+import { cells, RowError } from '../../platform/imports';
+
+const WEEKDAYS = [
+  'lundi mardi mercredi jeudi vendredi samedi dimanche',
+  'monday tuesday wednesday thursday friday saturday sunday',
+].flatMap((names) => names.split(' '));
+
+const TIME = String.raw`\d\d? ?[h:](?: ?\d\d)?`;
+const SHIFT = new RegExp(
+  String.raw`^(?<days>.{1,60}?)(?: ?:| de)? (?<start>${TIME}) ?[-–à] ?(?<end>${TIME})(?:[ ,(]+(?:pause |break )?(?<pause>\d+)(?: ?mi?n)?\)?)?$`,
+  'i',
+);
+/** Three years, which is longer than any assignment. */
+const MAX_DAYS = 1100;
+
+/** One shift, or one on each of some days of every week, from 0 for Monday. */
+export type ShiftItem = PlannedShift | (Omit<PlannedShift, 'date'> & { weekdays: number[] });
+
+function unclear(item: string): never {
+  return cells.reject(
+    item,
+    cells.isNot(
+      { fr: 'un horaire', en: 'a shift' },
+      '"lun-ven 8h-16h pause 60"',
+      '"04/01/2027 06:00-13:30"',
+    ),
+  );
+}
+
+function shiftItem(item: string): ShiftItem {
+  const { days, start, end, pause = '0' } = SHIFT.exec(item)?.groups ?? {};
+  if (!days || !start || !end) return unclear(item);
+  const times = { start: cells.time(start), end: cells.time(end), breakMinutes: Number(pause) };
+  if (/\d/.test(days)) return { date: cells.day(days), ...times };
+  const spans = unaccented(days)
+    .replace(/^du /, '')
+    .split(/,| et /);
+  return { weekdays: spans.flatMap((span) => weekdaysIn(span) ?? unclear(item)), ...times };
+}
+
+export const shiftsCell = cells.list<ShiftItem>(shiftItem, plannedShiftSchema);
+
+/** "sam", "lun-ven", "dimanche au jeudi". */
+function weekdaysIn(span: string): number[] | null {
+  const bounds = span
+    .split(/[-–]| au? | to /)
+    .map((word) => word.replace('.', '').trim())
+    .map((word) => WEEKDAYS.findIndex((name) => word.length > 2 && name.startsWith(word)) % 7);
+  const [first = -1, last = first] = bounds;
+  if (bounds.length > 2 || bounds.includes(-1)) return null;
+  return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, index) => (first + index) % 7);
+}
+
+/** Repeats the weekly items from the first day to the last. A dated item replaces them on its day. */
+export function shiftsFrom(items: ShiftItem[] | null, from: Day, to: Day | null): PlannedShift[] {
+  const weekly = (items ?? []).filter((item) => 'weekdays' in item);
+  const dated = (items ?? []).filter((item) => 'date' in item);
+  if (weekly.length === 0) return dated;
+  if (!to || daysBetween(from, to) > MAX_DAYS) {
+    throw new RowError({
+      fr: 'Un horaire hebdomadaire demande une date de fin, à trois ans au plus.',
+      en: 'Weekly shifts need an end date, within three years.',
+    });
+  }
+  const repeated = daysFromTo(from, to)
+    .filter((date) => !dated.some((shift) => shift.date === date))
+    .flatMap((date) =>
+      weekly
+        .filter(({ weekdays }) => weekdays.includes(daysBetween(mondayOf(date), date)))
+        .map(({ start, end, breakMinutes }) => ({ date, start, end, breakMinutes })),
+    );
+  return [...repeated, ...dated].sort((a, b) => a.date.localeCompare(b.date));
+}

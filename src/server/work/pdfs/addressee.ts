@@ -1,0 +1,63 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { vaultRefusals } from '@shared/work/vault/refusals';
+import { files } from '../../identity/files/tables';
+import type { Context } from '../../platform/context';
+import { takeTurn } from '../../platform/db/client';
+import { prepared } from '../../platform/db/prepared';
+import { withPdf, type OpenPdf } from '../../platform/pdf/read';
+import { holdsNames } from '../workers/droppedZeros';
+import { lockWorker } from '../workers/records';
+import { workers } from '../workers/tables';
+import type { AgencyPdf } from './agencyPdf';
+import { namedOn } from './named';
+
+const otherHolder = prepared(['sha256', 'workerRef'], (db, { sha256, workerRef }) =>
+  db
+    .select({
+      workerRef: workers.workerRef,
+      firstName: workers.firstName,
+      lastName: workers.lastName,
+    })
+    .from(files)
+    .innerJoin(workers, eq(workers.workerRef, files.workerRef))
+    .where(
+      and(eq(files.sha256, sha256), eq(files.purpose, 'agency'), ne(files.workerRef, workerRef)),
+    )
+    .limit(1),
+);
+
+interface Addressee {
+  workerRef: string;
+  /** The input that named the PDF. */
+  field: string;
+  /** Other papers may be the same for everyone: a site's rules, a blank form. */
+  isPayslip: boolean;
+}
+
+/** Every PDF passes here on its way to a worker, whether it comes by the API or in an import. */
+export async function refuseAnothersPdf(
+  ctx: Context,
+  pdf: AgencyPdf,
+  { workerRef, field, isPayslip }: Addressee,
+): Promise<void> {
+  await takeTurn(ctx.db, `pdf ${pdf.sha256}`);
+  const [holder] = await otherHolder(ctx.db, { sha256: pdf.sha256, workerRef });
+  await withPdf(await pdf.read(), async (opened) => {
+    if (holder && (isPayslip || namesOnly(opened, holder, await lockWorker(ctx, workerRef)))) {
+      throw vaultRefusals.pdf_held_by_another({ workerRef, other: holder.workerRef }).at(field);
+    }
+    for (let page = 1; page <= opened.pageCount; page++) {
+      const named = await namedOn(ctx, opened, page, workerRef);
+      const refs = [...named.workers, ...named.others.flatMap(({ like }) => like)];
+      if (refs[0] && !refs.includes(workerRef)) {
+        throw vaultRefusals.pdf_names_another({ workerRef, other: refs[0] }).at(field);
+      }
+    }
+  });
+}
+
+type Person = Record<'firstName' | 'lastName', string>;
+
+function namesOnly(pdf: OpenPdf, one: Person, other: Person): boolean {
+  return pdf.readPage(1, ({ text }) => holdsNames(text, one) && !holdsNames(text, other));
+}
