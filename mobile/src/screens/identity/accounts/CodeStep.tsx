@@ -4,7 +4,13 @@ import { Button, Screen, Text } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
 import type { CodeRequestRoute } from './EmailStep';
 
-interface Props {
+/** What the user can do other than type the code. */
+export interface Detours {
+  onResent(email: string): void;
+  onChangeEmail(): void;
+}
+
+interface Props extends Detours {
   request: CodeRequestRoute;
   email: string;
   body: string;
@@ -13,8 +19,7 @@ interface Props {
   /** The fields. */
   children: ReactNode;
   onSubmit(): void;
-  onResent(): void;
-  onChangeEmail(): void;
+  clearFields(): void;
 }
 
 export function CodeStep({
@@ -25,12 +30,17 @@ export function CodeStep({
   busy,
   children,
   onSubmit,
+  clearFields,
   onResent,
   onChangeEmail,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const resend = useWrite(request, { done: t('common.code.resent'), onAnswer: onResent });
+  const resend = useWrite(request, {
+    done: t('common.code.resent'),
+    onAnswer: () => onResent(email),
+    onSuccess: clearFields,
+  });
 
   return (
     <Screen

@@ -7,26 +7,18 @@ import { CODE_MINUTES, codeField } from '@shared/identity/codes/code';
 import { Callout, FormCode, OptionRow } from '../../../components';
 import { useProfile } from '../../../data/session';
 import { useSchemaForm, useWrite } from '../../../hooks';
-import { CodeStep } from './CodeStep';
+import { CodeStep, type Detours } from './CodeStep';
 
 const bothCodes = z.object({ code: codeField, currentCode: codeField });
 const newCodeAlone = bothCodes.extend({ currentCode: z.string() });
 
-interface Props {
+interface Props extends Detours {
   email: string;
   onChanged(profile: Profile): void;
   onWaiting(): Promise<void>;
-  onResent(email: string): void;
-  onChangeEmail(): void;
 }
 
-export function EmailCodesStep({
-  email,
-  onChanged,
-  onWaiting,
-  onResent,
-  onChangeEmail,
-}: Props): ReactNode {
+export function EmailCodesStep({ email, onChanged, onWaiting, ...detours }: Props): ReactNode {
   const { t } = useTranslation();
   const current = useProfile()?.email;
   const [mailboxLost, setMailboxLost] = useState(false);
@@ -52,11 +44,8 @@ export function EmailCodesStep({
       resendLabel={t('accounts.email.resend')}
       busy={now.pending || later.pending}
       onSubmit={submit}
-      onResent={() => {
-        form.reset();
-        onResent(email);
-      }}
-      onChangeEmail={onChangeEmail}
+      clearFields={() => form.reset()}
+      {...detours}
     >
       <FormCode
         control={form.control}

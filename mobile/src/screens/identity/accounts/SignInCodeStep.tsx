@@ -5,23 +5,20 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { CODE_MINUTES } from '@shared/identity/codes/code';
 import { FormCode } from '../../../components';
 import { useFormat, useSchemaForm, useWrite } from '../../../hooks';
-import { CodeStep } from './CodeStep';
+import { CodeStep, type Detours } from './CodeStep';
 import type { AwaitedCode } from './useAwaitedCode';
 
 const formSchema = accountRoutes.signIn.body.pick({ code: true });
 
-interface Props {
+interface Props extends Detours {
   awaited: AwaitedCode;
   onAnswer(answer: RouteOutput<typeof accountRoutes.signIn>): Promise<void>;
-  onResent(email: string): void;
-  onChangeEmail(): void;
 }
 
 export function SignInCodeStep({
   awaited: { email, idempotencyKey },
   onAnswer,
-  onResent,
-  onChangeEmail,
+  ...detours
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { language, timeZone } = useFormat();
@@ -43,11 +40,8 @@ export function SignInCodeStep({
       resendLabel={t('common.code.resend')}
       busy={signIn.pending}
       onSubmit={submit}
-      onResent={() => {
-        form.reset();
-        onResent(email);
-      }}
-      onChangeEmail={onChangeEmail}
+      clearFields={() => form.reset()}
+      {...detours}
     >
       <FormCode
         control={form.control}
