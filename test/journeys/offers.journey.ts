@@ -84,7 +84,7 @@ test.describe('a long list', () => {
     await app.button(/^Maçon 82 /).click();
     await expect(app.text('Workplace')).toBeVisible();
 
-    await clock.set(shiftInstant(NOON, 10 * MINUTE_MS));
+    await clock.advance(2 * MINUTE_MS);
     await publishOffer(server, { title: 'Coffreur' });
     await app.button('Back').click();
     await expect(app.role('checkbox', 'New today · 2')).toBeAttached();

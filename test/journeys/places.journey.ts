@@ -77,13 +77,13 @@ test('a postcode counts in an alert that is saved before the suggestions come', 
 test('the profile does not save a city that is unknown', async ({ app, page, server }) => {
   const user = await server.signUp();
   await app.open('profile', user);
-  await app.field(/^City/).fill('zzzzzz');
+  await app.field(/^Home city/).fill('zzzzzz');
   const refused = page.waitForResponse((response) => response.status() === 422);
   await app.button('Save').click();
   await refused;
   await expect(app.text('No city has this name.')).toBeVisible();
 
-  await app.field(/^City/).fill('Marseile');
+  await app.field(/^Home city/).fill('Marseile');
   await app.button('Marseille (13)').click();
   await app.button('Save').click();
   await expect.poll(() => user.call(accountRoutes.read)).toMatchObject({ city: 'Marseille (13)' });

@@ -31,7 +31,9 @@ test('acceptance 1: Empty search', async ({ app }) => {
   await app.button('Browse jobs').click();
   await searchNearLyon(app, 'soudeur');
   await expect(app.text('3 offers')).toBeVisible();
-  await expect(app.button(/^Soudeuse inox/)).toContainText(/Vénissieux · [\d.]+\skmPermanentNew/);
+  await expect(app.button(/^Soudeuse inox/)).toContainText(
+    /Vénissieux · [\d.]+\skmFull-timePermanentNew/,
+  );
 
   await app.field('Job title or keyword').fill('cariste');
   await app.field('Job title or keyword').press('Enter');

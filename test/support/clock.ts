@@ -30,6 +30,11 @@ export function journeyClock(page: Page, serverClock: MovableClock) {
       serverClock.set(instant);
       await page.addInitScript(shiftDate, Date.parse(instant) - Date.now());
     },
+    /** Lets time pass while the app is open. */
+    async advance(ms: number) {
+      serverClock.advance(ms);
+      await page.evaluate(shiftDate, ms);
+    },
     shortenTimeouts: (fromMs: number, toMs: number) =>
       page.addInitScript(shortenTimeouts, [fromMs, toMs]),
   };

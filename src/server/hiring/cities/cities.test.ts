@@ -60,6 +60,7 @@ describe('suggestions', () => {
     ['Réunion', '974'],
     ['Bretagne', 'R53'],
     ['ile de france', 'R11'],
+    ['Alsace', 'R42'],
     ['PACA', 'R93'],
   ])('"%s" gives %s first', async (typed, code) => {
     expect((await find(typed))[0].code).toBe(code);

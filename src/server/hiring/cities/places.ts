@@ -2,7 +2,7 @@ import type { City } from '@shared/hiring/cities/city';
 import { allCommunes, cityByCode, type Commune } from './communes';
 import { lookup } from './lookup';
 import { nameKey } from './nameKey';
-import REGIONS from './regions.json' with { type: 'json' };
+import { DEPARTMENTS, REGIONS } from './regions';
 import { WORK_AREAS } from './workAreas';
 
 /** Anywhere that someone may look for work. */
@@ -23,12 +23,6 @@ const WORK_AREA_RENOWN = 30_000;
 /** Most people name a town, not its area: "Vienne" is the town before it is the department. */
 const AREA_SHARE = 1 / 20;
 const PARIS = '75';
-
-const REGION_NICKNAMES: Record<string, string[]> = {
-  '11': ['IDF', 'Région parisienne'],
-  '84': ['AURA', 'Rhône-Alpes'],
-  '93': ['PACA', 'Région Sud'],
-};
 
 /** People leave out the article of Le Havre and La Rochelle. */
 function withAndWithoutArticle(key: string): string[] {
@@ -82,7 +76,7 @@ function extentOf(departments: string[]): Pick<Place, 'departments' | 'lat' | 'l
 }
 
 function departments(): Place[] {
-  return REGIONS.flatMap((region) => region.departments).map(({ code, name }) => ({
+  return DEPARTMENTS.map(({ code, name }) => ({
     ...extentOf([code]),
     kind: 'department',
     code,
@@ -95,15 +89,14 @@ function departments(): Place[] {
   }));
 }
 
-/** An overseas region is its one department. */
 function regions(): Place[] {
-  return REGIONS.filter((region) => region.departments.length > 1).map((region) => ({
-    ...extentOf(region.departments.map(({ code }) => code)),
+  return REGIONS.map((region) => ({
+    ...extentOf(region.departments),
     kind: 'region',
     code: `R${region.code}`,
-    name: region.name,
+    name: region.names[0]!,
     department: '',
-    names: keysOf([region.name, ...(REGION_NICKNAMES[region.code] ?? [])]),
+    names: keysOf(region.names),
     formerNames: [],
     numbers: [],
   }));

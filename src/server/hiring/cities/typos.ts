@@ -4,12 +4,16 @@ import { allPlaces, type Place } from './places';
 
 const ONE_SLIP_FROM = 4;
 const TWO_SLIPS_FROM = 8;
-/** A smaller place needs its first letter right, which keeps the comparisons few. */
+/** A smaller place needs the right first letter and nearly the right length, to keep comparisons few. */
 const WELL_KNOWN = 10_000;
 
-const withShape = lookup(allPlaces, ({ names, renown }) =>
-  names.map((name) => `${renown < WELL_KNOWN ? name[0] : ''}:${name.length}`),
-);
+function allNames(): { name: string; place: Place }[] {
+  return allPlaces().flatMap((place) => place.names.map((name) => ({ name, place })));
+}
+
+const withShape = lookup(allNames, ({ name, place }) => [
+  `${place.renown < WELL_KNOWN ? name[0] : ''}:${name.length}`,
+]);
 
 function lettersOf(text: string): string {
   return [...text].sort().join('');
@@ -25,16 +29,12 @@ function slipsBetween(typed: string, name: string): number {
 export function misspeltAs(typed: string): { place: Place; slips: number }[] {
   if (typed.length < ONE_SLIP_FROM) return [];
   const allowed = typed.length < TWO_SLIPS_FROM ? 1 : 2;
-  const shapes = [-2, -1, 0, 1, 2]
-    .filter((extra) => Math.abs(extra) <= allowed)
-    .flatMap((extra) => [`:${typed.length + extra}`, `${typed[0]}:${typed.length + extra}`]);
-
-  const found = new Map<Place, number>();
-  for (const shape of shapes) {
-    for (const place of withShape(shape)) {
-      const name = place.names.find((each) => slipsBetween(typed, each) <= allowed);
-      if (name) found.set(place, slipsBetween(typed, name));
-    }
-  }
-  return [...found].map(([place, slips]) => ({ place, slips }));
+  const lengths = (slips: number): number[] =>
+    Array.from({ length: 2 * slips + 1 }, (_, index) => typed.length - slips + index);
+  return [
+    ...lengths(allowed).map((length) => `:${length}`),
+    ...lengths(1).map((length) => `${typed[0]}:${length}`),
+  ]
+    .flatMap((shape) => withShape(shape).filter(({ name }) => slipsBetween(typed, name) <= allowed))
+    .map(({ name, place }) => ({ place, slips: slipsBetween(typed, name) }));
 }

@@ -24,6 +24,7 @@ test('wishes are kept with their place looked up, replaced whole, and forgotten'
 
 test.each([
   [{ start: 'now' }, 'wishes_too_broad', 'trades'],
+  [{ trades: ['Zzzz'] }, 'invalid', 'trades'],
   [{ location: 'Saint-Denis' }, 'place_ambiguous', 'location'],
 ])('%o is refused', async (body, code, field) => {
   const user = await server.signUp();

@@ -1,13 +1,22 @@
 import { eq } from 'drizzle-orm';
 import { enforce } from '@shared/api/refusal';
+import { commonRefusals } from '@shared/api/refusals';
 import { checkWishes, NO_WISHES, type Wishes } from '@shared/hiring/wishes/wishes';
 import type { AccountContext } from '../../identity/access/callers';
 import { placeIn } from '../cities/placeIn';
+import { tradeNamed } from '../trades/trades';
 import { jobWishes } from './tables';
 
-/** The wishes that a request gives, with their place looked up. */
+function listedName(name: string): string {
+  const trade = tradeNamed(name);
+  if (!trade) throw commonRefusals.invalid({ expected: 'trade' }).at('trades');
+  return trade.name;
+}
+
+/** The wishes that a request gives, with their trades and their place looked up. */
 export function wishesIn(given: Partial<Wishes>): Wishes {
-  const wishes = { ...NO_WISHES, ...given, ...placeIn(given) };
+  const trades = [...new Set(given.trades?.map(listedName))];
+  const wishes = { ...NO_WISHES, ...given, ...placeIn(given), trades };
   enforce(checkWishes(wishes));
   return wishes;
 }

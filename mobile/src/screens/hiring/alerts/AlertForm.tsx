@@ -38,7 +38,11 @@ export function AlertForm({ id, initial }: { id: string | null; initial: AlertIn
     const body = changedFields(defaultValues, alert, ['location', 'area', 'lat', 'lng']);
     update.send({ params: { id }, body });
   });
-  const submit = form.handleSubmit((body) => form.showRefusal(checkCriteria(body)) || save(body));
+  const submit = form.handleSubmit((alert) => {
+    // A place that has only been typed so far is for the server to look up.
+    const refusal = alert.location === '' ? checkCriteria(alert) : null;
+    if (!form.showRefusal(refusal)) save(alert);
+  });
 
   return (
     <Screen

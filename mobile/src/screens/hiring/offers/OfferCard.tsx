@@ -36,7 +36,8 @@ export const OfferCard = memo(function OfferCard({ offer, newSince }: Props): Re
   const format = useFormat();
   const wording = useOfferWording();
   const pay = payOf(offer, format);
-  const hours = hoursOf(offer, format);
+  // The line is short, and "Full-time" would push out the hours themselves.
+  const hours = (offer.workingTime === 'full' && offer.hours) || hoursOf(offer, format);
   const start = wording.start(offer);
   const applied = useRead(applicationRoutes.offerIds, {}).data?.ids.includes(offer.id);
 

@@ -22,14 +22,14 @@ export function WishesCard({ wishes }: { wishes: Wishes }): ReactNode {
           <Summary
             icon="navigate"
             title={t(`wishes.transports.${transport}`)}
-            subtitle={t('wishes.transport')}
+            subtitle={t('openApplications.transport')}
           />
         )}
         {start && (
           <Summary
             icon="calendar"
             title={t(`wishes.starts.${start}`)}
-            subtitle={t('wishes.start')}
+            subtitle={t('openApplications.start')}
           />
         )}
       </Column>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertRoutes } from '@shared/hiring/alerts/routes';
-import { findsTheSame, queryOf } from '@shared/hiring/search/criteria';
+import { findsTheSame, hasPlace, queryOf } from '@shared/hiring/search/criteria';
 import { searchRoutes } from '@shared/hiring/search/routes';
 import {
   checkWishes,
@@ -59,8 +59,14 @@ function WishesForm({ kept }: { kept: Wishes | null }): ReactNode {
     });
   }
   const saveSignedIn = useSignedInAction(save);
-  const check = (then: () => void): Promise<unknown> =>
-    form.handleSubmit((wishes) => form.showRefusal(checkWishes(wishes)) || then())();
+
+  function check(then: () => void): void {
+    void form.handleSubmit((wishes) => {
+      if (wishes.location !== '' && !hasPlace(wishes)) {
+        form.setError('location', { message: t('cities.choose') });
+      } else if (!form.showRefusal(checkWishes(wishes))) then();
+    })();
+  }
 
   const makeAlert = (): void => createAlert.send({ body: alertFor(criteria) });
   const openApplication = (): void => navigation.navigate('OpenApplication');
