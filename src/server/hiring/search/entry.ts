@@ -11,6 +11,7 @@ import {
   dayKey,
   factKey,
   mainTradeKey,
+  payKey,
   placeKey,
   titleKey,
   tradeKey,
@@ -29,12 +30,15 @@ export function entryOf(
   offer: Offer,
   lexicon: Lexicon,
 ): { fingerprint: string } & Record<string, unknown> {
-  const trades = tradesOf(offer);
+  const named = tradesInTitle(offer.title);
+  const trades = tradesOf(offer, named);
   const cell = cellAt(offer);
+  const hourlyCents = hourlyCentsOf(offer);
   const keys = [
     ...wordKeys(offer, lexicon),
-    ...tradeKeys(offer, trades),
+    ...tradeKeys(trades, named),
     ...factsOf(offer, trades).map(factKey),
+    ...(hourlyCents === null ? [] : [payKey(hourlyCents)]),
     placeKey(offer.cityCode),
     placeKey(departmentOf(offer.cityCode)),
     cellKey(cell),
@@ -49,7 +53,7 @@ export function entryOf(
     cell,
     city_code: offer.cityCode,
     traits: traitsOf(offer),
-    hourly_cents: hourlyCentsOf(offer),
+    hourly_cents: hourlyCents,
     starts_on: startOf(offer),
     main_trade: trades[0]?.number ?? null,
     fingerprint: fingerprintOf(offer),
@@ -65,8 +69,8 @@ function wordKeys({ title, company, city, hours, description }: Offer, lexicon: 
   return inTitle.concat(inCompany, elsewhere, inTitle.map(titleKey), inCompany.map(companyKey));
 }
 
-function tradeKeys({ title }: Offer, trades: Trade[]): string[] {
-  const isExplained = tradesInTitle(title).some((trade) => trades.includes(trade));
+function tradeKeys(trades: Trade[], namedInTitle: Trade[]): string[] {
+  const isExplained = namedInTitle.some((trade) => trades.includes(trade));
   return [
     ...trades.map(tradeKey),
     ...trades.slice(0, 1).map(mainTradeKey),
@@ -75,7 +79,7 @@ function tradeKeys({ title }: Offer, trades: Trade[]): string[] {
 }
 
 function factsOf(offer: Offer, trades: Trade[]): Fact[] {
-  const facts: Fact[] = [offer.contractType, ...schedulesOf(offer)];
+  const facts: Fact[] = [offer.contractType, offer.sector, ...schedulesOf(offer)];
   if (offer.workingTime) facts.push(offer.workingTime);
   if (welcomesBeginners(offer)) facts.push('beginners');
   if (!needsLicence(offer, trades)) facts.push('noLicence');

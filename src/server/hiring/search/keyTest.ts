@@ -5,7 +5,7 @@
 export type KeyTest = string | { operator: '&' | '|'; parts: KeyTest[] };
 
 function joined(operator: '&' | '|', tests: (KeyTest | null)[]): KeyTest | null {
-  const parts = tests.filter((test) => test !== null);
+  const parts = [...new Set(tests)].filter((test) => test !== null);
   return parts.length > 1 ? { operator, parts } : (parts[0] ?? null);
 }
 

@@ -1,4 +1,4 @@
-import type { ContractType, Schedule, WorkingTime } from '@shared/hiring/offers/offer';
+import type { ContractType, Schedule, Sector, WorkingTime } from '@shared/hiring/offers/offer';
 import { DAY_MS, HOUR_MS, type Instant } from '@shared/time';
 import type { Trade } from '../trades/trades';
 
@@ -23,10 +23,27 @@ export function mainTradeKey({ number }: Trade): string {
 /** The title does not name the offer's trade, so its own words must be able to find it. */
 export const UNEXPLAINED_TITLE_KEY = '$none';
 
-export type Fact = ContractType | WorkingTime | Schedule | 'beginners' | 'noLicence';
+export type Fact = ContractType | WorkingTime | Sector | Schedule | 'beginners' | 'noLicence';
 
 export function factKey(fact: Fact): string {
   return `%${fact}`;
+}
+
+/** All the pay from this many euros an hour up shares one key. */
+const TOP_EUROS = 25;
+
+function eurosOf(hourlyCents: number): number {
+  return Math.min(Math.floor(hourlyCents / 100), TOP_EUROS);
+}
+
+export function payKey(hourlyCents: number): string {
+  return `+${eurosOf(hourlyCents)}`;
+}
+
+/** The keys of this pay and of any higher one. */
+export function payKeysFrom(hourlyCents: number): string[] {
+  const first = eurosOf(hourlyCents);
+  return Array.from({ length: TOP_EUROS - first + 1 }, (_, euros) => `+${first + euros}`);
 }
 
 /** By the code of a commune or of a department. */

@@ -19,7 +19,9 @@ import { doubtfulWords, type Spellings } from './spelling';
 /** These name a kind of job and no trade. Leading a query, they must be in the title. */
 const ROLES = new Set([
   ...SENIOR_ROLES,
-  ...stemsOf('technicien assistant conseiller gestionnaire contrôleur préparateur ouvrier'),
+  ...stemsOf(
+    'technicien assistant conseiller gestionnaire contrôleur préparateur ouvrier employé agent',
+  ),
 ]);
 
 /** An offer needs one fact of each kind that the query names. */

@@ -26,7 +26,7 @@ const FILTER_WORDS: [words: string, facts: Fact[]][] = [
   ['(sans|sauf|pas de) [\\p{L}-]+', []],
 ];
 const FILTERS = FILTER_WORDS.map(([words, facts]) => ({
-  pattern: new RegExp(`(?<![\\p{L}\\d])(${words})(?![\\p{L}\\d])`, 'giu'),
+  pattern: new RegExp(`(?<![\\p{L}\\d])(${words})(?![\\p{L}\\d])`, 'gu'),
   facts,
 }));
 
@@ -54,7 +54,7 @@ export interface Reading {
 
 export function readQuery(q: string): Reading {
   const facts = new Set<Fact>();
-  let text = q.normalize().replace(/\s+/g, ' ');
+  let text = q.normalize().toLowerCase().replace(/\s+/g, ' ');
   for (const filter of FILTERS) {
     const rest = text.replace(filter.pattern, ' ');
     if (rest !== text) filter.facts.forEach((fact) => facts.add(fact));

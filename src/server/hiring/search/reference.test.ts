@@ -27,7 +27,7 @@ const ctx = { ...server.ctx(), now: NOW };
 
 /** What may be typed, and the words of the offers that it must find. None names a trade. */
 const MEANT: Record<string, string[]> = {
-  agentes: ['agent'],
+  voisines: ['voisin'],
   Rêveuse: ['rêveur'],
   rêve: ['rêveur', 'rêverie'],
   palnète: ['planète'],
@@ -53,10 +53,10 @@ const position = fc.oneof(
   around(45.65, 0, 0.5),
   around(-21.1, 55.5, 0.3),
 );
-const wording = phrase(['rêveur', 'rêverie', 'planète', 'nuit', 'équipe', 'agent'], 4);
+const wording = phrase(['rêveur', 'rêverie', 'planète', 'nuit', 'équipe', 'voisin'], 4);
 
 const anyOffer = fc.record({
-  title: fc.tuple(usually('Agent', fc.constant('Aide')), wording).map((parts) => parts.join(' ')),
+  title: fc.tuple(usually('Voisin', fc.constant('Aide')), wording).map((parts) => parts.join(' ')),
   description: wording,
   contractType: fc.constantFrom(...CONTRACT_TYPES),
   sector: fc.constantFrom(...SECTORS),
@@ -183,7 +183,7 @@ test('any search gives the pages and counts of a plain filter and haversine', as
 
 test.each<SearchQuery>([
   { q: 'nuit', sort: 'relevance' },
-  { q: 'rêve agentes', sort: 'newest' },
+  { q: 'rêve voisines', sort: 'newest' },
   { lat: 48.8731, lng: 2.3377, radiusKm: 50, sort: 'distance' },
 ])('paging through thousands of results repeats and skips none: %j', async (query) => {
   expect(reference(query).length).toBeGreaterThan(MAX_TOTAL);

@@ -5,14 +5,17 @@ import { DAY_MS, DEFAULT_TIME_ZONE, shiftInstant, type Instant } from '@shared/t
 import type { Context } from '../../platform/context';
 import { decodeCursor } from '../../platform/db/page';
 import { filterOf, type Filter } from './filter';
-import { cellKey } from './keys';
-import { tsqueryOf } from './keyTest';
+import { cellKey, dayKeys, factKey, payKeysFrom } from './keys';
+import { allOf, anyOf, tsqueryOf, type KeyTest } from './keyTest';
 import type { Shape } from './plans';
 import { cellsAround, pointAt, squaredChordOf } from './sphere';
 import type { Values } from './statement';
 import { todayIn, type Today } from './today';
 import { traitsWithout } from './traits';
 import { understand } from './understanding';
+
+/** A longer span of dates leaves too few offers out to be worth its keys. */
+const MAX_SPAN_MS = 8 * DAY_MS;
 
 const cursorSchema = z.tuple([z.number(), instantField, refField]);
 
@@ -49,7 +52,8 @@ export async function requestFor(
       preferences: preferences.length,
     },
     values: Object.assign(
-      { now, keys: keys && tsqueryOf(keys), unwantedTraits, minHourlyCents, startsBy },
+      { now, unwantedTraits, minHourlyCents, startsBy },
+      keys && { keys: tsqueryOf(allOf([keys, ...filterKeys(query, dates?.from, now)])!) },
       unwantedTraits !== 0 && { wantedTraits: traitsWithout(unwantedTraits) },
       circle && circleValues(circle),
       today,
@@ -66,6 +70,26 @@ function sortFor({ sort = 'relevance' }: SearchQuery, { preferences, circle }: F
   return canRank ? sort : 'newest';
 }
 
+/**
+ * The filters on an entry's columns, said again as keys. They change no result, but let the index
+ * pass over the entries that a common word would otherwise make the search read.
+ */
+function filterKeys(
+  query: SearchQuery,
+  from: Instant | undefined,
+  now: Instant,
+): (KeyTest | null)[] {
+  const { contractType = [], sector = [], workingTime, minHourlyCents } = query;
+  const isRecent = from && from >= shiftInstant(now, -MAX_SPAN_MS);
+  return [
+    anyOf(contractType.map(factKey)),
+    anyOf(sector.map(factKey)),
+    workingTime ? factKey(workingTime) : null,
+    minHourlyCents ? anyOf(payKeysFrom(minHourlyCents)) : null,
+    isRecent ? anyOf(dayKeys(from < now ? from : now, now)) : null,
+  ];
+}
+
 function circleValues({ centre, radiusKm }: NonNullable<Filter['circle']>): Values {
   const cells = cellsAround(centre, radiusKm);
   return {
@@ -76,7 +100,11 @@ function circleValues({ centre, radiusKm }: NonNullable<Filter['circle']>): Valu
   };
 }
 
-function dateValues({ published, since }: SearchQuery, now: Instant, today: Today): Values | null {
+function dateValues(
+  { published, since }: SearchQuery,
+  now: Instant,
+  today: Today,
+): { from: Instant } | null {
   const starts = [
     since,
     published === 'today' && today.todayFrom,

@@ -23,7 +23,7 @@ const OFFERS = {
   driver: { title: 'Chauffeur PL', description: 'Sans découché, permis C.', city: 'Lille' },
   nights: { title: 'Cariste', hours: 'De nuit', startDate: inDays(3), salaryMinCents: 1820_00 },
   days: { title: 'Cariste', contractType: 'CDI', company: 'Atout Intérim', city: 'Grenoble' },
-  actor: { title: 'Acteur' },
+  actor: { title: 'Acteur', description: 'Dans votre secteur.' },
   boilermaker: { title: 'Chaudronnier (H/F/X)' },
 };
 for (const [id, offer] of Object.entries(OFFERS)) {
@@ -52,6 +52,7 @@ test.each([
   ['sans permis', allBut('driver', 'mason')],
   ['débutante', ['maid']],
   ['facteur', []],
+  ['lecteur', []],
   ['Chaudronnier (H/F/X)', ['boilermaker']],
   ['offres d’emploi', ALL],
   [{ trades: ['Cariste', 'Boucher'] }, ['nights', 'days', 'butcher']],

@@ -9,6 +9,7 @@ import { readQuery, type Reading } from './reading';
 import { doubtfulWords, lookUpSpellings, type Spelling, type Spellings } from './spelling';
 
 const TYPED_WORD = /[\p{L}\p{M}\d+#]+/gu;
+const TRADE_ENDING = /(eur|ier|ist|ien|logu)$/;
 
 export interface Understanding extends Meaning {
   understood: Understood;
@@ -22,15 +23,18 @@ export async function understand(db: Database, queries: string[]): Promise<Under
 }
 
 /** The word that was meant: the one misspelt, or the only one begun, if it speaks of a trade. */
-function wordMeant({ completions, correction }: Spelling): string | null {
+function wordMeant(typedStem: string, { completions, correction }: Spelling): string | null {
   const [stem, another] = new Set(completions.map(stemOf));
-  return stem && !another && isTradeWord(stem) ? completions[0]! : correction;
+  if (stem) return !another && isTradeWord(stem) ? completions[0]! : null;
+  if (!correction || !TRADE_ENDING.test(typedStem)) return correction;
+  // It may be a trade that the list lacks, so it only yields to one that starts the same way.
+  return isTradeWord(stemOf(correction)) && correction[0] === typedStem[0] ? correction : null;
 }
 
 function withCorrections(q: string, typed: Reading, spellings: Spellings): Understanding {
-  const slips = doubtfulWords(typed).flatMap(({ word }) => {
+  const slips = doubtfulWords(typed).flatMap(({ word, stem }) => {
     const spelling = spellings.get(word)!;
-    const meant = wordMeant(spelling);
+    const meant = wordMeant(stem, spelling);
     return meant ? { word, meant, isUsed: spelling.isUsed } : [];
   });
   const asTyped = meaningOfWords(typed, spellings);

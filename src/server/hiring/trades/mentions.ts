@@ -16,12 +16,13 @@ export interface Mention {
   places: number[];
 }
 
-const BY_FIRST_STEM = new Map<string, Phrase[]>();
+/** Hundreds of phrases start with "agent", so they are kept by their first and their last stem. */
+const BY_ENDS = new Map<string, Phrase[]>();
 for (const phrase of PHRASES) {
-  const first = phrase.stems[0]!;
-  if (!BY_FIRST_STEM.has(first)) BY_FIRST_STEM.set(first, []);
-  BY_FIRST_STEM.get(first)!.push(phrase);
+  const ends = `${phrase.stems[0]} ${phrase.stems.at(-1)}`;
+  BY_ENDS.set(ends, [...(BY_ENDS.get(ends) ?? []), phrase]);
 }
+const MAX_SPAN = Math.max(...PHRASES.map(({ stems }) => stems.length)) + MAX_WORDS_BETWEEN;
 
 const endOf = ({ places }: Mention): number => Math.max(...places);
 const isName = ({ phrase }: Mention): boolean => phrase.nameOf.length > 0;
@@ -30,8 +31,9 @@ const sectorOf = ({ phrase }: Mention): string | undefined => phrase.nameOf[0]?.
 /** The longest phrase that starts at this word; then a precise one, then the most compact. */
 function mentionAt(stems: string[], start: number): Mention | undefined {
   const mentions: Mention[] = [];
-  for (const phrase of BY_FIRST_STEM.get(stems[start]!) ?? []) {
-    if (!phrase.stems.every((stem) => stems.includes(stem, start))) continue;
+  const ahead = stems.slice(start, start + MAX_SPAN);
+  for (const phrase of ahead.flatMap((last) => BY_ENDS.get(`${ahead[0]} ${last}`) ?? [])) {
+    if (!phrase.stems.every((stem) => ahead.includes(stem))) continue;
     const mention = { phrase, places: phrase.stems.map((stem) => stems.indexOf(stem, start)) };
     if (endOf(mention) - start < phrase.stems.length + MAX_WORDS_BETWEEN) mentions.push(mention);
   }
@@ -58,14 +60,14 @@ function allMentions(stems: string[]): Mention[] {
  * The phrases that say which trade a text is about, given its stems without repeats. That is its
  * first name, and the names right after it ("magasinier cariste"), but not a later one ("secrétaire
  * en cabinet d’avocats"). Names of different sectors count together only in a list ("cariste ou
- * soudeur"). With no name, it is the first activity.
+ * soudeur"). With no name, it is the first activity, or the first two of a list.
  */
 export function tradeMentions(stems: string[], { isList }: { isList: boolean }): Mention[] {
   const mentions = allMentions(stems);
   const [first, ...later] = mentions.filter(isName);
   if (!first) {
     if (stems.some((stem) => SENIOR_ROLES.has(stem))) return [];
-    return isList ? mentions : mentions.slice(0, 1);
+    return mentions.slice(0, isList ? 2 : 1);
   }
 
   const names = [first];

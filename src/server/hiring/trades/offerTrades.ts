@@ -22,8 +22,10 @@ export function tradesInTitle(title: string): Trade[] {
  * An offer's trades, the main one first: those of its ROME code, else those of its title. A code
  * can cover several trades, and an old one a whole family, so the title chooses among those.
  */
-export function tradesOf({ title, romeCode }: Pick<Offer, 'title' | 'romeCode'>): Trade[] {
-  const named = tradesInTitle(title);
+export function tradesOf(
+  { title, romeCode }: Pick<Offer, 'title' | 'romeCode'>,
+  named = tradesInTitle(title),
+): Trade[] {
   if (!romeCode) return named;
   const coded = TRADES.filter(({ romeCodes }) => romeCodes.includes(romeCode));
   if (coded.length === 0 || named.some((trade) => coded.includes(trade))) return named;

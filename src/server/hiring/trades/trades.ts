@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { longFormOf } from '../words/abbreviations';
 import { termsOf } from '../words/terms';
 
 export interface Trade {
@@ -83,7 +84,9 @@ for (const trade of TRADES) {
 
 export const PHRASES = [...phrases.values()];
 
-const STEMS = new Set(PHRASES.flatMap(({ stems }) => stems));
+const STEMS = new Set(
+  PHRASES.flatMap(({ stems }) => stems).flatMap((stem) => [stem, ...(longFormOf(stem) ?? [])]),
+);
 
 export function isTradeWord(stem: string): boolean {
   return STEMS.has(stem);

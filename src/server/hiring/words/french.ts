@@ -15,7 +15,7 @@ export const GENDER_NOTICE =
 const FILLER = /(?<!permis) [dl] (?=[aeéèêiouh])|\btu as\b|\bas-tu\b/gi;
 
 /** Only its accent tells the town from the mason, so it gets a word of its own. */
-const THE_TOWN_OF_MACON: Rewrite = [/mâcon(?!\p{L})/giu, 'villedemacon'];
+const THE_TOWN_OF_MACON: Rewrite = [/\bmâcon\b/gi, 'villedemacon'];
 
 const FEMININE = '(?:e|[nlstfv]e|i?ere|t?euse|t?rice|t?ive|i?enne|e?sse)s?';
 

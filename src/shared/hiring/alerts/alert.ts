@@ -16,7 +16,17 @@ export const alertInputSchema = criteriaSchema.extend({
 });
 export type AlertInput = z.infer<typeof alertInputSchema>;
 
+const { shape } = criteriaSchema;
+
 export const alertSchema = alertInputSchema.extend({
+  // The defaults let a phone open the alerts that it stored before they had these criteria.
+  trades: shape.trades.default([]),
+  area: shape.area.default(null),
+  minHourlyCents: shape.minHourlyCents.default(null),
+  schedules: shape.schedules.default([]),
+  startsSoon: shape.startsSoon.default(false),
+  beginners: shape.beginners.default(false),
+  noLicence: shape.noLicence.default(false),
   id: idField,
   userId: idField,
   lastSentAt: instantField.nullable(),

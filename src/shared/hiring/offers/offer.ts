@@ -42,6 +42,7 @@ export const SECTORS = [
 ] as const;
 export type Sector = (typeof SECTORS)[number];
 
+/** The defaults let a phone open the offers and cards that it stored before they had these fields. */
 export const offerSchema = z.object({
   id: z.string(),
   title: z.string(),
@@ -50,14 +51,14 @@ export const offerSchema = z.object({
   company: z.string().nullable(),
   contractType: z.enum(CONTRACT_TYPES),
   /** Null is unknown, and matches neither filter. */
-  workingTime: z.enum(WORKING_TIMES).nullable(),
-  hours: z.string().nullable(),
+  workingTime: z.enum(WORKING_TIMES).nullable().default(null),
+  hours: z.string().nullable().default(null),
   sector: z.enum(SECTORS),
   /** Its trade in France Travail's list, such as N1101. */
-  romeCode: z.string().nullable(),
+  romeCode: z.string().nullable().default(null),
   /** Null, here and for the licence, if the feed does not say. */
-  beginnersWelcome: z.boolean().nullable(),
-  licenceRequired: z.boolean().nullable(),
+  beginnersWelcome: z.boolean().nullable().default(null),
+  licenceRequired: z.boolean().nullable().default(null),
   city: z.string(),
   /** INSEE's code. */
   cityCode: z.string(),
@@ -67,7 +68,7 @@ export const offerSchema = z.object({
   salaryMinCents: z.int().nullable(),
   salaryMaxCents: z.int().nullable(),
   salaryPeriod: z.enum(SALARY_PERIODS).nullable(),
-  startDate: dayField.nullable(),
+  startDate: dayField.nullable().default(null),
   publishedAt: instantField,
   expiresAt: instantField.nullable(),
 });

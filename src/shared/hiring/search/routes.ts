@@ -94,7 +94,7 @@ export type SearchHit = z.infer<typeof searchHitSchema>;
 
 /** What the server made of `q`. It says nothing of the other parameters. */
 export const understoodSchema = z.object({
-  /** A name for each trade, or family of trades, that the words named. */
+  /** The trades that the words named, or that do the activity which they named. */
   trades: z.array(z.string()),
   /** The other words, which an offer must hold. Filler is left out. */
   keywords: z.array(z.string()),
@@ -105,6 +105,16 @@ export const understoodSchema = z.object({
   corrections: z.array(z.object({ typed: z.string(), meant: z.string() })),
 });
 export type Understood = z.infer<typeof understoodSchema>;
+
+const NOTHING_ASKED: Understood = {
+  trades: [],
+  keywords: [],
+  contractTypes: [],
+  workingTime: null,
+  beginners: false,
+  noLicence: false,
+  corrections: [],
+};
 
 /** The matches in one commune, or in one department. */
 export const offerSpotSchema = z.object({
@@ -126,7 +136,7 @@ export const searchRoutes = defineRoutes({
     output: pageOf(searchHitSchema).extend({
       total: z.int(),
       newToday: z.int(),
-      understood: understoodSchema,
+      understood: understoodSchema.default(NOTHING_ASKED),
     }),
   },
   spots: {

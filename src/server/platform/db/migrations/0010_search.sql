@@ -105,7 +105,7 @@ BEGIN
     SELECT word FROM search_words
     WHERE word > typed AND word < typed || U&'\FFFF' AND stem <> typed_stem
       AND uses >= typed_uses * times_commoner
-    ORDER BY uses DESC, word LIMIT 16
+    ORDER BY uses DESC, word LIMIT least(16, length(typed) ^ 2)
   );
   IF completions = '{}' AND typed_uses < 100 AND length(typed) >= 5 THEN
     correction := search_correction(typed, typed_stem);
