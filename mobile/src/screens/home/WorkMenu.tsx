@@ -7,13 +7,14 @@ import { MenuRows } from '../../navigation/MenuRows';
 
 const GROUPS = ['hours', 'money', 'schedule', 'papers'] as const;
 
-export function WorkMenu({ freeFrom }: { freeFrom: Day }): ReactNode {
+export function WorkMenu({ freeFrom }: { freeFrom?: Day }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const busy = freeFrom > useToday();
-  const hints = busy
-    ? { Availability: t('home.freeFrom', { date: format.shortDate(freeFrom) }) }
-    : {};
+  const today = useToday();
+  const hints =
+    freeFrom && freeFrom > today
+      ? { Availability: t('home.freeFrom', { date: format.shortDate(freeFrom) }) }
+      : {};
   return GROUPS.map((group) => (
     <Menu key={group} title={t(`home.groups.${group}`)}>
       <MenuRows group={group} hints={hints} />

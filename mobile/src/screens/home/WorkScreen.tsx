@@ -42,6 +42,8 @@ export function WorkScreen(): ReactNode {
         ) : (
           <Unavailable read={read} />
         )}
+        {/* The other screens may well have something to show. */}
+        {!home && read.error && <WorkMenu />}
       </Screen>
     </>
   );
