@@ -72,7 +72,7 @@ function parties(worker: Worker): Block[] {
 
 function contractBlocks(worker: Worker, assignment: Assignment): Block[] {
   const { title, client, address, startAt, endAt, hourlyRateCents, equipment } = assignment;
-  const { description, dailyPremiumCents } = siteOf(assignment);
+  const { description } = siteOf(assignment);
   return [
     { style: 'subtitle', text: `${title} · ${client}` },
     { style: 'heading', text: 'Parties' },
@@ -89,10 +89,12 @@ function contractBlocks(worker: Worker, assignment: Assignment): Block[] {
     { label: 'Équipements', value: equipment.join(', ') },
     { style: 'heading', text: 'Rémunération' },
     { label: 'Taux horaire brut', value: exactMoney(hourlyRateCents) },
-    {
-      label: 'Prime d’équipe',
-      value: dailyPremiumCents ? `${exactMoney(dailyPremiumCents)} par jour travaillé` : 'Aucune',
-    },
+    ...assignment.premiums.map(({ label, cents, percent, per }) => ({
+      label,
+      value: cents
+        ? `${exactMoney(cents)} par ${per === 'day' ? 'jour travaillé' : 'heure'}`
+        : `+${percent} %`,
+    })),
     { label: 'Heures supplémentaires', value: '+25 % de la 36e à la 43e heure, puis +50 %' },
     { label: 'Fin de mission (IFM)', value: '10 % de la rémunération brute' },
     { label: 'Congés payés (ICCP)', value: '10 % de la rémunération brute, IFM comprise' },
@@ -113,14 +115,15 @@ function payslipBlocks(worker: Worker, pay: Pay): Block[] {
       ...lines.flatMap((line) => amount(hoursLabel(line), line.cents)),
     ]),
     { style: 'heading', text: 'Salaire brut' },
-    ...amount(`Heures travaillées (${duration(salary.minutes)})`, salary.grossCents),
-    ...amount('Prime d’équipe', salary.premiumsCents),
+    ...amount(`Heures payées (${duration(salary.minutes)})`, salary.grossCents),
+    ...amount('Primes', salary.premiumsCents),
     ...amount('Indemnité de fin de mission (IFM)', salary.ifmCents),
     ...amount('Indemnité de congés payés (ICCP)', salary.iccpCents),
     ...amount('Placé sur le compte épargne-temps', -salary.savingsCents),
     { style: 'strong', text: 'Total brut', aside: exactMoney(totalGrossCents) },
     { style: 'heading', text: 'Salaire net' },
     ...amount('Cotisations et contributions salariales', -contributionsCents),
+    ...amount('Repas et trajets', salary.expensesCents),
     ...amount('Acomptes déjà versés', -salary.advancesCents),
     {
       style: 'strong',
@@ -134,7 +137,7 @@ function amount(text: string, cents: number): Block[] {
   return cents === 0 ? [] : [{ style: 'body', text, aside: exactMoney(cents) }];
 }
 
-function hoursLabel({ minutes, hourlyRateCents, overtimePercent }: HoursLine): string {
+function hoursLabel({ minutes, hourlyRateCents, overtimePercent, holiday }: HoursLine): string {
   const kind = overtimePercent ? `supplémentaires à +${overtimePercent} %` : 'normales';
-  return `Heures ${kind} (${duration(minutes)} × ${exactMoney(hourlyRateCents)})`;
+  return `Heures ${holiday ? 'de jour férié' : kind} (${duration(minutes)} × ${exactMoney(hourlyRateCents)})`;
 }

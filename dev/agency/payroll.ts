@@ -1,23 +1,21 @@
+import { postingsOf } from '@server/pay/statements/postings';
 import { agencyDay } from '@shared/hiring/documents/rules';
 import { sumOf } from '@shared/lists';
+import { engagementsOf, lastDayOf, rulesWithin } from '@shared/pay/account/engagements';
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import type { Allowance } from '@shared/pay/allowances/allowance';
 import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
 import type { Salary, SalaryInput } from '@shared/pay/salaries/salary';
 import { isWithin, monthRange, shiftDay, type Day, type DayRange, type Month } from '@shared/time';
 import type { Assignment } from '@shared/work/assignments/assignment';
-import { priceStretches, stretchesOf, type Earnings } from '@shared/work/wages/calculation';
-import { payRulesOf } from '@shared/work/wages/rules';
+import { centsOf, earningsOf, type Earnings } from '@shared/work/wages/calculation';
+import { netOf } from '@shared/work/wages/net';
 import type { Worker } from '@shared/work/workers/worker';
 import type { Client } from '../client';
 import type { Books } from './books';
-import { siteOf } from './sites';
-
-const CONTRIBUTIONS_RATE = 0.22;
 
 interface Wages extends Earnings {
   assignment: Assignment;
-  premiumsCents: number;
 }
 
 export interface Pay {
@@ -28,18 +26,25 @@ export interface Pay {
   contributionsCents: number;
 }
 
-/** What an assignment earned, in all or within `range`. Premiums count towards IFM and ICCP. */
-export function wagesOf({ statements }: Books, assignment: Assignment, range?: DayRange): Wages {
-  const rules = payRulesOf(assignment);
-  const weeks = statements.filter(({ assignmentId }) => assignmentId === assignment.id);
-  const stretches = stretchesOf(weeks, rules).filter(({ date }) => !range || isWithin(range, date));
-  const earnings = priceStretches(stretches, rules);
-  const days = new Set(stretches.map(({ date }) => date)).size;
-  const premiumsCents = days * siteOf(assignment).dailyPremiumCents;
-  const base = earnings.grossCents + premiumsCents;
-  const ifmCents = Math.round((base * rules.ifmPercent) / 100);
-  const iccpCents = Math.round(((base + ifmCents) * rules.iccpPercent) / 100);
-  return { ...earnings, assignment, premiumsCents, ifmCents, iccpCents };
+/** What an assignment earned within `range`. With none, what it and those it renews earned in all. */
+export function wagesOf(
+  { assignments, statements }: Books,
+  assignment: Assignment,
+  range?: DayRange,
+): Wages {
+  const related = assignments
+    .filter(({ client }) => client === assignment.client)
+    .map((one) => ({ ...one, department: null }));
+  const weeks = statements.map((one) => ({ ...one, baseRateCents: null }));
+  const isIt = ({ ref }: { ref: string }): boolean => ref === assignment.ref;
+  const engagement = engagementsOf(postingsOf(related, weeks)).find(({ postings }) =>
+    postings.some(isIt),
+  )!;
+  const { terms } = engagement.postings.find(isIt)!;
+  const lines = engagement.lines.filter(
+    ({ week, date }) => !range || (week.terms === terms && isWithin(range, date)),
+  );
+  return { ...earningsOf(lines, rulesWithin(engagement, terms.rules)), assignment };
 }
 
 export function payDayOf(period: Month): Day {
@@ -50,6 +55,12 @@ export function payDayOf(period: Month): Day {
 export function payFor(books: Books, period: Month): Pay {
   const month = monthRange(period);
   const wages = books.assignments
+    .filter(({ id }) =>
+      books.statements.some(
+        ({ assignmentId, days }) =>
+          assignmentId === id && days.some(({ date }) => isWithin(month, date)),
+      ),
+    )
     .map((assignment) => wagesOf(books, assignment, month))
     .filter(({ minutes }) => minutes > 0);
 
@@ -57,7 +68,10 @@ export function payFor(books: Books, period: Month): Pay {
   for (const assignment of books.assignments) {
     const lastDay = lastDayOf(assignment);
     const allowance = books.allowances.find(({ assignmentId }) => assignmentId === assignment.id);
-    if (isWithin(month, lastDay)) {
+    if (
+      isWithin(month, lastDay) &&
+      books.assignments.every(({ renews }) => renews !== assignment.ref)
+    ) {
       const { ifmCents, iccpCents } = wagesOf(books, assignment);
       closing.iccpCents += iccpCents;
       if (!allowance) closing.ifmCents += ifmCents;
@@ -73,13 +87,17 @@ export function payFor(books: Books, period: Month): Pay {
   const premiumsCents = sumOf(wages, (one) => one.premiumsCents);
   const totalGrossCents =
     grossCents + premiumsCents + closing.ifmCents + closing.iccpCents - closing.savingsCents;
-  const contributionsCents = Math.round(totalGrossCents * CONTRIBUTIONS_RATE);
+  const expensesCents = sumOf(wages, (one) => one.expensesCents);
+  const overtimeCents = centsOf(
+    wages.flatMap(({ lines }) => lines.filter((line) => line.overtimePercent > 0)),
+  );
+  const netSocialCents = netOf({ grossCents: totalGrossCents, overtimeCents, expensesCents: 0 });
   const advances = books.advances.filter(({ paidOn }) => paidOn && isWithin(month, paidOn));
   const advancesCents = sumOf(advances, (advance) => advance.amountCents);
   return {
     wages,
     totalGrossCents,
-    contributionsCents,
+    contributionsCents: totalGrossCents - netSocialCents,
     salary: {
       period,
       periodFrom: month.from,
@@ -89,10 +107,10 @@ export function payFor(books: Books, period: Month): Pay {
       premiumsCents,
       ...closing,
       advancesCents,
-      expensesCents: 0,
-      netSocialCents: null,
+      expensesCents,
+      netSocialCents,
       advanceIds: advances.map(({ id }) => id),
-      netCents: Math.max(0, totalGrossCents - contributionsCents - advancesCents),
+      netCents: Math.max(0, netSocialCents + expensesCents - advancesCents),
       paidOn: payDayOf(period),
     },
   };
@@ -112,8 +130,4 @@ export function sendAllowance(agency: Client, { assignment, ifmCents }: Wages): 
     params: { ...assignment, ref: `IFM-${assignment.ref}` },
     body: { assignmentRef: assignment.ref, amountCents: ifmCents },
   });
-}
-
-function lastDayOf({ endAt, cancelledAt }: Assignment): Day {
-  return cancelledAt && agencyDay(cancelledAt) < endAt ? agencyDay(cancelledAt) : endAt;
 }

@@ -1,8 +1,22 @@
+import { isPublicHoliday } from '@server/work/wages/holidays';
 import type { RouteInput } from '@shared/api/route';
-import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type DayRange } from '@shared/time';
+import { isWeekday } from '@shared/pay/account/engagements';
+import {
+  daysFromTo,
+  DEFAULT_TIME_ZONE,
+  instantAt,
+  shiftDay,
+  type Day,
+  type DayRange,
+} from '@shared/time';
 import type { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import type { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
 import type { Proposal } from '@shared/work/proposals/proposal';
+
+const MORNING = { start: '06:00', end: '13:30', breakMinutes: 30 };
+export const NIGHT = { start: '21:00', end: '04:30', breakMinutes: 30 };
+
+export const MEAL = { label: 'Panier repas', kind: 'expense', per: 'day', cents: 680 } as const;
 
 /** The agency's clients, all invented. */
 export const SITES = [
@@ -16,7 +30,8 @@ export const SITES = [
     contactRole: 'Chef de quai',
     sitePhone: '04 65 71 31 42',
     hourlyRateCents: 1300,
-    dailyPremiumCents: 0,
+    hours: MORNING,
+    premiums: [MEAL],
     description: 'Chargement des semi-remorques et mise en stock des palettes.',
   },
   {
@@ -29,7 +44,8 @@ export const SITES = [
     contactRole: 'Cheffe d’équipe',
     sitePhone: '04 65 71 08 77',
     hourlyRateCents: 1270,
-    dailyPremiumCents: 0,
+    hours: NIGHT,
+    premiums: [{ label: 'Heures de nuit', kind: 'premium', per: 'nightHour', percent: 20 }, MEAL],
     description: 'Préparation à la commande vocale, filmage et contrôle des palettes.',
   },
   {
@@ -42,7 +58,8 @@ export const SITES = [
     contactRole: 'Responsable d’exploitation',
     sitePhone: '04 65 71 54 03',
     hourlyRateCents: 1260,
-    dailyPremiumCents: 450,
+    hours: MORNING,
+    premiums: [{ label: 'Prime d’équipe', kind: 'premium', per: 'day', cents: 450 }],
     description: 'Tri des colis, scan et chargement des tournées du matin.',
   },
   {
@@ -55,7 +72,8 @@ export const SITES = [
     contactRole: 'Responsable du magasin',
     sitePhone: '04 65 71 66 19',
     hourlyRateCents: 1340,
-    dailyPremiumCents: 0,
+    hours: MORNING,
+    premiums: [],
     description: 'Réception des pièces, approvisionnement des lignes et inventaires.',
   },
 ] as const;
@@ -66,7 +84,7 @@ export function siteOf({ client }: { client: string }): Site {
 }
 
 export function proposalAt(
-  { title, client, city, lat, lng, hourlyRateCents, description }: Site,
+  { title, client, city, lat, lng, hourlyRateCents, description, hours, premiums }: Site,
   { from, to }: DayRange,
   deadline: Day,
 ): RouteInput<typeof agencyProposalRoutes.put>['body'] {
@@ -74,6 +92,10 @@ export function proposalAt(
     ...{ title, client, city, lat, lng, hourlyRateCents, description },
     startDate: from,
     endDate: to,
+    premiums: [...premiums],
+    shifts: daysFromTo(from, to)
+      .filter((date) => isWeekday(date) && !isPublicHoliday(null, date))
+      .map((date) => ({ date, ...hours })),
     respondBy: instantAt(DEFAULT_TIME_ZONE, deadline, '18:00'),
   };
 }
@@ -82,12 +104,14 @@ export function assignmentConfirming(
   proposal: Proposal,
 ): RouteInput<typeof agencyAssignmentRoutes.put>['body'] {
   const { ref, title, client, city, contractType, hourlyRateCents, startDate, endDate } = proposal;
-  const { address, lat, lng, contactRole, sitePhone } = siteOf(proposal);
+  const { address, lat, lng, contactRole, sitePhone, hours } = siteOf(proposal);
   return {
     ...{ title, client, city, contractType, hourlyRateCents },
     ...{ address, lat, lng, contactRole, sitePhone },
     proposalRef: ref,
-    startAt: instantAt(DEFAULT_TIME_ZONE, startDate, '06:00'),
+    premiums: proposal.premiums,
+    shifts: proposal.shifts,
+    startAt: instantAt(DEFAULT_TIME_ZONE, startDate, hours.start),
     endAt: endDate ?? shiftDay(startDate, 25),
     equipment: ['Chaussures de sécurité', 'Gilet haute visibilité', 'Gants de manutention'],
     documentsToBring: ['Pièce d’identité', 'CACES R489', 'Attestation de visite médicale'],

@@ -13,7 +13,7 @@ const README_PICTURES: Record<string, string> = {
   Documents: 'light-fr-390',
   Work: 'light-fr-390',
   Statement: 'light-fr-390',
-  PayCheck: 'dark-fr-390',
+  'Work.shortfall': 'dark-fr-390',
 };
 
 async function save(path: string, picture: Buffer): Promise<void> {

@@ -53,7 +53,6 @@ export const SCREEN_PATHS = {
 
   Advances: 'advances',
   Allowances: 'allowances',
-  PayCheck: 'pay-check',
   Declaration: 'declaration',
   Diary: 'diary',
   Salary: 'salaries/:id',

@@ -43,7 +43,7 @@ test('note 9 h 30, dispute a statement of 8 h, sign the correction, query a shor
   await putSalary();
   await app.role('radio', 'Salaries').click();
   await app.button(/January 2027 Shortfall/).click();
-  await expect(app.text('€29.50 gross seems to be missing')).toBeVisible();
+  await expect(app.text('€29.50 is missing')).toBeVisible();
   await app.button('Query the shortfall').click();
   await expect(app.field('Your message')).toHaveValue(/1\sh\s30 and €24.38 are missing/);
   await app.button('Send to the agency').click();
@@ -68,7 +68,9 @@ test('a day is disputed with no diary, and the agency’s reason for turning it 
   await app.button('Send to the agency').click();
   await expect(app.text('Give at least one day')).toBeVisible();
   await app.role('checkbox', 'Sat 9').click();
-  await app.field('Hours worked on Saturday').fill('415');
+  await app.field('Hours worked on Saturday').fill('4,25');
+  await expect(app.text(/Do you mean 4\sh\s15 or 4\sh\s25/)).toBeVisible();
+  await app.button(/4\sh\s15/).click();
   await app.field('Comment').fill('Stocktaking');
   await app.button('Send to the agency').click();
   await expect(app.text('Saturday: 4 h 15 instead of 0 h')).toBeVisible();
@@ -88,7 +90,9 @@ test('the advance form shows what the next pay would be', async ({ app, server }
   await app.button(/an advance/).click();
   await app.field(/Amount/).fill('150,50');
   await expect(app.text('After this advance')).toBeVisible();
-  await expect(app.text('€478.70')).toBeVisible();
+  await expect(app.text('About €355 net')).toBeVisible();
+  await app.button('See the gross in detail').click();
+  await expect(app.text('€629.20')).toBeVisible();
 });
 
 test('the month’s declaration is estimated, then final, and its figures are copied', async ({

@@ -1,40 +1,53 @@
-import { payRunsOf, workOf, type LedgerSalary, type Work } from '@shared/pay/check/ledger';
+import { postingsOf } from '@server/pay/statements/postings';
+import { accountOf } from '@shared/pay/account/account';
+import type { PaidSalary } from '@shared/pay/account/records';
 import { monthRange, shiftDay } from '@shared/time';
+import { BUNDLED_MINIMUM_WAGES } from '@shared/work/wages/minimumWage';
 import { weekOf } from '../../dev/fixtures/week';
-import type { Posting } from './payroll';
 
-export type Assignment = Posting & Partial<Parameters<typeof workOf>[0] & Pick<Work, 'allowances'>>;
-export type Summary = Partial<LedgerSalary> & { period: string };
+export type Assignment = {
+  endAt: string;
+  weeks: { weekStart: string }[];
+  allowances?: object[];
+} & Record<string, unknown>;
+export type Summary = Partial<PaidSalary> & { period: string };
 
+/** The account that the server would work out from these records, with no database. */
 export function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
-  const work = assignments.flatMap(
-    (one) =>
-      workOf(
-        { contractType: 'INTERIM', payRules: {}, cancelledAt: null, ...one },
-        one.weeks,
-        one.allowances ?? [],
-      ) ?? [],
+  const rows = assignments.map((one, index) => ({
+    ...{ id: `A${index}`, ref: `A${index}`, title: 'Cariste', client: `Client ${index}` },
+    ...{ contractType: 'INTERIM', hourlyRateCents: 1300, department: '69', payRules: {} },
+    ...{ renews: null, cancellation: null, rates: [], premiums: [], allowances: [] },
+    startAt: `${one.weeks[0]?.weekStart}T06:00:00.000Z`,
+    ...one,
+  }));
+  const weeks = rows.flatMap(({ id, hourlyRateCents, weeks }) =>
+    weeks.map((week) => ({
+      assignmentId: id,
+      hourlyRateCents,
+      baseRateCents: 'hourlyRateCents' in week ? null : hourlyRateCents,
+      extras: [],
+      ...week,
+    })),
+  );
+  const offered = rows.flatMap(({ id, allowances }) =>
+    allowances.map((one) => ({ ...one, assignmentId: id })),
   );
   const salaries = summaries.map((summary, index) => {
     const { from, to } = monthRange(summary.period);
-    const zeros = {
-      minutes: 0,
-      grossCents: 0,
-      premiumsCents: 0,
-      ifmCents: 0,
-      iccpCents: 0,
-      savingsCents: 0,
-    };
     return {
-      id: String(index),
-      periodFrom: from,
-      periodTo: to,
-      paidOn: shiftDay(to, 12),
-      ...zeros,
+      ...{ id: String(index), periodFrom: from, periodTo: to, paidOn: shiftDay(to, 12) },
+      ...{ minutes: 0, grossCents: 0, premiumsCents: 0, expensesCents: 0, netCents: 0 },
+      ...{ ifmCents: 0, iccpCents: 0, savingsCents: 0, advancesCents: 0 },
       ...summary,
     };
   });
-  return { work, runs: payRunsOf(salaries) };
+  return accountOf({
+    postings: postingsOf(rows, weeks, offered),
+    salaries,
+    minimumWages: BUNDLED_MINIMUM_WAGES,
+    since: null,
+  });
 }
 
 export const pay = (
@@ -57,5 +70,5 @@ export const RUNNING = {
   weeks: ['2027-01-11', '2027-02-08', '2027-03-08'].map((monday) => weekOf(monday, HOURS_39)),
 };
 export const TWO_MONTHS = { endAt: '2027-02-12', weeks: RUNNING.weeks.slice(0, 2) };
-// March ends on this week's Wednesday.
-export const STRADDLING = { endAt: '2027-12-31', weeks: [weekOf('2027-03-29', HOURS_39)] };
+// June ends on this week's Wednesday.
+export const STRADDLING = { endAt: '2027-12-31', weeks: [weekOf('2027-06-28', HOURS_39)] };

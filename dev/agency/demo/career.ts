@@ -1,12 +1,16 @@
+import { isPublicHoliday } from '@server/work/wages/holidays';
 import { daysOfWeek } from '@shared/pay/statements/rules';
-import type { WorkedDay } from '@shared/pay/statements/statement';
+import type { StatedDay } from '@shared/pay/statements/statement';
 import { daysBetween, isWithin, mondayOf, shiftDay, type Day, type DayRange } from '@shared/time';
-import { SITES, type Site } from '../sites';
+import { BUNDLED_MINIMUM_WAGES, minimumWageOn } from '@shared/work/wages/minimumWage';
+import { NIGHT, SITES, type Site } from '../sites';
 
 const WEEKS_LONG = [9, 6, 12, 7, 10];
 const WEEKS_BETWEEN = [0, 1, 0, 3, 1];
 const YEARLY_RISE = 1.02;
-const HOLIDAYS = ['01-01', '05-01', '05-08', '07-14', '08-15', '11-01', '11-11', '12-25'];
+
+/** The assignment of this rank renews the one before it. */
+export const RENEWAL_RANK = 2;
 
 /** Hours from Monday, for this week, last week, and so on back. */
 const WEEKS = [
@@ -25,19 +29,22 @@ export interface Posting extends DayRange {
   site: Site;
   hourlyRateCents: number;
   sickLeave: DayRange | null;
+  renews?: Posting;
 }
 
 /** Assignments from Monday to Friday. Today's is in its fourth week, and ends next week. */
 export function careerOf(today: Day, years: number): Posting[] {
   function posting(rank: number, from: Day, weeks: number): Posting {
-    const site = SITES.at(rank % SITES.length)!;
+    const site = SITES.at((rank > RENEWAL_RANK ? rank - 1 : rank) % SITES.length)!;
+    const to = shiftDay(from, 7 * weeks - 3);
+    const minimum = minimumWageOn(BUNDLED_MINIMUM_WAGES, to, { contractType: 'INTERIM' });
     const age = Math.trunc(daysBetween(from, today) / 365);
     return {
       rank,
       site,
       from,
-      to: shiftDay(from, 7 * weeks - 3),
-      hourlyRateCents: Math.round(site.hourlyRateCents / YEARLY_RISE ** age),
+      to,
+      hourlyRateCents: Math.max(minimum, Math.round(site.hourlyRateCents / YEARLY_RISE ** age)),
       sickLeave: rank % 5 === 3 ? { from: shiftDay(from, 22), to: shiftDay(from, 24) } : null,
     };
   }
@@ -49,13 +56,19 @@ export function careerOf(today: Day, years: number): Posting[] {
     from = shiftDay(from, -7 * (WEEKS_LONG[turn]! + WEEKS_BETWEEN[turn]!));
     career.unshift(posting(rank, from, WEEKS_LONG[turn]!));
   }
-  return career;
+  return career.map((one, index) =>
+    one.rank === RENEWAL_RANK ? { ...one, renews: career[index - 1] } : one,
+  );
 }
 
-export function workedIn({ sickLeave }: Posting, weekStart: Day, today: Day): WorkedDay[] {
+/** A week's days, with its public holidays paid and not worked. */
+export function workedIn({ sickLeave, site }: Posting, weekStart: Day, today: Day): StatedDay[] {
   const hours = WEEKS[(daysBetween(weekStart, mondayOf(today)) / 7) % WEEKS.length]!;
   return daysOfWeek(weekStart)
     .map((date, index) => ({ date, minutes: 60 * (hours[index] ?? 0) }))
-    .filter(({ date, minutes }) => minutes > 0 && !HOLIDAYS.includes(date.slice(5)))
-    .filter(({ date }) => !sickLeave || !isWithin(sickLeave, date));
+    .filter(({ date, minutes }) => minutes > 0 && (!sickLeave || !isWithin(sickLeave, date)))
+    .map(({ date, minutes }) => {
+      if (isPublicHoliday(null, date)) return { date, minutes: 0, holidayMinutes: 7 * 60 };
+      return { date, minutes, ...(site.hours === NIGHT && { nightMinutes: minutes }) };
+    });
 }

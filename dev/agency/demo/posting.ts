@@ -14,8 +14,8 @@ import type { Proposal } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
 import { sendContract } from '../papers';
 import { sendAllowance, wagesOf } from '../payroll';
-import { assignmentConfirming, proposalAt } from '../sites';
-import { workedIn, type Posting } from './career';
+import { assignmentConfirming, MEAL, proposalAt } from '../sites';
+import { RENEWAL_RANK, workedIn, type Posting } from './career';
 import { askAdvance, askLeave } from './requests';
 import type { Employee, Story } from './story';
 
@@ -24,7 +24,7 @@ export function postingStory(story: Story, karim: Employee, posting: Posting): v
   const { rank, from, sickLeave } = posting;
   hire(story, karim, posting);
   stateWeeks(story, karim, posting);
-  offerAllowance(story, karim, posting);
+  if (rank !== RENEWAL_RANK + 1) offerAllowance(story, karim, posting);
   askAdvance(story, karim, shiftDay(from, 15), 150_00 + 50_00 * (rank % 3), 'Pay');
   if (rank === 2) askAdvance(story, karim, shiftDay(from, 1), 300_00, 'Refuse');
   if (sickLeave) askLeave(story, karim, sickLeave.from, { type: 'sick', ...sickLeave });
@@ -57,7 +57,10 @@ function hire({ agency, today, on }: Story, karim: Employee, posting: Posting): 
   on(contractedOn, '11:30', async () => {
     assignment = await agency.call(agencyAssignmentRoutes.put, {
       params: { workerRef, ref: assignmentRefOf(posting) },
-      body: assignmentConfirming(proposal),
+      body: {
+        ...assignmentConfirming(proposal),
+        renews: posting.renews && assignmentRefOf(posting.renews),
+      },
     });
     karim.books.assignments.push(assignment);
     contract = await sendContract(agency, karim.record, assignment, { ref: `C-${from}` });
@@ -83,9 +86,13 @@ function stateWeeks({ agency, today, on }: Story, karim: Employee, posting: Post
     on(shiftDay(weekStart, 4), '17:00', async () => {
       const ref = formatFor('fr').pattern(weekStart, "'R'-RRRR-'S'II");
       const days = workedIn(posting, weekStart, today);
+      const meals = days.filter(({ minutes }) => minutes > 0).length;
+      const extras = posting.site.premiums.flatMap((premium) =>
+        premium === MEAL ? { ...MEAL, cents: meals * MEAL.cents } : [],
+      );
       statement = await agency.call(agencyStatementRoutes.put, {
         params: { workerRef: karim.record.workerRef, ref },
-        body: { assignmentRef: assignmentRefOf(posting), weekStart, days },
+        body: { assignmentRef: assignmentRefOf(posting), weekStart, days, extras },
       });
       karim.books.statements.push(statement);
     });

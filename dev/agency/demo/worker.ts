@@ -33,7 +33,7 @@ export function workerStory(story: Story, karim: Employee, career: Posting[]): v
     if (posting.rank === 0) keepDiary(story, karim, posting);
     if (posting.rank > 1) moveSavings(story, karim, posting);
   }
-  payMonths(story, karim, firstDay);
+  payMonths(story, karim, firstDay, career.find(({ rank }) => rank === 1)!.from);
   fillFile(story, karim, shiftDay(firstDay, -7));
   planAhead(story, karim);
 }
@@ -41,7 +41,9 @@ export function workerStory(story: Story, karim: Employee, career: Posting[]): v
 /** On one day of last week, it has an hour and a half more than the statement. */
 function keepDiary({ today, on }: Story, karim: Employee, posting: Posting): void {
   for (const weeksAgo of [2, 1, 0]) {
-    const days = workedIn(posting, shiftDay(mondayOf(today), -7 * weeksAgo), today);
+    const days = workedIn(posting, shiftDay(mondayOf(today), -7 * weeksAgo), today).filter(
+      ({ minutes }) => minutes > 0,
+    );
     for (const [index, { date, minutes }] of days.entries()) {
       const noted = minutes + (weeksAgo === 1 && index === 2 ? 90 : 0);
       const body = { start: '06:00', end: clockText(6 * 60 + noted + 30), breakMinutes: 30 };
@@ -70,10 +72,21 @@ function moveSavings({ agency, on }: Story, karim: Employee, posting: Posting): 
   move(shiftDay(posting.to, 32), 'Déblocage à votre demande', () => -100_00);
 }
 
-function payMonths({ agency, today, on }: Story, { record, books }: Employee, since: Day): void {
+/** Every salary is right but one, which forgets the night hours of the week of `forgotten`. */
+function payMonths(
+  { agency, today, on }: Story,
+  { record, books }: Employee,
+  since: Day,
+  forgotten: Day,
+): void {
   for (const period of new Set(daysFromTo(since, today).map(monthOf))) {
     on(shiftDay(payDayOf(period), -1), '18:00', async () => {
-      const pay = payFor(books, period);
+      const statements = books.statements.map((week) =>
+        week.weekStart === forgotten && monthOf(forgotten) === period
+          ? { ...week, days: week.days.map((day) => ({ ...day, nightMinutes: 0 })) }
+          : week,
+      );
+      const pay = payFor({ ...books, statements }, period);
       await sendPayslip(agency, record, pay, `B-${period}`);
       await sendSalary(agency, record, pay);
     });

@@ -5,9 +5,12 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const HEIGHT = 80;
+const GAP = 2;
 
 interface Bar {
   value: number;
+  /** What `value` is made of, from the bottom up. Each is drawn as a block of its own. */
+  parts?: number[];
   /** Under the bar. */
   initial: string;
   /** The whole bar, for a screen reader. */
@@ -22,8 +25,11 @@ export function BarChart({ bars, peak }: { bars: Bar[]; peak: number }): ReactNo
   const styles = useStyles();
   return (
     <Row gap="none" style={styles.bars}>
-      {bars.map(({ value, initial, spoken, figure, marked }) => {
-        const height = value > 0 ? (HEIGHT * value) / peak : 0;
+      {bars.map(({ value, parts = [value], initial, spoken, figure, marked }) => {
+        const gaps = GAP * (parts.length - 1);
+        const heights = parts.map((part) =>
+          part > 0 ? (((HEIGHT * value) / peak - gaps) * part) / value : 0,
+        );
         return (
           <Column
             key={spoken}
@@ -39,7 +45,11 @@ export function BarChart({ bars, peak }: { bars: Bar[]; peak: number }): ReactNo
                 {figure}
               </Text>
             ) : null}
-            <View style={[styles.bar, marked && styles.marked, { height }]} />
+            <View style={styles.stack}>
+              {heights.map((height, rank) => (
+                <View key={rank} style={[styles.bar, marked && styles.marked, { height }]} />
+              ))}
+            </View>
             <Text variant="secondary" maxFontSizeMultiplier={1.3}>
               {initial}
             </Text>
@@ -53,9 +63,8 @@ export function BarChart({ bars, peak }: { bars: Bar[]; peak: number }): ReactNo
 const useStyles = themedStyles((theme) => ({
   bars: { alignItems: 'flex-end' },
   column: { alignItems: 'center' },
+  stack: { width: '80%', maxWidth: 26, flexDirection: 'column-reverse', gap: GAP },
   bar: {
-    width: '80%',
-    maxWidth: 26,
     minHeight: 1,
     borderRadius: RADIUS.badge,
     backgroundColor: theme.accent,

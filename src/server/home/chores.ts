@@ -1,6 +1,6 @@
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 import type { Chore } from '@shared/home/home';
-import type { Ledger } from '@shared/pay/check/ledger';
+import type { Account } from '@shared/pay/account/account';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { listDocuments } from '../hiring/documents/documents';
 import type { WorkerContext } from '../identity/access/callers';
@@ -74,7 +74,7 @@ const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) =>
     .orderBy(allowances.createdAt),
 );
 
-export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Chore[]> {
+export async function listChores(ctx: WorkerContext, account: Account): Promise<Chore[]> {
   const { db, workerRef, now } = ctx;
   const since = shiftInstant(now, -CANCELLATION_SHOWN_MS);
   const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
@@ -83,7 +83,7 @@ export async function listChores(ctx: WorkerContext, ledger: Ledger): Promise<Ch
     proposalsToAnswer(db, { workerRef, now }),
     weeksToSign(db, { workerRef }),
     allowancesToPlace(db, { workerRef }),
-    openShortfalls(ctx, ledger),
+    openShortfalls(ctx, account),
     listDocuments(ctx),
   ]);
 

@@ -1,10 +1,11 @@
 import type { Home } from '@shared/home/home';
+import { assignmentAtHand } from '@shared/work/assignments/atHand';
 import { firstFreeDay } from '@shared/work/availability/calendar';
 import type { WorkerContext } from '../identity/access/callers';
 import { todayOf } from '../identity/access/today';
 import { advanceBalance } from '../pay/advances/balance';
-import { readLedger } from '../pay/check/ledger';
-import { nextPayOf } from '../pay/check/outlook';
+import { readAccount } from '../pay/check/account';
+import { outlookOf } from '../pay/check/outlook';
 import { assignmentsSince, entriesSince } from '../work/availability/calendar';
 import { readWorker } from '../work/workers/workers';
 import { listChores } from './chores';
@@ -12,19 +13,19 @@ import { listChores } from './chores';
 export async function readHome(ctx: WorkerContext): Promise<Home> {
   const { db, workerRef } = ctx;
   const today = todayOf(ctx);
-  const [[assignment = null], balance, ledger, calendar, branch] = await Promise.all([
+  const [standing, balance, account, calendar, branch] = await Promise.all([
     assignmentsSince(db, { workerRef, day: today }),
     advanceBalance(ctx, workerRef),
-    readLedger(ctx),
+    readAccount(ctx, workerRef),
     entriesSince(ctx, today),
     readWorker(ctx, workerRef),
   ]);
   return {
-    assignment,
+    assignment: assignmentAtHand(standing, ctx.profile.timeZone, ctx.now),
     branch,
-    chores: await listChores(ctx, ledger),
+    chores: await listChores(ctx, account),
     availableAdvanceCents: balance.availableCents,
-    nextPay: nextPayOf(ctx, ledger, balance),
+    nextPay: outlookOf(ctx, account, balance).nextPay,
     freeFrom: firstFreeDay(calendar, today),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dayField, idField, instantField, monthField } from '../api/fields';
 import { slotSchema } from '../hiring/documents/document';
-import { nextPaySchema } from '../pay/check/nextPay';
+import { nextPayField } from '../pay/check/nextPay';
 import { assignmentSchema } from '../work/assignments/assignment';
 import { branchSchema } from '../work/workers/worker';
 
@@ -25,7 +25,7 @@ export const homeSchema = z.object({
   /** Most urgent first. */
   chores: z.array(choreSchema),
   availableAdvanceCents: z.int(),
-  nextPay: nextPaySchema.nullable(),
+  nextPay: nextPayField,
   /** The first day, from today, with no assignment, leave or unavailability. */
   freeFrom: z.iso.date(),
   branch: branchSchema,

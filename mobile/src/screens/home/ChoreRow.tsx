@@ -12,7 +12,7 @@ const WAYS = {
   contract: { icon: 'create', mood: 'warning', one: 'Contract', many: 'Contracts' },
   proposal: { icon: 'sparkles', mood: 'warning', one: 'Proposal', many: 'Proposals' },
   statement: { icon: 'time', mood: 'warning', one: 'Statement', many: 'Activity' },
-  shortfall: { icon: 'alert-circle', mood: 'danger', one: 'Salary', many: 'PayCheck' },
+  shortfall: { icon: 'alert-circle', mood: 'danger', one: 'Salary', many: 'Activity' },
   document: { icon: 'id-card', mood: 'warning', one: null, many: 'Documents' },
   allowance: { icon: 'gift', mood: 'warning', one: null, many: 'Allowances' },
 } as const;
@@ -53,15 +53,19 @@ export function ChoreRow({ chore, firstSettled }: Props): ReactNode {
     }
   }
 
+  function open(): void {
+    if (one && chore.count === 1) navigation.navigate(one, { id });
+    else if (chore.kind === 'shortfall') navigation.navigate('Activity', { view: 'salaries' });
+    else navigation.navigate(many);
+  }
+
   return (
     <MenuRow
       icon={icon}
       mood={mood}
       title={t(`home.chores.${chore.kind}`, { count })}
       subtitle={firstSettled ? undefined : detail()}
-      onPress={() =>
-        one && chore.count === 1 ? navigation.navigate(one, { id }) : navigation.navigate(many)
-      }
+      onPress={open}
     >
       {count > 1 && <Badge mood={mood} label={format.number(count)} />}
     </MenuRow>

@@ -1,24 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Home } from '@shared/home/home';
 import { homeRoutes } from '@shared/home/routes';
-import {
-  Column,
-  FigureTile,
-  FigureTiles,
-  Screen,
-  StaleBanner,
-  Unavailable,
-  Text,
-} from '../../components';
-import { useFormat, useRead } from '../../hooks';
+import { Screen, StaleBanner, Unavailable } from '../../components';
+import { useRead } from '../../hooks';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { InboxButton } from '../identity/notifications/InboxButton';
 import { BranchCard } from '../work/workers/BranchCard';
 import { AssignmentAtHand } from './AssignmentCard';
 import { Chores } from './Chores';
+import { PayTiles } from './PayTiles';
 import { WorkMenu } from './WorkMenu';
 
 export function WorkScreen(): ReactNode {
@@ -46,41 +36,5 @@ export function WorkScreen(): ReactNode {
         {!home && read.error && <WorkMenu />}
       </Screen>
     </>
-  );
-}
-
-function PayTiles({
-  availableAdvanceCents,
-  nextPay,
-}: Pick<Home, 'availableAdvanceCents' | 'nextPay'>): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
-  return (
-    <Column gap="sm">
-      <FigureTiles>
-        <FigureTile
-          value={format.money(availableAdvanceCents)}
-          label={t('home.advance')}
-          onPress={() => navigation.navigate('Advances')}
-        />
-        {nextPay && (
-          <FigureTile
-            value={format.money(nextPay.afterAdvancesCents)}
-            label={
-              nextPay.expectedOn
-                ? t('home.nextPayOn', { date: format.shortDate(nextPay.expectedOn) })
-                : t('home.nextPay')
-            }
-            onPress={() => navigation.navigate('PayCheck')}
-          />
-        )}
-      </FigureTiles>
-      {nextPay && (
-        <Text variant="caption">
-          {t(nextPay.advancesCents > 0 ? 'home.afterAdvances' : 'home.estimate')}
-        </Text>
-      )}
-    </Column>
   );
 }

@@ -3,6 +3,7 @@ import {
   between,
   eq,
   exists,
+  gte,
   inArray,
   isNull,
   not,
@@ -11,7 +12,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { commonRefusals } from '@shared/api/refusals';
 import { balanceOf, type AdvanceBalance } from '@shared/pay/advances/advance';
 import type { Context } from '../../platform/context';
@@ -21,15 +22,29 @@ import { workers } from '../../work/workers/tables';
 import { salaries } from '../salaries/tables';
 import { advances } from './tables';
 
+const later = alias(salaries, 'later');
+
 /**
  * A salary summary deducts the advances that it names or, if it names none, those paid within its
- * period. This is read from the summaries and never stored, so it follows their corrections, and
- * does not depend on whether the payment or the summary was reported first.
+ * period and by its pay day. One paid after that day waits for a later summary that deducts as much.
+ * This is read from the summaries and never stored, so it follows their corrections, and does not
+ * depend on whether the payment or the summary was reported first.
  */
 export function isDeducted(workerRef: string | SQLWrapper = advances.workerRef): SQL<boolean> {
   const own = eq(salaries.workerRef, workerRef);
   // Where the worker is given, PostgreSQL lists these once for all of their advances.
   const named = sql`(select unnest(${salaries.advanceIds}) from ${salaries} where ${own})`;
+  const takenLater = new QueryBuilder()
+    .select({ id: later.id })
+    .from(later)
+    .where(
+      and(
+        eq(later.workerRef, workerRef),
+        isNull(later.advanceIds),
+        gte(later.paidOn, advances.paidOn),
+        gte(later.advancesCents, advances.amountCents),
+      ),
+    );
   const covering = new QueryBuilder()
     .select({ id: salaries.id })
     .from(salaries)
@@ -38,6 +53,7 @@ export function isDeducted(workerRef: string | SQLWrapper = advances.workerRef):
         own,
         isNull(salaries.advanceIds),
         between(advances.paidOn, salaries.periodFrom, salaries.periodTo),
+        or(gte(salaries.paidOn, advances.paidOn), exists(takenLater)),
       ),
     );
   return sql`${or(inArray(advances.id, named), exists(covering))}`.mapWith(Boolean);

@@ -55,6 +55,15 @@ export async function putAllowance(
   return put;
 }
 
+/** The agency can then correct its amount, and the worker chooses again. */
+export async function reopenAllowance(ctx: Context, id: string): Promise<void> {
+  const { workerRef } = await changeRow(ctx, allowances, id, {
+    choice: 'pending',
+    decidedAt: null,
+  });
+  await notify(ctx, { workerRef }, TO_PLACE);
+}
+
 export async function placeAllowance(
   ctx: WorkerContext,
   { params: { id }, body }: ParsedInput<typeof allowanceRoutes.choose>,

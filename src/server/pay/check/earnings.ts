@@ -1,15 +1,17 @@
-import { and, eq, exists, inArray } from 'drizzle-orm';
+import { and, eq, exists, inArray, min } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { groupBy } from '@shared/lists';
+import { engagementsOf, rulesWithin } from '@shared/pay/account/engagements';
+import type { Posting } from '@shared/pay/account/records';
 import type { AssignmentEarnings } from '@shared/pay/check/routes';
 import { earningsOf, type Earnings } from '@shared/work/wages/calculation';
 import { payRulesOf } from '@shared/work/wages/rules';
 import type { WorkerContext } from '../../identity/access/callers';
 import { readPage } from '../../platform/db/page';
-import { found } from '../../platform/db/rows';
+import { found, only } from '../../platform/db/rows';
 import { assignments, type AssignmentRow } from '../../work/assignments/tables';
 import { statements } from '../statements/tables';
-import { WEEK_COLUMNS } from './ledger';
+import { readPostings } from './account';
 
 const ASSIGNMENTS_A_PAGE = 10;
 
@@ -36,18 +38,32 @@ export async function listEarnings(
   return { ...page, items: await withEarnings(ctx, page.items) };
 }
 
+/** A renewal's overtime depends on the days before it, and its IFM on how the last one ends. */
 async function withEarnings(
-  { db }: WorkerContext,
+  ctx: WorkerContext,
   rows: AssignmentRow[],
 ): Promise<AssignmentEarnings[]> {
   const ids = rows.map(({ id }) => id);
-  const stated = await db
-    .select(WEEK_COLUMNS)
-    .from(statements)
-    .where(inArray(statements.assignmentId, ids));
-  const weeks = groupBy(stated, (week) => week.assignmentId);
+  const { since } = only(
+    await ctx.db
+      .select({ since: min(statements.weekStart) })
+      .from(statements)
+      .where(inArray(statements.assignmentId, ids)),
+  );
+  const earned = earningsByRef(since ? await readPostings(ctx, ctx.workerRef, since) : []);
   return rows.map((row) => ({
     ...row,
-    earnings: earningsOf(weeks.get(row.id) ?? [], payRulesOf(row)),
+    earnings: earned.get(row.ref) ?? earningsOf([], payRulesOf(row)),
   }));
+}
+
+function earningsByRef(postings: Posting[]): Map<string, Earnings> {
+  const earned = new Map<string, Earnings>();
+  for (const engagement of engagementsOf(postings)) {
+    const lines = groupBy(engagement.lines, ({ week }) => week.terms);
+    for (const { ref, terms } of engagement.postings) {
+      earned.set(ref, earningsOf(lines.get(terms) ?? [], rulesWithin(engagement, terms.rules)));
+    }
+  }
+  return earned;
 }

@@ -7,9 +7,9 @@ import { serve } from '../../identity/access/serve';
 import { readChanges } from '../../platform/db/page';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { advanceBalance } from '../advances/balance';
+import { readAccount } from './account';
 import { listEarnings, readEarnings } from './earnings';
-import { readLedger } from './ledger';
-import { nextPayOf, readDeclaration } from './outlook';
+import { outlookOf, readDeclaration } from './outlook';
 import { answerPayQuery, listPayQueries, readPayQuery, sendPayQuery } from './queries';
 import { listSalaries, readSalary } from './salaries';
 import { payQueries } from './tables';
@@ -21,11 +21,11 @@ export const checkDomain: Domain = {
     serve(payRoutes.earnings, (ctx, { params }) => readEarnings(ctx, params.id)),
     serve(payRoutes.listEarnings, (ctx, { query }) => listEarnings(ctx, query.cursor)),
     serve(payRoutes.nextPay, async (ctx) => {
-      const [ledger, balance] = await Promise.all([
-        readLedger(ctx),
+      const [account, balance] = await Promise.all([
+        readAccount(ctx, ctx.workerRef),
         advanceBalance(ctx, ctx.workerRef),
       ]);
-      return { nextPay: nextPayOf(ctx, ledger, balance) };
+      return outlookOf(ctx, account, balance);
     }),
     serve(payRoutes.declaration, (ctx, { params }) => readDeclaration(ctx, params.period)),
     serve(payRoutes.listQueries, (ctx, { query }) => listPayQueries(ctx, query.cursor)),

@@ -47,7 +47,7 @@ test('the next pay and the declaration follow statements, advances and salaries'
   expect(await nextPay()).toMatchObject({
     period: '2027-01',
     grossCents: 62_920,
-    afterAdvancesCents: 52_920,
+    netCents: 40_543,
   });
   expect(await declaration()).toMatchObject({
     status: 'estimated',
@@ -56,7 +56,14 @@ test('the next pay and the declaration follow statements, advances and salaries'
     unstatedMinutes: 570,
   });
 
-  await putSalary({ premiumsCents: 2000 });
+  const { id } = await putSalary({ premiumsCents: 2000 });
+  server.clock.set('2027-02-12T20:00:00Z');
+  expect(await nextPay()).toMatchObject({
+    salaryId: id,
+    netCents: 49_078,
+    expectedOn: '2027-02-12',
+  });
+  server.clock.set('2027-02-13T06:00:00Z');
   expect(await nextPay()).toBeNull();
   expect(await declaration()).toMatchObject({ status: 'final', minutes: 2340, grossCents: 59_720 });
 });

@@ -1,8 +1,15 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import type { RouteOutput } from '@shared/api/route';
-import { checkRuns } from '@shared/pay/check/check';
-import { unstatedDays, type Ledger } from '@shared/pay/check/ledger';
-import type { CheckedSalary, salaryRoutes } from '@shared/pay/check/salaryRoutes';
+import type { Account } from '@shared/pay/account/account';
+import { checksOf } from '@shared/pay/check/check';
+import { unstatedDays } from '@shared/pay/check/declaredFigures';
+import {
+  MONTHS_CHARTED,
+  type ChartedSalary,
+  type CheckedSalary,
+  type salaryRoutes,
+} from '@shared/pay/check/salaryRoutes';
+import { shiftMonth } from '@shared/time';
 import { minutesOf } from '@shared/work/wages/calculation';
 import type { WorkerContext } from '../../identity/access/callers';
 import { readPage } from '../../platform/db/page';
@@ -10,8 +17,8 @@ import { found, only } from '../../platform/db/rows';
 import { advanceBalance } from '../advances/balance';
 import { notedDays } from '../diary/entries';
 import { salaries, type SalaryRow } from '../salaries/tables';
-import { readLedger } from './ledger';
-import { nextPayOf } from './outlook';
+import { readAccount } from './account';
+import { outlookOf } from './outlook';
 import { payQueries } from './tables';
 
 const SALARIES_A_PAGE = 12;
@@ -20,41 +27,58 @@ export async function listSalaries(
   ctx: WorkerContext,
   cursor: string | undefined,
 ): Promise<RouteOutput<typeof salaryRoutes.list>> {
-  const [page, ledger, balance] = await Promise.all([
+  const [page, account, balance] = await Promise.all([
     readPage(ctx.db.select().from(salaries).$dynamic(), {
       where: eq(salaries.workerRef, ctx.workerRef),
       by: { periodTo: salaries.periodTo, id: salaries.id },
       cursor,
       size: SALARIES_A_PAGE,
     }),
-    readLedger(ctx),
+    readAccount(ctx, ctx.workerRef),
     advanceBalance(ctx, ctx.workerRef),
   ]);
   return {
     ...page,
-    items: await withChecks(ctx, ledger, page.items),
-    nextPay: nextPayOf(ctx, ledger, balance),
+    items: await withChecks(ctx, account, page.items),
+    nextPay: outlookOf(ctx, account, balance).estimate,
+    year: cursor ? [] : await yearUpTo(ctx, page.items[0]),
   };
+}
+
+/** Pay by the week makes a year longer than a page. */
+async function yearUpTo(
+  { db, workerRef }: WorkerContext,
+  latest: SalaryRow | undefined,
+): Promise<ChartedSalary[]> {
+  if (!latest) return [];
+  const { id, period, netCents, paidOn } = salaries;
+  return db
+    .select({ id, period, netCents })
+    .from(salaries)
+    .where(
+      and(
+        eq(salaries.workerRef, workerRef),
+        gt(period, shiftMonth(latest.period, -MONTHS_CHARTED)),
+      ),
+    )
+    .orderBy(period, paidOn, id);
 }
 
 export async function readSalary(ctx: WorkerContext, id: string): Promise<CheckedSalary> {
   const owned = and(eq(salaries.id, id), eq(salaries.workerRef, ctx.workerRef));
   const salary = found(await ctx.db.select().from(salaries).where(owned));
-  return only(await withChecks(ctx, await readLedger(ctx), [salary]));
+  return only(await withChecks(ctx, await readAccount(ctx, ctx.workerRef), [salary]));
 }
 
 async function withChecks(
   ctx: WorkerContext,
-  ledger: Ledger,
+  account: Account,
   rows: SalaryRow[],
 ): Promise<CheckedSalary[]> {
   const bounds = rows.flatMap((row) => [row.periodFrom, row.periodTo]).sort();
   const [from] = bounds;
   if (!from) return [];
-  const unstated = unstatedDays(
-    ledger.work,
-    await notedDays(ctx, { from, to: bounds.at(-1) ?? from }),
-  );
+  const unstated = unstatedDays(account, await notedDays(ctx, { from, to: bounds.at(-1) ?? from }));
   const queries = await ctx.db
     .select()
     .from(payQueries)
@@ -65,10 +89,10 @@ async function withChecks(
       ),
     )
     .orderBy(desc(payQueries.createdAt));
-  const runs = checkRuns(ledger);
+  const checks = checksOf(account);
   return rows.map((row) => ({
     ...row,
-    check: runs.find((run) => run.salaries.some(({ id }) => id === row.id))?.check ?? null,
+    check: checks.get(row.id) ?? null,
     unstatedMinutes: minutesOf(
       unstated.filter(({ date }) => row.periodFrom <= date && date <= row.periodTo),
     ),

@@ -54,7 +54,7 @@ test('a statement shows its worker where the diary differs, and shows the agency
 });
 
 test('a day that belongs on another statement is no difference', async () => {
-  server.clock.set('2027-01-07T09:00:00Z');
+  server.clock.set('2027-01-06T19:00:00Z');
   const { worker, putStatement } = await workerOnAssignment(server);
   const differences = async () =>
     (await worker.call(statementRoutes.list)).items.flatMap((one) => one.differences);
@@ -62,6 +62,6 @@ test('a day that belongs on another statement is no difference', async () => {
   for (const day of ['04', '05', '06', '07'])
     await noteShift(worker, `2027-01-${day}`, '08:00', '16:00', 0);
   await putStatement([5, 0, 8]);
-  await putStatement([3], { ref: 'other', assignmentRef: 'B' });
+  await putStatement([3, 8], { ref: 'other', assignmentRef: 'B' });
   expect(await differences()).toEqual([]);
 });

@@ -2,7 +2,6 @@ import { and, between, eq, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import { checkEntry, entryOf, type DiaryEntry, type Shift } from '@shared/pay/diary/entry';
-import type { WorkedDay } from '@shared/pay/statements/statement';
 import type { Day, DayRange } from '@shared/time';
 import type { AccountContext } from '../../identity/access/callers';
 import { readPage } from '../../platform/db/page';
@@ -23,9 +22,9 @@ export function listEntries(
   });
 }
 
-export function notedDays(ctx: AccountContext, { from, to }: DayRange): Promise<WorkedDay[]> {
+export function notedDays(ctx: AccountContext, { from, to }: DayRange): Promise<DiaryEntry[]> {
   return ctx.db
-    .select({ date: diaryEntries.date, minutes: diaryEntries.minutes })
+    .select()
     .from(diaryEntries)
     .where(and(isOwnEntry(ctx), between(diaryEntries.date, from, to)))
     .orderBy(diaryEntries.date);

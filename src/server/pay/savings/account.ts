@@ -1,19 +1,22 @@
-import { eq, sql, sum } from 'drizzle-orm';
+import { and, eq, lte, sql, sum } from 'drizzle-orm';
 import type { RouteOutput } from '@shared/api/route';
 import { sumMovements } from '@shared/pay/savings/movement';
 import type { savingsRoutes } from '@shared/pay/savings/routes';
-import { dayIn, shiftMonth } from '@shared/time';
+import { shiftMonth } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
+import { todayOf } from '../../identity/access/today';
 import { readPage } from '../../platform/db/page';
 import { movements } from './tables';
 
 const MONTHS_CHARTED = 12;
 
-/** No balance is stored: it is always the sum of the movements. */
+/** No balance is stored: it is always the sum of the movements, up to today's. */
 export async function readSavings(
-  { db, workerRef, profile, now }: WorkerContext,
+  ctx: WorkerContext,
   cursor: string | undefined,
 ): Promise<RouteOutput<typeof savingsRoutes.list>> {
+  const { db, workerRef } = ctx;
+  const today = todayOf(ctx);
   const own = eq(movements.workerRef, workerRef);
   const monthOf = sql<string>`to_char(${movements.date}, 'YYYY-MM')`;
   const [page, monthly] = await Promise.all([
@@ -29,11 +32,11 @@ export async function readSavings(
         amountCents: sum(movements.amountCents).mapWith(Number),
       })
       .from(movements)
-      .where(own)
+      .where(and(own, lte(movements.date, today)))
       .groupBy(monthOf),
   ]);
 
-  const thisMonth = dayIn(profile.timeZone, now).slice(0, 7);
+  const thisMonth = today.slice(0, 7);
   const history = Array.from({ length: MONTHS_CHARTED }, (_, index) => {
     const month = shiftMonth(thisMonth, index + 1 - MONTHS_CHARTED);
     return { month, ...sumMovements(monthly.filter((total) => total.month <= month)) };

@@ -7,7 +7,7 @@ import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
 import { readSavings } from './account';
 import { movementImport } from './import';
-import { putMovement, reverseMovement } from './movements';
+import { putMovement } from './movements';
 import { movements } from './tables';
 
 export const savingsDomain: Domain = {
@@ -16,9 +16,6 @@ export const savingsDomain: Domain = {
     serve(
       agencySavingsRoutes.put,
       async (ctx, { params, body }) => (await putMovement(ctx, params, body)).row,
-    ),
-    serve(agencySavingsRoutes.reverse, (ctx, { params, body }) =>
-      reverseMovement(ctx, params, body.reason),
     ),
     ...serveWorkerRecordReads(agencySavingsRoutes, movements, (_ctx, rows) => rows),
   ],

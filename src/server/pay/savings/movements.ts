@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { movementInputSchema, type MovementInput } from '@shared/pay/savings/movement';
 import { savingsRefusals } from '@shared/pay/savings/refusals';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
@@ -39,7 +39,11 @@ export async function deriveMovement(
     sourceId: string;
   },
 ): Promise<MovementRow> {
-  const ref = `${movement.origin}-${movement.sourceId}`;
+  const earlier = await db.$count(
+    movements,
+    and(eq(movements.workerRef, movement.workerRef), eq(movements.sourceId, movement.sourceId)),
+  );
+  const ref = `${movement.origin}-${movement.sourceId}${earlier > 0 ? `-${earlier + 1}` : ''}`;
   return only(
     await db
       .insert(movements)
@@ -48,26 +52,37 @@ export async function deriveMovement(
   );
 }
 
+/** Puts an allowance whose move to savings was undone back to the worker's choice. */
+export type ReopenAllowance = (ctx: Context, allowanceId: string) => Promise<void>;
+
 /** Both movements stay on the account, so the worker sees what was undone and why. */
 export async function reverseMovement(
   ctx: Context,
   key: WorkerRecordKey,
   reason: string,
+  reopenAllowance: ReopenAllowance,
 ): Promise<MovementRow> {
   const { db, now } = ctx;
   await lockWorker(ctx, key.workerRef);
   const original = found(await db.select().from(movements).where(hasKey(movements, key)));
   if (original.origin === 'reversal') throw savingsRefusals.movement_final();
   if (original.reversedAt)
-    return only(await db.select().from(movements).where(eq(movements.sourceId, original.id)));
+    return only(
+      await db
+        .select()
+        .from(movements)
+        .where(and(eq(movements.sourceId, original.id), isNull(movements.reversedAt))),
+    );
 
   await changeRow(ctx, movements, original.id, { reversedAt: now });
   await notify(ctx, key, movementNotice('reversed', original.date));
+  if (original.sourceId) await reopenAllowance(ctx, original.sourceId);
+  const today = dayIn(DEFAULT_TIME_ZONE, now);
   return deriveMovement(ctx, {
     workerRef: key.workerRef,
     origin: 'reversal',
     sourceId: original.id,
-    date: dayIn(DEFAULT_TIME_ZONE, now),
+    date: original.date > today ? original.date : today,
     minutes: -original.minutes,
     amountCents: -original.amountCents,
     label: reason,

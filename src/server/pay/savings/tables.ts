@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { MOVEMENT_ORIGINS } from '@shared/pay/savings/movement';
 import { day, instant } from '../../platform/db/columns';
@@ -17,8 +18,10 @@ export const movements = pgTable(
   },
   (table) => [
     ...workerRecordIndexes(table),
-    // An allowance is placed once, and a movement reversed once.
-    uniqueIndex().on(table.sourceId),
+    // An allowance is in savings once at a time, and a movement is reversed once.
+    uniqueIndex()
+      .on(table.sourceId)
+      .where(sql`reversed_at is null`),
     index().on(table.workerRef, table.date),
   ],
 );

@@ -10,6 +10,7 @@ import { changeRow } from '../../platform/db/rows';
 import { lockWorker } from '../../work/workers/records';
 import { announceStatement } from './notices';
 import { findStatement } from './reads';
+import { reviewStatement } from './review';
 import { statements, type StatementRow } from './tables';
 
 export async function signStatement(
@@ -31,7 +32,7 @@ export async function disputeStatement(
 ): Promise<StatementRow> {
   const statement = await lockShownVersion(ctx, id, input.version);
   if (statement.status !== 'toSign') throw commonRefusals.already_decided();
-  enforce(checkDispute(statement, input.days));
+  enforce(checkDispute(await reviewStatement(ctx, statement), input.days));
   const days = disputedDays(statement, input.days);
   await tellAgency(ctx, 'statement.disputed', statement);
   return changeRow(ctx, statements, id, {

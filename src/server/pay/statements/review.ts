@@ -1,24 +1,35 @@
 import { and, between, eq, gte, inArray, lte, or } from 'drizzle-orm';
-import { groupBy } from '@shared/lists';
-import { differencesWith, minutesOn } from '@shared/pay/statements/rules';
-import type { ReviewedStatement, WorkedDay } from '@shared/pay/statements/statement';
-import { dayIn, isWithin, mondayOf, shiftDay, type Day, type DayRange } from '@shared/time';
-import { priceStretches, stretchesOf } from '@shared/work/wages/calculation';
-import { payRulesOf } from '@shared/work/wages/rules';
+import {
+  engagementsOf,
+  lastDayOf,
+  rulesWithin,
+  type Engagement,
+} from '@shared/pay/account/engagements';
+import { holidayDoubtsOf } from '@shared/pay/account/holidayDoubts';
+import type { DiaryEntry } from '@shared/pay/diary/entry';
+import { premiumsLacking } from '@shared/pay/statements/lacks';
+import { differencesWith } from '@shared/pay/statements/rules';
+import type { Lack, ReviewedStatement } from '@shared/pay/statements/statement';
+import { dayIn, daysBetween, isWithin, shiftDay, type Day, type DayRange } from '@shared/time';
+import { earningsOf } from '@shared/work/wages/calculation';
+import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerContext } from '../../identity/access/callers';
 import { only } from '../../platform/db/rows';
 import { assignments, type AssignmentRow } from '../../work/assignments/tables';
 import { notedDays } from '../diary/entries';
+import { postingsOf } from './postings';
 import { statements, type StatementRow } from './tables';
 
 /** What else is known of a statement's week. */
 interface Week {
   posts: (AssignmentRow & DayRange)[];
+  engagements: Engagement[];
   others: StatementRow[];
-  noted: WorkedDay[];
+  noted: DiaryEntry[];
+  timeZone: string;
 }
 
-/** Adds what each statement earns, and where the worker's diary disagrees with it. */
+/** Adds what each statement earns, and where the contract or the worker's diary disagrees with it. */
 export async function reviewStatements(
   ctx: WorkerContext,
   rows: StatementRow[],
@@ -42,20 +53,26 @@ export async function reviewStatements(
     .select()
     .from(statements)
     .where(and(eq(statements.workerRef, workerRef), between(statements.weekStart, from, to)));
-  const noted = groupBy(await notedDays(ctx, { from, to }), ({ date }) => mondayOf(date));
+  const noted = await notedDays(ctx, { from, to });
 
+  const { timeZone } = profile;
   const posts = held.map((one) => ({
     ...one,
-    from: dayIn(profile.timeZone, one.startAt),
-    to: one.endAt,
+    from: dayIn(timeZone, one.startAt),
+    to: lastDayOf(one),
   }));
-  return rows.map((row) =>
-    review(row, {
+  const all = [...rows, ...stated.filter(({ id }) => !rows.some((row) => row.id === id))];
+  const engagements = engagementsOf(postingsOf(held, all));
+  return rows.map((row) => {
+    const week = { from: row.weekStart, to: shiftDay(row.weekStart, 6) };
+    return review(row, {
       posts,
-      others: stated.filter((other) => other.weekStart === row.weekStart && other.id !== row.id),
-      noted: noted.get(row.weekStart) ?? [],
-    }),
-  );
+      engagements,
+      others: all.filter((other) => other.weekStart === row.weekStart && other !== row),
+      noted: noted.filter(({ date }) => isWithin(week, date)),
+      timeZone,
+    });
+  });
 }
 
 export async function reviewStatement(
@@ -65,29 +82,50 @@ export async function reviewStatement(
   return only(await reviewStatements(ctx, [row]));
 }
 
-function review(row: StatementRow, { posts, others, noted }: Week): ReviewedStatement {
-  const assignment = only(posts.filter(({ id }) => id === row.assignmentId));
-  const rules = payRulesOf(assignment);
-  const wholeWeek = [row, ...others.filter((other) => other.assignmentId === row.assignmentId)];
-  const own = stretchesOf(wholeWeek, rules).filter(({ date }) => minutesOn(row.days, date) > 0);
+function review(row: StatementRow, around: Week): ReviewedStatement {
+  const { posts, engagements, others, noted } = around;
+  const { ref, title, client, shifts, rates, hourlyRateCents } = only(
+    posts.filter(({ id }) => id === row.assignmentId),
+  );
+  const engagement = only(
+    engagements.filter(({ postings }) => postings.some((one) => one.ref === ref)),
+  );
+  const { terms, weeks } = only(engagement.postings.filter((one) => one.ref === ref));
+  const wholeWeek = weeks.filter(({ weekStart }) => weekStart === row.weekStart);
+  const own = only(wholeWeek.filter(({ days }) => days === row.days));
+  const lines = engagement.lines.filter(({ week }) => week === own);
 
-  function answersFor(date: Day): boolean {
-    // A statement sent in the middle of its week, at a month's end, says nothing of the days after.
-    const known = date < row.createdAt.slice(0, 10) || row.days.some((day) => day.date >= date);
-    const open = posts.filter((post) => !post.cancelledAt && isWithin(post, date));
-    return known && open.length === 1 && open[0] === assignment;
-  }
-
+  const holidays = holidayDoubtsOf(engagement)
+    .filter(({ code, date }) => code === 'holiday_unpaid' && answersFor(row, around, date))
+    .map(({ date, cents }): Lack => ({ kind: 'holiday', label: null, date, cents }));
   return {
     ...row,
-    title: assignment.title,
-    client: assignment.client,
-    assignmentRateCents: assignment.hourlyRateCents,
-    maxima: rules,
-    earnings: priceStretches(own, rules),
+    title,
+    client,
+    assignmentRateCents: rateOn(rates, lines[0]?.date ?? row.weekStart) ?? hourlyRateCents,
+    maxima: terms.rules,
+    earnings: earningsOf(lines, rulesWithin(engagement, terms.rules)),
     differences: differencesWith(noted, row, {
       statedElsewhere: others.flatMap((other) => other.days),
-      answersFor,
+      answersFor: (date) => answersFor(row, around, date),
     }),
+    lacks: [...holidays, ...premiumsLacking(own, wholeWeek, [...noted, ...shifts])],
   };
+}
+
+/** Whether a day that the statement leaves empty belongs on it, as far as anyone can tell. */
+function answersFor(row: StatementRow, { posts, others, timeZone }: Week, date: Day): boolean {
+  if (!isWithin({ from: row.weekStart, to: shiftDay(row.weekStart, 6) }, date)) return false;
+  // A statement sent in the middle of its week, at a month's end, says nothing of the days after.
+  if (date > dayIn(timeZone, row.createdAt) && row.days.every((day) => day.date < date))
+    return false;
+
+  const hasStatement = ({ id }: AssignmentRow): boolean =>
+    [row, ...others].some(({ assignmentId }) => assignmentId === id);
+  if (posts.some((post) => isWithin(post, date) && !hasStatement(post))) return false;
+  // Work goes on past a planned end, so a day outside every assignment goes to the nearest.
+  const distance = ({ from, to }: DayRange): number =>
+    Math.max(0, daysBetween(date, from), daysBetween(to, date));
+  const least = Math.min(...posts.filter(hasStatement).map(distance));
+  return posts.some((post) => post.id === row.assignmentId && distance(post) === least);
 }

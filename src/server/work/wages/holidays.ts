@@ -34,3 +34,16 @@ export function publicHolidays(department: string | null, year: number): Readonl
 export function isPublicHoliday(department: string | null, day: Day): boolean {
   return publicHolidays(department, Number(day.slice(0, 4))).has(day);
 }
+
+/** The public holidays of every year that these weeks touch. */
+export function holidaysOfWeeks(
+  department: string | null,
+  mondays: readonly Day[],
+): ReadonlySet<Day> {
+  const years = new Set<number>();
+  for (const monday of mondays) {
+    const year = Number(monday.slice(0, 4));
+    years.add(year).add(monday.slice(5) > '12-25' ? year + 1 : year);
+  }
+  return new Set([...years].flatMap((year) => [...publicHolidays(department, year)]));
+}

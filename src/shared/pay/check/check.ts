@@ -1,109 +1,83 @@
-import { allowancesDue, NO_CARRY, type AllowancesDue } from './allowancesDue';
-import {
-  centsOf,
-  NO_PAY,
-  PAY_LINES,
-  type PayFigures,
-  type PayLine,
-  type SalaryCheck,
-} from './figures';
-import { hoursDue, type HoursDue } from './hoursDue';
-import { totalOf, type Ledger, type PayRun, type Work } from './ledger';
+import { groupBy } from '../../lists';
+import { centsOf } from '../../work/wages/calculation';
+import type { Account } from '../account/account';
+import { onLine, unpaidOf, type Entry } from '../account/entries';
+import { rankOfRun } from '../account/runs';
+import type { Settlement } from '../account/settlement';
+import { figuresBy, isAllowance, totalCentsOf, type PayFigures } from '../salaries/payLines';
+import type { Note, SalaryCheck } from './figures';
+import { notesOf } from './notes';
 
-interface Audit {
-  run: PayRun;
-  hours: HoursDue;
-  allowances: AllowancesDue;
-  expected: PayFigures;
-  paid: PayFigures;
-  /** These two shrink as a later excess is matched with an earlier shortfall. */
-  missing: PayFigures;
-  surplus: PayFigures;
-  wasShort: boolean;
-}
+/** What the account says of each salary, by its id, earliest first. */
+export function checksOf({ settlements }: Account): Map<string, SalaryCheck> {
+  const runs = settlements.map(({ run }) => run);
+  const notDue = settlements.at(-1)?.payable.filter(({ line }) => isAllowance(line)) ?? [];
+  const held = groupBy(notDue, ({ engagement }) => rankOfRun(runs, engagement.to));
 
-export interface CheckedRun extends PayRun {
-  check: SalaryCheck;
-}
-
-/** Compares each run with the statements that it covers. One run's leftovers bear on the next. */
-export function checkRuns({ work, runs }: Ledger): CheckedRun[] {
-  const audits: Audit[] = [];
-  for (const run of runs) {
-    const audit = auditRun(work, run, audits.at(-1));
-    for (const earlier of audits) if (earlier.wasShort) makeUp(earlier, audit);
-    audits.push(audit);
+  const checks = new Map<string, SalaryCheck>();
+  for (const [rank, settlement] of settlements.entries()) {
+    const check = checkOf(settlement, held.get(rank) ?? []);
+    const { salaries, latest } = settlement.run;
+    for (const { id } of salaries)
+      checks.set(id, id === latest.id ? check : besides(check, latest.id));
   }
-  return audits.map((audit) => ({ ...audit.run, check: checkOf(audit) }));
+  return checks;
 }
 
-function auditRun(work: readonly Work[], run: PayRun, previous: Audit | undefined): Audit {
-  const before = {
-    deferred: previous?.hours.deferred ?? NO_PAY,
-    carry: previous?.allowances.carry ?? NO_CARRY,
-    expected: previous?.expected ?? NO_PAY,
-    surplus: previous?.surplus ?? NO_PAY,
-  };
-  const dues = { hours: hoursDue(work, run, before), allowances: allowancesDue(work, run, before) };
-  const expected = { ...dues.hours.expected, ...dues.allowances.expected };
-  const paid = totalOf(run.salaries);
-
-  function excess(more: PayFigures, less: PayFigures): PayFigures {
-    const over = (line: PayLine): number =>
-      more[line] - less[line] > toleranceOf(dues, line) ? more[line] - less[line] : 0;
-    const grossCents = over('grossCents');
-    const minutes = grossCents > 0 ? Math.max(0, more.minutes - less.minutes) : 0;
-    return { minutes, grossCents, ifmCents: over('ifmCents'), iccpCents: over('iccpCents') };
-  }
-
-  const missing = excess(expected, paid);
-  const surplus = excess(paid, expected);
-  return { run, ...dues, expected, paid, missing, surplus, wasShort: centsOf(missing) > 0 };
-}
-
-/** Back pay. Premiums also swell the allowances that fall due, so there it must match exactly. */
-function makeUp(earlier: Audit, later: Audit): void {
-  const { missing } = earlier;
-  const { surplus } = later;
-  for (const line of PAY_LINES) {
-    if (missing[line] === 0 || surplus[line] === 0) continue;
-    const tolerance = toleranceOf(earlier, line) + toleranceOf(later, line);
-    const left = surplus[line] - missing[line];
-    const mayBePremiums = line !== 'grossCents' && later.expected[line] > 0;
-    if (left < -tolerance || (mayBePremiums && left > tolerance)) continue;
-    surplus[line] = left > tolerance ? left : 0;
-    missing[line] = 0;
-    if (line === 'grossCents') {
-      surplus.minutes = Math.max(0, surplus.minutes - missing.minutes);
-      missing.minutes = 0;
-    }
-  }
-}
-
-function toleranceOf(
-  { hours, allowances }: Pick<Audit, 'hours' | 'allowances'>,
-  line: PayLine,
-): number {
-  return (line === 'grossCents' ? hours : allowances).toleranceCents;
-}
-
-function checkOf(audit: Audit): SalaryCheck {
-  const { run, hours, allowances, expected, paid, missing } = audit;
+function checkOf(settlement: Settlement, held: readonly Entry[]): SalaryCheck {
+  const { run, due, expected, spare, backPayCents, prepaidCents } = settlement;
+  const missing = missingOf(settlement);
+  const notes = notesOf(settlement, held);
+  const brought = due.filter(({ line, date }) => date < run.from && !isAllowance(line));
   return {
-    verdict: verdictOf(audit),
+    verdict: verdictOf(settlement, missing, notes),
     summaries: run.salaries.length,
+    shownOn: null,
     expected,
-    paid,
+    paid: run.paid,
     missing,
-    shortfallCents: centsOf(missing),
-    broughtForwardCents: hours.broughtForwardCents,
-    deferredCents: hours.deferred.grossCents,
-    setAsideCents: allowances.setAsideCents,
+    shortfallCents: totalCentsOf(missing),
+    notes,
+    uncheckedMinutes: spare.minutes,
+    uncheckedCents: spare.minutes && Math.max(0, spare.grossCents),
+    backPayCents,
+    broughtForwardCents: centsOf(brought) - prepaidCents,
+    deferredCents: centsOf(run.wait.entries),
+    setAsideCents: settlement.setAsideCents,
   };
 }
 
-function verdictOf({ missing, surplus, wasShort }: Audit): SalaryCheck['verdict'] {
-  if (centsOf(missing) > 0) return 'short';
-  if (wasShort) return 'madeUp';
-  return surplus.minutes > 0 ? 'partial' : 'right';
+export function missingOf({ due, shortLines, missingMinutes }: Settlement): PayFigures {
+  const missing = figuresBy((name) =>
+    name !== 'minutes' && shortLines.has(name) ? unpaidOf(onLine(due, name)) : 0,
+  );
+  return { ...missing, minutes: missing.grossCents && missingMinutes };
+}
+
+function verdictOf(
+  { shortLines, spare }: Settlement,
+  missing: PayFigures,
+  notes: readonly Note[],
+): SalaryCheck['verdict'] {
+  if (totalCentsOf(missing) > 0) return 'short';
+  if (shortLines.size > 0) return 'madeUp';
+  const inDoubt = notes.some(({ code }) => code !== 'allowance_waiting');
+  return inDoubt || spare.minutes > 0 ? 'partial' : 'right';
+}
+
+/** Of summaries that are judged together, one shows what was found, so that no euro shows twice. */
+function besides(check: SalaryCheck, shownOn: string): SalaryCheck {
+  const hasFindings =
+    check.shortfallCents > 0 || check.notes.length > 0 || check.uncheckedMinutes > 0;
+  if (!hasFindings) return check;
+  return {
+    ...check,
+    verdict: check.verdict === 'short' ? 'partial' : check.verdict,
+    shownOn,
+    missing: figuresBy(() => 0),
+    shortfallCents: 0,
+    notes: [],
+    uncheckedMinutes: 0,
+    uncheckedCents: 0,
+  };
 }

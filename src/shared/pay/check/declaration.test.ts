@@ -20,7 +20,7 @@ const declare = (
 ) => declarationOf(ledgerOf(work, summaries), period, noted, '2027-06-01');
 
 test('is estimated from the days of the calendar month', () => {
-  expect(declare([STRADDLING], [], '2027-03')).toMatchObject({
+  expect(declare([STRADDLING], [], '2027-06')).toMatchObject({
     status: 'estimated',
     minutes: 1440,
     grossCents: 31_200,
@@ -44,8 +44,8 @@ test('is final once a salary covers it, with its premiums', () => {
 });
 
 test('does not take another month’s days from a salary', () => {
-  const april = pay('04', 39, 52_000, { periodFrom: '2027-03-29', periodTo: '2027-04-25' });
-  expect(declare([STRADDLING], [april], '2027-04')).toMatchObject({
+  const july = pay('07', 39, 52_000, { periodFrom: '2027-06-28', periodTo: '2027-07-25' });
+  expect(declare([STRADDLING], [july], '2027-07')).toMatchObject({
     status: 'estimated',
     minutes: 900,
     grossCents: 20_800,

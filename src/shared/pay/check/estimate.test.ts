@@ -20,7 +20,11 @@ test('is the unpaid statements with the allowances that fall due, less open adva
     grossCents: 73_840,
     allowancesCents: 21_840,
     advancesCents: 15_000,
-    afterAdvancesCents: 58_840,
+    salaryId: null,
+    premiumsCents: 0,
+    expensesCents: 0,
+    deductionsCents: 14_653,
+    netCents: 44_187,
   });
 });
 
@@ -36,9 +40,9 @@ test('is last month’s until that is paid, and nothing once all is', () => {
 });
 
 test('takes in the days that a period ending on a Sunday left out', () => {
-  const march = pay('03', 0, 0, { periodTo: '2027-03-28' });
-  expect(estimateNextPay(ledgerOf([STRADDLING], [march]), 0, '2027-05-03')).toMatchObject({
-    period: '2027-04',
+  const june = pay('06', 0, 0, { periodTo: '2027-06-27' });
+  expect(estimateNextPay(ledgerOf([STRADDLING], [june]), 0, '2027-08-02')).toMatchObject({
+    period: '2027-07',
     grossCents: 52_000,
   });
 });

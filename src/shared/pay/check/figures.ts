@@ -1,43 +1,40 @@
 import { z } from 'zod';
 import { idField, monthField } from '../../api/fields';
+import { DOUBT_CODES } from '../account/doubt';
+import { payFiguresSchema } from '../salaries/payLines';
 
-export const ALLOWANCE_LINES = ['ifmCents', 'iccpCents'] as const;
-export type AllowanceAmounts = Record<(typeof ALLOWANCE_LINES)[number], number>;
+export const NOTE_CODES = [...DOUBT_CODES, 'allowance_waiting', 'premiums_unchecked'] as const;
 
-/** Each is compared on its own, so that too much on one never hides too little on another. */
-export const PAY_LINES = ['grossCents', ...ALLOWANCE_LINES] as const;
-export type PayLine = (typeof PAY_LINES)[number];
-
-export const payFiguresSchema = z.object({
-  minutes: z.int(),
-  grossCents: z.int(),
-  ifmCents: z.int(),
-  iccpCents: z.int(),
+/** Something to check, or with `premiums_unchecked`, something paid that Jalon has no terms for. */
+const noteSchema = z.object({
+  code: z.enum(NOTE_CODES),
+  /** With the allowances that it would earn. */
+  cents: z.int(),
+  /** The days that it is about, where its sentence names them. */
+  dates: z.array(z.iso.date()),
 });
-export type PayFigures = z.infer<typeof payFiguresSchema>;
+export type Note = z.infer<typeof noteSchema>;
 
-export const NO_PAY: Readonly<PayFigures> = {
-  minutes: 0,
-  grossCents: 0,
-  ifmCents: 0,
-  iccpCents: 0,
-};
-
-export function centsOf({ grossCents, ifmCents, iccpCents }: PayFigures): number {
-  return grossCents + ifmCents + iccpCents;
-}
-
+/** A pay query keeps one for good, so a new field needs a default. */
 export const salaryCheckSchema = z.object({
-  /** `madeUp`: it was short, and a later salary paid the rest. `partial`: it pays hours that no statement shows. */
+  /** `madeUp`: it was short, and later salaries paid the rest. `partial`: nothing is missing on it, but not all of it could be approved. */
   verdict: z.enum(['right', 'short', 'madeUp', 'partial']),
   /** How many summaries share these days. `paid` is their sum. */
   summaries: z.int(),
+  /** The one among them that shows what was found, if it is not this one. */
+  shownOn: idField.nullable().default(null),
   expected: payFiguresSchema,
   paid: payFiguresSchema,
   /** What is still owed. */
   missing: payFiguresSchema,
   shortfallCents: z.int(),
-  /** In `expected`: left over by the previous salary, or negative if that one paid ahead. */
+  notes: z.array(noteSchema).default([]),
+  /** Paid hours that no statement shows. */
+  uncheckedMinutes: z.int().default(0),
+  uncheckedCents: z.int().default(0),
+  /** In `paid`: what makes up for earlier salaries. */
+  backPayCents: z.int().default(0),
+  /** In `expected`: days from before the period, or negative if the previous salary paid ahead. */
   broughtForwardCents: z.int(),
   /** Not in `expected`: the part of a week cut by the period's end that the next salary must pay. */
   deferredCents: z.int(),

@@ -34,8 +34,12 @@ export const payRoutes = defineRoutes({
     method: 'GET',
     path: '/v1/next-pay',
     access: 'worker',
-    summary: 'Estimate my next pay',
-    output: z.object({ nextPay: nextPaySchema.nullable() }),
+    summary: 'Read what should next reach my bank',
+    output: z.object({
+      nextPay: nextPaySchema.nullable(),
+      /** The first salary that is not sent yet, which a new advance would come out of. */
+      estimate: nextPaySchema.nullable(),
+    }),
   },
   declaration: {
     method: 'GET',

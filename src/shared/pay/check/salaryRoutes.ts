@@ -4,7 +4,7 @@ import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { salarySchema } from '../salaries/salary';
 import { salaryCheckSchema } from './figures';
-import { nextPaySchema } from './nextPay';
+import { nextPayField } from './nextPay';
 import { payQuerySchema } from './query';
 
 const checkedSalarySchema = salarySchema.extend({
@@ -16,6 +16,11 @@ const checkedSalarySchema = salarySchema.extend({
 });
 export type CheckedSalary = z.infer<typeof checkedSalarySchema>;
 
+export const MONTHS_CHARTED = 12;
+
+const chartedSalarySchema = salarySchema.pick({ id: true, period: true, netCents: true });
+export type ChartedSalary = z.infer<typeof chartedSalarySchema>;
+
 export const salaryRoutes = defineRoutes({
   list: {
     method: 'GET',
@@ -23,7 +28,12 @@ export const salaryRoutes = defineRoutes({
     access: 'worker',
     summary: 'List my salaries, latest first, each checked against my statements',
     query: pageQuery,
-    output: pageOf(checkedSalarySchema).extend({ nextPay: nextPaySchema.nullable() }),
+    output: pageOf(checkedSalarySchema).extend({
+      /** The estimate of the first salary that is not in the list yet. */
+      nextPay: nextPayField,
+      /** On the first page, the salaries of the last twelve months, earliest first. */
+      year: z.array(chartedSalarySchema).default([]),
+    }),
   },
   read: {
     method: 'GET',

@@ -2,7 +2,7 @@ import type { Refusal } from '../../api/refusal';
 import { daysFromTo, mondayOf, shiftDay, type Day } from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
 import { statementRefusals } from './refusals';
-import type { Difference, Statement, WorkedDay } from './statement';
+import type { Difference, Lack, ReviewedStatement, Statement, WorkedDay } from './statement';
 
 type Week = Pick<Statement, 'weekStart' | 'days'>;
 
@@ -30,8 +30,27 @@ export function disputedDays({ days }: Week, claimed: readonly WorkedDay[]): Wor
   return claimed.filter(({ date, minutes }) => minutes !== minutesOn(days, date));
 }
 
-export function checkDispute(statement: Week, claimed: WorkedDay[]): Refusal | null {
-  if (disputedDays(statement, claimed).length === 0) return statementRefusals.nothing_disputed();
+export function shortDays({ differences }: ReviewedStatement): Difference[] {
+  return differences.filter(({ notedMinutes, statedMinutes }) => notedMinutes > statedMinutes);
+}
+
+/** The lacks that would cost the worker money if they signed. */
+export function costlyLacks({ lacks }: ReviewedStatement): Lack[] {
+  return lacks.filter(({ kind }) => kind !== 'unlisted');
+}
+
+/** Whether a statement can be disputed though all of its hours are right. */
+function fallsShortOfTerms({
+  lacks,
+  hourlyRateCents,
+  assignmentRateCents,
+}: ReviewedStatement): boolean {
+  return lacks.length > 0 || hourlyRateCents < assignmentRateCents;
+}
+
+export function checkDispute(statement: ReviewedStatement, claimed: WorkedDay[]): Refusal | null {
+  if (disputedDays(statement, claimed).length === 0 && !fallsShortOfTerms(statement))
+    return statementRefusals.nothing_disputed();
   return checkWeek({ weekStart: statement.weekStart, days: claimed });
 }
 

@@ -87,6 +87,18 @@ const differenceSchema = z.object({
 });
 export type Difference = z.infer<typeof differenceSchema>;
 
+/**
+ * What the contract gives and a statement lacks: a public holiday, part of a premium, or the night
+ * hours that would earn one. An `unlisted` premium is not on it, and is counted all the same.
+ */
+const lackSchema = z.object({
+  kind: z.enum(['holiday', 'premium', 'nightHours', 'unlisted']),
+  label: z.string().nullable(),
+  date: dayField.nullable(),
+  cents: z.int(),
+});
+export type Lack = z.infer<typeof lackSchema>;
+
 /** A statement as its worker sees it. It draws on the diary, so it never goes to the agency. */
 export const reviewedStatementSchema = statementSchema.extend({
   title: z.string(),
@@ -95,5 +107,6 @@ export const reviewedStatementSchema = statementSchema.extend({
   maxima: payRulesSchema.pick({ maxDayMinutes: true, maxWeekMinutes: true }),
   earnings: earningsSchema,
   differences: z.array(differenceSchema),
+  lacks: z.array(lackSchema).default([]),
 });
 export type ReviewedStatement = z.infer<typeof reviewedStatementSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expecting } from '../../api/causes';
 import {
   dayField,
   instantField,
@@ -33,7 +34,7 @@ export const assignmentInputSchema = z.object({
   postcode: z
     .string()
     .trim()
-    .regex(/^\d{5}$/)
+    .regex(/^\d{5}$/, expecting('postcode'))
     .nullable()
     .default(null),
   lat: latField.nullable().default(null).describe('By default, that of `city` and `postcode`.'),
@@ -87,7 +88,7 @@ export const assignmentSchema = workerRecordSchema.extend({
   lng: lngField,
   checklist: z.array(checklistItemSchema),
   cancelledAt: instantField.nullable(),
-  cancellation: cancellationSchema.nullable(),
+  cancellation: cancellationSchema.nullable().default(null),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 

@@ -3,14 +3,22 @@ import { expect, test } from 'vitest';
 import { weekOf } from '../../../../dev/fixtures/week';
 import { sumOf } from '../../lists';
 import { shiftDay } from '../../time';
-import { earningsOf, minutesOf } from './calculation';
+import { earningsOf, minutesOf, wageLinesOf } from './calculation';
 import { excessesOf } from './maxima';
 import { LEGAL_PAY_RULES, payRulesOf } from './rules';
 import { worthOf } from './worth';
 
 const MONDAY = '2027-01-04';
 const WEEK_OF_39 = weekOf(MONDAY, [8, 8, 8, 8, 7]);
-const earn = (...weeks: (typeof WEEK_OF_39)[]) => earningsOf(weeks, LEGAL_PAY_RULES);
+const earn = (...weeks: object[]) => earnUnder({}, ...weeks);
+
+function earnUnder(own: object, ...weeks: object[]) {
+  const terms = { rules: LEGAL_PAY_RULES, rates: [], premiums: [], holidays: new Set(), ...own };
+  return earningsOf(
+    wageLinesOf(weeks.map((week) => ({ terms, baseRateCents: null, extras: [], ...week }))),
+    terms.rules,
+  );
+}
 
 test('39 h at 13.00 € gives 629.20 €, line by line', () => {
   expect(earn(WEEK_OF_39)).toMatchObject({
@@ -30,7 +38,9 @@ test.each([
   ['INTERIM', { ifmPercent: 0 }, 57_200],
   ['CDI_INT', { firstBandPercent: 10 }, 51_220],
 ] as const)('on a %s with the overrides %j, it gives %i cents', (contractType, payRules, cents) => {
-  expect(earningsOf([WEEK_OF_39], payRulesOf({ contractType, payRules })).totalCents).toBe(cents);
+  expect(earnUnder({ rules: payRulesOf({ contractType, payRules }) }, WEEK_OF_39).totalCents).toBe(
+    cents,
+  );
 });
 
 test('overtime is counted week by week, and takes 50% past 43 h', () => {
@@ -51,6 +61,34 @@ test('half a cent rounds up, in each week', () => {
   const halfHour = (monday: string) => weekOf(monday, [0.5], 1201);
   expect(earn(halfHour(MONDAY), halfHour('2027-01-11')).grossCents).toBe(1202);
   expect(earn(weekOf(MONDAY, [1], 1205))).toMatchObject({ ifmCents: 121, iccpCents: 133 });
+});
+
+test('a raise counts from its day, also in a week whose statement gives the old rate', () => {
+  const rates = [{ from: '2027-01-06', hourlyRateCents: 1400 }];
+  for (const baseRateCents of [null, 1300]) {
+    expect(earnUnder({ rates }, { ...weekOf(MONDAY, [7, 7, 7]), baseRateCents }).grossCents).toBe(
+      14 * 1300 + 7 * 1400,
+    );
+  }
+});
+
+test('a premium earns both allowances, a bonus the IFM alone, and an expense neither', () => {
+  const premiums = [
+    { label: 'Dimanche', kind: 'premium', per: 'sundayHour', percent: 50 },
+    { label: '13e mois', kind: 'bonus', per: 'hour', cents: 100 },
+    { label: 'Panier', kind: 'expense', per: 'day', cents: 700 },
+  ];
+  const week = weekOf(MONDAY, [0, 0, 0, 0, 0, 10, 10], 1000);
+  expect(earnUnder({ premiums }, week)).toMatchObject({
+    grossCents: 20_000,
+    premiumsCents: 7000,
+    ifmCents: 2700,
+    iccpCents: 2770,
+    totalCents: 32_470,
+    expensesCents: 1400,
+  });
+  const extras = [{ label: 'PANIERS', kind: 'expense', cents: 700 }];
+  expect(earnUnder({ premiums }, { ...week, extras }).expensesCents).toBe(700);
 });
 
 const anyWeeks = fc
@@ -95,14 +133,37 @@ test('more hours never pay less', () => {
   );
 });
 
+const PLAN = {
+  contractType: 'INTERIM',
+  hourlyRateCents: 1300,
+  weeklyMinutes: 2100,
+  payRules: {},
+  premiums: [],
+  shifts: [],
+};
+
 test.each([
   ['a week', MONDAY, '2027-01-08', 39, 62_920],
   ['four weeks', MONDAY, '2027-01-31', 39, 4 * 62_920],
   ['one week, when it has no end', '2027-01-06', null, 39, 62_920],
   ['a weekend', '2027-01-09', '2027-01-10', 35, 22_022],
+  ['Friday to Sunday', '2027-01-08', '2027-01-10', 35, 33_033],
 ])('a proposal is worth %s of pay', (_, startDate, endDate, hours, cents) => {
-  const terms = { startDate, endDate, weeklyMinutes: hours * 60, hourlyRateCents: 1300 };
-  expect(worthOf({ ...terms, contractType: 'INTERIM' }).totalCents).toBe(cents);
+  const terms = { startDate, endDate, weeklyMinutes: hours * 60 };
+  expect(worthOf({ ...PLAN, ...terms }).totalCents).toBe(cents);
+});
+
+test('a proposal with shifts is worth those, with their night hours', () => {
+  const shifts = ['2027-01-05', '2027-01-07'].map((date) => ({
+    date,
+    start: '20:00',
+    end: '04:00',
+    breakMinutes: 0,
+  }));
+  const premiums = [{ label: 'Nuit', kind: 'premium', per: 'nightHour', cents: 200 }];
+  expect(
+    worthOf({ ...PLAN, startDate: MONDAY, endDate: '2027-01-08', shifts, premiums }),
+  ).toMatchObject({ days: 2, minutes: 960, premiumsCents: 2800 });
 });
 
 test('a day past 10 h and a week past 48 h are flagged, and the maxima themselves are not', () => {

@@ -1,13 +1,19 @@
 import { z } from 'zod';
 import { groupBy, sumOf } from '../../lists';
-import type { Day } from '../../time';
+import { percentOf, type WageLine, type WorkedWeek } from './lines';
+import { netOf } from './net';
+import { premiumLinesOf } from './premiumLines';
+import { extraSchema } from './premiums';
 import type { PayRules } from './rules';
+import { timeLinesOf } from './timeLines';
 
 const hoursLineSchema = z.object({
   minutes: z.int(),
   hourlyRateCents: z.int(),
   /** Zero for plain hours. */
   overtimePercent: z.number(),
+  /** A public holiday, paid and not worked. */
+  holiday: z.boolean().default(false),
   cents: z.int(),
 });
 export type HoursLine = z.infer<typeof hoursLineSchema>;
@@ -15,100 +21,96 @@ export type HoursLine = z.infer<typeof hoursLineSchema>;
 /** A gross estimate, line by line. */
 export const earningsSchema = z.object({
   lines: z.array(hoursLineSchema),
+  /** Premiums, bonuses and expenses, one for each label. */
+  extras: z.array(extraSchema.extend({ cents: z.int() })).default([]),
   minutes: z.int(),
-  /** For the hours alone. */
+  /** For the hours and the paid holidays alone. */
   grossCents: z.int(),
+  premiumsCents: z.int().default(0),
   ifmPercent: z.number(),
   ifmCents: z.int(),
   iccpPercent: z.number(),
   iccpCents: z.int(),
+  /** All the gross. Expenses come on top. */
   totalCents: z.int(),
+  expensesCents: z.int().default(0),
 });
 export type Earnings = z.infer<typeof earningsSchema>;
 
-/** What a statement says. A week has two when it is cut at a month's end or a change of rate. */
-export interface WorkedWeek {
-  weekStart: Day;
-  hourlyRateCents: number;
-  days: { date: Day; minutes: number }[];
-}
-
-/** The part of one day that is paid at one price. */
-export interface Stretch extends Omit<HoursLine, 'cents'> {
-  date: Day;
-  weekStart: Day;
-}
-
-/** Cuts one assignment's days into overtime bands. A week's overtime is its last hours. */
-export function stretchesOf(weeks: readonly WorkedWeek[], rules: PayRules): Stretch[] {
-  const secondBandFrom = rules.normalMinutes + rules.firstBandMinutes;
-  const bands = [
-    { from: 0, to: rules.normalMinutes, overtimePercent: 0 },
-    { from: rules.normalMinutes, to: secondBandFrom, overtimePercent: rules.firstBandPercent },
-    { from: secondBandFrom, to: Infinity, overtimePercent: rules.secondBandPercent },
-  ];
-  const days = weeks
-    .flatMap((week) => week.days.map((day) => ({ day, week })))
-    .sort((a, b) => (a.day.date < b.day.date ? -1 : 1));
-
-  const worked = new Map<Day, number>();
-  const stretches: Stretch[] = [];
-  for (const { day, week } of days) {
-    const { weekStart, hourlyRateCents } = week;
-    const before = worked.get(weekStart) ?? 0;
-    worked.set(weekStart, before + day.minutes);
-    for (const { from, to, overtimePercent } of bands) {
-      const minutes = Math.min(to, before + day.minutes) - Math.max(from, before);
-      if (minutes <= 0) continue;
-      stretches.push({ date: day.date, weekStart, minutes, hourlyRateCents, overtimePercent });
-    }
+/** Prices the statements of one assignment and its renewals, day by day. */
+export function wageLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
+  const lines: WageLine[] = [];
+  for (const week of groupBy(statements, ({ weekStart }) => weekStart).values()) {
+    lines.push(...timeLinesOf(week), ...premiumLinesOf(week));
   }
-  return stretches;
+  return lines;
 }
 
-/** Prices stretches of one assignment. Each week's band, the IFM and the ICCP round half up. */
-export function priceStretches(
-  stretches: readonly Stretch[],
-  { ifmPercent, iccpPercent }: PayRules,
-): Earnings {
-  const byPrice = groupBy(stretches, (one) => `${one.hourlyRateCents} ${one.overtimePercent}`);
-  const lines = [...byPrice.values()]
-    .map(lineOf)
-    .sort((a, b) => a.overtimePercent - b.overtimePercent);
-  const grossCents = sumOf(lines, (line) => line.cents);
-  const ifmCents = percentOf(grossCents, ifmPercent);
-  const iccpCents = percentOf(grossCents + ifmCents, iccpPercent);
+/** Adds lines up as a payslip would. */
+export function earningsOf(wages: readonly WageLine[], rules: PayRules): Earnings {
+  const time = wages.filter(({ source }) => !source);
+  const lines = [
+    ...groupBy(time, (one) => `${one.kind} ${one.hourlyRateCents} ${one.overtimePercent}`).values(),
+  ]
+    .map(hoursLineOf)
+    .sort((a, b) => Number(a.holiday) - Number(b.holiday) || a.overtimePercent - b.overtimePercent);
+  const sums = wages.flatMap(({ source, cents }) =>
+    source ? { label: source.label, kind: source.kind, cents } : [],
+  );
+  const extras = [...groupBy(sums, ({ kind, label }) => `${kind} ${label}`).values()].map(
+    (same) => ({ ...same[0], cents: centsOf(same) }),
+  );
+  const ofKind = (wanted: WageLine['kind']): number =>
+    centsOf(extras.filter(({ kind }) => kind === wanted));
+
+  const grossCents = centsOf(lines);
+  const premiumsCents = ofKind('premium') + ofKind('bonus');
+  const { ifmCents, iccpCents } = allowancesOn(grossCents + premiumsCents, rules, ofKind('bonus'));
   return {
     lines,
+    extras,
     minutes: minutesOf(lines),
     grossCents,
-    ifmPercent,
+    premiumsCents,
+    ifmPercent: rules.ifmPercent,
     ifmCents,
-    iccpPercent,
+    iccpPercent: rules.iccpPercent,
     iccpCents,
-    totalCents: grossCents + ifmCents + iccpCents,
+    totalCents: grossCents + premiumsCents + ifmCents + iccpCents,
+    expensesCents: ofKind('expense'),
   };
 }
 
-/** What these weeks of one assignment earn. */
-export function earningsOf(weeks: readonly WorkedWeek[], rules: PayRules): Earnings {
-  return priceStretches(stretchesOf(weeks, rules), rules);
+/** `bonusCents` are among `grossCents`, and earn no paid leave. */
+export function allowancesOn(
+  grossCents: number,
+  { ifmPercent, iccpPercent }: PayRules,
+  bonusCents = 0,
+): Pick<Earnings, 'ifmCents' | 'iccpCents'> {
+  const ifmCents = percentOf(grossCents, ifmPercent);
+  return { ifmCents, iccpCents: percentOf(grossCents + ifmCents - bonusCents, iccpPercent) };
+}
+
+export function netEarned({ lines, totalCents, expensesCents }: Earnings): number {
+  const overtimeCents = centsOf(lines.filter((line) => line.overtimePercent > 0));
+  return netOf({ grossCents: totalCents, overtimeCents, expensesCents });
 }
 
 export function minutesOf(items: readonly { minutes: number }[]): number {
   return sumOf(items, (item) => item.minutes);
 }
 
-function lineOf(stretches: [Stretch, ...Stretch[]]): HoursLine {
-  const [{ hourlyRateCents, overtimePercent }] = stretches;
-  const weeks = [...groupBy(stretches, (stretch) => stretch.weekStart).values()];
-  const cents = sumOf(weeks, (week) =>
-    percentOf(minutesOf(week) * hourlyRateCents, 100 + overtimePercent, 60),
-  );
-  return { minutes: minutesOf(stretches), hourlyRateCents, overtimePercent, cents };
+export function centsOf(items: readonly { cents: number }[]): number {
+  return sumOf(items, (item) => item.cents);
 }
 
-/** One division of two integers, so that an exact half cent is never seen as just under it. */
-function percentOf(amount: number, percent: number, divisor = 1): number {
-  return Math.round((amount * Math.round(percent * 100)) / (10_000 * divisor));
+function hoursLineOf(same: [WageLine, ...WageLine[]]): HoursLine {
+  const [{ kind, hourlyRateCents, overtimePercent }] = same;
+  return {
+    minutes: minutesOf(same),
+    hourlyRateCents,
+    overtimePercent,
+    holiday: kind === 'holiday',
+    cents: centsOf(same),
+  };
 }

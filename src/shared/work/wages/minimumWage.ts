@@ -25,6 +25,7 @@ export const BUNDLED_MINIMUM_WAGES: MinimumWages = {
     { from: '2024-11-01', hourlyRateCents: 898 },
     { from: '2026-01-01', hourlyRateCents: 933 },
     { from: '2026-06-01', hourlyRateCents: 956 },
+    { from: '2026-12-01', hourlyRateCents: 971 },
   ],
 };
 

@@ -1,37 +1,67 @@
 import type { ContractType } from '../../hiring/offers/offer';
+import { groupBy, sumOf } from '../../lists';
 import { daysBetween, daysFromTo, mondayOf, shiftDay, type Day } from '../../time';
-import { earningsOf, type Earnings } from './calculation';
-import { payRulesOf } from './rules';
+import { earningsOf, minutesOf, wageLinesOf, type Earnings } from './calculation';
+import type { PricedDay } from './lines';
+import type { Premium } from './premiums';
+import { payRulesOf, type PayRules } from './rules';
+import { minutesOfShift, type PlannedShift } from './shifts';
 
 const WORKING_DAYS = 5;
 
-interface Terms {
+interface Plan {
   startDate: Day;
   endDate: Day | null;
   hourlyRateCents: number;
-  /** The legal week if null. */
-  weeklyMinutes: number | null;
+  weeklyMinutes: number;
   contractType: ContractType;
+  payRules: Partial<PayRules>;
+  premiums: Premium[];
+  shifts: PlannedShift[];
+}
+
+/** What work that is only planned would earn, and on how many days. With no end, in its first week. */
+export function worthOf(plan: Plan): Earnings & { days: number } {
+  const { hourlyRateCents, premiums } = plan;
+  const terms = { rules: payRulesOf(plan), rates: [], premiums, holidays: new Set<Day>() };
+  const planned = plannedDays(plan);
+  const days = planned.length > 0 ? planned : assumedDays(plan);
+  const weeks = [...groupBy(days, ({ date }) => mondayOf(date))].map(([weekStart, inWeek]) => ({
+    terms,
+    weekStart,
+    hourlyRateCents,
+    baseRateCents: null,
+    days: inWeek,
+    extras: [],
+  }));
+  return { ...earningsOf(wageLinesOf(weeks), terms.rules), days: days.length };
+}
+
+function plannedDays({ shifts, startDate, endDate }: Plan): PricedDay[] {
+  const counted = shifts.filter(({ date }) => endDate || daysBetween(startDate, date) < 7);
+  return [...groupBy(counted, ({ date }) => date)].map(([date, ofDay]) => {
+    const times = ofDay.map(minutesOfShift);
+    return {
+      date,
+      minutes: minutesOf(times),
+      nightMinutes: sumOf(times, (one) => one.nightMinutes),
+    };
+  });
 }
 
 /**
- * What work that is only planned would earn, with its hours spread from Monday to Friday, or over
- * a weekend that is all there is. With no end date, it is what one full week earns.
+ * A fifth of the week's hours a day, five days a week at most: Monday to Friday, and a weekend on
+ * which the work starts or ends.
  */
-export function worthOf(terms: Terms): Earnings {
-  const { startDate, endDate, hourlyRateCents } = terms;
-  const rules = payRulesOf(terms);
-  const weeklyMinutes = terms.weeklyMinutes ?? rules.normalMinutes;
-  const monday = mondayOf(startDate);
-  const dates = endDate ? daysFromTo(startDate, endDate) : daysFromTo(monday, shiftDay(monday, 6));
-  const days = dates.map((date) => {
-    const weekStart = mondayOf(date);
-    return { date, weekStart, rank: daysBetween(weekStart, date) };
+function assumedDays({ startDate, endDate, weeklyMinutes }: Plan): PricedDay[] {
+  const from = endDate ? startDate : mondayOf(startDate);
+  const to = endDate ?? shiftDay(from, WORKING_DAYS - 1);
+  return [...groupBy(daysFromTo(from, to), mondayOf)].flatMap(([monday, dates]) => {
+    const weekend = dates.filter((date) => daysBetween(monday, date) >= WORKING_DAYS);
+    const worksWeekend = weekend.includes(from) || weekend.includes(to);
+    return dates
+      .filter((date) => worksWeekend || !weekend.includes(date))
+      .slice(0, WORKING_DAYS)
+      .map((date, rank) => ({ date, minutes: Math.floor((weeklyMinutes + rank) / WORKING_DAYS) }));
   });
-  const weekdays = days.filter(({ rank }) => rank < WORKING_DAYS);
-  const weeks = (weekdays.length > 0 ? weekdays : days).map(({ date, weekStart, rank }) => {
-    const minutes = Math.floor((weeklyMinutes + (rank % WORKING_DAYS)) / WORKING_DAYS);
-    return { weekStart, hourlyRateCents, days: [{ date, minutes }] };
-  });
-  return earningsOf(weeks, rules);
 }

@@ -12,11 +12,11 @@ import { NextPayCard } from '../check/NextPayCard';
 interface Props {
   visible: boolean;
   balance: AdvanceBalance;
-  nextPay: NextPay | null;
+  estimate: NextPay | null;
   onClose(): void;
 }
 
-export function AdvanceSheet({ visible, balance, nextPay, onClose }: Props): ReactNode {
+export function AdvanceSheet({ visible, balance, estimate, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
@@ -66,7 +66,7 @@ export function AdvanceSheet({ visible, balance, nextPay, onClose }: Props): Rea
         onChangeText={type}
         onSubmitEditing={submit}
       />
-      {nextPay && <NextPayCard nextPay={nextPay} advanceCents={Math.max(0, amountCents ?? 0)} />}
+      {estimate && <NextPayCard estimate={estimate} advanceCents={Math.max(0, amountCents ?? 0)} />}
       <Button
         label={
           amountCents

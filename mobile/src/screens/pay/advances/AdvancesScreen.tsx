@@ -11,7 +11,7 @@ import { BalanceCard } from './BalanceCard';
 export function AdvancesScreen(): ReactNode {
   const { t } = useTranslation();
   const read = usePages(advanceRoutes.list, {});
-  const nextPay = useRead(payRoutes.nextPay, {}).data?.nextPay ?? null;
+  const estimate = useRead(payRoutes.nextPay, {}).data?.estimate ?? null;
   const [asking, setAsking] = useState(false);
   const balance = read.firstPage?.balance;
   const blocked = !balance || balance.requestedCents > 0 || balance.availableCents === 0;
@@ -49,7 +49,7 @@ export function AdvancesScreen(): ReactNode {
         <AdvanceSheet
           visible={asking}
           balance={balance}
-          nextPay={nextPay}
+          estimate={estimate}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PAY_LINES, type SalaryCheck } from '@shared/pay/check/figures';
+import type { SalaryCheck } from '@shared/pay/check/figures';
+import { PAY_LINES } from '@shared/pay/salaries/payLines';
 import { Card, Column, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { SPACE } from '../../../theme';
@@ -17,6 +18,7 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
   const notes = [
     ['broughtForward', broughtForwardCents],
     ['paidAhead', -broughtForwardCents],
+    ['backPay', check.backPayCents],
     ['deferred', check.deferredCents],
     ['setAside', check.setAsideCents],
   ] as const;
@@ -26,7 +28,7 @@ export function Comparison({ check }: { check: SalaryCheck }): ReactNode {
       <Column gap="sm" role="table" aria-label={t('check.title')}>
         <Row wrap role="row" style={styles.line}>
           <Text role="columnheader" variant="secondary">
-            {t('wages.estimate')}
+            {t('salaries.lineByLine')}
           </Text>
           <Row style={styles.figures}>
             <Text role="columnheader" variant="secondary" style={styles.figure}>

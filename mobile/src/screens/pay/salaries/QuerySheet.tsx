@@ -1,24 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Finding } from '@shared/pay/check/findings';
 import { MAX_MESSAGE_LENGTH } from '@shared/pay/check/query';
 import { payRoutes } from '@shared/pay/check/routes';
 import type { CheckedSalary } from '@shared/pay/check/salaryRoutes';
 import { Button, Sheet, TextField } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
-import { useShortfallReasons } from './Verdict';
 
 interface Props {
   visible: boolean;
   salary: CheckedSalary;
+  about: Finding[];
   onClose(): void;
 }
 
-/** The shortfall words the message, until the worker types something else. */
-export function QuerySheet({ visible, salary: { id, period, check }, onClose }: Props): ReactNode {
+/** What it is about words the message, until the worker types something else. */
+export function QuerySheet({ visible, salary: { id, period }, about, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const reasons = useShortfallReasons(check).join('\n');
+  const reasons = about.map(({ text }) => text).join('\n');
   const [typed, setTyped] = useState<string | null>(null);
   const message =
     typed ?? (reasons && t('salaries.query.filled', { month: format.month(period), reasons }));

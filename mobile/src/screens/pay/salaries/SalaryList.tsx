@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { salaryRoutes, type CheckedSalary } from '@shared/pay/check/salaryRoutes';
-import { Card, CardTitle, EmptyState, ListScreen, Text } from '../../../components';
+import { Card, CardTitle, EmptyState, ListScreen, Row, Text } from '../../../components';
 import { useFormat, usePages } from '../../../hooks';
 import { NextPayCard } from '../check/NextPayCard';
+import { NetChart } from './NetChart';
 import { VerdictBadge } from './Verdict';
 
 export function SalaryList({ header }: { header: ReactNode }): ReactNode {
@@ -19,7 +20,8 @@ export function SalaryList({ header }: { header: ReactNode }): ReactNode {
       header={
         <>
           {header}
-          {nextPay && <NextPayCard nextPay={nextPay} />}
+          {nextPay && <NextPayCard estimate={nextPay} />}
+          <NetChart year={read.firstPage?.year ?? []} />
         </>
       }
       row={(salary) => <SalaryCard salary={salary} />}
@@ -39,18 +41,21 @@ function SalaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, period, minutes, netCents, paidOn, check } = salary;
+  const { id, period, periodFrom, periodTo, minutes, netCents, paidOn, check } = salary;
   return (
     <Card onPress={() => navigation.navigate('Salary', { id })}>
       <CardTitle
         title={capitalised(format.month(period))}
-        subtitle={`${format.duration(minutes)} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}
+        subtitle={`${format.range({ from: periodFrom, to: periodTo })} · ${format.duration(minutes)}`}
       >
         {check && <VerdictBadge check={check} />}
       </CardTitle>
-      <Text variant="header">
-        {t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
-      </Text>
+      <Row spread wrap>
+        <Text variant="header">
+          {t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
+        </Text>
+        <Text variant="secondary">{t('salaries.paidOn', { date: format.shortDate(paidOn) })}</Text>
+      </Row>
     </Card>
   );
 }

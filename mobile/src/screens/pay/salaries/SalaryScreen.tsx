@@ -1,16 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
+import { findingsOf, type Finding } from '@shared/pay/check/findings';
 import { salaryRoutes, type CheckedSalary } from '@shared/pay/check/salaryRoutes';
-import {
-  Button,
-  Callout,
-  Card,
-  Divider,
-  Figure,
-  FigureLine,
-  ReadScreen,
-} from '../../../components';
+import { Button, Callout, Card, Figure, FigureLine, ReadScreen } from '../../../components';
 import { seenInList, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
@@ -18,9 +11,9 @@ import { usePayslips } from '../../work/vault/usePayslips';
 import { QueryCard } from '../check/QueryCard';
 import { Comparison } from './Comparison';
 import { QuerySheet } from './QuerySheet';
-import { VerdictBadge, VerdictCallout } from './Verdict';
+import { Findings, VerdictBadge } from './Verdict';
 
-const ADDED = ['premiumsCents', 'ifmCents', 'iccpCents', 'savingsCents'] as const;
+const ADDED = ['premiumsCents', 'ifmCents', 'iccpCents', 'expensesCents', 'savingsCents'] as const;
 
 export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): ReactNode {
   const { t } = useTranslation();
@@ -33,17 +26,27 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
   );
   usePayslips(read.data?.period);
   const [asking, setAsking] = useState(false);
+  const [about, setAbout] = useState<Finding[]>([]);
+  const canAsk = read.data?.queries.every(({ status }) => status !== 'open');
+
+  function ask(findings: Finding[]): void {
+    setAbout(findings);
+    setAsking(true);
+  }
 
   function actions({ period, check, queries }: CheckedSalary): ReactNode {
+    const missing = check
+      ? findingsOf(check, format).filter(({ answer }) => answer === 'missing')
+      : [];
     const toClaim = check?.verdict === 'short' && queries.length === 0;
     return (
       <>
-        {queries.every(({ status }) => status !== 'open') && (
+        {canAsk && (
           <Button
             grow
             kind={toClaim ? 'filled' : 'outlined'}
             label={t(toClaim ? 'salaries.query.claim' : 'salaries.query.ask')}
-            onPress={() => setAsking(true)}
+            onPress={() => ask(missing)}
           />
         )}
         <Button
@@ -63,8 +66,8 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
           <HeaderOptions title={capitalised(format.month(salary.period))}>
             {salary.check && <VerdictBadge check={salary.check} />}
           </HeaderOptions>
-          {salary.check && <VerdictCallout check={salary.check} />}
-          {salary.unstatedMinutes > 0 && salary.check && salary.check.verdict !== 'partial' && (
+          {salary.check && <Findings check={salary.check} onQuery={canAsk ? ask : undefined} />}
+          {salary.unstatedMinutes > 0 && salary.check?.uncheckedMinutes === 0 && (
             <Callout
               mood="info"
               text={t('salaries.unstated', { hours: format.duration(salary.unstatedMinutes) })}
@@ -75,7 +78,12 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
           ))}
           <SummaryCard salary={salary} />
           {salary.check && <Comparison check={salary.check} />}
-          <QuerySheet visible={asking} salary={salary} onClose={() => setAsking(false)} />
+          <QuerySheet
+            visible={asking}
+            salary={salary}
+            about={about}
+            onClose={() => setAsking(false)}
+          />
         </>
       )}
     </ReadScreen>
@@ -87,28 +95,39 @@ function SummaryCard({ salary }: { salary: CheckedSalary }): ReactNode {
   const format = useFormat();
   const { periodFrom, periodTo, paidOn, minutes, grossCents, advancesCents, netCents } = salary;
   const period = format.range({ from: periodFrom, to: periodTo });
+  // The comparison below then has the same lines.
+  const isCompared = salary.check?.summaries === 1;
   return (
     <Card>
       <Figure
         value={t('salaries.netAmount', { amount: format.exactMoney(netCents) })}
         label={`${period} · ${t('salaries.paidOn', { date: format.shortDate(paidOn) })}`}
       />
-      <Divider />
-      <FigureLine
-        label={t('salaries.lines.grossCents', { hours: format.duration(minutes) })}
-        value={format.exactMoney(grossCents)}
-      />
-      {ADDED.filter((line) => salary[line] > 0).map((line) => (
+      {!isCompared && (
         <FigureLine
-          key={line}
-          label={t(`salaries.lines.${line}`)}
-          value={format.exactMoney(salary[line])}
+          label={t('salaries.lines.grossCents', { hours: format.duration(minutes) })}
+          value={format.exactMoney(grossCents)}
         />
-      ))}
+      )}
+      {ADDED.filter((line) => salary[line] > 0 && (!isCompared || line === 'savingsCents')).map(
+        (line) => (
+          <FigureLine
+            key={line}
+            label={t(`salaries.lines.${line}`)}
+            value={format.exactMoney(salary[line])}
+          />
+        ),
+      )}
       {advancesCents > 0 && (
         <FigureLine
           label={t('salaries.lines.advancesCents')}
           value={format.exactMoney(-advancesCents)}
+        />
+      )}
+      {salary.netSocialCents !== null && (
+        <FigureLine
+          label={t('salaries.lines.netSocialCents')}
+          value={format.exactMoney(salary.netSocialCents)}
         />
       )}
     </Card>

@@ -1,48 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ALLOWANCE_LINES, type SalaryCheck } from '@shared/pay/check/figures';
-import { Badge, Callout } from '../../../components';
+import type { SalaryCheck } from '@shared/pay/check/figures';
+import { ANSWERS, findingsOf, type Finding } from '@shared/pay/check/findings';
+import { centsOf } from '@shared/work/wages/calculation';
+import { Badge, Button, Callout } from '../../../components';
 import { useFormat } from '../../../hooks';
 
-const MOODS = { right: 'success', short: 'warning', madeUp: 'info', partial: 'neutral' } as const;
+const MOODS = {
+  right: 'success',
+  madeUp: 'info',
+  partial: 'neutral',
+  short: 'warning',
+  missing: 'warning',
+  toCheck: 'info',
+  unchecked: 'neutral',
+} as const;
 
-export function VerdictBadge({ check: { verdict } }: { check: SalaryCheck }): ReactNode {
+export function VerdictBadge({ check: { verdict, notes } }: { check: SalaryCheck }): ReactNode {
   const { t } = useTranslation();
-  return <Badge mood={MOODS[verdict]} label={t(`salaries.verdict.${verdict}`)} />;
+  const toCheck = verdict !== 'short' && notes.some(({ code }) => code !== 'premiums_unchecked');
+  const shown = toCheck ? 'toCheck' : verdict;
+  return <Badge mood={MOODS[shown]} label={t(`salaries.verdict.${shown}`)} />;
 }
 
-export function VerdictCallout({ check }: { check: SalaryCheck }): ReactNode {
+interface Props {
+  check: SalaryCheck;
+  /** Absent while a query awaits its answer. */
+  onQuery?(findings: Finding[]): void;
+}
+
+/** What the check found: what is missing, what to check, and what it could not check. */
+export function Findings({ check, onQuery }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const reasons = useShortfallReasons(check);
-  const { verdict, shortfallCents } = check;
-  if (verdict !== 'short')
-    return <Callout mood={MOODS[verdict]} text={t(`salaries.explained.${verdict}`)} />;
+  const navigation = useNavigation();
+  const { verdict, shownOn } = check;
+  const findings = findingsOf(check, format);
+
+  if (shownOn) {
+    return (
+      <Callout mood="neutral" text={t('salaries.explained.elsewhere')}>
+        <Button
+          kind="plain"
+          label={t('salaries.seeOther')}
+          onPress={() => navigation.navigate('Salary', { id: shownOn })}
+        />
+      </Callout>
+    );
+  }
   return (
-    <Callout
-      mood={MOODS.short}
-      title={t('salaries.short.title', { amount: format.exactMoney(shortfallCents) })}
-      text={reasons.join('\n')}
-    />
+    <>
+      {(verdict === 'right' || verdict === 'madeUp') && (
+        <Callout mood={MOODS[verdict]} text={t(`salaries.explained.${verdict}`)} />
+      )}
+      {ANSWERS.map((answer) => {
+        const own = findings.filter((finding) => finding.answer === answer);
+        return (
+          own.length > 0 && (
+            <Callout
+              key={answer}
+              mood={MOODS[answer]}
+              title={t(`salaries.answers.${answer}`, { amount: format.exactMoney(centsOf(own)) })}
+              text={own.map(({ text }) => text).join('\n')}
+            >
+              {onQuery && answer !== 'missing' && (
+                <Button
+                  kind="plain"
+                  label={t(`salaries.query.${answer}`)}
+                  onPress={() => onQuery(own)}
+                />
+              )}
+            </Callout>
+          )
+        );
+      })}
+    </>
   );
-}
-
-/** A shortfall in plain words, for the screen and for the query alike. */
-export function useShortfallReasons(check: SalaryCheck | null): string[] {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!check) return [];
-  const { expected, paid, missing } = check;
-  const hours = t(missing.minutes > 0 ? 'salaries.short.hours' : 'salaries.short.rate', {
-    stated: format.duration(expected.minutes),
-    paid: format.duration(paid.minutes),
-    hours: format.duration(missing.minutes),
-    amount: format.exactMoney(missing.grossCents),
-  });
-  return [
-    ...(missing.grossCents > 0 ? [hours] : []),
-    ...ALLOWANCE_LINES.filter((line) => missing[line] > 0).map((line) =>
-      t(`salaries.short.${line}`, { amount: format.exactMoney(missing[line]) }),
-    ),
-  ];
 }

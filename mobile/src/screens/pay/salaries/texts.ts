@@ -19,28 +19,44 @@ export const texts = defineTexts('salaries', {
       premiumsCents: 'Premiums',
       ifmCents: 'End of assignment (IFM)',
       iccpCents: 'Paid leave (ICCP)',
+      expensesCents: 'Meals and travel',
       savingsCents: 'Moved to time savings, not paid out',
+      netSocialCents: 'Net social, to declare to the CAF',
       advancesCents: 'Advances deducted',
     },
-    compared: { minutes: 'Hours', grossCents: 'Pay for hours', ifmCents: 'IFM', iccpCents: 'ICCP' },
-    verdict: { right: 'Checked', short: 'Shortfall', madeUp: 'Made up', partial: 'Partly checked' },
+    chart: 'Net pay over 12 months',
+    lineByLine: 'Line by line',
+    compared: {
+      minutes: 'Hours',
+      grossCents: 'Pay for hours',
+      premiumsCents: 'Premiums',
+      ifmCents: 'End of assignment',
+      iccpCents: 'Paid leave',
+      expensesCents: 'Meals, travel',
+    },
+    verdict: {
+      right: 'Checked',
+      short: 'Shortfall',
+      madeUp: 'Made up',
+      toCheck: 'To check',
+      partial: 'Partly checked',
+    },
     explained: {
       right: 'This salary covers everything on your statements.',
-      madeUp: 'This salary was short, and a later one paid the difference.',
-      partial:
-        'This salary pays more hours than your statements show, so it cannot be fully checked.',
+      madeUp: 'This salary was short, and the difference has been paid since.',
+      elsewhere:
+        'Another salary covers the same days. What the check found for both shows on that one.',
     },
-    short: {
-      title: '{{amount}} gross seems to be missing',
-      hours:
-        'The statements show {{stated}} and {{paid}} were paid: {{hours}} and {{amount}} are missing.',
-      rate: 'All the hours are there, but paid {{amount}} less than the rate and overtime give.',
-      ifmCents: 'The end-of-assignment allowance (IFM) is {{amount}} short.',
-      iccpCents: 'The paid-leave allowance (ICCP) is {{amount}} short.',
+    seeOther: 'See the other salary',
+    answers: {
+      missing: '{{amount}} is missing',
+      toCheck: '{{amount}} to check',
+      unchecked: '{{amount}} not checked',
     },
     notes: {
+      backPay: '{{amount}} of what was paid makes up for an earlier salary.',
       together: '{{summaries}} salaries cover these days, and are checked together.',
-      broughtForward: 'Includes {{amount}} left over from the previous salary.',
+      broughtForward: 'Includes {{amount}} earned before this period.',
       paidAhead: 'The previous salary had already paid {{amount}}.',
       deferred: '{{amount}} from the last, unfinished week is expected on the next salary.',
       setAside:
@@ -48,15 +64,16 @@ export const texts = defineTexts('salaries', {
     },
     query: {
       claim: 'Query the shortfall',
+      toCheck: 'Ask the agency to check',
+      unchecked: 'Ask the agency for the detail',
       ask: 'Ask a question',
       title: 'Write to the agency',
       message: 'Your message',
       hint: 'The expected and paid figures are sent with it.',
       filled:
-        'Hello,\nMy salary for {{month}} seems to be short.\n{{reasons}}\nCould you check it? Thank you.',
+        'Hello,\nI have a question about my salary for {{month}}.\n{{reasons}}\nCould you check it? Thank you.',
       done: 'Query sent',
     },
-    menuHint: 'Was I paid right?',
   },
   fr: {
     title: 'Salaire',
@@ -76,38 +93,44 @@ export const texts = defineTexts('salaries', {
       premiumsCents: 'Primes',
       ifmCents: 'Fin de mission (IFM)',
       iccpCents: 'Congés payés (ICCP)',
-      savingsCents: 'Placé sur le CET, non versé',
+      expensesCents: 'Repas et trajets',
+      savingsCents: 'Placé en épargne (CET), non versé',
+      netSocialCents: 'Net social, à déclarer à la CAF',
       advancesCents: 'Acomptes retenus',
     },
+    chart: 'Net payé sur 12 mois',
+    lineByLine: 'Ligne à ligne',
     compared: {
       minutes: 'Heures',
       grossCents: 'Brut des heures',
-      ifmCents: 'IFM',
-      iccpCents: 'ICCP',
+      premiumsCents: 'Primes',
+      ifmCents: 'Fin de mission',
+      iccpCents: 'Congés payés',
+      expensesCents: 'Repas, trajets',
     },
     verdict: {
       right: 'Conforme',
       short: 'Écart',
       madeUp: 'Régularisé',
+      toCheck: 'À vérifier',
       partial: 'Vérifié en partie',
     },
     explained: {
       right: 'Cette paie couvre tout ce qui figure sur vos relevés.',
-      madeUp: 'Cette paie était incomplète, et une paie suivante a versé la différence.',
-      partial:
-        'Cette paie compte plus d’heures que vos relevés : elle ne peut pas être entièrement vérifiée.',
+      madeUp: 'Cette paie était incomplète, et la différence a été versée depuis.',
+      elsewhere:
+        'Une autre paie couvre les mêmes jours. Le résultat du contrôle des deux y figure.',
     },
-    short: {
-      title: 'Il semble manquer {{amount}} brut',
-      hours:
-        'Les relevés comptent {{stated}}, la paie {{paid}} : il manque {{hours}} et {{amount}}.',
-      rate: 'Toutes les heures y sont, mais payées {{amount}} de moins que le taux et les majorations ne le prévoient.',
-      ifmCents: 'Il manque {{amount}} d’indemnité de fin de mission (IFM).',
-      iccpCents: 'Il manque {{amount}} d’indemnité de congés payés (ICCP).',
+    seeOther: 'Voir l’autre paie',
+    answers: {
+      missing: 'Il manque {{amount}}',
+      toCheck: '{{amount}} à vérifier',
+      unchecked: '{{amount}} non vérifiés',
     },
     notes: {
+      backPay: '{{amount}} de ce qui est payé régularisent une paie précédente.',
       together: '{{summaries}} paies couvrent ces jours : elles sont vérifiées ensemble.',
-      broughtForward: 'Dont {{amount}} reportés de la paie précédente.',
+      broughtForward: 'Dont {{amount}} gagnés avant cette période.',
       paidAhead: 'La paie précédente avait déjà versé {{amount}}.',
       deferred: '{{amount}} de la semaine à cheval sont attendus sur la prochaine paie.',
       setAside:
@@ -115,15 +138,16 @@ export const texts = defineTexts('salaries', {
     },
     query: {
       claim: 'Signaler l’écart',
+      toCheck: 'Faire vérifier par l’agence',
+      unchecked: 'Demander le détail à l’agence',
       ask: 'Poser une question',
       title: 'Écrire à l’agence',
       message: 'Votre message',
       hint: 'Les montants attendus et payés y sont joints.',
       filled:
-        'Bonjour,\nMa paie pour {{month}} me semble incomplète.\n{{reasons}}\nPouvez-vous vérifier ? Merci.',
+        'Bonjour,\nJ’ai une question sur ma paie pour {{month}}.\n{{reasons}}\nPouvez-vous vérifier ? Merci.',
       done: 'Question envoyée',
     },
-    menuHint: 'Le compte y est-il ?',
   },
 });
 

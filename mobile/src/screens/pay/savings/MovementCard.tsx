@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Movement } from '@shared/pay/savings/movement';
 import { Badge, Card, Column, Row, Text } from '../../../components';
-import { useFormat } from '../../../hooks';
+import { useFormat, useToday } from '../../../hooks';
 
 export function MovementCard({ movement }: { movement: Movement }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const { origin, label, amountCents, minutes } = movement;
   const sign = amountCents > 0 || minutes > 0 ? '+' : '';
   return (
@@ -17,6 +18,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactNode {
           <Text variant="title">{t(`savings.origin.${origin}`, { label })}</Text>
           <Row wrap>
             <Text variant="secondary">{format.date(movement.date)}</Text>
+            {movement.date > today && <Badge mood="info" label={t('savings.coming')} />}
             {movement.reversedAt && <Badge label={t('savings.reversed')} />}
           </Row>
         </Column>

@@ -6,7 +6,7 @@ export const texts = defineTexts('savings', {
     hours: 'Balance in hours',
     euros: 'Balance in euros, gross',
     chart: 'Balance over 12 months',
-    peak: 'Peak: {{amount}}',
+    coming: 'To come',
     movements: 'Movements',
     origin: {
       allowance: 'Allowance · {{label}}',
@@ -26,7 +26,7 @@ export const texts = defineTexts('savings', {
     hours: 'Solde en heures',
     euros: 'Solde en euros, brut',
     chart: 'Solde sur 12 mois',
-    peak: 'Au plus haut : {{amount}}',
+    coming: 'À venir',
     movements: 'Mouvements',
     origin: {
       allowance: 'IFM · {{label}}',

@@ -1,13 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commonRefusals } from '@shared/api/refusals';
-import { clockText, parseClock } from '@shared/pay/diary/clock';
+import { clockText } from '@shared/pay/diary/clock';
 import { statementRoutes } from '@shared/pay/statements/routes';
-import { checkDispute, daysOfWeek, minutesOn } from '@shared/pay/statements/rules';
+import {
+  checkDispute,
+  costlyLacks,
+  daysOfWeek,
+  minutesOn,
+  shortDays,
+} from '@shared/pay/statements/rules';
 import { MAX_COMMENT_LENGTH, type ReviewedStatement } from '@shared/pay/statements/statement';
+import { readingsOf } from '@shared/pay/statements/typedHours';
 import type { Day } from '@shared/time';
-import { Button, Chip, ChipGroup, ClockField, Field, Sheet, TextField } from '../../../components';
+import { Button, Chip, ChipGroup, Field, Sheet, TextField } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
+import { useLackText } from './useLackText';
+import { WorkedField } from './WorkedField';
 
 interface Props {
   visible: boolean;
@@ -15,11 +24,13 @@ interface Props {
   onClose(): void;
 }
 
-/** The diary fills it in, until the worker types something else. */
+/** The diary and the contract fill it in, until the worker types something else. */
 export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, version, weekStart, differences } = statement;
+  const { id, version, weekStart } = statement;
+  const short = shortDays(statement);
+  const lacks = costlyLacks(statement).map(useLackText());
   const [edits, setEdits] = useState<Record<Day, string | null>>({});
   const [ownComment, setComment] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
@@ -30,18 +41,23 @@ export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode 
   });
 
   const typed = {
-    ...Object.fromEntries(differences.map((day) => [day.date, clockText(day.notedMinutes)])),
+    ...Object.fromEntries(short.map((day) => [day.date, clockText(day.notedMinutes)])),
     ...edits,
   };
   const picked = daysOfWeek(weekStart).flatMap((date) => {
     const text = typed[date] ?? null;
-    return text === null ? [] : { date, text, minutes: parseClock(text) };
+    return text === null ? [] : { date, text, readings: readingsOf(text) };
   });
-  const days = picked.flatMap(({ date, minutes }) => (minutes === null ? [] : { date, minutes }));
+  const days = picked.flatMap(({ date, readings }) =>
+    readings.length === 1 ? { date, minutes: readings[0]! } : [],
+  );
   const readable = days.length === picked.length;
   const refusal = readable ? checkDispute(statement, days) : null;
   const comment =
-    ownComment ?? (differences.length > 0 ? t('statements.dispute.fromDiaryComment') : '');
+    ownComment ??
+    [...(short.length > 0 ? [t('statements.dispute.fromDiaryComment')] : []), ...lacks]
+      .join('\n')
+      .slice(0, MAX_COMMENT_LENGTH);
 
   function submit(): void {
     setTried(true);
@@ -75,16 +91,14 @@ export function DisputeSheet({ visible, statement, onClose }: Props): ReactNode 
           })}
         </ChipGroup>
       </Field>
-      {picked.map(({ date, text, minutes }) => (
-        <ClockField
+      {picked.map(({ date, text }) => (
+        <WorkedField
           key={date}
-          label={t('statements.dispute.worked', { day: format.pattern(date, 'EEEE') })}
-          hint={t('statements.dispute.stated', {
-            hours: format.duration(minutesOn(statement.days, date)),
-          })}
-          error={tried && minutes === null ? t('statements.dispute.unreadable') : undefined}
-          value={text}
-          onChangeText={(changed) => setEdits({ ...edits, [date]: changed })}
+          date={date}
+          statedMinutes={minutesOn(statement.days, date)}
+          text={text}
+          tried={tried}
+          onChange={(changed) => setEdits({ ...edits, [date]: changed })}
         />
       ))}
       <TextField

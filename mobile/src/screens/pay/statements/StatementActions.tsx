@@ -1,19 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statementRoutes } from '@shared/pay/statements/routes';
+import { costlyLacks, shortDays } from '@shared/pay/statements/rules';
 import type { ReviewedStatement } from '@shared/pay/statements/statement';
 import { Button, Callout, ConfirmButton } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
 import { DisputeSheet } from './DisputeSheet';
+import { useLackText } from './useLackText';
 
-/** Sign or dispute. Disputing leads when the diary shows missing hours. */
+/** Sign or dispute. Disputing leads when the diary or the contract shows something missing. */
 export function StatementActions({ statement }: { statement: ReviewedStatement }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, version, weekStart, earnings, differences } = statement;
+  const { id, version, weekStart, earnings } = statement;
   const [disputing, setDisputing] = useState(false);
   const sign = useWrite(statementRoutes.sign, { about: id, done: t('statements.sign.done') });
-  const short = differences.some((day) => day.notedMinutes > day.statedMinutes);
+  const warnings = [
+    ...(shortDays(statement).length > 0 ? [t('statements.sign.short')] : []),
+    ...costlyLacks(statement).map(useLackText()),
+  ];
+  const short = warnings.length > 0;
 
   return (
     <>
@@ -28,7 +34,6 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
         kind={short ? 'outlined' : 'filled'}
         label={t('statements.sign.action')}
         busy={sign.pending}
-
         title={t('statements.sign.title')}
         body={t('statements.sign.body', {
           hours: format.duration(earnings.minutes),
@@ -37,7 +42,7 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
         confirm={t('statements.sign.confirm')}
         onConfirm={() => sign.send({ params: { id }, body: { version } })}
       >
-        {short && <Callout mood="warning" text={t('statements.sign.short')} />}
+        {short && <Callout mood="warning" text={warnings.join('\n')} />}
       </ConfirmButton>
       <DisputeSheet visible={disputing} statement={statement} onClose={() => setDisputing(false)} />
     </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { costlyLacks } from '@shared/pay/statements/rules';
 import type { ReviewedStatement } from '@shared/pay/statements/statement';
 import { Card, CardTitle, Icon, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
@@ -22,11 +23,13 @@ export function StatementCard({ statement }: { statement: ReviewedStatement }): 
       </CardTitle>
       <Row spread wrap>
         <Text variant="header">{format.duration(earnings.minutes)}</Text>
-        {status === 'toSign' && differences.length > 0 && (
+        {status === 'toSign' && differences.length + costlyLacks(statement).length > 0 && (
           <Row gap="xs" style={styles.notice}>
             <Icon name="alert-circle-outline" size={18} ink="warning" />
             <Text variant="secondary" ink="warning">
-              {t('statements.differing', { count: differences.length })}
+              {differences.length > 0
+                ? t('statements.differing', { count: differences.length })
+                : t('statements.lacking')}
             </Text>
           </Row>
         )}

@@ -1,46 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
-import { daysOfWeek, minutesOn } from '@shared/pay/statements/rules';
+import { costlyLacks } from '@shared/pay/statements/rules';
 import type { ReviewedStatement } from '@shared/pay/statements/statement';
 import type { Day } from '@shared/time';
 import { Callout } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { MaximaNotice } from '../../work/wages/MaximaNotice';
+import { useChanges } from './useChanges';
+import { useLackText } from './useLackText';
 
-/** What to know before signing: a dispute's progress, a correction, the diary, the rate, the maxima. */
+/** What to know before signing: a dispute's progress, a correction, the diary, the contract, the law. */
 export function StatementNotices({ statement }: { statement: ReviewedStatement }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, version, days, dispute, differences, hourlyRateCents, assignmentRateCents } =
     statement;
-  const earlier = statement.earlierVersions.at(-1);
+  const { corrected, disputed } = useChanges(statement);
+  const lackText = useLackText();
+  const lacks = costlyLacks(statement).map(lackText);
+  const unlisted = statement.lacks.filter(({ kind }) => kind === 'unlisted').map(lackText);
   const toSign = status === 'toSign';
   const dayName = (date: Day): string => capitalised(format.pattern(date, 'EEEE'));
-
-  function change(date: Day, before: number, after: number): string[] {
-    if (before === after) return [];
-    return [
-      t('statements.change', {
-        what: dayName(date),
-        before: format.duration(before),
-        after: format.duration(after),
-      }),
-    ];
-  }
-
-  const corrections = earlier
-    ? daysOfWeek(statement.weekStart).flatMap((date) =>
-        change(date, minutesOn(earlier.days, date), minutesOn(days, date)),
-      )
-    : [];
-  if (earlier && earlier.hourlyRateCents !== hourlyRateCents) {
-    const rates = {
-      before: format.exactMoney(earlier.hourlyRateCents),
-      after: format.exactMoney(hourlyRateCents),
-    };
-    corrections.push(t('statements.change', { what: t('statements.rate'), ...rates }));
-  }
 
   return (
     <>
@@ -49,19 +30,16 @@ export function StatementNotices({ statement }: { statement: ReviewedStatement }
           mood="info"
           icon="hourglass-outline"
           title={t('statements.dispute.waiting')}
-          text={[
-            ...dispute.days.flatMap(({ date, minutes }) =>
-              change(date, minutesOn(days, date), minutes),
-            ),
-            t('statements.dispute.quoted', { comment: dispute.comment }),
-          ].join('\n')}
+          text={[...disputed, t('statements.dispute.quoted', { comment: dispute.comment })].join(
+            '\n',
+          )}
         />
       )}
       {toSign && dispute?.reason && dispute.version === version && (
         <Callout mood="danger" title={t('statements.dispute.refused')} text={dispute.reason} />
       )}
-      {toSign && corrections.length > 0 && (
-        <Callout mood="info" title={t('statements.corrected')} text={corrections.join('\n')} />
+      {toSign && corrected.length > 0 && (
+        <Callout mood="info" title={t('statements.corrected')} text={corrected.join('\n')} />
       )}
       {status !== 'disputed' &&
         differences.map(({ date, notedMinutes, statedMinutes }) => (
@@ -78,6 +56,10 @@ export function StatementNotices({ statement }: { statement: ReviewedStatement }
             })}
           />
         ))}
+      {status !== 'disputed' && lacks.length > 0 && (
+        <Callout mood="warning" title={t('statements.lacking')} text={lacks.join('\n')} />
+      )}
+      {toSign && unlisted.length > 0 && <Callout mood="neutral" text={unlisted.join('\n')} />}
       {toSign && hourlyRateCents < assignmentRateCents && (
         <Callout
           mood="info"

@@ -1,8 +1,14 @@
 import { statementRefusals } from '@shared/pay/statements/refusals';
 import type { Feature } from '../../../navigation/feature';
-import { ActivityScreen } from './ActivityScreen';
+import { ActivityScreen, type ActivityView } from './ActivityScreen';
 import { StatementScreen } from './StatementScreen';
 import { texts } from './texts';
+
+declare module '../../../navigation/feature' {
+  interface OptionalParams {
+    Activity: { view?: ActivityView };
+  }
+}
 
 export const statements: Feature = {
   texts,

@@ -5,7 +5,7 @@ export const texts = defineTexts('statements', {
     activity: 'Activity',
     title: 'Statement',
     weekOf: 'Week of {{date}}',
-    including: 'including {{overtime}}',
+    including: 'including {{hours}}',
     signedOn: 'signed on {{date}}',
     statuses: { toSign: 'To sign', disputed: 'Disputed', signed: 'Signed' },
     empty: {
@@ -20,6 +20,17 @@ export const texts = defineTexts('statements', {
     corrected: 'Corrected by the agency',
     change: '{{what}}: {{after}} instead of {{before}}',
     rate: 'Hourly rate',
+    nightMinutes: 'Night hours',
+    holidayMinutes: 'Paid public holiday',
+    atNight: '{{hours}} at night',
+    lacking: 'Less than the contract gives',
+    lacks: {
+      holiday:
+        '{{date}} is a public holiday, and is not on the statement: {{amount}} is due if the client pays its own staff for it.',
+      premium: '{{label}}: the contract gives {{amount}} more than the statement.',
+      nightHours: '{{label}}: night hours seem to be left out, worth about {{amount}}.',
+      unlisted: '{{label}} ({{amount}}) is not on the statement, and is counted from the contract.',
+    },
     lowerRate:
       'This week is counted at {{rate}} an hour. The assignment’s rate is now {{current}}.',
     sign: {
@@ -38,6 +49,8 @@ export const texts = defineTexts('statements', {
       days: 'Days to correct',
       worked: 'Hours worked on {{day}}',
       stated: 'The statement says {{hours}}.',
+      readAs: 'That is {{hours}}.',
+      ambiguous: 'Do you mean {{one}} or {{other}}?',
       unreadable: 'Type 8 for 8 h, or 930 for 9 h 30.',
       comment: 'Comment',
       quoted: '“{{comment}}”',
@@ -45,13 +58,13 @@ export const texts = defineTexts('statements', {
       waiting: 'Waiting for the agency',
       refused: 'The agency turned down your dispute',
     },
-    menuHint: 'Statements and salaries',
+    menuHint: 'Statements, salaries and pay check',
   },
   fr: {
     activity: 'Heures et salaires',
     title: 'Relevé d’heures',
     weekOf: 'Semaine du {{date}}',
-    including: 'dont {{overtime}}',
+    including: 'dont {{hours}}',
     signedOn: 'signé le {{date}}',
     statuses: { toSign: 'À signer', disputed: 'Contesté', signed: 'Signé' },
     empty: {
@@ -66,6 +79,17 @@ export const texts = defineTexts('statements', {
     corrected: 'Corrigé par l’agence',
     change: '{{what}} : {{after}} au lieu de {{before}}',
     rate: 'Taux horaire',
+    nightMinutes: 'Heures de nuit',
+    holidayMinutes: 'Jour férié payé',
+    atNight: '{{hours}} de nuit',
+    lacking: 'Moins que prévu au contrat',
+    lacks: {
+      holiday:
+        'Le {{date}} est férié et ne figure pas sur le relevé : {{amount}} sont dus si le client le paie à son personnel.',
+      premium: '{{label}} : le contrat prévoit {{amount}} de plus que le relevé.',
+      nightHours: '{{label}} : des heures de nuit semblent oubliées, pour environ {{amount}}.',
+      unlisted: '{{label}} ({{amount}}) ne figure pas sur le relevé : le montant vient du contrat.',
+    },
     lowerRate:
       'Cette semaine est comptée à {{rate}} de l’heure. Le taux actuel de la mission est de {{current}}.',
     sign: {
@@ -84,6 +108,8 @@ export const texts = defineTexts('statements', {
       days: 'Jours à corriger',
       worked: 'Heures travaillées {{day}}',
       stated: 'Le relevé indique {{hours}}.',
+      readAs: 'Soit {{hours}}.',
+      ambiguous: 'Voulez-vous dire {{one}} ou {{other}} ?',
       unreadable: 'Tapez 8 pour 8 h, ou 930 pour 9 h 30.',
       comment: 'Commentaire',
       quoted: '« {{comment}} »',
@@ -91,7 +117,7 @@ export const texts = defineTexts('statements', {
       waiting: 'En attente de l’agence',
       refused: 'L’agence maintient ce relevé',
     },
-    menuHint: 'Relevés d’heures, paies',
+    menuHint: 'Relevés d’heures, paies et contrôle',
   },
 });
 

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Instant } from '@shared/time';
 import type { MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
-import { worthOf } from '@shared/work/wages/worth';
 import { Button, Card, FigureLine, ReadScreen, Section, Text } from '../../../components';
 import { seenInList, useFormat, useNow, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { JobHeading } from '../assignments/JobHeading';
-import { EarningsLines } from '../wages/EarningsLines';
+import { WorthCard } from '../wages/WorthCard';
 import { AnswerButtons } from './AnswerButtons';
 import { StandingNotes } from './StandingNotes';
 import { useProposalFacts } from './useProposalFacts';
@@ -47,7 +46,6 @@ function Terms({ proposal, now }: { proposal: MyProposal; now: Instant }): React
   const navigation = useNavigation();
   const format = useFormat();
   const { dates, distance } = useProposalFacts(proposal, now);
-  const worth = useMemo(() => worthOf(proposal), [proposal]);
   return (
     <>
       <Card>
@@ -72,9 +70,7 @@ function Terms({ proposal, now }: { proposal: MyProposal; now: Instant }): React
       </Card>
       {proposal.description ? <Text selectable>{proposal.description}</Text> : null}
       <Section title={t(proposal.endDate ? 'proposals.worth' : 'proposals.weeklyWorth')}>
-        <Card>
-          <EarningsLines earnings={worth} />
-        </Card>
+        <WorthCard terms={proposal} />
         <Text variant="caption">{t('proposals.worthBasis')}</Text>
       </Section>
     </>

@@ -39,7 +39,8 @@ export const texts = defineTexts('proposals', {
     addCity: 'Add my town to see the distance',
     worth: 'What it is worth',
     weeklyWorth: 'What a week is worth',
-    worthBasis: 'Counted on five days a week, without premiums or public holidays.',
+    worthBasis:
+      'An estimate, before income tax. Hours are paid with their month’s salary, and any allowances with the last one.',
     sent: 'Your answer has been sent.',
     accept: {
       action: 'Accept',
@@ -103,7 +104,7 @@ export const texts = defineTexts('proposals', {
     worth: 'Ce qu’elle rapporte',
     weeklyWorth: 'Ce que rapporte une semaine',
     worthBasis:
-      'Calcul sur cinq jours par semaine, sans tenir compte des primes ni des jours fériés.',
+      'Estimation avant impôt. Les heures sont versées avec la paie de leur mois, les indemnités avec la dernière.',
     sent: 'Votre réponse est envoyée.',
     accept: {
       action: 'Accepter',

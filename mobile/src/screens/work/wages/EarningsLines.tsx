@@ -11,8 +11,9 @@ export function EarningsLines({ earnings }: { earnings: Earnings }): ReactNode {
   const [rate, ...otherRates] = new Set(earnings.lines.map((line) => line.hourlyRateCents));
   const oneRate = rate !== undefined && otherRates.length === 0;
 
-  function labelOf({ minutes, overtimePercent, hourlyRateCents }: HoursLine): string {
-    const label = t(overtimePercent > 0 ? 'wages.lines.overtime' : 'wages.lines.plain', {
+  function labelOf({ minutes, overtimePercent, hourlyRateCents, holiday }: HoursLine): string {
+    const worked = overtimePercent > 0 ? 'overtime' : 'plain';
+    const label = t(`wages.lines.${holiday ? 'holiday' : worked}`, {
       hours: format.duration(minutes),
       percent: format.number(overtimePercent, 2),
     });
@@ -31,6 +32,11 @@ export function EarningsLines({ earnings }: { earnings: Earnings }): ReactNode {
           value={format.exactMoney(line.cents)}
         />
       ))}
+      {earnings.extras
+        .filter(({ kind }) => kind !== 'expense')
+        .map(({ label, kind, cents }) => (
+          <FigureLine key={kind + label} label={label} value={format.exactMoney(cents)} />
+        ))}
       {(['ifm', 'iccp'] as const)
         .filter((name) => earnings[`${name}Percent`] > 0)
         .map((name) => (
@@ -48,6 +54,15 @@ export function EarningsLines({ earnings }: { earnings: Earnings }): ReactNode {
         label={t('wages.lines.total')}
         value={format.exactMoney(earnings.totalCents)}
       />
+      {earnings.extras
+        .filter(({ kind }) => kind === 'expense')
+        .map(({ label, cents }) => (
+          <FigureLine
+            key={label}
+            label={t('wages.lines.expense', { label })}
+            value={format.exactMoney(cents)}
+          />
+        ))}
     </>
   );
 }

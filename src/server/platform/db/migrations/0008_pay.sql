@@ -41,3 +41,11 @@ CREATE TABLE minimum_wages (
   hourly_rate_cents integer NOT NULL,
   CONSTRAINT minimum_wages_zone_from_pk PRIMARY KEY (zone, "from")
 );
+--> statement-breakpoint
+DROP INDEX savings_movements_source_id_index;
+--> statement-breakpoint
+CREATE UNIQUE INDEX savings_movements_source_id_index ON savings_movements USING btree (source_id)
+  WHERE reversed_at is null;
+--> statement-breakpoint
+UPDATE allowances SET choice = 'pending', decided_at = NULL, updated_at = now()
+  WHERE id IN (SELECT source_id FROM savings_movements WHERE reversed_at IS NOT NULL);

@@ -1,0 +1,26 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProposalTerms } from '@shared/work/proposals/proposal';
+import { netEarned } from '@shared/work/wages/calculation';
+import { worthOf } from '@shared/work/wages/worth';
+import { Card, Divider } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { EarningsLines } from './EarningsLines';
+import { NetFigure } from './NetFigure';
+
+export function WorthCard({ terms }: { terms: ProposalTerms }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const worth = useMemo(() => worthOf(terms), [terms]);
+  return (
+    <Card>
+      <NetFigure
+        netCents={netEarned(worth)}
+        label={t('wages.assumed', { count: worth.days, hours: format.duration(worth.minutes) })}
+      >
+        <Divider />
+        <EarningsLines earnings={worth} />
+      </NetFigure>
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import { sumOf } from '../../lists';
+import { shiftDay, type Day } from '../../time';
+import { percentOf, type WageLine } from '../../work/wages/lines';
+import type { PayRules } from '../../work/wages/rules';
+import type { PayLine } from '../salaries/payLines';
+import type { Engagement } from './engagements';
+
+/** The due day of what no salary has to pay. */
+export const NEVER: Day = '9999-12-31';
+
+/** The line of a salary that pays each kind. Overtime is two entries: its time, and its uplift. */
+const LINE_OF = {
+  hours: 'grossCents',
+  overtime: 'grossCents',
+  uplift: 'grossCents',
+  holiday: 'grossCents',
+  levelling: 'grossCents',
+  premium: 'premiumsCents',
+  bonus: 'premiumsCents',
+  expense: 'expensesCents',
+  ifm: 'ifmCents',
+  iccp: 'iccpCents',
+} as const satisfies Record<string, PayLine>;
+
+/** One dated line of what was earned. */
+export interface Entry {
+  engagement: Engagement;
+  rules: PayRules;
+  kind: keyof typeof LINE_OF;
+  line: PayLine;
+  date: Day;
+  /** The first salary whose period reaches this day must pay it. */
+  dueOn: Day;
+  /** A salary whose period reaches this day may pay it ahead. */
+  payableFrom: Day;
+  /** The time that it pays. For an allowance, the time that earned it. */
+  minutes: number;
+  cents: number;
+  unpaidCents: number;
+  /** Of an allowance, what was paid while its engagement still ran. */
+  aheadCents: number;
+  /** Why an allowance does not fall due at its engagement's end. */
+  heldBy: 'pending' | 'payout' | 'savings' | 'sequel' | null;
+}
+
+type Earned = Pick<Entry, 'kind' | 'date' | 'minutes' | 'cents'>;
+
+/** An entry that falls due on its own day. */
+export function entryOf(
+  engagement: Engagement,
+  rules: PayRules,
+  { kind, date, minutes, cents }: Earned,
+): Entry {
+  return {
+    engagement,
+    rules,
+    kind,
+    line: LINE_OF[kind],
+    date,
+    dueOn: date,
+    payableFrom: date,
+    minutes,
+    cents,
+    unpaidCents: cents,
+    aheadCents: 0,
+    heldBy: null,
+  };
+}
+
+export function wageEntriesOf(engagement: Engagement, line: WageLine): Entry[] {
+  const { date, minutes, week, source } = line;
+  const { rules } = week.terms;
+  if (line.overtimePercent > 0) {
+    const cents = percentOf(minutes * line.hourlyRateCents, 100, 60);
+    return [
+      entryOf(engagement, rules, { kind: 'overtime', date, minutes, cents }),
+      entryOf(engagement, rules, { kind: 'uplift', date, minutes: 0, cents: line.cents - cents }),
+    ];
+  }
+  const entry = entryOf(engagement, rules, line);
+  // A statement's sum has a week and no day, so either salary of a cut week may pay it.
+  if (source && !('per' in source)) {
+    const sunday = shiftDay(week.weekStart, 6);
+    entry.payableFrom = week.weekStart;
+    entry.dueOn = sunday < engagement.to ? sunday : engagement.to;
+  }
+  return [entry];
+}
+
+export function onLine(entries: readonly Entry[], line: PayLine): Entry[] {
+  return entries.filter((entry) => entry.line === line);
+}
+
+export function unpaidOf(items: readonly { unpaidCents: number }[]): number {
+  return sumOf(items, (item) => item.unpaidCents);
+}
+
+/** Sets a sum against debts, in their order, and gives what is left of it. */
+export function payOff(debts: readonly { unpaidCents: number }[], cents: number): number {
+  let left = cents;
+  for (const debt of debts) {
+    const part = Math.min(left, debt.unpaidCents);
+    debt.unpaidCents -= part;
+    left -= part;
+  }
+  return left;
+}

@@ -1,0 +1,97 @@
+import { groupBy, sumOf } from '../../lists';
+import { allowancesOn, minutesOf } from '../../work/wages/calculation';
+import type { AllowanceLine } from '../salaries/payLines';
+import { NEVER, onLine, unpaidOf, type Entry } from './entries';
+import { allowanceRoundingCents } from './rounding';
+import { arrearsOf, payAhead, payArrears, payDue, type Settlement } from './settlement';
+
+/**
+ * An allowance goes to what is due. What is left is, in this order of likelihood: the month's share
+ * for engagements that still run, an allowance that was held, back pay, or a payment on account.
+ */
+export function settleAllowance(
+  settlement: Settlement,
+  earlier: readonly Settlement[],
+  line: AllowanceLine,
+  cents: number,
+): void {
+  const { run } = settlement;
+  const tolerance = toleranceOn(settlement, line);
+  let left = payDue(settlement, line, cents, tolerance);
+  if (left === 0) return;
+
+  const payable = onLine(settlement.payable, line);
+  const margin = marginOn(settlement, earlier, line);
+  const accrued = accruedOn(settlement, line);
+  const share = unpaidOf(accrued);
+  const isMonthly = share > 0 && left >= share - tolerance && left <= share + margin + tolerance;
+  const arrears = arrearsOf(earlier, line);
+  const isBackPay = Math.abs(left - arrears) <= 2 * tolerance;
+
+  if (isMonthly && !isBackPay) {
+    left = payEarly(settlement, accrued, left);
+  } else {
+    const surplus = left;
+    const held = payable.filter(({ engagement }) => !isBackPay && engagement.to <= run.to);
+    for (const whole of [...groupBy(held, ({ engagement }) => engagement).values()].reverse()) {
+      if (left + tolerance >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
+    }
+    const closes = left < surplus || onLine(settlement.due, line).length > 0;
+    const unchecked =
+      closes && !isBackPay && left <= margin + arrears + tolerance ? Math.min(left, margin) : 0;
+    settlement.spare[line] += unchecked;
+    left = payArrears(settlement, earlier, line, left - unchecked, tolerance);
+  }
+  const onAccount = payable.filter(({ heldBy }) => heldBy !== 'pending' && heldBy !== 'savings');
+  left = payEarly(settlement, onAccount, left);
+  settlement.spare[line] += payEarly(settlement, payable, left);
+}
+
+/** Earned by the run's end, not due yet, and not put to the worker's choice. */
+export function accruedOn({ payable, run }: Settlement, line: AllowanceLine): Entry[] {
+  return onLine(payable, line).filter(
+    ({ date, heldBy }) => date <= run.to && (heldBy === null || heldBy === 'sequel'),
+  );
+}
+
+export function toleranceOn({ due, payable, run }: Settlement, line: AllowanceLine): number {
+  const ended = payable.filter(
+    ({ engagement, unpaidCents }) =>
+      engagement.to <= run.to && unpaidCents > 0 && engagement.to >= run.from,
+  );
+  return allowanceRoundingCents(
+    Math.max(run.paid.minutes, minutesOf(onLine([...due, ...ended], line))),
+  );
+}
+
+/** The most that gross which matches no entry can have added to this run's allowance. */
+export function marginOn(
+  settlement: Settlement,
+  earlier: readonly Settlement[],
+  line: AllowanceLine,
+): number {
+  const { run, due, payable } = settlement;
+  const open = payable.filter(
+    ({ engagement, dueOn }) => engagement.to >= run.from || dueOn !== NEVER,
+  );
+  const entries = onLine([...due, ...open], line);
+  const [since] = entries.map(({ engagement }) => engagement.from).sort();
+  if (!since || !entries[0]) return 0;
+  const unmatched = sumOf(
+    [...earlier, settlement].filter((one) => one.run.to >= since),
+    ({ spare }) => spare.grossCents + spare.premiumsCents,
+  );
+  return allowancesOn(Math.max(0, unmatched), entries[0].rules)[line];
+}
+
+function payEarly(settlement: Settlement, entries: readonly Entry[], cents: number): number {
+  let left = cents;
+  for (const entry of entries) {
+    const part = left - payAhead(settlement, [entry], left);
+    left -= part;
+    if (entry.engagement.to <= settlement.run.to) continue;
+    entry.aheadCents += part;
+    settlement.ahead[entry.line] += part;
+  }
+  return left;
+}

@@ -1,0 +1,49 @@
+import { groupBy } from '../../lists';
+import { centsOf, minutesOf } from '../../work/wages/calculation';
+import type { WageLine, WorkedWeek } from '../../work/wages/lines';
+import { contractLinesOf, extrasFor } from '../../work/wages/premiumLines';
+import { minutesOfShift, type PlannedShift } from '../../work/wages/shifts';
+import { roundingCents } from '../account/rounding';
+import type { Lack } from './statement';
+
+/**
+ * The premiums that the contract gives and a statement lacks. `wholeWeek` has its assignment's
+ * statements for that week. `shifts`, planned or noted, tell which hours were at night.
+ */
+export function premiumsLacking(
+  statement: WorkedWeek,
+  wholeWeek: readonly WorkedWeek[],
+  shifts: readonly PlannedShift[],
+): Lack[] {
+  const rounding = roundingCents(minutesOf(statement.days));
+  const byContract = contractLinesOf(wholeWeek);
+  const withNights = contractLinesOf(
+    wholeWeek.map((week) => (week === statement ? atNight(week, shifts) : week)),
+  );
+  const isOwn = ({ date }: WageLine): boolean =>
+    statement.days.some((day) => day.date === date && day.minutes > 0);
+
+  return [...groupBy(withNights, ({ source }) => source)].flatMap(([premium, lines]): Lack[] => {
+    if (!premium || !lines.some(isOwn)) return [];
+    const listed = extrasFor(lines[0], wholeWeek);
+    const counted =
+      listed.length > 0 ? listed : byContract.filter(({ source }) => source === premium);
+    const cents = centsOf(lines) - centsOf(counted);
+    const about = { label: premium.label, date: null };
+    if (cents > rounding)
+      return [{ ...about, kind: listed.length > 0 ? 'premium' : 'nightHours', cents }];
+    return listed.length > 0
+      ? []
+      : [{ ...about, kind: 'unlisted', cents: centsOf(lines.filter(isOwn)) }];
+  });
+}
+
+/** Only days that state no night hours at all: an agreement may set the night's bounds otherwise. */
+function atNight(week: WorkedWeek, shifts: readonly PlannedShift[]): WorkedWeek {
+  const days = week.days.map((day) => {
+    const shift = shifts.find(({ date }) => date === day.date);
+    if (!shift || day.nightMinutes) return day;
+    return { ...day, nightMinutes: Math.min(day.minutes, minutesOfShift(shift).nightMinutes) };
+  });
+  return { ...week, days };
+}
