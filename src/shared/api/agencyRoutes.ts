@@ -3,26 +3,31 @@ import { idParams, instantField, text } from './fields';
 import { pageOf, pageQuery, type PageSchema } from './list';
 import type { Route } from './route';
 
-export const changesQuery = pageQuery.extend({ updatedSince: instantField.optional() });
-export type ChangesQuery = z.infer<typeof changesQuery>;
+/** A filter that was misspelt must not pass for one that was applied. */
+export const agencyPageQuery = pageQuery.strict();
+
+const changesQuery = agencyPageQuery.extend({ updatedSince: instantField.optional() });
+export type ChangesQuery = z.infer<typeof changesQuery> & { status?: string };
 
 export type AgencyRoute<Parts> = Pick<Route, 'method' | 'path' | 'summary'> & {
   access: 'agency';
 } & Parts;
 
 export type ChangesRoute<Item extends z.ZodType> = AgencyRoute<{
-  query: typeof changesQuery;
+  query: z.ZodType<ChangesQuery, ChangesQuery>;
   output: PageSchema<Item>;
 }>;
 
 /** `GET /agency/v1/<kind>`: every record of a kind, least recently changed first. */
 export function changesRoute<Item extends z.ZodType>(kind: string, item: Item): ChangesRoute<Item> {
+  const status: z.ZodType<string, string> | undefined =
+    item instanceof z.ZodObject ? item.shape.status : undefined;
   return {
     method: 'GET',
     path: `/agency/v1/${kind}`,
     access: 'agency',
     summary: `List ${kind}, least recently changed first`,
-    query: changesQuery,
+    query: status ? changesQuery.extend({ status: status.optional() }) : changesQuery,
     output: pageOf(item),
   };
 }

@@ -16,6 +16,10 @@ export const commonRefusals = defineRefusals({
         en: 'This value is not valid.',
       },
   },
+  unknown_filter: {
+    status: 400,
+    text: { fr: 'Cette liste n’a pas ce filtre.', en: 'This list has no such filter.' },
+  },
   invalid_email: {
     status: 400,
     text: {
@@ -138,5 +142,6 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
   const issue = result.error.issues[0]!;
+  if (issue.code === 'unrecognized_keys') throw commonRefusals.unknown_filter().at(issue.keys[0]);
   throw refusalForIssue(issue).at(issue.path.join('.') || undefined);
 }

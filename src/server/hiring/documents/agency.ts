@@ -1,11 +1,11 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { ChangesQuery } from '@shared/api/agencyRoutes';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { ParsedInput, RouteOutput } from '@shared/api/route';
 import type { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
-import { asOf, checkDecision } from '@shared/hiring/documents/rules';
+import { agencyDay, asOf, checkDecision } from '@shared/hiring/documents/rules';
 import { notify } from '../../identity/notifications/notify';
 import { profiles } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
@@ -30,7 +30,10 @@ export async function listChangedDocuments(
   ctx: Context,
   { query }: { query: ChangesQuery },
 ): Promise<Page<AgencyDocument>> {
-  return mapPage(await readChanges(withOwners(ctx), documents, query), (row) => asOf(row, ctx.now));
+  const { id, updatedAt, expiresOn } = documents;
+  const status = sql`case when ${expiresOn} < ${agencyDay(ctx.now)} then 'expired' else ${documents.status} end`;
+  const page = await readChanges(withOwners(ctx), { id, updatedAt, status }, query);
+  return mapPage(page, (row) => asOf(row, ctx.now));
 }
 
 export async function readDocument(

@@ -56,12 +56,16 @@ function beyond(columns: PgColumn[], direction: 'asc' | 'desc', cursor: string):
 /** The agency's `updatedSince` list. The query must select the table's `updatedAt` and `id`. */
 export function readChanges<Query extends PgSelect>(
   query: Query,
-  table: { updatedAt: PgColumn; id: PgColumn },
-  { updatedSince, cursor }: ChangesQuery,
+  table: { updatedAt: PgColumn; id: PgColumn; status?: PgColumn | SQL },
+  { updatedSince, status, cursor }: ChangesQuery,
   where?: SQL,
 ): Promise<Page<RowOf<Query>>> {
   return readPage(query, {
-    where: and(where, updatedSince ? gte(table.updatedAt, updatedSince) : undefined),
+    where: and(
+      where,
+      updatedSince ? gte(table.updatedAt, updatedSince) : undefined,
+      status ? sql`${table.status} = ${status}` : undefined,
+    ),
     by: { updatedAt: table.updatedAt, id: table.id } as PageOptions<RowOf<Query>>['by'],
     direction: 'asc',
     cursor,

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { commonRefusals } from '@shared/api/refusals';
+import type { Instant } from '@shared/time';
 import {
   proposalInputSchema,
   proposalStatusAt,
@@ -21,6 +22,12 @@ import { proposals, type ProposalRow } from './tables';
 
 export function presentProposal({ now }: Context, row: ProposalRow): ProposalRow {
   return { ...row, status: proposalStatusAt(row, now) };
+}
+
+/** The same status, for a query. */
+export function statusAt(now: Instant): SQL {
+  const { status, respondBy } = proposals;
+  return sql`case when ${status} = 'pending' and ${respondBy} < ${now} then 'expired' else ${status} end`;
 }
 
 export async function putProposal(

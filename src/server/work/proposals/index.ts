@@ -5,7 +5,7 @@ import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
-import { cancelProposal, presentProposal, putProposal } from './agency';
+import { cancelProposal, presentProposal, putProposal, statusAt } from './agency';
 import { proposalImport } from './import';
 import { answerProposal, listMyProposals, readMyProposal } from './mine';
 import { proposals } from './tables';
@@ -25,8 +25,11 @@ export const proposalsDomain: Domain = {
       async (ctx, { params, body }) => (await putProposal(ctx, params, body)).row,
     ),
     serve(agencyProposalRoutes.cancel, (ctx, { params }) => cancelProposal(ctx, params)),
-    ...serveWorkerRecordReads(agencyProposalRoutes, proposals, (ctx, rows) =>
-      rows.map((row) => presentProposal(ctx, row)),
+    ...serveWorkerRecordReads(
+      agencyProposalRoutes,
+      proposals,
+      (ctx, rows) => rows.map((row) => presentProposal(ctx, row)),
+      statusAt,
     ),
   ],
   imports: [proposalImport],

@@ -3,6 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { ChangesQuery } from '@shared/api/agencyRoutes';
 import type { Page } from '@shared/api/list';
+import type { Instant } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import type { WorkerRecordRoutes } from '@shared/work/workers/recordRoutes';
 import { serve } from '../../identity/access/serve';
@@ -81,12 +82,21 @@ export function serveWorkerRecordReads<Table extends RecordTable, Item extends z
     ctx: Context,
     rows: Table['$inferSelect'][],
   ) => z.output<Item>[] | Promise<z.output<Item>[]>,
+  /** For a kind whose status is read from the clock. */
+  statusAt?: (now: Instant) => SQL,
 ): Endpoint[] {
   const anyTable: RecordTable = table;
   const { read, list, listForWorker }: WorkerRecordRoutes<z.ZodType, z.ZodType> = routes;
 
   async function changes(ctx: Context, query: ChangesQuery, where?: SQL): Promise<Page<unknown>> {
-    const page = await readChanges(ctx.db.select().from(anyTable).$dynamic(), table, query, where);
+    const { id, updatedAt } = table;
+    const columns = statusAt ? { id, updatedAt, status: statusAt(ctx.now) } : table;
+    const page = await readChanges(
+      ctx.db.select().from(anyTable).$dynamic(),
+      columns,
+      query,
+      where,
+    );
     return { ...page, items: await present(ctx, page.items) };
   }
 

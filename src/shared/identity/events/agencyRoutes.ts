@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuery } from '../../api/list';
+import { agencyPageQuery } from '../../api/agencyRoutes';
 import { defineRoutes } from '../../api/route';
 import { agencyEventSchema } from './event';
 
@@ -9,7 +9,7 @@ export const agencyEventRoutes = defineRoutes({
     path: '/agency/v1/events',
     access: 'agency',
     summary: 'Read what users did, in order',
-    query: pageQuery,
+    query: agencyPageQuery,
     output: z.object({ items: z.array(agencyEventSchema), nextCursor: z.string() }),
   },
 });

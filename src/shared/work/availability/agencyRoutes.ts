@@ -1,4 +1,5 @@
-import { pageOf, pageQuery } from '../../api/list';
+import { agencyPageQuery } from '../../api/agencyRoutes';
+import { pageOf } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { workerParams } from '../workers/record';
 import { availabilitySchema } from './availability';
@@ -10,7 +11,7 @@ export const agencyAvailabilityRoutes = defineRoutes({
     access: 'agency',
     summary: "List a worker's ranges, latest first; read them again on `availability.changed`",
     params: workerParams,
-    query: pageQuery,
+    query: agencyPageQuery,
     output: pageOf(availabilitySchema),
   },
 });

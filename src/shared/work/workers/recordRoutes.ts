@@ -1,11 +1,5 @@
 import type { z } from 'zod';
-import {
-  changesQuery,
-  changesRoute,
-  type AgencyRoute,
-  type ChangesRoute,
-} from '../../api/agencyRoutes';
-import { pageOf } from '../../api/list';
+import { changesRoute, type AgencyRoute, type ChangesRoute } from '../../api/agencyRoutes';
 import { workerParams, workerRecordParams } from './record';
 
 export type WorkerRecordRoutes<Body extends z.ZodType, Item extends z.ZodType> = {
@@ -32,13 +26,10 @@ export function workerRecordRoutes<Body extends z.ZodType, Item extends z.ZodTyp
     put: { ...one, method: 'PUT', summary: `Create or update one of a worker's ${kind}`, body },
     read: { ...one, method: 'GET', summary: `Read one of a worker's ${kind}` },
     listForWorker: {
-      method: 'GET',
+      ...changesRoute(kind, item),
       path,
-      access: 'agency',
       summary: `List a worker's ${kind}, least recently changed first`,
       params: workerParams,
-      query: changesQuery,
-      output: pageOf(item),
     },
     list: changesRoute(kind, item),
   };
