@@ -43,7 +43,12 @@ export async function withServerIn<T>(
   const env: Environment = { ...site.env, PORT: String(port), PUBLIC_URL: url };
   const options = { cwd, env: { ...process.env, ...env } };
   const agency = async (...args: string[]): Promise<string> =>
-    (await run(process.execPath, [...nodeArguments(scripts.agency), ...args], options)).stdout;
+    (
+      await run(process.execPath, [...nodeArguments(scripts.agency), ...args], {
+        ...options,
+        maxBuffer: Infinity,
+      })
+    ).stdout;
 
   const db = new pg.Pool({ connectionString: env.DATABASE_URL, max: availableParallelism() });
   try {

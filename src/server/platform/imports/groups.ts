@@ -3,13 +3,10 @@ import { sumOf } from '@shared/lists';
 import { charactersIn } from '../sheets/rows';
 import type { Values } from './columns';
 import { attempt, type Entry } from './entry';
+import { gatherer } from './gather';
 import { keyOf, keyText } from './keys';
 import type { ImportKind } from './kind';
-import type { Line, Lines } from './lines';
-
-/** A record's rows may be anywhere, so the file is read again for each lot of this many. */
-const ROWS_HELD = 40_000;
-const MAX_ROWS_A_RECORD = 1000;
+import type { Lines } from './lines';
 
 const TOO_MANY_ROWS = {
   fr: 'Plus de mille lignes ont la même référence.',
@@ -26,59 +23,22 @@ export async function* severalRowsEach(
   fromRows: (rows: [Values, ...Values[]]) => unknown,
 ): AsyncGenerator<Entry> {
   const badRows: BadRows = new Map();
-  const { groupOfRow, sizes } = yield* numberGroups(kind, lines, badRows);
-
-  for (const { from, to } of lotsOf(sizes)) {
-    const held = Array.from({ length: to - from }, (): Line[] => []);
-    const groupOf = (row: number): Line[] | undefined => held[(groupOfRow[row] ?? -1) - from];
-    for await (const line of lines.read((row) => groupOf(row) !== undefined)) {
-      groupOf(line.row.number)!.push(line);
-    }
-    for (const group of held) {
-      const { values, owner } = group[0]!;
-      const rows = group.map(({ row }) => row.number);
-      const characters = sumOf(group, ({ row }) => charactersIn(row));
-      const all = group.map((line) => line.values) as [Values, ...Values[]];
-      const reason = spoiledBy(badRows, keyOf(kind, values));
-      yield {
-        rows,
-        ...(reason ? { reason } : attempt(() => ({ record: fromRows(all), owner, characters }))),
-      };
-    }
-  }
-}
-
-/** Rejects the bad rows, and gives each other row the number of its group. */
-async function* numberGroups(
-  kind: ImportKind,
-  lines: Lines,
-  badRows: BadRows,
-): AsyncGenerator<Entry, { groupOfRow: number[]; sizes: number[] }> {
-  const groups = new Map<string, number>();
-  const groupOfRow: number[] = [];
-  const sizes: number[] = [];
+  const records = gatherer();
   for await (const { row, values, problem } of lines.read()) {
     const key = keyText(keyOf(kind, values));
-    const group = groups.get(key) ?? sizes.length;
-    const reason = problem ?? (sizes[group] === MAX_ROWS_A_RECORD ? TOO_MANY_ROWS : null);
-    if (reason) {
-      badRows.set(key, row.number);
-      yield { rows: [row.number], reason };
-    } else {
-      groups.set(key, group);
-      groupOfRow[row.number] = group;
-      sizes[group] = (sizes[group] ?? 0) + 1;
-    }
+    if (!problem && records.add(key, row.number)) continue;
+    badRows.set(key, row.number);
+    yield { rows: [row.number], reason: problem ?? TOO_MANY_ROWS };
   }
-  return { groupOfRow, sizes };
-}
 
-/** Runs of groups that fit in memory together. `to` is excluded. */
-function* lotsOf(sizes: number[]): Generator<{ from: number; to: number }> {
-  for (let to = 0; to < sizes.length;) {
-    const from = to;
-    for (let rows = 0; to < sizes.length && rows < ROWS_HELD; to++) rows += sizes[to]!;
-    yield { from, to };
+  for await (const group of records.groups(lines)) {
+    const [{ values, owner }] = group;
+    const rows = group.map(({ row }) => row.number);
+    const characters = sumOf(group, ({ row }) => charactersIn(row));
+    const all = group.map((line) => line.values) as [Values, ...Values[]];
+    const reason = spoiledBy(badRows, keyOf(kind, values));
+    if (reason) yield { rows, reason };
+    else yield { rows, ...attempt(() => ({ record: fromRows(all), owner, characters })) };
   }
 }
 

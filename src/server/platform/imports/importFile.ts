@@ -10,7 +10,7 @@ import { tallyIn, type ImportReport } from './report';
 import { writeEntries } from './writer';
 
 const MAX_MEGABYTES = 4096;
-/** Records of several rows have the file read many times over. */
+/** Gathering a record's or a worker's rows has the file read many times over. */
 const MAX_GROUPED_MEGABYTES = 20;
 
 /**
@@ -28,7 +28,7 @@ export async function importFile(
   const files = dryRun ? { ...services.files, write: async () => undefined } : services.files;
   const ctx: ImportContext = { ...services, files, dryRun, file, options };
   const tally = tallyIn(language, request.onProgress);
-  const grouped = importer.kinds.some((kind) => 'fromRows' in kind);
+  const grouped = importer.kinds.some((kind) => 'fromRows' in kind || kind.review);
   await checkFile(file, grouped ? MAX_GROUPED_MEGABYTES : MAX_MEGABYTES);
 
   if (importer.pdf && (await extensionOf(file)) === 'pdf') {

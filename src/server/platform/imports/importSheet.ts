@@ -2,6 +2,7 @@ import { FileError } from '../sheets/faults';
 import { surveyOf } from '../sheets/survey';
 import { columnQuestions, ignoredColumns } from './columnQuestions';
 import type { Values } from './columns';
+import { byOwner } from './gather';
 import { severalRowsEach } from './groups';
 import { requireColumns } from './headers';
 import type { Importer } from './importer';
@@ -70,7 +71,12 @@ async function importRows(
   const trail: Trail = { firstRows: new Map(), damagedRow: null };
   const entries =
     'fromRow' in kind
-      ? oneRowEach(kind, lines, (row) => kind.fromRow(row, facts), trail)
+      ? oneRowEach(
+          kind,
+          ctx.dryRun && kind.review ? byOwner(lines) : lines.read(),
+          (row) => kind.fromRow(row, facts),
+          trail,
+        )
       : severalRowsEach(kind, lines, (rows) => kind.fromRows(rows, facts));
   await writeEntries(ctx, kind, entries, tally);
   try {

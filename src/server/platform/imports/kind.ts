@@ -33,6 +33,8 @@ type TotalName = `${string}Cents` | `${string}Minutes` | 'minutes';
 export type Writing<Item> = {
   /** Summed over the records accepted, to be checked against the system that wrote the file. */
   totals?: { [Name in TotalName]?: { label: Translated; of(record: Item): number } };
+  /** For a dry run: looks at a record once all of its owner's are written. */
+  review?(ctx: ImportContext, record: Item): Promise<Warning[]>;
 } &
   /** A record that is refused is rolled back alone. It may be stored as several, or as none. */
   (

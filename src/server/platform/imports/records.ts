@@ -4,7 +4,7 @@ import type { Values } from './columns';
 import { attempt, type Entry } from './entry';
 import { keyOf, keyText } from './keys';
 import type { ImportKind } from './kind';
-import type { Lines } from './lines';
+import type { Line } from './lines';
 
 /** What was met on the way through a file. */
 export interface Trail {
@@ -16,11 +16,11 @@ export interface Trail {
 /** The entries of a file in which each row is a record. */
 export async function* oneRowEach(
   kind: ImportKind,
-  lines: Lines,
+  lines: AsyncIterable<Line>,
   fromRow: (row: Values) => unknown,
   trail: Trail,
 ): AsyncGenerator<Entry> {
-  for await (const { row, values, problem, owner } of lines.read()) {
+  for await (const { row, values, problem, owner } of lines) {
     const key = keyOf(kind, values);
     const first = trail.firstRows.get(keyText(key));
     if (!first) trail.firstRows.set(keyText(key), row.number);

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { transact } from '../context';
 import { takeTurn } from '../db/client';
 import { rejectionFor, type Accepted, type Entry, type Rejected } from './entry';
+import { MAX_GROUP_ROWS } from './gather';
 import type { ImportContext, Writing, Written } from './kind';
 import type { Tally } from './report';
 
@@ -38,6 +39,12 @@ export async function writeEntries<Item>(
     else tally.accept(rows, result, record, writing);
   }
 
+  /** A dry run's batches do not see one another, and a review must see all of an owner's records. */
+  function mustJoin(batch: Waiting<Item>[], { owner }: Waiting<Item>): boolean {
+    const isReviewed = ctx.dryRun && writing.review !== undefined;
+    return isReviewed && batch.at(-1)?.owner === owner && batch.length < MAX_GROUP_ROWS;
+  }
+
   async function flush(lane: (typeof lanes)[number]): Promise<void> {
     await lane.underWay;
     const batch = lane.waiting.splice(0);
@@ -60,9 +67,10 @@ export async function writeEntries<Item>(
       }
       // An owner always has the same lane, so no two lanes wait for one another's locks.
       const lane = lanes[(bulk ? batches : crc32(entry.owner)) % lanes.length]!;
+      const full = lane.waiting.length >= limits.records || lane.characters >= CHARACTERS_A_BATCH;
+      if (full && !mustJoin(lane.waiting, entry)) await flush(lane);
+      lane.waiting.push(entry);
       lane.characters += entry.characters;
-      const full = lane.waiting.push(entry) >= limits.records;
-      if (full || lane.characters >= CHARACTERS_A_BATCH) await flush(lane);
     }
     for (const lane of lanes) await flush(lane);
     for (const lane of lanes) await lane.underWay;
@@ -80,11 +88,16 @@ function writeRecords<Item>(
   // An import can last minutes, and `updatedSince` must not pass over its later batches.
   return transact({ ...ctx, now: ctx.clock().toISOString() }, async (tx) => {
     if (tx.dryRun) await tx.db.execute(sql`savepoint dry_run`);
-    const results =
+    const results: Result[] =
       'writeBatch' in writing
         ? (await writing.writeBatch(tx, records)).map((outcome) => [{ outcome }])
         : await writeOneByOne(tx, writing.write, records, lane);
-    if (tx.dryRun) await tx.db.execute(sql`rollback to dry_run`);
+    if (!tx.dryRun) return results;
+    for (const [index, result] of results.entries()) {
+      if ('reason' in result || !result[0] || !writing.review) continue;
+      result[0].warnings = await writing.review(tx, records[index]!);
+    }
+    await tx.db.execute(sql`rollback to dry_run`);
     return results;
   });
 }

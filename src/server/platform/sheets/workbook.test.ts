@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { withFile, workbookOf } from '../../../../test/support/imports';
+import { workbookOf } from '../../../../dev/fixtures/workbook';
+import { withFile } from '../../../../test/support/imports';
 import { openSheets } from './open';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
