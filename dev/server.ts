@@ -14,6 +14,8 @@ export const LOCAL_SETTINGS: Environment = {
   HOST: '127.0.0.1',
   MAIL_FROM: 'Jalon <jalon@agence.example>',
   SUPPORT_EMAIL: 'aide@agence.example',
+  APP_STORE_URL: 'https://app-store.example/jalon',
+  PLAY_STORE_URL: 'https://play-store.example/jalon',
   AGENCY_NAME: 'Jalon Intérim',
   AGENCY_EMAIL: 'contact@agence.example',
   AGENCY_PHONE: '04 65 71 20 00',

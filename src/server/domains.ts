@@ -43,13 +43,14 @@ import { signaturesDomain } from './work/signatures';
 import { vaultDomain } from './work/vault';
 import { wagesDomain } from './work/wages';
 import { workersDomain } from './work/workers';
+import { linkIfInvited } from './work/workers/invitations';
 
 const OF_THE_AREAS: Domain[] = [
   limitsDomain,
   mailDomain,
 
   accessDomain,
-  accountsDomain(findHome),
+  accountsDomain(findHome, linkIfInvited),
   codesDomain,
   emailChangeDomain,
   agencyDomain,

@@ -8,12 +8,13 @@ import { serverForSuite } from '../support/suite';
 
 const server = await serverForSuite();
 
-/** Each upload gives a new key, and each request for a link code a new code. */
+/** Each upload gives a new key, and each request for a link code a new code. A deleted worker is a 404. */
 const repeatable = ROUTES.filter(
   (route) =>
     route.access === 'agency' &&
     route.method !== 'GET' &&
     !route.upload &&
+    route !== agencyWorkerRoutes.remove &&
     route !== agencyWorkerRoutes.createLinkCode,
 );
 

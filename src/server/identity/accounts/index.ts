@@ -1,11 +1,12 @@
 import { emailChangeRoutes } from '@shared/identity/accounts/emailChange';
 import { profileSchema } from '@shared/identity/accounts/profile';
 import { accountRoutes } from '@shared/identity/accounts/routes';
+import type { Context } from '../../platform/context';
 import { sweepJob } from '../../platform/jobs/sweep';
 import type { Domain } from '../access/domain';
 import { serve } from '../access/serve';
 import { EXPIRED_TOKEN_KEPT_MS } from '../access/tokens';
-import { tokens } from '../profiles/tables';
+import { tokens, type ProfileRow } from '../profiles/tables';
 import { changeEmailNow, requestEmailCodes } from './emailChange';
 import { askToKeepAddress, keepAddress } from './keepPages';
 import { updateProfile, type FindHome } from './profiles';
@@ -19,7 +20,10 @@ import {
   waitingChangeOf,
 } from './waitingChange';
 
-export const accountsDomain = (findHome: FindHome): Domain => ({
+/** Runs when an account has proved its address or given its name, and may link it to a worker. */
+type LinkIfInvited = (ctx: Context, profile: ProfileRow) => Promise<ProfileRow>;
+
+export const accountsDomain = (findHome: FindHome, linkIfInvited: LinkIfInvited): Domain => ({
   endpoints: [
     serve(accountRoutes.serverSettings, async ({ settings, sms }) => ({
       supportEmail: settings.SUPPORT_EMAIL,
@@ -27,14 +31,19 @@ export const accountsDomain = (findHome: FindHome): Domain => ({
       minimumAppVersion: settings.MINIMUM_APP_VERSION ?? null,
     })),
     serve(accountRoutes.requestCode, requestSignInCode),
-    serve(accountRoutes.signIn, signIn),
+    serve(accountRoutes.signIn, async (ctx, input) => {
+      const { token, profile } = await signIn(ctx, input);
+      return { token, profile: await linkIfInvited(ctx, profile) };
+    }),
     serve(accountRoutes.signOut, revokeToken),
     serve(accountRoutes.signOutEverywhere, async (ctx) => {
       await cancelChangeAskedElsewhere(ctx);
       await revokeAllTokens(ctx);
     }),
     serve(accountRoutes.read, async ({ profile }) => profile),
-    serve(accountRoutes.update, (ctx, input) => updateProfile(ctx, input, findHome)),
+    serve(accountRoutes.update, async (ctx, input) =>
+      linkIfInvited(ctx, await updateProfile(ctx, input, findHome)),
+    ),
   ],
   jobs: [sweepJob(tokens, EXPIRED_TOKEN_KEPT_MS)],
   personalData: async ({ profile }) => ({ profile: profileSchema.parse(profile) }),

@@ -1,4 +1,4 @@
-import type { ParsedInput, RouteOutput } from '@shared/api/route';
+import type { ParsedInput } from '@shared/api/route';
 import type { accountRoutes } from '@shared/identity/accounts/routes';
 import type { SentCode } from '@shared/identity/codes/code';
 import { DEFAULT_TIME_ZONE, MINUTE_MS } from '@shared/time';
@@ -8,7 +8,7 @@ import { spend, type RateLimit } from '../../platform/limits/spend';
 import type { PublicContext } from '../access/callers';
 import { issueToken } from '../access/tokens';
 import { redeemCode, sendCode } from '../codes/codes';
-import { profiles } from '../profiles/tables';
+import { profiles, type ProfileRow } from '../profiles/tables';
 import { makeDueChanges } from './waitingChange';
 
 const PURPOSE = 'sign-in';
@@ -33,7 +33,7 @@ export async function requestSignInCode(
 export async function signIn(
   ctx: PublicContext,
   { body }: ParsedInput<typeof accountRoutes.signIn>,
-): Promise<RouteOutput<typeof accountRoutes.signIn>> {
+): Promise<{ token: string; profile: ProfileRow }> {
   const { email, code, language = ctx.language, timeZone = DEFAULT_TIME_ZONE } = body;
   await redeemCode(ctx, { purpose: PURPOSE, email }, code, ctx.idempotencyKey);
   // The job may be minutes late, and the address would then get a new, empty account.

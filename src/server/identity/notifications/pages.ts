@@ -2,7 +2,7 @@ import type { Subscription } from '@shared/identity/notifications/linkRoutes';
 import type { Language } from '@shared/language';
 import { linkTo } from '@shared/links';
 import type { Content } from '../../platform/http/endpoint';
-import { appButton, html, page } from '../../platform/pages/page';
+import { appButton, html, page, storeLinks } from '../../platform/pages/page';
 import type { PublicContext } from '../access/callers';
 import { findSubscriber } from './links';
 import { setToggles } from './toggles';
@@ -27,7 +27,7 @@ function deadLinkPage(ctx: PublicContext): Content {
 export function openAppPage(ctx: PublicContext, link: string): Content {
   const { openTitle, openBody, open } = WORDS[ctx.language];
   const body = html`<p>${openBody}</p>
-    ${appButton(ctx, link, open)}`;
+    ${appButton(ctx, link, open)} ${storeLinks(ctx, ctx.language)}`;
   return page({ language: ctx.language, title: openTitle, body });
 }
 

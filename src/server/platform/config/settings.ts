@@ -42,6 +42,12 @@ const settingsSchema = z.object({
     .string()
     .regex(/^[a-z][a-z\d+.-]*$/, 'must be like jalon')
     .default('jalon'),
+  /** Where a link in a mail leads someone who does not have the app yet. */
+  APP_STORE_URL: urlWith(/^https:\/\//, 'https://apps.apple.com/app/id123').optional(),
+  PLAY_STORE_URL: urlWith(
+    /^https:\/\//,
+    'https://play.google.com/store/apps/details?id=fr.jalon',
+  ).optional(),
   /** An older app is asked to update. */
   MINIMUM_APP_VERSION: z
     .string()

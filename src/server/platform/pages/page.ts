@@ -48,6 +48,18 @@ export function appButton({ settings }: Context, link: string, label: string): S
   return html`<a class="button" href="${settings.APP_SCHEME}://${link}">${label}</a>`;
 }
 
+const INSTALL = { fr: 'Installer Jalon sur', en: 'Install Jalon on' };
+
+/** For someone who does not have the app yet. */
+export function storeLinks({ settings }: Context, language: Language): SafeHtml[] {
+  return Object.entries({ Android: settings.PLAY_STORE_URL, iPhone: settings.APP_STORE_URL })
+    .filter(([, url]) => url)
+    .map(
+      ([phone, url]) =>
+        html`<a class="button quiet" href="${url}">${INSTALL[language]} ${phone}</a>`,
+    );
+}
+
 /** Labelled values in a card. One that is missing is left out. */
 export function facts(pairs: [label: string, value: string | null][]): SafeHtml {
   const given = pairs.filter(([, value]) => value);

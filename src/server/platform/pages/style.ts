@@ -77,6 +77,11 @@ export const STYLE = html`<style>
     text-decoration: none;
     cursor: pointer;
   }
+  .button.quiet {
+    border: 1px solid var(--border);
+    background: none;
+    color: var(--accent);
+  }
   dl {
     padding: 0.875rem;
     border: 1px solid var(--border);

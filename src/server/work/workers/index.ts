@@ -4,6 +4,8 @@ import { workerSchema } from '@shared/work/workers/worker';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { sweepJob } from '../../platform/jobs/sweep';
+import { addWorkerCommands } from './commands';
+import { deleteWorker } from './deletion';
 import { workerImport } from './import';
 import { createLinkCode, linkByCode } from './linkCodes';
 import { linkByProfile, unlinkAccount } from './linking';
@@ -19,6 +21,7 @@ export const workersDomain: Domain = {
       return readWorker(ctx, params.workerRef);
     }),
     serve(agencyWorkerRoutes.read, (ctx, { params }) => readWorker(ctx, params.workerRef)),
+    serve(agencyWorkerRoutes.remove, (ctx, { params }) => deleteWorker(ctx, params.workerRef)),
     serve(agencyWorkerRoutes.list, (ctx, { query }) => listWorkers(ctx, query)),
     serve(agencyWorkerRoutes.createLinkCode, (ctx, { params }) =>
       createLinkCode(ctx, params.workerRef, ctx.agencyKeyId),
@@ -33,6 +36,7 @@ export const workersDomain: Domain = {
     }),
   ],
   jobs: [sweepJob(linkCodes)],
+  commands: addWorkerCommands,
   imports: [workerImport],
   async personalData(ctx) {
     const { workerRef } = ctx.profile;

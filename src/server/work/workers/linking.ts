@@ -9,9 +9,12 @@ import { profiles, type ProfileRow } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
 import { found, only } from '../../platform/db/rows';
 import { lockWorker } from './records';
-import { linkCodes, workers } from './tables';
+import { invitations, linkCodes, workers } from './tables';
 
 const WORKER_TOPICS: Topic[] = ['assignments', 'contracts', 'pay'];
+
+/** Not now, which a request that began a moment earlier would take for the future. */
+const LONG_AGO = '2000-01-01T00:00:00.000Z';
 
 export async function linkAccount(
   ctx: Context,
@@ -30,7 +33,7 @@ export async function linkAccount(
   const linked = only(
     await db.update(profiles).set({ workerRef }).where(eq(profiles.id, profileId)).returning(),
   );
-  await voidLinkCode(ctx, workerRef);
+  await voidCodeAndInvitations(ctx, workerRef);
   await announce(ctx, 'worker.linked', { workerRef, profileId });
   return linked;
 }
@@ -49,7 +52,7 @@ export async function linkByProfile(
 export async function unlinkAccount(ctx: Context, workerRef: string): Promise<void> {
   const { db } = ctx;
   await lockWorker(ctx, workerRef);
-  await voidLinkCode(ctx, workerRef);
+  await voidCodeAndInvitations(ctx, workerRef);
   const [profile] = await db
     .update(profiles)
     .set({ workerRef: null })
@@ -66,8 +69,12 @@ export async function unlinkAccount(ctx: Context, workerRef: string): Promise<vo
   await announce(ctx, 'worker.unlinked', { workerRef, profileId: profile.id });
 }
 
-async function voidLinkCode({ db }: Context, workerRef: string): Promise<void> {
+async function voidCodeAndInvitations({ db }: Context, workerRef: string): Promise<void> {
   await db.delete(linkCodes).where(eq(linkCodes.workerRef, workerRef));
+  await db
+    .update(invitations)
+    .set({ expiresAt: LONG_AGO })
+    .where(eq(invitations.workerRef, workerRef));
 }
 
 async function announce(

@@ -3,6 +3,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -39,6 +40,13 @@ export const linkCodes = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.codeHash)],
+);
+
+/** A row stays once it has expired or been used, so that nobody is mailed twice. */
+export const invitations = pgTable(
+  'invitations',
+  { workerRef: ownerWorker(), email: text().notNull(), expiresAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.workerRef, table.email] }), index().on(table.email)],
 );
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers column types from the builder chain. */

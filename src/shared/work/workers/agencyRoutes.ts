@@ -17,6 +17,13 @@ export const agencyWorkerRoutes = defineRoutes({
     body: workerInputSchema,
   },
   read: { ...one, method: 'GET', path, summary: 'Read a worker' },
+  remove: {
+    access: 'agency',
+    params: workerParams,
+    method: 'DELETE',
+    path,
+    summary: 'Delete a worker made by mistake, who has no records',
+  },
   list: changesRoute('workers', workerSchema),
   createLinkCode: {
     ...one,
@@ -37,6 +44,6 @@ export const agencyWorkerRoutes = defineRoutes({
     ...one,
     method: 'DELETE',
     path: `${path}/link`,
-    summary: "End the linked account's access at once, and void any link code",
+    summary: "End the linked account's access at once, and void any link code or invitation",
   },
 });

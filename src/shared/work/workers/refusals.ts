@@ -17,6 +17,13 @@ export const workerRefusals = defineRefusals({
       en: 'This code is meant for another name or e-mail address. Check your profile, or ask your agency to link your account itself.',
     },
   },
+  worker_has_records: {
+    status: 409,
+    text: {
+      fr: 'Ce dossier contient des éléments (missions, paie, demandes) et ne peut pas être supprimé.',
+      en: 'This worker has records (assignments, pay, requests), and cannot be deleted.',
+    },
+  },
   worker_already_linked: {
     status: 409,
     text: {
