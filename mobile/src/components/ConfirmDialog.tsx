@@ -52,7 +52,7 @@ export function ConfirmDialog({
           aria-label={title}
           aria-modal
           style={styles.scroll}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, cancel !== null && styles.withCancel]}
         >
           <Text variant="header" role="heading">
             {title}
@@ -79,5 +79,6 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.background,
   },
   scroll: { marginTop: 0 },
-  content: { padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
+  content: { padding: SPACE.lg, gap: SPACE.md },
+  withCancel: { paddingBottom: SPACE.sm },
 }));

@@ -85,7 +85,11 @@ function forgetRecord({ path }: Route, input: object): void {
 
 /** The rest of the answer is no fresher for it, so its age stays as it is. */
 function amend(query: Query, data: unknown): void {
-  if (data !== query.state.data) query.setState({ data });
+  if (data === query.state.data) return;
+  const { dataUpdatedAt: updatedAt, isInvalidated, status, error } = query.state;
+  // Only a manual change outlives the cancelling of a refresh that is under way.
+  query.setData(data, { manual: true, updatedAt });
+  query.setState({ isInvalidated, status, error });
 }
 
 /** What is read at a write's path need not be a list: the CV builder's is its draft. */
