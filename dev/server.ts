@@ -5,6 +5,8 @@ import { buildServer, type Server } from '@server/app';
 import { readSettings } from '@server/platform/config/settings';
 import type { Services } from '@server/platform/context';
 import type { Adapters } from '@server/platform/context/adapters';
+import { redrawPhoto } from '@server/platform/files/redraw';
+import * as pdf from '@server/platform/pdf/tools';
 import { until } from './until';
 
 export type Environment = Record<string, string>;
@@ -30,7 +32,8 @@ export async function startLocalServer(
   standIns: Partial<Adapters>,
 ): Promise<Server & { url: string }> {
   const settings = readSettings(env);
-  const server = await buildServer({ ...realAdapters(settings), ...standIns });
+  // The entries that handle PDFs and photos apart only exist once built.
+  const server = await buildServer({ ...realAdapters(settings), pdf, redrawPhoto, ...standIns });
   await server.http.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
   const url = await server.http.listen({ host: settings.HOST, port: settings.PORT });
   return { ...server, url };

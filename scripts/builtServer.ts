@@ -8,6 +8,7 @@ import type { Environment } from '../dev/server';
 import { prepareSite, type Site } from '../dev/site';
 import { until } from '../dev/until';
 import { scripts } from '../package.json';
+import { bundleServer } from './bundleServer';
 
 const run = promisify(execFile);
 
@@ -25,9 +26,10 @@ export type Seed = (site: Pick<BuiltServer, 'env' | 'inbox'>) => Promise<void>;
 export async function withBuiltServer<T>(
   work: (server: BuiltServer) => Promise<T>,
   seed?: Seed,
+  settings?: Environment,
 ): Promise<T> {
-  await import('./build-server');
-  return withServerIn('.', work, seed);
+  await bundleServer('dist');
+  return withServerIn('.', work, seed, settings);
 }
 
 /** The same, for a release that is already built in `cwd`. */
@@ -35,12 +37,13 @@ export async function withServerIn<T>(
   cwd: string,
   work: (server: BuiltServer) => Promise<T>,
   seed?: Seed,
+  settings?: Environment,
 ): Promise<T> {
   const site = await prepareSite();
   const { inbox, folder } = site;
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const env: Environment = { ...site.env, PORT: String(port), PUBLIC_URL: url };
+  const env: Environment = { ...site.env, PORT: String(port), PUBLIC_URL: url, ...settings };
   const options = { cwd, env: { ...process.env, ...env } };
   const agency = async (...args: string[]): Promise<string> =>
     (

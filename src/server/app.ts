@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { ENDPOINTS, JOBS } from './domains';
 import { bindEndpoint } from './identity/access/bind';
+import { requireFilesDir } from './identity/files/check';
 import { liveEndpoint } from './identity/live/endpoint';
 import { createHub } from './identity/live/hub';
 import { LIVE_CHANNEL } from './identity/live/signal';
@@ -10,7 +11,6 @@ import { listen } from './platform/db/listen';
 import { createHttpServer } from './platform/http/server';
 import { JOB_CHANNEL } from './platform/jobs/job';
 import { startWorkers, type Workers } from './platform/jobs/workers';
-import { loadPdfTools } from './platform/pdf/load';
 import { listenerName } from './platform/secrets/fingerprint';
 import { openServices } from './services';
 
@@ -22,9 +22,11 @@ export interface Server {
 }
 
 export async function buildServer(adapters: Adapters): Promise<Server> {
-  // Now, so that the first signature does not hold up every other request.
-  await loadPdfTools();
   const services = await openServices(adapters);
+  await requireFilesDir(services).catch(async (error: unknown) => {
+    await services.close();
+    throw error;
+  });
   const workers = startWorkers(services, JOBS);
   const hub = createHub();
   const listener = await listen(services, {

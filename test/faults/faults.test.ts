@@ -9,6 +9,8 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { createClient } from '../../dev/client';
 import { addAlert } from '../../dev/fixtures/alerts';
+import { blankImage, uploadFile } from '../../dev/fixtures/files';
+import { HEIC } from '../../dev/fixtures/heic';
 import { publishOffer } from '../../dev/fixtures/offers';
 import { newEmail } from '../../dev/fixtures/people';
 import { inboxTitles, putProposal } from '../../dev/fixtures/workers';
@@ -171,6 +173,19 @@ test('a row that the database turns down is logged by its constraint, without it
   });
   await expect.poll(server.log).toMatch(/"constraint":"broken".*"route":"\/v1\/me"/);
   expect(server.secretsInLog(body.lat, body.city, user.profile.id)).toEqual([]);
+});
+
+test('a photo or a PDF that cannot be opened fails its own upload, and no other', async () => {
+  const user = await server.signUp();
+  const photo = await blankImage(600, 400).jpeg().toBuffer();
+  for (const broken of [photo.subarray(0, -500), Buffer.from('%PDF-1.7\n%%EOF')]) {
+    await expect(uploadFile(user, 'document', broken)).rejects.toMatchObject({
+      code: 'file_damaged',
+    });
+  }
+  for (const whole of [photo, HEIC]) {
+    expect(await uploadFile(user, 'document', whole)).toMatchObject({ mime: 'image/jpeg' });
+  }
 });
 
 describe('with a second instance', () => {

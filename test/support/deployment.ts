@@ -1,5 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import pg from 'pg';
 import { createAgencyKey } from '@server/identity/keys/keys';
 import { createLog } from '@server/platform/config/log';
@@ -12,15 +14,19 @@ import { peopleAt } from '../../dev/fixtures/people';
 import { jobsDone } from '../../dev/server';
 import { prepareSite } from '../../dev/site';
 import { until } from '../../dev/until';
+import { bundleServer } from '../../scripts/bundleServer';
 import { startRelay } from './relay';
 
 const START_MS = 120_000;
 
 /**
- * The production entry in processes of its own, which a test can kill, logging at debug level.
+ * The built server in processes of its own, which a test can kill, logging at debug level.
  * It is driven like a `TestServer`, but keeps the real time. No job runs in the test's process.
  */
 export async function startDeployment() {
+  // Inside the project, where the bundle finds its packages.
+  const dist = `.cache/server-${randomUUID()}`;
+  await bundleServer(dist);
   const site = await prepareSite();
   const smtp = await startRelay(site.inbox.url);
   const env = {
@@ -32,7 +38,7 @@ export async function startDeployment() {
   const instances: { child: ChildProcess; closed: Promise<unknown>; log: string }[] = [];
 
   async function startInstance(port = '0') {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'src/server/index.ts'], {
+    const child = spawn(process.execPath, ['--enable-source-maps', `${dist}/server.js`], {
       env: { ...process.env, ...env, PORT: port },
     });
     const instance = { child, closed: once(child, 'close'), log: '' };
@@ -105,7 +111,7 @@ export async function startDeployment() {
       for (const { child } of instances) child.kill('SIGKILL');
       await Promise.all([...instances.map(({ closed }) => closed), pool.end()]);
       smtp.takeAway();
-      await site.remove();
+      await Promise.all([site.remove(), rm(dist, { recursive: true })]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { privacyRoutes } from '@shared/privacy/routes';
 import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
@@ -41,10 +41,10 @@ test('the ZIP holds the user’s records and files, the vault’s included, and 
   ).toEqual(['files/cv/1 - CV été.pdf']);
 });
 
-test('a file that cannot be read breaks the download, and not the server', async () => {
+test('a disk that fails breaks the download, and not the server', async () => {
   const user = await server.signUp();
-  const { storageKey } = await addCv(user);
-  await server.ctx().files.remove(storageKey);
+  await addCv(user);
+  vi.spyOn(server.ctx().files, 'read').mockRejectedValueOnce(new Error('The disk has failed.'));
   await expect(exportOf(user)).rejects.toThrow('terminated');
   expect((await user.fetch(accountRoutes.read)).status).toBe(200);
 });

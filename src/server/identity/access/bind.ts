@@ -1,5 +1,4 @@
-import contentDisposition from 'content-disposition';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { Access, Route } from '@shared/api/route';
@@ -7,6 +6,7 @@ import { HOUR_MS } from '@shared/time';
 import type { Services } from '../../platform/context';
 import { Content, JSON_TYPE, type Endpoint } from '../../platform/http/endpoint';
 import { describeRoute } from '../../platform/http/openapi';
+import { send } from '../../platform/http/send';
 import { spend, type RateLimit } from '../../platform/limits/spend';
 import { authorise, type ContextFor } from './callers';
 import { writeOnce } from './writeOnce';
@@ -50,10 +50,8 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
         key: request.headers['idempotency-key'],
         input: [input, received?.digest],
       };
-      return send(
-        reply,
-        await writeOnce(caller, write, (tx) => answer(tx, { ...input, received })),
-      );
+      const written = writeOnce(caller, write, (tx) => answer(tx, { ...input, received }));
+      return send(reply, await written.finally(received?.release));
     },
   });
 }
@@ -64,10 +62,4 @@ function parseInput({ params, query, body }: Route, request: FastifyRequest): ob
     query: query && parseOrRefuse(query, request.query),
     body: body && parseOrRefuse(body, request.body ?? {}),
   };
-}
-
-function send(reply: FastifyReply, content: Content | null): FastifyReply {
-  if (!content) return reply.code(204).send();
-  if (content.fileName) reply.header('content-disposition', contentDisposition(content.fileName));
-  return reply.code(content.status).type(content.type).send(content.body);
 }

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import { CODE_DIGITS, CODE_MINUTES, CODE_TRIES, type SentCode } from '@shared/identity/codes/code';
 import { codeRefusals } from '@shared/identity/codes/refusals';
 import type { Language, Translated } from '@shared/language';
@@ -77,16 +77,15 @@ export async function checkCode(
   request: string | null = null,
 ): Promise<CodeRow> {
   const { field = 'code' } = use;
-  const slot = slotOf(ctx, use);
-  const [held] = await ctx.db.select().from(codes).where(eq(codes.slot, slot)).for('update');
+  const [held] = await ctx.db.select().from(codes).where(isInSlot(ctx, use)).for('update');
   if (!held || held.expiresAt <= ctx.now || (held.usedBy && held.usedBy !== request)) {
     throw codeRefusals.code_expired().at(field);
   }
   if (held.triesLeft === 0) throw codeRefusals.code_locked().at(field);
-  if (held.codeHash === ctx.keyring.digest(slot, code)) return held;
+  if (ctx.keyring.digests(held.slot, code).includes(held.codeHash)) return held;
 
   const triesLeft = held.triesLeft - 1;
-  await ctx.db.update(codes).set({ triesLeft }).where(eq(codes.slot, slot));
+  await ctx.db.update(codes).set({ triesLeft }).where(eq(codes.slot, held.slot));
   const refusal =
     triesLeft === 0 ? codeRefusals.code_locked() : codeRefusals.code_wrong({ triesLeft });
   throw refusal.at(field).keepingWrites();
@@ -94,13 +93,15 @@ export async function checkCode(
 
 /** Its mail goes too: arriving late, it would pass for the newest code. */
 export async function voidCode(ctx: Context, use: CodeUse): Promise<void> {
-  const [voided] = await ctx.db
-    .delete(codes)
-    .where(eq(codes.slot, slotOf(ctx, use)))
-    .returning();
+  const [voided] = await ctx.db.delete(codes).where(isInSlot(ctx, use)).returning();
   if (voided?.mailId) await cancelMail(ctx, voided.mailId);
 }
 
 function slotOf({ keyring }: Context, { purpose, email }: CodeUse): string {
   return keyring.digest('code', purpose, email);
+}
+
+/** Also finds a code that was sent just before `DATA_KEY` was replaced. */
+function isInSlot({ keyring }: Context, { purpose, email }: CodeUse): SQL {
+  return inArray(codes.slot, keyring.digests('code', purpose, email));
 }

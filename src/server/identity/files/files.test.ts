@@ -1,5 +1,6 @@
 import { connect } from 'node:net';
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
@@ -25,7 +26,7 @@ const isOnDisk = ({ storageKey }: { storageKey: string }) =>
     .ctx()
     .files.read(storageKey)
     .then(
-      () => true,
+      (stream) => Boolean(stream.destroy()),
       () => false,
     );
 
@@ -41,7 +42,9 @@ test('an upload is typed by its content, encrypted on disk, and read by its owne
     file: { name: 'CV%20Zo%C3%A9.png', type: MIMES.png, content: pdf },
   });
   expect(params).toMatchObject({ fileName: 'CV Zoé.pdf', mime: MIMES.pdf, sizeBytes: pdf.length });
-  expect((await server.ctx().files.read(params.storageKey)).includes('%PDF')).toBe(false);
+  expect((await buffer(await server.ctx().files.read(params.storageKey))).includes('%PDF')).toBe(
+    false,
+  );
 
   const answer = await owner.fetch(fileRoutes.download, { params });
   expect(answer.headers.get('content-type')).toBe(MIMES.pdf);

@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import { only } from '../../platform/db/rows';
 import { enqueue, type Job } from '../../platform/jobs/job';
 import { sha256 } from '../../platform/secrets/hash';
+import { streamFileContent } from './contents';
 import { files, type FileRow } from './tables';
 
 type NewFile = Pick<FileRow, 'purpose' | 'fileName' | 'mime' | 'profileId'>;
@@ -15,7 +16,7 @@ export async function storeFile(
   content: Uint8Array,
 ): Promise<FileRow> {
   const storageKey = randomUUID();
-  await ctx.files.write(storageKey, ctx.keyring.seal(content, storageKey));
+  await ctx.files.write(storageKey, ctx.keyring.seal(content, storageKey), ctx.now);
   const facts = {
     storageKey,
     sizeBytes: content.length,
@@ -33,7 +34,7 @@ export async function storeFile(
 
 /** Checks no right: the caller has. */
 export async function readFileContent(ctx: Context, storageKey: string): Promise<Buffer> {
-  return ctx.keyring.open(await ctx.files.read(storageKey), storageKey);
+  return Buffer.concat(await streamFileContent(ctx, storageKey).toArray());
 }
 
 export const eraseJob: Job<{ storageKeys: string[] }> = {

@@ -21,6 +21,8 @@ export const files = pgTable(
     createdAt: instant().notNull(),
     /** Null until a record names it. */
     attachedAt: instant(),
+    /** Its bytes were missing or damaged when they were last looked for. */
+    lost: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.profileId),

@@ -2,15 +2,17 @@ import { and, eq, ne, or, sum, type SQL } from 'drizzle-orm';
 import { enforce } from '@shared/api/refusal';
 import type { UploadPurpose } from '@shared/platform/files/file';
 import { fileNameFor } from '@shared/platform/files/names';
+import { fileRefusals } from '@shared/platform/files/refusals';
 import { checkQuota } from '@shared/platform/files/rules';
 import type { Context } from '../../platform/context';
 import { found, only } from '../../platform/db/rows';
 import type { Upload } from '../../platform/files/receive';
 import { Content } from '../../platform/http/endpoint';
-import type { AccountContext } from '../access/callers';
+import { nameOfCaller, type AccountContext, type PublicContext } from '../access/callers';
 import { lockProfile } from '../profiles/lock';
 import type { ProfileRow } from '../profiles/tables';
-import { readFileContent, storeFile } from './files';
+import { reportIfLost, streamFileContent } from './contents';
+import { storeFile } from './files';
 import { files, type FileRow } from './tables';
 
 /** The files of a profile, and those of the worker that it is linked to. */
@@ -42,18 +44,28 @@ export function storeAgencyUpload(ctx: Context, { name, mime, content }: Upload)
   return storeFile(ctx, { purpose: 'agency', fileName, mime, profileId: null }, content);
 }
 
+/** The file is read twice, so that none of it is sent before all of it is known to be intact. */
 export async function downloadFile(
-  ctx: Context,
+  ctx: PublicContext,
   storageKey: string,
   allowed: SQL,
 ): Promise<Content> {
-  const { mime, fileName } = found(
+  const { mime, fileName, sizeBytes } = found(
     await ctx.db
       .select()
       .from(files)
       .where(and(eq(files.storageKey, storageKey), allowed)),
   );
-  return new Content(mime, await readFileContent(ctx, storageKey), fileName);
+  const who = nameOfCaller(ctx);
+  const leave = await ctx.lanes.downloads.enter(who);
+  try {
+    if (await reportIfLost(ctx, storageKey, who)) throw fileRefusals.file_lost({ fileName });
+  } catch (error) {
+    leave();
+    throw error;
+  }
+  const content = streamFileContent(ctx, storageKey).once('close', leave);
+  return new Content(mime, content, fileName, sizeBytes);
 }
 
 export function downloadMyFile(ctx: AccountContext, storageKey: string): Promise<Content> {

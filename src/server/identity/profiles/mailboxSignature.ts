@@ -21,7 +21,8 @@ export async function findMailboxOwner(
   const [profile] = await ctx.db.select().from(profiles).where(eq(profiles.id, profileId));
   if (!profile) return null;
   // Comparing hashes takes a time that says nothing of the signature.
-  return sha256(signature) === sha256(mailboxSignature(ctx, profile, use)) ? profile : null;
+  const valid = ctx.keyring.digests(...signedParts(profile, use)).map(sha256);
+  return valid.includes(sha256(signature)) ? profile : null;
 }
 
 function signedParts({ id, email }: Addressee, [action, ...details]: LinkUse): string[] {

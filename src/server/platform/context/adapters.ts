@@ -1,5 +1,7 @@
+import type { Readable } from 'node:stream';
 import type { Instant } from '@shared/time';
 import type { Settings } from '../config/settings';
+import type { PdfTools } from '../pdf/threads';
 
 /** What an entry point hands in. */
 export interface Adapters {
@@ -10,6 +12,9 @@ export interface Adapters {
   /** Null where no SMS gateway is plugged in. */
   sms: SmsSender | null;
   files: FileStore;
+  pdf: PdfTools;
+  /** `format` is sharp's name for it. */
+  redrawPhoto(content: Buffer, format: string): Promise<Buffer>;
 }
 
 export interface Mail {
@@ -44,10 +49,14 @@ export interface SmsSender {
   send(sms: Sms): Promise<void>;
 }
 
-/** Where bytes are kept. They arrive encrypted, and a key is only ever written once. */
+/** Where bytes are kept. They arrive encrypted. */
 export interface FileStore {
-  write(storageKey: string, sealed: Buffer): Promise<void>;
-  read(storageKey: string): Promise<Buffer>;
+  write(storageKey: string, sealed: Buffer, now: Instant): Promise<void>;
+  /** A reader, or a crash, finds either the old bytes or the new. */
+  replace(storageKey: string, sealed: Buffer): Promise<void>;
+  read(storageKey: string): Promise<Readable>;
+  /** Whether it has never held a file. */
+  isEmpty(): Promise<boolean>;
   remove(storageKey: string): Promise<void>;
   /**
    * The keys written before that moment and not confirmed since. A sweep looks at no others, so a

@@ -122,6 +122,16 @@ test('a picture of too many pixels is refused from its header', async () => {
   await expect(inspect(photo, 'document')).rejects.toThrow('65 megapixels at most');
 });
 
+test('an interlaced picture, which is decoded whole, has a lower limit', async () => {
+  const photo = await blankImage()
+    .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  const frame = photo.indexOf('ffc2', 0, 'hex');
+  photo.writeUInt16BE(8000, frame + 5);
+  photo.writeUInt16BE(8000, frame + 7);
+  await expect(inspect(photo, 'document')).rejects.toThrow('43 megapixels at most');
+});
+
 test('a file that is cut short is refused, whatever its format', async () => {
   const png = await blankImage().png().toBuffer();
   const whole = fc.constantFrom<Buffer>(doc, docx, pdf, await makeJpeg(), png);

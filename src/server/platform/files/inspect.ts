@@ -3,9 +3,11 @@ import { Refusal } from '@shared/api/refusal';
 import { MIMES, type FilePurpose } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import { mimesFor } from '@shared/platform/files/rules';
-import { withPdf } from '../pdf/read';
+import type { Adapters } from '../context/adapters';
+import * as pdf from '../pdf/tools';
 import { isCutShort } from './cutShort';
 import { cleanPhoto } from './photos';
+import { redrawPhoto } from './redraw';
 
 export interface Inspected {
   mime: string;
@@ -13,7 +15,11 @@ export interface Inspected {
 }
 
 /** Reads a file's type from its content alone, and refuses what `purpose` does not take or nobody could open. */
-export async function inspect(content: Buffer, purpose: FilePurpose): Promise<Inspected> {
+export async function inspect(
+  content: Buffer,
+  purpose: FilePurpose,
+  tools: Pick<Adapters, 'pdf' | 'redrawPhoto'> = { pdf, redrawPhoto },
+): Promise<Inspected> {
   try {
     const outer = await fileTypeFromBuffer(content);
     const type = outer?.ext === 'cfb' ? officeTypeOf(content) : outer;
@@ -25,18 +31,19 @@ export async function inspect(content: Buffer, purpose: FilePurpose): Promise<In
       throw fileRefusals.file_type_refused({ found, word: accepted.includes(MIMES.doc) });
     }
     if (isCutShort(content, type.mime)) throw fileRefusals.file_damaged();
-    if (type.mime.startsWith('image/')) return await cleanPhoto(content);
-    if (type.mime === MIMES.pdf) await checkPdf(content);
+    if (type.mime.startsWith('image/')) return await cleanPhoto(content, tools.redrawPhoto);
+    const fault = type.mime === MIMES.pdf && (await tools.pdf.faultOf(content));
+    if (fault) throw fileRefusals[fault]();
     return { mime: type.mime, content };
   } catch (error) {
     throw error instanceof Refusal ? error : fileRefusals.file_damaged();
   }
 }
 
-/** Opening it refuses one that needs a password, but not one that is merely encrypted. */
-async function checkPdf(content: Buffer): Promise<void> {
-  const pageCount = await withPdf(content, (pdf) => pdf.pageCount);
-  if (pageCount === 0) throw fileRefusals.file_damaged();
+/** True unless these first bytes are enough to tell that a file is something else. */
+export async function mayBePhoto(head: Buffer): Promise<boolean> {
+  const type = await fileTypeFromBuffer(head).catch(() => undefined);
+  return type?.mime.startsWith('image/') ?? true;
 }
 
 /**

@@ -25,7 +25,8 @@ export async function importFile(
   request: ImportRequest = {},
 ): Promise<ImportReport> {
   const { dryRun = false, language = 'en', options = {} } = request;
-  const files = dryRun ? { ...services.files, write: async () => undefined } : services.files;
+  const skip = async (): Promise<void> => undefined;
+  const files = dryRun ? { ...services.files, write: skip, replace: skip } : services.files;
   const ctx: ImportContext = { ...services, files, dryRun, file, options };
   const tally = tallyIn(language, request.onProgress);
   const grouped = importer.kinds.some((kind) => 'fromRows' in kind || kind.review);

@@ -19,6 +19,8 @@ export interface Lanes {
   /** The same for photos, each of which takes hundreds of megabytes to decode. */
   photos: Lane;
   builtCvs: Lane;
+  /** Stored files that are being read through, before they are sent. */
+  fileChecks: Lane;
   downloads: Lane;
   archives: Lane;
 }
@@ -38,7 +40,8 @@ export function createLanes(settings: Settings): Lanes {
     documents: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
     photos: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
     builtCvs: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
-    downloads: createLane({ atOnce: 400, maxEach: 100, maxWaitMs: BRIEF_MS, refusal }),
+    fileChecks: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
+    downloads: createLane({ atOnce: 200, maxEach: 50, maxWaitMs: BRIEF_MS, refusal }),
     archives: createLane({ atOnce: 50, maxEach: 10, maxWaitMs: BRIEF_MS, refusal }),
   };
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import fontkit from '@pdf-lib/fontkit';
+import { create, type Font } from 'fontkit';
 
 function roboto(weight: string): Buffer {
   const file = `@expo-google-fonts/roboto/${weight}/Roboto_${weight}.ttf`;
@@ -10,19 +10,7 @@ function roboto(weight: string): Buffer {
 /** PDF's standard fonts stop at Western Europe. Roboto has all of Latin, Greek and Cyrillic. */
 export const FONT_FILES = { regular: roboto('400Regular'), bold: roboto('700Bold') };
 
-export type FontName = keyof typeof FONT_FILES;
-
-const FACES = {
-  regular: fontkit.create(FONT_FILES.regular),
-  bold: fontkit.create(FONT_FILES.bold),
-};
-
-/** pdf-lib draws without kerning, so this sum is exact, and far cheaper than its own measure. */
-export function widthOf(text: string, { font, size }: { font: FontName; size: number }): number {
-  const face = FACES[font];
-  const units = face.glyphsForString(text).reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
-  return (units * size) / face.unitsPerEm;
-}
+const FACE = create(FONT_FILES.regular) as Font;
 
 /** Composed accents, one kind of line break, two kinds of space, and nothing invisible. */
 function tidy(text: string): string {
@@ -35,7 +23,7 @@ function tidy(text: string): string {
 }
 
 function isPrintable(character: string): boolean {
-  return character === '\n' || FACES.regular.hasGlyphForCodePoint(character.codePointAt(0)!);
+  return character === '\n' || FACE.hasGlyphForCodePoint(character.codePointAt(0)!);
 }
 
 export function firstUnprintable(text: string): string | null {

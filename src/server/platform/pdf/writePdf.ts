@@ -1,20 +1,20 @@
-import fontkit from '@pdf-lib/fontkit';
-import { PageSizes, PDFDocument, rgb, type PDFFont } from 'pdf-lib';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
 import type { Language } from '@shared/language';
 import type { Instant } from '@shared/time';
-import { FONT_FILES, printable, widthOf, type FontName } from './fonts';
-import { wrap } from './wrap';
+import { FONT_FILES, printable } from './fonts';
 
-const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
+const A4_WIDTH = 595.28;
 const MARGIN = 56;
-const WIDTH = PAGE_WIDTH - 2 * MARGIN;
+const WIDTH = A4_WIDTH - 2 * MARGIN;
 const SIDE_COLUMN = 150;
 const GUTTER = 12;
-const LEADING = 1.4;
+/** Added between lines, as a part of the font's size. */
+const LINE_GAP = 0.23;
 
-const INK = rgb(0.07, 0.11, 0.11);
-const MUTED = rgb(0.34, 0.4, 0.39);
-const ACCENT = rgb(0.04, 0.42, 0.38);
+const INK = '#121c1c';
+const MUTED = '#566564';
+const ACCENT = '#0a6b62';
 
 /** `keep` is the room needed below, so that a heading never ends a page. */
 const STYLES = {
@@ -46,7 +46,7 @@ interface Cell {
   text: string;
   left: number;
   width: number;
-  flushRight?: true;
+  align?: 'right';
 }
 
 /** Lays blocks out on A4 pages. The same content always gives the same bytes. */
@@ -56,19 +56,17 @@ export async function writePdf({
   createdAt,
   blocks,
 }: PdfContent): Promise<Uint8Array> {
-  const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(title, { showInWindowTitleBar: true });
-  pdf.setLanguage(language);
-  pdf.setCreationDate(new Date(createdAt));
-  pdf.registerFontkit(fontkit);
-  // Without ligatures, a search or a recruiter's software finds "fi" as two letters.
-  const embedding = { subset: true, features: { liga: false } };
-  const fonts = {
-    regular: await pdf.embedFont(FONT_FILES.regular, embedding),
-    bold: await pdf.embedFont(FONT_FILES.bold, embedding),
-  };
-  drawRows(pdf, fonts, blocks.map(cellsOf));
-  return pdf.save();
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    lang: language,
+    displayTitle: true,
+    info: { Title: title, CreationDate: new Date(createdAt) },
+  });
+  for (const [name, file] of Object.entries(FONT_FILES)) pdf.registerFont(name, file);
+  for (const block of blocks) drawRow(pdf, cellsOf(block));
+  pdf.end();
+  return buffer(pdf);
 }
 
 function cellsOf(block: Block): Cell[] {
@@ -83,40 +81,37 @@ function cellsOf(block: Block): Cell[] {
   if (!aside) return [{ style, text, left: 0, width: WIDTH }];
   return [
     { style, text, left: 0, width: rest },
-    { style, text: aside, left: rest + GUTTER, width: SIDE_COLUMN, flushRight: true },
+    { style, text: aside, left: rest + GUTTER, width: SIDE_COLUMN, align: 'right' },
   ];
 }
 
-function drawRows(pdf: PDFDocument, fonts: Record<FontName, PDFFont>, rows: Cell[][]): void {
-  let page = pdf.addPage(PageSizes.A4);
-  let y = PAGE_HEIGHT - MARGIN;
+/** Only a row's last cell may be long enough to run over the page. */
+function drawRow(pdf: PDFKit.PDFDocument, cells: Cell[]): void {
+  const { style } = cells[0]!;
+  const { size, above, keep } = STYLES[style];
+  const needed =
+    keep +
+    Math.max(
+      2 * size,
+      ...cells
+        .slice(0, -1)
+        .map((cell) => pdf.heightOfString(printable(cell.text), dress(pdf, cell))),
+    );
+  pdf.y += above;
+  if (pdf.y + needed > pdf.page.maxY()) pdf.addPage();
 
-  for (const row of rows) {
-    const cells = row.map((cell) => {
-      const style = STYLES[cell.style];
-      const lines = wrap(printable(cell.text), cell.width, (text) => widthOf(text, style));
-      return { ...cell, ...style, lines };
-    });
-    const { style, size, above, keep } = cells[0]!;
-    const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
-
-    y -= above;
-    for (let index = 0; index < lineCount; index++) {
-      if (y - size * LEADING - keep < MARGIN) {
-        page = pdf.addPage(PageSizes.A4);
-        y = PAGE_HEIGHT - MARGIN;
-      }
-      y -= size * LEADING;
-      for (const { lines, left, width, flushRight, font, color } of cells) {
-        const line = lines[index];
-        if (!line) continue;
-        const x = MARGIN + left + (flushRight ? width - widthOf(line, { font, size }) : 0);
-        page.drawText(line, { x, y, size, font: fonts[font], color });
-      }
-    }
-    if (style === 'heading') {
-      y -= size / 2;
-      page.drawRectangle({ x: MARGIN, y, width: WIDTH, height: 0.6, color: ACCENT });
-    }
+  const { page, y: top } = pdf;
+  for (const cell of cells) {
+    const lowest = pdf.y;
+    pdf.text(printable(cell.text), MARGIN + cell.left, top, dress(pdf, cell));
+    if (pdf.page === page) pdf.y = Math.max(pdf.y, lowest);
   }
+  if (style === 'heading') pdf.rect(MARGIN, pdf.y, WIDTH, 0.6).fill(ACCENT).moveDown(0.3);
+}
+
+/** Takes up a cell's font and colour, and gives the options for its text. */
+function dress(pdf: PDFKit.PDFDocument, { style, width, align }: Cell): PDFKit.Mixins.TextOptions {
+  const { font, size, color } = STYLES[style];
+  pdf.font(font).fontSize(size).fillColor(color);
+  return { width, align, lineGap: size * LINE_GAP };
 }

@@ -6,6 +6,7 @@ import { vaultRefusals } from '@shared/work/vault/refusals';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { voidCode } from '../../identity/codes/codes';
 import { attachAgencyFile } from '../../identity/files/attach';
+import { mendFile } from '../../identity/files/contents';
 import { isAudience } from '../../identity/live/signal';
 import { notify } from '../../identity/notifications/notify';
 import { profiles } from '../../identity/profiles/tables';
@@ -51,6 +52,7 @@ export async function putContract(
   );
   const contract = only(await presentContracts(ctx, [row]));
   if (outcome === 'created') await notify(ctx, { workerRef }, toSignNotice(contract));
+  else if (await mendFile(ctx, row.pdfKey, pdf.read)) return { outcome: 'updated', contract };
   return { outcome, contract };
 }
 

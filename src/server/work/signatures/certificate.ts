@@ -1,7 +1,7 @@
 import { formatFor } from '@shared/format';
 import type { Language } from '@shared/language';
 import type { Instant } from '@shared/time';
-import { loadPdfTools } from '../../platform/pdf/load';
+import type { PdfContent } from '../../platform/pdf/writePdf';
 import { signatureHashOf, type Evidence } from './evidence';
 
 export const CERTIFICATE_WORDS = {
@@ -53,11 +53,7 @@ export const CERTIFICATE_WORDS = {
   },
 };
 
-export async function writeCertificate(
-  evidence: Evidence,
-  subject: string,
-  language: Language,
-): Promise<Uint8Array> {
+export function certificateOf(evidence: Evidence, subject: string, language: Language): PdfContent {
   const { signer } = evidence;
   const words = CERTIFICATE_WORDS[language];
   const format = formatFor(language, signer.timeZone);
@@ -67,8 +63,7 @@ export async function writeCertificate(
     return `${local} (${signer.timeZone})\n${instant} (UTC)`;
   }
 
-  const { writePdf } = await loadPdfTools();
-  return writePdf({
+  return {
     title: words.title,
     language,
     createdAt: evidence.signedAt,
@@ -96,5 +91,5 @@ export async function writeCertificate(
       { style: 'heading', text: words.scope },
       { style: 'body', text: words.scopeNote },
     ],
-  });
+  };
 }

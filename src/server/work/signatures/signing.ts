@@ -15,7 +15,7 @@ import { codeUse, updateContract } from '../contracts/signingState';
 import type { ContractRow } from '../contracts/tables';
 import { depositSigned } from '../vault/deposit';
 import { lockWorker } from '../workers/records';
-import { CERTIFICATE_WORDS, writeCertificate } from './certificate';
+import { CERTIFICATE_WORDS, certificateOf } from './certificate';
 import { signatureHashOf, type Evidence } from './evidence';
 
 export async function openContract(ctx: WorkerContext, id: string): Promise<Contract> {
@@ -96,7 +96,7 @@ async function fileInVault(
   const { storageKey } = await storeAgencyPdf(
     ctx,
     `${title}.pdf`,
-    await writeCertificate(evidence, subject, language),
+    await ctx.pdf.write(certificateOf(evidence, subject, language)),
   );
   await attachAgencyFile(ctx, { storageKey, field: 'certificateKey' }, workerRef);
 

@@ -22,5 +22,9 @@ export async function archiveYear(ctx: WorkerContext, year: string): Promise<Con
     paths.push(path);
     return { path, storageKey: item.fileKey, createdAt: item.createdAt };
   });
-  return new Content(vaultRoutes.archive.produces, zipOf(ctx, entries), archiveFileName(year));
+  return new Content(
+    vaultRoutes.archive.produces,
+    await zipOf(ctx, entries),
+    archiveFileName(year),
+  );
 }

@@ -5,6 +5,7 @@ import { vaultItemInputSchema, type VaultItemInput } from '@shared/work/vault/va
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { agencyPdfHash } from '../../identity/files/agencyPdf';
 import { attachAgencyFile } from '../../identity/files/attach';
+import { mendFile } from '../../identity/files/contents';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
 import { refuseAnothersPdf } from '../pdfs/addressee';
@@ -48,6 +49,7 @@ export async function putVaultItem(
     },
   );
   if (put.outcome === 'created') await notify(ctx, { workerRef }, depositNotice(put.row));
+  else if (await mendFile(ctx, put.row.fileKey, pdf.read)) return { ...put, outcome: 'updated' };
   return put;
 }
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, isNotNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, gt, inArray, isNotNull, notExists, sql, type SQL } from 'drizzle-orm';
 import { DAY_MS, MINUTE_MS, shiftInstant, type Instant } from '@shared/time';
 import {
   LINK_CODE_ALPHABET,
@@ -18,6 +18,7 @@ import { linkAccount } from './linking';
 import { lockWorker } from './records';
 import { linkCodes } from './tables';
 
+const HASH_LABEL = 'link code';
 const TRIES: RateLimit = { name: 'link code tries', max: 5, windowMs: 15 * MINUTE_MS };
 
 export async function createLinkCode(
@@ -33,7 +34,7 @@ export async function createLinkCode(
     .join('')
     .replace(/.{4}(?!$)/g, '$&-');
   const state = {
-    codeHash: hashOf(ctx, code),
+    codeHash: ctx.keyring.digest(HASH_LABEL, plainLinkCode(code)),
     agencyKeyIds: agencyKeyId ? [agencyKeyId] : [],
     expiresAt: shiftInstant(ctx.now, LINK_CODE_DAYS * DAY_MS),
   };
@@ -47,7 +48,10 @@ export async function createLinkCode(
 export async function linkByCode(ctx: AccountContext, code: string): Promise<ProfileRow> {
   const { db, profile } = ctx;
   await spend(ctx, TRIES, profile.id);
-  const isValid = and(eq(linkCodes.codeHash, hashOf(ctx, code)), isInForce(ctx));
+  const isValid = and(
+    inArray(linkCodes.codeHash, ctx.keyring.digests(HASH_LABEL, plainLinkCode(code))),
+    isInForce(ctx),
+  );
   const [held] = await db.select().from(linkCodes).where(isValid);
   if (!held) throw workerRefusals.link_code_wrong().keepingWrites();
   const worker = await lockWorker(ctx, held.workerRef);
@@ -67,8 +71,4 @@ function isInForce({ db, now }: Context): SQL | undefined {
       and(sql`${agencyKeys.id} = any(${linkCodes.agencyKeyIds})`, isNotNull(agencyKeys.revokedAt)),
     );
   return and(gt(linkCodes.expiresAt, now), notExists(revokedMakers));
-}
-
-function hashOf({ keyring }: Context, code: string): string {
-  return keyring.digest('link code', plainLinkCode(code));
 }

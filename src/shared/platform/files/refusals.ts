@@ -66,6 +66,13 @@ export const fileRefusals = defineRefusals({
       en: `Your ${megabytes} MB of storage is full. Delete a CV or a document.`,
     }),
   },
+  file_lost: {
+    status: 410,
+    text: ({ fileName }: { fileName: string }) => ({
+      fr: `Le fichier «\u00a0${fileName}\u00a0» est perdu ou abîmé de notre côté. Demandez-le à votre agence, ou renvoyez-le s’il vient de vous.`,
+      en: `The file “${fileName}” is lost or damaged on our side. Ask your agency for it, or send it again if it came from you.`,
+    }),
+  },
   file_removed: {
     status: 410,
     text: {

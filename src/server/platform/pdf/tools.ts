@@ -1,0 +1,25 @@
+import { Refusal } from '@shared/api/refusal';
+import { withPdf } from './read';
+import type { PdfContent } from './writePdf';
+
+// The entry of the server's PDF threads. Each task takes and gives plain data, which can cross
+// between threads, and loads only the library that it needs.
+
+export type PdfFault = 'file_locked' | 'file_damaged';
+
+export async function write(content: PdfContent): Promise<Uint8Array> {
+  return (await import('./writePdf')).writePdf(content);
+}
+
+export async function firstUnprintable(text: string): Promise<string | null> {
+  return (await import('./fonts')).firstUnprintable(text);
+}
+
+/** Why nobody could read this PDF, if so. One that is encrypted but needs no password is fine. */
+export async function faultOf(content: Uint8Array): Promise<PdfFault | null> {
+  try {
+    return (await withPdf(content, (pdf) => pdf.pageCount)) === 0 ? 'file_damaged' : null;
+  } catch (error) {
+    return error instanceof Refusal && error.code === 'file_locked' ? error.code : 'file_damaged';
+  }
+}
