@@ -46,7 +46,7 @@ export function postingsOf(
       ...row,
       startsOn: dayIn(DEFAULT_TIME_ZONE, startAt),
       terms,
-      weeks: weeks.map((week) => ({ ...week, terms })),
+      weeks: weeks.map(({ weekStart, hourlyRateCents, baseRateCents, days, extras }) => ({ terms, weekStart, hourlyRateCents, baseRateCents, days, extras })),
       allowances: allowances.get(id) ?? [],
     };
   });

@@ -25,7 +25,7 @@ export function premiumsLacking(
 
   return [...groupBy(withNights, ({ source }) => source)].flatMap(([premium, lines]): Lack[] => {
     if (!premium || !lines.some(isOwn)) return [];
-    const listed = extrasFor(lines[0], wholeWeek);
+    const listed = extrasFor(premium, statement, wholeWeek);
     const counted =
       listed.length > 0 ? listed : byContract.filter(({ source }) => source === premium);
     const cents = centsOf(lines) - centsOf(counted);

@@ -1,21 +1,19 @@
 import { plainWords } from '../../plainWords';
-import { shiftDay, type Day } from '../../time';
-import { daysInOrder, rateOf, type PricedDay, type WageLine, type WorkedWeek } from './lines';
+import { daysBetween, type Day } from '../../time';
+import { rateOf, type PricedDay, type WageLine, type WorkedWeek } from './lines';
 import type { Extra, Premium, PremiumUnit } from './premiums';
 
 const MINUTES_PER: Record<PremiumUnit, (day: PricedDay, week: WorkedWeek) => number> = {
   day: ({ minutes }) => minutes,
   hour: ({ minutes }) => minutes,
   nightHour: ({ nightMinutes }) => nightMinutes ?? 0,
-  sundayHour: ({ date, minutes }, { weekStart }) => (date === shiftDay(weekStart, 6) ? minutes : 0),
+  sundayHour: ({ date, minutes }, { weekStart }) => (daysBetween(weekStart, date) === 6 ? minutes : 0),
   holidayHour: ({ date, minutes }, { terms }) => (terms.holidays.has(date) ? minutes : 0),
 };
 
 /** One week's premiums, bonuses and expenses: its statements' sums, and the contract's for the rest. */
 export function premiumLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
-  const lines = contractLinesOf(statements).filter(
-    (line) => extrasFor(line, statements).length === 0,
-  );
+  const lines = contractLinesOf(statements, (premium, week) => extrasFor(premium, week, statements).length === 0);
   for (const week of statements) {
     for (const extra of week.extras) lines.push(lineOf(week, lastDayOf(week), extra, extra.cents));
   }
@@ -23,29 +21,28 @@ export function premiumLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
 }
 
 /** What the contract's terms give for one week, whatever sums its statements list. */
-export function contractLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
+export function contractLinesOf(statements: readonly WorkedWeek[], counts: (premium: Premium, week: WorkedWeek) => boolean = () => true): WageLine[] {
   const lines: WageLine[] = [];
-  const soFar = new Map<Premium, number>();
-  for (const { day, week } of daysInOrder(
-    statements.filter(({ terms }) => terms.premiums.length > 0),
-  )) {
+  for (const week of statements) {
     for (const premium of week.terms.premiums) {
-      const before = soFar.get(premium) ?? 0;
-      const after = before + exactCents(premium, day, week);
-      soFar.set(premium, after);
-      const cents = halfUp(after) - halfUp(before);
-      if (cents > 0) lines.push(lineOf(week, day.date, premium, cents));
+      if (!counts(premium, week)) continue;
+      // It is the statement's total that is rounded, so a day takes what it adds to that.
+      let total = 0;
+      for (const day of week.days) {
+        const before = halfUp(total);
+        total += exactCents(premium, day, week);
+        if (halfUp(total) > before) lines.push(lineOf(week, day.date, premium, halfUp(total) - before));
+      }
     }
   }
   return lines;
 }
 
-/** The sums, on a week's statements, that stand for the premium of this line. */
-export function extrasFor({ week, source }: WageLine, statements: readonly WorkedWeek[]): Extra[] {
-  return statements
-    .filter(({ terms, extras }) => terms === week.terms && extras.length > 0)
-    .flatMap(({ extras }) => extras)
-    .filter(({ label }) => source && labelKey(label) === labelKey(source.label));
+/** The sums that stand for a premium, on its assignment's statements of that week. */
+export function extrasFor({ label }: Pick<Premium, 'label'>, { terms }: WorkedWeek, statements: readonly WorkedWeek[]): Extra[] {
+  return statements.flatMap((week) =>
+    week.terms === terms ? week.extras.filter((extra) => extra.label === label || labelKey(extra.label) === labelKey(label)) : [],
+  );
 }
 
 /** "PANIERS" and "Panier" are one label. */
@@ -65,12 +62,8 @@ function halfUp(cents: number): number {
   return Math.round(cents + 1e-7);
 }
 
-function lastDayOf(week: WorkedWeek): Day {
-  return (
-    daysInOrder([week])
-      .filter(({ day }) => day.minutes > 0)
-      .at(-1)?.day.date ?? week.weekStart
-  );
+function lastDayOf({ days, weekStart }: WorkedWeek): Day {
+  return days.reduce((last, { date, minutes }) => (minutes > 0 && date > last ? date : last), weekStart);
 }
 
 function lineOf(week: WorkedWeek, date: Day, source: Premium | Extra, cents: number): WageLine {
