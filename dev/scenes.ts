@@ -102,7 +102,7 @@ function workerStates(t: Texts): States {
     'Activity.salaries': [start(t.salaries.paidOn), t.check.views.salaries],
     'Statement.sign': [t.statements.sign.title, t.statements.sign.action],
     'Statement.dispute': [t.statements.dispute.days, t.statements.dispute.fromDiary],
-    'Diary.note': [t.diary.hint, t.diary.note],
+    'Diary.note': [t.shifts.fields.hint, t.diary.note],
     'Activity.assignments': [t.wages.lines.total, t.check.views.assignments],
     'Activity.queries': [t.check.queries.empty.title, t.check.views.queries],
     'Work.shortfall': [t.salaries.query.claim, t.home.chores.shortfall_one],

@@ -8,6 +8,7 @@ import { homeRoutes } from '@shared/home/routes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import type { Language } from '@shared/language';
 import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { VAULT_KIND_NAMES } from '@shared/work/vault/vaultItem';
@@ -132,6 +133,9 @@ async function workerRows(
 ): Promise<Record<string, Row>> {
   const { assignment, chores } = await call(homeRoutes.read);
   const due = (kind: string): string => chores.find((chore) => chore.kind === kind)!.id;
+  const unplanned = (await call(assignmentRoutes.list)).items.find(
+    ({ shifts }) => shifts.length === 0,
+  )!;
   const salary = (await call(salaryRoutes.list)).items[0]!;
   const payslip = (await call(vaultRoutes.list, { query: { kind: 'payslip' } })).items[0]!;
   const sickLeave = (await call(leaveRoutes.list)).items.find(({ type }) => type === 'sick')!;
@@ -142,27 +146,33 @@ async function workerRows(
   // prettier-ignore
   return {
     Work: ['work', t.home.toDo],
+    ScheduleDoor: ['schedule', t.leave.menuHint, 'Work', t.home.doors.schedule],
+    HoursDoor: ['hours', t.diary.menuHint, 'Work', t.home.doors.hours],
+    MoneyDoor: ['money', t.savings.menuHint, 'Work', t.home.doors.money],
+    PapersDoor: ['papers', t.vault.menuHint, 'Work', t.home.doors.papers],
+    AgencyDoor: ['my-agency', t.workers.branch.call, 'Work', t.home.doors.agency],
     Assignment: [['assignments/:id', assignment!.id], assignment!.address, 'Work', t.home.assignment.prepare],
-    Activity: ['activity', t.statements.statuses.signed, 'Work', t.statements.menuHint],
+    ShiftPattern: [['assignments/:id/hours', unplanned.id], t.shifts.pattern.intro, 'ScheduleDoor', t.shifts.pattern.give],
+    Activity: ['activity', t.statements.statuses.signed, 'HoursDoor', t.statements.menuHint],
     Statement: [['statements/:id', due('statement')], t.statements.sign.action, 'Activity', week],
-    Diary: ['diary', '06:00', 'Work', t.diary.menuHint],
+    Diary: ['diary', '06:00', 'HoursDoor', t.diary.menuHint],
     Salary: [['salaries/:id', salary.id], t.salaries.query.ask, 'Activity', t.check.views.salaries, start(t.salaries.paidOn)],
     Payslips: [['payslips/:period', salary.period], drawn, 'Salary', t.salaries.payslip],
-    Declaration: ['declaration', t.check.declaration.help, 'Work', t.check.menuHint],
-    Advances: ['advances', t.advances.history, 'Work', t.advances.menuHint],
-    Savings: ['savings', t.savings.movements, 'Work', t.savings.menuHint],
-    Allowances: ['allowances', t.allowances.payout.action, 'Work', t.allowances.menuHint],
-    Availability: ['availability', t.availability.tapFirst, 'Work', t.availability.title],
-    LeaveRequests: ['leave', t.leave.statuses.approved, 'Work', t.leave.menuHint],
+    Declaration: ['declaration', t.check.declaration.help, 'HoursDoor', t.check.menuHint],
+    Advances: ['advances', t.advances.history, 'MoneyDoor', t.advances.menuHint],
+    Savings: ['savings', t.savings.movements, 'MoneyDoor', t.savings.menuHint],
+    Allowances: ['allowances', t.allowances.payout.action, 'MoneyDoor', t.allowances.menuHint],
+    Availability: ['availability', t.availability.tapFirst, 'ScheduleDoor', t.availability.title],
+    LeaveRequests: ['leave', t.leave.statuses.approved, 'ScheduleDoor', t.leave.menuHint],
     LeaveForm: ['leave/new', t.leave.attachment.optional, 'LeaveRequests', t.leave.request],
     LeaveAttachment: [['leave/:id/attachment', sickLeave.id], drawn, 'LeaveRequests', t.leave.attachment.name],
-    Proposals: ['proposals', t.proposals.standings.pending, 'Work', t.proposals.menuHint],
+    Proposals: ['proposals', t.proposals.standings.pending, 'ScheduleDoor', t.proposals.menuHint],
     Proposal: [['proposals/:id', due('proposal')], t.proposals.worthBasis, 'Proposals', t.proposals.standings.pending],
-    Assignments: ['assignments', t.assignments.stages.upcoming, 'Work', t.assignments.menuHint],
-    Contracts: ['contracts', t.contracts.statuses.signed, 'Work', t.contracts.menuHint],
+    Assignments: ['assignments', t.assignments.stages.upcoming, 'ScheduleDoor', t.assignments.menuHint],
+    Contracts: ['contracts', t.contracts.statuses.signed, 'PapersDoor', t.contracts.menuHint],
     Contract: [['contracts/:id', due('contract')], t.contracts.howTo, 'Contracts', t.contracts.statuses.toSign],
     ContractPdf: [['contracts/:id/pdf', due('contract')], drawn, 'Contract', t.contracts.read.toSign],
-    Vault: ['vault', payslipRow, 'Work', t.vault.menuHint],
+    Vault: ['vault', payslipRow, 'PapersDoor', t.vault.menuHint],
     VaultItem: [['vault/:id', payslip.id], drawn, 'Vault', payslipRow],
     PayslipObjection: ['paper-payslips', t.vault.objection.body, 'Vault', t.vault.objection.short],
   };

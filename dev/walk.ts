@@ -22,7 +22,11 @@ export async function walk(
   for (const screen of screens.filter(({ from }) => from === inView.name)) {
     for (const name of screen.taps) {
       const tab = page.getByRole('tab', { name, exact: true });
-      await tab.or(page.getByRole('button', { name })).first().click();
+      // A door's short name is also part of longer ones.
+      const named = tab.or(page.getByRole('button', { name, exact: true }));
+      const control =
+        (await named.count()) > 0 ? named : tab.or(page.getByRole('button', { name }));
+      await control.first().click();
     }
     await arrive(screen);
     await walk(page, screens, screen, arrive);

@@ -16,15 +16,24 @@ const settingsSchema = z.object({
   GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
 });
 
+const CALENDAR_REASON = {
+  fr: 'Jalon ajoute à votre agenda vos horaires, vos entretiens et vos rappels.',
+  en: 'Jalon adds your shifts, interviews and reminders to your calendar.',
+};
+
 /** iOS shows these when it asks. Android words its own questions. */
 const REASONS = {
   fr: {
+    NSCalendarsUsageDescription: CALENDAR_REASON.fr,
+    NSCalendarsWriteOnlyAccessUsageDescription: CALENDAR_REASON.fr,
     NSCameraUsageDescription: 'Jalon utilise l’appareil photo pour vos documents et votre CV.',
     NSFaceIDUsageDescription: 'Jalon utilise Face ID pour protéger vos bulletins de paie.',
     NSLocationWhenInUseUsageDescription:
       'Jalon utilise votre position pour trouver les offres autour de vous.',
   },
   en: {
+    NSCalendarsUsageDescription: CALENDAR_REASON.en,
+    NSCalendarsWriteOnlyAccessUsageDescription: CALENDAR_REASON.en,
     NSCameraUsageDescription: 'Jalon uses the camera to photograph your documents and your CV.',
     NSFaceIDUsageDescription: 'Jalon uses Face ID to protect your payslips.',
     NSLocationWhenInUseUsageDescription: 'Jalon uses your location to find offers near you.',
@@ -82,6 +91,7 @@ export default function appConfig(): ExpoConfig {
         'expo-splash-screen',
         { image: './assets/mark.png', imageWidth: 240, backgroundColor: ACCENT },
       ],
+      ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
       [
         'expo-camera',
         { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { DeviceDatePicker } from './src/components/DeviceDatePicker';
 import type { Services } from './src/services';
+import { openDeviceCalendar } from './src/services/calendar';
 import { deviceFiles } from './src/services/files';
 import { GooglePinMap, hasMapKey } from './src/services/map';
 import { DevicePdfView } from './src/services/pdfView';
@@ -15,6 +16,7 @@ export function deviceServices(apiUrl: string): Services {
     unlock: deviceUnlock,
     openLockSettings,
     files: deviceFiles,
+    openCalendar: openDeviceCalendar,
     shareText,
     push: null,
     PinMap: hasMapKey() ? GooglePinMap : null,

@@ -36,9 +36,11 @@ test('the identifiers, the scheme, the map keys and the address come from settin
   });
 });
 
-test('iOS asks for three permissions, in French and in English', () => {
+test('iOS asks for four permissions, in French and in English', () => {
   const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(asked.sort()).toEqual([
+    'NSCalendarsUsageDescription',
+    'NSCalendarsWriteOnlyAccessUsageDescription',
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
@@ -65,9 +67,11 @@ test('Android is left with the permissions in use, once the libraries have added
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
+    'READ_CALENDAR',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
+    'WRITE_CALENDAR',
   ]);
 });
 

@@ -1,10 +1,10 @@
 import { isPublicHoliday } from '@server/work/wages/holidays';
 import type { RouteInput } from '@shared/api/route';
-import { isWeekday } from '@shared/pay/account/engagements';
 import {
   daysFromTo,
   DEFAULT_TIME_ZONE,
   instantAt,
+  isWeekday,
   shiftDay,
   type Day,
   type DayRange,

@@ -40,6 +40,8 @@ export interface Format {
   month(period: string): string;
   /** "6 h 00". */
   time(instant: Instant): string;
+  /** "13 h", "6 h 30", from `HH:mm`. */
+  clock(time: string): string;
   /** Any other date-fns pattern. */
   pattern(value: Day | Instant, pattern: string): string;
 }
@@ -92,6 +94,7 @@ export function formatFor(language: Language, timeZone: string = DEFAULT_TIME_ZO
     weekdayDate: (value) => pattern(value, `EEEE ${date} MMMM`),
     month: (period) => pattern(`${period}-01`, 'LLLL y'),
     time: (instant) => pattern(instant, time),
+    clock: language === 'fr' ? frenchClock : (shown) => shown,
   };
 }
 
@@ -102,6 +105,11 @@ function duration(minutes: number): string {
   if (rest === 0) return `${hours}${NBSP}h`;
   if (hours === 0) return `${rest}${NBSP}min`;
   return `${hours}${NBSP}h${NBSP}${String(rest).padStart(2, '0')}`;
+}
+
+function frenchClock(time: string): string {
+  const [hours, minutes] = time.split(':');
+  return `${Number(hours)}${NBSP}h${minutes === '00' ? '' : NBSP + minutes}`;
 }
 
 /** For a French day or month that starts a line. */

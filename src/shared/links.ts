@@ -36,6 +36,7 @@ export const SCREEN_PATHS = {
 
   Assignments: 'assignments',
   Assignment: 'assignments/:id',
+  ShiftPattern: 'assignments/:id/hours',
   Availability: 'availability',
   Contracts: 'contracts',
   Contract: 'contracts/:id',
@@ -50,6 +51,11 @@ export const SCREEN_PATHS = {
   Payslips: 'payslips/:period',
   PayslipObjection: 'paper-payslips',
   Work: 'work',
+  ScheduleDoor: 'schedule',
+  HoursDoor: 'hours',
+  MoneyDoor: 'money',
+  PapersDoor: 'papers',
+  AgencyDoor: 'my-agency',
 
   Advances: 'advances',
   Allowances: 'allowances',

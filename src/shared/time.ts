@@ -41,12 +41,25 @@ export function daysFromTo(from: Day, to: Day): Day[] {
 }
 
 export function mondayOf(day: Day): Day {
-  return shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
+  return shiftDay(day, 1 - weekdayOf(day));
 }
 
-/** The day that a calendar in `timeZone` shows at that moment. */
+/** From 1 for Monday to 7 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay() || 7;
+}
+
+export function isWeekday(day: Day): boolean {
+  return weekdayOf(day) <= 5;
+}
+
+/** What a calendar and a clock in `timeZone` show at that moment: `YYYY-MM-DDTHH:mm`. */
+export function wallClockIn(timeZone: string, instant: Instant): string {
+  return shiftInstant(instant, tzOffset(timeZone, new Date(instant)) * MINUTE_MS).slice(0, 16);
+}
+
 export function dayIn(timeZone: string, instant: Instant): Day {
-  return shiftInstant(instant, tzOffset(timeZone, new Date(instant)) * MINUTE_MS).slice(0, 10);
+  return wallClockIn(timeZone, instant).slice(0, 10);
 }
 
 /** The moment at which clocks in `timeZone` show `time` (`HH:mm`) on that day. */

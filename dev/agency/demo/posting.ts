@@ -47,7 +47,12 @@ function hire({ agency, today, on }: Story, karim: Employee, posting: Posting): 
   on(proposedOn, '10:10', async () => {
     proposal = await agency.call(agencyProposalRoutes.put, {
       params: { workerRef, ref: `P-${from}` },
-      body: { ...proposalAt(site, posting, shiftDay(proposedOn, 1)), hourlyRateCents },
+      body: {
+        ...proposalAt(site, posting, shiftDay(proposedOn, 1)),
+        hourlyRateCents,
+        // The next one's hours are left for the developer to give.
+        ...(isNext && { shifts: [] }),
+      },
     });
   });
   on(proposedOn, '14:25', async () => {

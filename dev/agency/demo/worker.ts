@@ -1,6 +1,6 @@
 import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
-import { clockText } from '@shared/pay/diary/clock';
+import { clockText } from '@shared/work/shifts/clock';
 import { diaryRoutes } from '@shared/pay/diary/routes';
 import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
 import { minutesWorth } from '@shared/pay/savings/movement';
@@ -69,7 +69,7 @@ function moveSavings({ agency, on }: Story, karim: Employee, posting: Posting): 
     });
   }
   move(shiftDay(posting.to, 3), 'Abondement de l’agence', (cents) => Math.round(cents * 0.05));
-  move(shiftDay(posting.to, 32), 'Déblocage à votre demande', () => -100_00);
+  move(shiftDay(posting.to, 32), 'Retrait à votre demande', () => -100_00);
 }
 
 /** Every salary is right but one, which forgets the night hours of the week of `forgotten`. */

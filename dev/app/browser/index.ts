@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMap } from './BrowserMap';
 import { BrowserPdfView } from './BrowserPdfView';
+import { openBrowserCalendar } from './calendar';
 import { keepCoveredScreens } from './coveredScreens';
 import { browserFiles } from './files';
 import './nativeDriver';
@@ -24,6 +25,7 @@ export const browserServices: Services = {
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
   files: browserFiles,
+  openCalendar: openBrowserCalendar,
   shareText: browserShareText,
   push: 'Notification' in window ? browserPush : null,
   PinMap: BrowserMap,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { clockText, parseClock } from '@shared/pay/diary/clock';
+import { clockText, parseClock } from '@shared/work/shifts/clock';
 import { TextField, type TextFieldProps } from './TextField';
 
 type Props = TextFieldProps & { value: string; onChangeText(text: string): void };

@@ -50,16 +50,14 @@ export function MenuRow({ onPress, ...summary }: SummaryProps & { onPress(): voi
   );
 }
 
-/** A section whose `MenuRow`s share one card. */
-export function Menu({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Section title={title}>
-      <View style={styles.menu}>
-        <InMenu value>{children}</InMenu>
-      </View>
-    </Section>
+/** `MenuRow`s that share one card. With a title, it is a section. */
+export function Menu({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  const card = (
+    <View style={useStyles().menu}>
+      <InMenu value>{children}</InMenu>
+    </View>
   );
+  return title ? <Section title={title}>{card}</Section> : card;
 }
 
 const useStyles = themedStyles((theme) => ({

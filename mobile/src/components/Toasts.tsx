@@ -14,11 +14,11 @@ const CONFIG: ToastConfig = {
     ),
 };
 
-/** They sit below the header, so the way back stays within reach. */
+/** They sit over the header's title, so they hide neither a figure nor the way back. */
 export function Toasts(): ReactNode {
-  return (
-    <Toast config={CONFIG} type="callout" topOffset={useSafeAreaInsets().top + TOUCH + SPACE.lg} />
-  );
+  return <Toast config={CONFIG} type="callout" topOffset={useSafeAreaInsets().top + SPACE.xs} />;
 }
 
-const styles = StyleSheet.create({ toast: { alignSelf: 'stretch', marginHorizontal: SPACE.lg } });
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginLeft: TOUCH, marginRight: SPACE.sm, pointerEvents: 'none' },
+});

@@ -1,3 +1,4 @@
+export * from './AddToCalendar';
 export * from './Badge';
 export * from './BarChart';
 export * from './Button';

@@ -36,8 +36,9 @@ declare global {
   }
 }
 
-/** The groups of the worker's home, then those of the Account tab. */
-export type MenuGroup = 'hours' | 'money' | 'schedule' | 'papers' | 'file' | 'settings' | 'data';
+/** The five doors of the worker's home, then the groups of the Account tab. */
+export type MenuGroup =
+  'schedule' | 'hours' | 'money' | 'papers' | 'agency' | 'file' | 'settings' | 'data';
 
 interface MenuEntry {
   group: MenuGroup;
@@ -59,8 +60,16 @@ export interface Destination<Props> {
   menu?: MenuEntry;
 }
 
+/** What a tab's badge counts. */
+export interface Waiting {
+  count: number;
+  /** For news, which no longer waits once its tab has been opened. */
+  onOpen?(): void;
+}
+
 export interface TabDestination extends Destination<object> {
   icon: { idle: IconName; active: IconName };
+  useWaiting?(): Waiting;
 }
 
 /** What stands in a screen's place for someone who lacks its access level. */

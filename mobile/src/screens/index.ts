@@ -27,6 +27,7 @@ export { availability } from './work/availability';
 export { contracts } from './work/contracts';
 export { leave } from './work/leave';
 export { proposals } from './work/proposals';
+export { shifts } from './work/shifts';
 export { vault } from './work/vault';
 export { wages } from './work/wages';
 export { workers } from './work/workers';

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { OpenCalendar } from './calendar';
 import type { DatePickerProps } from './datePicker';
 import type { FileService } from './files';
 import type { PinMapProps } from './map';
@@ -15,6 +16,7 @@ export interface Services {
   unlock: Unlock;
   openLockSettings(): void;
   files: FileService;
+  openCalendar: OpenCalendar;
   /** Offers a text to the phone's other apps. */
   shareText(text: string): Promise<void>;
   /** Null where no push service is plugged in. */

@@ -10,7 +10,24 @@ export const DENIED = { status: 'denied', granted: false };
 
 export const keychain = new Map<string, string>();
 
+export const createEvent = jest.fn(async () => ({}));
+
 export const native = {
+  CalendarNext: {
+    ExpoCalendar: class {
+      allowsModifications = true;
+      isVisible = true;
+      createEvent(event) {
+        return createEvent(event);
+      }
+    },
+    ExpoCalendarAttendee: class {},
+    ExpoCalendarEvent: class {},
+    ExpoCalendarReminder: class {},
+    requestCalendarPermissions: jest.fn(async () => GRANTED),
+    getDefaultCalendarSync: () => new native.CalendarNext.ExpoCalendar(),
+    getCalendars: async () => [new native.CalendarNext.ExpoCalendar()],
+  },
   ExponentConstants: { manifest: {}, executionEnvironment: 'bare' },
   ExpoApplication: {
     applicationId: 'fr.jalon.app',

@@ -1,4 +1,5 @@
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
+import { needsReplacing } from '@shared/hiring/documents/rules';
 import type { Chore } from '@shared/home/home';
 import type { Account } from '@shared/pay/account/account';
 import { DAY_MS, shiftInstant } from '@shared/time';
@@ -96,10 +97,7 @@ export async function listChores(ctx: WorkerContext, account: Account): Promise<
       'shortfall',
       shortfalls.map((shortfall) => ({ ...shortfall, id: shortfall.salaryId })),
     ),
-    ...choreOf(
-      'document',
-      documents.filter(({ status }) => status === 'rejected' || status === 'expired'),
-    ),
+    ...choreOf('document', documents.filter(needsReplacing)),
     ...choreOf('allowance', toPlace),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Home } from '@shared/home/home';
+import { shiftDay } from '@shared/time';
 import { assignmentAtHand } from '@shared/work/assignments/atHand';
 import { firstFreeDay } from '@shared/work/availability/calendar';
 import type { WorkerContext } from '../identity/access/callers';
@@ -11,10 +12,11 @@ import { readWorker } from '../work/workers/workers';
 import { listChores } from './chores';
 
 export async function readHome(ctx: WorkerContext): Promise<Home> {
-  const { db, workerRef } = ctx;
+  const { workerRef } = ctx;
   const today = todayOf(ctx);
   const [standing, balance, account, calendar, branch] = await Promise.all([
-    assignmentsSince(db, { workerRef, day: today }),
+    // Last night's shift may not be over.
+    assignmentsSince(ctx, shiftDay(today, -1)),
     advanceBalance(ctx, workerRef),
     readAccount(ctx, workerRef),
     entriesSince(ctx, today),

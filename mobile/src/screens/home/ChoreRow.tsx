@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { slotName } from '@shared/hiring/documents/document';
-import type { Chore } from '@shared/home/home';
 import { Badge, MenuRow } from '../../components';
 import { useFormat, useMoment } from '../../hooks';
+import type { OpenChore } from './useChores';
 
 /** A lone record opens at once, on the screen named in `one`. */
 const WAYS = {
@@ -17,19 +17,12 @@ const WAYS = {
   allowance: { icon: 'gift', mood: 'warning', one: null, many: 'Allowances' },
 } as const;
 
-interface Props {
-  chore: Chore;
-  /** The record that the chore describes no longer waits, and the row stands for the others. */
-  firstSettled: boolean;
-}
-
-export function ChoreRow({ chore, firstSettled }: Props): ReactNode {
+export function ChoreRow({ chore, count }: OpenChore): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const moment = useMoment();
   const { id } = chore;
-  const count = firstSettled ? chore.count - 1 : chore.count;
   const { icon, mood, one, many } = WAYS[chore.kind];
 
   function detail(): string {
@@ -64,7 +57,7 @@ export function ChoreRow({ chore, firstSettled }: Props): ReactNode {
       icon={icon}
       mood={mood}
       title={t(`home.chores.${chore.kind}`, { count })}
-      subtitle={firstSettled ? undefined : detail()}
+      subtitle={count < chore.count ? undefined : detail()}
       onPress={open}
     >
       {count > 1 && <Badge mood={mood} label={format.number(count)} />}

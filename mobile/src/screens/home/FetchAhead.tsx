@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { homeRoutes } from '@shared/home/routes';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
+import { availabilityRoutes } from '@shared/work/availability/routes';
 import { workerRoutes } from '@shared/work/workers/routes';
 import { useProfile } from '../../data/session';
 import { useRead } from '../../hooks';
@@ -13,6 +14,7 @@ export function FetchAhead(): ReactNode {
 
 function WorkerReads(): ReactNode {
   useRead(assignmentRoutes.list, { query: { when: 'ahead' } });
+  useRead(availabilityRoutes.calendar, {});
   useRead(homeRoutes.read, {});
   useRead(workerRoutes.branch, {});
   return null;

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 import { homeRoutes } from '@shared/home/routes';
+import { nextWork } from '@shared/work/assignments/agenda';
 import { Screen, StaleBanner, Unavailable } from '../../components';
 import { useRead } from '../../hooks';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { InboxButton } from '../identity/notifications/InboxButton';
-import { BranchCard } from '../work/workers/BranchCard';
-import { AssignmentAtHand } from './AssignmentCard';
+import { useAgenda } from '../work/shifts/useAgenda';
 import { Chores } from './Chores';
+import { Doors } from './Doors';
+import { NoAssignmentCard } from './NoAssignmentCard';
 import { PayTiles } from './PayTiles';
-import { WorkMenu } from './WorkMenu';
+import { ShiftCard } from './ShiftCard';
 
 export function WorkScreen(): ReactNode {
   const read = useRead(homeRoutes.read, {});
   const home = read.data;
+  const work = nextWork(useAgenda());
+
   return (
     <>
       <HeaderOptions>
@@ -21,19 +25,16 @@ export function WorkScreen(): ReactNode {
       </HeaderOptions>
       <Screen refreshControl={usePullToRefresh()}>
         <StaleBanner read={read} />
-        <AssignmentAtHand sayNone={home !== undefined} />
+        {work ? <ShiftCard work={work} /> : home && <NoAssignmentCard />}
         {home ? (
           <>
-            <Chores chores={home.chores} />
+            <Chores />
             <PayTiles {...home} />
-            <WorkMenu freeFrom={home.freeFrom} />
-            <BranchCard {...home.branch} />
           </>
         ) : (
           <Unavailable read={read} />
         )}
-        {/* The other screens may well have something to show. */}
-        {!home && read.error && <WorkMenu />}
+        <Doors />
       </Screen>
     </>
   );

@@ -1,6 +1,15 @@
+import { sumOf } from '@shared/lists';
 import type { Feature } from '../../navigation/feature';
+import {
+  AgencyDoorScreen,
+  HoursDoorScreen,
+  MoneyDoorScreen,
+  PapersDoorScreen,
+} from './DoorScreens';
 import { FetchAhead } from './FetchAhead';
+import { ScheduleDoorScreen } from './ScheduleDoorScreen';
 import { texts } from './texts';
+import { useChores } from './useChores';
 import { WorkScreen } from './WorkScreen';
 
 export const home: Feature = {
@@ -11,7 +20,15 @@ export const home: Feature = {
       title: 'home.tab',
       access: 'worker',
       icon: { idle: 'briefcase-outline', active: 'briefcase' },
+      useWaiting: () => ({ count: sumOf(useChores(), ({ count }) => count) }),
     },
+  },
+  screens: {
+    ScheduleDoor: { component: ScheduleDoorScreen, title: 'home.doors.schedule', access: 'worker' },
+    HoursDoor: { component: HoursDoorScreen, title: 'home.doors.hours', access: 'worker' },
+    MoneyDoor: { component: MoneyDoorScreen, title: 'home.doors.money', access: 'worker' },
+    PapersDoor: { component: PapersDoorScreen, title: 'home.doors.papers', access: 'worker' },
+    AgencyDoor: { component: AgencyDoorScreen, title: 'home.doors.agency', access: 'worker' },
   },
   Background: FetchAhead,
 };

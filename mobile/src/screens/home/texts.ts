@@ -8,6 +8,7 @@ export const texts = defineTexts('home', {
       next: 'Next assignment',
       none: 'No assignment planned',
       prepare: 'Get ready',
+      then: 'Then: {{shift}}',
     },
     toDo: 'To do',
     chores: {
@@ -35,7 +36,14 @@ export const texts = defineTexts('home', {
     estimate: 'Estimated from your statements so far, before income tax.',
     afterAdvances: 'Estimated from your statements so far, less advances, before income tax.',
     freeFrom: 'Free from {{date}}',
-    groups: { hours: 'Hours and pay', money: 'Money', schedule: 'Schedule', papers: 'Papers' },
+    doors: {
+      schedule: 'Schedule',
+      hours: 'Hours',
+      money: 'Money',
+      papers: 'Papers',
+      agency: 'Agency',
+    },
+    salariesHint: 'What was paid, and what is to come',
   },
   fr: {
     tab: 'Intérim',
@@ -44,6 +52,7 @@ export const texts = defineTexts('home', {
       next: 'Prochaine mission',
       none: 'Pas de mission prévue',
       prepare: 'Préparer',
+      then: 'Ensuite : {{shift}}',
     },
     toDo: 'À faire',
     chores: {
@@ -71,7 +80,14 @@ export const texts = defineTexts('home', {
     estimate: 'Estimation d’après vos relevés à ce jour, avant impôt.',
     afterAdvances: 'Estimation d’après vos relevés à ce jour, acomptes déduits, avant impôt.',
     freeFrom: 'Libre à partir du {{date}}',
-    groups: { hours: 'Heures et paie', money: 'Argent', schedule: 'Planning', papers: 'Papiers' },
+    doors: {
+      schedule: 'Planning',
+      hours: 'Heures',
+      money: 'Argent',
+      papers: 'Papiers',
+      agency: 'Agence',
+    },
+    salariesHint: 'Ce qui est payé, ce qui arrive',
   },
 });
 

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { useDocumentsToReplace } from '../hiring/documents/useDocumentsToReplace';
 import { AccountScreen } from './AccountScreen';
 import { DisplayScreen } from './DisplayScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -12,6 +13,7 @@ export const settings: Feature = {
       title: 'settings.tab',
       access: 'public',
       icon: { idle: 'person-circle-outline', active: 'person-circle' },
+      useWaiting: useDocumentsToReplace,
     },
   },
   screens: {

@@ -1,6 +1,9 @@
-import { and, desc, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
-import { DAY_MS, shiftInstant, type Instant } from '@shared/time';
+import type { ParsedInput, RouteOutput } from '@shared/api/route';
+import type { notificationRoutes } from '@shared/identity/notifications/routes';
+import { sumOf } from '@shared/lists';
+import { DAY_MS, shiftInstant } from '@shared/time';
 import { readPage } from '../../platform/db/page';
 import { found } from '../../platform/db/rows';
 import type { Job } from '../../platform/jobs/job';
@@ -33,16 +36,36 @@ export function listNotifications(
   });
 }
 
-export async function countUnread({ db, profile }: AccountContext): Promise<{ count: number }> {
-  return { count: await db.$count(notifications, isUnreadBy(profile.id)) };
+export async function countUnread({
+  db,
+  profile,
+}: AccountContext): Promise<RouteOutput<typeof notificationRoutes.unread>> {
+  const topics = await db
+    .select({ topic: notifications.topic, unread: count() })
+    .from(notifications)
+    .where(isUnreadBy(profile.id))
+    .groupBy(notifications.topic);
+  return {
+    count: sumOf(topics, ({ unread }) => unread),
+    byTopic: Object.fromEntries(topics.map(({ topic, unread }) => [topic, unread])),
+  };
 }
 
-export async function markRead(ctx: AccountContext, until: Instant): Promise<void> {
+export async function markRead(
+  ctx: AccountContext,
+  { body: { until, topic } }: ParsedInput<typeof notificationRoutes.markRead>,
+): Promise<void> {
   const profileId = ctx.profile.id;
   await ctx.db
     .update(notifications)
     .set({ readAt: ctx.now })
-    .where(and(isUnreadBy(profileId), lte(notifications.createdAt, until)));
+    .where(
+      and(
+        isUnreadBy(profileId),
+        lte(notifications.createdAt, until),
+        topic && eq(notifications.topic, topic),
+      ),
+    );
   await signal(ctx, { profileId });
 }
 

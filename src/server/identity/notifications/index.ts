@@ -18,7 +18,7 @@ export const notificationsDomain: Domain = {
   endpoints: [
     serve(notificationRoutes.list, (ctx, { query }) => listNotifications(ctx, query.cursor)),
     serve(notificationRoutes.unread, countUnread),
-    serve(notificationRoutes.markRead, (ctx, { body }) => markRead(ctx, body.until)),
+    serve(notificationRoutes.markRead, markRead),
     serve(notificationRoutes.markOneRead, (ctx, { params }) => markOneRead(ctx, params.id)),
     serve(notificationRoutes.toggles, (ctx) => readToggles(ctx, ctx.profile)),
     serve(notificationRoutes.setToggles, (ctx, { body }) => setToggles(ctx, ctx.profile, body)),

@@ -1,8 +1,9 @@
 import { and, between, eq, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
-import { checkEntry, entryOf, type DiaryEntry, type Shift } from '@shared/pay/diary/entry';
+import { entryOf, type DiaryEntry, type Shift } from '@shared/pay/diary/entry';
 import type { Day, DayRange } from '@shared/time';
+import { checkHours } from '@shared/work/shifts/hours';
 import type { AccountContext } from '../../identity/access/callers';
 import { readPage } from '../../platform/db/page';
 import { diaryEntries } from './tables';
@@ -36,7 +37,7 @@ export async function putEntry(
   shift: Shift,
 ): Promise<DiaryEntry> {
   const entry = entryOf(date, shift);
-  enforce(checkEntry(entry));
+  enforce(checkHours(entry));
   await db
     .insert(diaryEntries)
     .values({ ...entry, profileId: profile.id })

@@ -1,16 +1,12 @@
 import { and, between, eq, gte, inArray, lte, or } from 'drizzle-orm';
-import {
-  engagementsOf,
-  lastDayOf,
-  rulesWithin,
-  type Engagement,
-} from '@shared/pay/account/engagements';
+import { engagementsOf, rulesWithin, type Engagement } from '@shared/pay/account/engagements';
 import { holidayDoubtsOf } from '@shared/pay/account/holidayDoubts';
 import type { DiaryEntry } from '@shared/pay/diary/entry';
 import { premiumsLacking } from '@shared/pay/statements/lacks';
 import { differencesWith } from '@shared/pay/statements/rules';
 import type { Lack, ReviewedStatement } from '@shared/pay/statements/statement';
 import { dayIn, daysBetween, isWithin, shiftDay, type Day, type DayRange } from '@shared/time';
+import { lastDayOf } from '@shared/work/assignments/schedule';
 import { earningsOf } from '@shared/work/wages/calculation';
 import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerContext } from '../../identity/access/callers';

@@ -3,11 +3,12 @@ import { commonRefusals } from '@shared/api/refusals';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import {
   assignmentInputSchema,
-  hasDaysLeft,
   keepTicks,
   type AssignmentInput,
   type CancellationInput,
 } from '@shared/work/assignments/assignment';
+import { hasDaysLeft } from '@shared/work/assignments/schedule';
+import { byStart } from '@shared/work/shifts/hours';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { signal } from '../../identity/live/signal';
 import { notify } from '../../identity/notifications/notify';
@@ -21,7 +22,7 @@ import { assignments, type AssignmentRow } from './tables';
 /** The site's zone is not known, and an evening in the Antilles is already tomorrow in Paris. */
 const WESTERNMOST_ZONE = 'America/Guadeloupe';
 
-/** A change to one of these is worth a message. */
+/** A change to one of these, or to a shift to come, is worth a message. */
 const ESSENTIALS = ['startAt', 'endAt', 'address', 'hourlyRateCents', 'rates', 'premiums'] as const;
 
 export async function putAssignment(
@@ -51,7 +52,11 @@ export async function putAssignment(
   const today = dayIn(WESTERNMOST_ZONE, ctx.now);
   const matters =
     !row.cancelledAt && [row, previous].some((version) => version && version.endAt >= today);
-  if (matters && ESSENTIALS.some((name) => !isDeepStrictEqual(row[name], previous?.[name]))) {
+  const essentialsOf = (version: AssignmentRow): unknown[] => [
+    ...ESSENTIALS.map((name) => version[name]),
+    version.shifts.filter(({ date }) => date >= today).sort(byStart),
+  ];
+  if (matters && !isDeepStrictEqual(essentialsOf(row), previous && essentialsOf(previous))) {
     await notify(ctx, key, assignmentNotice(previous ? 'changed' : 'confirmed', row));
   }
   return put;

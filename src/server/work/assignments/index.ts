@@ -7,7 +7,7 @@ import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { cancelAssignment, putAssignment } from './agency';
 import { assignmentImport } from './import';
-import { listMyAssignments, myAssignment, tickChecklist } from './mine';
+import { listMyAssignments, myAssignment, setShiftPattern, tickChecklist } from './mine';
 import { assignments } from './tables';
 
 export const assignmentsDomain: Domain = {
@@ -15,6 +15,7 @@ export const assignmentsDomain: Domain = {
     serve(assignmentRoutes.list, listMyAssignments),
     serve(assignmentRoutes.read, (ctx, { params }) => myAssignment(ctx, params.id)),
     serve(assignmentRoutes.tick, tickChecklist),
+    serve(assignmentRoutes.setPattern, setShiftPattern),
     serve(
       agencyAssignmentRoutes.put,
       async (ctx, { params, body }) => (await putAssignment(ctx, params, body)).row,

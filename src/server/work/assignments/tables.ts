@@ -1,6 +1,7 @@
 import { doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { CONTRACT_TYPES } from '@shared/hiring/offers/offer';
 import type { Cancellation, ChecklistItem } from '@shared/work/assignments/assignment';
+import type { ShiftPattern } from '@shared/work/shifts/pattern';
 import type { Premium } from '@shared/work/wages/premiums';
 import type { DatedRate } from '@shared/work/wages/rates';
 import type { PayRules } from '@shared/work/wages/rules';
@@ -33,6 +34,7 @@ export const assignments = pgTable(
     rates: jsonb().$type<DatedRate[]>().notNull().default([]),
     premiums: jsonb().$type<Premium[]>().notNull().default([]),
     shifts: jsonb().$type<PlannedShift[]>().notNull().default([]),
+    shiftPattern: jsonb().$type<ShiftPattern>(),
     equipment: text().array().notNull(),
     documentsToBring: text().array().notNull(),
     checklist: jsonb().$type<ChecklistItem[]>().notNull(),

@@ -1,24 +1,20 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, not } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import type { Instant } from '@shared/time';
-import { hasDaysLeft } from '@shared/work/assignments/assignment';
-import { clashesWith } from '@shared/work/availability/calendar';
+import { hasDaysLeft } from '@shared/work/assignments/schedule';
 import { checkAnswerable, type MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRefusals } from '@shared/work/proposals/refusals';
 import type { WorkerContext } from '../../identity/access/callers';
-import { todayOf } from '../../identity/access/today';
 import { recordEvent } from '../../identity/events/events';
 import { signal } from '../../identity/live/signal';
 import { readPage } from '../../platform/db/page';
 import { changeRow, found, only } from '../../platform/db/rows';
 import { assignments } from '../assignments/tables';
-import { entriesSince } from '../availability/calendar';
 import { lockWorker } from '../workers/records';
 import { presentProposal } from './agency';
+import { clashFinder } from './clashes';
 import { proposals, type ProposalRow } from './tables';
-
-const NO_END = '9999-12-31';
 
 type Answer = { status: 'accepted' } | { status: 'declined'; declineReason: string };
 
@@ -26,12 +22,23 @@ export async function listMyProposals(
   ctx: WorkerContext,
   cursor: string | undefined,
 ): Promise<Page<MyProposal>> {
-  const page = await readPage(ctx.db.select().from(proposals).$dynamic(), {
-    where: eq(proposals.workerRef, ctx.workerRef),
-    by: { respondBy: proposals.respondBy, id: proposals.id },
-    cursor,
-  });
-  return { ...page, items: await presentMine(ctx, page.items) };
+  const mine = eq(proposals.workerRef, ctx.workerRef);
+  const isOpen = and(eq(proposals.status, 'pending'), gte(proposals.respondBy, ctx.now))!;
+  const [open, page] = await Promise.all([
+    cursor
+      ? []
+      : ctx.db
+          .select()
+          .from(proposals)
+          .where(and(mine, isOpen))
+          .orderBy(proposals.respondBy, proposals.id),
+    readPage(ctx.db.select().from(proposals).$dynamic(), {
+      where: and(mine, not(isOpen)),
+      by: { respondBy: proposals.respondBy, id: proposals.id },
+      cursor,
+    }),
+  ]);
+  return { ...page, items: await presentMine(ctx, [...open, ...page.items]) };
 }
 
 export async function readMyProposal(ctx: WorkerContext, id: string): Promise<MyProposal> {
@@ -72,10 +79,10 @@ async function myProposal({ db, workerRef }: WorkerContext, id: string): Promise
 
 async function presentMine(ctx: WorkerContext, rows: ProposalRow[]): Promise<MyProposal[]> {
   const shown = rows.map((row) => presentProposal(ctx, row));
-  const { id, proposalRef, cancelledAt, cancellation, workerRef, startAt, endAt } = assignments;
-  const [named, calendar] = await Promise.all([
+  const { proposalRef, workerRef, startAt } = assignments;
+  const [named, clashesOf] = await Promise.all([
     ctx.db
-      .select({ id, proposalRef, cancelledAt, cancellation, startAt, endAt })
+      .select()
       .from(assignments)
       .where(
         and(
@@ -87,7 +94,7 @@ async function presentMine(ctx: WorkerContext, rows: ProposalRow[]): Promise<MyP
         ),
       )
       .orderBy(startAt),
-    shown.some(({ status }) => status === 'pending') ? entriesSince(ctx, todayOf(ctx)) : [],
+    shown.some(({ status }) => status === 'pending') ? clashFinder(ctx) : () => [],
   ]);
 
   // One that was cancelled with notice stands until its last day.
@@ -100,8 +107,7 @@ async function presentMine(ctx: WorkerContext, rows: ProposalRow[]): Promise<MyP
   return shown.map((proposal) => {
     const own = confirmations.filter((assignment) => assignment.proposalRef === proposal.ref);
     const assignment = own.find((candidate) => !candidate.cancelledAt) ?? own[0] ?? null;
-    const dates = { from: proposal.startDate, to: proposal.endDate ?? NO_END };
-    const clashes = proposal.status === 'pending' ? clashesWith(calendar, dates) : [];
+    const clashes = proposal.status === 'pending' ? clashesOf(proposal) : [];
     return {
       ...proposal,
       assignment,

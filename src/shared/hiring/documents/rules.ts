@@ -26,6 +26,10 @@ export function asOf<Dated extends Pick<Document, 'status' | 'expiresOn'>>(
   return expired ? { ...document, status: 'expired' } : document;
 }
 
+export function needsReplacing({ status }: Pick<Document, 'status'>): boolean {
+  return status === 'rejected' || status === 'expired';
+}
+
 /** Nobody prolongs their own document: such a change goes back to the agency. */
 export function prolongs(before: Day | null, after: Day | null): boolean {
   return before !== null && (after === null || after > before);

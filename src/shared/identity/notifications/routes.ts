@@ -3,6 +3,7 @@ import { idParams, instantField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { notificationSchema, TOGGLES } from './notification';
+import { TOPICS } from './topics';
 
 const togglesSchema = z.record(z.enum(TOGGLES), z.boolean());
 
@@ -20,14 +21,17 @@ export const notificationRoutes = defineRoutes({
     path: '/v1/notifications/unread',
     access: 'account',
     summary: 'Count my unread notifications',
-    output: z.object({ count: z.int() }),
+    output: z.object({
+      count: z.int(),
+      byTopic: z.partialRecord(z.enum(TOPICS), z.int()).default({}),
+    }),
   },
   markRead: {
     method: 'POST',
     path: '/v1/notifications/reading',
     access: 'account',
-    summary: 'Mark my notifications as read, up to a moment',
-    body: z.object({ until: instantField }),
+    summary: 'Mark my notifications, or those of one topic, as read up to a moment',
+    body: z.object({ until: instantField, topic: z.enum(TOPICS).optional() }),
   },
   markOneRead: {
     method: 'POST',

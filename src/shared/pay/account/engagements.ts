@@ -1,6 +1,7 @@
 import { groupBy } from '../../lists';
 import { plainWords } from '../../plainWords';
-import { shiftDay, type Day, type DayRange } from '../../time';
+import { isWeekday, shiftDay, type Day, type DayRange } from '../../time';
+import { lastDayOf } from '../../work/assignments/schedule';
 import { wageLinesOf } from '../../work/wages/calculation';
 import type { WageLine } from '../../work/wages/lines';
 import type { PayRules } from '../../work/wages/rules';
@@ -57,10 +58,6 @@ function engagementOf(postings: Engagement['postings']): Engagement {
   };
 }
 
-export function lastDayOf({ endAt, cancellation }: Pick<Posting, 'endAt' | 'cancellation'>): Day {
-  return cancellation && cancellation.lastDay < endAt ? cancellation.lastDay : endAt;
-}
-
 export function rulesWithin({ forfeitsIfm }: Engagement, rules: PayRules): PayRules {
   return forfeitsIfm ? { ...rules, ifmPercent: 0 } : rules;
 }
@@ -76,10 +73,6 @@ function jobOf({ client, title }: Posting): string {
 function sequelOf({ to, postings }: Engagement, sameJob: readonly Engagement[]): Engagement | null {
   const next = sameJob.find(({ from }) => from > to);
   return next && next.from <= workingDayAfter(to, 1, postings.at(-1)!.terms.holidays) ? next : null;
-}
-
-export function isWeekday(day: Day): boolean {
-  return new Date(day).getUTCDay() % 6 !== 0;
 }
 
 export function workingDayAfter(day: Day, count: number, holidays: ReadonlySet<Day>): Day {

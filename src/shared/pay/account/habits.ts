@@ -1,9 +1,9 @@
 import type { ContractType } from '../../hiring/offers/offer';
 import { groupBy } from '../../lists';
-import { daysBetween, daysFromTo, isWithin, mondayOf, shiftDay } from '../../time';
+import { daysBetween, daysFromTo, isWeekday, isWithin, mondayOf, shiftDay } from '../../time';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
 import type { PayRules } from '../../work/wages/rules';
-import { goesOnAfter, isWeekday, type Engagement } from './engagements';
+import { goesOnAfter, type Engagement } from './engagements';
 import { entryOf, onLine, type Entry } from './entries';
 import type { PayRun } from './runs';
 

@@ -1,10 +1,10 @@
 import { groupBy } from '../../lists';
-import { isWithin, mondayOf, shiftDay, type Day } from '../../time';
+import { isWeekday, isWithin, mondayOf, shiftDay, type Day } from '../../time';
 import { centsOf } from '../../work/wages/calculation';
 import { percentOf, rateOf, type WageLine } from '../../work/wages/lines';
 import { timeLinesOf } from '../../work/wages/timeLines';
 import { doubtOf, usualMinutesOf, type Doubt } from './doubt';
-import { isWeekday, type Engagement } from './engagements';
+import { type Engagement } from './engagements';
 
 type Weeks = Map<Day, [WageLine, ...WageLine[]]>;
 

@@ -2,6 +2,7 @@ import { groupBy } from '../../lists';
 import {
   daysBetween,
   daysFromTo,
+  isWeekday,
   monthOf,
   monthRange,
   shiftDay,
@@ -13,7 +14,7 @@ import { percentOf } from '../../work/wages/lines';
 import { minimumWageOn, type MinimumWages } from '../../work/wages/minimumWage';
 import { timeLinesOf } from '../../work/wages/timeLines';
 import { doubtOf, usualMinutesOf, type Doubt } from './doubt';
-import { isWeekday, workingDayAfter, type Engagement } from './engagements';
+import { workingDayAfter, type Engagement } from './engagements';
 import { holidayDoubtsOf } from './holidayDoubts';
 import type { Posting } from './records';
 import { roundingCents } from './rounding';

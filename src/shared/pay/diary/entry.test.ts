@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { clockText, DAY_MINUTES, parseClock } from './clock';
+import { clockText, DAY_MINUTES, parseClock } from '../../work/shifts/clock';
 import { entryOf, readShift, repeatOf, spansClockChange } from './entry';
 
 const PARIS = 'Europe/Paris';

@@ -1,4 +1,4 @@
-import { DAY_MINUTES, parseClock } from '../diary/clock';
+import { DAY_MINUTES, parseClock } from '../../work/shifts/clock';
 
 /** What a typed duration can mean, in minutes. "8,50" is 8 h 30 on a payslip, and 8 h 50 to many. */
 export function readingsOf(typed: string): number[] {

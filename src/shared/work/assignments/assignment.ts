@@ -11,7 +11,7 @@ import {
   text,
 } from '../../api/fields';
 import { CONTRACT_TYPES } from '../../hiring/offers/offer';
-import { dayIn, DEFAULT_TIME_ZONE, type Instant } from '../../time';
+import { shiftPatternSchema } from '../shifts/pattern';
 import { premiumsField } from '../wages/premiums';
 import { datedRateSchema, hourlyRateField } from '../wages/rates';
 import { payRulesSchema } from '../wages/rules';
@@ -89,34 +89,12 @@ export const assignmentSchema = workerRecordSchema.extend({
   checklist: z.array(checklistItemSchema),
   cancelledAt: instantField.nullable(),
   cancellation: cancellationSchema.nullable().default(null),
+  shiftPattern: shiftPatternSchema
+    .nullable()
+    .default(null)
+    .describe('Given by the worker. It counts only while there are no `shifts`.'),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
-
-export type AssignmentStage = 'upcoming' | 'current' | 'ended' | 'cancelled';
-
-type Dates = Pick<Assignment, 'startAt' | 'endAt' | 'cancelledAt' | 'cancellation'>;
-
-export function assignmentStage(
-  assignment: Dates,
-  timeZone: string,
-  now: Instant,
-): AssignmentStage {
-  if (assignment.cancelledAt && !hasDaysLeft(assignment, timeZone, now)) return 'cancelled';
-  if (now < assignment.startAt) return 'upcoming';
-  return dayIn(timeZone, now) <= assignment.endAt ? 'current' : 'ended';
-}
-
-/** Whether a cancellation came with notice, so that the worker is still expected on the site. */
-export function hasDaysLeft(
-  { startAt, cancelledAt, cancellation }: Dates,
-  timeZone: string,
-  now: Instant,
-): boolean {
-  if (!cancellation) return false;
-  const { lastDay } = cancellation;
-  const withNotice = lastDay > dayIn(DEFAULT_TIME_ZONE, cancelledAt ?? now);
-  return withNotice && lastDay >= dayIn(timeZone, startAt) && lastDay >= dayIn(timeZone, now);
-}
 
 /** The agency's new list, with the ticks that the worker gave to the labels that remain. */
 export function keepTicks(sent: { label: string }[], held: ChecklistItem[]): ChecklistItem[] {

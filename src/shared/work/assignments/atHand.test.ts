@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { assignmentAtHand } from './atHand';
 
-const standing = { cancelledAt: null, cancellation: null };
+const standing = { cancelledAt: null, cancellation: null, shifts: [], shiftPattern: null };
 const ending = { ...standing, startAt: '2027-01-04T05:00:00.000Z', endAt: '2027-01-08' };
 const next = { ...standing, startAt: '2027-01-09T05:00:00.000Z', endAt: '2027-01-15' };
 const sameDay = { ...next, startAt: '2027-01-08T20:00:00.000Z' };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idParams } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
+import { shiftPatternSchema } from '../shifts/pattern';
 import { assignmentSchema, checklistItemSchema } from './assignment';
 
 export const assignmentRoutes = defineRoutes({
@@ -20,6 +21,15 @@ export const assignmentRoutes = defineRoutes({
     access: 'worker',
     summary: 'Read one of my assignments',
     params: idParams,
+    output: assignmentSchema,
+  },
+  setPattern: {
+    method: 'PUT',
+    path: '/v1/assignments/:id/shift-pattern',
+    access: 'worker',
+    summary: 'Give my usual hours on an assignment for which the agency sends no shifts',
+    params: idParams,
+    body: shiftPatternSchema,
     output: assignmentSchema,
   },
   tick: {

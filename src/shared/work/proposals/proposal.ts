@@ -91,3 +91,12 @@ export function standingOf(proposal: MyProposal, now: Instant): ProposalStatus |
   if (!proposal.assignment || (status !== 'accepted' && status !== 'cancelled')) return status;
   return proposal.assignment.cancelledAt ? 'cancelled' : 'confirmed';
 }
+
+/** Those to answer, most urgent first, then the others, latest first. */
+export function byUrgency(now: Instant): (a: Deadline, b: Deadline) => number {
+  const isOpen = (proposal: Deadline): boolean => proposalStatusAt(proposal, now) === 'pending';
+  return (a, b) => {
+    if (isOpen(a) !== isOpen(b)) return isOpen(a) ? -1 : 1;
+    return a.respondBy.localeCompare(b.respondBy) * (isOpen(a) ? 1 : -1);
+  };
+}

@@ -11,7 +11,7 @@ export const proposalRoutes = defineRoutes({
     method: 'GET',
     path: '/v1/proposals',
     access: 'worker',
-    summary: 'List my proposals, latest deadline first',
+    summary: 'List my proposals to answer, most urgent first, then the others, latest first',
     query: pageQuery,
     output: pageOf(myProposalSchema),
   },

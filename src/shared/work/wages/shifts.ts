@@ -23,7 +23,7 @@ export type PlannedShift = z.infer<typeof plannedShiftSchema>;
 
 export const shiftsField = z.array(plannedShiftSchema).max(MAX_SHIFTS).default([]);
 
-type Hours = Omit<PlannedShift, 'date'>;
+export type ShiftHours = Omit<PlannedShift, 'date'>;
 
 const DAY = 24 * 60;
 
@@ -35,7 +35,7 @@ export function minutesOfShift({
   start,
   end,
   breakMinutes,
-}: Hours): Record<'minutes' | 'nightMinutes', number> {
+}: ShiftHours): Record<'minutes' | 'nightMinutes', number> {
   const from = sinceMidnight(start);
   const to = sinceMidnight(end) + (end < start ? DAY : 0);
   const minutes = Math.max(0, to - from - breakMinutes);

@@ -1,5 +1,6 @@
 import { alertRefusals } from '@shared/hiring/alerts/refusals';
 import type { Feature } from '../../../navigation/feature';
+import { useUnread } from '../../identity/notifications/useUnread';
 import { AlertFormScreen } from './AlertFormScreen';
 import { AlertNoticeScreen } from './AlertNoticeScreen';
 import { AlertResultsScreen } from './AlertResultsScreen';
@@ -22,6 +23,7 @@ export const alerts: Feature = {
       title: 'alerts.tab',
       access: 'public',
       icon: { idle: 'notifications-outline', active: 'notifications' },
+      useWaiting: () => useUnread('alerts'),
     },
   },
   screens: {

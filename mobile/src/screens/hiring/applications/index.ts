@@ -2,6 +2,7 @@ import { applicationRefusals } from '@shared/hiring/applications/refusals';
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { answersOf } from '../../../data/cache';
 import type { Feature } from '../../../navigation/feature';
+import { useUnread } from '../../identity/notifications/useUnread';
 import { ApplicationScreen } from './ApplicationScreen';
 import { ApplicationsScreen } from './ApplicationsScreen';
 import { SentCvScreen } from './SentCvScreen';
@@ -16,6 +17,7 @@ export const applications: Feature = {
       title: 'applications.tab',
       access: 'account',
       icon: { idle: 'paper-plane-outline', active: 'paper-plane' },
+      useWaiting: () => useUnread('applications'),
     },
   },
   screens: {

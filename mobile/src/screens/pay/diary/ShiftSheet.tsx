@@ -1,14 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '@shared/api/refusal';
-import {
-  endsNextDay,
-  readShift,
-  spansClockChange,
-  type DiaryEntry,
-  type TypedShift,
-} from '@shared/pay/diary/entry';
+import { readShift, spansClockChange, type DiaryEntry } from '@shared/pay/diary/entry';
 import type { Day } from '@shared/time';
+import { endsNextDay, type TypedShift } from '@shared/work/shifts/hours';
 import { LEGAL_PAY_RULES } from '@shared/work/wages/rules';
 import {
   Button,
@@ -23,8 +18,8 @@ import {
 import { noteDay } from '../../../data/diaryDrafts';
 import { useFormat, useToday } from '../../../hooks';
 import { confirmDone } from '../../../lib/feedback';
+import { ShiftFields } from '../../work/shifts/ShiftFields';
 import { MaximaNotice } from '../../work/wages/MaximaNotice';
-import { ShiftFields } from './ShiftFields';
 import { useShiftText } from './useShiftText';
 
 /** The day on which the sheet opens. If it `isEntry`, choosing another day moves that entry. */
@@ -115,6 +110,7 @@ export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): R
       />
       <ShiftFields
         typed={typed}
+        hint={t('shifts.fields.hint')}
         error={tried && reading instanceof Refusal ? reading.worded(format) : undefined}
         autoFocus={!shown}
         onType={edit}

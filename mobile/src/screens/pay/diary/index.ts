@@ -1,4 +1,3 @@
-import { diaryRefusals } from '@shared/pay/diary/refusals';
 import type { Feature } from '../../../navigation/feature';
 import { DiaryScreen } from './DiaryScreen';
 import { DraftSender } from './DraftSender';
@@ -6,7 +5,6 @@ import { texts } from './texts';
 
 export const diary: Feature = {
   texts,
-  refusals: [diaryRefusals],
   screens: {
     Diary: {
       component: DiaryScreen,

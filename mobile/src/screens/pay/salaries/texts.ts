@@ -137,7 +137,7 @@ export const texts = defineTexts('salaries', {
         '{{amount}} d’indemnités ne sont pas attendus ici : placés sur le CET, en attente de votre choix ou versés plus tard.',
     },
     query: {
-      claim: 'Signaler l’écart',
+      claim: 'Il manque de l’argent',
       toCheck: 'Faire vérifier par l’agence',
       unchecked: 'Demander le détail à l’agence',
       ask: 'Poser une question',

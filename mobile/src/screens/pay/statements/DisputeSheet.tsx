@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commonRefusals } from '@shared/api/refusals';
-import { clockText } from '@shared/pay/diary/clock';
+import { clockText } from '@shared/work/shifts/clock';
 import { statementRoutes } from '@shared/pay/statements/routes';
 import {
   checkDispute,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clockText } from '@shared/pay/diary/clock';
+import { clockText } from '@shared/work/shifts/clock';
 import { readingsOf } from '@shared/pay/statements/typedHours';
 import type { Day } from '@shared/time';
 import { Button, Row, TextField } from '../../../components';

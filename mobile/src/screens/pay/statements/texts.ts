@@ -102,7 +102,7 @@ export const texts = defineTexts('statements', {
     },
     dispute: {
       action: 'Contester',
-      fromDiary: 'Signaler l’écart',
+      fromDiary: 'Il manque des heures',
       fromDiaryComment: 'Le relevé diffère des heures que j’ai notées. Merci de le corriger.',
       title: 'Contester le relevé',
       days: 'Jours à corriger',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignmentStage, type Assignment } from '@shared/work/assignments/assignment';
+import type { Assignment } from '@shared/work/assignments/assignment';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
+import { assignmentStage } from '@shared/work/assignments/schedule';
 import { Card, CardTitle, EmptyState, ListScreen, Text } from '../../../components';
 import type { Listing } from '../../../data/listing';
 import { useFormat, useNow, usePages } from '../../../hooks';

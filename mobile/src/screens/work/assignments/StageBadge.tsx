@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AssignmentStage } from '@shared/work/assignments/assignment';
+import type { AssignmentStage } from '@shared/work/assignments/schedule';
 import { Badge } from '../../../components';
 import type { Mood } from '../../../theme';
 

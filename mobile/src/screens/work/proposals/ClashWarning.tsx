@@ -8,8 +8,11 @@ export function ClashWarning({ clashes }: { clashes: CalendarEntry[] }): ReactNo
   const { t } = useTranslation();
   const format = useFormat();
   if (clashes.length === 0) return null;
-  const lines = clashes.map(
-    (entry) => `${entry.title ?? t(`availability.kinds.${entry.kind}`)} · ${format.range(entry)}`,
-  );
+  function nameOf({ kind, title, pending }: CalendarEntry): string {
+    if (kind === 'assignment' && pending) return t('proposals.alreadyAccepted', { title });
+    return title ?? t(`availability.kinds.${kind}`);
+  }
+  const lines = clashes.map((entry) => `${nameOf(entry)} · ${format.range(entry)}`);
+
   return <Callout mood="warning" title={t('proposals.clash')} text={lines.join('\n')} />;
 }

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Instant } from '@shared/time';
 import type { MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
+import { byStart } from '@shared/work/shifts/hours';
 import { Button, Card, FigureLine, ReadScreen, Section, Text } from '../../../components';
 import { seenInList, useFormat, useNow, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { JobHeading } from '../assignments/JobHeading';
+import { ShiftList } from '../shifts/ShiftList';
 import { WorthCard } from '../wages/WorthCard';
 import { AnswerButtons } from './AnswerButtons';
 import { StandingNotes } from './StandingNotes';
@@ -68,6 +70,11 @@ function Terms({ proposal, now }: { proposal: MyProposal; now: Instant }): React
           />
         )}
       </Card>
+      {proposal.shifts.length > 0 && (
+        <Section title={t('shifts.title')}>
+          <ShiftList shifts={[...proposal.shifts].sort(byStart)} />
+        </Section>
+      )}
       {proposal.description ? <Text selectable>{proposal.description}</Text> : null}
       <Section title={t(proposal.endDate ? 'proposals.worth' : 'proposals.weeklyWorth')}>
         <WorthCard terms={proposal} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { byUrgency } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
 import { EmptyState, ListScreen } from '../../../components';
 import { useNow, usePages } from '../../../hooks';
@@ -11,7 +12,7 @@ export function ProposalsScreen({ navigation }: ScreenProps<'Proposals'>): React
   const now = useNow();
   return (
     <ListScreen
-      read={usePages(proposalRoutes.list, {})}
+      read={usePages(proposalRoutes.list, {}, { listing: { compare: byUrgency(now) } })}
       row={(proposal) => <ProposalCard proposal={proposal} now={now} />}
       empty={
         <EmptyState

@@ -1,0 +1,1 @@
+ALTER TABLE "assignments" ADD COLUMN "shift_pattern" jsonb;

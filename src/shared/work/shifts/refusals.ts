@@ -1,6 +1,6 @@
 import { defineRefusals } from '../../api/refusal';
 
-export const diaryRefusals = defineRefusals({
+export const shiftRefusals = defineRefusals({
   times_unreadable: {
     status: 400,
     text: {

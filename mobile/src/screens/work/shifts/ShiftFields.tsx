@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { TypedShift } from '@shared/pay/diary/entry';
+import type { TypedShift } from '@shared/work/shifts/hours';
 import { ClockField, Column, Field, Row, TextField } from '../../../components';
 
 interface Props {
   typed: TypedShift;
   error: string | undefined;
-  autoFocus: boolean;
+  hint?: string;
+  autoFocus?: boolean;
   onType(changes: Partial<TypedShift>): void;
 }
 
-export function ShiftFields({ typed, error, autoFocus, onType }: Props): ReactNode {
+export function ShiftFields({ typed, error, hint, autoFocus, onType }: Props): ReactNode {
   const { t } = useTranslation();
   const bind = (
     name: keyof TypedShift,
   ): { label: string; value: string; onChangeText(text: string): void } => ({
-    label: t(`diary.${name}`),
+    label: t(`shifts.fields.${name}`),
     value: typed[name],
     onChangeText: (text) => onType({ [name]: text }),
   });
 
   return (
-    <Field hint={t('diary.hint')} error={error}>
+    <Field hint={hint} error={error}>
       <Row style={styles.times}>
         <Column grow>
           <ClockField autoFocus={autoFocus} {...bind('start')} />

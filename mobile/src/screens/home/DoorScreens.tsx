@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { workerRoutes } from '@shared/work/workers/routes';
+import { Menu, MenuRow, Screen } from '../../components';
+import { useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/feature';
+import { MenuRows } from '../../navigation/MenuRows';
+import { BranchCard } from '../work/workers/BranchCard';
+
+export function HoursDoorScreen(): ReactNode {
+  return (
+    <Screen>
+      <Menu>
+        <MenuRows group="hours" />
+      </Menu>
+    </Screen>
+  );
+}
+
+export function MoneyDoorScreen({ navigation }: ScreenProps<'MoneyDoor'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Menu>
+        <MenuRow
+          icon="card"
+          title={t('check.views.salaries')}
+          subtitle={t('home.salariesHint')}
+          onPress={() => navigation.navigate('Activity', { view: 'salaries' })}
+        />
+        <MenuRows group="money" />
+      </Menu>
+    </Screen>
+  );
+}
+
+export function PapersDoorScreen({ navigation }: ScreenProps<'PapersDoor'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Menu>
+        <MenuRows group="papers" />
+        <MenuRow
+          icon="id-card"
+          title={t('documents.title')}
+          subtitle={t('documents.menu.hint')}
+          onPress={() => navigation.navigate('Documents')}
+        />
+      </Menu>
+    </Screen>
+  );
+}
+
+export function AgencyDoorScreen(): ReactNode {
+  const branch = useRead(workerRoutes.branch, {}).data;
+  return (
+    <Screen>
+      {branch && <BranchCard {...branch} />}
+      <Menu>
+        <MenuRows group="agency" />
+      </Menu>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { shiftRefusals } from '@shared/work/shifts/refusals';
+import type { Feature } from '../../../navigation/feature';
+import { PatternScreen } from './PatternScreen';
+import { texts } from './texts';
+
+export const shifts: Feature = {
+  texts,
+  refusals: [shiftRefusals],
+  screens: {
+    ShiftPattern: { component: PatternScreen, title: 'shifts.pattern.title', access: 'worker' },
+  },
+};
