@@ -28,7 +28,8 @@ for (const format of FORMATS) {
     await expect(app.button(/^Identity.*Uploaded/)).toBeVisible();
     await expect(app.text('Waiting for a connection')).toBeVisible();
     await app.open('offers');
-    await app.field('Job title or keyword').click();
+    await expect(app.field('Job title or keyword')).toHaveValue('soudeur');
+    await app.field('Job title or keyword').fill('');
     await expect(app.button(/^soudeur/)).toBeVisible();
     await app.open('diary');
     await expect(app.text('Draft')).toBeVisible();
