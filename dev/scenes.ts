@@ -84,15 +84,13 @@ function candidateStates(t: Texts): States {
     'ChangeEmail.codes': [t.accounts.email.lost, [t.accounts.signIn.email, 'lea@exemple.test'], t.accounts.signIn.sendCode],
     'Account.signOut': [t.accounts.signOut.everywhere, t.accounts.signOut.action],
     'Documents.offline': [t.uploads.offline],
-    'Search.trades': ['Soudeur', [t.search.keywords, 'soud']],
-    'Search.trade': ['Soudeur', [t.search.keywords, 'soud'], 'Soudeur'],
-    'Search.understood': [start(t.search.corrected), [t.search.keywords, 'carriste de nuit en CDI']],
-    'Search.places': [t.cities.kinds.department, [t.search.place, 'marne']],
-    'Offer.similar': [t.search.similar],
-    'Wishes.answered': [t.wishes.noLicence, [t.search.place, 'lyon'], 'Lyon (69)', t.wishes.transports.transit],
     'OpenApplication.withdraw': [t.openApplications.withdraw.body, t.openApplications.withdraw.action],
     'Search.map': [t.search.map.hide, t.search.map.show],
     'Search.radius': ['50', [t.search.place, 'lyon'], 'Lyon (69)', start(t.search.radiusIs)],
+    'Search.trades': ['Soudeur', [t.search.keywords, 'soud']],
+    'Search.understood': [start(t.search.corrected), [t.search.keywords, 'carriste de nuit en CDI']],
+    'Search.similar': [t.search.similar, [t.search.keywords, 'soudeur agroalimentaire Saint-Fons'], 'Soudeur TIG inox'],
+    'Search.places': [t.cities.kinds.department, [t.search.place, 'marne']],
   };
 }
 
@@ -126,7 +124,6 @@ function newcomerStates(t: Texts): States {
     'Cvs.empty': [t.cvs.empty.title],
     'Documents.empty': [t.documents.statuses.missing],
     'Inbox.empty': [t.notifications.empty.title],
-    'OpenApplication.empty': [t.openApplications.empty],
     'Wishes.apply': [
       t.openApplications.send,
       [t.search.place, 'lyon'],
@@ -138,6 +135,7 @@ function newcomerStates(t: Texts): States {
 
 function newWorkerStates(t: Texts): States {
   return {
+    'OpenApplication.empty': [t.openApplications.empty],
     'Work.empty': [t.home.assignment.none],
     'Activity.empty': [t.statements.empty.title],
     'Diary.empty': [t.diary.empty.title],

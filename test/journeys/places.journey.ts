@@ -58,6 +58,18 @@ test('near me names its town, hides the exact position, and follows the phone', 
   await expect(offerCards(app)).toHaveText([/Bordeaux/]);
 });
 
+test('an undated position is dropped if the phone no longer gives one', async ({ app, page }) => {
+  const answered = { keywords: 'soudeur', location: 'Autour de moi', lat: 48.39, lng: -4.486 };
+  await page.addInitScript(
+    (stored) => localStorage.setItem('jalon.searches', stored),
+    JSON.stringify({ state: { answered, recent: [] }, version: 0 }),
+  );
+  await app.open('offers');
+  await expect(offerCards(app)).toHaveCount(5);
+  await expect(app.field('Location')).toBeEmpty();
+  await expect(app.field('Job title or keyword')).toHaveValue('soudeur');
+});
+
 test('a postcode counts in an alert that is saved before the suggestions come', async ({
   app,
   page,

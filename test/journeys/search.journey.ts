@@ -32,7 +32,7 @@ test('acceptance 1: Empty search', async ({ app }) => {
   await searchNearLyon(app, 'soudeur');
   await expect(app.text('3 offers')).toBeVisible();
   await expect(app.button(/^Soudeuse inox/)).toContainText(
-    /Vénissieux · [\d.]+\skmFull-timePermanentNew/,
+    /Vénissieux · [\d.]+\skm.*Full-timePermanentNew/,
   );
 
   await app.field('Job title or keyword').fill('cariste');

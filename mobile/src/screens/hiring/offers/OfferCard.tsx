@@ -22,7 +22,7 @@ function Fact({ icon, text }: { icon: IconName; text: string | null }): ReactNod
   return (
     <Row gap="xs" style={styles.terms}>
       <Icon name={icon} size={14} />
-      <Text variant="secondary" numberOfLines={1} style={styles.terms}>
+      <Text variant="secondary" numberOfLines={2} style={styles.terms}>
         {text}
       </Text>
     </Row>

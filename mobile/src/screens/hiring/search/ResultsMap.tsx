@@ -38,8 +38,8 @@ export function ResultsMap({ search, onFail }: { search: Search; onFail(): void 
           onFail={onFail}
         />
       </View>
-      <Row wrap style={styles.caption}>
-        <Text grow variant="title" aria-live="polite">
+      <Row spread wrap style={styles.caption}>
+        <Text variant="title" aria-live="polite">
           {selected ? labelOf(selected) : t('search.empty.title')}
         </Text>
         {spots.length > 1 && (
@@ -62,5 +62,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.surface,
   },
-  caption: { minHeight: TOUCH, alignContent: 'center', paddingHorizontal: SPACE.lg },
+  caption: { minHeight: TOUCH, alignContent: 'center', rowGap: 0, paddingHorizontal: SPACE.lg },
 }));
