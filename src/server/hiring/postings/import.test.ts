@@ -100,6 +100,12 @@ describe('France Travail’s feed', () => {
 
   test.each([
     [{ typeContrat: 'DIN' }, { contractType: 'CDI_INT' }],
+    [
+      { experienceExige: 'D' },
+      { romeCode: 'N1101', beginnersWelcome: true, licenceRequired: null },
+    ],
+    [{ permis: [{ libelle: 'B - Véhicule léger', exigence: 'E' }] }, { licenceRequired: true }],
+    [{ permis: "[{'libelle': 'Aucun permis', 'exigence': 'S'}]" }, { licenceRequired: false }],
     [{ typeContrat: 'SAI' }, { contractType: 'CDD' }],
     [
       { typeContrat: 'CDD', natureContrat: 'Contrat apprentissage' },

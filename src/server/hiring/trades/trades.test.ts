@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { ROME_CODE } from '@shared/hiring/postings/posting';
 import { tradesInTitle, tradesOf } from './offerTrades';
-import { tradeNamed, TRADES } from './trades';
+import { PHRASES, tradeNamed, TRADES } from './trades';
 
 const namesOf = (trades) => trades.map(({ name }) => name);
 
@@ -11,6 +11,10 @@ test('every trade has ROME codes, and is the one that its own name gives', () =>
     expect(tradeNamed(trade.name)?.name).toBe(trade.name);
     expect(tradesInTitle(trade.name)[0]?.name).toBe(trade.name);
   }
+});
+
+test('no name is given to two trades', () => {
+  expect(PHRASES.filter(({ nameOf }) => nameOf.length > 1).map(({ words }) => words)).toEqual([]);
 });
 
 test.each([
