@@ -1,7 +1,10 @@
+import { reminderJob } from '@server/desk/signing/reminders';
+import { heldBranchMailJob } from '@server/identity/branchMail/sending';
 import { createAgencyKey } from '@server/identity/keys/keys';
 import { contextOf, type Context, type Services } from '@server/platform/context';
 import type { Adapters, Sms } from '@server/platform/context/adapters';
 import type { Workers } from '@server/platform/jobs/workers';
+import { settleProposalsJob } from '@server/work/proposals/calls';
 import type { Instant } from '@shared/time';
 import { createClient, type Client } from './client';
 import { movableClock, type MovableClock } from './clock';
@@ -40,6 +43,8 @@ export async function startTestServer(
   const sms = { send: async (text: Sms) => void texts.push(text) };
   const { http, services, workers, url } = await startLocalServer(env, {
     clock: clock.now,
+    // They run every minute, so they would act in some runs of a test and not in others.
+    unscheduled: [heldBranchMailJob, reminderJob, settleProposalsJob].map(({ name }) => name),
     sms,
     ...standIns,
   });

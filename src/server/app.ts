@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { ENDPOINTS, JOBS } from './domains';
+import { serveDesk } from './desk/serve';
+import { DOMAINS, ENDPOINTS, JOBS } from './domains';
 import { bindEndpoint } from './identity/access/bind';
 import { requireFilesDir } from './identity/files/check';
 import { liveEndpoint } from './identity/live/endpoint';
@@ -38,6 +39,7 @@ export async function buildServer(adapters: Adapters): Promise<Server> {
 
   const http = await createHttpServer(services);
   for (const endpoint of [...ENDPOINTS, liveEndpoint(hub)]) bindEndpoint(http, services, endpoint);
+  await serveDesk(http, services, DOMAINS);
 
   http.addHook('preClose', async () => {
     hub.stop();

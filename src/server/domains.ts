@@ -1,3 +1,4 @@
+import { deskDomain } from './desk';
 import { alertsDomain } from './hiring/alerts';
 import { applicationsDomain } from './hiring/applications';
 import { citiesDomain } from './hiring/cities';
@@ -15,11 +16,13 @@ import { homeDomain } from './home';
 import { accessDomain } from './identity/access';
 import type { Domain } from './identity/access/domain';
 import { accountsDomain, emailChangeDomain } from './identity/accounts';
+import { branchMailDomain } from './identity/branchMail';
 import { codesDomain } from './identity/codes';
 import { agencyDomain } from './identity/events';
 import { filesDomain } from './identity/files';
 import { keysDomain } from './identity/keys';
 import { notificationsDomain } from './identity/notifications';
+import { staffDomain } from './identity/staff';
 import { advancesDomain } from './pay/advances';
 import { allowancesDomain } from './pay/allowances';
 import { checkDomain } from './pay/check';
@@ -57,6 +60,8 @@ const OF_THE_AREAS: Domain[] = [
   filesDomain,
   keysDomain,
   notificationsDomain,
+  staffDomain,
+  branchMailDomain,
 
   alertsDomain,
   applicationsDomain,
@@ -93,7 +98,12 @@ const OF_THE_AREAS: Domain[] = [
   timesheetsDomain,
 ];
 
-export const DOMAINS = [...OF_THE_AREAS, homeDomain, privacyDomain(OF_THE_AREAS)];
+export const DOMAINS = [
+  ...OF_THE_AREAS,
+  homeDomain,
+  privacyDomain(OF_THE_AREAS),
+  deskDomain(OF_THE_AREAS),
+];
 export const ENDPOINTS = DOMAINS.flatMap((domain) => domain.endpoints ?? []);
 export const IMPORTERS = DOMAINS.flatMap((domain) => domain.imports ?? []);
 export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);

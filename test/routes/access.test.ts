@@ -1,5 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
+import { DESK_ROUTES } from '@server/desk/routes';
 import { files } from '@server/identity/files/tables';
 import type { Route } from '@shared/api/route';
 import { agencyFileRoutes } from '@shared/identity/files/agencyRoutes';
@@ -67,7 +68,7 @@ test('the server serves every declared route, and no other', () => {
   expect(ROUTES.map(nameOf).sort()).toEqual(declared.sort());
   // The last is the browser preview's, which the release does not have.
   const extras = ['GET /health', 'GET /openapi.json', 'OPTIONS *'];
-  expect(served.sort()).toEqual([...declared, ...extras].sort());
+  expect(served.sort()).toEqual([...declared, ...DESK_ROUTES.map(nameOf), ...extras].sort());
 });
 
 test('only these routes are public, and only the agency’s take its key', () => {

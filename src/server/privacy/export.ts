@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import { eq, type SQL } from 'drizzle-orm';
 import { privacyRoutes } from '@shared/privacy/routes';
 import { HOUR_MS } from '@shared/time';
@@ -6,6 +5,7 @@ import { vaultFileName } from '@shared/work/vault/vaultItem';
 import type { AccountContext } from '../identity/access/callers';
 import type { Domain } from '../identity/access/domain';
 import { serve } from '../identity/access/serve';
+import { noteOpened } from '../identity/files/openings';
 import { files } from '../identity/files/tables';
 import { belongsTo } from '../identity/files/transfers';
 import { zipOf, type ZipEntry } from '../identity/files/zip';
@@ -20,19 +20,15 @@ export function exportEndpoint(domains: Domain[]): Endpoint {
     await spend(ctx, EXPORTS, ctx.profile.id);
     const wanted =
       query.files === 'all' ? belongsTo(ctx.profile) : eq(files.profileId, ctx.profile.id);
-    return new Content(
-      privacyRoutes.export.produces,
-      await zipAccount(ctx, domains, wanted),
-      'jalon.zip',
-    );
+    return exportAccount(ctx, domains, wanted);
   });
 }
 
-async function zipAccount(
+export async function exportAccount(
   ctx: AccountContext,
   domains: Domain[],
   wantedFiles: SQL,
-): Promise<Readable> {
+): Promise<Content> {
   const entries: ZipEntry[] = [];
   for (const domain of domains) {
     for (const [name, data] of Object.entries((await domain.personalData?.(ctx)) ?? {})) {
@@ -46,7 +42,8 @@ async function zipAccount(
     const name = vaultNames.get(file.storageKey) ?? file.fileName;
     entries.push({ ...file, path: `files/${file.purpose}/${index + 1} - ${name}` });
   }
-  return zipOf(ctx, entries);
+  await noteOpened(ctx, wantedFiles);
+  return new Content(privacyRoutes.export.produces, await zipOf(ctx, entries), 'jalon.zip');
 }
 
 /** Payroll software gives every payslip the same name, where the vault's has the month. */

@@ -11,6 +11,7 @@ import {
   withdrawApplication,
 } from './applications';
 import { decide, listReceived, readReceived } from './decisions';
+import { applicationQueue } from './queue';
 
 export const applicationsDomain: Domain = {
   endpoints: [
@@ -23,5 +24,6 @@ export const applicationsDomain: Domain = {
     serve(agencyApplicationRoutes.read, (ctx, { params }) => readReceived(ctx, params.id)),
     serve(agencyApplicationRoutes.decide, (ctx, { params, body }) => decide(ctx, params.id, body)),
   ],
+  queue: applicationQueue,
   personalData: async (ctx) => ({ applications: await findApplications(ctx) }),
 };

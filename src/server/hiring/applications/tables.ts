@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { APPLICATION_STATUSES, type Application } from '@shared/hiring/applications/application';
 import type { Offer } from '@shared/hiring/offers/offer';
@@ -25,6 +26,12 @@ export const applications = pgTable(
   (table) => [
     uniqueIndex().on(table.userId, table.offerId),
     index().on(table.userId, table.createdAt, table.id),
+    index('applications_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status in ('sent', 'viewed')`),
+    index('applications_at_interview')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'interview'`),
     index().on(table.updatedAt, table.id),
     index().on(table.storageKey),
   ],

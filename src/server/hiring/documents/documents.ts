@@ -4,6 +4,7 @@ import type { ParsedInput } from '@shared/api/route';
 import type { documentRoutes } from '@shared/hiring/documents/routes';
 import { asOf, checkSlot, isSameSlot, prolongs } from '@shared/hiring/documents/rules';
 import type { AccountContext } from '../../identity/access/callers';
+import { tellBranch } from '../../identity/branchMail/tell';
 import { recordEvent } from '../../identity/events/events';
 import { attachUpload, removeUpload } from '../../identity/files/attach';
 import { lockProfile } from '../../identity/profiles/lock';
@@ -78,6 +79,8 @@ export async function setExpiry(
     ...(prolongs(before.expiresOn, expiresOn) && { status }),
   });
   await recordDocumentEvent(ctx, 'updated', row);
+  if (row.status === 'uploaded' && before.status !== 'uploaded')
+    await tellBranch(ctx, 'document.uploaded', { profileId: row.userId });
   return asOf(row, ctx.now);
 }
 

@@ -6,6 +6,7 @@ import { serve } from '../../identity/access/serve';
 import { decideDocument, listChangedDocuments, readDocument } from './agency';
 import { addDocument, listDocuments, removeDocument, setExpiry } from './documents';
 import { expiryJob } from './expiry';
+import { documentQueue } from './queue';
 
 export const documentsDomain: Domain = {
   endpoints: [
@@ -21,6 +22,7 @@ export const documentsDomain: Domain = {
     serve(agencyDocumentRoutes.decide, decideDocument),
   ],
   jobs: [expiryJob],
+  queue: documentQueue,
   personalData: async (ctx) => ({
     documents: documentSchema.array().parse(await listDocuments(ctx)),
   }),

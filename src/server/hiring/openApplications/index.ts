@@ -9,6 +9,7 @@ import {
   sendOpenApplication,
   withdrawOpenApplication,
 } from './openApplications';
+import { openApplicationQueue } from './queue';
 
 export const openApplicationsDomain: Domain = {
   endpoints: [
@@ -23,5 +24,6 @@ export const openApplicationsDomain: Domain = {
       decide(ctx, params.id, body),
     ),
   ],
+  queue: openApplicationQueue,
   personalData: async (ctx) => ({ openApplications: await exportOpenApplications(ctx) }),
 };

@@ -25,6 +25,12 @@ export const openApplications = pgTable(
       .on(table.userId)
       .where(sql`status not in ('closed', 'withdrawn')`),
     index().on(table.userId, table.createdAt, table.id),
+    index('open_applications_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status in ('sent', 'viewed')`),
+    index('open_applications_shortlisted')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'shortlisted'`),
     index().on(table.updatedAt, table.id),
   ],
 );

@@ -1,3 +1,4 @@
+import { Refusal } from '@shared/api/refusal';
 import type { Access } from '@shared/api/route';
 import { inTransaction } from '../../platform/db/client';
 import { isLockTimeout } from '../../platform/db/timeouts';
@@ -16,13 +17,16 @@ export async function transactRequest<T>(
 ): Promise<T> {
   const { writes, lockedWrites } = caller.lanes;
   const who = nameOfCaller(caller);
-  const attempt = (lockTimeoutMs?: number): Promise<T> =>
-    inTransaction(
+  async function attempt(lockTimeoutMs?: number): Promise<T> {
+    const outcome = await inTransaction(
       caller.db,
       // The body may have taken minutes to arrive, and a deadline may have passed meanwhile.
-      (db) => work({ ...caller, db, now: caller.clock().toISOString() }),
+      (db) => work({ ...caller, db, now: caller.clock().toISOString() }).catch(holdIfItCommits),
       lockTimeoutMs,
     );
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  }
 
   try {
     return await writes.run(who, () => attempt(FIRST_LOCK_WAIT_MS));
@@ -30,4 +34,9 @@ export async function transactRequest<T>(
     if (!isLockTimeout(error)) throw error;
     return lockedWrites.run(who, attempt);
   }
+}
+
+function holdIfItCommits(error: unknown): Refusal {
+  if (error instanceof Refusal && error.commits) return error;
+  throw error;
 }

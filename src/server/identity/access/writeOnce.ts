@@ -1,5 +1,4 @@
 import { and, gt, inArray } from 'drizzle-orm';
-import { Refusal } from '@shared/api/refusal';
 import type { Access, Route } from '@shared/api/route';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { takeTurn } from '../../platform/db/client';
@@ -25,23 +24,10 @@ interface Write {
  * Runs a write in one transaction. Its answer is stored in that same transaction, so a retry with
  * the same key finds either nothing done or the answer, and never does the work twice.
  */
-export async function writeOnce(
-  caller: Caller,
-  write: Write,
-  perform: Perform,
-): Promise<Content | null> {
-  const outcome = await transactRequest(caller, async (ctx) => {
-    try {
-      return await (write.key && !write.route.secret
-        ? replayOr(ctx, write, perform)
-        : perform(ctx));
-    } catch (error) {
-      if (error instanceof Refusal && error.commits) return error;
-      throw error;
-    }
-  });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+export function writeOnce(caller: Caller, write: Write, perform: Perform): Promise<Content | null> {
+  return transactRequest(caller, (ctx) =>
+    write.key && !write.route.secret ? replayOr(ctx, write, perform) : perform(ctx),
+  );
 }
 
 async function replayOr(

@@ -22,7 +22,7 @@ export function emailChangedMail(supportEmail: string): Letter {
 }
 
 export function changeWaitingMail(
-  { email, dueAt }: WaitingChange,
+  { email, dueAt, byAgency }: WaitingChange & { byAgency: boolean },
   keepUrl: string,
   { weekdayDate, time }: Format,
 ): Letter {
@@ -30,7 +30,7 @@ export function changeWaitingMail(
     fr: {
       subject: 'L’adresse de votre compte Jalon va changer',
       text: [
-        `Quelqu’un a demandé, depuis votre compte Jalon, de remplacer cette adresse par ${email}. Ce sera fait le ${weekdayDate(dueAt)} à ${time(dueAt)}.`,
+        `${byAgency ? 'Votre agence a demandé' : 'Quelqu’un a demandé, depuis votre compte Jalon,'} de remplacer cette adresse par ${email}. Ce sera fait le ${weekdayDate(dueAt)} à ${time(dueAt)}.`,
         'Si cette demande ne vient pas de vous, annulez-la tout de suite\u00a0:',
         keepUrl,
       ].join('\n\n'),
@@ -38,7 +38,7 @@ export function changeWaitingMail(
     en: {
       subject: 'The address of your Jalon account is about to change',
       text: [
-        `Someone signed in to your Jalon account asked to replace this address with ${email}. This will be done on ${weekdayDate(dueAt)} at ${time(dueAt)}.`,
+        `${byAgency ? 'Your agency' : 'Someone signed in to your Jalon account'} asked to replace this address with ${email}. This will be done on ${weekdayDate(dueAt)} at ${time(dueAt)}.`,
         'If it was not you, cancel it now:',
         keepUrl,
       ].join('\n\n'),

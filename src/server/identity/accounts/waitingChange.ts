@@ -15,24 +15,35 @@ import type { AccountContext } from '../access/callers';
 import { redeemCode } from '../codes/codes';
 import { signal } from '../live/signal';
 import { lockProfile } from '../profiles/lock';
-import { profiles } from '../profiles/tables';
+import { profiles, type ProfileRow } from '../profiles/tables';
 import { moveAccount, newAddressCode } from './emailChange';
 import { keepUrlOf } from './keepLink';
 import { changeFailedMail, changeMadeMail, changeWaitingMail } from './mails';
 import { emailChanges } from './tables';
+
+/** Stands for a token's hash where the agency acts, at its desk, for an account's owner. */
+export const ASKED_BY_AGENCY = 'agency';
 
 /** For someone who has lost their mailbox. If they have not, it is warned and has time to cancel. */
 export async function changeEmailLater(
   ctx: AccountContext,
   { body: { email, code } }: ParsedInput<typeof emailChangeRoutes.changeLater>,
 ): Promise<{ waiting: WaitingChange }> {
-  const { db, profile, now, tokenHash } = ctx;
   await redeemCode(ctx, newAddressCode(email), code);
+  return { waiting: await startWaitingChange(ctx, ctx.profile, { email, askedBy: ctx.tokenHash }) };
+}
+
+export async function startWaitingChange(
+  ctx: Context,
+  profile: ProfileRow,
+  { email, askedBy }: { email: string; askedBy: string },
+): Promise<WaitingChange> {
+  const { db, now } = ctx;
   if (await isTaken(ctx, email)) throw accountRefusals.email_taken();
 
   const waiting = {
     email,
-    askedBy: tokenHash,
+    askedBy,
     dueAt: shiftInstant(now, EMAIL_CHANGE_HOURS * HOUR_MS),
   };
   await db
@@ -40,10 +51,14 @@ export async function changeEmailLater(
     .values({ profileId: profile.id, ...waiting })
     .onConflictDoUpdate({ target: emailChanges.profileId, set: waiting });
   const format = formatFor(profile.language, profile.timeZone);
-  const letter = changeWaitingMail(waiting, keepUrlOf(ctx, profile), format);
+  const letter = changeWaitingMail(
+    { ...waiting, byAgency: askedBy === ASKED_BY_AGENCY },
+    keepUrlOf(ctx, profile),
+    format,
+  );
   await queueMail(ctx, { to: profile.email, ...letter[profile.language] });
   await signal(ctx, { profileId: profile.id });
-  return { waiting };
+  return waiting;
 }
 
 export async function waitingChangeOf(

@@ -97,6 +97,12 @@ export async function voidCode(ctx: Context, use: CodeUse): Promise<void> {
   if (voided?.mailId) await cancelMail(ctx, voided.mailId);
 }
 
+/** Takes back the mail of a code that was sent in this transaction. Nobody then knows the code. */
+export async function withholdCode(ctx: Context, use: CodeUse): Promise<void> {
+  const [sent] = await ctx.db.select().from(codes).where(isInSlot(ctx, use));
+  if (sent?.mailId) await cancelMail(ctx, sent.mailId);
+}
+
 function slotOf({ keyring }: Context, { purpose, email }: CodeUse): string {
   return keyring.digest('code', purpose, email);
 }

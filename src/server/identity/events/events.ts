@@ -4,17 +4,19 @@ import type { AgencyEvent, AgencyEvents } from '@shared/identity/events/event';
 import { transact, type Context } from '../../platform/context';
 import { takeTurn } from '../../platform/db/client';
 import { decodeCursor, encodeCursor } from '../../platform/db/page';
+import { tellBranch } from '../branchMail/tell';
 import { events } from './tables';
 
 const PAGE_SIZE = 200;
 
 /** Tells the agency what a user did. */
 export async function recordEvent<Type extends keyof AgencyEvents>(
-  { db, now }: Context,
+  ctx: Context,
   type: Type,
   data: AgencyEvents[Type],
 ): Promise<void> {
-  await db.insert(events).values({ type, at: now, data });
+  await ctx.db.insert(events).values({ type, at: ctx.now, data });
+  await tellBranch(ctx, type, data);
 }
 
 export async function readEvents(

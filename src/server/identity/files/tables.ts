@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { FilePurpose } from '@shared/platform/files/file';
 import { instant } from '../../platform/db/columns';
 import { ownerProfile, profiles, workerKey } from '../profiles/tables';
@@ -34,6 +34,20 @@ export const files = pgTable(
   ],
 );
 export type FileRow = typeof files.$inferSelect;
+
+/** When a worker's account first fetched one of the agency's files, which matters if it was not theirs. */
+export const fileOpenings = pgTable(
+  'file_openings',
+  {
+    storageKey: uuid()
+      .notNull()
+      .references(() => files.storageKey, { onDelete: 'cascade' }),
+    workerRef: text().notNull(),
+    /** Null where it is not known: the file was in their vault before openings were recorded. */
+    openedAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.storageKey, table.workerRef] })],
+);
 
 /** Uploads that were attached, then deleted: a phone that missed the answer must not send them again. */
 export const removedUploads = pgTable(

@@ -13,6 +13,7 @@ import { lockProfile } from '../profiles/lock';
 import type { ProfileRow } from '../profiles/tables';
 import { reportIfLost, streamFileContent } from './contents';
 import { storeFile } from './files';
+import { noteOpened } from './openings';
 import { files, type FileRow } from './tables';
 
 /** The files of a profile, and those of the worker that it is linked to. */
@@ -68,6 +69,8 @@ export async function downloadFile(
   return new Content(mime, content, fileName, sizeBytes);
 }
 
-export function downloadMyFile(ctx: AccountContext, storageKey: string): Promise<Content> {
-  return downloadFile(ctx, storageKey, belongsTo(ctx.profile));
+export async function downloadMyFile(ctx: AccountContext, storageKey: string): Promise<Content> {
+  const isMine = and(eq(files.storageKey, storageKey), belongsTo(ctx.profile))!;
+  await noteOpened(ctx, isMine);
+  return downloadFile(ctx, storageKey, isMine);
 }

@@ -5,6 +5,7 @@ import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { decideAdvance } from './decisions';
+import { advanceQueue } from './queue';
 import { listAdvanceChanges, listAdvances, readAdvance } from './reads';
 import { cancelAdvance, requestAdvance } from './requests';
 import { advances } from './tables';
@@ -18,5 +19,6 @@ export const advancesDomain: Domain = {
     serve(agencyAdvanceRoutes.read, (ctx, { params }) => readAdvance(ctx, params.id)),
     serve(agencyAdvanceRoutes.decide, decideAdvance),
   ],
+  queue: advanceQueue,
   personalData: workerRowsAs('advances', advances, advanceSchema.omit({ deducted: true })),
 };

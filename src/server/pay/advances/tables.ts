@@ -23,6 +23,12 @@ export const advances = pgTable(
       .where(sql`${table.status} = 'requested'`),
     check('advances_within_ceiling', sql`${table.amountCents} between 1 and ${table.ceilingCents}`),
     index().on(table.workerRef, table.createdAt, table.id),
+    index('advances_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'requested'`),
+    index('advances_to_pay')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'approved'`),
     index().on(table.updatedAt, table.id),
   ],
 );

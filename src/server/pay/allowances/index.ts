@@ -10,6 +10,7 @@ import { serveWorkerRecordReads } from '../../work/workers/records';
 import { reverseMovement } from '../savings/movements';
 import { placeAllowance, putAllowance, reopenAllowance } from './allowances';
 import { allowanceImport } from './import';
+import { allowanceQueue } from './queue';
 import { listAllowances, presentAllowances } from './reads';
 import { allowances } from './tables';
 
@@ -28,5 +29,6 @@ export const allowancesDomain: Domain = {
     ...serveWorkerRecordReads(agencyAllowanceRoutes, allowances, presentAllowances),
   ],
   imports: [allowanceImport],
+  queue: allowanceQueue,
   personalData: workerRowsAs('allowances', allowances, allowanceSchema.partial()),
 };

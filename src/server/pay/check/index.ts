@@ -11,6 +11,7 @@ import { readAccount } from './account';
 import { listEarnings, readEarnings } from './earnings';
 import { outlookOf, readDeclaration } from './outlook';
 import { answerPayQuery, listPayQueries, readPayQuery, sendPayQuery } from './queries';
+import { payQueryQueue } from './queue';
 import { listSalaries, readSalary } from './salaries';
 import { payQueries } from './tables';
 
@@ -38,5 +39,6 @@ export const checkDomain: Domain = {
       answerPayQuery(ctx, params.id, body.answer),
     ),
   ],
+  queue: payQueryQueue,
   personalData: workerRowsAs('payQueries', payQueries, payQuerySchema),
 };

@@ -29,6 +29,9 @@ export const payQueries = pgTable(
       .where(sql`${table.status} = 'open'`),
     index().on(table.salaryId),
     index().on(table.workerRef, table.createdAt, table.id),
+    index('pay_queries_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'open'`),
     index().on(table.updatedAt, table.id),
   ],
 );

@@ -6,6 +6,7 @@ import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
 import { disputeStatement, signStatement, turnDownDispute } from './answers';
+import { disputeQueue } from './queue';
 import { findStatement, listStatements } from './reads';
 import { reviewStatement } from './review';
 import { statements } from './tables';
@@ -33,5 +34,6 @@ export const statementsDomain: Domain = {
       turnDownDispute(ctx, params.id, body.reason),
     ),
   ],
+  queue: disputeQueue,
   personalData: workerRowsAs('statements', statements, statementSchema),
 };

@@ -5,6 +5,7 @@ import type { StatementRow } from './tables';
 
 const TITLES = {
   issued: { fr: 'Relevé d’heures à signer', en: 'Statement to sign' },
+  reminder: { fr: 'Rappel\u00a0: relevé d’heures à signer', en: 'Reminder: statement to sign' },
   corrected: { fr: 'Relevé d’heures corrigé', en: 'Statement corrected' },
   upheld: { fr: 'L’agence maintient votre relevé', en: 'The agency turned down your dispute' },
 };

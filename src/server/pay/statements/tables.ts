@@ -35,6 +35,12 @@ export const statements = pgTable(
     ...workerRecordIndexes(table),
     index().on(table.workerRef, table.weekStart, table.id),
     index().on(table.assignmentId, table.weekStart),
+    index('statements_disputed')
+      .on(table.updatedAt, table.id)
+      .where(sql`status = 'disputed'`),
+    index('statements_unsigned')
+      .on(table.updatedAt, table.id)
+      .where(sql`status = 'toSign'`),
     index('statements_to_sign')
       .on(table.workerRef, table.weekStart)
       .where(sql`status = 'toSign'`),

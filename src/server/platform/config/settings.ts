@@ -37,6 +37,8 @@ const settingsSchema = z.object({
     .refine((value) => phoneField.safeParse(value).success, 'must be a phone number')
     .optional(),
   AGENCY_ADDRESS: z.string().optional(),
+  /** Off, for an agency that learns what is new from the event feed. */
+  BRANCH_MAIL: z.enum(['on', 'off'], 'must be on or off').default('on'),
   /** The scheme that the app was built with, by which a link in a mail opens it. */
   APP_SCHEME: z
     .string()

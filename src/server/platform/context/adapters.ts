@@ -8,6 +8,8 @@ export interface Adapters {
   settings: Settings;
   /** Left out, the time is PostgreSQL's. */
   clock?: () => Date;
+  /** Names the scheduled jobs that whoever moves that clock runs by hand. */
+  unscheduled?: string[];
   mail: MailSender;
   /** Null where no SMS gateway is plugged in. */
   sms: SmsSender | null;

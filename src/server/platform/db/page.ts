@@ -25,7 +25,7 @@ type RowOf<Query extends PgSelect> = Awaited<Query>[number];
 interface PageOptions<Row> {
   where?: SQL;
   /** The columns to sort by, under their names in the row. Together they are unique and not null. */
-  by: { [Name in keyof Row]?: PgColumn };
+  by: { [Name in keyof Row]?: PgColumn | SQL };
   direction?: 'asc' | 'desc';
   cursor: string | undefined;
   size?: number;

@@ -11,7 +11,8 @@ const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 /** The constraint that a write breaks when its account has been deleted meanwhile. */
 const OWNER_KEY = /_profile_id_profiles_id_fk$/;
 
-export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+/** What an error is answered with. One that is our own fault is logged. */
+export function loggedRefusal(error: unknown, request: FastifyRequest): Refusal {
   const refusal = refusalFor(error);
   if (refusal.status >= 500) {
     request.log.error(
@@ -19,6 +20,11 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
       'a request failed',
     );
   }
+  return refusal;
+}
+
+export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = loggedRefusal(error, request);
   if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
   void reply
     .code(refusal.status)

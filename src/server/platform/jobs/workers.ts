@@ -12,7 +12,10 @@ export interface Workers {
 
 export function startWorkers(services: Services, jobs: Job<never>[]): Workers {
   const workers = new Map(jobs.map((job) => [job.name, startWorker(services, job)]));
-  const schedule = startSchedule(services, jobs);
+  const schedule = startSchedule(
+    services,
+    jobs.filter(({ name }) => !services.unscheduled?.includes(name)),
+  );
   const stop = async (name: string): Promise<void> => workers.get(name)?.stop();
 
   return {

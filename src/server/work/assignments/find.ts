@@ -1,4 +1,5 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type DayRange } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/db/rows';
 import { hasKey } from '../workers/records';
@@ -30,4 +31,27 @@ export async function withAssignments<Row extends { assignmentId: string }>(
     const assignment = byId.get(row.assignmentId)!;
     return { ...row, assignment, assignmentRef: assignment.ref };
   });
+}
+
+/** The assignments that hold any of these days. One that was cancelled with notice holds them until its last. */
+export function holdsDaysIn({ from, to }: DayRange): SQL | undefined {
+  const { startAt, endAt, cancelledAt, cancellation } = assignments;
+  const lastDay = sql`(${cancellation} ->> 'lastDay')::date`;
+  const cancelledOn = sql`(${cancelledAt} at time zone ${DEFAULT_TIME_ZONE})::date`;
+  return and(
+    lt(startAt, instantAt(DEFAULT_TIME_ZONE, shiftDay(to, 1))),
+    gte(endAt, from),
+    or(isNull(cancelledAt), sql`${lastDay} >= ${from} and ${lastDay} > ${cancelledOn}`),
+  );
+}
+
+export function assignmentsDuring(
+  { db }: Context,
+  workerRef: string,
+  days: DayRange,
+): Promise<AssignmentRow[]> {
+  return db
+    .select()
+    .from(assignments)
+    .where(and(eq(assignments.workerRef, workerRef), holdsDaysIn(days)));
 }

@@ -2,17 +2,25 @@ import { linkTo } from '@shared/links';
 import type { Contract } from '@shared/work/contracts/contract';
 import type { Notice } from '../../identity/notifications/notify';
 
-export function toSignNotice({ id, assignment: { title, client } }: Contract): Notice {
+const TO_SIGN = {
+  issued: { fr: 'Contrat à signer', en: 'Contract to sign' },
+  reminder: { fr: 'Rappel\u00a0: contrat à signer', en: 'Reminder: contract to sign' },
+};
+
+export function toSignNotice(
+  { id, assignment: { title, client } }: Contract,
+  news: keyof typeof TO_SIGN = 'issued',
+): Notice {
   return {
     topic: 'contracts',
     link: linkTo('Contract', { id }),
     wording: () => ({
       fr: {
-        title: 'Contrat à signer',
+        title: TO_SIGN[news].fr,
         body: `Votre contrat pour la mission ${title}, chez ${client}, attend votre signature.`,
       },
       en: {
-        title: 'Contract to sign',
+        title: TO_SIGN[news].en,
         body: `Your contract for ${title} at ${client} is waiting for your signature.`,
       },
     }),

@@ -43,6 +43,9 @@ export const contracts = pgTable(
   (table) => [
     ...workerRecordIndexes(table),
     index().on(table.workerRef, table.status, table.createdAt, table.id),
+    index('contracts_unsigned')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'toSign'`),
     index().on(table.pdfSha256),
     index().on(table.pdfKey),
     index().on(table.certificateKey),

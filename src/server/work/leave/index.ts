@@ -7,6 +7,7 @@ import { readChanges } from '../../platform/db/page';
 import { workerRowsAs } from '../workers/personalData';
 import { decideLeave, readLeave } from './agency';
 import { cancelLeave, listMyLeave, readAttachment, requestLeave } from './mine';
+import { leaveQueue } from './queue';
 import { leaveRequests } from './tables';
 
 export const leaveDomain: Domain = {
@@ -21,5 +22,6 @@ export const leaveDomain: Domain = {
     serve(agencyLeaveRoutes.read, (ctx, { params }) => readLeave(ctx, params.id)),
     serve(agencyLeaveRoutes.decide, (ctx, { params, body }) => decideLeave(ctx, params.id, body)),
   ],
+  queue: leaveQueue,
   personalData: workerRowsAs('leaveRequests', leaveRequests, leaveRequestSchema),
 };

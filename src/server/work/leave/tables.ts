@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LEAVE_STATUSES, LEAVE_TYPES } from '@shared/work/leave/leave';
 import { files } from '../../identity/files/tables';
@@ -20,6 +21,12 @@ export const leaveRequests = pgTable(
   },
   (table) => [
     index().on(table.workerRef, table.to, table.id),
+    index('leave_requests_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'pending' and type <> 'sick'`),
+    index('leave_requests_sick_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'pending' and type = 'sick'`),
     index().on(table.updatedAt, table.id),
     index().on(table.attachmentKey),
   ],

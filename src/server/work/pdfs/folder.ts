@@ -5,6 +5,7 @@ import { enforce } from '@shared/api/refusal';
 import { MIMES } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import { checkFileSize } from '@shared/platform/files/rules';
+import type { Adapters } from '../../platform/context/adapters';
 import { inspect } from '../../platform/files/inspect';
 import { cells, FileError, required, RowError, type ImportContext } from '../../platform/imports';
 import type { ImportOption } from '../../platform/imports/importer';
@@ -62,9 +63,13 @@ export async function readWholePdf({ path, size }: FoundFile): Promise<Buffer> {
   const content = await readFile(path).catch(() => {
     throw new RowError({ fr: 'Le PDF ne peut pas être lu.', en: 'The PDF cannot be read.' });
   });
+  return checkedPdf(content);
+}
+
+export async function checkedPdf(content: Buffer, tools?: Adapters): Promise<Buffer> {
   if ((await fileTypeFromBuffer(content))?.mime !== MIMES.pdf)
     throw fileRefusals.pdf_required().at('file');
-  return (await inspect(content, 'agency')).content;
+  return (await inspect(content, 'agency', tools)).content;
 }
 
 function isInside(root: string, path: string): boolean {

@@ -6,8 +6,10 @@ import { serve } from '../../identity/access/serve';
 import { workerRowsAs } from '../workers/personalData';
 import { serveWorkerRecordReads } from '../workers/records';
 import { cancelProposal, presentProposal, putProposal, statusAt } from './agency';
+import { settleProposalsJob } from './calls';
 import { proposalImport } from './import';
 import { answerProposal, listMyProposals, readMyProposal } from './mine';
+import { proposalQueue } from './queue';
 import { proposals } from './tables';
 
 export const proposalsDomain: Domain = {
@@ -33,5 +35,7 @@ export const proposalsDomain: Domain = {
     ),
   ],
   imports: [proposalImport],
+  jobs: [settleProposalsJob],
+  queue: proposalQueue,
   personalData: workerRowsAs('proposals', proposals, proposalSchema),
 };

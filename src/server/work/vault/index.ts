@@ -10,6 +10,7 @@ import { archiveYear } from './archive';
 import { putVaultItem } from './deposit';
 import { listVault, myVaultItem, wholeVault } from './items';
 import { readObjection, setObjection } from './objection';
+import { objectionQueue } from './queue';
 import { retractVaultItem } from './retraction';
 import { payslipObjections, vaultItems } from './tables';
 
@@ -33,6 +34,7 @@ export const vaultDomain: Domain = {
       readChanges(db.select().from(payslipObjections).$dynamic(), payslipObjections, query),
     ),
   ],
+  queue: objectionQueue,
   async personalData(ctx) {
     const { workerRef } = ctx.profile;
     if (workerRef === null) return {};

@@ -2,9 +2,9 @@ import { and, eq, notExists } from 'drizzle-orm';
 import type { ParsedInput } from '@shared/api/route';
 import type { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
 import { vaultRefusals } from '@shared/work/vault/refusals';
-import type { AgencyContext } from '../../identity/access/callers';
 import { files } from '../../identity/files/tables';
 import { notify } from '../../identity/notifications/notify';
+import type { Context } from '../../platform/context';
 import { changeRow, found } from '../../platform/db/rows';
 import { contracts } from '../contracts/tables';
 import { hasKey, lockWorker } from '../workers/records';
@@ -13,10 +13,10 @@ import { retractionNotice } from './notices';
 import { vaultItems, type VaultItemRow } from './tables';
 
 export async function retractVaultItem(
-  ctx: AgencyContext,
+  ctx: Context & { agencyKeyId?: string },
   { params, body: { reason } }: ParsedInput<typeof agencyVaultRoutes.retract>,
 ): Promise<VaultItemRow> {
-  const { db, now, agencyKeyId } = ctx;
+  const { db, now, agencyKeyId = null } = ctx;
   const { workerRef } = await lockWorker(ctx, params.workerRef);
   const item = found(await db.select().from(vaultItems).where(hasKey(vaultItems, params)));
   if (item.contractId) throw vaultRefusals.vault_item_final();
@@ -31,10 +31,7 @@ export async function retractVaultItem(
 }
 
 /** Closes the file to this worker and frees it for the right one, unless another of their records holds it. */
-async function releaseFile(
-  { db }: AgencyContext,
-  { fileKey, workerRef }: VaultItemRow,
-): Promise<void> {
+async function releaseFile({ db }: Context, { fileKey, workerRef }: VaultItemRow): Promise<void> {
   const inVault = and(isInVaultOf(workerRef), eq(vaultItems.fileKey, fileKey));
   await db
     .update(files)

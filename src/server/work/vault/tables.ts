@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { VAULT_KINDS, type AgencyVaultItem } from '@shared/work/vault/vaultItem';
 import { files } from '../../identity/files/tables';
@@ -30,6 +31,19 @@ export type VaultItemRow = typeof vaultItems.$inferSelect;
 
 export const payslipObjections = pgTable(
   'payslip_objections',
-  { id: randomId(), workerRef: ownerWorker(), objects: boolean().notNull(), ...timestamps() },
-  (table) => [uniqueIndex().on(table.workerRef), index().on(table.updatedAt, table.id)],
+  {
+    id: randomId(),
+    workerRef: ownerWorker(),
+    objects: boolean().notNull(),
+    /** What payroll last took note of, at the desk. */
+    notedObjects: boolean().notNull().default(false),
+    ...timestamps(),
+  },
+  (table) => [
+    uniqueIndex().on(table.workerRef),
+    index('payslip_objections_waiting')
+      .on(table.updatedAt, table.id)
+      .where(sql`objects <> noted_objects`),
+    index().on(table.updatedAt, table.id),
+  ],
 );

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { parseOrRefuse } from '@shared/api/refusals';
 import { workerParams } from '@shared/work/workers/record';
 import { workerInputSchema } from '@shared/work/workers/worker';
@@ -7,9 +8,12 @@ import {
   filledIn,
   optional,
   required,
+  RowError,
+  type ImportContext,
   type Importer,
 } from '../../platform/imports';
 import { WORKER_COLUMNS } from './importColumns';
+import { workers } from './tables';
 import { putWorker } from './workers';
 
 const rowSchema = workerParams.extend(workerInputSchema.shape);
@@ -36,9 +40,11 @@ const workerRows = defineImport({
   key: ['workerRef'],
   // A file of new ceilings alone must not erase everyone's branch.
   fromRow: (row) => parseOrRefuse(rowSchema, filledIn({ ...row, phone: row.mobile ?? row.phone })),
-  write: async (ctx, { workerRef, ...worker }) => ({
-    outcome: await putWorker(ctx, workerRef, worker),
-  }),
+  async write(ctx, { workerRef, ...worker }) {
+    if (ctx.options.keepAddresses && worker.email)
+      await refuseNewAddress(ctx, workerRef, worker.email);
+    return { outcome: await putWorker(ctx, workerRef, worker) };
+  },
   totals: {
     advanceCeilingCents: {
       label: { fr: 'des plafonds d’acompte', en: 'advance ceiling' },
@@ -46,6 +52,20 @@ const workerRows = defineImport({
     },
   },
 });
+
+/** At the desk, only an admin changes a worker's address, by a file as by a form. */
+async function refuseNewAddress(
+  { db }: ImportContext,
+  workerRef: string,
+  email: string,
+): Promise<void> {
+  const [held] = await db.select().from(workers).where(eq(workers.workerRef, workerRef));
+  if (!held || held.email === email) return;
+  throw new RowError({
+    fr: 'Seul un administrateur peut changer l’adresse e-mail d’un intérimaire.',
+    en: 'Only an admin can change a worker’s e-mail address.',
+  });
+}
 
 export const workerImport: Importer = {
   name: 'workers',

@@ -48,15 +48,25 @@ async function inviteWorker(
     .from(invitations)
     .where(and(eq(invitations.workerRef, workerRef), eq(invitations.email, email)));
   if (sent && !(again && sent.expiresAt <= now)) return 'alreadyInvited';
-  if (dryRun) return 'invited';
+  if (!dryRun) await sendInvitation(ctx, workerRef, email);
+  return 'invited';
+}
 
+/** Mails one unlinked worker at the address on their record, whether or not they were invited before. */
+export async function inviteByHand(ctx: Context, workerRef: string, email: string): Promise<void> {
+  await sendInvitation(ctx, workerRef, email);
+  const [account] = await ctx.db.select().from(profiles).where(eq(profiles.email, email));
+  if (account) await linkIfInvited(ctx, account);
+}
+
+async function sendInvitation(ctx: Context, workerRef: string, email: string): Promise<void> {
+  const { db, now } = ctx;
   const expiresAt = shiftInstant(now, INVITATION_DAYS * DAY_MS);
   await db
     .insert(invitations)
     .values({ workerRef, email, expiresAt })
     .onConflictDoUpdate({ target: [invitations.workerRef, invitations.email], set: { expiresAt } });
   await queueMail(ctx, invitationMail(ctx, email));
-  return 'invited';
 }
 
 /** Someone who already uses the app may not sign in again for months. */

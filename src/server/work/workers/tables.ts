@@ -26,7 +26,11 @@ export const workers = pgTable(
     branchEmail: text(),
     ...timestamps(),
   },
-  (table) => [index().on(table.updatedAt, table.workerRef)],
+  (table) => [
+    index().on(table.updatedAt, table.workerRef),
+    index().on(table.lastName, table.firstName, table.workerRef),
+    index().on(table.branchName, table.lastName, table.firstName, table.workerRef),
+  ],
 );
 export type WorkerRow = typeof workers.$inferSelect;
 

@@ -1,11 +1,12 @@
 import type { Format } from '../../format';
 import type { Translated } from '../../language';
-import type { ContractType, OfferCard, SalaryPeriod, WorkingTime } from './offer';
+import type { ContractType, OfferCard, SalaryPeriod, Sector, WorkingTime } from './offer';
 
 type OfferWords = {
   confidential: string;
   contractTypes: Record<ContractType, string>;
   workingTimes: Record<WorkingTime, string>;
+  sectors: Record<Sector, string>;
   contractType: string;
   pay: string;
   hours: string;
@@ -13,7 +14,7 @@ type OfferWords = {
   description: string;
 };
 
-/** What the app and an offer's public page both say. */
+/** What the app, the desk and an offer's public page all say. */
 export const OFFER_WORDS: Translated<OfferWords> = {
   en: {
     confidential: 'Confidential',
@@ -27,6 +28,23 @@ export const OFFER_WORDS: Translated<OfferWords> = {
       JOB: 'Short job',
     },
     workingTimes: { full: 'Full-time', part: 'Part-time' },
+    sectors: {
+      agriculture: 'Farming and nature',
+      crafts: 'Arts and crafts',
+      finance: 'Banking and property',
+      sales: 'Retail and sales',
+      media: 'Communication and media',
+      construction: 'Construction',
+      hospitality: 'Hospitality and leisure',
+      industry: 'Industry',
+      maintenance: 'Maintenance',
+      health: 'Health',
+      services: 'Personal and public services',
+      entertainment: 'Entertainment',
+      office: 'Office and IT',
+      transport: 'Transport and logistics',
+      other: 'Other',
+    },
     contractType: 'Contract type',
     pay: 'Gross pay',
     hours: 'Hours',
@@ -45,6 +63,23 @@ export const OFFER_WORDS: Translated<OfferWords> = {
       JOB: 'Petit job',
     },
     workingTimes: { full: 'Temps plein', part: 'Temps partiel' },
+    sectors: {
+      agriculture: 'Agriculture et nature',
+      crafts: 'Artisanat d’art',
+      finance: 'Banque et immobilier',
+      sales: 'Commerce et vente',
+      media: 'Communication et médias',
+      construction: 'BTP',
+      hospitality: 'Hôtellerie, restauration, loisirs',
+      industry: 'Industrie',
+      maintenance: 'Maintenance',
+      health: 'Santé',
+      services: 'Services à la personne et collectivités',
+      entertainment: 'Spectacle',
+      office: 'Bureau et informatique',
+      transport: 'Transport et logistique',
+      other: 'Autre',
+    },
     contractType: 'Type de contrat',
     pay: 'Salaire brut',
     hours: 'Horaires',

@@ -1,6 +1,14 @@
 import { defineRefusals } from '../../api/refusal';
 
 export const proposalRefusals = defineRefusals({
+  reference_taken: {
+    status: 409,
+    field: 'ref',
+    text: {
+      fr: 'Ce numéro est déjà pris pour cette personne.',
+      en: 'This number is already in use for that person.',
+    },
+  },
   proposal_expired: {
     status: 409,
     text: {

@@ -33,7 +33,13 @@ export const agencyVaultItemSchema = vaultItemSchema.extend({
   ...workerRecordSchema.shape,
   /** Set on the two items that a signature adds, which the agency cannot change. */
   contractId: idField.nullable(),
-  retraction: z.object({ at: instantField, agencyKeyId: idField, reason: z.string() }).nullable(),
+  retraction: z
+    .object({
+      at: instantField,
+      agencyKeyId: idField.nullable().describe('Null if it was done at the desk.'),
+      reason: z.string(),
+    })
+    .nullable(),
 });
 export type AgencyVaultItem = z.infer<typeof agencyVaultItemSchema>;
 

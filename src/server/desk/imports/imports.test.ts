@@ -1,0 +1,113 @@
+import { writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { utils, write } from '@e965/xlsx';
+import { expect, test } from 'vitest';
+import { contractRoutes } from '@shared/work/contracts/routes';
+import { vaultRoutes } from '@shared/work/vault/routes';
+import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
+import { dropFiles, newColleague } from '../../../../dev/fixtures/desk';
+import { makePdf } from '../../../../dev/fixtures/files';
+import { workerOnAssignment } from '../../../../dev/fixtures/pay';
+import { serverForSuite } from '../../../../test/support/suite';
+
+const server = await serverForSuite({ clock: () => new Date('2027-02-11T09:00:00Z') });
+const [recruiter, payroll, admin] = await Promise.all(
+  ['recruiter', 'payroll', 'admin'].map((role) => newColleague(server, role)),
+);
+const csv = (...lines: string[]) => new File([lines.join('\n')], 'liste été.csv');
+const workerList = (ref: string, email: string) =>
+  csv('Matricule;Prénom;Nom;Courriel', `${ref};Léa;Roux;${email}`);
+const readWorker = (workerRef: string) =>
+  server.agency.call(agencyWorkerRoutes.read, { params: { workerRef } });
+
+async function send(colleague, page, target, values?) {
+  await colleague.submit(page, target, values);
+  await server.settle();
+  return colleague.get(page.path);
+}
+
+test('a workbook is recognised, asks its question, shows what it would do, and is imported once', async () => {
+  const book = utils.book_new();
+  for (const name of ['Lyon', 'Nice']) {
+    utils.book_append_sheet(
+      book,
+      utils.aoa_to_sheet([
+        ['Matricule', 'Prénom', 'Nom'],
+        [name, 'Léa', 'Roux'],
+        ['X', '', 'Blanc'],
+      ]),
+      name,
+    );
+  }
+  const asking = await dropFiles(server, payroll, [
+    new File([write(book, { type: 'buffer' })], 'equipe.xlsx'),
+  ]);
+  expect(asking.text()).toContain('Which sheet should be imported?');
+
+  const tried = await send(payroll, asking, asking.path, { importer: 'workers', answer0: 'Nice' });
+  expect(tried.text()).toMatch(/what this file would do New ?1 .*Rejected ?1/);
+  await expect(readWorker('Nice')).rejects.toMatchObject({ status: 404 });
+
+  expect((await send(payroll, tried, '/confirmation')).text()).toContain('import finished');
+  expect(await readWorker('Nice')).toMatchObject({ lastName: 'Roux' });
+  expect((await payroll.submit(tried, '/confirmation')).status).toBe(409);
+  expect((await admin.get(tried.path)).status).toBe(404);
+});
+
+test('the payslips’ PDF asks for its month, and a recruiter can import neither it nor workers', async () => {
+  const worker = await server.signUpWorker();
+  const pdf = new File(
+    [await makePdf(`Matricule : ${worker.workerRef} Camille Durand`)],
+    'paie.pdf',
+  );
+  for (const [file, importer] of [
+    [pdf, 'payslips'],
+    [workerList('R1', recruiter.email), 'workers'],
+  ]) {
+    const page = await dropFiles(server, recruiter, [file]);
+    expect(page.text()).toContain('your role cannot import it');
+    expect((await recruiter.submit(page, page.path, { importer })).status).toBe(403);
+    expect((await recruiter.post(`${page.path}/confirmation`, { run: '1' })).status).toBe(409);
+    expect((await recruiter.post('/desk/imports', { importer, file })).status).toBe(403);
+  }
+
+  const asking = await dropFiles(server, payroll, [pdf]);
+  const tried = await send(payroll, asking, asking.path, {
+    importer: 'payslips',
+    period: '2027-01',
+  });
+  await send(payroll, tried, '/confirmation');
+  expect((await worker.call(vaultRoutes.list)).items).toMatchObject([{ period: '2027-01' }]);
+});
+
+test('only an admin’s file changes a worker’s address', async () => {
+  await send(
+    payroll,
+    await dropFiles(server, payroll, [workerList('E1', 'a@exemple.test')]),
+    '/confirmation',
+  );
+  const moved = [workerList('E1', 'b@exemple.test')];
+  expect((await dropFiles(server, payroll, moved)).text()).toContain('Only an admin can change');
+  await send(admin, await dropFiles(server, admin, moved), '/confirmation');
+  expect((await readWorker('E1')).email).toBe('b@exemple.test');
+});
+
+test('a list reaches the PDFs that came with it, and no other file', async () => {
+  const { worker } = await workerOnAssignment(server);
+  const outside = join(server.env.FILES_DIR, '..', 'outside.pdf');
+  await writeFile(outside, await makePdf('Bulletin'));
+  const rows = ['contrat.pdf', outside].map(
+    (file, index) => `${worker.workerRef};C${index};A;${file}`,
+  );
+  const files = [
+    csv('Matricule;Contrat;Mission;Fichier', ...rows),
+    new File([await makePdf('Contrat')], 'contrat.pdf'),
+  ];
+
+  const { path } = await dropFiles(server, recruiter, files);
+  await recruiter.post(path, { run: '1', importer: 'contracts', folder: dirname(outside) });
+  await server.settle();
+  const done = await send(recruiter, await recruiter.get(path), '/confirmation');
+  expect(done.text()).toContain('is not a file inside the folder');
+  expect((await worker.call(contractRoutes.list)).items).toMatchObject([{ ref: 'C0' }]);
+});

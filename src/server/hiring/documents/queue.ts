@@ -1,0 +1,61 @@
+import { and, eq, gte, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { slotName } from '@shared/hiring/documents/document';
+import { agencyDay } from '@shared/hiring/documents/rules';
+import type { Instant } from '@shared/time';
+import { refusing } from '../../identity/queue/choices';
+import { defineQueueKind } from '../../identity/queue/kind';
+import { decideDocument } from './agency';
+import { documents } from './tables';
+
+const CHANGED_BANK_DETAILS = {
+  fr: 'Ce RIB en remplace un autre. Avant de valider, appelez la personne à un numéro que vous connaissez déjà.',
+  en: 'These bank details replace earlier ones. Before you validate, call the person on a number that you already know.',
+};
+
+function isUnchecked(now: Instant): SQL | undefined {
+  const { status, expiresOn } = documents;
+  return and(eq(status, 'uploaded'), or(isNull(expiresOn), gte(expiresOn, agencyDay(now))));
+}
+
+const papers = defineQueueKind({
+  name: 'documents',
+  title: { fr: 'Document', en: 'Document' },
+  role: 'recruiter',
+  rank: 'normal',
+  table: documents,
+  waiting: (now) => and(isUnchecked(now), ne(documents.type, 'bank')),
+  since: documents.updatedAt,
+  sender: { profileId: documents.userId },
+  describe: (document, { language, date }) => ({
+    summary: slotName(document, language),
+    facts: [
+      [
+        { fr: 'Valable jusqu’au', en: 'Valid until' },
+        document.expiresOn && date(document.expiresOn),
+      ],
+    ],
+    warning: document.changesBankDetails ? CHANGED_BANK_DETAILS : null,
+    fileKey: document.storageKey,
+    choices: [
+      {
+        name: 'validate',
+        label: { fr: 'Valider', en: 'Validate' },
+        decide: (ctx) => decideDocument(ctx, { params: document, body: { status: 'validated' } }),
+      },
+      refusing((ctx, reason) =>
+        decideDocument(ctx, { params: document, body: { status: 'rejected', reason } }),
+      ),
+    ],
+  }),
+});
+
+export const documentQueue = [
+  papers,
+  defineQueueKind({
+    ...papers,
+    name: 'bank-details',
+    title: { fr: 'Coordonnées bancaires', en: 'Bank account' },
+    role: 'payroll',
+    waiting: (now) => and(isUnchecked(now), eq(documents.type, 'bank')),
+  }),
+];

@@ -1,0 +1,3 @@
+import { branchMailJob, heldBranchMailJob } from './sending';
+
+export const branchMailDomain = { jobs: [branchMailJob, heldBranchMailJob] };
