@@ -4,6 +4,12 @@ import type { Inbox } from './inbox';
 
 export const LOGINS = { candidate: 'camille@exemple.test', worker: 'karim@exemple.test' } as const;
 
+export const STAFF_LOGINS = {
+  recruiter: 'recrutement@agence.example',
+  payroll: 'paie@agence.example',
+  admin: 'direction@agence.example',
+} as const;
+
 /** Signs in as a person would: by the code in their mail. */
 export async function signInByMail(url: string, inbox: Inbox, email: string): Promise<Client> {
   const stranger = createClient(url);

@@ -1,15 +1,17 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { addStaff } from '@server/identity/staff/staff';
 import { contextOf } from '@server/platform/context';
 import type { SmsSender } from '@server/platform/context/adapters';
+import { STAFF_ROLES } from '@shared/identity/staff/role';
 import { MINUTE_MS } from '@shared/time';
-import { DESKS } from './agency/desks';
-import type { DeskTools } from './agency/desks/desk';
+import { PAYROLL_RUNS } from './agency/payrollRuns';
+import type { RunTools } from './agency/payrollRuns/run';
 import { createClient } from './client';
 import { buildConsole } from './console';
 import { runExpo } from './expo';
 import { startInbox, type ReceivedMail } from './inbox';
-import { LOGINS } from './logins';
+import { LOGINS, STAFF_LOGINS } from './logins';
 import { API_PORT, CONSOLE_PORT, EXPO_PORT } from './ports';
 import { seedDatabase } from './seed';
 import { startLocalServer } from './server';
@@ -43,11 +45,16 @@ async function start(): Promise<void> {
   await seedDatabase(settings);
 
   const { services } = await startLocalServer(settings, { sms });
-  const tools: DeskTools = {
+  for (const role of STAFF_ROLES)
+    await addStaff(contextOf(services), { email: STAFF_LOGINS[role], role });
+  const tools: RunTools = {
     agency: createClient(`http://127.0.0.1:${API_PORT}`, await keptAgencyKey(contextOf(services))),
     ctx: () => contextOf(services),
   };
-  await buildConsole(DESKS, tools, messages).listen({ host: '127.0.0.1', port: CONSOLE_PORT });
+  await buildConsole(PAYROLL_RUNS, tools, messages).listen({
+    host: '127.0.0.1',
+    port: CONSOLE_PORT,
+  });
 
   const expo = runExpo(
     ['start', '--port', String(EXPO_PORT), lan ? '--lan' : '--localhost'],
@@ -64,11 +71,13 @@ async function start(): Promise<void> {
 Jalon is running. Ctrl-C stops it.
 
   App          http://localhost:${EXPO_PORT}${lan ? `, or exp://${lan}:${EXPO_PORT} on a phone` : ''}
+  Desk         http://localhost:${API_PORT}/desk
   Dev console  http://localhost:${CONSOLE_PORT}
   API          http://localhost:${API_PORT}/openapi.json
 
   Candidate    ${LOGINS.candidate}
   Worker       ${LOGINS.worker}
+  Staff        ${STAFF_LOGINS.admin} (admin), ${STAFF_LOGINS.payroll}, ${STAFF_LOGINS.recruiter}
   Codes arrive here and on the dev console.
 `);
 }

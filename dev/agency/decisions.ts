@@ -1,4 +1,4 @@
-/** What the agency answers, under the names of the console's buttons. */
+/** What the agency answers in the demo's history. */
 export const DECISIONS = {
   application: {
     View: { status: 'viewed' },
@@ -6,7 +6,6 @@ export const DECISIONS = {
       status: 'interview',
       reason: 'Votre profil nous intéresse. Appelez l’agence pour convenir d’un rendez-vous.',
     },
-    Hire: { status: 'hired' },
     Reject: {
       status: 'rejected',
       reason: 'Le poste a été pourvu. Nous gardons votre CV pour les prochaines missions.',
@@ -23,8 +22,6 @@ export const DECISIONS = {
   },
   leave: {
     Approve: { status: 'approved' },
-    Refuse: { status: 'refused', reason: 'Le client fait son inventaire à ces dates.' },
-    Cancel: { status: 'cancelled', reason: 'Annulé comme convenu par téléphone.' },
   },
 } as const;
 

@@ -1,12 +1,12 @@
 import fastify, { type FastifyInstance } from 'fastify';
-import type { Desk, DeskTools } from '../agency/desks/desk';
+import type { Run, RunTools } from '../agency/payrollRuns/run';
 import type { ReceivedMail } from '../inbox';
 import { consolePage, inboxPage } from './pages';
 
-/** The inbox and the pretend agency, as two plain pages. */
+/** The inbox and the pretend payroll software, as two plain pages. */
 export function buildConsole(
-  desks: Desk[],
-  tools: DeskTools,
+  runs: Run[],
+  tools: RunTools,
   messages: ReceivedMail[],
 ): FastifyInstance {
   const http = fastify({ forceCloseConnections: true });
@@ -22,7 +22,7 @@ export function buildConsole(
 
   http.get<{ Querystring: { said?: string } }>('/', async ({ query }, reply) => {
     const filled = await Promise.all(
-      desks.map(async (desk) => ({ title: desk.title, rows: await desk.rows(tools) })),
+      runs.map(async (run) => ({ title: run.title, rows: await run.rows(tools) })),
     );
     return reply.type('text/html; charset=utf-8').send(consolePage(filled, query.said));
   });
@@ -31,17 +31,17 @@ export function buildConsole(
     reply.type('text/html; charset=utf-8').send(inboxPage(messages)),
   );
 
-  http.post<{ Querystring: Record<'desk' | 'row' | 'action', string> }>(
+  http.post<{ Querystring: Record<'run' | 'row' | 'action', string> }>(
     '/act',
     async ({ query }, reply) => {
-      const rows = await desks.find(({ title }) => title === query.desk)?.rows(tools);
+      const rows = await runs.find(({ title }) => title === query.run)?.rows(tools);
       const action = rows?.find(({ id }) => id === query.row)?.actions[query.action];
       const outcome = await action?.().then(
         (answer) => (typeof answer === 'string' ? answer : 'done'),
         (error: Error) => error.message,
       );
       const said = `${query.action}: ${outcome ?? 'no longer possible'}`;
-      const anchor = encodeURIComponent(query.desk);
+      const anchor = encodeURIComponent(query.run);
       return reply.redirect(`/?${new URLSearchParams({ said })}#${anchor}`, 303);
     },
   );

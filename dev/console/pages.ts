@@ -1,5 +1,5 @@
 import { escapeUTF8 as escape } from 'entities';
-import type { DeskRow } from '../agency/desks/desk';
+import type { RunRow } from '../agency/payrollRuns/run';
 import type { ReceivedMail } from '../inbox';
 
 const HEAD = `<!doctype html><html lang="en"><title>Jalon dev console</title><link rel="icon" href="data:,"><style>
@@ -14,19 +14,19 @@ const HEAD = `<!doctype html><html lang="en"><title>Jalon dev console</title><li
   [role=status] { position: sticky; top: 8px; border-color: #efc85a; background: #fdf2cf }
 </style>`;
 
-export function consolePage(desks: { title: string; rows: DeskRow[] }[], said?: string): string {
-  const sections = desks.map(({ title, rows }) => {
+export function consolePage(runs: { title: string; rows: RunRow[] }[], said?: string): string {
+  const sections = runs.map(({ title, rows }) => {
     const listed = rows.map((row) => rowHtml(title, row)).join('');
     return `<h2 id="${encodeURIComponent(title)}">${escape(title)}</h2>${listed || '<small>Nothing is waiting.</small>'}`;
   });
   const status = said ? `<article role="status">${escape(said)}</article>` : '';
-  return `${HEAD}<main><div><h1>Pretend agency</h1>${status}${sections.join('')}</div>
+  return `${HEAD}<main><div><h1>Pretend payroll software</h1>${status}${sections.join('')}</div>
     <iframe title="Inbox" src="/inbox"></iframe></main>`;
 }
 
-function rowHtml(desk: string, { id, label, actions }: DeskRow): string {
+function rowHtml(run: string, { id, label, actions }: RunRow): string {
   const buttons = Object.keys(actions).map((action) => {
-    const target = `/act?${new URLSearchParams({ desk, row: id, action })}`;
+    const target = `/act?${new URLSearchParams({ run, row: id, action })}`;
     return `<button formaction="${escape(target)}">${escape(action)}</button>`;
   });
   return `<article><form method="post"><span>${escape(label)}</span>${buttons.join('')}</form></article>`;

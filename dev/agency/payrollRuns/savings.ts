@@ -3,17 +3,17 @@ import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
 import { everyItem } from '../../client';
 import { readBooks } from '../books';
 import { sendAllowance, wagesOf } from '../payroll';
-import { format, newRef, workerDesk, type DeskRow } from './desk';
+import { format, newRef, workerRun, type RunRow } from './run';
 
 const MOVEMENT = { label: 'Repos compensateur', minutes: 7 * 60, amountCents: 91_00 };
 
-export const savingsDesk = workerDesk('Allowances and savings', async ({ agency, ctx }, worker) => {
+export const savingsRun = workerRun('Allowances and savings', async ({ agency, ctx }, worker) => {
   const books = await readBooks(agency, worker);
   const allowances = books.assignments
     .filter(({ id }) => !books.allowances.some(({ assignmentId }) => assignmentId === id))
     .map((assignment) => wagesOf(books, assignment))
     .filter(({ ifmCents }) => ifmCents > 0)
-    .map((wages): DeskRow => ({
+    .map((wages): RunRow => ({
       id: wages.assignment.id,
       label: `${wages.assignment.title}, ${format.money(wages.ifmCents)} of IFM so far`,
       actions: { 'Send the allowance': () => sendAllowance(agency, wages) },
@@ -22,7 +22,7 @@ export const savingsDesk = workerDesk('Allowances and savings', async ({ agency,
   const reversible = (await everyItem(agency, agencySavingsRoutes.listForWorker, worker))
     .filter(({ origin, reversedAt }) => origin === 'agency' && !reversedAt)
     .slice(-1)
-    .map((params): DeskRow => ({
+    .map((params): RunRow => ({
       id: params.id,
       label: `${params.label}, ${format.money(params.amountCents)} on ${format.shortDate(params.date)}`,
       actions: {

@@ -6,24 +6,24 @@ import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import type { Worker } from '@shared/work/workers/worker';
 import { everyItem, type Client } from '../../client';
 
-export interface DeskTools {
+export interface RunTools {
   /** The real agency API, with a key. */
   agency: Client;
   /** What `npm run agency` works with: the time, and the way to the importers. */
   ctx(): Context;
 }
 
-export interface DeskRow {
+export interface RunRow {
   id: string;
   label: string;
   /** One button each. An answer that is a string is shown. */
   actions: Record<string, () => Promise<unknown>>;
 }
 
-/** One desk of the pretend agency, on the dev console. */
-export interface Desk {
+/** One thing that the pretend payroll software sends, on the dev console. */
+export interface Run {
   title: string;
-  rows(tools: DeskTools): Promise<DeskRow[]>;
+  rows(tools: RunTools): Promise<RunRow[]>;
 }
 
 export const format = formatFor('en');
@@ -32,11 +32,11 @@ export function newRef(prefix: string): string {
   return `${prefix}-${randomBytes(3).toString('hex').toUpperCase()}`;
 }
 
-/** A desk that goes through the workers, and puts each one's name on their rows. */
-export function workerDesk(
+/** A run that goes through the workers, and puts each one's name on their rows. */
+export function workerRun(
   title: string,
-  rowsFor: (tools: DeskTools, worker: Worker) => Promise<DeskRow[]>,
-): Desk {
+  rowsFor: (tools: RunTools, worker: Worker) => Promise<RunRow[]>,
+): Run {
   return {
     title,
     async rows(tools) {

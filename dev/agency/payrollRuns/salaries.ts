@@ -1,5 +1,4 @@
 import { agencyDay } from '@shared/hiring/documents/rules';
-import { agencyPayQueryRoutes } from '@shared/pay/check/agencyRoutes';
 import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
 import { monthOf, type Month } from '@shared/time';
 import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
@@ -7,14 +6,12 @@ import { everyItem } from '../../client';
 import { readBooks, type Books } from '../books';
 import { sendPayslip } from '../papers';
 import { payFor, sendSalary } from '../payroll';
-import { format, newRef, workerDesk } from './desk';
+import { format, newRef, workerRun } from './run';
 
 const FORGOTTEN_MINUTES = 135;
 
-const ANSWER = 'Merci de nous l’avoir signalé. Nous reprenons vos relevés et corrigeons la paie.';
-
-/** A month stays on the desk until it has the right salary and a payslip. */
-export const salariesDesk = workerDesk('Salaries', async ({ agency }, worker) => {
+/** A month stays listed until it has the right salary and a payslip. */
+export const salariesRun = workerRun('Salaries', async ({ agency }, worker) => {
   const books = await readBooks(agency, worker);
   const salaries = await everyItem(agency, agencySalaryRoutes.listForWorker, worker);
   const vault = await everyItem(agency, agencyVaultRoutes.listForWorker, worker);
@@ -52,16 +49,3 @@ function forgettingHours(books: Books, period: Month): Books {
   if (day) day.minutes -= FORGOTTEN_MINUTES;
   return { ...books, statements };
 }
-
-export const payQueriesDesk = workerDesk('Pay queries', async ({ agency }, { workerRef }) =>
-  (await everyItem(agency, agencyPayQueryRoutes.list))
-    .filter((query) => query.workerRef === workerRef && query.status === 'open')
-    .map(({ id, period, message }) => ({
-      id,
-      label: `${format.month(period)} · “${message}”`,
-      actions: {
-        Answer: () =>
-          agency.call(agencyPayQueryRoutes.answer, { params: { id }, body: { answer: ANSWER } }),
-      },
-    })),
-);
