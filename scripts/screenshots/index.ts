@@ -1,7 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { Command, Option } from 'commander';
 import sharp from 'sharp';
+import { LANGUAGES } from '@shared/language';
 import { photograph } from './camera';
+import { visitDesk } from './desk';
 import { visitScenes } from './session';
 import { VARIANTS } from './variants';
 
@@ -37,18 +39,36 @@ function takeForReview(names: string[], variantNames: string[]): Promise<void> {
   });
 }
 
-function takeForReadme(): Promise<void> {
-  return visitScenes({
+function takeDesk(): Promise<void> {
+  return visitDesk(LANGUAGES, async (page, name, language) => {
+    for (const width of [390, 1280]) {
+      await page.setViewportSize({ width, height: 800 });
+      await save(
+        `screenshots/desk-${language}-${width}/${name}.png`,
+        await page.screenshot({ fullPage: true }),
+      );
+    }
+  });
+}
+
+async function saveForReadme(name: string, picture: Buffer): Promise<void> {
+  const small = await sharp(picture).png({ palette: true, effort: 10, dither: 0 }).toBuffer();
+  await save(`docs/screens/${name.toLowerCase()}.png`, small);
+}
+
+async function takeForReadme(): Promise<void> {
+  await visitScenes({
     names: Object.keys(README_PICTURES),
     languages: ['fr'],
     deviceScaleFactor: 1.5,
     async onScene(page, name) {
       const variant = VARIANTS.find((known) => known.name === README_PICTURES[name]);
       if (!variant) return;
-      const picture = sharp(await photograph(page, variant, { whole: false }));
-      const small = await picture.png({ palette: true, effort: 10, dither: 0 }).toBuffer();
-      await save(`docs/screens/${name.toLowerCase()}.png`, small);
+      await saveForReadme(name, await photograph(page, variant, { whole: false }));
     },
+  });
+  await visitDesk(['fr'], async (page, name) => {
+    if (name === 'queue') await saveForReadme('desk', await page.screenshot());
   });
 }
 
@@ -61,8 +81,17 @@ const program = new Command('screenshots')
       .default(USUAL_VARIANTS),
   )
   .addOption(new Option('--readme', 'refresh docs/screens/ instead').conflicts('variants'))
-  .action((screens: string[], { variants, readme }: { variants: string[]; readme?: true }) =>
-    readme ? takeForReadme() : takeForReview(screens, variants),
+  .addOption(
+    new Option('--desk', 'take the desk’s pages instead').conflicts(['variants', 'readme']),
+  )
+  .action(
+    (
+      screens: string[],
+      { variants, readme, desk }: { variants: string[]; readme?: true; desk?: true },
+    ) => {
+      if (desk) return takeDesk();
+      return readme ? takeForReadme() : takeForReview(screens, variants);
+    },
   );
 
 try {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import axe, { type Result, type RunOptions } from 'axe-core';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
+import { deskTour, deskWindow } from '../../dev/deskTour';
 import { driveApp } from '../../dev/driver';
 import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { demoScenes } from '../../dev/scenes';
@@ -55,6 +56,23 @@ test('no screen or sheet has a serious axe violation, a console error or a raw v
       await inspect(page, scene.name);
     });
   }
+});
+
+test('nor has any page of the desk, and none is wider than a phone', async ({
+  browser,
+  server,
+}) => {
+  test.setTimeout(300_000);
+  const { admin, scenes } = await deskTour(server);
+  const page = await deskWindow(browser, server, admin);
+  for (const { name, show } of scenes) {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await show(page);
+    await inspect(page, name);
+    await page.setViewportSize({ width: 320, height: 800 });
+    expect.soft(await page.evaluate('document.documentElement.scrollWidth'), name).toBe(320);
+  }
+  await page.context().close();
 });
 
 test('nor has the camera, a vault that stays locked or the update notice', async ({
