@@ -89,7 +89,7 @@ test('an offer is written, edited and withdrawn, and a refused form keeps what w
   expect(refused.html).toContain('>Quai de nuit</textarea');
 
   const page = await recruiter.post('/desk/new-offer', offer);
-  await recruiter.submit(page, '/desk/offers/O-1', { ...JOB, description: 'Quai de jour' });
+  await recruiter.post('/desk/offers/O-1', { ...offer, description: 'Quai de jour' });
   expect(await held()).toMatchObject({
     description: 'Quai de jour',
     salaryMinCents: 1350,
