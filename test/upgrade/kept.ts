@@ -2,6 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
+import { realAdapters } from '@server/adapters';
+import { readSettings } from '@server/platform/config/settings';
+import { openServices } from '@server/services';
 import type { KeptRelease } from '../../dev/kept';
 import { prepareSite } from '../../dev/site';
 import { startTestServer } from '../../dev/testServer';
@@ -40,8 +43,11 @@ export async function upgradeFrom(format: string) {
     // The queue goes by the database's clock, which a test cannot move.
     await db.query(`update pgboss.job set start_after = now(), keep_until = now() + '1 day'`);
     const before = await rowsByTable(db);
-    const server = await startTestServer({}, { site, at });
-    return { server, before, after: await rowsByTable(db) };
+    // The first half of a start, so that the rows are read before any waiting job changes them.
+    const adapters = { ...realAdapters(readSettings(site.env)), clock: () => new Date(at) };
+    await (await openServices(adapters)).close();
+    const after = await rowsByTable(db);
+    return { before, after, server: await startTestServer({}, { site, at }) };
   } finally {
     await db.end();
   }

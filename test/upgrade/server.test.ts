@@ -9,8 +9,8 @@ import { sendCall, type KeptCall } from '../../dev/kept';
 import { everyRow } from '../support/rows';
 import { FORMATS, releaseOf, upgradeFrom } from './kept';
 
-/** Tables that the server fills again by itself, and queues that it works off as it starts. */
-const PASSING_TABLES = /^(search_\w+|outbox|offers_to_match)$/;
+/** The server fills these again by itself. */
+const REBUILT_TABLES = /^search_/;
 /** Replaced by `last_sent`. */
 const REPLACED_COLUMNS = ['fingerprint'];
 
@@ -48,7 +48,7 @@ describe.each(FORMATS)('started on stored format %s', async (format) => {
   const { server, before, after } = await upgradeFrom(format);
   afterAll(server.stop);
 
-  test.each(Object.keys(before).filter((table) => !PASSING_TABLES.test(table)))(
+  test.each(Object.keys(before).filter((table) => !REBUILT_TABLES.test(table)))(
     '%s keeps every row, with every value',
     (table) => {
       expect(before[table]).not.toEqual([]);
