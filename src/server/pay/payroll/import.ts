@@ -9,9 +9,16 @@ import { defineImport, RowError, type Importer, type RowOf } from '../../platfor
 import { recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
 import { salaries } from '../salaries/tables';
 import { SALARY_COLUMNS } from './importColumns';
+import { shortfallsOf } from './shortfalls';
 import { putSalary } from './summaries';
 
 type Row = RowOf<typeof SALARY_COLUMNS>;
+
+interface SentSalary {
+  key: WorkerRecordKey;
+  sent: SalaryInput;
+  hasRef: boolean;
+}
 
 function refOf(row: Row): string {
   return row.ref ?? `salary-${row.periodFrom ?? row.period}`;
@@ -43,13 +50,13 @@ const refsForPeriod = prepared(['workerRef', 'periodFrom', 'periodTo'], (db, wan
 );
 
 /** A row with no reference corrects the worker's salary for those days, however that one was sent. */
-async function keyForPeriod(
-  { db }: Context,
-  { workerRef, ref }: WorkerRecordKey,
-  { periodFrom, periodTo }: SalaryInput,
-): Promise<WorkerRecordKey> {
-  const [held, another] = await refsForPeriod(db, { workerRef, periodFrom, periodTo });
-  if (!another) return { workerRef, ref: held?.ref ?? ref };
+async function keyOf({ db }: Context, { key, sent, hasRef }: SentSalary): Promise<WorkerRecordKey> {
+  if (hasRef) return key;
+  const { workerRef, ref } = key;
+  const { periodFrom, periodTo } = sent;
+  const held = await refsForPeriod(db, { workerRef, periodFrom, periodTo });
+  if (held.length === 0 || held.some((salary) => salary.ref === ref)) return key;
+  if (held.length === 1) return { workerRef, ref: held[0]!.ref };
   throw new RowError({
     fr: 'Cet intérimaire a plusieurs paies sur cette période. Donnez la référence de celle-ci.',
     en: 'This worker has several salaries for that period. Give this one its reference.',
@@ -72,9 +79,8 @@ const salaryRows = defineImport({
     });
     return { ...salary, hasRef: row.ref !== null };
   },
-  async write(ctx, { key, sent, hasRef }) {
-    return putSalary(ctx, hasRef ? key : await keyForPeriod(ctx, key, sent), sent);
-  },
+  write: async (ctx, salary) => putSalary(ctx, await keyOf(ctx, salary), salary.sent),
+  review: async (ctx, salary) => shortfallsOf(ctx, await keyOf(ctx, salary)),
   totals: {
     minutes: { label: TOTAL_LABELS.hours, of: ({ sent }) => sent.minutes },
     grossCents: {

@@ -39,11 +39,8 @@ expenseCell.doubt = (header: string, { figure, largestCount }: ColumnSurvey): Qu
 export const SALARY_COLUMNS = {
   ...WORKER_COLUMNS,
   ref: optional(cells.text, 'référence', 'réf', 'n° bulletin'),
-  period: {
-    ...optional(cells.month, 'mois', 'période', 'mois de paie', 'période de paie', 'month'),
-    or: ['periodFrom'],
-  },
-  periodFrom: optional(cells.day, 'du', 'début', 'début de période', 'from'),
+  period: optional(cells.month, 'mois', 'période', 'mois de paie', 'période de paie', 'month'),
+  periodFrom: { ...optional(cells.day, 'du', 'début', 'début de période', 'from'), or: ['period'] },
   periodTo: optional(cells.day, 'au', 'fin', 'fin de période', 'to'),
   minutes: required(cells.duration, 'heures', 'heures payées', 'nb heures', 'hours'),
   addedMinutes: {

@@ -147,6 +147,14 @@ describe('night and holiday columns', () => {
     expect((await stored())[0].days).toEqual([{ date: '2026-12-25', ...day }]);
   });
 
+  test('hours that were lost are not taken for none', async () => {
+    const { load } = await timesheet(HEADERS);
+    expect(await load(['04/01/2027;NaN;5;;'])).toMatchObject({
+      created: 0,
+      rejected: [{ row: 2 }],
+    });
+  });
+
   test('a blank passes on a holiday, and not on a working day', async () => {
     const { load } = await timesheet('Date;Heures');
     expect(

@@ -91,7 +91,7 @@ export function integer(cell: string): number {
 export function money(cell: string, header: string): number {
   if (/cent(ime)?s\W*$/i.test(header)) return integer(cell);
   // A workbook's formula may give fractions of a cent.
-  const [, digits, exponent] = /^(-?\d(?:\.\d+)?)e([-+]\d+)$/.exec(cell) ?? [];
+  const [, digits, exponent] = /^(-?\d(?:\.\d+)?)e([-+]\d+)$/i.exec(cell) ?? [];
   if (digits) return Math.round(Number(`${digits}e${Number(exponent) + 2}`));
   return (
     // Payroll prints a rate as "12,5000".

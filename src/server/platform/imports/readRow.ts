@@ -2,12 +2,14 @@ import type { Translated } from '@shared/language';
 import { RowError } from '../sheets/faults';
 import type { SourceRow } from '../sheets/rows';
 import { reject } from './cells';
-import type { Columns, Values } from './columns';
+import type { Column, Columns, Values } from './columns';
 import type { Headings } from './headers';
 import type { Interview } from './questions';
 
 /** How exports from databases and data tools write an empty cell. */
-const NO_VALUE = /^(NULL|null|NaN|N\/?A|n\/a|[-–—](\s+€)?)$/;
+const NO_VALUE = /^(NULL|null|[-–—](\s+€)?)$/;
+/** These may also stand for a figure that was lost, so they do not pass where one is needed. */
+const UNKNOWN_VALUE = /^(NaN|N\/?A|n\/a)$/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 /** A cell that cannot be read is left out of `values`, and the first such is the `problem`. */
@@ -30,7 +32,7 @@ export function rowReader(
       const name = nameOf(header);
       const cell = name && cells[index]?.trim();
       const column = columns[name ?? ''];
-      if (!name || !column || !cell || (!column.required && NO_VALUE.test(cell))) continue;
+      if (!name || !column || !cell || standsForEmpty(cell, column)) continue;
       try {
         if (FORMULA_ERROR.test(cell)) {
           reject(cell, { fr: 'est une formule sans résultat', en: 'is a formula with no result' });
@@ -51,6 +53,10 @@ export function rowReader(
     }
     return { values, problem };
   };
+}
+
+function standsForEmpty(cell: string, { required, or }: Column<unknown>): boolean {
+  return !required && (NO_VALUE.test(cell) || (!or && UNKNOWN_VALUE.test(cell)));
 }
 
 export function isEmpty(column: string): Translated {

@@ -1,11 +1,9 @@
-import { isFilled, type SourceRow } from '../sheets/rows';
+import { isFilled, TOTAL_LABEL, type SourceRow } from '../sheets/rows';
 import { parseDay } from './dates';
 import type { ReadRow } from './readRow';
 import type { Fit } from './recognise';
 
-const TOTAL = String.raw`^\W*((sous|ss|s|sub|grand)\W?)?(total|totaux|totals|cumuls?)`;
-const LABEL = new RegExp(String.raw`${TOTAL}(?![\p{L}\d_-])`, 'iu');
-const BARE_LABEL = new RegExp(String.raw`${TOTAL}( g[eé]n[eé]ra\w+)?\W*$`, 'iu');
+const BARE_LABEL = new RegExp(String.raw`${TOTAL_LABEL.source}( g[eé]n[eé]ra\w+)?\W*$`, 'iu');
 /** Whose total it is, its label and its sum. */
 const FEW_CELLS = 3;
 
@@ -27,6 +25,7 @@ export function isTotalRow(
   if (filled.length > FEW_CELLS && !kind.totals) return false;
   const places = filled.length > FEW_CELLS ? [filled[0], ...inKnownColumns] : filled;
   return (
-    places.some((cell) => LABEL.test(String(cell))) && !filled.some((cell) => parseDay(cell.trim()))
+    places.some((cell) => TOTAL_LABEL.test(String(cell))) &&
+    !filled.some((cell) => parseDay(cell.trim()))
   );
 }

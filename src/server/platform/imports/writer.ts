@@ -95,7 +95,8 @@ function writeRecords<Item>(
     if (!tx.dryRun) return results;
     for (const [index, result] of results.entries()) {
       if ('reason' in result || !result[0] || !writing.review) continue;
-      result[0].warnings = await writing.review(tx, records[index]!);
+      const review = await writing.review(tx, records[index]!).catch(rejectionFor);
+      results[index] = 'reason' in review ? review : [{ ...result[0], warnings: review }];
     }
     await tx.db.execute(sql`rollback to dry_run`);
     return results;

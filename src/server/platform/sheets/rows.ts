@@ -28,6 +28,9 @@ export type CountKnown = (cells: string[]) => number;
 export const MAX_ROW_CHARACTERS = 1_000_000;
 export const MAX_TITLE_ROWS = 30;
 
+export const TOTAL_LABEL =
+  /^\W*((sous|ss|s|sub|grand)\W?)?(total|totaux|totals|cumuls?)(?![\p{L}\d_-])/iu;
+
 export function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }

@@ -1,5 +1,5 @@
 import { FileError, rowTooLong } from './faults';
-import { charactersIn, MAX_ROW_CHARACTERS, type Sheet } from './rows';
+import { charactersIn, MAX_ROW_CHARACTERS, TOTAL_LABEL, type Sheet, type SourceRow } from './rows';
 
 const MAX_ROWS = 1_000_000;
 const MAX_COLUMNS = 1000;
@@ -48,7 +48,7 @@ export async function surveyOf(sheet: Sheet): Promise<Survey> {
       const column = columnIn(survey, header);
       column.filled = true;
       if (cell.length > SHORT) continue;
-      noteFigure(column, cell);
+      noteFigure(column, cell, row);
       const [, first, second] = DATE_IN_FIGURES.exec(cell) ?? [];
       dayFirst ||= Number(first) > 12;
       if (Number(second) > 12) monthFirst ??= { cell, row: row.number };
@@ -67,10 +67,16 @@ function columnIn({ columns }: Survey, header: string): ColumnSurvey {
   return columns.get(header)!;
 }
 
-function noteFigure(column: ColumnSurvey, cell: string): void {
+function noteFigure(column: ColumnSurvey, cell: string, row: SourceRow): void {
   if (!FIGURE.test(cell) || !/[1-9]/.test(cell) || LOOKS_LIKE_A_FIGURE.test(cell)) return;
+  const count = /^\d+$/.test(cell) ? Number(cell) : Infinity;
+  // The total of a column of small counts does not make them large.
+  const isTotal = (): boolean =>
+    count < Infinity &&
+    column.figure !== null &&
+    row.cells.some((other) => TOTAL_LABEL.test(other));
+  if (count > column.largestCount && !isTotal()) column.largestCount = count;
   column.figure ??= cell;
-  column.largestCount = Math.max(column.largestCount, /^\d+$/.test(cell) ? Number(cell) : Infinity);
   if (isClockLike(cell)) column.clockLike ??= cell;
 }
 
