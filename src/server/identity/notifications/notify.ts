@@ -6,7 +6,7 @@ import type { Link } from '@shared/links';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/db/rows';
 import { enqueue, type Priority } from '../../platform/jobs/job';
-import { isAudience, signal, type Audience } from '../live/signal';
+import { preparedFor, signal, type Audience } from '../live/signal';
 import { profiles } from '../profiles/tables';
 import { mailNotificationJob, textNotificationJob } from './delivery';
 import { notifications } from './tables';
@@ -23,14 +23,18 @@ export interface Notice {
   priority?: Priority;
 }
 
+/** The lock waits out a deletion that is under way, which then leaves nobody to tell. */
+const addressee = preparedFor((db, isTheirs) =>
+  db
+    .select({ id: profiles.id, timeZone: profiles.timeZone })
+    .from(profiles)
+    .where(isTheirs)
+    .for('key share'),
+);
+
 /** Tells someone, if the transaction commits. A worker with no account yet is told nothing. */
 export async function notify(ctx: Context, audience: Audience, notice: Notice): Promise<void> {
-  // The lock waits out a deletion that is under way, which then leaves nobody to tell.
-  const [profile] = await ctx.db
-    .select()
-    .from(profiles)
-    .where(isAudience(audience))
-    .for('key share');
+  const [profile] = await addressee(ctx.db, audience);
   if (!profile) return;
   const wording = {
     fr: notice.wording(formatFor('fr', profile.timeZone)).fr,

@@ -5,6 +5,10 @@ interface Statement<Rows> {
   execute(values: Record<string, unknown>): Promise<Rows>;
 }
 
+export interface Preparable<Rows> {
+  prepare(name: string): Statement<Rows>;
+}
+
 let declared = 0;
 
 /**
@@ -13,10 +17,7 @@ let declared = 0;
  */
 export function prepared<const Name extends string, Rows>(
   names: Name[],
-  build: (
-    db: Database,
-    values: Record<Name, Placeholder>,
-  ) => { prepare(name: string): Statement<Rows> },
+  build: (db: Database, values: Record<Name, Placeholder>) => Preparable<Rows>,
 ): (db: Database, values: Record<Name, string>) => Promise<Rows> {
   const title = `query ${++declared}`;
   const placeholders = Object.fromEntries(

@@ -10,6 +10,7 @@ import { serve } from '../../identity/access/serve';
 import { signal } from '../../identity/live/signal';
 import type { Context } from '../../platform/context';
 import { readChanges } from '../../platform/db/page';
+import { prepared } from '../../platform/db/prepared';
 import { found, only, type PutOutcome } from '../../platform/db/rows';
 import type { Endpoint } from '../../platform/http/endpoint';
 import { isRepeat } from './repeats';
@@ -25,6 +26,10 @@ export interface Put<Row> {
   previous: Row | null;
 }
 
+const lockedWorker = prepared(['workerRef'], (db, { workerRef }) =>
+  db.select().from(workers).where(eq(workers.workerRef, workerRef)).for('no key update'),
+);
+
 /**
  * Every write to a worker's records starts here, the agency's and the worker's alike. They then
  * take turns, so a rule can read, decide and write with no race, and no two locks can cross.
@@ -33,12 +38,7 @@ export async function lockWorker(
   { db }: Pick<Context, 'db'>,
   workerRef: string,
 ): Promise<WorkerRow> {
-  const rows = await db
-    .select()
-    .from(workers)
-    .where(eq(workers.workerRef, workerRef))
-    .for('no key update');
-  return found(rows, 'workerRef');
+  return found(await lockedWorker(db, { workerRef }), 'workerRef');
 }
 
 export function hasKey(table: RecordTable, { workerRef, ref }: WorkerRecordKey): SQL | undefined {
