@@ -1,7 +1,8 @@
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { UploadPurpose } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/db/prepared';
 import { found } from '../../platform/db/rows';
 import type { AccountContext } from '../access/callers';
 import { discardFiles } from './files';
@@ -52,16 +53,23 @@ export async function removeUpload(
   await discardFiles(ctx, and(eq(files.storageKey, storageKey), condition)!);
 }
 
+const attachIfFree = prepared(
+  ['storageKey', 'workerRef', 'now'],
+  (db, { storageKey, workerRef, now }) => {
+    const free = or(isNull(files.workerRef), eq(files.workerRef, workerRef));
+    return db
+      .update(files)
+      .set({ workerRef: sql`${workerRef}`, attachedAt: sql`${now}` })
+      .where(and(eq(files.storageKey, storageKey), eq(files.purpose, 'agency'), free))
+      .returning();
+  },
+);
+
 /** Lets a worker read one of the agency's files. A file never serves two workers. */
 export async function attachAgencyFile(
   { db, now }: Context,
   { storageKey, field }: Attachment,
   workerRef: string,
 ): Promise<FileRow> {
-  const free = or(isNull(files.workerRef), eq(files.workerRef, workerRef));
-  const usable = and(eq(files.storageKey, storageKey), eq(files.purpose, 'agency'), free);
-  return found(
-    await db.update(files).set({ workerRef, attachedAt: now }).where(usable).returning(),
-    field,
-  );
+  return found(await attachIfFree(db, { storageKey, workerRef, now }), field);
 }

@@ -9,12 +9,14 @@ const FLOAT_BYTES = 4;
 export interface PageText {
   /** In the order in which it is drawn, unseen text included. Lines end with `\r\n`. */
   text: string;
-  /**
-   * The places in `text` of the nearest characters to the right of a passage and under it, or -1.
-   * A form often draws all of its labels first, and its values afterwards.
-   */
-  around(start: number, end: number): { right: number; below: number };
+  labels: LabelPlaces[];
 }
+
+/**
+ * Places in a page's text: where a label ends, and the nearest characters to its right and under it,
+ * or -1. A form often draws all of its labels first, and its values afterwards.
+ */
+type LabelPlaces = Record<'end' | 'right' | 'below', number>;
 
 interface Box {
   left: number;
@@ -23,41 +25,52 @@ interface Box {
   bottom: number;
 }
 
-export function withPage<T>(
+/** `label` must be global. */
+export function readPage(
   pdfium: Pdfium,
   document: number,
   number: number,
-  use: (page: PageText) => T,
-): T {
+  label: RegExp,
+): PageText {
   const page = pdfium.FPDF_LoadPage(document, number - 1);
   if (!page) throw fileRefusals.file_damaged();
   const characters = pdfium.FPDFText_LoadPage(page);
   try {
-    const text = Array.from({ length: pdfium.FPDFText_CountChars(characters) }, (_, place) =>
-      String.fromCharCode(pdfium.FPDFText_GetUnicode(characters, place)),
-    ).join('');
-    return use({ text, around: (start, end) => around(pdfium, characters, start, end) });
+    const text = textOf(pdfium, characters);
+    const labels = Array.from(text.matchAll(label), ({ 0: words, index }) =>
+      around(pdfium, characters, index, index + words.length),
+    );
+    return { text, labels };
   } finally {
     pdfium.FPDFText_ClosePage(characters);
     pdfium.FPDF_ClosePage(page);
   }
 }
 
-function around(
-  pdfium: Pdfium,
-  characters: number,
-  start: number,
-  end: number,
-): ReturnType<PageText['around']> {
+function textOf(pdfium: Pdfium, characters: number): string {
+  const { wasmExports, UTF16ToString } = pdfium.pdfium;
+  const count = pdfium.FPDFText_CountChars(characters);
+  if (count <= 0) return '';
+  const buffer = wasmExports.malloc(2 * (count + 1));
+  pdfium.FPDFText_GetText(characters, 0, count, buffer);
+  const text = UTF16ToString(buffer);
+  wasmExports.free(buffer);
+  return text;
+}
+
+/** PDFium leaves control characters out of the text, so its places are not those of the characters. */
+function around(pdfium: Pdfium, characters: number, start: number, end: number): LabelPlaces {
   const { left } = boxOf(pdfium, characters, start);
   const { top, right, bottom } = boxOf(pdfium, characters, end - 1);
-  const near = pdfium.FPDFText_GetCharIndexAtPos;
+  const near = (...area: [x: number, y: number, width: number, height: number]): number => {
+    const character = pdfium.FPDFText_GetCharIndexAtPos(characters, ...area);
+    return character < 0 ? -1 : pdfium.FPDFText_GetTextIndexFromCharIndex(characters, character);
+  };
   return {
-    right: firstWithin(REACH.right, (far) =>
-      near(characters, right + far, (top + bottom) / 2, STEP, STEP),
-    ),
+    end,
+    right: firstWithin(REACH.right, (far) => near(right + far, (top + bottom) / 2, STEP, STEP)),
     below: firstWithin(REACH.below, (far) =>
-      near(characters, (left + right) / 2, bottom - far, right - left, STEP),
+      near((left + right) / 2, bottom - far, right - left, STEP),
     ),
   };
 }
@@ -73,7 +86,8 @@ function firstWithin(reach: number, placeAt: (distance: number) => number): numb
 function boxOf(pdfium: Pdfium, characters: number, place: number): Box {
   const { wasmExports, getValue } = pdfium.pdfium;
   const rectangle = wasmExports.malloc(4 * FLOAT_BYTES);
-  pdfium.FPDFText_GetLooseCharBox(characters, place, rectangle);
+  const character = pdfium.FPDFText_GetCharIndexFromTextIndex(characters, place);
+  pdfium.FPDFText_GetLooseCharBox(characters, character, rectangle);
   const side = (index: number): number => getValue(rectangle + index * FLOAT_BYTES, 'float');
   const box = { left: side(0), top: side(1), right: side(2), bottom: side(3) };
   wasmExports.free(rectangle);

@@ -1,6 +1,6 @@
 import type { WrappedPdfiumModule as Pdfium } from '@embedpdf/pdfium';
 import { fileRefusals } from '@shared/platform/files/refusals';
-import { withPage, type PageText } from './pageText';
+import { readPage, type PageText } from './pageText';
 
 /** PDFium's `FPDF_ERR_PASSWORD` and `FPDF_ERR_SECURITY`. */
 const LOCKED = [4, 5];
@@ -8,8 +8,8 @@ const REMOVE_SECURITY = 3;
 
 export interface OpenPdf {
   pageCount: number;
-  /** Pages count from 1. The text is only valid during `use`. */
-  readPage<T>(number: number, use: (page: PageText) => T): T;
+  /** Pages count from 1. */
+  readPage(number: number, label: RegExp): PageText;
   /** A copy that other libraries can read, if the file is encrypted and yet opens with no password. */
   decrypted(): Uint8Array | null;
 }
@@ -40,7 +40,7 @@ export async function withPdf<T>(
     }
     return await use({
       pageCount: pdfium.FPDF_GetPageCount(document),
-      readPage: (number, read) => withPage(pdfium, document, number, read),
+      readPage: (number, label) => readPage(pdfium, document, number, label),
       decrypted: () => decrypt(pdfium, document),
     });
   } finally {

@@ -15,6 +15,7 @@ export function pdfThreads(entry: URL): PdfTools {
     write: (content) => run(writer, 'write', content),
     firstUnprintable: (text) => run(writer, 'firstUnprintable', text),
     faultOf: (content) => run(reader, 'faultOf', content),
+    readPages: (task) => run(reader, 'readPages', task),
   };
 }
 

@@ -1,4 +1,5 @@
 import { Refusal } from '@shared/api/refusal';
+import type { PageText } from './pageText';
 import { withPdf } from './read';
 import type { PdfContent } from './writePdf';
 
@@ -20,6 +21,22 @@ export async function faultOf(content: Uint8Array): Promise<PdfFault | null> {
   try {
     return (await withPdf(content, (pdf) => pdf.pageCount)) === 0 ? 'file_damaged' : null;
   } catch (error) {
-    return error instanceof Refusal && error.code === 'file_locked' ? error.code : 'file_damaged';
+    return faultIn(error);
   }
+}
+
+export function readPages({
+  content,
+  label,
+}: {
+  content: Uint8Array;
+  label: RegExp;
+}): Promise<PageText[] | PdfFault> {
+  return withPdf(content, (pdf) =>
+    Array.from({ length: pdf.pageCount }, (_, index) => pdf.readPage(index + 1, label)),
+  ).catch(faultIn);
+}
+
+function faultIn(error: unknown): PdfFault {
+  return error instanceof Refusal && error.code === 'file_locked' ? error.code : 'file_damaged';
 }

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { FileError, RowError } from '../../platform/imports';
 import { withPdf, type OpenPdf } from '../../platform/pdf/read';
 import { namedOn, type Named } from '../pdfs/named';
+import { REF_LABEL } from '../pdfs/printedRefs';
 
 /** Two libraries each hold the file and what they have parsed of it. */
 const MAX_MEGABYTES = 50;
@@ -58,7 +59,7 @@ async function readPages(ctx: Context, pdf: OpenPdf): Promise<Named[]> {
   }
   const pages: Named[] = [];
   for (let number = 1; number <= pdf.pageCount; number++) {
-    pages.push(await namedOn(ctx, pdf, number));
+    pages.push(await namedOn(ctx, pdf.readPage(number, REF_LABEL)));
     // In a server, requests get their turn between two pages.
     await setImmediate();
   }

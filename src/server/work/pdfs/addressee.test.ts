@@ -5,7 +5,7 @@ import { uploadFile } from '../../../../dev/fixtures/files';
 import { payslipText, pdfOfPages } from '../../../../dev/fixtures/payslips';
 import { serverForSuite } from '../../../../test/support/suite';
 import { withPdf } from '../../platform/pdf/read';
-import { printedRefs } from './printedRefs';
+import { printedRefs, REF_LABEL } from './printedRefs';
 
 const server = await serverForSuite();
 
@@ -90,6 +90,8 @@ test.each([
     ['1001'],
   ],
 ])('%j prints the references %j', async (page, refs) => {
-  const printed = await withPdf(await pdfOfPages([page]), (pdf) => pdf.readPage(1, printedRefs));
+  const printed = await withPdf(await pdfOfPages([page]), (pdf) =>
+    printedRefs(pdf.readPage(1, REF_LABEL)),
+  );
   expect(printed.map(({ ref }) => ref).filter((ref) => /\d/.test(ref))).toEqual(refs);
 });

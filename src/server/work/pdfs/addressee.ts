@@ -1,15 +1,16 @@
 import { and, eq, ne } from 'drizzle-orm';
+import { fileRefusals } from '@shared/platform/files/refusals';
 import { vaultRefusals } from '@shared/work/vault/refusals';
 import { files } from '../../identity/files/tables';
 import type { Context } from '../../platform/context';
 import { takeTurn } from '../../platform/db/client';
 import { prepared } from '../../platform/db/prepared';
-import { withPdf, type OpenPdf } from '../../platform/pdf/read';
 import { holdsNames } from '../workers/droppedZeros';
 import { lockWorker } from '../workers/records';
 import { workers } from '../workers/tables';
 import type { AgencyPdf } from './agencyPdf';
 import { namedOn } from './named';
+import { REF_LABEL } from './printedRefs';
 
 const otherHolder = prepared(['sha256', 'workerRef'], (db, { sha256, workerRef }) =>
   db
@@ -40,24 +41,27 @@ export async function refuseAnothersPdf(
   pdf: AgencyPdf,
   { workerRef, field, isPayslip }: Addressee,
 ): Promise<void> {
+  const pages = await ctx.pdf.readPages({ content: await pdf.read(), label: REF_LABEL });
+  if (typeof pages === 'string') throw fileRefusals[pages]().at(field);
   await takeTurn(ctx.db, `pdf ${pdf.sha256}`);
   const [holder] = await otherHolder(ctx.db, { sha256: pdf.sha256, workerRef });
-  await withPdf(await pdf.read(), async (opened) => {
-    if (holder && (isPayslip || namesOnly(opened, holder, await lockWorker(ctx, workerRef)))) {
-      throw vaultRefusals.pdf_held_by_another({ workerRef, other: holder.workerRef }).at(field);
+  if (
+    holder &&
+    (isPayslip || namesOnly(pages[0]?.text ?? '', holder, await lockWorker(ctx, workerRef)))
+  ) {
+    throw vaultRefusals.pdf_held_by_another({ workerRef, other: holder.workerRef }).at(field);
+  }
+  for (const page of pages) {
+    const named = await namedOn(ctx, page, workerRef);
+    const refs = [...named.workers, ...named.others.flatMap(({ like }) => like)];
+    if (refs[0] && !refs.includes(workerRef)) {
+      throw vaultRefusals.pdf_names_another({ workerRef, other: refs[0] }).at(field);
     }
-    for (let page = 1; page <= opened.pageCount; page++) {
-      const named = await namedOn(ctx, opened, page, workerRef);
-      const refs = [...named.workers, ...named.others.flatMap(({ like }) => like)];
-      if (refs[0] && !refs.includes(workerRef)) {
-        throw vaultRefusals.pdf_names_another({ workerRef, other: refs[0] }).at(field);
-      }
-    }
-  });
+  }
 }
 
 type Person = Record<'firstName' | 'lastName', string>;
 
-function namesOnly(pdf: OpenPdf, one: Person, other: Person): boolean {
-  return pdf.readPage(1, ({ text }) => holdsNames(text, one) && !holdsNames(text, other));
+function namesOnly(text: string, one: Person, other: Person): boolean {
+  return holdsNames(text, one) && !holdsNames(text, other);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import type { OpenPdf } from '../../platform/pdf/read';
+import type { PageText } from '../../platform/pdf/pageText';
 import { holdsNames, withoutZeros } from '../workers/droppedZeros';
 import { workers } from '../workers/tables';
 import { printedRefs } from './printedRefs';
@@ -15,16 +15,8 @@ export interface Named {
 }
 
 /** `expected` is a worker's reference. A page that prints no other costs no query. */
-export async function namedOn(
-  { db }: Context,
-  pdf: OpenPdf,
-  pageNumber: number,
-  expected?: string,
-): Promise<Named> {
-  const { text, printed } = pdf.readPage(pageNumber, (page) => ({
-    text: page.text,
-    printed: printedRefs(page),
-  }));
+export async function namedOn({ db }: Context, page: PageText, expected?: string): Promise<Named> {
+  const printed = printedRefs(page);
   if (printed.every(({ ref }) => ref === expected)) {
     return { workers: printed.slice(0, 1).map(({ ref }) => ref), others: [] };
   }
@@ -38,8 +30,8 @@ export async function namedOn(
   for (const { ref, longer } of printed) {
     const exact = [longer, ref].find((one) => known.some(({ workerRef }) => workerRef === one));
     const like = known.filter(({ workerRef }) => paddings(ref).includes(workerRef));
-    const sure = like.length === 1 && holdsNames(text, like[0]!) ? like[0]!.workerRef : undefined;
-    const workerRef = exact ?? sure;
+    const workerRef =
+      exact ?? (like.length === 1 && holdsNames(page.text, like[0]!) && like[0]!.workerRef);
     if (workerRef) named.workers = [...new Set([...named.workers, workerRef])];
     else if (/\d/.test(ref))
       named.others.push({ printed: ref, like: like.map((one) => one.workerRef) });

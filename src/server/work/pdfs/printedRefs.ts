@@ -2,7 +2,7 @@ import type { PageText } from '../../platform/pdf/pageText';
 
 const NUMBER = String.raw`(?:n\s?[°ºo]\.?|num[ée]ro)`;
 const EMPLOYEE = String.raw`(?:salari[ée](?:e|\(e\))?|int[ée]rimaire)`;
-const LABEL = new RegExp(
+export const REF_LABEL = new RegExp(
   String.raw`(?<![\p{L}\d])(?:(?:matricule|matr?(?=\s?[.:])\.?)(?: (?:du )?${EMPLOYEE})?(?:\s?${NUMBER})?|${EMPLOYEE}\s?${NUMBER}|(?:${NUMBER}|code) (?:d[eu] )?${EMPLOYEE})(?:(?<=[.°º])|(?!\p{L}))`,
   'giu',
 );
@@ -21,7 +21,7 @@ export interface PrintedRef {
 }
 
 /** What a page prints beside "Matricule", "Mat." or "Salarié n°", unless it is a date or an amount. */
-export function printedRefs({ text, around }: PageText): PrintedRef[] {
+export function printedRefs({ text, labels }: PageText): PrintedRef[] {
   function refAt(place: number): PrintedRef | null {
     const [line = ''] = text.slice(place, place + GLIMPSE).split(/[\r\n]/);
     const value = line.replace(/^[\s:.#=–-]+/, '');
@@ -38,12 +38,10 @@ export function printedRefs({ text, around }: PageText): PrintedRef[] {
     return refAt(startOfWord);
   }
 
-  return [...text.matchAll(LABEL)].flatMap(({ 0: label, index }) => {
-    const end = index + label.length;
+  return labels.flatMap(({ end, right, below }) => {
     const found = [refAt(end)];
     if (!FIGURE_FOLLOWS.test(text.slice(end, end + GLIMPSE))) {
       // In a table, the value is drawn later, to the right of its label or under it.
-      const { right, below } = around(index, end);
       found.push([right, below].map(refOver).find((near) => /\d/.test(near?.ref ?? '')) ?? null);
     }
     return found.filter((printed) => printed !== null);
