@@ -20,6 +20,7 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
   const inputs = { ...route, query: route.query && z.compile(route.query) };
   const callers = new WeakMap<FastifyRequest, ContextFor<Access>>();
 
+  /** A write's caller is checked before its body is read. */
   async function findCaller(request: FastifyRequest): Promise<void> {
     callers.set(request, await authorise(services, route.access, request));
   }
@@ -30,29 +31,38 @@ export function bindEndpoint(http: FastifyInstance, services: Services, endpoint
     return output ? new Content(JSON_TYPE, JSON.stringify(output.parse(result))) : null;
   }
 
+  async function read(request: FastifyRequest): Promise<Content | null> {
+    const work = async (): Promise<Content | null> =>
+      answer(await authorise(services, route.access, request), parseInput(inputs, request));
+    // Files have lanes of their own.
+    const ownData = ['account', 'worker'].includes(route.access) && !route.produces;
+    return ownData ? services.lanes.reads.run(request.headers.authorization ?? '', work) : work();
+  }
+
+  async function write(request: FastifyRequest): Promise<Content | null> {
+    const caller = callers.get(request)!;
+    const input = parseInput(inputs, request);
+    if ('profile' in caller && route.method !== 'DELETE')
+      await spend(caller, WRITES, caller.profile.id);
+    const received = await endpoint.receive?.(request, input as never, caller as never);
+    const key = request.headers['idempotency-key'];
+    return writeOnce(caller, { route, key, input: [input, received?.digest] }, (tx) =>
+      answer(tx, { ...input, received }),
+    ).finally(received?.release);
+  }
+
   http.route({
     method: route.method,
     url: route.path,
     schema: describeRoute(route),
     // Files are compressed already, and an event must not wait in a compressor's buffer.
     ...(route.produces && { compress: false }),
-    onRequest: route.access === 'public' ? [http.rateLimit(), findCaller] : findCaller,
-    async handler(request, reply) {
-      const caller = callers.get(request)!;
-      const input = parseInput(inputs, request);
-      if (route.method === 'GET') return send(reply, await answer(caller, input));
-
-      if ('profile' in caller && route.method !== 'DELETE')
-        await spend(caller, WRITES, caller.profile.id);
-      const received = await endpoint.receive?.(request, input as never, caller as never);
-      const write = {
-        route,
-        key: request.headers['idempotency-key'],
-        input: [input, received?.digest],
-      };
-      const written = writeOnce(caller, write, (tx) => answer(tx, { ...input, received }));
-      return send(reply, await written.finally(received?.release));
-    },
+    onRequest: [
+      ...(route.access === 'public' ? [http.rateLimit()] : []),
+      ...(route.method === 'GET' ? [] : [findCaller]),
+    ],
+    handler: async (request, reply) =>
+      send(reply, await (route.method === 'GET' ? read : write)(request)),
   });
 }
 

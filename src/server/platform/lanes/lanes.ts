@@ -10,6 +10,8 @@ const BRIEF_MS = 2000;
 
 /** All the work that could use up one instance's connections, memory or threads. */
 export interface Lanes {
+  /** Users' own data. On a payday they queue here, and not at the pool, ahead of searches and codes. */
+  reads: Lane;
   /** With `lockedWrites`, it leaves part of the pool to reads. */
   writes: Lane;
   /** Writes that wait for a row which another transaction holds. */
@@ -26,15 +28,16 @@ export interface Lanes {
 }
 
 export function createLanes(settings: Settings): Lanes {
-  const partOfPool = (part: number): Lane =>
+  const partOfPool = (part: number, timeouts = 1): Lane =>
     createLane({
       atOnce: Math.max(1, Math.floor(settings.DATABASE_POOL_SIZE * part)),
-      maxWaitMs: settings.DATABASE_TIMEOUT_SECONDS * 1000,
+      maxWaitMs: settings.DATABASE_TIMEOUT_SECONDS * 1000 * timeouts,
       refusal: commonRefusals.server_busy,
     });
   const refusal = (): Refusal => commonRefusals.too_many_requests({ minutes: 1 });
 
   return {
+    reads: partOfPool(0.4, 2.5),
     writes: partOfPool(0.5),
     lockedWrites: partOfPool(0.3),
     documents: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
