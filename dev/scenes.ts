@@ -112,6 +112,8 @@ function workerStates(t: Texts): States {
     'Proposal.decline': [t.proposals.decline.hint, t.proposals.decline.action],
     'ContractPdf.sign': [t.contracts.code.title, t.contracts.sign],
     'Work.offline': [t.common.offlineBanner],
+    // Last, since its form would ask before giving way to another scene.
+    'ShiftPattern.rotating': [t.shifts.pattern.teams.night, t.shifts.pattern.kinds.threeTeams],
   };
 }
 
@@ -143,6 +145,7 @@ function newWorkerStates(t: Texts): States {
     'Advances.empty': [t.advances.empty.title],
     'Savings.empty': [t.savings.empty.title],
     'Proposals.empty': [t.proposals.empty.title],
+    'Formalities.empty': [t.formalities.landlord.nothing],
     'Vault.empty': [t.vault.empty.title],
   };
 }

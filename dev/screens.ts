@@ -9,6 +9,7 @@ import { notificationRoutes } from '@shared/identity/notifications/routes';
 import type { Language } from '@shared/language';
 import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
+import { contractRoutes } from '@shared/work/contracts/routes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { VAULT_KIND_NAMES } from '@shared/work/vault/vaultItem';
@@ -51,7 +52,9 @@ export async function demoScreens(
   const t = textsIn(language);
   function fileOf({ name, shows }: Omit<DemoScreen, 'file'>): DemoScreen['file'] {
     if (shows !== t.files.zoomIn) return null;
-    return ['Payslips', 'VaultItem'].includes(name) ? 'vault' : 'lasting';
+    return ['Payslips', 'VaultItem', 'ContractCertificate', 'LandlordFile'].includes(name)
+      ? 'vault'
+      : 'lasting';
   }
   return [
     ...screensOf(null, guestRows(t)),
@@ -136,6 +139,7 @@ async function workerRows(
   const unplanned = (await call(assignmentRoutes.list)).items.find(
     ({ shifts }) => shifts.length === 0,
   )!;
+  const signed = (await call(contractRoutes.list)).items.find(({ signedAt }) => signedAt)!;
   const salary = (await call(salaryRoutes.list)).items[0]!;
   const payslip = (await call(vaultRoutes.list, { query: { kind: 'payslip' } })).items[0]!;
   const sickLeave = (await call(leaveRoutes.list)).items.find(({ type }) => type === 'sick')!;
@@ -172,6 +176,9 @@ async function workerRows(
     Contracts: ['contracts', t.contracts.statuses.signed, 'PapersDoor', t.contracts.menuHint],
     Contract: [['contracts/:id', due('contract')], t.contracts.howTo, 'Contracts', t.contracts.statuses.toSign],
     ContractPdf: [['contracts/:id/pdf', due('contract')], drawn, 'Contract', t.contracts.read.toSign],
+    ContractCertificate: [['contracts/:id/certificate', signed.id], drawn, 'Assignment', t.contracts.certificate],
+    Formalities: ['formalities', t.formalities.caf.title, 'PapersDoor', t.formalities.menuHint],
+    LandlordFile: ['formalities/landlord', drawn, 'Formalities', t.formalities.landlord.file],
     Vault: ['vault', payslipRow, 'PapersDoor', t.vault.menuHint],
     VaultItem: [['vault/:id', payslip.id], drawn, 'Vault', payslipRow],
     PayslipObjection: ['paper-payslips', t.vault.objection.body, 'Vault', t.vault.objection.short],

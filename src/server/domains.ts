@@ -27,6 +27,7 @@ import { advancesDomain } from './pay/advances';
 import { allowancesDomain } from './pay/allowances';
 import { checkDomain } from './pay/check';
 import { diaryDomain } from './pay/diary';
+import { formalitiesDomain } from './pay/formalities';
 import { payrollDomain } from './pay/payroll';
 import { salariesDomain } from './pay/salaries';
 import { savingsDomain } from './pay/savings';
@@ -91,6 +92,7 @@ const OF_THE_AREAS: Domain[] = [
   allowancesDomain,
   checkDomain,
   diaryDomain,
+  formalitiesDomain,
   payrollDomain,
   salariesDomain,
   savingsDomain,

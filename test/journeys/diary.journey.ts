@@ -33,7 +33,7 @@ test('with no signal, "same as yesterday" stays a draft through a restart, and i
 
   await app.button(/Friday 29 October/).click();
   await app.button('Erase').click();
-  await app.button('Erase the day').click();
+  await app.button('Erase the hours').click();
   await expect.poll(async () => (await worker.call(diaryRoutes.list)).items).toHaveLength(1);
 });
 

@@ -18,7 +18,14 @@ test('every link to a vault file asks for the unlock before anything is download
   const received: string[] = [];
   page.on('response', (response) => received.push(response.headers()['content-type']));
 
-  for (const path of ['vault', `vault/${item.id}`, 'payslips/2027-01', `contracts/${id}/pdf`]) {
+  for (const path of [
+    'vault',
+    `vault/${item.id}`,
+    'payslips/2027-01',
+    `contracts/${id}/certificate`,
+    'formalities/landlord',
+    `contracts/${id}/pdf`,
+  ]) {
     const prompt = page.waitForEvent('dialog');
     await app.open(path, worker);
     await prompt;
@@ -33,7 +40,7 @@ test('every link to a vault file asks for the unlock before anything is download
   await page.evaluate(switchAppsAndBack);
   await expect(app.text('Your vault is locked')).toBeVisible();
   await expect(page.locator('iframe')).toHaveCount(0);
-  expect(lock.prompts).toBe(5);
+  expect(lock.prompts).toBe(7);
 });
 
 test('a passcode screen that puts the app in the background, as Android’s does, still unlocks', async ({

@@ -12,6 +12,7 @@ export * from './DateField';
 export * from './EmptyState';
 export * from './Field';
 export * from './Figures';
+export * from './FigureToCopy';
 export * from './Frame';
 export * from './GuardedMap';
 export * from './Icon';

@@ -1,16 +1,23 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
-import { diaryEntrySchema, type DiaryEntry } from '@shared/pay/diary/entry';
+import { diaryEntrySchema, replaces, type DiaryEntry } from '@shared/pay/diary/entry';
 import { diaryRoutes } from '@shared/pay/diary/routes';
-import type { Day } from '@shared/time';
+import { byStart } from '@shared/work/shifts/hours';
 import { asRefusal, call, isTransient } from './api';
 import { keyOf, queryClient, refreshPersonalData } from './cache';
 import { useSession } from './session';
 import { unsentStore } from './unsent';
 
-/** What the server has not taken yet, by day. Null erases the day. */
-type Drafts = Record<Day, DiaryEntry | null>;
+/**
+ * What the server has not taken yet, by `draftKeyOf`. Null erases the shift. A key with no start
+ * stands for its whole day: the phone may have stored it when a day held a single shift.
+ */
+type Drafts = Record<string, DiaryEntry | null>;
+
+export function draftKeyOf({ date, start }: DiaryEntry): string {
+  return `${date} ${start}`;
+}
 
 export const useDrafts = unsentStore('diaryDrafts', diaryEntrySchema.nullable(), {
   willBeLost: 'diary.unsaved',
@@ -18,39 +25,42 @@ export const useDrafts = unsentStore('diaryDrafts', diaryEntrySchema.nullable(),
 });
 
 /** Every change starts as a draft, so it takes the same path with or without a signal. */
-export function noteDay(date: Day, entry: DiaryEntry | null): void {
-  void useDrafts.put(date, entry);
+export function noteShift(entry: DiaryEntry): void {
+  void useDrafts.put(draftKeyOf(entry), entry);
 }
 
-/** Latest day first. */
+export function eraseShift(entry: DiaryEntry): void {
+  void useDrafts.put(draftKeyOf(entry), null);
+}
+
+/** Latest first. */
 export function withDrafts(saved: readonly DiaryEntry[], drafts: Drafts): DiaryEntry[] {
-  const byDay: Drafts = {
-    ...Object.fromEntries(saved.map((entry) => [entry.date, entry])),
-    ...drafts,
-  };
-  return Object.values(byDay)
-    .filter((entry) => entry !== null)
-    .sort((a, b) => (a.date < b.date ? 1 : -1));
+  const byKey = new Map(saved.map((entry) => [draftKeyOf(entry), entry]));
+  for (const [draftKey, draft] of Object.entries(drafts)) {
+    for (const [key, noted] of byKey) {
+      if (key.startsWith(draftKey) || (draft && replaces(draft, noted))) byKey.delete(key);
+    }
+    if (draft) byKey.set(draftKeyOf(draft), draft);
+  }
+  return [...byKey.values()].sort(byStart).reverse();
 }
 
 let round: Promise<Refusal | null> = Promise.resolve(null);
 
-/** One round at a time, so that an older version of a day cannot overtake a newer one. */
+/** One round at a time, so that an older version of a shift cannot overtake a newer one. */
 export function sendDrafts(token: string): Promise<Refusal | null> {
   return (round = round.then(() => sendRound(token)));
 }
 
-/** Gives the server's reason, if it refused a day. */
+/** Gives the server's reason, if it refused a shift. */
 async function sendRound(token: string): Promise<Refusal | null> {
   let refused: Refusal | null = null;
   const isSameSession = (): boolean => useSession.getState().token === token;
-  for (const [date, entry] of Object.entries(useDrafts.getState())) {
+  for (const [key, entry] of Object.entries(useDrafts.getState())) {
     if (!isSameSession()) return null;
     try {
-      const params = { date };
-      if (entry) await call(diaryRoutes.put, { params, body: entry }, { token });
-      else await call(diaryRoutes.remove, { params }, { token });
-      if (isSameSession()) markSaved(date, entry);
+      await sendDraft(key, entry, token);
+      if (isSameSession()) markSaved(key, entry);
     } catch (error) {
       // The draft stays either way, but one that is refused must not hold up the others.
       if (isTransient(asRefusal(error))) break;
@@ -60,8 +70,15 @@ async function sendRound(token: string): Promise<Refusal | null> {
   return refused;
 }
 
-function markSaved(date: Day, entry: DiaryEntry | null): void {
-  // The signal may drop before the list is read again, and the day must not vanish meanwhile.
+async function sendDraft(key: string, entry: DiaryEntry | null, token: string): Promise<void> {
+  const [date = key, start] = key.split(' ');
+  const params = { date };
+  if (!entry || !start) await call(diaryRoutes.remove, { params, query: { start } }, { token });
+  if (entry) await call(diaryRoutes.put, { params, body: entry }, { token });
+}
+
+function markSaved(key: string, entry: DiaryEntry | null): void {
+  // The signal may drop before the list is read again, and the shift must not vanish meanwhile.
   queryClient.setQueriesData<InfiniteData<Page<DiaryEntry>>>(
     { queryKey: keyOf(diaryRoutes.list) },
     (seen) =>
@@ -69,10 +86,10 @@ function markSaved(date: Day, entry: DiaryEntry | null): void {
         ...seen,
         pages: seen.pages.map((page) => ({
           ...page,
-          items: withDrafts(page.items, { [date]: entry }),
+          items: withDrafts(page.items, { [key]: entry }),
         })),
       },
   );
-  if (useDrafts.getState()[date] === entry) void useDrafts.remove(date);
+  if (useDrafts.getState()[key] === entry) void useDrafts.remove(key);
   void refreshPersonalData();
 }

@@ -17,6 +17,8 @@ export { advances } from './pay/advances';
 export { allowances } from './pay/allowances';
 export { check } from './pay/check';
 export { diary } from './pay/diary';
+export { formalities } from './pay/formalities';
+export { job } from './pay/job';
 export { salaries } from './pay/salaries';
 export { savings } from './pay/savings';
 export { statements } from './pay/statements';

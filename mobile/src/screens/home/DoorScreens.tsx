@@ -5,6 +5,8 @@ import { Menu, MenuRow, Screen } from '../../components';
 import { useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { MenuRows } from '../../navigation/MenuRows';
+import { PlannedShifts } from '../pay/diary/PlannedShifts';
+import { useDiary } from '../pay/diary/useDiary';
 import { BranchCard } from '../work/workers/BranchCard';
 
 export function HoursDoorScreen(): ReactNode {
@@ -13,6 +15,7 @@ export function HoursDoorScreen(): ReactNode {
       <Menu>
         <MenuRows group="hours" />
       </Menu>
+      <PlannedShifts shifts={useDiary().toConfirm} />
     </Screen>
   );
 }

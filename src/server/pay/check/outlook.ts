@@ -12,7 +12,7 @@ import { totalCentsOf } from '@shared/pay/salaries/payLines';
 import { monthRange, type Month } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
-import { notedDays } from '../diary/entries';
+import { notedShifts } from '../diary/entries';
 import { readAccount } from './account';
 import { payQueries } from './tables';
 
@@ -58,7 +58,7 @@ export async function readDeclaration(ctx: WorkerContext, period: Month): Promis
   const month = monthRange(period);
   const [account, noted] = await Promise.all([
     readAccount(ctx, ctx.workerRef, month.to),
-    notedDays(ctx, month),
+    notedShifts(ctx, month),
   ]);
   return declarationOf(account, period, noted, todayOf(ctx));
 }

@@ -15,7 +15,7 @@ import type { WorkerContext } from '../../identity/access/callers';
 import { readPage } from '../../platform/db/page';
 import { found, only } from '../../platform/db/rows';
 import { advanceBalance } from '../advances/balance';
-import { notedDays } from '../diary/entries';
+import { notedForAgency } from '../diary/entries';
 import { salaries, type SalaryRow } from '../salaries/tables';
 import { readAccount } from './account';
 import { outlookOf } from './outlook';
@@ -78,7 +78,10 @@ async function withChecks(
   const bounds = rows.flatMap((row) => [row.periodFrom, row.periodTo]).sort();
   const [from] = bounds;
   if (!from) return [];
-  const unstated = unstatedDays(account, await notedDays(ctx, { from, to: bounds.at(-1) ?? from }));
+  const unstated = unstatedDays(
+    account,
+    await notedForAgency(ctx, { from, to: bounds.at(-1) ?? from }),
+  );
   const queries = await ctx.db
     .select()
     .from(payQueries)

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
+import { payRoutes } from '@shared/pay/check/routes';
 import { diaryRoutes } from '@shared/pay/diary/routes';
 import { agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
 import { statementRoutes } from '@shared/pay/statements/routes';
@@ -16,7 +17,7 @@ test('a day is noted, changed and erased by its owner alone, and goes with the a
   const [user, other] = [await server.signUp(), await server.signUp()];
   const params = { date: '2027-10-30' };
   await noteShift(user, '2027-10-29');
-  await noteShift(user, params.date);
+  await noteShift(user, params.date, '20:00', '23:00');
   await noteShift(user, params.date, '21:00', '05:00', 20);
   await other.call(diaryRoutes.remove, { params });
   expect((await user.call(diaryRoutes.list)).items).toMatchObject([
@@ -64,4 +65,26 @@ test('a day that belongs on another statement is no difference', async () => {
   await putStatement([5, 0, 8]);
   await putStatement([3, 8], { ref: 'other', assignmentRef: 'B' });
   expect(await differences()).toEqual([]);
+});
+
+test('a day’s shifts add up, and those for another employer reach only the declaration', async () => {
+  server.clock.set('2027-01-11T09:00:00Z');
+  const { worker, putStatement } = await workerOnAssignment(server);
+  const sent = await putStatement();
+  const params = { date: '2027-01-04' };
+  const differences = async () =>
+    (await worker.call(statementRoutes.read, { params: sent })).differences;
+  await noteShift(worker, params.date, '06:00', '10:00', 0);
+  await noteShift(worker, params.date, '14:00', '18:00', 0);
+  const body = { start: '19:00', end: '22:00', otherEmployer: true };
+  for (const date of [params.date, '2027-01-09'])
+    await worker.call(diaryRoutes.put, { params: { date }, body });
+
+  expect(await differences()).toEqual([]);
+  expect(await worker.call(payRoutes.declaration, { params: { period: '2027-01' } })).toMatchObject(
+    { minutes: 39 * 60, unstatedMinutes: 0, otherEmployerMinutes: 360 },
+  );
+
+  await worker.call(diaryRoutes.remove, { params, query: { start: '14:00' } });
+  expect(await differences()).toEqual([{ ...params, statedMinutes: 480, notedMinutes: 240 }]);
 });

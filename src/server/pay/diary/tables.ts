@@ -1,4 +1,4 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerProfile } from '../../identity/profiles/tables';
 import { day } from '../../platform/db/columns';
 
@@ -12,6 +12,7 @@ export const diaryEntries = pgTable(
     breakMinutes: integer().notNull(),
     timeZone: text().notNull(),
     minutes: integer().notNull(),
+    otherEmployer: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.profileId, table.date] })],
+  (table) => [primaryKey({ columns: [table.profileId, table.date, table.start] })],
 );

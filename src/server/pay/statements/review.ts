@@ -7,12 +7,12 @@ import { differencesWith } from '@shared/pay/statements/rules';
 import type { Lack, ReviewedStatement } from '@shared/pay/statements/statement';
 import { dayIn, daysBetween, isWithin, shiftDay, type Day, type DayRange } from '@shared/time';
 import { lastDayOf } from '@shared/work/assignments/schedule';
-import { earningsOf } from '@shared/work/wages/calculation';
+import { dailyTotals, earningsOf } from '@shared/work/wages/calculation';
 import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerContext } from '../../identity/access/callers';
 import { only } from '../../platform/db/rows';
 import { assignments, type AssignmentRow } from '../../work/assignments/tables';
-import { notedDays } from '../diary/entries';
+import { notedForAgency } from '../diary/entries';
 import { postingsOf } from './postings';
 import { statements, type StatementRow } from './tables';
 
@@ -49,7 +49,7 @@ export async function reviewStatements(
     .select()
     .from(statements)
     .where(and(eq(statements.workerRef, workerRef), between(statements.weekStart, from, to)));
-  const noted = await notedDays(ctx, { from, to });
+  const noted = await notedForAgency(ctx, { from, to });
 
   const { timeZone } = profile;
   const posts = held.map((one) => ({
@@ -91,6 +91,7 @@ function review(row: StatementRow, around: Week): ReviewedStatement {
   const own = only(wholeWeek.filter(({ days }) => days === row.days));
   const lines = engagement.lines.filter(({ week }) => week === own);
 
+  const unnoted = shifts.filter(({ date }) => !noted.some((shift) => shift.date === date));
   const holidays = holidayDoubtsOf(engagement)
     .filter(({ code, date }) => code === 'holiday_unpaid' && answersFor(row, around, date))
     .map(({ date, cents }): Lack => ({ kind: 'holiday', label: null, date, cents }));
@@ -101,11 +102,11 @@ function review(row: StatementRow, around: Week): ReviewedStatement {
     assignmentRateCents: rateOn(rates, lines[0]?.date ?? row.weekStart) ?? hourlyRateCents,
     maxima: terms.rules,
     earnings: earningsOf(lines, rulesWithin(engagement, terms.rules)),
-    differences: differencesWith(noted, row, {
+    differences: differencesWith(dailyTotals(noted), row, {
       statedElsewhere: others.flatMap((other) => other.days),
       answersFor: (date) => answersFor(row, around, date),
     }),
-    lacks: [...holidays, ...premiumsLacking(own, wholeWeek, [...noted, ...shifts])],
+    lacks: [...holidays, ...premiumsLacking(own, wholeWeek, [...noted, ...unnoted])],
   };
 }
 

@@ -16,6 +16,7 @@ export function pdfThreads(entry: URL): PdfTools {
     firstUnprintable: (text) => run(writer, 'firstUnprintable', text),
     faultOf: (content) => run(reader, 'faultOf', content),
     readPages: (task) => run(reader, 'readPages', task),
+    join: (contents) => run(reader, 'join', contents),
   };
 }
 

@@ -37,6 +37,11 @@ export function readPages({
   ).catch(faultIn);
 }
 
+/** One PDF made of these, or why one of them cannot be read. */
+export async function join(contents: Uint8Array[]): Promise<Uint8Array | PdfFault> {
+  return (await import('./join')).joinPdfs(contents).catch(faultIn);
+}
+
 function faultIn(error: unknown): PdfFault {
   return error instanceof Refusal && error.code === 'file_locked' ? error.code : 'file_damaged';
 }

@@ -13,7 +13,7 @@ import { contracts } from './tables';
 
 export const contractsDomain: Domain = {
   endpoints: [
-    serve(contractRoutes.list, (ctx, { query }) => listMyContracts(ctx, query.cursor)),
+    serve(contractRoutes.list, listMyContracts),
     serve(contractRoutes.read, (ctx, { params }) => readMyContract(ctx, params.id)),
     serve(agencyContractRoutes.put, async (ctx, { params, body }) => {
       const pdf = await uploadedPdf(ctx, body.pdfKey, 'pdfKey');

@@ -1,7 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
+import type { ParsedInput } from '@shared/api/route';
 import type { ComparedContract, Contract } from '@shared/work/contracts/contract';
 import { differencesBetween } from '@shared/work/contracts/differences';
+import type { contractRoutes } from '@shared/work/contracts/routes';
 import { changedTerms } from '@shared/work/contracts/terms';
 import type { WorkerContext } from '../../identity/access/callers';
 import type { Context } from '../../platform/context';
@@ -31,10 +33,14 @@ export async function myContract(ctx: WorkerContext, id: string): Promise<FullCo
 
 export async function listMyContracts(
   ctx: WorkerContext,
-  cursor: string | undefined,
+  { query: { cursor, assignmentId } }: ParsedInput<typeof contractRoutes.list>,
 ): Promise<Page<Contract>> {
   const page = await readPage(ctx.db.select().from(contracts).$dynamic(), {
-    where: and(eq(contracts.workerRef, ctx.workerRef), ne(contracts.status, 'withdrawn')),
+    where: and(
+      eq(contracts.workerRef, ctx.workerRef),
+      ne(contracts.status, 'withdrawn'),
+      assignmentId ? eq(contracts.assignmentId, assignmentId) : undefined,
+    ),
     // In descending order, `toSign` comes before `signed`.
     by: { status: contracts.status, createdAt: contracts.createdAt, id: contracts.id },
     cursor,

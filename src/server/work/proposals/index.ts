@@ -14,7 +14,7 @@ import { proposals } from './tables';
 
 export const proposalsDomain: Domain = {
   endpoints: [
-    serve(proposalRoutes.list, (ctx, { query }) => listMyProposals(ctx, query.cursor)),
+    serve(proposalRoutes.list, listMyProposals),
     serve(proposalRoutes.read, (ctx, { params }) => readMyProposal(ctx, params.id)),
     serve(proposalRoutes.accept, (ctx, { params, body }) =>
       answerProposal(ctx, params.id, { status: 'accepted' }, body.updatedAt),

@@ -1,10 +1,12 @@
-import { and, eq, gte, inArray, not } from 'drizzle-orm';
+import { and, eq, gte, inArray, not, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
+import type { ParsedInput } from '@shared/api/route';
 import type { Instant } from '@shared/time';
 import { hasDaysLeft } from '@shared/work/assignments/schedule';
 import { checkAnswerable, type MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRefusals } from '@shared/work/proposals/refusals';
+import type { proposalRoutes } from '@shared/work/proposals/routes';
 import type { WorkerContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
 import { signal } from '../../identity/live/signal';
@@ -20,9 +22,12 @@ type Answer = { status: 'accepted' } | { status: 'declined'; declineReason: stri
 
 export async function listMyProposals(
   ctx: WorkerContext,
-  cursor: string | undefined,
+  { query: { cursor, assignmentId } }: ParsedInput<typeof proposalRoutes.list>,
 ): Promise<Page<MyProposal>> {
-  const mine = eq(proposals.workerRef, ctx.workerRef);
+  const mine = and(
+    eq(proposals.workerRef, ctx.workerRef),
+    assignmentId ? isConfirmedBy(ctx, assignmentId) : undefined,
+  );
   const isOpen = and(eq(proposals.status, 'pending'), gte(proposals.respondBy, ctx.now))!;
   const [open, page] = await Promise.all([
     cursor
@@ -39,6 +44,14 @@ export async function listMyProposals(
     }),
   ]);
   return { ...page, items: await presentMine(ctx, [...open, ...page.items]) };
+}
+
+function isConfirmedBy({ db, workerRef }: WorkerContext, assignmentId: string): SQL {
+  const named = db
+    .select({ ref: assignments.proposalRef })
+    .from(assignments)
+    .where(and(eq(assignments.workerRef, workerRef), eq(assignments.id, assignmentId)));
+  return inArray(proposals.ref, named);
 }
 
 export async function readMyProposal(ctx: WorkerContext, id: string): Promise<MyProposal> {

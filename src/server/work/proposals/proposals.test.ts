@@ -142,3 +142,30 @@ test('a proposal goes by SMS to a worker who opted in, without its rate', async 
   expect(server.texts).toMatchObject([{ text: expect.stringContaining('Magasinier') }]);
   expect(server.texts[0]!.text).not.toContain('€');
 });
+
+test('proposals to answer come first, and clash with one that was accepted for the same days', async () => {
+  server.clock.set('2027-01-02T09:00:00Z');
+  const worker = await server.signUpWorker();
+  const propose = (ref: string, day: string, terms = {}) =>
+    putProposal(server, worker.workerRef, { ref, respondBy: `2027-01-${day}T17:00:00Z`, ...terms });
+  const clashes = async () =>
+    (await worker.call(proposalRoutes.list)).items.map((one) => [one.ref, one.clashes.length]);
+  const accepted = await propose('accepted', '09');
+  await propose('later', '05', { startDate: '2027-02-01', endDate: null });
+  await propose('urgent', '03');
+  await worker.call(proposalRoutes.accept, { params: accepted, body: {} });
+  const expected = [
+    ['urgent', 1],
+    ['later', 0],
+    ['accepted', 0],
+  ];
+  expect(await clashes()).toEqual(expected);
+
+  const { id: assignmentId } = await putAssignment(server, worker.workerRef, {
+    proposalRef: 'accepted',
+  });
+  expect(await clashes()).toEqual(expected);
+  expect((await worker.call(proposalRoutes.list, { query: { assignmentId } })).items).toMatchObject(
+    [{ ref: 'accepted' }],
+  );
+});

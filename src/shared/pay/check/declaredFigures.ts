@@ -22,7 +22,7 @@ import type { Declaration } from './declaration';
 export function declarationOf(
   account: Account,
   period: Month,
-  noted: readonly { date: Day; minutes: number }[],
+  noted: readonly { date: Day; minutes: number; otherEmployer?: boolean }[],
   today: Day,
 ): Declaration {
   const month = monthRange(period);
@@ -46,13 +46,18 @@ export function declarationOf(
         spare.minutes === 0 || (isWithin(month, run.from) && isWithin(month, run.to)),
     );
   const isPaid = (day: Day): boolean => account.settlements.some(({ run }) => isWithin(run, day));
+  const forAgency = noted.filter(({ otherEmployer }) => !otherEmployer);
+
   return {
     period,
     status: isFinal ? 'final' : 'estimated',
     minutes: declared.minutes,
     grossCents: Math.max(0, declared.grossCents + declared.premiumsCents + declared.iccpCents),
     ifmCents: Math.max(0, declared.ifmCents),
-    unstatedMinutes: minutesOf(unstatedDays(account, noted).filter(({ date }) => !isPaid(date))),
+    otherEmployerMinutes: minutesOf(noted) - minutesOf(forAgency),
+    unstatedMinutes: minutesOf(
+      unstatedDays(account, forAgency).filter(({ date }) => !isPaid(date)),
+    ),
   };
 }
 

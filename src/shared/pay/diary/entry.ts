@@ -15,13 +15,18 @@ import {
   endsNextDay,
   instantsOf,
   readHours,
+  shiftsOverlap,
   type TypedShift,
 } from '../../work/shifts/hours';
-import { plannedShiftSchema } from '../../work/wages/shifts';
+import { plannedShiftSchema, type ShiftHours } from '../../work/wages/shifts';
 
-export const shiftSchema = plannedShiftSchema
-  .omit({ date: true })
-  .extend({ timeZone: timeZoneField });
+export const shiftSchema = plannedShiftSchema.omit({ date: true }).extend({
+  timeZone: timeZoneField,
+  otherEmployer: z
+    .boolean()
+    .default(false)
+    .describe('Such hours are never set against a statement.'),
+});
 export type Shift = z.infer<typeof shiftSchema>;
 
 /** A shift belongs to the day on which it starts. */
@@ -29,11 +34,20 @@ export const diaryEntrySchema = shiftSchema.extend({ date: dayField, minutes: z.
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 
 /** Counts the time that really passed, so a night on which the clocks change is right. */
-export function entryOf(date: Day, { start, end, breakMinutes, timeZone }: Shift): DiaryEntry {
-  const shift = { date, start, end, breakMinutes, timeZone };
+export function entryOf(
+  date: Day,
+  given: ShiftHours & { timeZone: string; otherEmployer?: boolean },
+): DiaryEntry {
+  const { start, end, breakMinutes, timeZone, otherEmployer = false } = given;
+  const shift = { date, start, end, breakMinutes, timeZone, otherEmployer };
   const { startAt, endAt } = instantsOf(shift, timeZone);
   const minutes = Math.round((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS) - breakMinutes;
   return { ...shift, minutes };
+}
+
+/** A day holds any number of shifts, but no two at the same time. */
+export function replaces(entry: DiaryEntry, noted: DiaryEntry): boolean {
+  return entry.date === noted.date && shiftsOverlap(entry, noted);
 }
 
 export function spansClockChange(entry: DiaryEntry): boolean {

@@ -23,9 +23,15 @@ export const diaryRoutes = defineRoutes({
   put: {
     ...one,
     method: 'PUT',
-    summary: "Note a day's shift, by default in my profile's time zone",
+    summary:
+      "Note a shift, by default in my profile's time zone. It replaces those of its day that it overlaps",
     body: shiftSchema.partial({ timeZone: true }),
     output: diaryEntrySchema,
   },
-  remove: { ...one, method: 'DELETE', summary: "Erase a day's shift" },
+  remove: {
+    ...one,
+    method: 'DELETE',
+    summary: "Erase a day's shifts, or only the one with that `start`",
+    query: shiftSchema.pick({ start: true }).partial(),
+  },
 });

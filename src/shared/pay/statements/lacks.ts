@@ -1,4 +1,4 @@
-import { groupBy } from '../../lists';
+import { groupBy, sumOf } from '../../lists';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
 import type { WageLine, WorkedWeek } from '../../work/wages/lines';
 import { contractLinesOf, extrasFor } from '../../work/wages/premiumLines';
@@ -41,9 +41,10 @@ export function premiumsLacking(
 /** Only days that state no night hours at all: an agreement may set the night's bounds otherwise. */
 function atNight(week: WorkedWeek, shifts: readonly PlannedShift[]): WorkedWeek {
   const days = week.days.map((day) => {
-    const shift = shifts.find(({ date }) => date === day.date);
-    if (!shift || day.nightMinutes) return day;
-    return { ...day, nightMinutes: Math.min(day.minutes, minutesOfShift(shift).nightMinutes) };
+    const worked = shifts.filter(({ date }) => date === day.date);
+    if (worked.length === 0 || day.nightMinutes) return day;
+    const nightMinutes = sumOf(worked, (shift) => minutesOfShift(shift).nightMinutes);
+    return { ...day, nightMinutes: Math.min(day.minutes, nightMinutes) };
   });
   return { ...week, days };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams } from '../../api/fields';
+import { idField, idParams } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { codeField, sentCodeSchema } from '../../identity/codes/code';
@@ -11,7 +11,7 @@ export const contractRoutes = defineRoutes({
     path: '/v1/contracts',
     access: 'worker',
     summary: 'List my contracts to sign, then my signed ones',
-    query: pageQuery,
+    query: pageQuery.extend({ assignmentId: idField.optional() }),
     output: pageOf(contractSchema),
   },
   read: {

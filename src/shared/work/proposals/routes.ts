@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, instantField, text } from '../../api/fields';
+import { idField, idParams, instantField, text } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { myProposalSchema } from './proposal';
@@ -12,7 +12,9 @@ export const proposalRoutes = defineRoutes({
     path: '/v1/proposals',
     access: 'worker',
     summary: 'List my proposals to answer, most urgent first, then the others, latest first',
-    query: pageQuery,
+    query: pageQuery.extend({
+      assignmentId: idField.optional().describe('Only the one that this assignment confirms.'),
+    }),
     output: pageOf(myProposalSchema),
   },
   read: { ...one, method: 'GET', path: '/v1/proposals/:id', summary: 'Read one of my proposals' },

@@ -25,14 +25,14 @@ export type VaultItemInput = z.infer<typeof vaultItemInputSchema>;
 export const vaultItemSchema = vaultItemInputSchema.extend({
   id: idField,
   title: z.string().nullable(),
+  /** Set on the two items that a signature adds, which the agency cannot change. */
+  contractId: idField.nullable().default(null),
   createdAt: instantField,
 });
 export type VaultItem = z.infer<typeof vaultItemSchema>;
 
 export const agencyVaultItemSchema = vaultItemSchema.extend({
   ...workerRecordSchema.shape,
-  /** Set on the two items that a signature adds, which the agency cannot change. */
-  contractId: idField.nullable(),
   retraction: z
     .object({
       at: instantField,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { groupBy, sumOf } from '../../lists';
+import type { Day } from '../../time';
 import { percentOf, type WageLine, type WorkedWeek } from './lines';
 import { netOf } from './net';
 import { premiumLinesOf } from './premiumLines';
@@ -113,4 +114,14 @@ function hoursLineOf(same: [WageLine, ...WageLine[]]): HoursLine {
     holiday: kind === 'holiday',
     cents: centsOf(same),
   };
+}
+
+/** One total for each day, where a day may have several shifts. */
+export function dailyTotals(
+  shifts: readonly { date: Day; minutes: number }[],
+): { date: Day; minutes: number }[] {
+  return [...groupBy(shifts, ({ date }) => date)].map(([date, own]) => ({
+    date,
+    minutes: minutesOf(own),
+  }));
 }

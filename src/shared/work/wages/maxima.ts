@@ -1,5 +1,5 @@
 import type { Day } from '../../time';
-import { minutesOf } from './calculation';
+import { dailyTotals, minutesOf } from './calculation';
 import type { PayRules } from './rules';
 
 export type Maxima = Pick<PayRules, 'maxDayMinutes' | 'maxWeekMinutes'>;
@@ -17,7 +17,7 @@ export function excessesOf(
   { maxDayMinutes, maxWeekMinutes }: Maxima,
 ): Excess[] {
   return [
-    ...days.map(({ date, minutes }) => ({ date, minutes, maxMinutes: maxDayMinutes })),
+    ...dailyTotals(days).map(({ date, minutes }) => ({ date, minutes, maxMinutes: maxDayMinutes })),
     { date: null, minutes: minutesOf(days), maxMinutes: maxWeekMinutes },
   ].filter(({ minutes, maxMinutes }) => minutes > maxMinutes);
 }

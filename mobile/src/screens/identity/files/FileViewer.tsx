@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StoredFile } from '@shared/platform/files/file';
 import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../../components';
+import type { FileLabel } from '../../../services/files';
 import { OpenFile, type ViewerOptions } from './OpenFile';
-import { useStoredBytes } from './useStoredBytes';
+import { useFileBytes, type FileMaker } from './useFileBytes';
 
 export type ViewedFile = Omit<StoredFile, 'sizeBytes'>;
 
 interface Props extends ViewerOptions {
-  file: ViewedFile;
+  file: ViewedFile | (FileLabel & { route: FileMaker });
 }
 
 /**
@@ -17,10 +18,11 @@ interface Props extends ViewerOptions {
  * own: a screen takes the file from a record that it has read, so no link can name a vault file.
  */
 export function FileViewer(props: Props): ReactNode {
+  const { file } = props;
   const [attempt, setAttempt] = useState(0);
   return (
     <Attempt
-      key={`${props.file.storageKey} ${attempt}`}
+      key={`${'route' in file ? file.route.path : file.storageKey} ${attempt}`}
       {...props}
       afresh={attempt > 0}
       onRetry={() => setAttempt(attempt + 1)}
@@ -35,7 +37,7 @@ interface AttemptProps extends Props {
 
 function Attempt({ file, afresh, onRetry, ...options }: AttemptProps): ReactNode {
   const { t } = useTranslation();
-  const download = useStoredBytes(file.storageKey, afresh);
+  const download = useFileBytes('route' in file ? file.route : file.storageKey, afresh);
 
   if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
   const bytes = 'bytes' in download ? download.bytes : null;

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { figuresToCopy, monthToDeclare, type Declaration } from '@shared/pay/check/declaration';
@@ -8,9 +7,8 @@ import {
   Button,
   Callout,
   Card,
-  Figure,
+  FigureToCopy,
   MonthStepper,
-  Row,
   Screen,
   StaleBanner,
   Text,
@@ -18,7 +16,6 @@ import {
 } from '../../../components';
 import { useFormat, useRead, useToday } from '../../../hooks';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { confirmDone } from '../../../lib/feedback';
 import type { ScreenProps } from '../../../navigation/feature';
 import { usePayslips } from '../../work/vault/usePayslips';
 
@@ -51,13 +48,10 @@ export function DeclarationScreen({ navigation }: ScreenProps<'Declaration'>): R
 function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, minutes, grossCents, ifmCents, unstatedMinutes } = declaration;
+  const { status, minutes, grossCents, ifmCents, unstatedMinutes, otherEmployerMinutes } =
+    declaration;
   const shown = { hours: format.duration(minutes), gross: format.exactMoney(grossCents) };
   const copied = figuresToCopy(declaration);
-
-  async function copy(figure: string): Promise<void> {
-    if (await setStringAsync(figure)) confirmDone(t('check.declaration.copied', { figure }));
-  }
 
   return (
     <>
@@ -68,16 +62,12 @@ function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode 
       />
       {(['hours', 'gross'] as const).map((name) => (
         <Card key={name}>
-          <Row wrap spread>
-            <Figure value={shown[name]} label={t(`check.declaration.${name}.label`)} />
-            <Button
-              kind="outlined"
-              icon="copy-outline"
-              label={t('check.declaration.copy')}
-              aria-label={t(`check.declaration.${name}.copy`)}
-              onPress={() => void copy(copied[name])}
-            />
-          </Row>
+          <FigureToCopy
+            value={shown[name]}
+            label={t(`check.declaration.${name}.label`)}
+            bare={copied[name]}
+            action={t(`check.declaration.${name}.copy`)}
+          />
         </Card>
       ))}
       {ifmCents > 0 && (
@@ -90,6 +80,12 @@ function MonthFigures({ declaration }: { declaration: Declaration }): ReactNode 
         <Callout
           mood="warning"
           text={t('check.declaration.unstated', { hours: format.duration(unstatedMinutes) })}
+        />
+      )}
+      {otherEmployerMinutes > 0 && (
+        <Callout
+          mood="warning"
+          text={t('check.declaration.elsewhere', { hours: format.duration(otherEmployerMinutes) })}
         />
       )}
       <Text variant="secondary">{t('check.declaration.help')}</Text>

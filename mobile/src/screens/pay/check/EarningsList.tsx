@@ -29,9 +29,10 @@ export function EarningsList({ header }: { header: ReactNode }): ReactNode {
 
 function EarningsCard({ assignment }: { assignment: AssignmentEarnings }): ReactNode {
   const format = useFormat();
-  const { title, client, earnings } = assignment;
+  const navigation = useNavigation();
+  const { id, title, client, earnings } = assignment;
   return (
-    <Card>
+    <Card onPress={() => navigation.navigate('Assignment', { id })}>
       <Column gap="none">
         <Text variant="title">{`${title} · ${client}`}</Text>
         <Text variant="secondary">{datesOf(assignment, format)}</Text>

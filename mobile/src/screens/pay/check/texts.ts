@@ -35,8 +35,7 @@ export const texts = defineTexts('check', {
       title: 'Monthly declaration',
       hours: { label: 'Hours worked', copy: 'Copy the hours' },
       gross: { label: 'Gross pay', copy: 'Copy the gross pay' },
-      copy: 'Copy',
-      copied: '{{figure}} copied',
+      elsewhere: 'You noted {{hours}} for another employer. Declare them separately.',
       final: { title: 'Final', body: 'From the month’s salaries, with premiums and paid leave.' },
       estimated: {
         title: 'Estimated',
@@ -90,8 +89,7 @@ export const texts = defineTexts('check', {
       title: 'Actualisation France Travail',
       hours: { label: 'Heures travaillées', copy: 'Copier les heures' },
       gross: { label: 'Salaire brut', copy: 'Copier le salaire brut' },
-      copy: 'Copier',
-      copied: '{{figure}} copié',
+      elsewhere: 'Vous avez noté {{hours}} pour un autre employeur. Déclarez-les à part.',
       final: {
         title: 'Définitif',
         body: 'D’après les paies du mois, primes et congés payés compris.',

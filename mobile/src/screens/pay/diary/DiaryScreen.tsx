@@ -1,21 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@shared/lists';
-import { diaryRoutes } from '@shared/pay/diary/routes';
 import { mondayOf } from '@shared/time';
 import { Button, EmptyState, ListScreen } from '../../../components';
-import { useDrafts, withDrafts } from '../../../data/diaryDrafts';
-import { usePages, useToday } from '../../../hooks';
 import { DiaryWeek } from './DiaryWeek';
+import { PlannedShifts } from './PlannedShifts';
 import { RepeatCard } from './RepeatCard';
-import { ShiftSheet, type OpenedDay } from './ShiftSheet';
+import { ShiftSheet, type Opened } from './ShiftSheet';
+import { useDiary } from './useDiary';
 
 export function DiaryScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const read = usePages(diaryRoutes.list, {});
-  const entries = withDrafts(read.data ?? [], useDrafts());
-  const [opened, open] = useState<OpenedDay | null>(null);
+  const { read, entries, toConfirm } = useDiary();
+  const [opened, open] = useState<Opened | null>(null);
 
   const weeks = [...groupBy(entries, ({ date }) => mondayOf(date))].map(([id, days]) => ({
     id,
@@ -29,25 +26,18 @@ export function DiaryScreen(): ReactNode {
       <ListScreen
         read={{ ...read, data: read.data || entries.length > 0 ? whole : undefined }}
         offlineText={t('diary.offline')}
-        header={<RepeatCard entries={entries} />}
-        row={({ id, days }) => (
-          <DiaryWeek
-            weekStart={id}
-            entries={days}
-            onEdit={(date) => open({ date, isEntry: true })}
-          />
-        )}
+        header={
+          toConfirm.length > 0 ? (
+            <PlannedShifts shifts={toConfirm} />
+          ) : (
+            <RepeatCard entries={entries} />
+          )
+        }
+        row={({ id, days }) => <DiaryWeek weekStart={id} entries={days} onEdit={open} />}
         empty={
           <EmptyState icon="create" title={t('diary.empty.title')} body={t('diary.empty.body')} />
         }
-        footer={
-          <Button
-            grow
-            icon="add"
-            label={t('diary.note')}
-            onPress={() => open({ date: today, isEntry: false })}
-          />
-        }
+        footer={<Button grow icon="add" label={t('diary.note')} onPress={() => open('new')} />}
       />
       <ShiftSheet
         opened={opened}

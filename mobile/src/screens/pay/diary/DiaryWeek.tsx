@@ -8,7 +8,7 @@ import { endsNextDay } from '@shared/work/shifts/hours';
 import { minutesOf } from '@shared/work/wages/calculation';
 import { LEGAL_PAY_RULES } from '@shared/work/wages/rules';
 import { Badge, Card, Column, Divider, Icon, Row, Text, Touchable } from '../../../components';
-import { useDrafts } from '../../../data/diaryDrafts';
+import { draftKeyOf, useDrafts } from '../../../data/diaryDrafts';
 import { useFormat } from '../../../hooks';
 import { TOUCH } from '../../../theme';
 import { MaximaNotice } from '../../work/wages/MaximaNotice';
@@ -17,7 +17,7 @@ import { useShiftText } from './useShiftText';
 interface Props {
   weekStart: Day;
   entries: DiaryEntry[];
-  onEdit(date: Day): void;
+  onEdit(entry: DiaryEntry): void;
 }
 
 export function DiaryWeek({ weekStart, entries, onEdit }: Props): ReactNode {
@@ -35,13 +35,15 @@ export function DiaryWeek({ weekStart, entries, onEdit }: Props): ReactNode {
       </Row>
       <Divider />
       {entries.map((entry) => (
-        <Touchable key={entry.date} onPress={() => onEdit(entry.date)}>
+        <Touchable key={draftKeyOf(entry)} onPress={() => onEdit(entry)}>
           <Row style={styles.day}>
             <Column grow gap="none">
               <Row wrap>
                 <Text>{capitalised(format.weekdayDate(entry.date))}</Text>
                 {endsNextDay(entry) && <Icon name="moon" size={14} />}
-                {entry.date in drafts && <Badge mood="warning" label={t('diary.draft')} />}
+                {Object.values(drafts).includes(entry) && (
+                  <Badge mood="warning" label={t('diary.draft')} />
+                )}
               </Row>
               <Text variant="secondary">{shiftText(entry)}</Text>
             </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { repeatOf, type DiaryEntry } from '@shared/pay/diary/entry';
 import { shiftDay } from '@shared/time';
 import { Button, Card, Summary, Text } from '../../../components';
-import { noteDay } from '../../../data/diaryDrafts';
+import { noteShift } from '../../../data/diaryDrafts';
 import { useFormat, useNow, useToday } from '../../../hooks';
 import { confirmDone } from '../../../lib/feedback';
 import { useShiftText } from './useShiftText';
@@ -25,7 +25,7 @@ export function RepeatCard({ entries }: { entries: DiaryEntry[] }): ReactNode {
       : t('diary.sameAs', { day: format.pattern(latest.date, 'EEEE') });
 
   function note(entry: DiaryEntry): void {
-    noteDay(entry.date, entry);
+    noteShift(entry);
     confirmDone(t('diary.noted', { hours: format.duration(entry.minutes) }));
   }
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '@shared/api/refusal';
-import { readShift, spansClockChange, type DiaryEntry } from '@shared/pay/diary/entry';
+import { readShift, replaces, spansClockChange, type DiaryEntry } from '@shared/pay/diary/entry';
 import type { Day } from '@shared/time';
-import { endsNextDay, type TypedShift } from '@shared/work/shifts/hours';
+import { endsNextDay, typedFrom, type TypedShift } from '@shared/work/shifts/hours';
 import { LEGAL_PAY_RULES } from '@shared/work/wages/rules';
 import {
   Button,
@@ -12,32 +12,32 @@ import {
   FigureLine,
   Row,
   Sheet,
+  SwitchRow,
   Text,
   UnsavedGuard,
 } from '../../../components';
-import { noteDay } from '../../../data/diaryDrafts';
+import { draftKeyOf, eraseShift, noteShift } from '../../../data/diaryDrafts';
 import { useFormat, useToday } from '../../../hooks';
 import { confirmDone } from '../../../lib/feedback';
 import { ShiftFields } from '../../work/shifts/ShiftFields';
 import { MaximaNotice } from '../../work/wages/MaximaNotice';
 import { useShiftText } from './useShiftText';
 
-/** The day on which the sheet opens. If it `isEntry`, choosing another day moves that entry. */
-export interface OpenedDay {
-  date: Day;
-  isEntry: boolean;
-}
+/** The entry to change, or a new one. */
+export type Opened = DiaryEntry | 'new';
 
 interface Props {
   /** Null while the sheet is closed. */
-  opened: OpenedDay | null;
+  opened: Opened | null;
   entries: DiaryEntry[];
   /** Set if the diary goes on before this day, in pages that have not been read. */
   unreadBefore: Day | undefined;
   onClose(): void;
 }
 
-type Edits = Partial<TypedShift> & { openedOn?: Day; date?: Day };
+type Edits = Partial<TypedShift> & { about?: string; date?: Day; otherEmployer?: boolean };
+
+const BLANK: TypedShift = { start: '', end: '', breakMinutes: '' };
 
 export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -49,27 +49,23 @@ export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): R
   const dirty = Boolean(edits.start || edits.end || edits.breakMinutes);
   if (!opened) return <UnsavedGuard dirty={dirty} />;
 
-  const entryOn = (day: Day): DiaryEntry | undefined => entries.find(({ date }) => date === day);
-  const edited = edits.openedOn === opened.date ? edits : { openedOn: opened.date };
-  const date = edited.date ?? opened.date;
-  const shown = entryOn(opened.isEntry ? opened.date : date);
-  const typed = {
-    start: shown?.start ?? '',
-    end: shown?.end ?? '',
-    breakMinutes: String(shown?.breakMinutes ?? ''),
-    ...edited,
-  };
+  const shown = opened === 'new' ? null : opened;
+  const about = shown ? draftKeyOf(shown) : 'new';
+  const edited = edits.about === about ? edits : { about };
+  const { date = shown?.date ?? today, otherEmployer = shown?.otherEmployer ?? false } = edited;
+  const typed = { ...(shown ? typedFrom(shown) : BLANK), ...edited };
   const reading = readShift(date, typed, format.timeZone);
-  const entry = reading instanceof Refusal ? null : reading;
+  const entry = reading instanceof Refusal ? null : { ...reading, otherEmployer };
   const edit = (changes: Edits): void => setEdits({ ...edited, ...changes });
 
-  function lossOn(day: Day): string | null {
-    const noted = entryOn(day);
-    const words = { date: format.weekdayDate(day), shift: noted && shiftText(noted) };
-    if (noted) return t('diary.replace.body', words);
-    return unreadBefore && day < unreadBefore ? t('diary.replace.unread', words) : null;
-  }
-  const loss = date === opened.date ? null : lossOn(date);
+  const sameDay = entries.filter((noted) => noted.date === date && draftKeyOf(noted) !== about);
+  const replaced = sameDay.filter((noted) => entry && replaces(entry, noted));
+  const kept = sameDay.filter((noted) => !replaced.includes(noted));
+  const words = { date: format.weekdayDate(date), shift: replaced.map(shiftText).join(', ') };
+  const loss =
+    replaced.length > 0
+      ? t('diary.replace.body', words)
+      : unreadBefore && date <= unreadBefore && t('diary.replace.unread', words);
 
   function finish(message: string): void {
     confirmDone(message);
@@ -80,13 +76,16 @@ export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): R
 
   function save(): void {
     if (!entry) return setTried(true);
-    noteDay(date, entry);
-    if (shown && shown.date !== date) noteDay(shown.date, null);
+    replaced
+      .concat(shown ?? [])
+      .filter((old) => draftKeyOf(old) !== draftKeyOf(entry))
+      .forEach(eraseShift);
+    noteShift(entry);
     finish(t('diary.noted', { hours: format.duration(entry.minutes) }));
   }
 
-  function erase(day: Day): void {
-    noteDay(day, null);
+  function erase(noted: DiaryEntry): void {
+    eraseShift(noted);
     finish(t('diary.erase.done'));
   }
 
@@ -115,12 +114,18 @@ export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): R
         autoFocus={!shown}
         onType={edit}
       />
+      <SwitchRow
+        label={t('diary.other.label')}
+        detail={otherEmployer ? t('diary.other.detail') : null}
+        checked={otherEmployer}
+        onChange={(checked) => edit({ otherEmployer: checked })}
+      />
       {entry && (
         <>
           <FigureLine total label={t('diary.worked')} value={format.duration(entry.minutes)} />
           {endsNextDay(entry) && <Text variant="secondary">{t('diary.overnight')}</Text>}
           {spansClockChange(entry) && <Text variant="secondary">{t('diary.clockChange')}</Text>}
-          <MaximaNotice days={[entry]} maxima={LEGAL_PAY_RULES} />
+          <MaximaNotice days={[entry, ...kept]} maxima={LEGAL_PAY_RULES} />
         </>
       )}
       <Row wrap>
@@ -131,9 +136,12 @@ export function ShiftSheet({ opened, entries, unreadBefore, onClose }: Props): R
             label={t('diary.erase.action')}
 
             title={t('diary.erase.title')}
-            body={t('diary.erase.body', { date: format.weekdayDate(shown.date) })}
+            body={t('diary.erase.body', {
+              date: format.weekdayDate(shown.date),
+              shift: shiftText(shown),
+            })}
             confirm={t('diary.erase.confirm')}
-            onConfirm={() => erase(shown.date)}
+            onConfirm={() => erase(shown)}
           />
         )}
         {entry && loss ? (

@@ -6,10 +6,12 @@ import { useFormat } from '../../../hooks';
 export function useShiftText(): (shift: Shift) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  return ({ start, end, breakMinutes }) => {
-    const times = `${start} – ${end}`;
-    return breakMinutes > 0
-      ? t('diary.withBreak', { times, pause: format.duration(breakMinutes) })
-      : times;
-  };
+  return ({ start, end, breakMinutes, otherEmployer }) =>
+    [
+      `${start} – ${end}`,
+      breakMinutes > 0 && t('diary.pause', { pause: format.duration(breakMinutes) }),
+      otherEmployer && t('diary.other.short'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
 }

@@ -1,5 +1,4 @@
 import type { Feature } from '../../../navigation/feature';
-import { AssignmentScreen } from './AssignmentScreen';
 import { AssignmentsScreen } from './AssignmentsScreen';
 import { texts } from './texts';
 
@@ -11,11 +10,6 @@ export const assignments: Feature = {
       title: 'assignments.title',
       access: 'worker',
       menu: { group: 'schedule', rank: 4, icon: 'briefcase', hint: 'assignments.menuHint' },
-    },
-    Assignment: {
-      component: AssignmentScreen,
-      title: 'assignments.going',
-      access: 'worker',
     },
   },
 };

@@ -1,26 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ComparedContract, Contract } from '@shared/work/contracts/contract';
-import { contractRoutes } from '@shared/work/contracts/routes';
 import type { Term } from '@shared/work/contracts/terms';
-import { Button, Callout, Card, Divider, FigureLine, ReadScreen, Text } from '../../../components';
-import { seenInList, useFormat, useRead } from '../../../hooks';
+import {
+  Button,
+  Callout,
+  Card,
+  Divider,
+  FigureLine,
+  MenuRow,
+  ReadScreen,
+  Text,
+} from '../../../components';
+import { useFormat } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { AssignmentChanges } from './AssignmentChanges';
+import { CertificateRow } from './CertificateScreen';
 import { ContractHeading } from './ContractHeading';
 import { Differences } from './Differences';
+import { useContract } from './useContract';
 import { useTermWording } from './useTermWording';
-
-/** A list leaves out how a contract differs from its proposal, which one to sign must show. */
-function settledInList(id: string): ComparedContract | undefined {
-  const listed = seenInList(contractRoutes.list, id)();
-  return listed && listed.status !== 'toSign' ? { ...listed, differences: [] } : undefined;
-}
 
 export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): ReactNode {
   const { t } = useTranslation();
   const params = { id: route.params.id };
-  const read = useRead(contractRoutes.read, { params }, { seed: () => settledInList(params.id) });
+  const read = useContract(params.id);
 
   function actions({ status }: ComparedContract): ReactNode {
     if (status === 'withdrawn')
@@ -53,7 +57,15 @@ export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): 
           <Standing contract={contract} />
           {contract.status === 'toSign' && <Differences differences={contract.differences} />}
           <Terms contract={contract} />
+          {contract.status === 'signed' && <CertificateRow contractId={contract.id} />}
           {contract.status !== 'withdrawn' && <AssignmentChanges contract={contract} />}
+          <MenuRow
+            icon="briefcase"
+            title={t('proposals.seeAssignment')}
+            onPress={() =>
+              navigation.navigate('Assignment', { id: contract.assignmentId }, { pop: true })
+            }
+          />
           {contract.status === 'toSign' && <Text variant="secondary">{t('contracts.howTo')}</Text>}
         </>
       )}

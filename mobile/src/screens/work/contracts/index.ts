@@ -2,6 +2,8 @@ import { contractRefusals } from '@shared/work/contracts/refusals';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { answersOf } from '../../../data/cache';
 import type { Feature } from '../../../navigation/feature';
+import { behindUnlock } from '../vault/UnlockGate';
+import { CertificateScreen } from './CertificateScreen';
 import { ContractPdfScreen } from './ContractPdfScreen';
 import { ContractScreen } from './ContractScreen';
 import { ContractsScreen } from './ContractsScreen';
@@ -20,6 +22,11 @@ export const contracts: Feature = {
     Contract: {
       component: ContractScreen,
       title: 'contracts.one',
+      access: 'worker',
+    },
+    ContractCertificate: {
+      component: behindUnlock(CertificateScreen),
+      title: 'contracts.certificate',
       access: 'worker',
     },
     ContractPdf: {

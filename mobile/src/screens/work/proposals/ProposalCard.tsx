@@ -15,8 +15,15 @@ export function ProposalCard({ proposal, now }: { proposal: MyProposal; now: Ins
   const format = useFormat();
   const { dates, distance, timeLeft } = useProposalFacts(proposal, now);
   const standing = standingOf(proposal, now);
+  // Once it is confirmed, the job has its own page.
+  function open(): void {
+    if (standing === 'confirmed' && proposal.assignment)
+      navigation.navigate('Assignment', { id: proposal.assignment.id });
+    else navigation.navigate('Proposal', { id: proposal.id });
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('Proposal', { id: proposal.id })}>
+    <Card onPress={open}>
       <CardTitle
         title={proposal.title}
         subtitle={[siteOf(proposal), distance].filter(Boolean).join(' · ')}

@@ -16,6 +16,21 @@ function yearOf({ period }: VaultItem): string {
   return period.slice(0, 4);
 }
 
+type Filed = VaultItem & { certificate?: VaultItem };
+
+/** Puts each signature's certificate under its contract, where the list has both. */
+function filed(items: VaultItem[]): Filed[] {
+  const signedWith = ({ contractId }: VaultItem, kind: VaultKind): VaultItem | undefined =>
+    contractId
+      ? items.find((other) => other.contractId === contractId && other.kind === kind)
+      : undefined;
+
+  return items.flatMap((item) => {
+    if (item.kind === 'certificate') return signedWith(item, 'contract') ? [] : item;
+    return { ...item, certificate: signedWith(item, 'certificate') };
+  });
+}
+
 export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactNode {
   const { t } = useTranslation();
   const [year, setYear] = useState(ALL);
@@ -26,11 +41,12 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactNode {
     compare: (a, b) => b.period.localeCompare(a.period),
   };
   const read = usePages(vaultRoutes.list, { query }, { listing });
+  const rows = read.data && filed(read.data);
   const save = useHandOver('save');
   const years = usePages(vaultRoutes.list, { query: {} }).firstPage?.years ?? [];
 
   function startsYear(item: VaultItem, index: number): boolean {
-    const above = read.data?.[index - 1];
+    const above = rows?.[index - 1];
     return !above || yearOf(above) !== yearOf(item);
   }
 
@@ -89,13 +105,13 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactNode {
         />
       </HeaderOptions>
       <ListScreen
-        read={read}
+        read={{ ...read, data: rows }}
         header={filters}
         empty={empty}
         row={(item, index) => (
           <>
             {startsYear(item, index) && <YearHeading year={yearOf(item)} save={save} />}
-            <VaultRow item={item} />
+            <VaultRow item={item} certificate={item.certificate} />
           </>
         )}
       />

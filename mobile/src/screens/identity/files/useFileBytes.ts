@@ -1,11 +1,15 @@
 import { noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Refusal } from '@shared/api/refusal';
+import type { Route } from '@shared/api/route';
 import { fileRoutes } from '@shared/identity/files/routes';
 import { asRefusal } from '../../../data/api';
 import { useOnline } from '../../../data/connection';
 import { download } from '../../../data/transfers';
 import { useServices } from '../../../services';
+
+/** A route that takes no input. It makes its file afresh, so the phone keeps no copy. */
+export type FileMaker = Omit<Route, 'params' | 'query' | 'body'>;
 
 type Download = { progress: number } | { bytes: Uint8Array } | { error: Refusal };
 
@@ -13,7 +17,7 @@ type Download = { progress: number } | { bytes: Uint8Array } | { error: Refusal 
  * A key's bytes never change, so the phone's copy serves unless `afresh`. A download starts again
  * when the network comes back.
  */
-export function useStoredBytes(storageKey: string, afresh: boolean): Download {
+export function useFileBytes(source: string | FileMaker, afresh: boolean): Download {
   const { files } = useServices();
   const online = useOnline();
   const [state, setState] = useState<Download>({ progress: 0 });
@@ -29,6 +33,9 @@ export function useStoredBytes(storageKey: string, afresh: boolean): Download {
 
     // A disk that is full or has been cleared costs only the copy.
     async function obtain(): Promise<Uint8Array> {
+      if (typeof source !== 'string') return download(source, {}, options);
+
+      const storageKey = source;
       const copy = !afresh && (await files.readCopy(storageKey).catch(noop));
       if (copy) return copy;
       const bytes = await download(fileRoutes.download, { params: { storageKey } }, options);
@@ -41,7 +48,7 @@ export function useStoredBytes(storageKey: string, afresh: boolean): Download {
       (error) => controller.signal.aborted || setState({ error: asRefusal(error) }),
     );
     return () => controller.abort();
-  }, [files, storageKey, afresh, online, arrived]);
+  }, [files, source, afresh, online, arrived]);
 
   return state;
 }

@@ -1,0 +1,10 @@
+import type { Feature } from '../../../navigation/feature';
+import { AssignmentScreen } from './AssignmentScreen';
+import { texts } from './texts';
+
+export const job: Feature = {
+  texts,
+  screens: {
+    Assignment: { component: AssignmentScreen, title: 'assignments.going', access: 'worker' },
+  },
+};
