@@ -44,6 +44,8 @@ export async function deskTour(
 ): Promise<{ admin: Colleague; scenes: DeskScene[] }> {
   server.clock.set('2027-01-11T06:40:00Z');
   const admin = await newColleague(server, 'admin', STAFF_LOGINS.admin);
+  // A file's report is in the language in which it was dropped.
+  await admin.get('/desk?lang=fr');
   const [karim, fatou] = [
     await driver(server, 'Karim', 'Benali'),
     await driver(server, 'Fatou', 'Diallo'),

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addStaff } from '@server/identity/staff/staff';
+import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { wishRoutes } from '@shared/hiring/wishes/routes';
+import { linkTo } from '@shared/links';
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { deskWindow } from '../../dev/deskTour';
 import { addCv, makePdf } from '../../dev/fixtures/files';
@@ -80,8 +82,9 @@ test('an offer written at the desk is applied to, and both kinds of application 
   await expect(app.button('Applied')).toBeDisabled();
   expect(await fileOfItem(desk)).toBe('Camille.pdf');
   await decide(desk, /Camille Durand.*Soudeur TIG/s, 'Hire', 'Bienvenue');
-  await app.open('applications', user);
-  await expect(app.button(/^Soudeur TIG/)).toContainText('Hired');
+  const [{ id }] = (await user.call(applicationRoutes.list)).items;
+  await app.open(linkTo('Application', { id }), user);
+  await expect(app.text('Bienvenue')).toBeVisible();
 
   await user.call(wishRoutes.put, { body: WISHES });
   await app.open('looking-for-work', user);
@@ -199,13 +202,11 @@ test('a free worker is found, accepts a proposal, is confirmed and gets the cont
   await follow(desk, 'Unsigned');
   await follow(desk, 'Assignments with no contract');
   await press(desk, 'Attach a contract…');
-  await desk
-    .getByLabel('The contract, as a PDF')
-    .setInputFiles({
-      name: 'contrat.pdf',
-      mimeType: 'application/pdf',
-      buffer: await makePdf('Contrat'),
-    });
+  await desk.getByLabel('The contract, as a PDF').setInputFiles({
+    name: 'contrat.pdf',
+    mimeType: 'application/pdf',
+    buffer: await makePdf('Contrat'),
+  });
   await press(desk, 'Attach a contract');
   await press(desk, 'Remind');
   await expect(desk.getByRole('status')).toHaveText('The reminder has been sent.');

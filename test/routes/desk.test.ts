@@ -190,3 +190,24 @@ test('pages run no script, and a user’s file only ever downloads, which is log
     `${recruiter.email} Opened a file: Application`,
   );
 });
+
+test('no odd value in an address, a filter or a form makes the server fail', async () => {
+  const filters = 'kind branch cursor q day certificate worker email since'.split(' ');
+  const names = [...filters, 'ref', 'id', 'reason', 'title', 'firstName', 'lastName'];
+  for (const odd of ['\0', '%_\\[(', '2027-02-31', '__proto__', 'é'.repeat(120)]) {
+    const values = Object.fromEntries(names.map((name) => [name, odd]));
+    for (const route of DESK_ROUTES.filter(({ path }) => !path.includes('/sign-'))) {
+      const address = route.path.replace(/:\w+/g, () => encodeURIComponent(odd));
+      const isList = route.method === 'GET' && address === route.path && !address.endsWith('.xlsx');
+      const queries = isList
+        ? filters.map((name) => `?${new URLSearchParams({ [name]: odd })}`)
+        : [''];
+      const answers = await Promise.all(
+        queries.map((query) =>
+          route.method === 'GET' ? admin.get(address + query) : admin.post(address, values),
+        ),
+      );
+      expect(answers.filter(({ status }) => status >= 500).map(({ path }) => path)).toEqual([]);
+    }
+  }
+}, 120_000);

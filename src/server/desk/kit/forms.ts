@@ -77,9 +77,12 @@ export function action(ctx: Visit, { explain, ...asked }: Form & { explain?: Wor
 
 /** A form that narrows the list on its page. */
 export function filters(ctx: Visit, fields: Field[], kept: Typed = {}): SafeHtml {
+  const label = fields.every(({ options }) => options)
+    ? { fr: 'Filtrer', en: 'Filter' }
+    : WORDS.search;
   return html`<form class="row filters" role="search">
     ${hiddenFields(kept)}
     ${fields.map((field) => fieldMarkup(ctx, { ...field, value: ctx.query[field.name] }))}
-    <button>${ctx.say(WORDS.search)}</button>
+    <button>${ctx.say(label)}</button>
   </form>`;
 }

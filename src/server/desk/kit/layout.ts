@@ -5,6 +5,7 @@ import type { Words } from '../../platform/pages/field';
 import { html, type SafeHtml } from '../../platform/pages/page';
 import { STYLE } from '../../platform/pages/style';
 import { action } from './forms';
+import { icon } from './icons';
 import { note, type Markup } from './parts';
 import { here, withQuery, type Visit } from './route';
 import { DESK_STYLE } from './style';
@@ -84,14 +85,13 @@ export function deskPage(
 
 function menu({ staff, say }: Visit, under: DeskPage['under']): Markup {
   if (!staff) return null;
-  const links = Object.values(MENU)
-    .filter(({ role }) => actsAs(staff, role))
-    .map(
-      (entry) =>
-        html`<a href="${entry.href}" ${entry === MENU[under] ? html`aria-current="page"` : null}
-          >${say(entry.title)}</a
-        >`,
-    );
+  const links = (Object.keys(MENU) as DeskPage['under'][]).map((name) => {
+    const { href, role, title } = MENU[name];
+    const current = name === under ? html`aria-current="page"` : null;
+    return actsAs(staff, role)
+      ? html`<a href="${href}" ${current}>${icon(name)}${say(title)}</a>`
+      : null;
+  });
   return html`<nav class="menu" aria-label="Menu">${links}</nav>`;
 }
 

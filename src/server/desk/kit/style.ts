@@ -69,7 +69,8 @@ export const DESK_STYLE = html`<style>
   .card p {
     overflow-wrap: anywhere;
   }
-  h1 {
+  h1,
+  h2 {
     font-weight: 600;
   }
   :focus-visible {
@@ -85,7 +86,18 @@ export const DESK_STYLE = html`<style>
     flex-wrap: wrap;
     gap: 0.125rem;
   }
+  .menu svg {
+    display: none;
+    width: 1.25rem;
+    fill: none;
+    stroke: var(--accent);
+    stroke-width: 1.75;
+    stroke-linecap: round;
+    stroke-linejoin: round;
+  }
   .menu a {
+    display: flex;
+    gap: 0.625rem;
     padding: 0.65rem 0.625rem;
     border-radius: 8px;
     color: var(--text);
@@ -124,9 +136,6 @@ export const DESK_STYLE = html`<style>
     border: 1px solid var(--border);
     border-radius: 12px;
     background: var(--surface);
-  }
-  .card h2 {
-    font-weight: 600;
   }
   .card img {
     align-self: start;
@@ -323,6 +332,13 @@ export const DESK_STYLE = html`<style>
     font-size: 1rem;
     text-align: left;
   }
+  /* A click beside an open form closes it, and must not also press a button behind it. */
+  body:has(:popover-open) {
+    pointer-events: none;
+  }
+  :popover-open {
+    pointer-events: auto;
+  }
   ::backdrop {
     background: #0008;
   }
@@ -352,11 +368,26 @@ export const DESK_STYLE = html`<style>
   tbody tr {
     border-top: 1px solid var(--border);
   }
+  td .badge {
+    white-space: nowrap;
+  }
   td a {
     font-weight: 500;
   }
 
   @media (max-width: 44rem) {
+    .menu {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
+      font-size: 0.9375rem;
+    }
+    .menu a {
+      justify-content: center;
+      padding-inline: 0;
+    }
+    main .row > :is(form, button, .button, .row:has(.button)) {
+      flex-grow: 1;
+    }
     .rail {
       flex-wrap: nowrap;
       overflow-x: auto;
@@ -419,7 +450,14 @@ export const DESK_STYLE = html`<style>
     main {
       padding: 1.5rem 2rem 3rem;
     }
+    .menu svg {
+      display: block;
+    }
+    td button {
+      white-space: nowrap;
+    }
     td .row {
+      flex-wrap: nowrap;
       justify-content: end;
     }
   }

@@ -22,11 +22,12 @@ export function table<Item>(
   items: Item[],
   { columns, actions }: Table<Item>,
 ): SafeHtml {
-  const heads = columns.map(([label]) => html`<th scope="col">${ctx.say(label)}</th>`);
+  const filled = columns.filter(([, valueOf]) => items.some((item) => valueOf(item) !== null));
+  const heads = filled.map(([label]) => html`<th scope="col">${ctx.say(label)}</th>`);
   const lines = items.map(
     (item) =>
       html`<tr>
-        ${columns.map((column) => cell(ctx, column, item))}${actions ? html`<td>${row(actions(item))}</td>` : null}
+        ${filled.map((column) => cell(ctx, column, item))}${actions ? html`<td>${row(actions(item))}</td>` : null}
       </tr>`,
   );
   return html`<div class="table">

@@ -13,7 +13,7 @@ import { itemCard } from './itemCard';
 import { countWaiting, kindsOpenTo, MAX_COUNTED, readQueue, type Item } from './items';
 
 const NOTHING_WAITS = {
-  fr: 'Tout est traité. Ce que les candidats et les intérimaires envoient depuis l’application arrive ici.',
+  fr: 'Rien n’est en attente. Ce que les candidats et les intérimaires envoient depuis l’application arrive ici.',
   en: 'Nothing is waiting. What candidates and workers send from the app arrives here.',
 };
 

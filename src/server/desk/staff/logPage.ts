@@ -1,6 +1,8 @@
-import { and, eq, getTableColumns, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, or } from 'drizzle-orm';
+import { dayField } from '@shared/api/fields';
 import type { Page } from '@shared/api/list';
 import { fullName } from '@shared/identity/accounts/profile';
+import { DEFAULT_TIME_ZONE, instantAt } from '@shared/time';
 import { profiles, type ProfileRow } from '../../identity/profiles/tables';
 import { readPage } from '../../platform/db/page';
 import type { Content } from '../../platform/http/endpoint';
@@ -12,14 +14,14 @@ import { dateAndTime } from '../kit/parts';
 import { personPath, type DeskContext, type StaffRoute } from '../kit/route';
 import { pagedTable, type Column } from '../kit/table';
 import { deskLog } from '../kit/tables';
+import { valueIn } from '../kit/typed';
 import { WORDS } from '../kit/words';
 
 type Entry = typeof deskLog.$inferSelect & { worker: WorkerRow | null; account: ProfileRow | null };
 
-function readLog(
-  { db, query: { staff, worker } }: DeskContext,
-  slice: Slice,
-): Promise<Page<Entry>> {
+function readLog({ db, query }: DeskContext, slice: Slice): Promise<Page<Entry>> {
+  const { staff, worker } = query;
+  const since = valueIn(query, 'since', dayField.optional());
   const entries = db
     .select({ ...getTableColumns(deskLog), worker: workers, account: profiles })
     .from(deskLog)
@@ -27,6 +29,7 @@ function readLog(
     .leftJoin(profiles, eq(profiles.id, deskLog.profileId))
     .$dynamic();
   const where = and(
+    since ? gte(deskLog.at, instantAt(DEFAULT_TIME_ZONE, since)) : undefined,
     staff ? eq(deskLog.staffEmail, staff.toLowerCase()) : undefined,
     worker ? or(eq(deskLog.workerRef, worker), eq(profiles.workerRef, worker)) : undefined,
   );
@@ -61,6 +64,7 @@ async function logPage(ctx: DeskContext): Promise<Content> {
           label: { fr: 'E-mail d’un collègue', en: 'A colleague’s e-mail' },
         },
         { name: 'worker', label: WORDS.workerRef },
+        { name: 'since', type: 'date', label: { fr: 'Depuis le', en: 'Since' } },
       ]),
       pagedTable(ctx, await readLog(ctx, shownSlice(ctx)), {
         columns: columnsFor(ctx),

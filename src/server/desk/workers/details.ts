@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { emailField } from '@shared/api/fields';
 import { parseOrRefuse } from '@shared/api/refusals';
 import { workerParams } from '@shared/work/workers/record';
 import { workerInputSchema, type Worker, type WorkerInput } from '@shared/work/workers/worker';
+import { profiles } from '../../identity/profiles/tables';
 import type { Content } from '../../platform/http/endpoint';
 import type { Field, Typed } from '../../platform/pages/field';
 import { lockWorker } from '../../work/workers/records';
@@ -63,7 +65,12 @@ function detailsIn(typed: Typed): WorkerInput {
   });
 }
 
-export function newWorkerPage(ctx: DeskContext): Content {
+/** For a candidate who is taken on, it starts from their account. */
+export async function newWorkerPage(ctx: DeskContext): Promise<Content> {
+  const { account } = ctx.query;
+  const [candidate] = account
+    ? await ctx.db.select().from(profiles).where(eq(profiles.id, account))
+    : [];
   const fields: Field[] = [
     {
       name: 'workerRef',
@@ -75,9 +82,10 @@ export function newWorkerPage(ctx: DeskContext): Content {
       name: 'email',
       type: 'email',
       label: WORDS.email,
+      value: candidate?.email,
       hint: { fr: 'Son invitation y sera envoyée.', en: 'Their invitation will go there.' },
     },
-    ...detailFields(ctx),
+    ...detailFields(ctx, candidate),
   ];
   return deskPage(ctx, {
     under: 'workers',

@@ -142,6 +142,12 @@ export async function accountPage(ctx: DeskContext): Promise<Content> {
   return deskPage(ctx, {
     under: 'accounts',
     title: fullName(account).trim() || account.email,
+    tools: actsAs(ctx.staff, 'payroll')
+      ? linkButton(ctx, withQuery('/desk/new-worker', { account: account.id }), {
+          fr: 'Créer son dossier d’intérimaire',
+          en: 'Create their worker record',
+        })
+      : null,
     body: [await accountCard(ctx, account), await openRecords(ctx, account)],
   });
 }

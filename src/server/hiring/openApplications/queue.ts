@@ -38,7 +38,7 @@ const received = defineQueueKind({
     facts: [
       [
         { fr: 'Autour de', en: 'Around' },
-        wishes.location && `${wishes.location} (${distance(wishes.radiusKm)})`,
+        wishes.location && `${wishes.location}, ${distance(wishes.radiusKm)}`,
       ],
       [{ fr: 'Se déplace', en: 'Gets around' }, wishes.transport && TRANSPORTS[wishes.transport]],
       [{ fr: 'Peut commencer', en: 'Can start' }, wishes.start && STARTS[wishes.start]],

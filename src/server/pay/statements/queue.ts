@@ -13,6 +13,11 @@ import { findStatement } from './reads';
 import { statements, type StatementRow } from './tables';
 import { putStatement } from './versions';
 
+const NO_HOURS_CLAIMED = {
+  fr: 'Ce ne sont pas les heures qui sont contestées. Pour lui donner raison, déposez le relevé corrigé dans « Fichiers ».',
+  en: 'It is not the hours that are disputed. To agree, drop the corrected timesheet under “Files”.',
+};
+
 /** Sends a new version to sign, with the hours that the worker says they did. */
 async function grantDispute(ctx: Context, { id, workerRef, ref }: StatementRow): Promise<void> {
   await lockWorker(ctx, workerRef);
@@ -70,6 +75,7 @@ export const disputeQueue = [
           ...claims,
           [{ fr: 'Commentaire', en: 'Comment' }, dispute?.comment ?? null],
         ],
+        warning: claims.length > 0 ? null : NO_HOURS_CLAIMED,
         choices: [
           ...(claims.length > 0 ? [grant] : []),
           refusing((ctx, reason) => turnDownDispute(ctx, statement.id, reason)),

@@ -106,6 +106,9 @@ ALTER TABLE "proposals"
 --> statement-breakpoint
 UPDATE "proposals" SET "settled" = true WHERE "status" = 'accepted' AND ("worker_ref", "ref") IN (SELECT "worker_ref", "proposal_ref" FROM "assignments");
 --> statement-breakpoint
+-- A job that is over waits for no confirmation, even if no assignment named its proposal.
+UPDATE "proposals" SET "settled" = true WHERE "status" = 'accepted' AND NOT "settled" AND "end_date" < current_date;
+--> statement-breakpoint
 CREATE INDEX "proposals_call_ref_index" ON "proposals" ("call_ref");
 --> statement-breakpoint
 ALTER TABLE "allowances" ADD COLUMN "noted_at" timestamp(3) with time zone;
