@@ -49,6 +49,8 @@ test.concurrent.for(ROUTES.map((route) => [nameOf(route), route]))(
       );
       const sent = `${status} for ${path.slice(0, 200)} ${String(body).slice(0, 600)}`;
       expect.soft(status, sent).toBeLessThan(500);
+      // A page tells its reader that there is nothing there.
+      if (status === 404 && route.produces === 'text/html') continue;
       if (status >= 400)
         expect(JSON.parse(text), sent).toEqual(expect.schemaMatching(refusalBodySchema));
       // What was taken may not be done twice, and that refusal would hide the next fault.

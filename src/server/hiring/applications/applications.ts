@@ -10,13 +10,11 @@ import {
 import { applicationRefusals } from '@shared/hiring/applications/refusals';
 import type { applicationRoutes } from '@shared/hiring/applications/routes';
 import { offerSchema } from '@shared/hiring/offers/offer';
-import { storedFileSchema } from '@shared/platform/files/file';
 import type { AccountContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
-import { attachUpload } from '../../identity/files/attach';
 import { mapPage, readPage } from '../../platform/db/page';
 import { found } from '../../platform/db/rows';
-import { lockCvs } from '../cvs/cvs';
+import { handOverCv } from '../cvs/cvs';
 import { readOpenOffer } from '../offers/offers';
 import { lockApplication, moveApplication } from './status';
 import { applications, type ApplicationRow } from './tables';
@@ -47,10 +45,7 @@ export async function apply(
   const { db, profile, now } = ctx;
   enforce(checkConsent(consent));
   const offer = await readOpenOffer(ctx, offerId, 'offerId');
-  const cv = found(
-    (await lockCvs(ctx)).filter(({ id }) => id === cvId),
-    'cvId',
-  );
+  const cv = await handOverCv(ctx, cvId);
 
   const [row] = await db
     .insert(applications)
@@ -58,7 +53,7 @@ export async function apply(
       userId: profile.id,
       offerId,
       cvId,
-      ...storedFileSchema.parse(cv),
+      ...cv,
       message: message || null,
       status: 'sent',
       history: [{ status: 'sent', at: now }],
@@ -71,13 +66,11 @@ export async function apply(
     .returning();
   if (!row) throw applicationRefusals.already_applied();
 
-  const { storageKey } = cv;
-  await attachUpload(ctx, { storageKey, field: 'cvId', purpose: 'cv' }, { agencyMayRead: true });
   await recordEvent(ctx, 'application.sent', {
     applicationId: row.id,
     profileId: profile.id,
     offerId,
-    storageKey,
+    storageKey: cv.storageKey,
   });
   return presentApplication(row);
 }

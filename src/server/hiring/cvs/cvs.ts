@@ -3,6 +3,7 @@ import { enforce } from '@shared/api/refusal';
 import type { ParsedInput } from '@shared/api/route';
 import { checkRoomForCv } from '@shared/hiring/cvs/cv';
 import type { cvRoutes } from '@shared/hiring/cvs/routes';
+import { storedFileSchema, type StoredFile } from '@shared/platform/files/file';
 import { distinctName, fileNameFor } from '@shared/platform/files/names';
 import type { AccountContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
@@ -52,6 +53,17 @@ export async function addCv(ctx: AccountContext, storageKey: string): Promise<Cv
 
 export async function lockCv(ctx: AccountContext, id: string): Promise<CvRow> {
   return found((await lockCvs(ctx)).filter((cv) => cv.id === id));
+}
+
+/** Opens a CV's file to the agency, and gives it as it is now, for an application to keep. */
+export async function handOverCv(ctx: AccountContext, cvId: string): Promise<StoredFile> {
+  const cv = found(
+    (await lockCvs(ctx)).filter(({ id }) => id === cvId),
+    'cvId',
+  );
+  const { storageKey } = cv;
+  await attachUpload(ctx, { storageKey, field: 'cvId', purpose: 'cv' }, { agencyMayRead: true });
+  return storedFileSchema.parse(cv);
 }
 
 export async function updateCv(

@@ -11,27 +11,15 @@ import {
   type OpenApplicationStatus,
 } from '@shared/hiring/openApplications/openApplication';
 import { openApplicationRefusals } from '@shared/hiring/openApplications/refusals';
-import { storedFileSchema } from '@shared/platform/files/file';
 import type { AccountContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
-import { attachUpload } from '../../identity/files/attach';
 import { lockProfile } from '../../identity/profiles/lock';
 import type { Context } from '../../platform/context';
 import { readPage } from '../../platform/db/page';
 import { changeRow, found } from '../../platform/db/rows';
-import { lockCvs } from '../cvs/cvs';
+import { handOverCv } from '../cvs/cvs';
 import { wishesIn } from '../wishes/wishes';
 import { openApplications } from './tables';
-
-async function handOverCv(ctx: AccountContext, cvId: string): Promise<OpenApplication['cv']> {
-  const cv = found(
-    (await lockCvs(ctx)).filter(({ id }) => id === cvId),
-    'cvId',
-  );
-  const { storageKey } = cv;
-  await attachUpload(ctx, { storageKey, field: 'cvId', purpose: 'cv' }, { agencyMayRead: true });
-  return storedFileSchema.parse(cv);
-}
 
 export async function sendOpenApplication(
   ctx: AccountContext,

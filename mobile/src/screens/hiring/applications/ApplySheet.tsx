@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RouteOutput } from '@shared/api/route';
 import {
@@ -11,10 +11,11 @@ import {
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
 import type { OfferCard } from '@shared/hiring/offers/offer';
-import { Button, Field, FormText, OptionRow, Sheet, Text, Unavailable } from '../../../components';
+import { Button, FormText, Sheet, Text, Unavailable } from '../../../components';
 import { addToList } from '../../../data/answers';
 import { keyOf, queryClient } from '../../../data/cache';
 import { useFormat, useRead, useSchemaForm, useWrite } from '../../../hooks';
+import { ConsentField } from './ConsentField';
 import { CvChoice } from './CvChoice';
 import { CvPrompt } from './CvPrompt';
 import { useChosenCv } from './useChosenCv';
@@ -49,7 +50,6 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
     message: '',
     consent: false,
   });
-  const consent = useController({ control, name: 'consent' });
   const written = useWatch({ control, name: 'message' })?.length ?? 0;
   const create = useWrite(applicationRoutes.create, {
     about: offer.id,
@@ -88,14 +88,7 @@ export function ApplySheet({ offer, visible, onClose, onOutdated }: Props): Reac
             placeholder={t('applications.apply.messageExample')}
             hint={`${format.number(written)} / ${format.number(MAX_MESSAGE_LENGTH)}`}
           />
-          <Field error={consent.fieldState.error?.message}>
-            <OptionRow
-              role="checkbox"
-              label={t('applications.apply.consent')}
-              checked={consent.field.value}
-              onChange={consent.field.onChange}
-            />
-          </Field>
+          <ConsentField control={control} label={t('applications.apply.consent')} />
           <Button
             icon="paper-plane"
             label={t('applications.apply.send')}

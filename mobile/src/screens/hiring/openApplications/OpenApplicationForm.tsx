@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { checkConsent } from '@shared/hiring/applications/application';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
@@ -14,13 +14,13 @@ import {
   Field,
   FormText,
   OptionChoice,
-  OptionRow,
   Screen,
   Text,
   UnavailableScreen,
   UnsavedGuard,
 } from '../../../components';
 import { useRead, useSchemaForm, useWrite } from '../../../hooks';
+import { ConsentField } from '../applications/ConsentField';
 import { WishesCard } from './WishesCard';
 
 const formSchema = openApplicationInputSchema.pick({ message: true, consent: true });
@@ -41,7 +41,6 @@ export function OpenApplicationForm({ wishes, children }: Props): ReactNode {
     message: '',
     consent: false,
   });
-  const consent = useController({ control, name: 'consent' });
   const message = useWatch({ control, name: 'message' });
   const create = useWrite(openApplicationRoutes.create, {
     done: t('openApplications.done'),
@@ -63,14 +62,7 @@ export function OpenApplicationForm({ wishes, children }: Props): ReactNode {
     <Screen
       footer={
         <Column grow gap="sm">
-          <Field error={consent.fieldState.error?.message}>
-            <OptionRow
-              role="checkbox"
-              label={t('openApplications.consent')}
-              checked={consent.field.value}
-              onChange={consent.field.onChange}
-            />
-          </Field>
+          <ConsentField control={control} label={t('openApplications.consent')} />
           <Button
             icon="paper-plane"
             label={t('openApplications.send')}
