@@ -8,12 +8,12 @@ import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { orNull } from '../../client';
 import { writeOffersCsv } from '../../offers/file';
 import { generateOffers } from '../../offers/generate';
-import type { DeskTools } from '../desks/desk';
+import type { RunTools } from '../payrollRuns/run';
 
 const DEMO_OFFERS = 5000;
 
 /** Always the same offers, dated anew once a day so that some are always today's. */
-export async function publishCatalogue({ agency, ctx }: DeskTools): Promise<void> {
+export async function publishCatalogue({ agency, ctx }: RunTools): Promise<void> {
   const { now } = ctx();
   const offers = [...generateOffers({ count: DEMO_OFFERS, now })];
   const last = await orNull(agency.call(agencyOfferRoutes.read, { params: offers.at(-1)! }));

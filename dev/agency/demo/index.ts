@@ -17,7 +17,7 @@ import type { MovableClock } from '../../clock';
 import { LOGINS } from '../../logins';
 import { jobsDone } from '../../server';
 import { enrol } from '../branch';
-import type { DeskTools } from '../desks/desk';
+import type { RunTools } from '../payrollRuns/run';
 import { CAMILLE, candidateStory } from './candidate';
 import { careerOf } from './career';
 import { publishCatalogue } from './catalogue';
@@ -30,7 +30,7 @@ const WORKER_REFS = { worker: 'LY-10482', candidate: 'LY-11736' } as const;
 const UNREAD_DAYS = 2;
 
 /** A test server is one. */
-export interface Stage extends DeskTools {
+export interface Stage extends RunTools {
   /** The server's own. */
   clock: MovableClock;
   signIn(email: string): Promise<Client>;

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { emailField } from '@shared/api/fields';
 import { parseOrRefuse } from '@shared/api/refusals';
 import { workerParams } from '@shared/work/workers/record';
-import { workerInputSchema, type Worker, type WorkerInput } from '@shared/work/workers/worker';
+import { workerInputSchema, type WorkerInput } from '@shared/work/workers/worker';
 import { profiles } from '../../identity/profiles/tables';
 import type { Content } from '../../platform/http/endpoint';
 import type { Field, Typed } from '../../platform/pages/field';
@@ -20,7 +20,7 @@ import { WORDS } from '../kit/words';
 /** The address decides who may open the worker's payslips, so it has a form of its own. */
 const detailsSchema = workerInputSchema.omit({ email: true });
 
-export function detailFields(ctx: DeskContext, worker: Partial<Worker> = {}): Field[] {
+export function detailFields(ctx: DeskContext, worker: Partial<WorkerInput> = {}): Field[] {
   return [
     {
       name: 'firstName',
