@@ -21,7 +21,10 @@ const CALENDAR_REASON = {
   en: 'Jalon adds your shifts, interviews and reminders to your calendar.',
 };
 
-/** iOS shows these when it asks. Android words its own questions. */
+/**
+ * iOS shows these when it asks. Android words its own questions. Apple also refuses an upload that
+ * lacks the text of an API that a library merely links: motion, and reading the photo library.
+ */
 const REASONS = {
   fr: {
     NSCalendarsUsageDescription: CALENDAR_REASON.fr,
@@ -30,6 +33,12 @@ const REASONS = {
     NSFaceIDUsageDescription: 'Jalon utilise Face ID pour protéger vos bulletins de paie.',
     NSLocationWhenInUseUsageDescription:
       'Jalon utilise votre position pour trouver les offres autour de vous.',
+    NSMotionUsageDescription:
+      'La localisation des offres inclut cette fonction. Jalon ne lit pas votre activité physique.',
+    NSPhotoLibraryAddUsageDescription:
+      'Jalon enregistre dans vos photos le document que vous choisissez d’y garder.',
+    NSPhotoLibraryUsageDescription:
+      'Jalon lit seulement la photo que vous choisissez comme document ou comme CV.',
   },
   en: {
     NSCalendarsUsageDescription: CALENDAR_REASON.en,
@@ -37,6 +46,12 @@ const REASONS = {
     NSCameraUsageDescription: 'Jalon uses the camera to photograph your documents and your CV.',
     NSFaceIDUsageDescription: 'Jalon uses Face ID to protect your payslips.',
     NSLocationWhenInUseUsageDescription: 'Jalon uses your location to find offers near you.',
+    NSMotionUsageDescription:
+      'Finding nearby offers comes with this feature. Jalon does not read your physical activity.',
+    NSPhotoLibraryAddUsageDescription:
+      'Jalon saves to your photos the document that you choose to keep there.',
+    NSPhotoLibraryUsageDescription:
+      'Jalon reads only the photo that you choose as a document or a CV.',
   },
 };
 
@@ -65,6 +80,7 @@ export default function appConfig(): ExpoConfig {
         CFBundleDevelopmentRegion: 'fr',
         CFBundleAllowMixedLocalizations: true,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+        NSLocationDefaultAccuracyReduced: true,
         // `modules/no-backup` does the same for the files that wait to be uploaded.
         RCTAsyncStorageExcludeFromBackup: true,
       },
@@ -74,9 +90,12 @@ export default function appConfig(): ExpoConfig {
       versionCode: settings.BUILD_NUMBER,
       allowBackup: false,
       // Expo's template and libraries ask for these, for features that Jalon does not use.
+      // DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture needs it to start on Android 14.
       blockedPermissions: [
+        'android.permission.ACCESS_FINE_LOCATION',
         'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_IMAGES',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
@@ -101,12 +120,15 @@ export default function appConfig(): ExpoConfig {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
         },
       ],
       // From Android 12, a transfer to a new phone ignores `allowBackup`, but not this plugin's rules.
       'expo-secure-store',
-      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+      [
+        'expo-build-properties',
+        // An app built with the iOS 27 SDK does not launch without a scene manifest.
+        { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+      ],
       ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     ],
     extra: {

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkBundles } from './bundles';
+import { checkNativeProjects } from './nativeProjects';
 import { run } from './run';
 import { checkServer } from './server';
 
@@ -13,6 +14,7 @@ try {
   run(clone, ['npm', 'ci']);
   await checkServer(clone, join(folder, 'server'));
   await checkBundles(clone);
+  await checkNativeProjects(clone);
 } finally {
   await rm(folder, { recursive: true, force: true });
 }
