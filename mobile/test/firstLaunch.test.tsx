@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { Linking, Platform, Share, StyleSheet } from 'react-native';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { keyOf, queryClient } from '../src/data/cache';
-import { installApp, launch, nativeViews, tap } from './support/app';
+import { installApp, launch, nativeViews, site, tap } from './support/app';
 import { DENIED, GRANTED, INSETS, native } from './support/native';
 
 installApp({ signedIn: false, mapKey: false });
@@ -62,6 +62,14 @@ test('with location allowed but switched off, it asks for a city too', async () 
   await tap('Near me');
   expect(await screen.findByText(/Type a city instead/)).toBeOnTheScreen();
   expect(native.ExpoLocation.getCurrentPositionAsync).toHaveBeenCalled();
+});
+
+test.each(['welcome', 'sign-in', 'account'])('the privacy policy opens from %s', async (path) => {
+  await launch(path);
+  await tap('Privacy policy', 'link');
+  expect(jest.mocked(Linking.openURL).mock.calls.splice(0)).toEqual([
+    [`${site.url}/privacy?language=en`],
+  ]);
 });
 
 test('signing in asks the server for a code', async () => {

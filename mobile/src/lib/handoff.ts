@@ -22,6 +22,6 @@ export function writeTo(email: string): void {
   handOff(`mailto:${email}`);
 }
 
-function handOff(url: string): void {
+export function handOff(url: string): void {
   Linking.openURL(url).catch(() => showToast('warning', i18next.t('common.noApp')));
 }

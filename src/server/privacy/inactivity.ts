@@ -10,8 +10,8 @@ import { queueMail } from '../platform/mail/outbox';
 import { deleteAccount } from './deletion';
 import { inactivityMail } from './mails';
 
-const INACTIVE_MS = 2 * 365 * DAY_MS;
-const NOTICE_MS = 30 * DAY_MS;
+export const INACTIVE_MS = 2 * 365 * DAY_MS;
+export const NOTICE_MS = 30 * DAY_MS;
 
 /** The notice runs from the warning, so nobody is deleted unwarned after a long stop. */
 export const inactivityJob: Job = {

@@ -7,6 +7,7 @@ import { useProfile } from '../../data/session';
 import { APP_VERSION } from '../../lib/appVersion';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { MenuRows } from '../../navigation/MenuRows';
+import { LegalLinks } from '../identity/accounts/LegalLinks';
 import { SignedOutNotice } from '../identity/accounts/SignedOutNotice';
 import { SignOutButton } from '../identity/accounts/SignOutButton';
 import { InboxButton } from '../identity/notifications/InboxButton';
@@ -68,6 +69,7 @@ export function AccountScreen(): ReactNode {
           <SignOutButton />
         </>
       )}
+      <LegalLinks to={['privacy', 'notice', 'deletion']} />
       <Text center variant="caption">{`Jalon ${APP_VERSION}`}</Text>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { prepared } from '../../platform/db/prepared';
 import { randomSecret, sha256 } from '../../platform/secrets/hash';
 import { profiles, tokens, type ProfileRow } from '../profiles/tables';
 
-const UNUSED_LIFE_MS = 90 * DAY_MS;
+export const UNUSED_LIFE_MS = 90 * DAY_MS;
 /** For this long, an expired token is told from a revoked one, and its phone keeps its data. */
 export const EXPIRED_TOKEN_KEPT_MS = 3 * 365 * DAY_MS;
 

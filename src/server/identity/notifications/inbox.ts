@@ -11,13 +11,15 @@ import type { AccountContext } from '../access/callers';
 import { signal } from '../live/signal';
 import { notifications, type NotificationRow } from './tables';
 
-const KEPT_MS = 365 * DAY_MS;
+export const NOTIFICATION_KEPT_MS = 365 * DAY_MS;
 
 export const sweepNotificationsJob: Job = {
   name: 'sweep-notifications',
   cron: '47 2 * * *',
   async run({ db, now }) {
-    await db.delete(notifications).where(lte(notifications.createdAt, shiftInstant(now, -KEPT_MS)));
+    await db
+      .delete(notifications)
+      .where(lte(notifications.createdAt, shiftInstant(now, -NOTIFICATION_KEPT_MS)));
   },
 };
 

@@ -9,6 +9,8 @@ function urlWith(protocol: RegExp, example: string): z.ZodType<string> {
 
 const dataKey = z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64');
 
+const ownPage = urlWith(/^https:\/\//, 'https://agence.example/page').optional();
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -37,6 +39,16 @@ const settingsSchema = z.object({
     .refine((value) => phoneField.safeParse(value).success, 'must be a phone number')
     .optional(),
   AGENCY_ADDRESS: z.string().optional(),
+  /** These three complete the legal notice. */
+  AGENCY_REGISTRATION: z.string().optional(),
+  AGENCY_DIRECTOR: z.string().optional(),
+  HOSTING_PROVIDER: z.string().optional(),
+  /** The agency's own pages, to which Jalon's then lead. */
+  PRIVACY_URL: ownPage,
+  LEGAL_URL: ownPage,
+  DELETE_ACCOUNT_URL: ownPage,
+  /** How long sick notes and accident reports are kept. */
+  HEALTH_RETENTION_YEARS: z.coerce.number().int().min(1).max(50).default(5),
   /** Off, for an agency that learns what is new from the event feed. */
   BRANCH_MAIL: z.enum(['on', 'off'], 'must be on or off').default('on'),
   /** The scheme that the app was built with, by which a link in a mail opens it. */

@@ -7,6 +7,8 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 /** An answer sent as it is: a file, a page, a stream, or JSON that is already text. */
 export class Content {
   status = 200;
+  /** Where a redirection leads. */
+  location?: string;
 
   constructor(
     readonly type: string,

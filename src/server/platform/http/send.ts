@@ -15,6 +15,7 @@ export function send(reply: FastifyReply, content: Content | null): FastifyReply
     reply.header('content-disposition', contentDisposition(content.fileName));
     waitForSlowReader(reply);
   }
+  if (content.location) reply.header('location', content.location);
   if (content.sizeBytes) reply.header('content-length', content.sizeBytes);
   return reply.code(content.status).type(content.type).send(content.body);
 }

@@ -15,7 +15,7 @@ export type Letter = Translated<Omit<Mail, 'to'>>;
 
 const LABEL = 'mail';
 /** Longer than a job is tried. */
-const KEPT_MS = 7 * DAY_MS;
+export const MAIL_KEPT_MS = 7 * DAY_MS;
 
 export const mailJob: Job<{ mailId: string }> = {
   name: 'send-mail',
@@ -55,7 +55,7 @@ export async function queueMail(ctx: Context, mail: Mail, deadline?: Instant): P
       .values({
         ...concealed(ctx.keyring, mail),
         kind: deadline ? 'code' : 'notice',
-        expiresAt: deadline ?? shiftInstant(ctx.now, KEPT_MS),
+        expiresAt: deadline ?? shiftInstant(ctx.now, MAIL_KEPT_MS),
       })
       .returning({ mailId: outbox.id }),
   );

@@ -43,6 +43,11 @@ export function page({ language, title, body, preview, status = 200 }: Page): Co
   return content;
 }
 
+export function redirection(url: string): Content {
+  // A header holds only ASCII.
+  return Object.assign(new Content('text/plain', ''), { status: 302, location: new URL(url).href });
+}
+
 /** Opens the app at a deep link. */
 export function appButton({ settings }: Context, link: string, label: string): SafeHtml {
   return html`<a class="button" href="${settings.APP_SCHEME}://${link}">${label}</a>`;

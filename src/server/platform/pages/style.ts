@@ -100,6 +100,14 @@ export const STYLE = html`<style>
     color: var(--muted);
     font-size: 0.9rem;
   }
+  .related {
+    margin-top: 2rem;
+    border-top: 1px solid var(--border);
+  }
+  .related a {
+    display: block;
+    padding: 0.8rem 0;
+  }
   .typed {
     white-space: pre-line;
   }

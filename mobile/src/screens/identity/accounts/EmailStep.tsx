@@ -5,6 +5,7 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { Button, FormText, Screen, Text } from '../../../components';
 import { isTransient } from '../../../data/api';
 import { useFormat, useSchemaForm, useWrite } from '../../../hooks';
+import { LegalLinks } from './LegalLinks';
 
 export type CodeRequestRoute =
   typeof accountRoutes.requestCode | typeof emailChangeRoutes.requestCodes;
@@ -64,6 +65,7 @@ export function EmailStep({ request, title, body, email, notice, onSent }: Props
           onPress={form.handleSubmit((values) => onSent(values.email))}
         />
       )}
+      <LegalLinks to={['privacy', 'notice']} />
     </Screen>
   );
 }

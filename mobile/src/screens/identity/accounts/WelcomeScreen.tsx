@@ -7,6 +7,7 @@ import { Button, Column, Screen, Summary, Text } from '../../../components';
 import { usePreferences } from '../../../data/preferences';
 import type { ScreenProps } from '../../../navigation/feature';
 import { SPACE } from '../../../theme';
+import { LegalLinks } from './LegalLinks';
 
 const PROMISES = [
   { key: 'find', icon: 'search' },
@@ -51,6 +52,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         label={t('accounts.signIn.title')}
         onPress={() => navigation.navigate('SignIn')}
       />
+      <LegalLinks to={['privacy', 'notice']} />
     </Screen>
   );
 }

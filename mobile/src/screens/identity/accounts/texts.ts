@@ -2,6 +2,7 @@ import { defineTexts } from '../../../i18n/texts';
 
 export const texts = defineTexts('accounts', {
   en: {
+    legal: { privacy: 'Privacy policy', notice: 'Legal notice', deletion: 'Deleting an account' },
     welcome: {
       title: 'Welcome',
       tagline: 'From the job ad to the payslip.',
@@ -75,6 +76,11 @@ export const texts = defineTexts('accounts', {
     },
   },
   fr: {
+    legal: {
+      privacy: 'Confidentialité',
+      notice: 'Mentions légales',
+      deletion: 'Suppression d’un compte',
+    },
     welcome: {
       title: 'Bienvenue',
       tagline: 'De l’offre d’emploi au bulletin de paie.',
