@@ -88,7 +88,7 @@ test('filters, the New today chip and the sort each act on the list', async ({ a
   await expect(offerCards(app)).toHaveText([/Soudeur TIG/]);
 });
 
-test('a pin holds every offer at its position', async ({ app }) => {
+test('a pin holds every offer at its position, and arrows reach it too', async ({ app }) => {
   await app.open('offers');
   await searchNearLyon(app, 'soudeur');
   await app.button('Map').click();
@@ -96,6 +96,9 @@ test('a pin holds every offer at its position', async ({ app }) => {
   await expect(offerCards(app)).toHaveText([/Soudeur TIG/]);
   await app.button('Vénissieux · 2 offers').click();
   await expect(offerCards(app)).toHaveCount(2);
+  await app.button('Next place').click();
+  await expect(offerCards(app)).toHaveText([/Soudeur TIG/]);
+  await app.button('Previous place').click();
   await app.button(/^Tuyauteur soudeur/).click();
   await expect(app.text('69200 Vénissieux')).toBeVisible();
 });

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { searchRoutes, type OfferSpot } from '@shared/hiring/search/routes';
 import { searchQueryOf, type Search } from '@shared/hiring/search/search';
-import { GuardedMap, Row, Text, UnavailableScreen } from '../../../components';
+import { Column, GuardedMap, IconButton, Row, Text, UnavailableScreen } from '../../../components';
 import { useFormat, useRead } from '../../../hooks';
 import { SPACE, themedStyles, TOUCH } from '../../../theme';
 import { frameAround, mainTerritoryOf } from './pins';
 import { SpotOffers } from './SpotOffers';
 
-/** Every match of a search as pins, above the offers of the selected pin. */
+/** Every match of a search as pins, above the offers of the selected one. Arrows select with no pin. */
 export function ResultsMap({ search, onFail }: { search: Search; onFail(): void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -26,6 +26,8 @@ export function ResultsMap({ search, onFail }: { search: Search; onFail(): void 
   const offers = (count: number): string =>
     t('search.count', { count, figure: format.number(count) });
   const labelOf = ({ name, count }: OfferSpot): string => `${name} · ${offers(count)}`;
+  const step = (by: number): void =>
+    setChosenId(spots.at((spots.indexOf(selected!) + by) % spots.length)!.id);
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
@@ -38,12 +40,30 @@ export function ResultsMap({ search, onFail }: { search: Search; onFail(): void 
           onFail={onFail}
         />
       </View>
-      <Row spread wrap style={styles.caption}>
-        <Text variant="title" aria-live="polite">
-          {selected ? labelOf(selected) : t('search.empty.title')}
-        </Text>
+      <Row gap="none" style={styles.caption}>
+        <Column grow gap="none">
+          <Text variant="title" aria-live="polite">
+            {selected ? labelOf(selected) : t('search.empty.title')}
+          </Text>
+          {spots.length > 1 && (
+            <Text variant="secondary">{t('search.map.total', { offers: offers(total) })}</Text>
+          )}
+        </Column>
         {spots.length > 1 && (
-          <Text variant="secondary">{t('search.map.total', { offers: offers(total) })}</Text>
+          <>
+            <IconButton
+              icon="chevron-back"
+              ink="accent"
+              label={t('search.map.previous')}
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              ink="accent"
+              label={t('search.map.next')}
+              onPress={() => step(1)}
+            />
+          </>
         )}
       </Row>
       {selected && <SpotOffers key={selected.id} query={{ ...query, spot: selected.id }} />}
@@ -62,5 +82,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.surface,
   },
-  caption: { minHeight: TOUCH, alignContent: 'center', rowGap: 0, paddingHorizontal: SPACE.lg },
+  caption: { minHeight: TOUCH, padding: SPACE.xs, paddingLeft: SPACE.lg },
 }));
