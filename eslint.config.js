@@ -26,7 +26,7 @@ const APP = {
 };
 const DEVICE = {
   regex:
-    '^(react-native-(maps|webview)|@react-native-community/datetimepicker|expo-(secure-store|file-system|local-authentication|sharing|notifications))',
+    '^(react-native-(maps|webview)|@react-native-(community/datetimepicker|documents)|expo-(secure-store|file-system|intent-launcher|screen-capture|local-authentication|sharing|notifications))',
   message: 'Write an adapter in mobile/src/services, and reach it with useServices().',
 };
 

@@ -6,6 +6,7 @@ import { deviceFiles } from './src/services/files';
 import { GooglePinMap, hasMapKey } from './src/services/map';
 import { DevicePdfView } from './src/services/pdfView';
 import { shareText } from './src/services/share';
+import { hideInSwitcher } from './src/services/switcher';
 import { deviceTokenStore } from './src/services/tokenStore';
 import { deviceUnlock, openLockSettings } from './src/services/unlock';
 
@@ -15,6 +16,7 @@ export function deviceServices(apiUrl: string): Services {
     tokenStore: deviceTokenStore,
     unlock: deviceUnlock,
     openLockSettings,
+    hideInSwitcher,
     files: deviceFiles,
     openCalendar: openDeviceCalendar,
     shareText,

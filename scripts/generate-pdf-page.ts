@@ -1,6 +1,7 @@
+import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 const LICENCES = [
   'core-js/LICENSE',
@@ -11,6 +12,24 @@ const LICENCES = [
   'pdfjs-dist/standard_fonts/LICENSE_FOXIT',
 ];
 
+const ROUNDED_SIZE =
+  /round\(down, (var\(--total-scale-factor\) \* \S+px), var\(--scale-round-[xy]\)\)/g;
+
+/**
+ * pdf.js rounds a page's width and height with CSS's `round()`, which Android's web view has from
+ * version 125. Android 7 stops at 119.
+ */
+const unroundedPages: Plugin = {
+  name: 'unrounded-pages',
+  setup({ onLoad }) {
+    onLoad({ filter: /\bpdf\.mjs$/ }, async ({ path }) => {
+      const source = await readFile(path, 'utf8');
+      assert.equal(source.match(ROUNDED_SIZE)?.length, 2, 'pdf.js sizes its pages another way.');
+      return { contents: source.replace(ROUNDED_SIZE, 'calc($1)') };
+    });
+  },
+};
+
 async function bundle(entry: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [`mobile/src/pdfPage/${entry}`],
@@ -18,7 +37,8 @@ async function bundle(entry: string): Promise<string> {
     minify: true,
     write: false,
     format: 'esm',
-    target: ['chrome125', 'safari16.4'],
+    target: ['chrome119', 'safari16.4'],
+    plugins: [unroundedPages],
     // The pictures are those of pdf.js's editing tools, which the page does not offer.
     loader: { '.wasm': 'binary', '.pfb': 'binary', '.svg': 'empty', '.gif': 'empty' },
   });

@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { pdf } from 'tinypdf';
+import { useScans } from '../src/screens/identity/uploads/scans';
+import { useDrafts } from '../src/screens/work/leave/draft';
 import {
   emitFrom,
+  kill,
   installApp,
   launch,
   moveApp,
@@ -13,13 +16,36 @@ import {
   worker,
   onAndroid,
 } from './support/app';
-import { DENIED, GRANTED, native, viewCommands } from './support/native';
+import { DENIED, GRANTED, native, switcher, viewCommands } from './support/native';
 
 installApp({ signedIn: true, mapKey: true });
 
 beforeEach(() => {
   new File(Paths.cache, 'asset').write('<html>The page</html>');
 });
+
+const { takePicture } = native.ExpoCamera.ViewPrototypes.ExpoCamera;
+
+function readyCamera() {
+  const [shot, saved] = ['shot.jpg', 'saved.jpg'].map((name) => new File(Paths.cache, name));
+  for (const file of [shot, saved]) file.write('A photo');
+  const release = jest.fn();
+  const saveAsync = async () => ({
+    uri: saved.uri,
+    base64: site.jpeg,
+    width: 1316,
+    height: 1754,
+  });
+  const context = {
+    release,
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => ({ width: 3000, height: 4000, release, saveAsync }),
+  };
+  native.ExpoImageManipulator.manipulate.mockReturnValue(context);
+  native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
+  takePicture.mockResolvedValue({ uri: shot.uri });
+  return { shot, saved, context, release };
+}
 
 describe('adding a file', () => {
   test('with the camera denied, it offers the import and the settings', async () => {
@@ -60,29 +86,15 @@ describe('adding a file', () => {
   });
 
   test('a missed photo is said, and the next is made smaller, sent as a PDF and not kept', async () => {
-    const [shot, saved] = ['shot.jpg', 'saved.jpg'].map((name) => new File(Paths.cache, name));
-    for (const file of [shot, saved]) file.write('A photo');
-    const release = jest.fn();
-    const saveAsync = async () => ({
-      uri: saved.uri,
-      base64: site.jpeg,
-      width: 1316,
-      height: 1754,
-    });
-    const context = {
-      release,
-      resize: jest.fn().mockReturnThis(),
-      renderAsync: async () => ({ width: 3000, height: 4000, release, saveAsync }),
-    };
-    native.ExpoImageManipulator.manipulate.mockReturnValue(context);
-    native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
-    native.ExpoCamera.ViewPrototypes.ExpoCamera.takePicture
-      .mockRejectedValueOnce(new Error('Failed to capture image'))
-      .mockResolvedValueOnce({ uri: shot.uri });
+    const { shot, saved, context, release } = readyCamera();
+    takePicture.mockRejectedValueOnce(new Error('Failed to capture image'));
 
     await launch('documents');
     await tap('Take a photo, Identity');
-    emitFrom(await nativeView(/.*ExpoCamera/), 'onCameraReady');
+    const camera = await nativeView(/.*ExpoCamera/);
+    expect(camera.props.pictureSize).toBe(onAndroid ? '2048x1536' : '1920x1080');
+    expect(switcher.hidden).toBe(true);
+    emitFrom(camera, 'onCameraReady');
     await tap('Take the photo');
     await screen.findByText('The photo was not taken. Try again.');
     await screen.findByRole('button', { name: 'Take the photo', busy: false });
@@ -93,6 +105,52 @@ describe('adding a file', () => {
     expect(context.resize).toHaveBeenCalledWith({ width: 1316 });
     expect(release).toHaveBeenCalledTimes(3);
     expect([shot.exists, saved.exists]).toEqual([false, false]);
+  });
+});
+
+function leftIn(folder: string) {
+  const file = new File(Paths.cache, folder, 'passport.jpg');
+  file.create({ intermediates: true });
+  return file;
+}
+
+describe('killed', () => {
+  const never = new Promise(() => {});
+
+  test('in the camera, the app keeps the pages taken and no raw photo', async () => {
+    readyCamera();
+    await launch('cvs');
+    await tap(/^Take a photo/);
+    emitFrom(await nativeView(/.*ExpoCamera/), 'onCameraReady');
+    await tap('Take the photo');
+    await screen.findByRole('button', { name: 'Use this page', disabled: false });
+    takePicture.mockReturnValueOnce(never);
+    await tap('Take the photo');
+    const left = ['Camera', 'ImageManipulator'].map(leftIn);
+    await kill(useScans);
+
+    await launch('cvs');
+    await tap(/^Go back to the photos/);
+    expect(await screen.findByRole('radio', { name: 'Page 1' })).toBeOnTheScreen();
+    expect(left.map(({ exists }) => exists)).toEqual([false, false]);
+  });
+
+  test.each([
+    ['file', 'Sickness', /^Import/],
+    ['date', 'Other', 'First day'],
+  ])('in the %s picker, it keeps the form and no picked file', async (_picker, type, button) => {
+    native.ExpoDocumentPicker.getDocumentAsync.mockReturnValue(never);
+    native.RNCDatePicker.open.mockReturnValue(never);
+    await launch('leave/new');
+    await tap(new RegExp(type), 'radio');
+    await tap(button);
+    const left = leftIn('DocumentPicker');
+    await kill(useDrafts);
+
+    await launch('leave/new');
+    expect(await screen.findByRole('radio', { name: new RegExp(type) })).toBeChecked();
+    expect(screen.getByRole('button', { name: button })).toBeEnabled();
+    expect(left.exists).toBe(false);
   });
 });
 
@@ -125,6 +183,45 @@ describe('the vault', () => {
     moveApp('background');
     moveApp('active');
     expect(screen.getByText('Your vault is locked')).toBeOnTheScreen();
+  });
+
+  async function openPayslip() {
+    getEnrolledLevelAsync.mockResolvedValue(1);
+    authenticateAsync.mockResolvedValue({ success: true });
+    await launch('vault');
+    await tap(/^Payslip ·/);
+    await downloaded();
+  }
+
+  test('it is hidden in the app switcher until its last screen is left', async () => {
+    await openPayslip();
+    await tap('Back');
+    expect(switcher.hidden).toBe(true);
+    await tap('Back');
+    await waitFor(() => expect(switcher.hidden).toBe(false));
+  });
+
+  // On iOS both are sheets inside the app, so the background always means that the user has left.
+  test.each([
+    ['Share', 1, !onAndroid],
+    ['Download', 1, !onAndroid],
+    ['Share', 6, true],
+  ])('after %s and %i minutes away, it is locked: %s', async (button, minutes, locked) => {
+    const { ExpoSharing, RNDocumentPicker } = native;
+    const dialog = button === 'Share' ? ExpoSharing.shareAsync : RNDocumentPicker.writeDocuments;
+    let close;
+    dialog.mockImplementationOnce(() => new Promise((resolve) => (close = resolve)));
+    await openPayslip();
+    await tap(button);
+    await waitFor(() => expect(close).toBeDefined());
+
+    moveApp('background');
+    const later = Date.now() + minutes * 60_000;
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+    moveApp('active');
+    clock.mockRestore();
+    close([{ error: null }]);
+    expect(screen.queryByText('Your vault is locked') !== null).toBe(locked);
   });
 });
 
@@ -169,6 +266,28 @@ describe('the PDF viewer', () => {
     emitFrom(view, onAndroid ? 'onRenderProcessGone' : 'onContentProcessDidTerminate');
     expect(await screen.findByText('This document cannot be shown')).toBeOnTheScreen();
   });
+
+  test('where it fails, the contract goes to another app, and can then be signed', async () => {
+    emitFrom(await openContract(), 'onMessage', { data: 'failed' });
+    await downloaded();
+    expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
+    await tap('Open in another app');
+    await tap('Sign');
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+
+    const type = 'application/pdf';
+    if (onAndroid) {
+      expect(native.ExpoIntentLauncher.startActivity).toHaveBeenLastCalledWith(
+        'android.intent.action.VIEW',
+        { data: expect.any(String), type, flags: 1 },
+      );
+    } else {
+      expect(native.ExpoSharing.shareAsync).toHaveBeenLastCalledWith(
+        expect.stringMatching(/Contract.*\.pdf$/),
+        { mimeType: type },
+      );
+    }
+  });
 });
 
 test('opened files stay on the phone, and only the vault’s go in the background', async () => {
@@ -188,4 +307,15 @@ test('opened files stay on the phone, and only the vault’s go in the backgroun
   moveApp('background');
   moveApp('active');
   expect(kept()).toEqual([true, false]);
+});
+
+// It comes last, since this file's account does not sign in again.
+test('signing out clears what the camera and the picker have left', async () => {
+  await launch('account');
+  await tap('Sign out');
+  const left = ['Camera', 'DocumentPicker', 'ImageManipulator'].map(leftIn);
+  await screen.findByRole('button', { name: 'Cancel' });
+  fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1));
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(() => expect(left.filter(({ exists }) => exists)).toEqual([]));
 });

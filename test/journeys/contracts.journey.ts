@@ -50,18 +50,28 @@ test('acceptance 11: Wrong codes', async ({ app, server }) => {
   await expect(app.text(/^Signed$/)).toBeVisible();
 });
 
-test('a PDF that did not render cannot be signed', async ({ app, page, server }) => {
+test('a PDF that did not render is signed once it has gone to another app', async ({
+  app,
+  page,
+  server,
+}) => {
   const worker = await server.signUpWorker();
   const params = await putContract(server, worker.workerRef);
   const body = '%PDF-1.7\nnothing readable\n%%EOF\n';
   await page.route('**/v1/files/*', (route) => route.fulfill({ body }));
   await app.open(`contracts/${params.id}/pdf`, worker);
   await expect(app.text('This document cannot be shown')).toBeVisible();
-  await expect(app.button('Sign')).toBeHidden();
+  await expect(app.button('Sign')).toBeDisabled();
   expect(await worker.call(contractRoutes.read, { params })).toMatchObject({ openedAt: null });
+
+  await Promise.all([page.waitForEvent('download'), app.button('Open in another app').click()]);
+  await app.button('Sign').click();
+  await enterCode(app, await server.nextCode(worker.email));
+  await expect(app.text(/^Signed$/)).toBeVisible();
+  expect((await worker.call(contractRoutes.read, { params })).openedInAnotherApp).toBe(true);
 });
 
-test('a web view that lacks what iOS 17.4 added still shows a contract', async ({
+test('a web view that lacks what iOS 17.4 and Chromium 125 added still shows a contract', async ({
   app,
   page,
   server,
@@ -75,6 +85,8 @@ test('a web view that lacks what iOS 17.4 added still shows a contract', async (
   await app.open(`contracts/${id}/pdf`, worker);
   await expect(pdfFrame(page).getByText(`Document ${ref}`)).toBeVisible();
   await expect(app.button('Sign')).toBeEnabled();
+  await expect(pdfFrame(page).locator('.page[style*="calc("]')).toHaveCount(1);
+  await expect(pdfFrame(page).locator('[style*="round("]')).toHaveCount(0);
 });
 
 test('a lower rate than the accepted one shows before signing, and so does a withdrawal', async ({

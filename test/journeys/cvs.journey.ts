@@ -107,3 +107,16 @@ test('a photo over the limit is made smaller on the phone, stays upright, and zo
   await page.mouse.up();
   await expect.poll(box).toMatchObject({ x: 0 });
 });
+
+test('the viewfinder keeps its room on the smallest phone', async ({ app, page, server }) => {
+  const height = async () => (await page.locator('video').boundingBox()).height;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.context().grantPermissions(['camera']);
+  await app.open('cvs', await server.signUp());
+  await app.button(/^Take a photo/).click();
+  expect(await height()).toBeGreaterThan(250);
+  for (let count = 0; count < 5; count++) await takePhoto(page);
+  await expect(app.role('radio', 'Page 5')).toBeVisible();
+  await expect(app.role('radio', 'New page')).toBeInViewport();
+  expect(await height()).toBeGreaterThan(250);
+});

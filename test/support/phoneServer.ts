@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { createAgencyKey } from '@server/identity/keys/keys';
+import { dayIn, DEFAULT_TIME_ZONE, shiftDay } from '@shared/time';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { makeJpeg } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';
+import { putAssignment } from '../../dev/fixtures/workers';
 import { startTestServer } from '../../dev/testServer';
 import createTemplate from './template';
 
@@ -10,8 +12,22 @@ import createTemplate from './template';
 const dropTemplate = await createTemplate();
 const server = await startTestServer();
 
+/** Follows the link of a mail to its page, and gives what that page's button opens. */
+async function linkMailed(email, about) {
+  await server.settle();
+  const { text } = server.mails.find(({ to, text }) => to === email && text.includes(about));
+  const page = await fetch(server.url + /\/open\?\S+/.exec(text)[0]);
+  return /href="(jalon:.+?)"/.exec(await page.text())[1];
+}
+
+function putShiftAhead(workerRef) {
+  const date = shiftDay(dayIn(DEFAULT_TIME_ZONE, server.ctx().now), 3);
+  const shifts = [{ date, start: '08:00', end: '16:00', breakMinutes: 30 }];
+  return putAssignment(server, workerRef, { startAt: `${date}T05:00:00Z`, endAt: date, shifts });
+}
+
 async function hire() {
-  const { token, profile, workerRef } = await server.signUpWorker();
+  const { email, token, profile, workerRef } = await server.signUpWorker();
   const contract = await putContract(server, workerRef);
   const toWithdraw = await putContract(server, workerRef);
   const { fileKey: payslipKey } = await putVaultItem(server, workerRef);
@@ -20,6 +36,8 @@ async function hire() {
     profile,
     contractId: contract.id,
     contractKey: contract.pdfKey,
+    contractLink: await linkMailed(email, contract.id),
+    assignmentId: (await putShiftAhead(workerRef)).id,
     payslipKey,
     toWithdraw,
   };

@@ -75,7 +75,7 @@ function hire({ agency, today, on }: Story, karim: Employee, posting: Posting): 
       await karim.call(assignmentRoutes.tick, { params: assignment, body: { label, done: true } });
     }
     if (isNext || contract.status !== 'toSign') return;
-    await karim.call(contractRoutes.open, { params: contract });
+    await karim.call(contractRoutes.open, { params: contract, body: {} });
     await karim.call(contractRoutes.requestCode, { params: contract });
     const body = { code: await karim.nextCode() };
     await karim.call(contractRoutes.sign, { params: contract, body });

@@ -14,13 +14,15 @@ function download({ fileName, mime, bytes }: FileContent): void {
   URL.revokeObjectURL(href);
 }
 
-/** Sharing and saving are both a download, and files are kept in IndexedDB. */
+/** Sharing, opening and saving are all a download, and files are kept in IndexedDB. */
 export const browserFiles: FileService = {
   share: async (file) => download(file),
+  open: async (file) => download(file),
   async save(file) {
     download(file);
     return true;
   },
+  coversApp: () => false,
 
   writeCopy: (storageKey, bytes) => set(storageKey, bytes, copies),
   readCopy: (storageKey) => get<Uint8Array>(storageKey, copies),
@@ -31,6 +33,8 @@ export const browserFiles: FileService = {
 
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   discard: async (uri) => URL.revokeObjectURL(uri),
+  // An object URL ends with its page.
+  discardAll: async () => undefined,
 
   keep: (id, bytes) => set(id, bytes, outbox),
   readKept: (id) => get<Uint8Array>(id, outbox),

@@ -24,6 +24,7 @@ export const browserServices: Services = {
   tokenStore: browserTokenStore,
   unlock: browserUnlock,
   openLockSettings: setPretendLock,
+  hideInSwitcher: async () => undefined,
   files: browserFiles,
   openCalendar: openBrowserCalendar,
   shareText: browserShareText,

@@ -17,6 +17,7 @@ interface TransferOptions extends CallOptions {
 
 onWipe(async ({ files }) => {
   await files.clearCopies([]);
+  await files.discardAll();
   for (const id of await files.keptIds()) await files.forget(id);
 });
 

@@ -2,6 +2,7 @@ export * from './useDebounced';
 export * from './useForeground';
 export * from './useFormat';
 export * from './useHandOver';
+export * from './useHiddenInSwitcher';
 export * from './useInView';
 export * from './useMoment';
 export * from './useNow';

@@ -20,3 +20,8 @@ export function useOnBackground(action: () => void): void {
   const act = useEffectEvent(action);
   useEffect(() => subscribe(() => isForeground() || act()), []);
 }
+
+export function useOnForeground(action: () => void): void {
+  const act = useEffectEvent(action);
+  useEffect(() => subscribe(() => isForeground() && act()), []);
+}

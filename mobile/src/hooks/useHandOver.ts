@@ -12,15 +12,16 @@ export interface HandOver {
 }
 
 /** Gives a file to another app or to a folder of the phone, and says how that went. */
-export function useHandOver(way: 'share' | 'save'): HandOver {
+export function useHandOver(way: 'share' | 'open' | 'save', onDone?: () => void): HandOver {
   const { t } = useTranslation();
   const { files } = useServices();
   const { mutate, isPending } = useMutation({
     gcTime: 0,
     async mutationFn(file: FileContent | Promise<FileContent>) {
-      if (way === 'share') await files.share(await file);
+      if (way !== 'save') await files[way](await file);
       else if (await files.save(await file)) confirmDone(t('files.saved'));
     },
+    onSuccess: () => onDone?.(),
     onError: (error) =>
       error instanceof Refusal
         ? showRefusal(error)

@@ -110,5 +110,4 @@ new TouchManager({
   onPinching: (origin: number[], before: number, after: number) => zoomBy(after / before, origin),
 });
 
-// pdf.js sizes pages with `round()`, which Android's web view has from version 125.
-report(CSS.supports('width', 'round(1px, 1px)') ? 'ready' : 'failed');
+report('ready');

@@ -1,10 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { native } from '../../test/support/native';
 import { deviceFiles } from './files';
 
 const PAYSLIP = {
-  fileName: 'Paie été 100 %.pdf',
+  fileName: 'Paie [été] 100 %.pdf',
   mime: 'application/pdf',
   bytes: new Uint8Array([1, 2, 3]),
 };
@@ -34,6 +34,8 @@ test('a shared copy lasts while the other app has it, and no longer', async () =
   await deviceFiles.share(PAYSLIP);
 
   const [uri, options] = native.ExpoSharing.shareAsync.mock.lastCall;
+  // Android parses it as a java.net.URI, which refuses these.
+  expect(uri).not.toMatch(/[[\] ]/);
   expect([new File(uri).name, options.mimeType]).toEqual([PAYSLIP.fileName, PAYSLIP.mime]);
   await deviceFiles.clearCopies([]);
   expect(new File(uri).exists).toBe(false);
@@ -60,25 +62,65 @@ test('a full disk leaves no half of a copy to read', async () => {
   expect(await deviceFiles.readCopy('large')).toBeUndefined();
 });
 
-test('a download goes into the chosen folder, beside any earlier one', async () => {
-  const folder = new Directory(Paths.document, 'chosen');
-  folder.create();
-  native.FileSystem.pickDirectoryAsync.mockResolvedValue({ uri: folder.uri });
-  // Android numbers a second copy in its own code, which does not run here.
-  const names = Platform.OS === 'ios' ? ['Paie.pdf', 'Paie (2).pdf'] : ['Paie.pdf'];
-  for (const name of names) {
-    expect(await deviceFiles.save({ ...PAYSLIP, fileName: 'Paie.pdf' })).toBe(true);
-    expect(await new File(folder, name).bytes()).toEqual(PAYSLIP.bytes);
-  }
+const { saveDocument, writeDocuments } = native.RNDocumentPicker;
+/** Android asks where, and then writes. iOS does both at once. */
+const saveDialog = Platform.select({ android: saveDocument, ios: writeDocuments });
+
+test('a download asks where to put one named file, whose copy lasts until it is written', async () => {
+  writeDocuments.mockImplementationOnce(async () => {
+    await deviceFiles.clearCopies([]);
+    return [{ error: null }];
+  });
+  expect(await deviceFiles.save(PAYSLIP)).toBe(true);
+
+  const [{ sourceUris, ...label }] = saveDialog.mock.lastCall;
+  expect(label).toMatchObject({ fileName: PAYSLIP.fileName, mimeType: PAYSLIP.mime });
+  expect(await new File(sourceUris[0]).bytes()).toEqual(PAYSLIP.bytes);
 });
 
-test('choosing no folder is not a failure, and anything else is', async () => {
-  const code = Platform.select({
-    ios: 'ERR_FILE_PICKING_CANCELLED',
-    android: 'ERR_PICKER_CANCELLED',
-  });
-  native.FileSystem.pickDirectoryAsync.mockRejectedValueOnce({ code });
+test('choosing nowhere is not a failure, and anything else is', async () => {
+  saveDialog.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
   expect(await deviceFiles.save(PAYSLIP)).toBe(false);
-  native.FileSystem.pickDirectoryAsync.mockRejectedValueOnce(new Error('No space left'));
-  await expect(deviceFiles.save(PAYSLIP)).rejects.toThrow('No space left');
+  writeDocuments.mockResolvedValueOnce([{ error: 'No data was copied' }]);
+  await expect(deviceFiles.save(PAYSLIP)).rejects.toThrow('No data was copied');
+  expect(deviceFiles.coversApp()).toBe(false);
+});
+
+test('with no app to open a file in, the share sheet offers it', async () => {
+  native.ExpoIntentLauncher.startActivity.mockRejectedValueOnce(new Error('No Activity found'));
+  native.ExpoSharing.shareAsync.mockClear();
+  await deviceFiles.open(PAYSLIP);
+  expect(native.ExpoSharing.shareAsync).toHaveBeenCalledTimes(1);
+});
+
+/** The service as the next start finds it: on the same disk, with nothing in memory. */
+function restarted() {
+  for (const name of [
+    '@react-native-documents/picker',
+    'expo-crypto',
+    'expo-file-system',
+    'expo-intent-launcher',
+    'expo-sharing',
+    'react-native',
+  ]) {
+    const library = require(name);
+    jest.doMock(name, () => library);
+  }
+  let service;
+  jest.isolateModules(() => void (service = require('./files').deviceFiles));
+  return service;
+}
+
+test.each([
+  ['share', native.ExpoSharing.shareAsync],
+  ['save', saveDialog],
+])('killed during a %s, the app clears the copy at its next start', async (way, dialog) => {
+  dialog.mockReturnValueOnce(new Promise(() => {}));
+  void restarted()[way](PAYSLIP);
+  const [given] = dialog.mock.lastCall;
+  const copy = new File(given.sourceUris?.[0] ?? given);
+  expect(copy.exists).toBe(true);
+
+  await restarted().clearCopies([]);
+  expect(copy.exists).toBe(false);
 });

@@ -15,6 +15,8 @@ export interface Services {
   tokenStore: TokenStore;
   unlock: Unlock;
   openLockSettings(): void;
+  /** Hides the app's picture in the phone's app switcher, or shows it again. */
+  hideInSwitcher(hidden: boolean): Promise<void>;
   files: FileService;
   openCalendar: OpenCalendar;
   /** Offers a text to the phone's other apps. */

@@ -56,6 +56,20 @@ export async function launch(path?: string) {
   emitFrom(await nativeView('RNCSafeAreaProvider'), 'onInsetsChange', { insets: INSETS, frame });
 }
 
+/** Hands a link to the app while it runs. */
+export function receiveLink(url: string) {
+  act(() => jest.mocked(Linking.addEventListener).mock.lastCall![1]({ url }));
+}
+
+/** Ends the app with no warning. Of these stores, only what they had written is left. */
+export async function kill(...stores) {
+  const written = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  screen.unmount();
+  for (const store of stores) await store.setState({}, true);
+  await AsyncStorage.multiSet(written);
+  for (const store of stores) await store.persist.rehydrate();
+}
+
 export const nativeViews = (name: string | RegExp) =>
   screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && type.search(name) === 0);
 

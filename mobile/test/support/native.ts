@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules, Platform, UIManager } from 'react-native';
 
 // What Swift and Kotlin would answer. Each library's own JavaScript runs above it, and jest-expo
 // stands in for the modules that are not named here.
@@ -11,6 +11,9 @@ export const DENIED = { status: 'denied', granted: false };
 export const keychain = new Map<string, string>();
 
 export const createEvent = jest.fn(async () => ({}));
+
+export const switcher = { hidden: false };
+const hide = (hidden) => async () => void (switcher.hidden = hidden);
 
 export const native = {
   CalendarNext: {
@@ -43,6 +46,7 @@ export const native = {
   ExpoCrypto: { randomUUID },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoImageManipulator: { manipulate: jest.fn() },
+  ExpoIntentLauncher: { startActivity: jest.fn() },
   ExpoLocalAuthentication: { getEnrolledLevelAsync: jest.fn(), authenticateAsync: jest.fn() },
   ExpoLocalization: {
     getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
@@ -58,6 +62,10 @@ export const native = {
     addListener: () => ({ remove: jest.fn() }),
     getNetworkStateAsync: async () => ({ isConnected: true }),
   },
+  ExpoScreenCapture: Platform.select({
+    android: { preventScreenCapture: hide(true), allowScreenCapture: hide(false) },
+    ios: { enableAppSwitcherProtection: hide(true), disableAppSwitcherProtection: hide(false) },
+  }),
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value: string, key: string) => void keychain.set(key, value),
@@ -65,12 +73,12 @@ export const native = {
   },
   ExpoSharing: { shareAsync: jest.fn() },
   ExpoSplashScreen: { preventAutoHideAsync: jest.fn(), hide: jest.fn() },
-  FileSystem: { pickDirectoryAsync: jest.fn() },
   RNCDatePicker: { open: jest.fn() },
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
   RNCTimePicker: {},
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
+  RNDocumentPicker: { saveDocument: jest.fn(), writeDocuments: jest.fn() },
   RNMapsAirModule: {},
 };
 
@@ -100,6 +108,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// Google's maps are part of an iOS build that has their key.
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
 AppState.currentState = 'active';
 

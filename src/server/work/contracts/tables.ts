@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CONTRACT_STATUSES } from '@shared/work/contracts/contract';
 import type { KeptTerms } from '@shared/work/contracts/terms';
 import { files } from '../../identity/files/tables';
@@ -34,6 +34,7 @@ export const contracts = pgTable(
     openedAt: instant(),
     /** The profile that opened it. An account that is linked later has to open it too. */
     openedBy: uuid(),
+    openedInAnotherApp: boolean().notNull().default(false),
     codeSentAt: instant(),
     signedAt: instant(),
     signer: jsonb().$type<Signer>(),

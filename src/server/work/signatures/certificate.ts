@@ -21,6 +21,8 @@ export const CERTIFICATE_WORDS = {
     openedAt: 'Ouvert',
     codeSentAt: 'Code envoyé par e-mail',
     signedAt: 'Signé avec ce code',
+    inAnotherApp:
+      'Ouverture dans une autre application : Jalon n’a pas pu afficher le PDF sur le téléphone du signataire, et l’a proposé à une autre application. Jalon ne sait pas ce qu’elle a affiché.',
     hash: 'Empreinte de la signature',
     hashNote:
       'C’est le SHA-256 de cinq lignes en UTF-8 : le SHA-256 du PDF, le matricule, le nom, l’e-mail et l’heure UTC de la signature.',
@@ -44,6 +46,8 @@ export const CERTIFICATE_WORDS = {
     openedAt: 'Opened',
     codeSentAt: 'Code sent by e-mail',
     signedAt: 'Signed with that code',
+    inAnotherApp:
+      'Opened in another app: Jalon could not show the PDF on the signer’s phone, and offered it to another app. Jalon does not know what that app showed.',
     hash: 'Signature hash',
     hashNote:
       'It is the SHA-256 of five lines of UTF-8: the PDF’s SHA-256, the worker reference, the name, the e-mail address and the UTC time of signing.',
@@ -85,6 +89,9 @@ export function certificateOf(evidence: Evidence, subject: string, language: Lan
         label: words[step],
         value: inBothZones(evidence[step]),
       })),
+      ...(evidence.openedInAnotherApp
+        ? [{ style: 'body', text: words.inAnotherApp } as const]
+        : []),
       { style: 'heading', text: words.hash },
       { style: 'body', text: signatureHashOf(evidence) },
       { style: 'note', text: words.hashNote },

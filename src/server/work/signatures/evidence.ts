@@ -5,7 +5,7 @@ import type { ContractRow, Signer } from '../contracts/tables';
 /** What a signature rests on. */
 export interface Evidence extends Pick<
   ContractRow,
-  'workerRef' | 'ref' | 'pdfSha256' | 'createdAt'
+  'workerRef' | 'ref' | 'pdfSha256' | 'createdAt' | 'openedInAnotherApp'
 > {
   signer: Signer;
   openedAt: Instant;

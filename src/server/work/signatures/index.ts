@@ -6,7 +6,7 @@ import { addContractCommands } from './verify';
 
 export const signaturesDomain: Domain = {
   endpoints: [
-    serve(contractRoutes.open, (ctx, { params }) => openContract(ctx, params.id)),
+    serve(contractRoutes.open, (ctx, { params, body }) => openContract(ctx, params.id, body)),
     serve(contractRoutes.requestCode, (ctx, { params }) => requestSigningCode(ctx, params.id)),
     serve(contractRoutes.sign, (ctx, { params, body }) => signContract(ctx, params.id, body.code)),
   ],

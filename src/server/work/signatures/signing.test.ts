@@ -113,6 +113,22 @@ test('Łukasz Nguyễn opens on Monday, signs on Tuesday, and gets a certificate
   }
 });
 
+test.each([
+  [[false], false],
+  [[true], true],
+  [[false, true], true],
+])('opened in another app %j, the evidence says so: %s', async (openings, said) => {
+  const { worker, id, params, pdf } = await toSign();
+  for (const inAnotherApp of openings)
+    await worker.call(contractRoutes.open, { params, body: { inAnotherApp } });
+  const { openedInAnotherApp, certificateKey: storageKey } = await signContract(server, worker, id);
+
+  const pages = await pdfPages(await worker.fetch(fileRoutes.download, { params: { storageKey } }));
+  expect(openedInAnotherApp).toBe(said);
+  expect(pages.join().includes('Opened in another app')).toBe(said);
+  expect((await verifyContract(server.ctx(), pdf)).includes('in another app')).toBe(said);
+});
+
 test('if the certificate cannot be stored, nothing is signed and the code still works', async () => {
   const { worker, id, params, sign, vault } = await toSign();
   const code = await signingCode(server, worker, id);

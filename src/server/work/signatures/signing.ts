@@ -2,7 +2,7 @@ import { enforce } from '@shared/api/refusal';
 import { fullName } from '@shared/identity/accounts/profile';
 import type { SentCode } from '@shared/identity/codes/code';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
-import { checkUnsigned, type Contract } from '@shared/work/contracts/contract';
+import { checkUnsigned, type Contract, type Opening } from '@shared/work/contracts/contract';
 import { contractRefusals } from '@shared/work/contracts/refusals';
 import type { WorkerContext } from '../../identity/access/callers';
 import { redeemCode, sendCode } from '../../identity/codes/codes';
@@ -18,15 +18,23 @@ import { lockWorker } from '../workers/records';
 import { CERTIFICATE_WORDS, certificateOf } from './certificate';
 import { signatureHashOf, type Evidence } from './evidence';
 
-export async function openContract(ctx: WorkerContext, id: string): Promise<Contract> {
+export async function openContract(
+  ctx: WorkerContext,
+  id: string,
+  { inAnotherApp }: Opening,
+): Promise<Contract> {
   await lockWorker(ctx, ctx.workerRef);
   const contract = await myContract(ctx, id);
   enforce(checkUnsigned(contract));
-  if (contract.openedBy === ctx.profile.id) return contract;
+  if (contract.openedBy === ctx.profile.id) {
+    // The viewer can draw the first page and fail on a later one.
+    return inAnotherApp ? updateContract(ctx, contract, { openedInAnotherApp: true }) : contract;
+  }
   await tellAgency(ctx, 'opened', contract);
   return updateContract(ctx, contract, {
     openedAt: ctx.now,
     openedBy: ctx.profile.id,
+    openedInAnotherApp: inAnotherApp,
     codeSentAt: null,
   });
 }

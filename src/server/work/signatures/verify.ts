@@ -41,7 +41,7 @@ function describeSignature(contract: ContractRow & Evidence): string {
   return [
     `Verified: contract ${ref} of worker ${workerRef}`,
     `Signer:         ${signer.name} <${signer.email}>`,
-    `Opened at:      ${contract.openedAt}`,
+    `Opened at:      ${contract.openedAt}${contract.openedInAnotherApp ? ' (in another app)' : ''}`,
     `Signed at:      ${contract.signedAt}`,
     `PDF SHA-256:    ${contract.pdfSha256}`,
     `Signature hash: ${signatureHash}`,

@@ -16,6 +16,12 @@ export const contractInputSchema = z.object({
   title: line(120).nullable().default(null),
 });
 
+export const openingSchema = z.object({
+  /** The app could not draw the PDF, and handed it over. */
+  inAnotherApp: z.boolean().default(false),
+});
+export type Opening = z.infer<typeof openingSchema>;
+
 export const contractSchema = workerRecordSchema.extend({
   assignmentId: idField,
   assignmentRef: refField,
@@ -31,6 +37,10 @@ export const contractSchema = workerRecordSchema.extend({
   pdfSha256: z.string(),
   status: z.enum(CONTRACT_STATUSES),
   openedAt: instantField.nullable(),
+  openedInAnotherApp: z
+    .boolean()
+    .default(false)
+    .describe("Jalon could not show the PDF on the worker's phone, and offered it to another app."),
   signedAt: instantField.nullable(),
   signatureHash: z.string().nullable(),
   certificateKey: storageKeyField.nullable(),

@@ -3,7 +3,7 @@ import { idField, idParams } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { codeField, sentCodeSchema } from '../../identity/codes/code';
-import { comparedContractSchema, contractSchema } from './contract';
+import { comparedContractSchema, contractSchema, openingSchema } from './contract';
 
 export const contractRoutes = defineRoutes({
   list: {
@@ -26,8 +26,9 @@ export const contractRoutes = defineRoutes({
     method: 'POST',
     path: '/v1/contracts/:id/opening',
     access: 'worker',
-    summary: 'Record that the PDF was shown to me',
+    summary: 'Record that the PDF was shown to me, or handed to another app',
     params: idParams,
+    body: openingSchema,
     output: contractSchema,
   },
   requestCode: {

@@ -4,7 +4,15 @@ import { slotName, type Document, type Slot } from '@shared/hiring/documents/doc
 import { documentRoutes } from '@shared/hiring/documents/routes';
 import { asOf, isSameSlot } from '@shared/hiring/documents/rules';
 import { Callout, ConfirmButton, MenuRow, ReadScreen } from '../../../components';
-import { itemOf, useFormat, useNow, useRead, useWrite, type Read } from '../../../hooks';
+import {
+  itemOf,
+  useFormat,
+  useHiddenInSwitcher,
+  useNow,
+  useRead,
+  useWrite,
+  type Read,
+} from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { Renewal } from './Renewal';
@@ -23,6 +31,7 @@ function useDocument(id: string): Read<Document> {
 
 export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>): ReactNode {
   const { t } = useTranslation();
+  useHiddenInSwitcher();
   const format = useFormat();
   const now = useNow();
   const read = useDocument(route.params.id);

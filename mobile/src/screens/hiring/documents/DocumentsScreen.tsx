@@ -4,7 +4,7 @@ import { documentRoutes } from '@shared/hiring/documents/routes';
 import { certificateSlots } from '@shared/hiring/documents/rules';
 import { Button, ReadScreen, Section, Text } from '../../../components';
 import { useUploads } from '../../../data/uploads';
-import { useRead } from '../../../hooks';
+import { useHiddenInSwitcher, useRead } from '../../../hooks';
 import { useScans } from '../../identity/uploads/scans';
 import { useUsableOffline } from '../../identity/uploads/useUsableOffline';
 import { CertificateSheet } from './CertificateSheet';
@@ -13,6 +13,7 @@ import { certificatesBeingScanned, FIXED_SLOTS } from './slots';
 
 export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
+  useHiddenInSwitcher();
   const list = useRead(documentRoutes.list, {});
   const documents = list.data?.items;
   const onTheirWay = useUploads('document').map((upload) => upload.slot);

@@ -3,16 +3,16 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIMES } from '@shared/platform/files/file';
 import { Button, EmptyState, Frame, Screen } from '../../../components';
-import { useHandOver } from '../../../hooks';
+import { useHandOver, useHiddenInSwitcher } from '../../../hooks';
 import type { FileLabel } from '../../../services/files';
 import { PdfReader } from './PdfReader';
 import { PhotoReader } from './PhotoReader';
 
 export interface ViewerOptions {
-  /** Called once a PDF's first page has been drawn. */
-  onRendered?(): void;
-  /** Takes the place of "Share" in the footer, for as long as the file has not failed to show. */
-  mainAction?(rendered: boolean): ReactNode;
+  /** Called once a PDF's first page has been drawn, and each time it is handed to another app. */
+  onOpened?(where: { inAnotherApp: boolean }): void;
+  /** Takes the place of "Share" in the footer. */
+  mainAction?(opened: boolean): ReactNode;
 }
 
 interface Props extends ViewerOptions {
@@ -22,18 +22,25 @@ interface Props extends ViewerOptions {
   onRetry(): void;
 }
 
-export function OpenFile({ file, bytes, onRendered, mainAction, onRetry }: Props): ReactNode {
+export function OpenFile({ file, bytes, onOpened, mainAction, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   const { fileName, mime } = file;
   const [state, setState] = useState<'drawing' | 'rendered' | 'failed'>('drawing');
+  const [handedOver, setHandedOver] = useState(false);
   const base64 = useMemo(() => bytes && fromByteArray(bytes), [bytes]);
   const share = useHandOver('share');
   const save = useHandOver('save');
+  const open = useHandOver('open', () => {
+    setHandedOver(true);
+    onOpened?.({ inAnotherApp: true });
+  });
+  useHiddenInSwitcher();
 
-  const sharing = {
-    icon: 'share-outline',
-    busy: share.pending,
-    onPress: () => bytes && share.start({ fileName, mime, bytes }),
+  const openElsewhere = {
+    icon: 'open-outline',
+    label: t('files.openElsewhere'),
+    busy: open.pending,
+    onPress: () => bytes && open.start({ fileName, mime, bytes }),
   } as const;
   const footer = bytes && (
     <>
@@ -45,17 +52,23 @@ export function OpenFile({ file, bytes, onRendered, mainAction, onRetry }: Props
         busy={save.pending}
         onPress={() => save.start({ fileName, mime, bytes })}
       />
-      {mainAction && state !== 'failed' ? (
-        mainAction(state === 'rendered')
+      {mainAction ? (
+        mainAction(state === 'rendered' || handedOver)
       ) : (
-        <Button grow label={t('files.share')} {...sharing} />
+        <Button
+          grow
+          icon="share-outline"
+          label={t('files.share')}
+          busy={share.pending}
+          onPress={() => share.start({ fileName, mime, bytes })}
+        />
       )}
     </>
   );
 
   function succeed(): void {
     setState('rendered');
-    onRendered?.();
+    onOpened?.({ inAnotherApp: false });
   }
 
   if (mime === MIMES.pdf && state !== 'failed') {
@@ -72,15 +85,15 @@ export function OpenFile({ file, bytes, onRendered, mainAction, onRetry }: Props
   }
   if (!bytes) return null;
   if (state === 'failed') {
-    const retry = { label: t('common.retry'), kind: 'outlined', onPress: onRetry } as const;
     return (
       <Screen footer={footer}>
         <EmptyState
           icon="warning"
           title={t('files.unreadable.title')}
           body={t('files.unreadable.body')}
-          action={retry}
+          action={{ ...openElsewhere, kind: mainAction && !handedOver ? 'filled' : 'outlined' }}
         />
+        <Button kind="plain" label={t('common.retry')} onPress={onRetry} />
       </Screen>
     );
   }
@@ -101,12 +114,7 @@ export function OpenFile({ file, bytes, onRendered, mainAction, onRetry }: Props
         icon="document-text"
         title={t('files.foreign.title')}
         body={t('files.foreign.body')}
-        action={{
-          ...sharing,
-          kind: 'outlined',
-          icon: 'open-outline',
-          label: t('files.foreign.action'),
-        }}
+        action={{ ...openElsewhere, kind: 'outlined' }}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { MIMES, type UploadPurpose } from '@shared/platform/files/file';
 import { fileNameFor } from '@shared/platform/files/names';
 import { checkFileSize } from '@shared/platform/files/rules';
 import { Button, Callout, Column, Field, PermissionNotice, Row } from '../../../components';
-import { useFormat } from '../../../hooks';
+import { useFormat, useHiddenInSwitcher } from '../../../hooks';
 import { useServices } from '../../../services';
 import type { FileContent } from '../../../services/files';
 import { pdfOf, type Photo } from './photos';
@@ -41,6 +41,8 @@ export function FileSources({
   const keptPages = useScans((scans) => scans[scanKey]?.length ?? 0);
   const [picking, setPicking] = useState(false);
   const [error, setError] = useState<string>();
+  // Not in the scanner: on Android, its window takes this from the app's as it opens.
+  useHiddenInSwitcher();
 
   async function deliver(
     getting: Promise<FileContent | null>,

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { Badge, Icon, Row, Touchable } from '../../../components';
 import { RADIUS, themedStyles, TOUCH } from '../../../theme';
 import type { Photo } from './photos';
@@ -16,35 +16,48 @@ interface Props {
 export function PageStrip({ pages, current, hasRoom, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
   return (
-    <Row wrap role="radiogroup" aria-label={t('uploads.camera.pages')}>
-      {(hasRoom ? [...pages, null] : pages).map((page, index) => (
-        <Touchable
-          key={index}
-          role="radio"
-          aria-checked={index === current}
-          aria-label={
-            page ? t('uploads.camera.page', { number: index + 1 }) : t('uploads.camera.newPage')
-          }
-          onPress={() => onChoose(index)}
-          style={[styles.thumbnail, index === current && styles.current]}
-        >
-          {page && (
-            <Image
-              aria-hidden
-              source={{ uri: page.uri }}
-              resizeMethod="resize"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          {page ? <Badge label={String(index + 1)} /> : <Icon name="add" size={24} ink="accent" />}
-        </Touchable>
-      ))}
-    </Row>
+    <ScrollView
+      ref={strip}
+      horizontal
+      onContentSizeChange={() => strip.current?.scrollToEnd()}
+      style={styles.strip}
+    >
+      <Row role="radiogroup" aria-label={t('uploads.camera.pages')}>
+        {(hasRoom ? [...pages, null] : pages).map((page, index) => (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-checked={index === current}
+            aria-label={
+              page ? t('uploads.camera.page', { number: index + 1 }) : t('uploads.camera.newPage')
+            }
+            onPress={() => onChoose(index)}
+            style={[styles.thumbnail, index === current && styles.current]}
+          >
+            {page && (
+              <Image
+                aria-hidden
+                source={{ uri: page.uri }}
+                resizeMethod="resize"
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            {page ? (
+              <Badge label={String(index + 1)} />
+            ) : (
+              <Icon name="add" size={24} ink="accent" />
+            )}
+          </Touchable>
+        ))}
+      </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
   thumbnail: {
     width: TOUCH,
     height: 64,

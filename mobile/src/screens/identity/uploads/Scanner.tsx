@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, useWindowDimensions } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Callout, Column, ConfirmDialog } from '../../../components';
@@ -13,6 +13,8 @@ import { Viewfinder } from './Viewfinder';
 
 /** Few enough to fit in a CV's 5 MB. */
 const MAX_PAGES = 8;
+/** On a shorter screen the hint and the pages take turns, to leave the viewfinder its room. */
+const ROOMY_HEIGHT = 700;
 
 interface Props {
   title: string;
@@ -39,6 +41,8 @@ export function Scanner({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const [pages, setPages] = useState(firstPages);
   /** The page on show or, while `shooting`, the one that the next photo becomes. */
   const [{ index, shooting }, setView] = useState({ index: 0, shooting: pages.length === 0 });
@@ -76,7 +80,7 @@ export function Scanner({
         <Column grow style={[styles.page, { paddingBottom: bottom + SPACE.lg }]}>
           {shooting ? (
             <Viewfinder
-              hint={hint}
+              hint={roomy || pages.length === 0 ? hint : null}
               busy={busy}
               onBusy={setBusy}
               onPhoto={(photo) => place(photo, index)}
@@ -90,12 +94,14 @@ export function Scanner({
               onRemove={remove}
             />
           )}
-          <PageStrip
-            pages={pages}
-            current={index}
-            hasRoom={pages.length < MAX_PAGES}
-            onChoose={(at) => busy || setView({ index: at, shooting: at === pages.length })}
-          />
+          {(roomy || pages.length > 0) && (
+            <PageStrip
+              pages={pages}
+              current={index}
+              hasRoom={pages.length < MAX_PAGES}
+              onChoose={(at) => busy || setView({ index: at, shooting: at === pages.length })}
+            />
+          )}
           {error ? <Callout mood="danger" text={error} /> : null}
           <Button
             label={t('uploads.camera.use', { count: Math.max(1, pages.length) })}

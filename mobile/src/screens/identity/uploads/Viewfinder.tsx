@@ -1,14 +1,20 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button, Callout, IconButton, Row, Text } from '../../../components';
 import { useServices } from '../../../services';
 import { RADIUS } from '../../../theme';
 import { shrinkPhoto, type Photo } from './photos';
 
+/**
+ * About 3 megapixels: left alone, the camera shoots at its largest, and each bitmap takes 50 MB.
+ * Android takes the nearest size that it has. iOS has only a few, and its next is 8 megapixels.
+ */
+const PICTURE_SIZE = Platform.select({ android: '2048x1536', ios: '1920x1080' });
+
 interface Props {
-  hint: string;
+  hint: string | null;
   busy: boolean;
   onBusy(busy: boolean): void;
   onPhoto(photo: Photo): void;
@@ -37,9 +43,8 @@ export function Viewfinder({ hint, busy, onBusy, onPhoto }: Props): ReactNode {
 
   return (
     <>
-      {fault ? (
-        <Callout mood="danger" text={t(`uploads.camera.${fault}`)} />
-      ) : (
+      {fault && <Callout mood="danger" text={t(`uploads.camera.${fault}`)} />}
+      {!fault && hint !== null && (
         <Text center variant="secondary">
           {hint}
         </Text>
@@ -47,6 +52,7 @@ export function Viewfinder({ hint, busy, onBusy, onPhoto }: Props): ReactNode {
       <View style={styles.frame}>
         <CameraView
           ref={camera}
+          pictureSize={PICTURE_SIZE}
           enableTorch={torch}
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setReady(true)}

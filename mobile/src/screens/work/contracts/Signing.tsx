@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ComparedContract } from '@shared/work/contracts/contract';
+import type { ComparedContract, Opening } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { Button } from '../../../components';
 import { isOnline } from '../../../data/connection';
@@ -15,14 +15,15 @@ interface Props {
   file: ViewedFile;
 }
 
-/** The PDF, then the code. Signing is offered only while the PDF is on screen. */
+/** The PDF, then the code. Signing is offered once the PDF is on screen, or has gone to another app. */
 export function Signing({ contract, file }: Props): ReactNode {
   const { t } = useTranslation();
   const about = contract.id;
   const input = { params: { id: about } };
   const email = useProfile()?.email ?? '';
   const { awaited, remember } = useAwaitedCode(`contract:${about}`);
-  const [opened, setOpened] = useState(false);
+  /** The opening that the server has yet to hear of. */
+  const [untold, setUntold] = useState<Opening | null>(null);
   const [typing, setTyping] = useState(false);
 
   const requestCode = useWrite(contractRoutes.requestCode, {
@@ -35,30 +36,43 @@ export function Signing({ contract, file }: Props): ReactNode {
       return false;
     },
   });
-  const open = useWrite(contractRoutes.open, { about, onSuccess: () => setOpened(true) });
+
+  function askForCode(): void {
+    if (awaited?.email === email) setTyping(true);
+    else requestCode.send(input);
+  }
+
+  const open = useWrite(contractRoutes.open, { about, onSuccess: () => setUntold(null) });
   // For a PDF that appeared with no signal.
   const openLate = useWrite(contractRoutes.open, {
     about,
-    onSuccess: () => requestCode.send(input),
+    onSuccess() {
+      setUntold(null);
+      askForCode();
+    },
   });
 
+  function noteOpening(body: Opening): void {
+    setUntold(body);
+    if (isOnline()) open.send({ ...input, body });
+  }
+
   function begin(): void {
-    if (awaited?.email === email) setTyping(true);
-    else if (opened) requestCode.send(input);
-    else openLate.send(input);
+    if (untold) openLate.send({ ...input, body: untold });
+    else askForCode();
   }
 
   return (
     <FileViewer
       file={file}
-      onRendered={() => !opened && isOnline() && open.send(input)}
-      mainAction={(rendered) => (
+      onOpened={noteOpening}
+      mainAction={(opened) => (
         <>
           <Button
             grow
             icon="create-outline"
             label={t('contracts.sign')}
-            disabled={!rendered}
+            disabled={!opened}
             busy={open.pending || requestCode.pending}
             onPress={begin}
           />

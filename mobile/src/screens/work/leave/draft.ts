@@ -21,7 +21,7 @@ export const BLANK_DRAFT: LeaveDraft = {
 /** There is one draft at a time. */
 const KEY = 'request';
 
-const useDrafts = unsentStore('leaveDraft', draftSchema, {
+export const useDrafts = unsentStore('leaveDraft', draftSchema, {
   willBeLost: 'leave.draft.willBeLost',
   wasLost: 'leave.draft.wasLost',
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../../../components';
+import { useHiddenInSwitcher } from '../../../hooks';
 import { useServices } from '../../../services';
 import { askUnlock, useLock } from './lock';
 
@@ -9,6 +10,7 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { unlock, openLockSettings } = useServices();
   const state = useLock((lock) => lock.state);
+  useHiddenInSwitcher();
 
   function ask(): void {
     void askUnlock(unlock, { message: t('vault.lock.prompt'), cancel: t('common.cancel') });

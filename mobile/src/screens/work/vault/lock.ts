@@ -1,7 +1,13 @@
+import { useRef } from 'react';
 import { create } from 'zustand';
+import { MINUTE_MS } from '@shared/time';
 import { onWipe } from '../../../data/wipes';
-import { useOnBackground } from '../../../hooks';
+import { useOnBackground, useOnForeground } from '../../../hooks';
+import { useServices } from '../../../services';
 import type { Unlock, UnlockOutcome } from '../../../services/unlock';
+
+/** Time enough to share or save a file. Past it, the phone may have changed hands. */
+const HAND_OVER_MS = 5 * MINUTE_MS;
 
 /** One unlock opens every vault file, until the app leaves the screen. It is never stored. */
 export const useLock = create<{ state: UnlockOutcome | 'locked' | 'asking' }>(() => ({
@@ -23,6 +29,15 @@ function lock(): void {
 onWipe(lock);
 
 export function LockInBackground(): null {
-  useOnBackground(lock);
+  const { files } = useServices();
+  const locksAt = useRef(Infinity);
+  useOnBackground(() => {
+    if (files.coversApp()) locksAt.current = Date.now() + HAND_OVER_MS;
+    else lock();
+  });
+  useOnForeground(() => {
+    if (Date.now() > locksAt.current) lock();
+    locksAt.current = Infinity;
+  });
   return null;
 }
