@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { ApplicationInput } from '@shared/hiring/applications/application';
-import { Field, OptionRow } from '../../../components';
+import { Column, Field, OptionRow } from '../../../components';
+import { LegalLinks } from '../../identity/accounts/LegalLinks';
 
 interface Props {
   control: Control<Pick<ApplicationInput, 'message' | 'consent'>>;
@@ -11,8 +12,11 @@ interface Props {
 export function ConsentField({ control, label }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: 'consent' });
   return (
-    <Field error={fieldState.error?.message}>
-      <OptionRow role="checkbox" label={label} checked={field.value} onChange={field.onChange} />
-    </Field>
+    <Column gap="none">
+      <Field error={fieldState.error?.message}>
+        <OptionRow role="checkbox" label={label} checked={field.value} onChange={field.onChange} />
+      </Field>
+      <LegalLinks to={['privacy']} />
+    </Column>
   );
 }
