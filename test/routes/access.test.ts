@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DESK_ROUTES } from '@server/desk/routes';
 import { files } from '@server/identity/files/tables';
 import type { Route } from '@shared/api/route';
+import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
 import { agencyFileRoutes } from '@shared/identity/files/agencyRoutes';
 import { fileRoutes } from '@shared/identity/files/routes';
 import { linkRoutes } from '@shared/identity/notifications/linkRoutes';
@@ -163,7 +164,11 @@ test.each(ROUTES.map((route) => [nameOf(route), route]))(
     const theirs = {
       ...input,
       params: { ...input.params, signature: 'forged' },
-      body: input.body?.email ? { ...input.body, email: owner.email } : input.body,
+      // A CV's address is only text, which its writer is given back.
+      body:
+        input.body?.email && route !== cvBuilderRoutes.build
+          ? { ...input.body, email: owner.email }
+          : input.body,
     };
     const callers = { stranger, ...others, ...(route.access !== 'agency' && { agency }) };
     for (const [who, caller] of Object.entries(callers)) {
