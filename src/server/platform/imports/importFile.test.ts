@@ -137,6 +137,10 @@ test.each([
   ['neither JSON nor CSV', 'Bonjour\n'],
   ['workbook is damaged', Buffer.from([0x50, 0x4b, 3, 4, 0, 0x9c, 0xff])],
   ['month first (2/15/2027 on row 3)', 'ref,amount,date\nA,1,1/4/2027\nB,1,2/15/2027\n'],
+  [
+    'mixes several encodings',
+    Buffer.concat([Buffer.from(`é\n${rowsOf(30_000)}`), Buffer.from('é,1\n', 'latin1')]),
+  ],
   ['holds no record', '{"message":"quota exceeded"}'],
   ['cut short or malformed', '[{"ref":"A","amount":1},{"ref":'],
   ['cut short or malformed', `[{"ref":${'['.repeat(100)}${']'.repeat(100)}}]`],

@@ -36,12 +36,23 @@ export async function openText(path: string): Promise<TextFile> {
       const decoder = iconv.getDecoder(encoding, { fatal: true });
       let previous = '';
       for await (const bytes of createReadStream(path)) {
-        const text = decoder.write(bytes);
+        const text = decodeOrRefuse(() => decoder.write(bytes));
         yield withPlainLineEnds(previous.endsWith('\r') ? text.replace(/^\n/, '') : text);
         previous = text;
       }
     },
   };
+}
+
+function decodeOrRefuse(decode: () => string): string {
+  try {
+    return decode();
+  } catch {
+    throw new FileError({
+      fr: 'Le fichier mêle plusieurs encodages. Enregistrez-le de nouveau en CSV UTF-8.',
+      en: 'The file mixes several encodings. Save it again as CSV in UTF-8.',
+    });
+  }
 }
 
 function withPlainLineEnds(text: string): string {
