@@ -1,12 +1,12 @@
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 import { needsReplacing } from '@shared/hiring/documents/rules';
 import type { Chore } from '@shared/home/home';
-import type { Account } from '@shared/pay/account/account';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { listDocuments } from '../hiring/documents/documents';
 import type { WorkerContext } from '../identity/access/callers';
 import { todayOf } from '../identity/access/today';
 import { allowances } from '../pay/allowances/tables';
+import type { PayDigest } from '../pay/check/digest';
 import { openShortfalls } from '../pay/check/outlook';
 import { statements } from '../pay/statements/tables';
 import { prepared } from '../platform/db/prepared';
@@ -75,7 +75,7 @@ const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) =>
     .orderBy(allowances.createdAt),
 );
 
-export async function listChores(ctx: WorkerContext, account: Account): Promise<Chore[]> {
+export async function listChores(ctx: WorkerContext, pay: PayDigest): Promise<Chore[]> {
   const { db, workerRef, now } = ctx;
   const since = shiftInstant(now, -CANCELLATION_SHOWN_MS);
   const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
@@ -84,7 +84,7 @@ export async function listChores(ctx: WorkerContext, account: Account): Promise<
     proposalsToAnswer(db, { workerRef, now }),
     weeksToSign(db, { workerRef }),
     allowancesToPlace(db, { workerRef }),
-    openShortfalls(ctx, account),
+    openShortfalls(ctx, pay),
     listDocuments(ctx),
   ]);
 

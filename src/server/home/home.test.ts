@@ -63,3 +63,15 @@ test('what needs doing comes most urgent first, and leaves out what has expired'
     { kind: 'allowance', amountCents: 5200 },
   ]);
 });
+
+test('an assignment cancelled with notice stays on the home until its last day', async () => {
+  server.clock.set('2027-01-06T09:00:00Z');
+  const worker = await server.signUpWorker();
+  const params = await putAssignment(server, worker.workerRef);
+  const body = { by: 'client', lastDay: '2027-01-08' };
+  await server.agency.call(agencyAssignmentRoutes.cancel, { params, body });
+  server.clock.set('2027-01-08T05:00:00Z');
+  expect((await worker.call(homeRoutes.read)).assignment).toMatchObject({ cancellation: body });
+  server.clock.set('2027-01-09T05:00:00Z');
+  expect((await worker.call(homeRoutes.read)).assignment).toBeNull();
+});

@@ -5,7 +5,7 @@ import { firstFreeDay } from '@shared/work/availability/calendar';
 import type { WorkerContext } from '../identity/access/callers';
 import { todayOf } from '../identity/access/today';
 import { advanceBalance } from '../pay/advances/balance';
-import { readAccount } from '../pay/check/account';
+import { readPayDigest } from '../pay/check/digest';
 import { outlookOf } from '../pay/check/outlook';
 import { assignmentsSince, entriesSince } from '../work/availability/calendar';
 import { readWorker } from '../work/workers/workers';
@@ -14,20 +14,20 @@ import { listChores } from './chores';
 export async function readHome(ctx: WorkerContext): Promise<Home> {
   const { workerRef } = ctx;
   const today = todayOf(ctx);
-  const [standing, balance, account, calendar, branch] = await Promise.all([
+  const [standing, balance, pay, calendar, branch] = await Promise.all([
     // Last night's shift may not be over.
     assignmentsSince(ctx, shiftDay(today, -1)),
     advanceBalance(ctx, workerRef),
-    readAccount(ctx, workerRef),
+    readPayDigest(ctx),
     entriesSince(ctx, today),
     readWorker(ctx, workerRef),
   ]);
   return {
     assignment: assignmentAtHand(standing, ctx.profile.timeZone, ctx.now),
     branch,
-    chores: await listChores(ctx, account),
+    chores: await listChores(ctx, pay),
     availableAdvanceCents: balance.availableCents,
-    nextPay: outlookOf(ctx, account, balance).nextPay,
+    nextPay: outlookOf(pay, balance).nextPay,
     freeFrom: firstFreeDay(calendar, today),
   };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { allowanceRoutes } from '@shared/pay/allowances/routes';
+import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
 import { savingsRoutes } from '@shared/pay/savings/routes';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { importText } from '../../../../test/support/imports';
@@ -71,4 +72,28 @@ test('an import keeps the good rows and totals them', async () => {
     totals: { amountCents: 120_450 },
   });
   expect((await worker.call(allowanceRoutes.list)).items).toHaveLength(2);
+});
+
+test('an allowance whose move to savings is reversed is the worker’s to place again', async () => {
+  const worker = await server.signUpWorker();
+  const { workerRef, ref } = await putAssignment(server, worker.workerRef);
+  const params = await server.agency.call(agencyAllowanceRoutes.put, {
+    params: { workerRef, ref },
+    body: { assignmentRef: ref, amountCents: 5200 },
+  });
+  const save = () => worker.call(allowanceRoutes.choose, { params, body: { choice: 'savings' } });
+  await save();
+  const [movement] = (await worker.call(savingsRoutes.list)).items;
+  const reverse = () =>
+    server.agency.call(agencySavingsRoutes.reverse, {
+      params: movement,
+      body: { reason: 'Erreur' },
+    });
+  await reverse();
+  expect((await worker.call(allowanceRoutes.list)).items).toMatchObject([{ choice: 'pending' }]);
+
+  await save();
+  await reverse();
+  expect((await worker.call(allowanceRoutes.list)).items).toMatchObject([{ choice: 'savings' }]);
+  expect((await worker.call(savingsRoutes.list)).balance.amountCents).toBe(5200);
 });

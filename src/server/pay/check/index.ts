@@ -7,7 +7,7 @@ import { serve } from '../../identity/access/serve';
 import { readChanges } from '../../platform/db/page';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { advanceBalance } from '../advances/balance';
-import { readAccount } from './account';
+import { readPayDigest } from './digest';
 import { listEarnings, readEarnings } from './earnings';
 import { outlookOf, readDeclaration } from './outlook';
 import { answerPayQuery, listPayQueries, readPayQuery, sendPayQuery } from './queries';
@@ -22,11 +22,11 @@ export const checkDomain: Domain = {
     serve(payRoutes.earnings, (ctx, { params }) => readEarnings(ctx, params.id)),
     serve(payRoutes.listEarnings, (ctx, { query }) => listEarnings(ctx, query.cursor)),
     serve(payRoutes.nextPay, async (ctx) => {
-      const [account, balance] = await Promise.all([
-        readAccount(ctx, ctx.workerRef),
+      const [digest, balance] = await Promise.all([
+        readPayDigest(ctx),
         advanceBalance(ctx, ctx.workerRef),
       ]);
-      return outlookOf(ctx, account, balance);
+      return outlookOf(digest, balance);
     }),
     serve(payRoutes.declaration, (ctx, { params }) => readDeclaration(ctx, params.period)),
     serve(payRoutes.listQueries, (ctx, { query }) => listPayQueries(ctx, query.cursor)),

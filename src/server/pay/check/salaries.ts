@@ -3,6 +3,8 @@ import type { RouteOutput } from '@shared/api/route';
 import type { Account } from '@shared/pay/account/account';
 import { checksOf } from '@shared/pay/check/check';
 import { unstatedDays } from '@shared/pay/check/declaredFigures';
+import { estimateNextPay } from '@shared/pay/check/estimate';
+import { lessAdvances } from '@shared/pay/check/nextPay';
 import {
   MONTHS_CHARTED,
   type ChartedSalary,
@@ -12,13 +14,13 @@ import {
 import { shiftMonth } from '@shared/time';
 import { minutesOf } from '@shared/work/wages/calculation';
 import type { WorkerContext } from '../../identity/access/callers';
+import { todayOf } from '../../identity/access/today';
 import { readPage } from '../../platform/db/page';
 import { found, only } from '../../platform/db/rows';
 import { advanceBalance } from '../advances/balance';
 import { notedForAgency } from '../diary/entries';
 import { salaries, type SalaryRow } from '../salaries/tables';
 import { readAccount } from './account';
-import { outlookOf } from './outlook';
 import { payQueries } from './tables';
 
 const SALARIES_A_PAGE = 12;
@@ -40,7 +42,7 @@ export async function listSalaries(
   return {
     ...page,
     items: await withChecks(ctx, account, page.items),
-    nextPay: outlookOf(ctx, account, balance).estimate,
+    nextPay: lessAdvances(estimateNextPay(account, todayOf(ctx)), balance),
     year: cursor ? [] : await yearUpTo(ctx, page.items[0]),
   };
 }

@@ -73,3 +73,16 @@ test('an import reads withdrawals, rejects mixed signs, and writes nothing on a 
   await importText(server, movementImport, file);
   expect((await worker.call(savingsRoutes.list)).balance).toEqual(totals);
 });
+
+test('a movement dated in the future joins the balance on its day', async () => {
+  server.clock.set('2027-03-10T09:00:00Z');
+  const worker = await server.signUpWorker();
+  await server.agency.call(agencySavingsRoutes.put, {
+    params: { workerRef: worker.workerRef, ref: 'later' },
+    body: { date: '2027-03-11', minutes: 60, amountCents: 1300, label: 'Abondement' },
+  });
+  const balance = async () => (await worker.call(savingsRoutes.list)).balance.amountCents;
+  expect(await balance()).toBe(0);
+  server.clock.set('2027-03-11T09:00:00Z');
+  expect(await balance()).toBe(1300);
+});

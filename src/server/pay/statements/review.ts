@@ -5,7 +5,15 @@ import type { DiaryEntry } from '@shared/pay/diary/entry';
 import { premiumsLacking } from '@shared/pay/statements/lacks';
 import { differencesWith } from '@shared/pay/statements/rules';
 import type { Lack, ReviewedStatement } from '@shared/pay/statements/statement';
-import { dayIn, daysBetween, isWithin, shiftDay, type Day, type DayRange } from '@shared/time';
+import {
+  dayIn,
+  daysBetween,
+  isWithin,
+  monthOf,
+  shiftDay,
+  type Day,
+  type DayRange,
+} from '@shared/time';
 import { lastDayOf } from '@shared/work/assignments/schedule';
 import { dailyTotals, earningsOf } from '@shared/work/wages/calculation';
 import { rateOn } from '@shared/work/wages/rates';
@@ -92,8 +100,18 @@ function review(row: StatementRow, around: Week): ReviewedStatement {
   const lines = engagement.lines.filter(({ week }) => week === own);
 
   const unnoted = shifts.filter(({ date }) => !noted.some((shift) => shift.date === date));
+  // A statement sent in the middle of its week, at a month's end, says nothing of the days after.
+  const inItsMonth = (date: Day): boolean =>
+    row.days.some((day) => monthOf(day.date) >= monthOf(date));
+  const hadCome = (date: Day): boolean =>
+    date <= dayIn(around.timeZone, row.createdAt) || row.days.some((day) => day.date >= date);
   const holidays = holidayDoubtsOf(engagement)
-    .filter(({ code, date }) => code === 'holiday_unpaid' && answersFor(row, around, date))
+    .filter(
+      ({ code, date }) =>
+        code === 'holiday_unpaid' &&
+        (hadCome(date) || inItsMonth(date)) &&
+        answersFor(row, around, date),
+    )
     .map(({ date, cents }): Lack => ({ kind: 'holiday', label: null, date, cents }));
   return {
     ...row,
@@ -104,19 +122,15 @@ function review(row: StatementRow, around: Week): ReviewedStatement {
     earnings: earningsOf(lines, rulesWithin(engagement, terms.rules)),
     differences: differencesWith(dailyTotals(noted), row, {
       statedElsewhere: others.flatMap((other) => other.days),
-      answersFor: (date) => answersFor(row, around, date),
+      answersFor: (date) => hadCome(date) && answersFor(row, around, date),
     }),
     lacks: [...holidays, ...premiumsLacking(own, wholeWeek, [...noted, ...unnoted])],
   };
 }
 
 /** Whether a day that the statement leaves empty belongs on it, as far as anyone can tell. */
-function answersFor(row: StatementRow, { posts, others, timeZone }: Week, date: Day): boolean {
+function answersFor(row: StatementRow, { posts, others }: Week, date: Day): boolean {
   if (!isWithin({ from: row.weekStart, to: shiftDay(row.weekStart, 6) }, date)) return false;
-  // A statement sent in the middle of its week, at a month's end, says nothing of the days after.
-  if (date > dayIn(timeZone, row.createdAt) && row.days.every((day) => day.date < date))
-    return false;
-
   const hasStatement = ({ id }: AssignmentRow): boolean =>
     [row, ...others].some(({ assignmentId }) => assignmentId === id);
   if (posts.some((post) => isWithin(post, date) && !hasStatement(post))) return false;

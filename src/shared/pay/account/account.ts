@@ -32,12 +32,10 @@ export function accountOf({ postings, salaries, minimumWages, since }: PayRecord
   const opensOn = cut ? shiftDay(cut.to, 1) : (since ?? '');
 
   const engagements = engagementsOf(postings);
-  const earned: Entry[] = [];
-  for (const engagement of engagements) {
-    for (const line of engagement.lines) {
-      if (line.date >= opensOn) earned.push(...wageEntriesOf(engagement, line));
-    }
-  }
+  const earned = engagements.flatMap((engagement) => {
+    const lines = engagement.lines.filter(({ date }) => date >= opensOn);
+    return wageEntriesOf(engagement, lines, runs);
+  });
   const doubts = doubtsOf(engagements, minimumWages, runs.at(-1)?.to ?? '').filter(
     ({ date }) => date >= opensOn,
   );

@@ -1,9 +1,10 @@
 import { sumOf } from '../../lists';
-import { shiftDay, type Day } from '../../time';
+import { monthOf, shiftDay, type Day, type DayRange } from '../../time';
 import { percentOf, type WageLine } from '../../work/wages/lines';
 import type { PayRules } from '../../work/wages/rules';
 import type { PayLine } from '../salaries/payLines';
 import type { Engagement } from './engagements';
+import { rankOfRun } from './runs';
 
 /** The due day of what no salary has to pay. */
 export const NEVER: Day = '9999-12-31';
@@ -67,7 +68,36 @@ export function entryOf(
   };
 }
 
-export function wageEntriesOf(engagement: Engagement, line: WageLine): Entry[] {
+/** An engagement's wages. Days of one kind that share a statement, a month and a salary are one entry. */
+export function wageEntriesOf(
+  engagement: Engagement,
+  lines: readonly WageLine[],
+  runs: readonly DayRange[],
+): Entry[] {
+  const merged: WageLine[] = [];
+  for (const line of lines) {
+    const last = merged.at(-1);
+    if (last && goTogether(last, line, runs)) {
+      last.date = line.date;
+      last.minutes += line.minutes;
+      last.cents += line.cents;
+    } else {
+      merged.push({ ...line });
+    }
+  }
+  return merged.flatMap((line) => entriesOfLine(engagement, line));
+}
+
+function goTogether(a: WageLine, b: WageLine, runs: readonly DayRange[]): boolean {
+  if (a.week !== b.week || a.kind !== b.kind || a.source !== b.source) return false;
+  if (a.hourlyRateCents !== b.hourlyRateCents || a.overtimePercent !== b.overtimePercent)
+    return false;
+  if (a.date >= b.date || monthOf(a.date) !== monthOf(b.date)) return false;
+  const run = runs[rankOfRun(runs, a.date)];
+  return !run || (run.from <= a.date && b.date <= run.to);
+}
+
+function entriesOfLine(engagement: Engagement, line: WageLine): Entry[] {
   const { date, minutes, week, source } = line;
   const { rules } = week.terms;
   if (line.overtimePercent > 0) {

@@ -15,7 +15,7 @@ import { onLine, unpaidOf, type Entry } from '../account/entries';
 import type { PaidSalary } from '../account/records';
 import type { PayRun } from '../account/runs';
 import { isAllowance } from '../salaries/payLines';
-import { afterAdvance, type NextPay } from './nextPay';
+import type { NextPay } from './nextPay';
 
 /** The salaries that the agency has sent for the nearest pay day, until that day is over. */
 export function sentPay({ settlements }: Account, today: Day): NextPay | null {
@@ -51,11 +51,7 @@ export function sentPay({ settlements }: Account, today: Day): NextPay | null {
  * What the first salary not sent yet should pay, or null if nothing waits for it. What earlier ones
  * left short is not in it, since the agency has not agreed to that.
  */
-export function estimateNextPay(
-  { entries, settlements }: Account,
-  advancesCents: number,
-  today: Day,
-): NextPay | null {
+export function estimateNextPay({ entries, settlements }: Account, today: Day): NextPay | null {
   const lastRun = settlements.at(-1)?.run;
   const from = lastRun ? shiftDay(lastRun.to, 1) : firstUnpaidDay(entries, today);
   const open = entries.filter(({ dueOn, unpaidCents }) => dueOn >= from && unpaidCents > 0);
@@ -81,8 +77,8 @@ export function estimateNextPay(
     allowancesCents: unpaidOf(due.filter(({ line }) => isAllowance(line))),
     expensesCents,
     deductionsCents: grossCents + expensesCents - netCents,
-    advancesCents,
-    netCents: afterAdvance(netCents, advancesCents),
+    advancesCents: 0,
+    netCents,
   };
 }
 

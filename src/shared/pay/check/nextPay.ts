@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayField, idField, monthField } from '../../api/fields';
+import type { AdvanceBalance } from '../advances/advance';
 
 export const nextPaySchema = z.object({
   period: monthField,
@@ -25,6 +26,17 @@ export type NextPay = z.infer<typeof nextPaySchema>;
 
 /** Beside other things, an estimate that a phone kept in another shape is left out, and they still show. */
 export const nextPayField = nextPaySchema.nullable().catch(null);
+
+export function lessAdvances(estimate: NextPay | null, balance: AdvanceBalance): NextPay | null {
+  const advancesCents = balance.requestedCents + balance.approvedCents + balance.paidCents;
+  return (
+    estimate && {
+      ...estimate,
+      advancesCents,
+      netCents: afterAdvance(estimate.netCents, advancesCents),
+    }
+  );
+}
 
 export function afterAdvance(payCents: number, advanceCents: number): number {
   return Math.max(0, payCents - advanceCents);
