@@ -31,7 +31,8 @@ export function plantShortfall({ random, runs, habits, assignments }: Year) {
     ),
   );
   // Hours off a level month could as well be its absences.
-  const isLevel = items.some(({ kind }) => kind === 'level');
+  const isLevel =
+    habits.level && items.some(({ job }) => ['CDD', 'CDI'].includes(job.contractType));
   const minutes =
     line === 'grossCents' && !isLevel && random.chance(0.5) ? 15 * random.between(1, 140) : 0;
   const cents = minutes
@@ -78,6 +79,7 @@ export function notesDue({ jobs, habits, assignments, runs, items }: Year): stri
     if (
       job.namesRenewals &&
       holidays === 'omitted' &&
+      !items.some((item) => item.job === job && item.kind === 'level') &&
       days.some(({ date, offMinutes }) => offMinutes && inWorkedWeeks(date) && isPaid(date))
     )
       codes.push('holiday_unpaid');

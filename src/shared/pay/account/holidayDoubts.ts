@@ -8,6 +8,8 @@ import { type Engagement } from './engagements';
 
 type Weeks = Map<Day, [WageLine, ...WageLine[]]>;
 
+const WEEKS_AROUND = [-14, -7, 7, 14];
+
 /** Public holidays that the statements omit, and those that they show as worked. */
 export function holidayDoubtsOf(engagement: Engagement): Doubt[] {
   const holidays = new Set(
@@ -41,14 +43,15 @@ function omitted(
 ): Doubt[] {
   if (!isUsuallyWorked(engagement, weeks, date)) return [];
   const [{ week }] = lines;
-  const minutes = usualMinutesOf(lines, week.terms.rules);
+  const around = WEEKS_AROUND.flatMap((days) => weeks.get(shiftDay(week.weekStart, days)) ?? []);
+  const minutes = usualMinutesOf([...lines, ...around], week.terms.rules);
   const cents = percentOf(minutes * rateOf(week, { date, minutes }), 100, 60);
   return doubtOf(engagement, 'holiday_unpaid', date, { cents, minutes });
 }
 
 /** By the same day of the weeks around. With none to go by, Monday to Friday. */
 function isUsuallyWorked(engagement: Engagement, weeks: Weeks, day: Day): boolean {
-  const worked = [-14, -7, 7, 14].flatMap((days) => {
+  const worked = WEEKS_AROUND.flatMap((days) => {
     const other = shiftDay(day, days);
     const lines = weeks.get(mondayOf(other));
     const tells = lines && isWithin(engagement, other) && !lines[0].week.terms.holidays.has(other);

@@ -1,11 +1,12 @@
 import { groupBy } from '../../lists';
-import { shiftDay } from '../../time';
+import { mondayOf, shiftDay } from '../../time';
 import { centsOf } from '../../work/wages/calculation';
+import { cautiousReading } from './cautiousReading';
 import type { Doubt } from './doubt';
 import type { Engagement } from './engagements';
 import type { Entry } from './entries';
 import { hoursOf, NO_WAIT, possibleLevellings, possibleWaits } from './habits';
-import { cautiousReading, exactReading, type Evidence, type Reading } from './reading';
+import { exactReading, type Evidence, type Reading } from './reading';
 import { roundingCents } from './rounding';
 import { rankOfRun, type PayRun } from './runs';
 
@@ -44,7 +45,7 @@ export function schedule(
       run,
       own,
       gap,
-      doubts,
+      doubts: [...doubtsLeftBy(scheduled.at(-1)), ...doubts],
       waits,
       levellings: possibleLevellings(run, own),
       knownLevel,
@@ -58,16 +59,16 @@ export function schedule(
     scheduled.push(current);
 
     // What this run pays shows, with hindsight, what the one before had really put off.
-    if (unsure && unsure.wait !== current.brought) {
-      unsure.wait = current.brought;
-      unsure.paidDoubts = [];
-    }
+    const revises: boolean = unsure !== null && unsure.wait !== current.brought;
+    if (unsure && revises) Object.assign(unsure, { wait: current.brought, paidDoubts: [] });
     if (exact?.levelling) knownLevel.add(exact.levelling.engagement);
-    // A doubt that was paid and a week that waits can cancel out, so neither is sure yet.
-    unsure = exact?.paidDoubts.length === 0 ? null : current;
+    // A week that waits can cancel out with a doubt that was paid, or with the week brought forward.
+    const mayCancel = revises || (current.paidDoubts.length > 0 && current.wait !== NO_WAIT);
+    unsure = exact && !mayCancel ? null : current;
+    const left = current.isGuess ? NO_WAIT : current.wait;
     memory = {
-      leftovers: exact ? [current.wait, NO_WAIT] : [current.wait, ...waits],
-      owedCents: owedAfter(current, evidence),
+      leftovers: unsure ? [left, ...waits] : [left, NO_WAIT],
+      owedCents: owedAfter({ ...current, wait: left }, evidence),
       knownHabit: exact?.wait.habit ?? exact?.brought.habit ?? memory.knownHabit,
     };
   }
@@ -76,6 +77,13 @@ export function schedule(
     for (const entry of wait.entries) entry.dueOn = shiftDay(to, 1);
   }
   return scheduled;
+}
+
+/** Those of a cut week may be paid with either salary. */
+function doubtsLeftBy(run: ScheduledRun | undefined): Doubt[] {
+  if (!run || run.doubts.length === 0) return [];
+  const monday = mondayOf(shiftDay(run.to, 1));
+  return run.doubts.filter((doubt) => doubt.date >= monday && !run.paidDoubts.includes(doubt));
 }
 
 function owedAfter(

@@ -32,10 +32,7 @@ export function settleAllowance(
     left = payEarly(settlement, accrued, left);
   } else {
     const surplus = left;
-    const held = payable.filter(({ engagement }) => !isBackPay && engagement.to <= run.to);
-    for (const whole of [...groupBy(held, ({ engagement }) => engagement).values()].reverse()) {
-      if (left + tolerance >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
-    }
+    if (!isBackPay) left = payHeld(settlement, payable, left, tolerance);
     const closes = left < surplus || onLine(settlement.due, line).length > 0;
     const unchecked =
       closes && !isBackPay && left <= margin + arrears + tolerance ? Math.min(left, margin) : 0;
@@ -82,6 +79,25 @@ export function marginOn(
     ({ spare }) => spare.grossCents + spare.premiumsCents,
   );
   return allowancesOn(Math.max(0, unmatched), entries[0].rules)[line];
+}
+
+/** What an engagement that is over still holds is paid whole: the one of that size, or the soonest due. */
+function payHeld(
+  settlement: Settlement,
+  payable: readonly Entry[],
+  cents: number,
+  tolerance: number,
+): number {
+  const held = payable
+    .filter(({ engagement }) => engagement.to <= settlement.run.to)
+    .sort((a, b) => a.dueOn.localeCompare(b.dueOn));
+  const wholes = [...groupBy(held, ({ engagement }) => engagement).values()];
+  const meant = wholes.filter((whole) => Math.abs(unpaidOf(whole) - cents) <= tolerance);
+  let left = cents;
+  for (const whole of [...meant, ...wholes]) {
+    if (left + tolerance >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
+  }
+  return left;
 }
 
 function payEarly(settlement: Settlement, entries: readonly Entry[], cents: number): number {

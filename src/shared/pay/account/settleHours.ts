@@ -61,7 +61,9 @@ export function settleHours(
   settlement.expected.grossCents -= prepaid;
   settlement.prepaidCents = prepaid;
   settlement.missingMinutes = Math.max(0, due.minutes - paid.minutes);
-  settlement.creditCents = asideCents > 0 ? 0 : unexplained;
+  // Hours set aside beside a week that seems to wait may be that very week.
+  settlement.creditCents =
+    asideCents > 0 ? Math.min(asideCents + left, run.wait.cents) : unexplained;
   spare.minutes = forDoubts + (unstated > ROUNDING_MINUTES ? unstated : 0);
   spare.grossCents += doubtsCents + asideCents + left;
 }

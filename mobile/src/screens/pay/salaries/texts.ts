@@ -123,7 +123,7 @@ export const texts = defineTexts('salaries', {
     },
     seeOther: 'Voir l’autre paie',
     answers: {
-      missing: 'Il manque {{amount}}',
+      missing: 'Écart de {{amount}}',
       toCheck: '{{amount}} à vérifier',
       unchecked: '{{amount}} non vérifiés',
     },

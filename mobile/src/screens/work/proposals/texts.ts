@@ -40,8 +40,7 @@ export const texts = defineTexts('proposals', {
     addCity: 'Add my town to see the distance',
     worth: 'What it is worth',
     weeklyWorth: 'What a week is worth',
-    worthBasis:
-      'An estimate, before income tax. Hours are paid with their month’s salary, and any allowances with the last one.',
+    worthBasis: 'An estimate, before income tax and any health cover.',
     sent: 'Your answer has been sent.',
     accept: {
       action: 'Accept',
@@ -105,8 +104,7 @@ export const texts = defineTexts('proposals', {
     addCity: 'Indiquer ma ville pour voir la distance',
     worth: 'Ce qu’elle rapporte',
     weeklyWorth: 'Ce que rapporte une semaine',
-    worthBasis:
-      'Estimation avant impôt. Les heures sont versées avec la paie de leur mois, les indemnités avec la dernière.',
+    worthBasis: 'Estimation avant impôt et mutuelle éventuelle.',
     sent: 'Votre réponse est envoyée.',
     accept: {
       action: 'Accepter',

@@ -4,6 +4,8 @@ export const texts = defineTexts('wages', {
   en: {
     peak: 'Peak: {{amount}}',
     aboutNet: 'About {{amount}} net',
+    paidIn: 'Usually paid in {{last}}',
+    paidOver: 'Usually paid each month, from {{first}} to {{last}}',
     showGross: 'See the gross in detail',
     hideGross: 'Hide the detail',
     assumed_one: 'For {{hours}}, on {{count}} day',
@@ -27,6 +29,8 @@ export const texts = defineTexts('wages', {
   fr: {
     peak: 'Au plus haut : {{amount}}',
     aboutNet: 'Environ {{amount}} net',
+    paidIn: 'Versé en général en {{last}}',
+    paidOver: 'Versé en général chaque mois, entre {{first}} et {{last}}',
     showGross: 'Voir le détail du brut',
     hideGross: 'Masquer le détail',
     assumed_one: 'Pour {{hours}}, sur {{count}} jour',
