@@ -15,7 +15,6 @@ export function settleAllowance(
   line: AllowanceLine,
   cents: number,
 ): void {
-  const { run } = settlement;
   const tolerance = toleranceOn(settlement, line);
   let left = payDue(settlement, line, cents, tolerance);
   if (left === 0) return;
