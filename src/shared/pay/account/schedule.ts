@@ -63,7 +63,8 @@ export function schedule(
     if (unsure && revises) Object.assign(unsure, { wait: current.brought, paidDoubts: [] });
     if (exact?.levelling) knownLevel.add(exact.levelling.engagement);
     // A week that waits can cancel out with a doubt that was paid, or with the week brought forward.
-    const mayCancel = revises || (current.paidDoubts.length > 0 && current.wait !== NO_WAIT);
+    const mayCancel: boolean =
+      revises || (current.paidDoubts.length > 0 && current.wait !== NO_WAIT);
     unsure = exact && !mayCancel ? null : current;
     const left = current.isGuess ? NO_WAIT : current.wait;
     memory = {
