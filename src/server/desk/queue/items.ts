@@ -13,11 +13,14 @@ import { found } from '../../platform/db/rows';
 import { workers, type WorkerRow } from '../../work/workers/tables';
 import { inChosenBranch } from '../kit/branches';
 import type { Slice } from '../kit/excel';
+import { inIndexOrder } from '../kit/indexOrder';
 import { deskRefusals } from '../kit/refusals';
 import type { DeskContext } from '../kit/route';
 
-/** Counting stops past this, so that a long queue opens as fast as a short one. */
-export const MAX_COUNTED = 99;
+/** Counting stops there, so that a long queue opens as fast as a short one. A branch's items take longer to pick out. */
+export function maxCounted({ query }: DeskContext): number {
+  return query.branch ? 20 : 99;
+}
 
 const positionSchema = z.tuple([z.int(), instantField, idField]);
 
@@ -66,10 +69,10 @@ function oldestOf(ctx: DeskContext, kind: QueueKind, count: number, beyond?: SQL
 export async function countWaiting(ctx: DeskContext): Promise<Map<string, number>> {
   const counts = kindsOpenTo(ctx).map(
     (kind) =>
-      sql`select ${kind.name}::text as name, count(*)::int from ${oldestOf(ctx, kind, MAX_COUNTED + 1)}`,
+      sql`select ${kind.name}::text as name, count(*)::int from ${oldestOf(ctx, kind, maxCounted(ctx) + 1)}`,
   );
-  const { rows } = await ctx.db.execute<{ name: string; count: number }>(
-    sql.join(counts, sql` union all `),
+  const { rows } = await inIndexOrder(ctx.db, (db) =>
+    db.execute<{ name: string; count: number }>(sql.join(counts, sql` union all `)),
   );
   return new Map(rows.map(({ name, count }) => [name, count]));
 }
@@ -88,8 +91,10 @@ export async function readQueue(ctx: DeskContext, { cursor, size }: Slice): Prom
         : sql`${rank > lastRank}`;
     return sql`select ${kind.name}::text as name, ${rank}::int as rank, since, id from ${oldestOf(ctx, kind, size + 1, beyond)}`;
   });
-  const { rows } = await ctx.db.execute<{ name: string; rank: number; since: string; id: string }>(
-    sql`${sql.join(pages, sql` union all `)} order by rank, since, id limit ${size + 1}`,
+  const { rows } = await inIndexOrder(ctx.db, (db) =>
+    db.execute<{ name: string; rank: number; since: string; id: string }>(
+      sql`${sql.join(pages, sql` union all `)} order by rank, since, id limit ${size + 1}`,
+    ),
   );
 
   const shown = rows.slice(0, size);

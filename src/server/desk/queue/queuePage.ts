@@ -10,7 +10,7 @@ import { here, type DeskContext } from '../kit/route';
 import { pager, type Column } from '../kit/table';
 import { WORDS } from '../kit/words';
 import { itemCard } from './itemCard';
-import { countWaiting, kindsOpenTo, MAX_COUNTED, readQueue, type Item } from './items';
+import { countWaiting, kindsOpenTo, maxCounted, readQueue, type Item } from './items';
 
 const NOTHING_WAITS = {
   fr: 'Rien n’est en attente. Ce que les candidats et les intérimaires envoient depuis l’application arrive ici.',
@@ -39,11 +39,12 @@ export async function queuePage(ctx: DeskContext): Promise<Content> {
 
 function kindChips(ctx: DeskContext, counts: Map<string, number>): Markup {
   const { say, query } = ctx;
+  const most = maxCounted(ctx);
   const chipTo = (kind: string | undefined, label: string): Markup =>
     chip(here(ctx, { kind, cursor: undefined }), label, kind === query.kind);
   function chipOf({ name, title }: QueueKind): Markup {
     const count = counts.get(name) ?? 0;
-    return chipTo(name, `${say(title)} · ${count > MAX_COUNTED ? `${MAX_COUNTED}+` : count}`);
+    return chipTo(name, `${say(title)} · ${count > most ? `${most}+` : count}`);
   }
   const kinds = kindsOpenTo(ctx).filter(({ name }) => counts.get(name) || name === query.kind);
   const followUps = kinds.filter(({ rank }) => rank === 'followUp');

@@ -23,6 +23,7 @@ import { leaveRequests } from '../../work/leave/tables';
 import { workers, type WorkerRow } from '../../work/workers/tables';
 import { inChosenBranch } from '../kit/branches';
 import type { Slice } from '../kit/excel';
+import { inIndexOrder } from '../kit/indexOrder';
 import type { DeskContext } from '../kit/route';
 import { answersTo, knownCertificates } from './certificates';
 
@@ -84,8 +85,12 @@ function isFreeOn(day: Day): SQL {
   return sql`not (${atWork} or ${onLeave} or ${marked(day, 'unavailable')})`;
 }
 
+export function findWorkers(ctx: DeskContext, slice: Slice): Promise<Page<FoundWorker>> {
+  return inIndexOrder(ctx.db, (db) => readMatches({ ...ctx, db }, slice));
+}
+
 /** By name or, where one is asked for, by certificate: either way, in the order of an index. */
-export async function findWorkers(ctx: DeskContext, slice: Slice): Promise<Page<FoundWorker>> {
+async function readMatches(ctx: DeskContext, slice: Slice): Promise<Page<FoundWorker>> {
   const { db } = ctx;
   const { q = '', day, certificate } = parseOrRefuse(searchSchema, ctx.query);
   const words = plainWords(q).split(' ').filter(Boolean);
