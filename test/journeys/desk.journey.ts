@@ -6,7 +6,6 @@ import { linkTo } from '@shared/links';
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { deskWindow } from '../../dev/deskTour';
 import { addCv, makePdf } from '../../dev/fixtures/files';
-import { WISHES } from '../../dev/fixtures/openApplications';
 import { workerOnAssignment } from '../../dev/fixtures/pay';
 import { STAFF_LOGINS } from '../../dev/logins';
 import { importFile } from '../support/uploading';
@@ -74,8 +73,9 @@ test('an offer written at the desk is applied to, and both kinds of application 
 
   const user = await server.signUp();
   await addCv(user, 'Camille.pdf');
+  await user.call(wishRoutes.put, { body: { location: 'Lyon' } });
   await app.open('offers', user);
-  await app.button(/^Soudeur TIG/).click();
+  await app.button(/^Soudeur TIG/).first().click();
   await app.button('Apply').click();
   await app.role('checkbox', /^I agree/).click();
   await app.button('Send my application').click();
@@ -86,13 +86,12 @@ test('an offer written at the desk is applied to, and both kinds of application 
   await app.open(linkTo('Application', { id }), user);
   await expect(app.text('Bienvenue')).toBeVisible();
 
-  await user.call(wishRoutes.put, { body: WISHES });
   await app.open('looking-for-work', user);
   await app.button(/^Open application/).click();
   await app.role('checkbox', /^I agree/).click();
   await app.button('Send to the agency').click();
   await expect(app.text(/^Sent on/)).toBeVisible();
-  await decide(desk, /Cariste.*Lyon/s, 'Shortlist', 'Passez nous voir.');
+  await decide(desk, /Any trade.*Lyon/s, 'Shortlist', 'Passez nous voir.');
   await expect(app.text('Passez nous voir.')).toBeVisible();
 });
 
