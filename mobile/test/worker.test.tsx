@@ -25,12 +25,13 @@ test('every screen that a plain link opens renders, with the server’s answers'
   const destinations = Object.values(require('../src/screens')).flatMap(({ tabs, screens }) =>
     Object.entries({ ...tabs, ...screens }),
   );
-  for (const [name, { component }] of destinations) {
+  for (const [name, { getComponent }] of destinations) {
     const path = SCREEN_PATHS[name];
     if (/:|sign-in/.test(path)) continue;
     await launch(path);
+    const isItsScreen = ({ type }) => type.name === getComponent().name;
     await waitFor(() =>
-      expect([path, screen.UNSAFE_queryAllByType(component).length]).toEqual([path, 1]),
+      expect([path, screen.UNSAFE_root.findAll(isItsScreen).length]).toEqual([path, 1]),
     );
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     await act(() => new Promise((resolve) => setTimeout(resolve)));

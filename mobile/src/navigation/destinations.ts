@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 import {
   TAB_NAMES,
   type Destination,
@@ -10,10 +10,16 @@ import {
 } from './feature';
 import { guarded } from './guarded';
 
+interface Routed<Name> {
+  name: Name;
+  /** The screen behind its gate. */
+  component: ComponentType<object>;
+}
+
 export interface Destinations {
   features: Feature[];
-  tabs: (TabDestination & { name: TabName })[];
-  screens: (Destination<object> & { name: StackName })[];
+  tabs: (TabDestination & Routed<TabName>)[];
+  screens: (Destination<object> & Routed<StackName>)[];
 }
 
 export function destinationsOf(features: Feature[]): Destinations {

@@ -51,7 +51,8 @@ interface MenuEntry {
 }
 
 export interface Destination<Props> {
-  component: ComponentType<Props>;
+  /** Called as the screen opens, so that its code does not run at the start of the app. */
+  getComponent(): ComponentType<Props>;
   title: ParseKeys;
   /** Anyone else gets the way to sign in, or to link their account, in its place. */
   access: Exclude<Access, 'agency'>;

@@ -1,13 +1,18 @@
 import { useRoute } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
+import { createElement, useState, type ComponentType, type ReactNode } from 'react';
 import { useSession } from '../data/session';
 import type { Gates, Destination } from './feature';
 
 /** Every screen is mounted through this, so a deep link passes the same gate as a tap. */
 export function guarded<Props extends object>(
-  { component: Content, access }: Destination<Props>,
+  { getComponent, access }: Destination<Props>,
   gates: Gates,
 ): ComponentType<Props> {
+  function Content(props: Props): ReactNode {
+    const [component] = useState(getComponent);
+    return createElement(component, props);
+  }
+
   if (access === 'public') return Content;
   return function Guarded(props: Props): ReactNode {
     const profileId = useSession(({ profile }) => profile?.id);

@@ -16,7 +16,7 @@ export const home: Feature = {
   texts,
   tabs: {
     Work: {
-      component: WorkScreen,
+      getComponent: () => WorkScreen,
       title: 'home.tab',
       access: 'worker',
       icon: { idle: 'briefcase-outline', active: 'briefcase' },
@@ -24,11 +24,23 @@ export const home: Feature = {
     },
   },
   screens: {
-    ScheduleDoor: { component: ScheduleDoorScreen, title: 'home.doors.schedule', access: 'worker' },
-    HoursDoor: { component: HoursDoorScreen, title: 'home.doors.hours', access: 'worker' },
-    MoneyDoor: { component: MoneyDoorScreen, title: 'home.doors.money', access: 'worker' },
-    PapersDoor: { component: PapersDoorScreen, title: 'home.doors.papers', access: 'worker' },
-    AgencyDoor: { component: AgencyDoorScreen, title: 'home.doors.agency', access: 'worker' },
+    ScheduleDoor: {
+      getComponent: () => ScheduleDoorScreen,
+      title: 'home.doors.schedule',
+      access: 'worker',
+    },
+    HoursDoor: { getComponent: () => HoursDoorScreen, title: 'home.doors.hours', access: 'worker' },
+    MoneyDoor: { getComponent: () => MoneyDoorScreen, title: 'home.doors.money', access: 'worker' },
+    PapersDoor: {
+      getComponent: () => PapersDoorScreen,
+      title: 'home.doors.papers',
+      access: 'worker',
+    },
+    AgencyDoor: {
+      getComponent: () => AgencyDoorScreen,
+      title: 'home.doors.agency',
+      access: 'worker',
+    },
   },
   Background: FetchAhead,
 };

@@ -7,13 +7,13 @@ export const privacy: Feature = {
   texts,
   screens: {
     Export: {
-      component: ExportScreen,
+      getComponent: () => ExportScreen,
       title: 'privacy.exportMenu.title',
       access: 'account',
       menu: { group: 'data', rank: 1, icon: 'download', hint: 'privacy.exportMenu.hint' },
     },
     DeleteAccount: {
-      component: DeleteAccountScreen,
+      getComponent: () => DeleteAccountScreen,
       title: 'privacy.deletionMenu.title',
       access: 'account',
       menu: { group: 'data', rank: 2, icon: 'trash', hint: 'privacy.deletionMenu.hint' },

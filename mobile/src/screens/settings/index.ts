@@ -9,7 +9,7 @@ export const settings: Feature = {
   texts,
   tabs: {
     Account: {
-      component: AccountScreen,
+      getComponent: () => AccountScreen,
       title: 'settings.tab',
       access: 'public',
       icon: { idle: 'person-circle-outline', active: 'person-circle' },
@@ -18,12 +18,12 @@ export const settings: Feature = {
   },
   screens: {
     Profile: {
-      component: ProfileScreen,
+      getComponent: () => ProfileScreen,
       title: 'settings.profile.title',
       access: 'account',
     },
     Display: {
-      component: DisplayScreen,
+      getComponent: () => DisplayScreen,
       title: 'settings.displayMenu.title',
       access: 'public',
       menu: { group: 'settings', rank: 2, icon: 'language', hint: 'settings.displayMenu.hint' },

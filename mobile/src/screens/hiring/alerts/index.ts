@@ -19,7 +19,7 @@ export const alerts: Feature = {
   refusals: [alertRefusals],
   tabs: {
     Alerts: {
-      component: AlertsScreen,
+      getComponent: () => AlertsScreen,
       title: 'alerts.tab',
       access: 'public',
       icon: { idle: 'notifications-outline', active: 'notifications' },
@@ -28,13 +28,17 @@ export const alerts: Feature = {
   },
   screens: {
     AlertForm: {
-      component: AlertFormScreen,
+      getComponent: () => AlertFormScreen,
       title: 'alerts.form.new',
       access: 'public',
     },
-    AlertNotice: { component: AlertNoticeScreen, title: 'alerts.notice.title', access: 'account' },
+    AlertNotice: {
+      getComponent: () => AlertNoticeScreen,
+      title: 'alerts.notice.title',
+      access: 'account',
+    },
     AlertResults: {
-      component: AlertResultsScreen,
+      getComponent: () => AlertResultsScreen,
       title: 'alerts.results.title',
       access: 'account',
     },

@@ -13,7 +13,7 @@ export const applications: Feature = {
   refusals: [applicationRefusals],
   tabs: {
     Applications: {
-      component: ApplicationsScreen,
+      getComponent: () => ApplicationsScreen,
       title: 'applications.tab',
       access: 'account',
       icon: { idle: 'paper-plane-outline', active: 'paper-plane' },
@@ -22,12 +22,12 @@ export const applications: Feature = {
   },
   screens: {
     Application: {
-      component: ApplicationScreen,
+      getComponent: () => ApplicationScreen,
       title: 'applications.title',
       access: 'account',
     },
     SentCv: {
-      component: SentCvScreen,
+      getComponent: () => SentCvScreen,
       title: 'applications.sentCv',
       access: 'account',
     },

@@ -13,7 +13,7 @@ export const cvBuilder: Feature = {
   texts,
   screens: {
     CvBuilder: {
-      component: CvBuilderScreen,
+      getComponent: () => CvBuilderScreen,
       title: 'cvBuilder.title',
       access: 'account',
     },

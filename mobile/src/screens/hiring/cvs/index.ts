@@ -11,13 +11,13 @@ export const cvs: Feature = {
   refusals: [cvRefusals],
   screens: {
     Cvs: {
-      component: CvsScreen,
+      getComponent: () => CvsScreen,
       title: 'cvs.title',
       access: 'account',
       menu: { group: 'file', rank: 1, icon: 'document-text', hint: 'cvs.menuHint' },
     },
     CvFile: {
-      component: CvFileScreen,
+      getComponent: () => CvFileScreen,
       title: 'cvs.title',
       access: 'account',
     },

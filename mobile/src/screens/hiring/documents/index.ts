@@ -15,7 +15,7 @@ export const documents: Feature = {
   screens: {
     Documents: {
       ...section,
-      component: DocumentsScreen,
+      getComponent: () => DocumentsScreen,
       menu: {
         group: 'file',
         rank: 2,
@@ -24,8 +24,8 @@ export const documents: Feature = {
         hint: 'documents.menu.hint',
       },
     },
-    Document: { ...section, component: DocumentScreen },
-    DocumentFile: { ...section, component: DocumentFileScreen },
+    Document: { ...section, getComponent: () => DocumentScreen },
+    DocumentFile: { ...section, getComponent: () => DocumentFileScreen },
   },
   lastingFiles: () =>
     answersOf(documentRoutes.list).flatMap(({ items }) =>

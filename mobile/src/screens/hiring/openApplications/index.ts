@@ -8,7 +8,7 @@ export const openApplications: Feature = {
   refusals: [openApplicationRefusals],
   screens: {
     OpenApplication: {
-      component: OpenApplicationScreen,
+      getComponent: () => OpenApplicationScreen,
       title: 'openApplications.title',
       access: 'account',
       menu: { group: 'file', rank: 9, icon: 'paper-plane', hint: 'openApplications.hint' },

@@ -7,13 +7,13 @@ export const search: Feature = {
   texts,
   tabs: {
     Search: {
-      component: SearchScreen,
+      getComponent: () => SearchScreen,
       title: 'search.tab',
       access: 'public',
       icon: { idle: 'search-outline', active: 'search' },
     },
   },
   screens: {
-    Offer: { component: OfferScreen, title: 'offers.title', access: 'public' },
+    Offer: { getComponent: () => OfferScreen, title: 'offers.title', access: 'public' },
   },
 };

@@ -8,7 +8,7 @@ export const wishes: Feature = {
   refusals: [wishRefusals],
   screens: {
     Wishes: {
-      component: WishesScreen,
+      getComponent: () => WishesScreen,
       title: 'wishes.title',
       access: 'public',
       menu: { group: 'file', rank: 8, icon: 'sparkles', hint: 'wishes.menuHint' },

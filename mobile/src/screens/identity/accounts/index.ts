@@ -14,18 +14,18 @@ export const accounts: Feature = {
   gates: { account: SignInPrompt },
   screens: {
     Welcome: {
-      component: WelcomeScreen,
+      getComponent: () => WelcomeScreen,
       title: 'accounts.welcome.title',
       access: 'public',
       headerShown: false,
     },
     SignIn: {
-      component: SignInScreen,
+      getComponent: () => SignInScreen,
       title: 'accounts.signIn.title',
       access: 'public',
     },
     ChangeEmail: {
-      component: ChangeEmailScreen,
+      getComponent: () => ChangeEmailScreen,
       title: 'accounts.email.title',
       access: 'account',
     },

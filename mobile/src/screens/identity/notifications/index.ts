@@ -10,7 +10,7 @@ export const notifications: Feature = {
   refusals: [notificationRefusals],
   screens: {
     Inbox: {
-      component: InboxScreen,
+      getComponent: () => InboxScreen,
       title: 'notifications.title',
       access: 'account',
       menu: {
@@ -22,7 +22,7 @@ export const notifications: Feature = {
       },
     },
     NotificationSettings: {
-      component: NotificationSettingsScreen,
+      getComponent: () => NotificationSettingsScreen,
       title: 'notifications.settings.title',
       access: 'account',
       menu: {

@@ -8,7 +8,7 @@ export const advances: Feature = {
   refusals: [advanceRefusals],
   screens: {
     Advances: {
-      component: AdvancesScreen,
+      getComponent: () => AdvancesScreen,
       title: 'advances.title',
       access: 'worker',
       menu: { group: 'money', rank: 1, icon: 'cash', hint: 'advances.menuHint' },

@@ -8,7 +8,7 @@ export const allowances: Feature = {
   refusals: [allowanceRefusals],
   screens: {
     Allowances: {
-      component: AllowancesScreen,
+      getComponent: () => AllowancesScreen,
       title: 'allowances.title',
       access: 'worker',
       menu: { group: 'money', rank: 3, icon: 'gift', hint: 'allowances.menuHint' },

@@ -8,7 +8,7 @@ export const check: Feature = {
   refusals: [payRefusals],
   screens: {
     Declaration: {
-      component: DeclarationScreen,
+      getComponent: () => DeclarationScreen,
       title: 'check.declaration.title',
       access: 'worker',
       menu: { group: 'hours', rank: 4, icon: 'clipboard', hint: 'check.menuHint' },

@@ -7,7 +7,7 @@ export const diary: Feature = {
   texts,
   screens: {
     Diary: {
-      component: DiaryScreen,
+      getComponent: () => DiaryScreen,
       title: 'diary.title',
       access: 'account',
       menu: { group: 'hours', rank: 2, icon: 'book', hint: 'diary.menuHint' },

@@ -8,13 +8,13 @@ export const formalities: Feature = {
   texts,
   screens: {
     Formalities: {
-      component: FormalitiesScreen,
+      getComponent: () => FormalitiesScreen,
       title: 'formalities.title',
       access: 'worker',
       menu: { group: 'papers', rank: 3, icon: 'home', hint: 'formalities.menuHint' },
     },
     LandlordFile: {
-      component: behindUnlock(LandlordFileScreen),
+      getComponent: () => behindUnlock(LandlordFileScreen),
       title: 'formalities.landlord.file',
       access: 'worker',
     },

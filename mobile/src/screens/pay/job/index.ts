@@ -5,6 +5,10 @@ import { texts } from './texts';
 export const job: Feature = {
   texts,
   screens: {
-    Assignment: { component: AssignmentScreen, title: 'assignments.going', access: 'worker' },
+    Assignment: {
+      getComponent: () => AssignmentScreen,
+      title: 'assignments.going',
+      access: 'worker',
+    },
   },
 };

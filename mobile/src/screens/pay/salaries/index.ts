@@ -8,7 +8,7 @@ export const salaries: Feature = {
   refusals: [salaryRefusals],
   screens: {
     Salary: {
-      component: SalaryScreen,
+      getComponent: () => SalaryScreen,
       title: 'salaries.title',
       access: 'worker',
     },

@@ -8,7 +8,7 @@ export const savings: Feature = {
   refusals: [savingsRefusals],
   screens: {
     Savings: {
-      component: SavingsScreen,
+      getComponent: () => SavingsScreen,
       title: 'savings.title',
       access: 'worker',
       menu: { group: 'money', rank: 2, icon: 'wallet', hint: 'savings.menuHint' },

@@ -15,13 +15,13 @@ export const statements: Feature = {
   refusals: [statementRefusals],
   screens: {
     Activity: {
-      component: ActivityScreen,
+      getComponent: () => ActivityScreen,
       title: 'statements.activity',
       access: 'worker',
       menu: { group: 'hours', rank: 1, icon: 'time', hint: 'statements.menuHint' },
     },
     Statement: {
-      component: StatementScreen,
+      getComponent: () => StatementScreen,
       title: 'statements.title',
       access: 'worker',
     },

@@ -6,7 +6,7 @@ export const assignments: Feature = {
   texts,
   screens: {
     Assignments: {
-      component: AssignmentsScreen,
+      getComponent: () => AssignmentsScreen,
       title: 'assignments.title',
       access: 'worker',
       menu: { group: 'schedule', rank: 4, icon: 'briefcase', hint: 'assignments.menuHint' },

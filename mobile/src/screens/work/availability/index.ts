@@ -8,7 +8,7 @@ export const availability: Feature = {
   refusals: [availabilityRefusals],
   screens: {
     Availability: {
-      component: AvailabilityScreen,
+      getComponent: () => AvailabilityScreen,
       title: 'availability.title',
       access: 'worker',
       menu: { group: 'schedule', rank: 1, icon: 'calendar', hint: 'availability.menuHint' },

@@ -14,23 +14,23 @@ export const contracts: Feature = {
   refusals: [contractRefusals],
   screens: {
     Contracts: {
-      component: ContractsScreen,
+      getComponent: () => ContractsScreen,
       title: 'contracts.title',
       access: 'worker',
       menu: { group: 'papers', rank: 1, icon: 'document-text', hint: 'contracts.menuHint' },
     },
     Contract: {
-      component: ContractScreen,
+      getComponent: () => ContractScreen,
       title: 'contracts.one',
       access: 'worker',
     },
     ContractCertificate: {
-      component: behindUnlock(CertificateScreen),
+      getComponent: () => behindUnlock(CertificateScreen),
       title: 'contracts.certificate',
       access: 'worker',
     },
     ContractPdf: {
-      component: ContractPdfScreen,
+      getComponent: () => ContractPdfScreen,
       title: 'contracts.one',
       access: 'worker',
     },

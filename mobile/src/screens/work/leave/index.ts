@@ -12,18 +12,18 @@ export const leave: Feature = {
   refusals: [leaveRefusals],
   screens: {
     LeaveRequests: {
-      component: LeaveRequestsScreen,
+      getComponent: () => LeaveRequestsScreen,
       title: 'leave.title',
       access: 'worker',
       menu: { group: 'schedule', rank: 2, icon: 'sunny', hint: 'leave.menuHint' },
     },
     LeaveForm: {
-      component: LeaveFormScreen,
+      getComponent: () => LeaveFormScreen,
       title: 'leave.request',
       access: 'worker',
     },
     LeaveAttachment: {
-      component: LeaveAttachmentScreen,
+      getComponent: () => LeaveAttachmentScreen,
       title: 'leave.attachment.name',
       access: 'worker',
     },

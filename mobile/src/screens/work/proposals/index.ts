@@ -9,13 +9,13 @@ export const proposals: Feature = {
   refusals: [proposalRefusals],
   screens: {
     Proposals: {
-      component: ProposalsScreen,
+      getComponent: () => ProposalsScreen,
       title: 'proposals.title',
       access: 'worker',
       menu: { group: 'schedule', rank: 3, icon: 'sparkles', hint: 'proposals.menuHint' },
     },
     Proposal: {
-      component: ProposalScreen,
+      getComponent: () => ProposalScreen,
       title: 'proposals.single',
       access: 'worker',
     },

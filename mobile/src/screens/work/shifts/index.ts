@@ -7,6 +7,10 @@ export const shifts: Feature = {
   texts,
   refusals: [shiftRefusals],
   screens: {
-    ShiftPattern: { component: PatternScreen, title: 'shifts.pattern.title', access: 'worker' },
+    ShiftPattern: {
+      getComponent: () => PatternScreen,
+      title: 'shifts.pattern.title',
+      access: 'worker',
+    },
   },
 };

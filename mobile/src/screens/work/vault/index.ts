@@ -13,23 +13,23 @@ export const vault: Feature = {
   refusals: [vaultRefusals],
   screens: {
     Vault: {
-      component: behindUnlock(VaultScreen),
+      getComponent: () => behindUnlock(VaultScreen),
       title: 'vault.title',
       access: 'worker',
       menu: { group: 'papers', rank: 2, icon: 'lock-closed', hint: 'vault.menuHint' },
     },
     VaultItem: {
-      component: behindUnlock(VaultItemScreen),
+      getComponent: () => behindUnlock(VaultItemScreen),
       title: 'vault.title',
       access: 'worker',
     },
     Payslips: {
-      component: behindUnlock(PayslipsScreen),
+      getComponent: () => behindUnlock(PayslipsScreen),
       title: 'vault.kinds.payslip',
       access: 'worker',
     },
     PayslipObjection: {
-      component: PayslipObjectionScreen,
+      getComponent: () => PayslipObjectionScreen,
       title: 'vault.objection.title',
       access: 'worker',
     },
