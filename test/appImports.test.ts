@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import ts from 'typescript';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { dependencies, devDependencies } from '../mobile/package.json';
 
 const sourcesIn = (folder, recursive = true) =>
@@ -8,10 +8,14 @@ const sourcesIn = (folder, recursive = true) =>
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
     .map((file) => `${folder}/${file}`);
 
+const textOf = (file) => readFileSync(file, 'utf8');
+
+const importsOf = (file) =>
+  ts.preProcessFile(textOf(file)).importedFiles.map(({ fileName }) => fileName);
+
 const packagesIn = (file) =>
-  ts
-    .preProcessFile(readFileSync(file, 'utf8'))
-    .importedFiles.map(({ fileName }) => /^(@[^/]+\/)?[^/]+/.exec(fileName)[0])
+  importsOf(file)
+    .map((name) => /^(@[^/]+\/)?[^/]+/.exec(name)[0])
     .filter((name) => !/^(\.|@shared\/)/.test(name));
 
 // npm hoists the server's packages to where the app would find them by luck.
@@ -28,4 +32,26 @@ test('mobile/package.json declares all that the app imports', () => {
   });
   expect(files.flatMap(packagesIn)).toContain('zod');
   expect(undeclared).toEqual([]);
+});
+
+// Jest runs every module at once, so no test of the app would notice one that is missing here.
+describe('though a module runs only when it is first used', () => {
+  test('every store is read at the start, and erased with the session', () => {
+    const declaring = sourcesIn('mobile/src')
+      .filter((file) => /\b((persisted|personal|unsent)Store|onWipe)[(<]/.test(textOf(file)))
+      .filter((file) => !/data\/(storage|unsent|wipes)\.ts$/.test(file))
+      .map((file) => file.replace(/^mobile(.*)\.tsx?$/, '.$1'));
+    expect(importsOf('mobile/stores.ts').sort()).toEqual(declaring.sort());
+    expect(importsOf('mobile/App.tsx')).toContain('./stores');
+  });
+
+  test('every route that the app calls is declared before its stored answers are checked', () => {
+    const imported = new Set(sourcesIn('mobile/src').flatMap(importsOf));
+    const called = sourcesIn('src/shared')
+      .filter((file) => textOf(file).includes('defineRoutes('))
+      .map((file) => file.replace(/^src\/(.*)\.ts$/, '@$1'))
+      .filter((name) => imported.has(name));
+    expect(importsOf('mobile/src/data/routes.ts').sort()).toEqual(called.sort());
+    expect(importsOf('mobile/src/data/storedAnswers.ts')).toContain('./routes');
+  });
 });

@@ -28,7 +28,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: 'jalon.cache',
     throttleTime: 500,
     serialize: serializeWithinBudget,
-    deserialize: readStoredAnswers,
+    // Inside a function, so that a start with nothing stored builds no schema to check it with.
+    deserialize: (text) => readStoredAnswers(text),
   }),
   maxAge: Infinity,
   // Changing it drops every answer: for a field that keeps its shape but changes its meaning.

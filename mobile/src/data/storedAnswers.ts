@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { answerSchemaAt } from '@shared/api/route';
 import { groupBy } from '@shared/lists';
 import { kindAt, latestRecords, pathOfAnswer, withRecords, type Answer } from './records';
+import './routes';
 
 const storedClientSchema = z.looseObject({
   clientState: z.object({ queries: z.array(z.unknown()) }),

@@ -1,0 +1,36 @@
+// Every route that the app calls. A stored answer is dropped unless its route has been declared,
+// and its screen may not have been opened since the start.
+import '@shared/hiring/alerts/routes';
+import '@shared/hiring/applications/routes';
+import '@shared/hiring/cities/routes';
+import '@shared/hiring/cvBuilder/builder';
+import '@shared/hiring/cvs/routes';
+import '@shared/hiring/documents/routes';
+import '@shared/hiring/offers/routes';
+import '@shared/hiring/openApplications/routes';
+import '@shared/hiring/search/routes';
+import '@shared/hiring/sharing/routes';
+import '@shared/hiring/wishes/routes';
+import '@shared/home/routes';
+import '@shared/identity/accounts/emailChange';
+import '@shared/identity/accounts/legalRoutes';
+import '@shared/identity/accounts/routes';
+import '@shared/identity/files/routes';
+import '@shared/identity/live/routes';
+import '@shared/identity/notifications/routes';
+import '@shared/pay/advances/routes';
+import '@shared/pay/allowances/routes';
+import '@shared/pay/check/routes';
+import '@shared/pay/check/salaryRoutes';
+import '@shared/pay/diary/routes';
+import '@shared/pay/formalities/routes';
+import '@shared/pay/savings/routes';
+import '@shared/pay/statements/routes';
+import '@shared/privacy/routes';
+import '@shared/work/assignments/routes';
+import '@shared/work/availability/routes';
+import '@shared/work/contracts/routes';
+import '@shared/work/leave/routes';
+import '@shared/work/proposals/routes';
+import '@shared/work/vault/routes';
+import '@shared/work/workers/routes';
