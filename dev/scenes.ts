@@ -57,6 +57,7 @@ function guestStates(t: Texts): States {
   const { signIn } = t.accounts;
   return {
     'SignIn.code': [signIn.codeTitle, [signIn.email, 'lea@exemple.test'], signIn.sendCode],
+    'AgencyDoor.guest': [t.agency.call],
     'Account.guest': [t.settings.guest.title],
     'Applications.guest': [signIn.needed],
     'Search.empty': [t.search.empty.title, [t.search.keywords, 'zzzz']],
@@ -77,6 +78,8 @@ function candidateStates(t: Texts): States {
     'Search.sort': [t.search.sortNeedsPlace, start(t.search.sortIs)],
     'Offer.apply': [t.applications.apply.manageCvs, t.applications.apply.title],
     'Applications.saved': [start(t.offers.save), t.applications.lists.saved],
+    'Applications.interview': [t.applications.interview.confirm, t.applications.statuses.interview],
+    'Applications.otherTime': [t.applications.interview.note, t.applications.statuses.interview, t.applications.interview.change],
     'Application.withdraw': [t.applications.withdraw.body, t.applications.withdraw.action],
     'Cvs.edit': [t.cvs.open, t.cvs.default],
     'CvBuilder.preview': [t.common.close, t.cvBuilder.preview],
@@ -106,6 +109,9 @@ function workerStates(t: Texts): States {
     'Work.shortfall': [t.salaries.query.claim, t.home.chores.shortfall_one],
     'Salary.query': [t.salaries.query.hint, t.salaries.query.ask],
     'Advances.ask': [t.advances.amount, t.advances.ask],
+    'Withdrawals.ask': [t.advances.amount, t.withdrawals.ask],
+    'Problem.offline': [t.incidents.unsent.body],
+    'Statement.ask': [t.messages.forgetSubject, t.agency.ask],
     'Allowances.save': [t.allowances.savings.confirm, t.allowances.savings.action],
     'Availability.add': [t.availability.newPeriod, t.availability.add],
     'Proposal.gross': [t.wages.lines.total, t.wages.showGross],
@@ -125,6 +131,7 @@ function newcomerStates(t: Texts): States {
     'Alerts.empty': [t.alerts.empty.title],
     'Cvs.empty': [t.cvs.empty.title],
     'Documents.empty': [t.documents.statuses.missing],
+    'Messages.empty': [t.messages.empty.title],
     'Inbox.empty': [t.notifications.empty.title],
     'Wishes.apply': [
       t.openApplications.send,
@@ -144,6 +151,8 @@ function newWorkerStates(t: Texts): States {
     'Activity.noSalary': [t.salaries.empty.title, t.check.views.salaries],
     'Advances.empty': [t.advances.empty.title],
     'Savings.empty': [t.savings.empty.title],
+    'Withdrawals.empty': [t.withdrawals.empty.title],
+    'Incidents.empty': [t.incidents.empty.title],
     'Proposals.empty': [t.proposals.empty.title],
     'Formalities.empty': [t.formalities.landlord.nothing],
     'Vault.empty': [t.vault.empty.title],

@@ -7,9 +7,11 @@ import { searchRoutes } from '@shared/hiring/search/routes';
 import { homeRoutes } from '@shared/home/routes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import type { Language } from '@shared/language';
+import { messageRoutes } from '@shared/messages/routes';
 import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { contractRoutes } from '@shared/work/contracts/routes';
+import { incidentRoutes } from '@shared/work/incidents/routes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { VAULT_KIND_NAMES } from '@shared/work/vault/vaultItem';
@@ -143,6 +145,10 @@ async function workerRows(
   const salary = (await call(salaryRoutes.list)).items[0]!;
   const payslip = (await call(vaultRoutes.list, { query: { kind: 'payslip' } })).items[0]!;
   const sickLeave = (await call(leaveRoutes.list)).items.find(({ type }) => type === 'sick')!;
+  const accident = (await call(incidentRoutes.list)).items.find(({ photoKey }) => photoKey)!;
+  const message = (await call(messageRoutes.list)).items.find(
+    ({ attachmentKey }) => attachmentKey,
+  )!;
   const payslipRow = `${VAULT_KIND_NAMES.payslip[language]} ·`;
   const week = start(t.statements.weekOf);
   const drawn = t.files.zoomIn;
@@ -155,6 +161,12 @@ async function workerRows(
     MoneyDoor: ['money', t.savings.menuHint, 'Work', t.home.doors.money],
     PapersDoor: ['papers', t.vault.menuHint, 'Work', t.home.doors.papers],
     AgencyDoor: ['my-agency', t.workers.branch.call, 'Work', t.home.doors.agency],
+    Messages: ['messages', message.text, 'AgencyDoor', t.messages.title],
+    MessageFile: [['messages/:id/file', message.id], drawn, 'Messages', message.attachmentName!],
+    Incidents: ['reports', t.incidents.statuses.seen, 'AgencyDoor', t.incidents.menuHint],
+    AccidentPhoto: [['reports/:id/photo', accident.id], drawn, 'Incidents', t.incidents.accident.seePhoto],
+    Problem: [['assignments/:id/problem', assignment!.id], t.incidents.late.title, 'Work', t.incidents.problem],
+    Accident: [['assignments/:id/accident', assignment!.id], t.incidents.accident.emergency, 'Problem', t.incidents.accident.row],
     Assignment: [['assignments/:id', assignment!.id], assignment!.address, 'Work', t.home.assignment.prepare],
     ShiftPattern: [['assignments/:id/hours', unplanned.id], t.shifts.pattern.intro, 'ScheduleDoor', t.shifts.pattern.give],
     Activity: ['activity', t.statements.statuses.signed, 'HoursDoor', t.statements.menuHint],
@@ -165,6 +177,7 @@ async function workerRows(
     Declaration: ['declaration', t.check.declaration.help, 'HoursDoor', t.check.menuHint],
     Advances: ['advances', t.advances.history, 'MoneyDoor', t.advances.menuHint],
     Savings: ['savings', t.savings.movements, 'MoneyDoor', t.savings.menuHint],
+    Withdrawals: ['savings/withdrawals', t.withdrawals.waiting, 'Savings', t.withdrawals.open],
     Allowances: ['allowances', t.allowances.payout.action, 'MoneyDoor', t.allowances.menuHint],
     Availability: ['availability', t.availability.tapFirst, 'ScheduleDoor', t.availability.title],
     LeaveRequests: ['leave', t.leave.statuses.approved, 'ScheduleDoor', t.leave.menuHint],

@@ -23,6 +23,7 @@ import { filesDomain } from './identity/files';
 import { keysDomain } from './identity/keys';
 import { notificationsDomain } from './identity/notifications';
 import { staffDomain } from './identity/staff';
+import { messagesDomain } from './messages';
 import { advancesDomain } from './pay/advances';
 import { allowancesDomain } from './pay/allowances';
 import { checkDomain } from './pay/check';
@@ -33,6 +34,7 @@ import { salariesDomain } from './pay/salaries';
 import { savingsDomain } from './pay/savings';
 import { statementsDomain } from './pay/statements';
 import { timesheetsDomain } from './pay/timesheets';
+import { withdrawalsDomain } from './pay/withdrawals';
 import { limitsDomain } from './platform/limits';
 import { mailDomain } from './platform/mail';
 import { privacyDomain } from './privacy';
@@ -40,6 +42,7 @@ import { assignmentsDomain } from './work/assignments';
 import { pastJobs } from './work/assignments/pastJobs';
 import { availabilityDomain } from './work/availability';
 import { contractsDomain } from './work/contracts';
+import { incidentsDomain } from './work/incidents';
 import { leaveDomain } from './work/leave';
 import { payslipsDomain } from './work/payslips';
 import { proposalsDomain } from './work/proposals';
@@ -80,6 +83,7 @@ const OF_THE_AREAS: Domain[] = [
   assignmentsDomain,
   availabilityDomain,
   contractsDomain,
+  incidentsDomain,
   leaveDomain,
   payslipsDomain,
   proposalsDomain,
@@ -98,6 +102,9 @@ const OF_THE_AREAS: Domain[] = [
   savingsDomain,
   statementsDomain,
   timesheetsDomain,
+  withdrawalsDomain,
+
+  messagesDomain,
 ];
 
 export const DOMAINS = [

@@ -15,6 +15,8 @@ export const SCREEN_PATHS = {
   DeleteAccount: 'delete-account',
   Inbox: 'inbox',
   NotificationSettings: 'notification-settings',
+  Messages: 'messages',
+  MessageFile: 'messages/:id/file',
 
   Alerts: 'alerts',
   AlertForm: 'alert-form',
@@ -37,6 +39,10 @@ export const SCREEN_PATHS = {
   Assignments: 'assignments',
   Assignment: 'assignments/:id',
   ShiftPattern: 'assignments/:id/hours',
+  Problem: 'assignments/:id/problem',
+  Accident: 'assignments/:id/accident',
+  Incidents: 'reports',
+  AccidentPhoto: 'reports/:id/photo',
   Availability: 'availability',
   Contracts: 'contracts',
   Contract: 'contracts/:id',
@@ -66,6 +72,7 @@ export const SCREEN_PATHS = {
   LandlordFile: 'formalities/landlord',
   Salary: 'salaries/:id',
   Savings: 'savings',
+  Withdrawals: 'savings/withdrawals',
   Activity: 'activity',
   Statement: 'statements/:id',
 } as const;

@@ -12,6 +12,7 @@ import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
 import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
 import { generateOffers, SHOWCASE } from '../../offers/generate';
 import { DECISIONS, type DecisionOn } from '../decisions';
+import { setInterview } from './contacts';
 import { sendDocument } from './documents';
 import type { Person, Story } from './story';
 
@@ -125,6 +126,7 @@ export function candidateStory(story: Story, camille: Person): void {
   for (const [index, decisions] of OUTCOMES.entries()) {
     apply(story, camille, ago(13 - 4 * index), offers[index]!, decisions);
   }
+  setInterview(story, camille);
   for (const params of offers.slice(-3)) {
     on(ago(2), '12:40', () => camille.call(savedOfferRoutes.save, { params }));
   }

@@ -11,6 +11,7 @@ import { sendPayslip } from '../papers';
 import { payDayOf, payFor, sendSalary } from '../payroll';
 import { proposalAt, SITES } from '../sites';
 import { workedIn, type Posting } from './career';
+import { workerContacts } from './contacts';
 import { sendDocument } from './documents';
 import { postingStory } from './posting';
 import { askLeave } from './requests';
@@ -36,6 +37,7 @@ export function workerStory(story: Story, karim: Employee, career: Posting[]): v
   payMonths(story, karim, firstDay, career.find(({ rank }) => rank === 1)!.from);
   fillFile(story, karim, shiftDay(firstDay, -7));
   planAhead(story, karim);
+  workerContacts(story, karim);
 }
 
 /** On one day of last week, it has an hour and a half more than the statement. */

@@ -10,6 +10,7 @@ export * from './ConfirmButton';
 export * from './ConfirmDialog';
 export * from './DateField';
 export * from './EmptyState';
+export * from './Fact';
 export * from './Field';
 export * from './Figures';
 export * from './FigureToCopy';

@@ -3,6 +3,8 @@ import { defineRefusals, type Refusal } from '@shared/api/refusal';
 import { formatFor } from '@shared/format';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
 import { documentRoutes } from '@shared/hiring/documents/routes';
+import { messageRoutes } from '@shared/messages/routes';
+import { incidentRoutes } from '@shared/work/incidents/routes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import type { FileService } from '../services/files';
 import { asRefusal, call, isTransient } from './api';
@@ -85,13 +87,29 @@ function attach(upload: Upload, storageKey: string, line: Line): Promise<unknown
         { body: { ...upload.absence, attachmentKey: storageKey } },
         line,
       );
+    case 'accident':
+      return call(
+        incidentRoutes.addPhoto,
+        { params: { id: upload.incidentId }, body: { storageKey } },
+        line,
+      );
+    case 'message':
+      return call(
+        messageRoutes.send,
+        { body: { ...upload.message, attachmentKey: storageKey } },
+        line,
+      );
   }
 }
 
 /** The files of the records that the server holds for this purpose. */
 async function attachedKeys({ purpose }: Upload, line: Line): Promise<(string | null)[]> {
-  if (purpose === 'leave') {
-    return (await call(leaveRoutes.list, {}, line)).items.map((leave) => leave.attachmentKey);
+  if (purpose === 'accident') {
+    return (await call(incidentRoutes.list, {}, line)).items.map(({ photoKey }) => photoKey);
+  }
+  if (purpose === 'leave' || purpose === 'message') {
+    const list = purpose === 'leave' ? leaveRoutes.list : messageRoutes.list;
+    return (await call(list, {}, line)).items.map(({ attachmentKey }) => attachmentKey);
   }
   const { items } = await call(purpose === 'cv' ? cvRoutes.list : documentRoutes.list, {}, line);
   return items.map(({ storageKey }) => storageKey);

@@ -2,8 +2,9 @@ import { noop } from '@tanstack/react-query';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { profileSchema, type Profile } from '@shared/identity/accounts/profile';
+import { messageRoutes } from '@shared/messages/routes';
 import type { Services } from '../services';
-import { isPersonal, queryClient } from './cache';
+import { isPersonal, keyOf, queryClient } from './cache';
 import { persistOptions } from './persistence';
 import { persistedStore, withFallbacks } from './storage';
 import { useUnsentCounts, type UnsentCounts } from './unsent';
@@ -98,6 +99,9 @@ export function adoptProfile(profile: Profile): void {
   if (useSession.getState().profile?.id !== profile.id) return;
   if (useOwner.getState().profile?.workerRef !== profile.workerRef) {
     queryClient.removeQueries({ queryKey: ['worker'] });
+    // The conversation is the account's, but part of it was the worker's.
+    void queryClient.resetQueries({ queryKey: keyOf(messageRoutes.list) });
+    void queryClient.resetQueries({ queryKey: keyOf(messageRoutes.attachment) });
   }
   useOwner.setState({ profile });
   useSession.setState({ profile });

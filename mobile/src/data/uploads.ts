@@ -2,10 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { dayField } from '@shared/api/fields';
+import { dayField, idField } from '@shared/api/fields';
 import { refusalBodySchema } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { slotSchema } from '@shared/hiring/documents/document';
+import { messageInputSchema } from '@shared/messages/message';
 import { leaveInputSchema } from '@shared/work/leave/leave';
 import type { FileContent, FileService } from '../services/files';
 import { useProfile, useSession } from './session';
@@ -17,6 +18,11 @@ const targetSchema = z.discriminatedUnion('purpose', [
   z.object({
     purpose: z.literal('leave'),
     absence: leaveInputSchema.omit({ attachmentKey: true }),
+  }),
+  z.object({ purpose: z.literal('accident'), incidentId: idField }),
+  z.object({
+    purpose: z.literal('message'),
+    message: messageInputSchema.omit({ attachmentKey: true }),
   }),
 ]);
 export type UploadTarget = z.infer<typeof targetSchema>;

@@ -4,11 +4,12 @@ import type { Position } from '@shared/geo';
 import { showToast } from './feedback';
 
 /** Android offers whichever maps apps are installed. iOS has no such link, and opens Apple's. */
-export function openDirections({ lat, lng }: Position): void {
-  const place = `${lat},${lng}`;
+export function openDirections(to: Position | string): void {
+  const isAddress = typeof to === 'string';
+  const place = isAddress ? encodeURIComponent(to) : `${to.lat},${to.lng}`;
   handOff(
     Platform.OS === 'android'
-      ? `geo:${place}?q=${place}`
+      ? `geo:${isAddress ? '0,0' : place}?q=${place}`
       : `https://maps.apple.com/?daddr=${place}`,
   );
 }

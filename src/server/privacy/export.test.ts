@@ -1,19 +1,12 @@
-import { unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { accountRoutes } from '@shared/identity/accounts/routes';
-import { privacyRoutes } from '@shared/privacy/routes';
 import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
 import { addAlert } from '../../../dev/fixtures/alerts';
 import { addCv, makePdf, uploadFile } from '../../../dev/fixtures/files';
+import { exportOf } from '../../../test/support/exported';
 import { serverForSuite } from '../../../test/support/suite';
 
 const server = await serverForSuite();
-
-async function exportOf(user, query = {}) {
-  const answer = await user.fetch(privacyRoutes.export, { query });
-  const entries = Object.entries(unzipSync(new Uint8Array(await answer.arrayBuffer())));
-  return Object.fromEntries(entries.map(([path, bytes]) => [path, Buffer.from(bytes)]));
-}
 
 test('the ZIP holds the user’s records and files, the vault’s included, and nobody else’s', async () => {
   await addCv(await server.signUp(), 'Autre.pdf');

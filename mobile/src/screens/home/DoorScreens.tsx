@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { workerRoutes } from '@shared/work/workers/routes';
 import { Menu, MenuRow, Screen } from '../../components';
+import { useProfile } from '../../data/session';
 import { useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/feature';
 import { MenuRows } from '../../navigation/MenuRows';
 import { PlannedShifts } from '../pay/diary/PlannedShifts';
 import { useDiary } from '../pay/diary/useDiary';
+import { AgencyCard } from '../identity/agency/AgencyCard';
+import { MessagesRow } from '../messages/MessagesRow';
 import { BranchCard } from '../work/workers/BranchCard';
 
 export function HoursDoorScreen(): ReactNode {
@@ -54,13 +57,17 @@ export function PapersDoorScreen({ navigation }: ScreenProps<'PapersDoor'>): Rea
   );
 }
 
+/** The one door that candidates and visitors have too. */
 export function AgencyDoorScreen(): ReactNode {
   const branch = useRead(workerRoutes.branch, {}).data;
+  const isWorker = Boolean(useProfile()?.workerRef);
   return (
     <Screen>
       {branch && <BranchCard {...branch} />}
+      <AgencyCard />
       <Menu>
-        <MenuRows group="agency" />
+        <MessagesRow />
+        {isWorker && <MenuRows group="agency" />}
       </Menu>
     </Screen>
   );

@@ -6,11 +6,12 @@ import type { NextWork } from '@shared/work/assignments/agenda';
 import { checklistProgress } from '@shared/work/assignments/assignment';
 import { lastDayOf } from '@shared/work/assignments/schedule';
 import { startOf } from '@shared/work/shifts/hours';
-import { Badge, Button, Card, Column, Icon, Row, Text, type IconName } from '../../components';
+import { Badge, Button, Card, Column, Fact, Row, Text } from '../../components';
 import { useFormat, useNow } from '../../hooks';
 import { openDirections } from '../../lib/handoff';
 import { SPACE, themedStyles } from '../../theme';
 import { siteOf } from '../work/assignments/wording';
+import { ProblemButton } from '../work/incidents/ProblemButton';
 import { NoShift, PatternButton } from '../work/shifts/AssignmentShifts';
 import { useShiftWording } from '../work/shifts/useShiftWording';
 
@@ -64,6 +65,7 @@ export function ShiftCard({ work }: { work: NextWork }): ReactNode {
           onPress={() => navigation.navigate('Assignment', { id })}
         />
       </Row>
+      <ProblemButton assignmentId={id} />
     </Card>
   );
 }
@@ -92,15 +94,6 @@ function useTimes({
 
   const begun = startOf(shift) <= wallClockIn(timeZone, now);
   return { then, headline: `${begun ? t('shifts.now') : day(shift.date)} ${hours(shift)}` };
-}
-
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  return (
-    <Row>
-      <Icon name={icon} size={16} ink="accent" />
-      <Text grow>{text}</Text>
-    </Row>
-  );
 }
 
 const useStyles = themedStyles((theme) => ({

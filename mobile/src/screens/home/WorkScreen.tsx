@@ -6,6 +6,7 @@ import { useRead } from '../../hooks';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { HeaderOptions } from '../../navigation/HeaderOptions';
 import { InboxButton } from '../identity/notifications/InboxButton';
+import { MessagesRow } from '../messages/MessagesRow';
 import { useAgenda } from '../work/shifts/useAgenda';
 import { Chores } from './Chores';
 import { Doors } from './Doors';
@@ -28,6 +29,7 @@ export function WorkScreen(): ReactNode {
         {work ? <ShiftCard work={work} /> : home && <NoAssignmentCard />}
         {home ? (
           <>
+            <MessagesRow onlyIfUnread />
             <Chores />
             <PayTiles {...home} />
           </>

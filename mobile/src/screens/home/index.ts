@@ -1,5 +1,6 @@
 import { sumOf } from '@shared/lists';
 import type { Feature } from '../../navigation/feature';
+import { useUnread } from '../identity/notifications/useUnread';
 import {
   AgencyDoorScreen,
   HoursDoorScreen,
@@ -20,7 +21,9 @@ export const home: Feature = {
       title: 'home.tab',
       access: 'worker',
       icon: { idle: 'briefcase-outline', active: 'briefcase' },
-      useWaiting: () => ({ count: sumOf(useChores(), ({ count }) => count) }),
+      useWaiting: () => ({
+        count: sumOf(useChores(), ({ count }) => count) + useUnread('messages').count,
+      }),
     },
   },
   screens: {
@@ -39,7 +42,7 @@ export const home: Feature = {
     AgencyDoor: {
       getComponent: () => AgencyDoorScreen,
       title: 'home.doors.agency',
-      access: 'worker',
+      access: 'public',
     },
   },
   Background: FetchAhead,

@@ -11,6 +11,7 @@ import { LegalLinks } from '../identity/accounts/LegalLinks';
 import { SignedOutNotice } from '../identity/accounts/SignedOutNotice';
 import { SignOutButton } from '../identity/accounts/SignOutButton';
 import { InboxButton } from '../identity/notifications/InboxButton';
+import { MessagesRow } from '../messages/MessagesRow';
 import { BugReportRow } from './BugReportRow';
 
 function SignInCard(): ReactNode {
@@ -57,6 +58,15 @@ export function AccountScreen(): ReactNode {
       ) : (
         <SignInCard />
       )}
+      <Menu title={t('agency.unnamed')}>
+        {profile && <MessagesRow />}
+        <MenuRow
+          icon="call"
+          title={t('agency.contact')}
+          subtitle={t('agency.contactHint')}
+          onPress={() => navigation.navigate('AgencyDoor')}
+        />
+      </Menu>
       <Menu title={t('settings.sections.settings')}>
         <MenuRows group="settings" />
         <BugReportRow />

@@ -1,5 +1,6 @@
 import type { Feature } from '../../navigation/feature';
 import { useDocumentsToReplace } from '../hiring/documents/useDocumentsToReplace';
+import { useUnread } from '../identity/notifications/useUnread';
 import { AccountScreen } from './AccountScreen';
 import { DisplayScreen } from './DisplayScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -13,7 +14,7 @@ export const settings: Feature = {
       title: 'settings.tab',
       access: 'public',
       icon: { idle: 'person-circle-outline', active: 'person-circle' },
-      useWaiting: useDocumentsToReplace,
+      useWaiting: () => ({ count: useDocumentsToReplace().count + useUnread('messages').count }),
     },
   },
   screens: {

@@ -1,16 +1,30 @@
 import { isNull } from 'drizzle-orm';
 import { capitalised } from '@shared/format';
+import type { Withdrawal } from '@shared/pay/withdrawals/withdrawal';
 import { VAULT_KIND_NAMES, vaultFileName } from '@shared/work/vault/vaultItem';
 import { advances } from '../../pay/advances/tables';
 import { allowances } from '../../pay/allowances/tables';
 import { salaries } from '../../pay/salaries/tables';
 import { movements } from '../../pay/savings/tables';
+import { withdrawals } from '../../pay/withdrawals/tables';
 import { vaultItems } from '../../work/vault/tables';
 import { linkButton } from '../kit/parts';
+import type { DeskContext } from '../kit/route';
 import { ADVANCE_STANDINGS, ALLOWANCE_STANDINGS } from '../kit/standings';
+import type { Column } from '../kit/table';
 import { WORDS } from '../kit/words';
 import { retractionPath } from './retraction';
 import { defineShelf } from './shelf';
+
+/** An advance has every field that a withdrawal has. */
+function requestColumns({ format }: DeskContext): Column<Withdrawal>[] {
+  return [
+    [{ fr: 'Demandé le', en: 'Requested on' }, ({ createdAt }) => format.date(createdAt)],
+    [WORDS.amount, ({ amountCents }) => format.exactMoney(amountCents)],
+    [WORDS.status, ({ status }) => ADVANCE_STANDINGS[status]],
+    [WORDS.reason, ({ reason }) => reason],
+  ];
+}
 
 export const PAY_SHELVES = [
   defineShelf({
@@ -70,12 +84,16 @@ export const PAY_SHELVES = [
     table: advances,
     owner: ['workerRef', advances.workerRef],
     latestBy: advances.createdAt,
-    columns: ({ format }) => [
-      [{ fr: 'Demandé le', en: 'Requested on' }, ({ createdAt }) => format.date(createdAt)],
-      [WORDS.amount, ({ amountCents }) => format.exactMoney(amountCents)],
-      [WORDS.status, ({ status }) => ADVANCE_STANDINGS[status]],
-      [WORDS.reason, ({ reason }) => reason],
-    ],
+    columns: requestColumns,
+  }),
+  defineShelf({
+    name: 'savings-withdrawals',
+    title: { fr: 'Retraits d’épargne', en: 'Savings withdrawals' },
+    role: 'payroll',
+    table: withdrawals,
+    owner: ['workerRef', withdrawals.workerRef],
+    latestBy: withdrawals.createdAt,
+    columns: requestColumns,
   }),
   defineShelf({
     name: 'allowances',

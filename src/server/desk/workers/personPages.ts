@@ -34,12 +34,13 @@ import { WORDS } from '../kit/words';
 import { namedAccount } from './accountActs';
 import { accountCard } from './accountCard';
 import { ACCOUNT_SHELVES } from './accountShelves';
+import { CONTACT_SHELVES } from './contactShelves';
 import { detailFields } from './details';
 import { PAY_SHELVES } from './payShelves';
 import { shelfSection } from './shelf';
 import { WORK_SHELVES } from './workShelves';
 
-export const SHELVES = [...WORK_SHELVES, ...PAY_SHELVES, ...ACCOUNT_SHELVES];
+export const SHELVES = [...WORK_SHELVES, ...PAY_SHELVES, ...ACCOUNT_SHELVES, ...CONTACT_SHELVES];
 
 async function openRecords(ctx: DeskContext, person: Person): Promise<Markup> {
   await logAct(ctx, { fr: 'A ouvert le dossier', en: 'Opened the record' }, person);

@@ -1,15 +1,19 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { ChangesQuery, Decision } from '@shared/api/agencyRoutes';
+import type { ChangesQuery } from '@shared/api/agencyRoutes';
 import type { Page } from '@shared/api/list';
-import type { ReceivedApplication } from '@shared/hiring/applications/agencyRoutes';
-import type { ApplicationDecision } from '@shared/hiring/applications/application';
+import { commonRefusals } from '@shared/api/refusals';
+import type {
+  DecisionOnApplication,
+  ReceivedApplication,
+} from '@shared/hiring/applications/agencyRoutes';
+import { arrange, isSameInterview } from '@shared/hiring/applications/interview';
 import { notify } from '../../identity/notifications/notify';
 import { profiles, type ProfileRow } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
 import { mapPage, readChanges } from '../../platform/db/page';
-import { found } from '../../platform/db/rows';
+import { changeRow, found } from '../../platform/db/rows';
 import { presentApplication } from './applications';
-import { decisionNotice } from './notices';
+import { decisionNotice, interviewNotice } from './notices';
 import { lockApplication, moveApplication } from './status';
 import { applications, type ApplicationRow } from './tables';
 
@@ -41,13 +45,28 @@ export async function readReceived(ctx: Context, id: string): Promise<ReceivedAp
 export async function decide(
   ctx: Context,
   id: string,
-  decision: Decision<ApplicationDecision>,
+  decision: DecisionOnApplication,
 ): Promise<ReceivedApplication> {
+  const { status, interview } = decision;
+  if (interview && status !== 'interview') throw commonRefusals.invalid().at('interview');
   const { userId } = await readReceived(ctx, id);
   const current = await lockApplication(ctx, { id, userId });
-  if (current.status !== decision.status || current.reason !== (decision.reason || null)) {
-    await moveApplication(ctx, current, decision);
-    await notify(ctx, { profileId: userId }, decisionNotice(current, decision.status));
-  }
+  const reason = decision.reason || null;
+  const isRepeat =
+    current.status === status &&
+    current.reason === reason &&
+    (!interview || isSameInterview(interview, current.interview));
+  if (isRepeat) return readReceived(ctx, id);
+
+  // An interview that is set or moved afterwards is no new step of the application.
+  const isNewStep = status !== 'interview' || current.status !== 'interview';
+  if (isNewStep) await moveApplication(ctx, current, decision);
+  const arranged = interview ? arrange(interview, current.interview) : current.interview;
+  const decided = await changeRow(ctx, applications, id, { reason, interview: arranged });
+  const notice =
+    status === 'interview'
+      ? interviewNotice(decided, current.interview, ctx.settings.AGENCY_PHONE)
+      : decisionNotice(decided, status);
+  await notify(ctx, { profileId: userId }, notice);
   return readReceived(ctx, id);
 }

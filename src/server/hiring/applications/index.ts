@@ -11,6 +11,7 @@ import {
   withdrawApplication,
 } from './applications';
 import { decide, listReceived, readReceived } from './decisions';
+import { answerInterview } from './interviews';
 import { applicationQueue } from './queue';
 
 export const applicationsDomain: Domain = {
@@ -20,6 +21,9 @@ export const applicationsDomain: Domain = {
     serve(applicationRoutes.create, (ctx, { body }) => apply(ctx, body)),
     serve(applicationRoutes.read, (ctx, { params }) => readApplication(ctx, params.id)),
     serve(applicationRoutes.withdraw, (ctx, { params }) => withdrawApplication(ctx, params.id)),
+    serve(applicationRoutes.answerInterview, (ctx, { params, body }) =>
+      answerInterview(ctx, params.id, body),
+    ),
     serve(agencyApplicationRoutes.list, (ctx, { query }) => listReceived(ctx, query)),
     serve(agencyApplicationRoutes.read, (ctx, { params }) => readReceived(ctx, params.id)),
     serve(agencyApplicationRoutes.decide, (ctx, { params, body }) => decide(ctx, params.id, body)),

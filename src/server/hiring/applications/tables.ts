@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { APPLICATION_STATUSES, type Application } from '@shared/hiring/applications/application';
+import type { Interview } from '@shared/hiring/applications/interview';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { storedFileColumns } from '../../identity/files/tables';
 import { ownerProfile } from '../../identity/profiles/tables';
@@ -18,6 +19,7 @@ export const applications = pgTable(
     message: text(),
     status: text({ enum: APPLICATION_STATUSES }).notNull(),
     reason: text(),
+    interview: jsonb().$type<Interview>(),
     history: jsonb().$type<Application['history']>().notNull(),
     offerSnapshot: jsonb().$type<Offer>().notNull(),
     consentedAt: instant().notNull(),
@@ -32,6 +34,9 @@ export const applications = pgTable(
     index('applications_at_interview')
       .on(table.createdAt, table.id)
       .where(sql`status = 'interview'`),
+    index('applications_interview_to_move')
+      .on(table.updatedAt, table.id)
+      .where(sql`status = 'interview' and interview ->> 'answer' = 'changeRequested'`),
     index().on(table.updatedAt, table.id),
     index().on(table.storageKey),
   ],

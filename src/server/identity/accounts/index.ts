@@ -29,6 +29,11 @@ export const accountsDomain = (findHome: FindHome, linkIfInvited: LinkIfInvited)
       supportEmail: settings.SUPPORT_EMAIL,
       smsAvailable: sms !== null,
       minimumAppVersion: settings.MINIMUM_APP_VERSION ?? null,
+      agency: {
+        name: settings.AGENCY_NAME ?? null,
+        phone: settings.AGENCY_PHONE ?? null,
+        address: settings.AGENCY_ADDRESS ?? null,
+      },
     })),
     serve(accountRoutes.requestCode, requestSignInCode),
     serve(accountRoutes.signIn, async (ctx, input) => {

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { pgTable, text } from 'drizzle-orm/pg-core';
 import { fullName } from '@shared/identity/accounts/profile';
 import type { AgencyEvents } from '@shared/identity/events/event';
+import type { Translated } from '@shared/language';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/db/rows';
 import { enqueue } from '../../platform/jobs/job';
@@ -23,6 +24,7 @@ export async function tellBranch(
   ctx: Context,
   type: keyof AgencyEvents,
   { profileId, workerRef = '' }: { profileId?: string; workerRef?: string },
+  what?: Translated,
 ): Promise<void> {
   const { db, settings } = ctx;
   const news = BRANCH_NEWS[type];
@@ -40,7 +42,7 @@ export async function tellBranch(
   const { id } = only(
     await db
       .insert(branchNews)
-      .values({ atOnce: false, ...news, address, profileId, senderName })
+      .values({ atOnce: false, ...news, what: what ?? news.what, address, profileId, senderName })
       .returning(),
   );
   const goesNow = await db.$count(branchNews, and(eq(branchNews.id, id), isDue(ctx)));

@@ -1,6 +1,7 @@
 import { gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AgencyEvent, AgencyEvents } from '@shared/identity/events/event';
+import type { Translated } from '@shared/language';
 import { transact, type Context } from '../../platform/context';
 import { takeTurn } from '../../platform/db/client';
 import { decodeCursor, encodeCursor } from '../../platform/db/page';
@@ -9,14 +10,15 @@ import { events } from './tables';
 
 const PAGE_SIZE = 200;
 
-/** Tells the agency what a user did. */
+/** Tells the agency what a user did. `what` words it for the branch's mail, where the type says too little. */
 export async function recordEvent<Type extends keyof AgencyEvents>(
   ctx: Context,
   type: Type,
   data: AgencyEvents[Type],
+  what?: Translated,
 ): Promise<void> {
   await ctx.db.insert(events).values({ type, at: ctx.now, data });
-  await tellBranch(ctx, type, data);
+  await tellBranch(ctx, type, data, what);
 }
 
 export async function readEvents(

@@ -1,4 +1,5 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { UploadPurpose } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import type { Context } from '../../platform/context';
@@ -41,6 +42,20 @@ export async function attachUpload(
     throw fileRefusals.file_removed().at(field);
   }
   return found(rows, field);
+}
+
+/** The file that one record names in this column. */
+export async function attachedFile(
+  { db }: Context,
+  key: PgColumn,
+  isRecord: SQL | undefined,
+): Promise<FileRow> {
+  const rows = await db
+    .select({ file: files })
+    .from(key.table)
+    .innerJoin(files, eq(files.storageKey, key))
+    .where(isRecord);
+  return found(rows).file;
 }
 
 /** Discards the upload of a record that the caller has deleted, if it meets `condition`. */

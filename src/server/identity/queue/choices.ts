@@ -38,3 +38,20 @@ export function refusing(refuse: (ctx: Context, reason: string) => Promise<unkno
 export function noting(note: (ctx: Context) => Promise<unknown>): Choice {
   return { name: 'note', label: { fr: 'C’est noté', en: 'Noted' }, decide: note };
 }
+
+/** What was written comes as `typed.answer`. */
+export function answering(answer: Choice['decide']): Choice {
+  return {
+    name: 'answer',
+    label: { fr: 'Répondre', en: 'Answer' },
+    fields: [
+      {
+        name: 'answer',
+        type: 'lines',
+        label: { fr: 'Votre réponse', en: 'Your answer' },
+        required: true,
+      },
+    ],
+    decide: answer,
+  };
+}

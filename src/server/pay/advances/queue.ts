@@ -1,14 +1,9 @@
 import { and, eq, not } from 'drizzle-orm';
-import { refusing } from '../../identity/queue/choices';
-import { defineQueueKind, type Choice } from '../../identity/queue/kind';
+import { defineQueueKind } from '../../identity/queue/kind';
 import { advanceBalance, isDeducted } from './balance';
+import { paymentChoices } from './choices';
 import { decideAdvance } from './decisions';
 import { advances } from './tables';
-
-const GRANTS = [
-  { name: 'approved', label: { fr: 'Accepter', en: 'Approve' } },
-  { name: 'paid', label: { fr: 'Marquer comme versé', en: 'Mark as paid' } },
-] as const;
 
 const requested = defineQueueKind({
   name: 'advances',
@@ -24,10 +19,6 @@ const requested = defineQueueKind({
       reader,
       advance.workerRef,
     );
-    const grants = GRANTS.filter(({ name }) => name !== advance.status).map((grant): Choice => ({
-      ...grant,
-      decide: (ctx) => decideAdvance(ctx, { params: advance, body: { status: grant.name } }),
-    }));
     return {
       summary: money(advance.amountCents),
       facts: [
@@ -37,12 +28,9 @@ const requested = defineQueueKind({
           money(approvedCents + paidCents),
         ],
       ],
-      choices: [
-        ...grants,
-        refusing((ctx, reason) =>
-          decideAdvance(ctx, { params: advance, body: { status: 'refused', reason } }),
-        ),
-      ],
+      choices: paymentChoices(advance.status, (ctx, body) =>
+        decideAdvance(ctx, { params: advance, body }),
+      ),
     };
   },
 });

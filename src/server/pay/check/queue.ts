@@ -5,6 +5,7 @@ import { capitalised } from '@shared/format';
 import { salaryCheckSchema } from '@shared/pay/check/figures';
 import { findingsOf } from '@shared/pay/check/findings';
 import { payMessageField } from '@shared/pay/check/query';
+import { answering } from '../../identity/queue/choices';
 import { defineQueueKind } from '../../identity/queue/kind';
 import { only } from '../../platform/db/rows';
 import { salaries } from '../salaries/tables';
@@ -43,20 +44,9 @@ export const payQueryQueue = [
           ],
         ],
         choices: [
-          {
-            name: 'answer',
-            label: { fr: 'Répondre', en: 'Answer' },
-            fields: [
-              {
-                name: 'answer',
-                type: 'lines',
-                label: { fr: 'Votre réponse', en: 'Your answer' },
-                required: true,
-              },
-            ],
-            decide: (ctx, typed) =>
-              answerPayQuery(ctx, id, parseOrRefuse(answerSchema, typed).answer),
-          },
+          answering((ctx, typed) =>
+            answerPayQuery(ctx, id, parseOrRefuse(answerSchema, typed).answer),
+          ),
         ],
       };
     },

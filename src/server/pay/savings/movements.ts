@@ -35,7 +35,7 @@ export async function deriveMovement(
   { db, now }: Context,
   movement: MovementInput & {
     workerRef: string;
-    origin: 'allowance' | 'reversal';
+    origin: Exclude<MovementRow['origin'], 'agency'>;
     sourceId: string;
   },
 ): Promise<MovementRow> {
@@ -76,7 +76,8 @@ export async function reverseMovement(
 
   await changeRow(ctx, movements, original.id, { reversedAt: now });
   await notify(ctx, key, movementNotice('reversed', original.date));
-  if (original.sourceId) await reopenAllowance(ctx, original.sourceId);
+  if (original.origin === 'allowance' && original.sourceId)
+    await reopenAllowance(ctx, original.sourceId);
   const today = dayIn(DEFAULT_TIME_ZONE, now);
   return deriveMovement(ctx, {
     workerRef: key.workerRef,

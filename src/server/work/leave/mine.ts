@@ -1,4 +1,4 @@
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { enforce } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
@@ -7,8 +7,8 @@ import type { LeaveInput } from '@shared/work/leave/leave';
 import { checkLeave } from '@shared/work/leave/rules';
 import type { WorkerContext } from '../../identity/access/callers';
 import { recordEvent } from '../../identity/events/events';
-import { attachUpload } from '../../identity/files/attach';
-import { files, type FileRow } from '../../identity/files/tables';
+import { attachedFile, attachUpload } from '../../identity/files/attach';
+import type { FileRow } from '../../identity/files/tables';
 import { signal } from '../../identity/live/signal';
 import { readPage } from '../../platform/db/page';
 import { changeRow, found, only } from '../../platform/db/rows';
@@ -73,23 +73,18 @@ export async function requestLeave(ctx: WorkerContext, input: LeaveInput): Promi
   return announce(ctx, 'leave.requested', request);
 }
 
-export async function readAttachment(
-  { db, workerRef }: WorkerContext,
-  id: string,
-): Promise<FileRow> {
-  const rows = await db
-    .select({ file: files })
-    .from(leaveRequests)
-    .innerJoin(files, eq(files.storageKey, leaveRequests.attachmentKey))
-    .where(and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef)));
-  return found(rows).file;
+function isMine({ workerRef }: WorkerContext, id: string): SQL | undefined {
+  return and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef));
+}
+
+export function readAttachment(ctx: WorkerContext, id: string): Promise<FileRow> {
+  return attachedFile(ctx, leaveRequests.attachmentKey, isMine(ctx, id));
 }
 
 export async function cancelLeave(ctx: WorkerContext, id: string): Promise<LeaveRow> {
   const { db, workerRef } = ctx;
   await lockWorker(ctx, workerRef);
-  const isNamed = and(eq(leaveRequests.id, id), eq(leaveRequests.workerRef, workerRef));
-  const { status } = found(await db.select().from(leaveRequests).where(isNamed));
+  const { status } = found(await db.select().from(leaveRequests).where(isMine(ctx, id)));
   if (status !== 'pending') throw commonRefusals.already_decided();
 
   const request = await changeRow(ctx, leaveRequests, id, { status: 'cancelled' });

@@ -3,6 +3,7 @@ import { idField, instantField, refField, text } from '../../api/fields';
 import type { Refusal } from '../../api/refusal';
 import { storedFileSchema } from '../../platform/files/file';
 import { offerSchema } from '../offers/offer';
+import { interviewSchema } from './interview';
 import { applicationRefusals } from './refusals';
 
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -37,6 +38,8 @@ export const applicationSchema = z.object({
   status: z.enum(APPLICATION_STATUSES),
   /** What the agency wrote to the candidate with its latest decision. */
   reason: z.string().nullable(),
+  /** The last one that the agency set. It stays after a final decision. */
+  interview: interviewSchema.nullable().default(null),
   history: z.array(z.object({ status: z.enum(APPLICATION_STATUSES), at: instantField })),
   offerSnapshot: offerSchema,
   consentedAt: instantField,

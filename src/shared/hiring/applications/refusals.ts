@@ -9,6 +9,13 @@ export const applicationRefusals = defineRefusals({
       en: 'Your consent is needed to send the application.',
     },
   },
+  interview_moved: {
+    status: 409,
+    text: {
+      fr: 'L’agence vient de déplacer l’entretien. Regardez la nouvelle heure.',
+      en: 'The agency has just moved the interview. Look at its new time.',
+    },
+  },
   already_applied: {
     status: 409,
     field: 'offerId',

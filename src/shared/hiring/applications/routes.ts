@@ -3,6 +3,7 @@ import { idParams, refField } from '../../api/fields';
 import { pageOf, pageQuery } from '../../api/list';
 import { defineRoutes } from '../../api/route';
 import { APPLICATION_STAGES, applicationInputSchema, applicationSchema } from './application';
+import { interviewAnswerSchema } from './interview';
 
 export const applicationRoutes = defineRoutes({
   list: {
@@ -34,6 +35,15 @@ export const applicationRoutes = defineRoutes({
     access: 'account',
     summary: 'Read one of my applications',
     params: idParams,
+    output: applicationSchema,
+  },
+  answerInterview: {
+    method: 'POST',
+    path: '/v1/applications/:id/interview-answer',
+    access: 'account',
+    summary: 'Confirm an interview, or ask for another time',
+    params: idParams,
+    body: interviewAnswerSchema,
     output: applicationSchema,
   },
   withdraw: {

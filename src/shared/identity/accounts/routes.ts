@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emailField } from '../../api/fields';
 import { defineRoutes } from '../../api/route';
 import { codeField, sentCodeSchema } from '../codes/code';
+import { agencyDetailsSchema, NO_AGENCY_DETAILS } from './agencyDetails';
 import { profileInputSchema, profileSchema } from './profile';
 
 const { language, timeZone } = profileInputSchema.partial().shape;
@@ -16,6 +17,7 @@ export const accountRoutes = defineRoutes({
       supportEmail: z.string(),
       smsAvailable: z.boolean(),
       minimumAppVersion: z.string().nullable(),
+      agency: agencyDetailsSchema.default(NO_AGENCY_DETAILS),
     }),
   },
   requestCode: {

@@ -14,9 +14,12 @@ type OfStatement = Ids<'workerRef' | 'statementId' | 'statementRef'>;
 /** Every event of the agency's feed, with its `data`. */
 export interface AgencyEvents {
   'account.deleted': Ids<'profileId'>;
+  'message.sent': Ids<'messageId' | 'profileId'> & Partial<Ids<'workerRef'>>;
 
   'application.sent': OfApplication & Ids<'storageKey'>;
   'application.withdrawn': OfApplication;
+  'interview.confirmed': OfApplication;
+  'interview.change-requested': OfApplication;
   'open-application.sent': Ids<'openApplicationId' | 'profileId'>;
   'open-application.withdrawn': Ids<'openApplicationId' | 'profileId'>;
   'cv.added': OfCv;
@@ -35,6 +38,8 @@ export interface AgencyEvents {
   'proposal.declined': OfProposal;
   'contract.opened': OfContract;
   'contract.signed': OfContract;
+  'incident.reported': Ids<'workerRef' | 'incidentId' | 'assignmentRef'>;
+  'incident.updated': Ids<'workerRef' | 'incidentId'>;
   'leave.requested': Ids<'workerRef' | 'leaveRequestId'>;
   'leave.cancelled': Ids<'workerRef' | 'leaveRequestId'>;
   'payslip-objection.raised': Ids<'workerRef'>;
@@ -44,6 +49,8 @@ export interface AgencyEvents {
   'statement.disputed': OfStatement;
   'advance.requested': Ids<'workerRef' | 'advanceId'>;
   'advance.cancelled': Ids<'workerRef' | 'advanceId'>;
+  'savings-withdrawal.requested': Ids<'workerRef' | 'withdrawalId'>;
+  'savings-withdrawal.cancelled': Ids<'workerRef' | 'withdrawalId'>;
   'allowance.placed': Ids<'workerRef' | 'allowanceId' | 'allowanceRef'>;
   'pay-query.sent': Ids<'workerRef' | 'payQueryId' | 'salaryRef'>;
 }

@@ -26,6 +26,7 @@ export const DEFAULT_TOGGLES: Toggles = {
   alerts: true,
   applications: true,
   documents: true,
+  messages: true,
   assignments: true,
   contracts: true,
   pay: true,

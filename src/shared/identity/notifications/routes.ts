@@ -5,7 +5,8 @@ import { defineRoutes } from '../../api/route';
 import { notificationSchema, TOGGLES } from './notification';
 import { TOPICS } from './topics';
 
-const togglesSchema = z.record(z.enum(TOGGLES), z.boolean());
+/** A topic that is newer than the phone's copy is on, as it is on the server. */
+const togglesSchema = z.record(z.enum(TOGGLES), z.boolean().default(true));
 
 export const notificationRoutes = defineRoutes({
   list: {

@@ -3,6 +3,7 @@ export const TOPICS = [
   'alerts',
   'applications',
   'documents',
+  'messages',
   'assignments',
   'contracts',
   'pay',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centsField, dayField, idField, instantField, line, monthField } from '../../api/fields';
 import { workerRecordSchema } from '../../work/workers/record';
 
-export const MOVEMENT_ORIGINS = ['agency', 'allowance', 'reversal'] as const;
+export const MOVEMENT_ORIGINS = ['agency', 'allowance', 'withdrawal', 'reversal'] as const;
 
 const MAX_MINUTES = 10_000 * 60;
 const MAX_CENTS = centsField.maxValue!;
@@ -23,7 +23,7 @@ export const movementSchema = workerRecordSchema.extend({
   /** The agency's words, the assignment's title for an allowance, or the reason for a reversal. */
   label: z.string(),
   origin: z.enum(MOVEMENT_ORIGINS),
-  /** The allowance that was placed, or the movement that is reversed. */
+  /** The allowance that was placed, the withdrawal that was paid, or the movement that is reversed. */
   sourceId: idField.nullable(),
   reversedAt: instantField.nullable(),
 });

@@ -4,8 +4,8 @@ export const savingsRefusals = defineRefusals({
   movement_final: {
     status: 409,
     text: {
-      fr: 'Ce mouvement ne peut plus changer : il vient d’une IFM ou fait partie d’une annulation.',
-      en: 'This movement can no longer change: it comes from an allowance or is part of a reversal.',
+      fr: 'Ce mouvement ne peut plus changer : il vient d’une IFM ou d’un retrait, ou fait partie d’une annulation.',
+      en: 'This movement can no longer change: it comes from an allowance or a withdrawal, or is part of a reversal.',
     },
   },
   movement_signs_differ: {

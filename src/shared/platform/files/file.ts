@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField } from '../../api/fields';
 
-export const UPLOAD_PURPOSES = ['cv', 'document', 'leave'] as const;
+export const UPLOAD_PURPOSES = ['cv', 'document', 'leave', 'accident', 'message'] as const;
 export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
 
 /** `agency` is what the back office sends or the server makes for a worker: a contract, a payslip. */

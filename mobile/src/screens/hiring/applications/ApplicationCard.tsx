@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_STATUSES, type Application } from '@shared/hiring/applications/application';
 import { Card, CardTitle, Divider, Icon, Row, Text } from '../../../components';
-import { useFormat } from '../../../hooks';
+import { useFormat, useMoment } from '../../../hooks';
 import { useOfferWording } from '../offers/useOfferWording';
-import { StatusBadge } from './StatusBadge';
+import { StatusBadge, stepOf } from './StatusBadge';
 
 interface Props {
   application: Application;
@@ -14,14 +14,16 @@ interface Props {
 
 export function ApplicationCard({ application, withTimeline, onPress }: Props): ReactNode {
   const wording = useOfferWording();
-  const { offerSnapshot: offer, status, updatedAt } = application;
+  const moment = useMoment();
+  const { offerSnapshot: offer, status, interview, updatedAt } = application;
+  const when = status === 'interview' ? interview && moment(interview.at) : wording.age(updatedAt);
   return (
     <Card onPress={onPress}>
       <CardTitle
         title={offer.title}
-        subtitle={wording.employer(offer) + (withTimeline ? '' : ` · ${wording.age(updatedAt)}`)}
+        subtitle={wording.employer(offer) + (withTimeline || !when ? '' : ` · ${when}`)}
       >
-        <StatusBadge status={status} />
+        <StatusBadge application={application} />
       </CardTitle>
       {withTimeline && <Timeline application={application} />}
     </Card>
@@ -32,6 +34,14 @@ function Timeline({ application }: Pick<Props, 'application'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { isToday } = useOfferWording();
+  const { interview } = application;
+
+  /** Beside "Interview", any date is read as the appointment's. So no other is shown there. */
+  function dateOf({ status, at }: Application['history'][number]): string | null {
+    if (status !== 'interview') return isToday(at) ? t('common.today') : format.shortDate(at);
+    return interview && `${format.shortDate(interview.at)}, ${format.time(interview.at)}`;
+  }
+
   return (
     <>
       <Divider />
@@ -42,8 +52,8 @@ function Timeline({ application }: Pick<Props, 'application'>): ReactNode {
           ) : (
             <Icon name="checkmark-circle" size={22} ink="accent" />
           )}
-          <Text grow>{t(`applications.statuses.${status}`)}</Text>
-          <Text variant="caption">{isToday(at) ? t('common.today') : format.shortDate(at)}</Text>
+          <Text grow>{t(`applications.statuses.${stepOf(status, application)}`)}</Text>
+          <Text variant="caption">{dateOf({ status, at })}</Text>
         </Row>
       ))}
       {OPEN_STATUSES.includes(application.status) && (

@@ -14,8 +14,11 @@ import {
 } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AgencyCard } from '../../identity/agency/AgencyCard';
+import { AskButton } from '../../identity/agency/AskButton';
 import { OfferDetails, OfferHeading } from '../offers/OfferParts';
 import { ApplicationCard } from './ApplicationCard';
+import { InterviewCard } from './InterviewCard';
 import { STATUS_MOODS } from './StatusBadge';
 import { useApplication } from './useApplication';
 
@@ -27,14 +30,20 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
     <ReadScreen read={useApplication(id)}>
       {(application) => {
         const { status, reason, cv, message, createdAt, offerSnapshot } = application;
+        const interview = status === 'interview' ? application.interview : null;
         return (
           <>
+            {interview && <InterviewCard application={application} interview={interview} />}
             <ApplicationCard withTimeline application={application} />
-            <Callout
-              mood={status === 'rejected' ? 'neutral' : STATUS_MOODS[status]}
-              title={reason ? t('applications.fromAgency') : undefined}
-              text={reason ?? t(`applications.next.${status}`)}
-            />
+            {(reason !== null || !interview) && (
+              <Callout
+                mood={status === 'rejected' ? 'neutral' : STATUS_MOODS[status]}
+                title={reason ? t('applications.fromAgency') : undefined}
+                text={reason ?? t(`applications.next.${status}`)}
+              />
+            )}
+            {status === 'interview' && <AgencyCard />}
+            <AskButton kind="application" id={id} name={offerSnapshot.title} />
             <Section title={t('applications.sent')}>
               <MenuRow
                 icon="document-text"

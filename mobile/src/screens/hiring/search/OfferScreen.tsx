@@ -77,7 +77,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
               title={t('applications.title')}
               onPress={() => navigation.navigate('Application', { id: application.id })}
             >
-              <StatusBadge status={application.status} />
+              <StatusBadge application={application} />
             </MenuRow>
           ) : (
             <ApplySheet

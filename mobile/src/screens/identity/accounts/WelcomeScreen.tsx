@@ -52,6 +52,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         label={t('accounts.signIn.title')}
         onPress={() => navigation.navigate('SignIn')}
       />
+      <Button
+        kind="plain"
+        label={t('agency.contact')}
+        onPress={() => navigation.navigate('AgencyDoor')}
+      />
       <LegalLinks to={['privacy', 'notice']} />
     </Screen>
   );

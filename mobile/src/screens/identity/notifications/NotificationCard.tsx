@@ -14,6 +14,7 @@ const ICONS: Record<Topic, IconName> = {
   alerts: 'notifications',
   applications: 'paper-plane',
   documents: 'id-card',
+  messages: 'chatbubbles',
   assignments: 'briefcase',
   contracts: 'create',
   pay: 'wallet',

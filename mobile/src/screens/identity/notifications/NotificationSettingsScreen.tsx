@@ -11,7 +11,7 @@ import { useRead, useWrite } from '../../../hooks';
 import { useServices } from '../../../services';
 import { PushToggle } from './PushToggle';
 
-const CANDIDATE_TOPICS: Topic[] = ['alerts', 'applications', 'documents'];
+const CANDIDATE_TOPICS: Topic[] = ['alerts', 'applications', 'documents', 'messages'];
 
 interface ToggleRowProps {
   name: Toggle;

@@ -14,6 +14,11 @@ import { pickFile } from './pickFile';
 import { Scanner } from './Scanner';
 import { keepScan, readScan, useScans } from './scans';
 
+const HINTS: Partial<Record<UploadPurpose, 'sidesHint' | 'sceneHint'>> = {
+  document: 'sidesHint',
+  accident: 'sceneHint',
+};
+
 export interface FileSourcesProps {
   purpose: UploadPurpose;
   /** What is being added. It titles the camera, and names the PDF that its pages become. */
@@ -121,7 +126,7 @@ export function FileSources({
       {firstPages && (
         <Scanner
           title={name}
-          hint={t(purpose === 'document' ? 'uploads.camera.sidesHint' : 'uploads.camera.pagesHint')}
+          hint={t(`uploads.camera.${HINTS[purpose] ?? 'pagesHint'}`)}
           error={error}
           firstPages={firstPages}
           onPages={(pages) => void keepScan(files, scanKey, pages)}

@@ -2,6 +2,7 @@ import { defineTexts } from '../../../i18n/texts';
 
 export const texts = defineTexts('uploads', {
   en: {
+    removeChosen: 'Remove the attachment',
     willBeLost_one: '{{count}} file has not been sent yet, and will be lost.',
     willBeLost_other: '{{count}} files have not been sent yet, and will be lost.',
     wasLost_one: '{{count}} file had not been sent, and was lost.',
@@ -43,6 +44,7 @@ export const texts = defineTexts('uploads', {
       unavailable: 'The camera will not start. Go back and import a file instead.',
       missed: 'The photo was not taken. Try again.',
       sidesHint: 'Lay it flat, in good light. Take the front, then the back if it has one.',
+      sceneHint: 'Show the place, or what caused the accident.',
       pagesHint: 'Lay it flat, in good light. Take one photo of each page.',
       shoot: 'Take the photo',
       torch: 'Light',
@@ -60,6 +62,7 @@ export const texts = defineTexts('uploads', {
     },
   },
   fr: {
+    removeChosen: 'Retirer le fichier',
     willBeLost_one: '{{count}} fichier n’est pas encore envoyé et sera perdu.',
     willBeLost_other: '{{count}} fichiers ne sont pas encore envoyés et seront perdus.',
     wasLost_one: '{{count}} fichier n’était pas envoyé et a été perdu.',
@@ -102,6 +105,7 @@ export const texts = defineTexts('uploads', {
       missed: 'La photo n’a pas été prise. Réessayez.',
       sidesHint:
         'Posez le document à plat, bien éclairé. Prenez le recto, puis le verso s’il y en a un.',
+      sceneHint: 'Montrez le lieu, ou ce qui a causé l’accident.',
       pagesHint: 'Posez le document à plat, bien éclairé. Prenez une photo par page.',
       shoot: 'Prendre la photo',
       torch: 'Lampe',

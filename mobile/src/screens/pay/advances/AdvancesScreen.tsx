@@ -1,15 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { checkAdvance } from '@shared/pay/advances/advance';
 import { advanceRoutes } from '@shared/pay/advances/routes';
 import { payRoutes } from '@shared/pay/check/routes';
 import { Button, EmptyState, ListScreen, Section } from '../../../components';
-import { usePages, useRead } from '../../../hooks';
-import { AdvanceCard } from './AdvanceCard';
-import { AdvanceSheet } from './AdvanceSheet';
+import { useFormat, usePages, useRead } from '../../../hooks';
+import { NextPayCard } from '../check/NextPayCard';
+import { AmountSheet } from './AmountSheet';
 import { BalanceCard } from './BalanceCard';
+import { RequestCard } from './RequestCard';
 
 export function AdvancesScreen(): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const read = usePages(advanceRoutes.list, {});
   const estimate = useRead(payRoutes.nextPay, {}).data?.estimate ?? null;
   const [asking, setAsking] = useState(false);
@@ -28,7 +31,7 @@ export function AdvancesScreen(): ReactNode {
             </>
           )
         }
-        row={(advance) => <AdvanceCard advance={advance} />}
+        row={(advance) => <RequestCard kind="advances" request={advance} />}
         empty={
           <EmptyState
             icon="cash"
@@ -46,10 +49,15 @@ export function AdvancesScreen(): ReactNode {
         }
       />
       {balance && (
-        <AdvanceSheet
+        <AmountSheet
           visible={asking}
-          balance={balance}
-          estimate={estimate}
+          title={t('advances.ask')}
+          hint={t('advances.upTo', { amount: format.money(balance.availableCents) })}
+          route={advanceRoutes.request}
+          check={(amountCents) => checkAdvance(amountCents, balance)}
+          preview={(amountCents) =>
+            estimate && <NextPayCard estimate={estimate} advanceCents={amountCents} />
+          }
           onClose={() => setAsking(false)}
         />
       )}

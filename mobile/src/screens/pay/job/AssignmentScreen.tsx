@@ -6,11 +6,13 @@ import { Button, Callout, ReadScreen, Text } from '../../../components';
 import { useFormat, useNow, useRead } from '../../../hooks';
 import { openDirections } from '../../../lib/handoff';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AskButton } from '../../identity/agency/AskButton';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { JobHeading } from '../../work/assignments/JobHeading';
 import { StageBadge } from '../../work/assignments/StageBadge';
 import { useAssignment } from '../../work/assignments/useAssignment';
 import { datesOf } from '../../work/assignments/wording';
+import { ProblemButton } from '../../work/incidents/ProblemButton';
 import { BranchCard } from '../../work/workers/BranchCard';
 import { Briefing } from './Briefing';
 import { JobEarnings, JobPapers, useJobRecords } from './JobRecords';
@@ -55,7 +57,9 @@ export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNod
           {standing && <Briefing assignment={assignment} />}
           <JobPapers {...records} />
           <JobEarnings {...records} />
+          {stage !== 'cancelled' && <ProblemButton assignmentId={assignment.id} />}
           {branch && <BranchCard {...branch} />}
+          <AskButton kind="assignment" id={assignment.id} name={assignment.title} />
         </>
       )}
     </ReadScreen>

@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { savingsRoutes } from '@shared/pay/savings/routes';
-import { EmptyState, FigureTile, FigureTiles, ListScreen, Section } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  FigureTile,
+  FigureTiles,
+  ListScreen,
+  Section,
+} from '../../../components';
 import { useFormat, usePages } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { BalanceChart } from './BalanceChart';
@@ -38,6 +45,15 @@ export function SavingsScreen({ navigation }: ScreenProps<'Savings'>): ReactNode
         )
       }
       row={(movement) => <MovementCard movement={movement} />}
+      footer={
+        Boolean(read.data?.length) && (
+          <Button
+            grow
+            label={t('withdrawals.open')}
+            onPress={() => navigation.navigate('Withdrawals')}
+          />
+        )
+      }
       empty={
         <EmptyState
           icon="wallet"

@@ -10,6 +10,7 @@ export const texts = defineTexts('savings', {
     movements: 'Movements',
     origin: {
       allowance: 'Allowance · {{label}}',
+      withdrawal: 'Withdrawal',
       reversal: 'Reversal · {{label}}',
       agency: '{{label}}',
     },
@@ -30,6 +31,7 @@ export const texts = defineTexts('savings', {
     movements: 'Mouvements',
     origin: {
       allowance: 'IFM · {{label}}',
+      withdrawal: 'Retrait',
       reversal: 'Annulation · {{label}}',
       agency: '{{label}}',
     },

@@ -4,6 +4,7 @@ import { statementRoutes } from '@shared/pay/statements/routes';
 import { Card, ReadScreen, Text } from '../../../components';
 import { seenInList, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AskButton } from '../../identity/agency/AskButton';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { EarningsLines } from '../../work/wages/EarningsLines';
 import { StatementActions } from './StatementActions';
@@ -53,6 +54,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          <AskButton kind="statement" id={statement.id} name={statement.weekStart} />
         </>
       )}
     </ReadScreen>

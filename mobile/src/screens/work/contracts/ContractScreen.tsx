@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AskButton } from '../../identity/agency/AskButton';
 import { AssignmentChanges } from './AssignmentChanges';
 import { CertificateRow } from './CertificateScreen';
 import { ContractHeading } from './ContractHeading';
@@ -67,6 +68,7 @@ export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): 
             }
           />
           {contract.status === 'toSign' && <Text variant="secondary">{t('contracts.howTo')}</Text>}
+          <AskButton kind="contract" id={contract.id} name={contract.assignment.title} />
         </>
       )}
     </ReadScreen>

@@ -6,23 +6,14 @@ import { shiftDay } from '@shared/time';
 import { LEAVE_TYPES, leaveInputSchema, type Absence } from '@shared/work/leave/leave';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { checkLeave } from '@shared/work/leave/rules';
-import {
-  Button,
-  Callout,
-  Card,
-  ChipChoice,
-  Field,
-  IconButton,
-  RangeFields,
-  Screen,
-  Summary,
-} from '../../../components';
+import { Button, Callout, ChipChoice, Field, RangeFields, Screen } from '../../../components';
 import { useUploads } from '../../../data/uploads';
 import { useOnEdit, usePages, useSchemaForm, useToday, useWrite } from '../../../hooks';
 import { showToast } from '../../../lib/feedback';
 import type { ScreenProps } from '../../../navigation/feature';
 import { useServices } from '../../../services';
 import type { FileContent } from '../../../services/files';
+import { ChosenFile } from '../../identity/uploads/ChosenFile';
 import { FileSources } from '../../identity/uploads/FileSources';
 import { useDateCheck } from '../availability/useDateCheck';
 import {
@@ -104,19 +95,11 @@ export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>): React
         error={attachment.fieldState.error?.message}
       >
         {file ? (
-          <Card>
-            <Summary
-              icon="document-text"
-              title={file.fileName}
-              subtitle={t('leave.attachment.ready')}
-            >
-              <IconButton
-                icon="close"
-                label={t('leave.attachment.remove')}
-                onPress={() => changeDraft(files, { attachment: null })}
-              />
-            </Summary>
-          </Card>
+          <ChosenFile
+            fileName={file.fileName}
+            note={t('leave.attachment.ready')}
+            onRemove={() => changeDraft(files, { attachment: null })}
+          />
         ) : (
           <FileSources purpose="leave" name={t('leave.attachment.name')} onFile={attach} />
         )}

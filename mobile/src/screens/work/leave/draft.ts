@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { fileRefusals } from '@shared/platform/files/refusals';
+import type { Day } from '@shared/time';
 import { LEAVE_TYPES, type Absence } from '@shared/work/leave/leave';
 import { unsentStore } from '../../../data/unsent';
 import { dropUpload, queueUpload, type Upload } from '../../../data/uploads';
@@ -41,6 +42,12 @@ export async function changeDraft(files: FileService, changes: Partial<LeaveDraf
   if (before.attachment && before.attachment !== attachment) {
     await files.forget(before.attachment.id);
   }
+}
+
+/** Starts a sick leave on that day, unless a request is already being filled in. */
+export async function beginSickLeave(files: FileService, from: Day): Promise<void> {
+  if (!useDrafts.getState()[KEY])
+    await changeDraft(files, { absence: { type: 'sick', from, to: '' } });
 }
 
 export async function attachToDraft(

@@ -8,6 +8,7 @@ import { byStart } from '@shared/work/shifts/hours';
 import { Button, Card, FigureLine, ReadScreen, Section, Text } from '../../../components';
 import { seenInList, useFormat, useNow, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
+import { AskButton } from '../../identity/agency/AskButton';
 import { JobHeading } from '../assignments/JobHeading';
 import { ShiftList } from '../shifts/ShiftList';
 import { WorthCard } from '../wages/WorthCard';
@@ -37,6 +38,7 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>): ReactNode {
           <JobHeading job={proposal} />
           <StandingNotes proposal={proposal} now={now} />
           <Terms proposal={proposal} now={now} />
+          <AskButton kind="proposal" id={proposal.id} name={proposal.title} />
         </>
       )}
     </ReadScreen>

@@ -2,21 +2,24 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@shared/api/refusal';
 import { parseEuros } from '@shared/money';
-import { checkAdvance, type AdvanceBalance } from '@shared/pay/advances/advance';
-import { advanceRoutes } from '@shared/pay/advances/routes';
-import type { NextPay } from '@shared/pay/check/nextPay';
+import type { advanceRoutes } from '@shared/pay/advances/routes';
+import type { withdrawalRoutes } from '@shared/pay/withdrawals/routes';
 import { Button, Sheet, TextField } from '../../../components';
 import { useFormat, useWrite } from '../../../hooks';
-import { NextPayCard } from '../check/NextPayCard';
 
 interface Props {
   visible: boolean;
-  balance: AdvanceBalance;
-  estimate: NextPay | null;
+  title: string;
+  hint: string;
+  route: typeof advanceRoutes.request | typeof withdrawalRoutes.request;
+  check(amountCents: number): Refusal | null;
+  /** What follows from the amount, as it is typed. */
+  preview?(amountCents: number): ReactNode;
   onClose(): void;
 }
 
-export function AdvanceSheet({ visible, balance, estimate, onClose }: Props): ReactNode {
+/** Asks the agency for money: an advance, or a withdrawal from savings. */
+export function AmountSheet({ hint, route, check, preview, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
@@ -34,39 +37,34 @@ export function AdvanceSheet({ visible, balance, estimate, onClose }: Props): Re
     return true;
   }
 
-  const request = useWrite(advanceRoutes.request, {
+  const request = useWrite(route, {
     done: t('common.request.sent'),
     onRefusal: showRefusal,
     onSuccess() {
       type('');
-      onClose();
+      sheet.onClose();
     },
   });
 
   function submit(): void {
     if (amountCents === null) return setError(t('advances.unreadable'));
-    if (!showRefusal(checkAdvance(amountCents, balance))) request.send({ body: { amountCents } });
+    if (!showRefusal(check(amountCents))) request.send({ body: { amountCents } });
   }
 
   return (
-    <Sheet
-      dirty={typed !== '' && !request.pending}
-      visible={visible}
-      title={t('advances.ask')}
-      onClose={onClose}
-    >
+    <Sheet dirty={typed !== '' && !request.pending} {...sheet}>
       <TextField
         autoFocus
         inputMode="decimal"
         maxLength={20}
         label={t('advances.amount')}
-        hint={t('advances.upTo', { amount: format.money(balance.availableCents) })}
+        hint={hint}
         error={error}
         value={typed}
         onChangeText={type}
         onSubmitEditing={submit}
       />
-      {estimate && <NextPayCard estimate={estimate} advanceCents={Math.max(0, amountCents ?? 0)} />}
+      {preview?.(Math.max(0, amountCents ?? 0))}
       <Button
         label={
           amountCents

@@ -1,0 +1,4 @@
+import { decisionRoutes } from '../../api/agencyRoutes';
+import { incidentSchema } from './incident';
+
+export const agencyIncidentRoutes = decisionRoutes('incidents', ['seen'], incidentSchema);
