@@ -11,7 +11,7 @@ import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
 import { statementRoutes } from '@shared/pay/statements/routes';
 import { privacyRoutes } from '@shared/privacy/routes';
 import { DAY_MS, DEFAULT_TIME_ZONE } from '@shared/time';
-import { assignmentStage } from '@shared/work/assignments/assignment';
+import { assignmentStage } from '@shared/work/assignments/schedule';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
 import { vaultRoutes } from '@shared/work/vault/routes';

@@ -32,10 +32,6 @@ export function useServerDown(): boolean {
   return useConnection(serverDown);
 }
 
-export function isServerDown(): boolean {
-  return serverDown(useConnection.getState());
-}
-
 export function hasNetwork(): boolean {
   return useConnection.getState().connected;
 }

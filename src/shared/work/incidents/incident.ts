@@ -7,7 +7,6 @@ import { assignmentSchema } from '../assignments/assignment';
 import { incidentRefusals } from './refusals';
 
 export const INCIDENT_KINDS = ['late', 'absent', 'accident'] as const;
-export type IncidentKind = (typeof INCIDENT_KINDS)[number];
 
 export const INCIDENT_STATUSES = ['sent', 'seen'] as const;
 
