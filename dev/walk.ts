@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { LANGUAGES } from '@shared/language';
 import type { DemoScreen } from './screens';
 import { textsIn } from './texts';
@@ -19,19 +19,27 @@ export async function walk(
     return page.getByLabel(label).filter({ visible: true }).click();
   }
 
+  async function controlNamed(name: string): Promise<Locator> {
+    const exactly = (role: 'tab' | 'radio' | 'button'): Locator =>
+      page.getByRole(role, { name, exact: true });
+    // A door's short name is also part of longer ones.
+    const named = exactly('tab').or(exactly('radio')).or(exactly('button'));
+    return (
+      (await named.count()) > 0 ? named : named.or(page.getByRole('button', { name }))
+    ).first();
+  }
+
   for (const screen of screens.filter(({ from }) => from === inView.name)) {
+    const roles: (string | null)[] = [];
     for (const name of screen.taps) {
-      const tab = page.getByRole('tab', { name, exact: true });
-      // A door's short name is also part of longer ones.
-      const named = tab.or(page.getByRole('button', { name, exact: true }));
-      const control =
-        (await named.count()) > 0 ? named : tab.or(page.getByRole('button', { name }));
-      await control.first().click();
+      const control = await controlNamed(name);
+      roles.push(await control.getAttribute('role'));
+      await control.click();
     }
     await arrive(screen);
     await walk(page, screens, screen, arrive);
     if (!(await page.getByRole('tablist').isVisible())) await leave('back');
-    // The first of two taps opened a sheet.
-    if (screen.taps.length > 1) await leave('close');
+    // The first of two taps opened a sheet, unless it chose a view.
+    if (roles.length > 1 && roles[0] !== 'radio') await leave('close');
   }
 }

@@ -79,6 +79,7 @@ test('signing out warns of a draft, and it is never sent under another account',
   await first.call(accountRoutes.signOut);
   await app.reconnect();
   await page.goto('/diary');
+  await app.button('Close').click();
   await app.button('Sign in').click();
   await proveAddress(app, server, second.email);
   await expect(app.text('Nothing noted yet')).toBeVisible();

@@ -43,7 +43,7 @@ test('an assignment opened from its mail, ticked and then moved, reads the same 
 
   await restartOffline(app, page, '/work');
   await expect(app.button('Get ready · 2/3')).toBeVisible();
-  await app.button(/^Assignments/).click();
+  for (const name of ['Schedule', /^Assignments/]) await app.button(name).click();
   await expect(app.button(/Corbas/)).toBeVisible();
 
   await app.reconnect();
@@ -57,7 +57,7 @@ test('an assignment opened from its mail, ticked and then moved, reads the same 
 
   await restartOffline(app, page, '/work');
   expect(await directionsFrom(app, page)).toContain('45.525,4.874');
-  await app.button(/^Assignments/).click();
+  for (const name of ['Schedule', /^Assignments/]) await app.button(name).click();
   await expect(app.button(/Vienne/)).toBeVisible();
 });
 

@@ -30,6 +30,7 @@ test('a proposal shows its worth, distance and clash, is accepted, and is confir
   await app.open('work', worker);
   await app.button(/Proposal to answer Answer by tomorrow at 12:00/).click();
   await expect(app.text('left to answer')).toBeVisible();
+  await app.button('See the gross in detail').click();
   await expect(app.text('€629.20')).toBeVisible();
   await expect(app.text('11 km in a straight line')).toBeVisible();
   await expect(app.text('Unavailable · 8 – 10 Jan 2027')).toBeVisible();

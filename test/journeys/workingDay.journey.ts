@@ -110,10 +110,7 @@ test('a job has one page, and a second proposal for its days warns of the clash'
   await app.button('Accept the proposal').click();
   await expect(app.text('Your answer has been sent.')).toBeVisible();
   await app.button('Back').click();
-  await app
-    .button(/^(Magasinier|Agent de quai)/)
-    .first()
-    .click();
+  await app.button(/^Agent de quai/).click();
   await expect(app.text('Already accepted: Magasinier')).toBeVisible();
   await app.button('Back').click();
 

@@ -77,6 +77,15 @@ test('reading marks what was seen, and neither what came later nor someone elseâ
   expect(await other.call(notificationRoutes.unread)).toMatchObject({ count: 1 });
 });
 
+test('each topic is counted, and can be read alone', async () => {
+  const user = await server.signUp();
+  for (const topic of ['alerts', 'alerts', 'applications']) await tell(user, 'News', { topic });
+
+  const body = { topic: 'applications', until: server.ctx().now } as const;
+  await user.call(notificationRoutes.markRead, { body });
+  expect(await user.call(notificationRoutes.unread)).toEqual({ count: 2, byTopic: { alerts: 2 } });
+});
+
 test('opening one notice leaves the others unread, the older ones too', async () => {
   const user = await server.signUp();
   for (const title of ['Older', 'Newer']) await tell(user, title);

@@ -7,9 +7,10 @@ import {
 import { rightsOf } from '@shared/pay/formalities/rights';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
+import { sha256 } from '../../platform/secrets/hash';
 import { readAccount } from '../check/account';
 import { salaries } from '../salaries/tables';
-import { currentContracts, lastPayslips } from './landlordFile';
+import { currentContracts, fileKeysOf, lastPayslips } from './landlordFile';
 import { wantsReminder } from './reminder';
 
 export async function readFormalities(ctx: WorkerContext): Promise<Formalities> {
@@ -25,6 +26,7 @@ export async function readFormalities(ctx: WorkerContext): Promise<Formalities> 
     landlordFile: {
       payslipPeriods: [...new Set(payslips.map(({ period }) => period))],
       hasContract: contracts.length > 0,
+      fingerprint: sha256(fileKeysOf(payslips, contracts).join()),
     },
     netSocial,
     rights: rightsOf(account, todayOf(ctx)),

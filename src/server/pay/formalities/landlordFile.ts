@@ -57,13 +57,14 @@ export async function currentContracts(ctx: WorkerContext): Promise<ContractRow[
   return signed.filter(({ assignmentId }) => assignmentId === current?.id);
 }
 
+export function fileKeysOf(payslips: VaultItemRow[], signed: ContractRow[]): string[] {
+  return [...payslips.map(({ fileKey }) => fileKey), ...signed.map(({ pdfKey }) => pdfKey)];
+}
+
 /** It is never stored, so a payslip that the agency retracts leaves no copy. */
 export async function landlordFile(ctx: WorkerContext): Promise<Content> {
   await spend(ctx, LANDLORD_FILES, ctx.workerRef);
-  const keys = [
-    ...(await lastPayslips(ctx)).map(({ fileKey }) => fileKey),
-    ...(await currentContracts(ctx)).map(({ pdfKey }) => pdfKey),
-  ];
+  const keys = fileKeysOf(await lastPayslips(ctx), await currentContracts(ctx));
   if (keys.length === 0) throw commonRefusals.not_found();
 
   const joined = await ctx.pdf.join(

@@ -28,7 +28,12 @@ export type NetSocial = z.infer<typeof netSocialSchema>;
 
 export const formalitiesSchema = z.object({
   /** What `GET /v1/landlord-file` would hold. */
-  landlordFile: z.object({ payslipPeriods: z.array(monthField), hasContract: z.boolean() }),
+  landlordFile: z.object({
+    payslipPeriods: z.array(monthField),
+    hasContract: z.boolean(),
+    /** It changes with the contents, so the phone can keep a copy under it until the vault locks. */
+    fingerprint: z.string(),
+  }),
   /** Latest first. */
   netSocial: z.array(netSocialSchema),
   rights: rightsSchema,

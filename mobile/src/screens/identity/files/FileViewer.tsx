@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StoredFile } from '@shared/platform/files/file';
 import { EmptyState, ProgressBar, Screen, UnavailableScreen } from '../../../components';
-import type { FileLabel } from '../../../services/files';
 import { OpenFile, type ViewerOptions } from './OpenFile';
-import { useFileBytes, type FileMaker } from './useFileBytes';
+import { useStoredBytes, type FileMaker } from './useStoredBytes';
 
-export type ViewedFile = Omit<StoredFile, 'sizeBytes'>;
+export type ViewedFile = Omit<StoredFile, 'sizeBytes'> & { madeBy?: FileMaker };
 
 interface Props extends ViewerOptions {
-  file: ViewedFile | (FileLabel & { route: FileMaker });
+  file: ViewedFile;
 }
 
 /**
@@ -18,11 +17,10 @@ interface Props extends ViewerOptions {
  * own: a screen takes the file from a record that it has read, so no link can name a vault file.
  */
 export function FileViewer(props: Props): ReactNode {
-  const { file } = props;
   const [attempt, setAttempt] = useState(0);
   return (
     <Attempt
-      key={`${'route' in file ? file.route.path : file.storageKey} ${attempt}`}
+      key={`${props.file.storageKey} ${attempt}`}
       {...props}
       afresh={attempt > 0}
       onRetry={() => setAttempt(attempt + 1)}
@@ -37,7 +35,7 @@ interface AttemptProps extends Props {
 
 function Attempt({ file, afresh, onRetry, ...options }: AttemptProps): ReactNode {
   const { t } = useTranslation();
-  const download = useFileBytes('route' in file ? file.route : file.storageKey, afresh);
+  const download = useStoredBytes(file.storageKey, afresh, file.madeBy);
 
   if ('error' in download) return <UnavailableScreen read={{ ...download, refresh: onRetry }} />;
   const bytes = 'bytes' in download ? download.bytes : null;

@@ -8,7 +8,7 @@ import { useOnline } from '../../../data/connection';
 import { download } from '../../../data/transfers';
 import { useServices } from '../../../services';
 
-/** A route that takes no input. It makes its file afresh, so the phone keeps no copy. */
+/** A route that takes no input, for a file that the server makes and does not store. */
 export type FileMaker = Omit<Route, 'params' | 'query' | 'body'>;
 
 type Download = { progress: number } | { bytes: Uint8Array } | { error: Refusal };
@@ -17,7 +17,7 @@ type Download = { progress: number } | { bytes: Uint8Array } | { error: Refusal 
  * A key's bytes never change, so the phone's copy serves unless `afresh`. A download starts again
  * when the network comes back.
  */
-export function useFileBytes(source: string | FileMaker, afresh: boolean): Download {
+export function useStoredBytes(storageKey: string, afresh: boolean, madeBy?: FileMaker): Download {
   const { files } = useServices();
   const online = useOnline();
   const [state, setState] = useState<Download>({ progress: 0 });
@@ -33,12 +33,11 @@ export function useFileBytes(source: string | FileMaker, afresh: boolean): Downl
 
     // A disk that is full or has been cleared costs only the copy.
     async function obtain(): Promise<Uint8Array> {
-      if (typeof source !== 'string') return download(source, {}, options);
-
-      const storageKey = source;
       const copy = !afresh && (await files.readCopy(storageKey).catch(noop));
       if (copy) return copy;
-      const bytes = await download(fileRoutes.download, { params: { storageKey } }, options);
+      const bytes = madeBy
+        ? await download(madeBy, {}, options)
+        : await download(fileRoutes.download, { params: { storageKey } }, options);
       if (!controller.signal.aborted) files.writeCopy(storageKey, bytes).catch(noop);
       return bytes;
     }
@@ -48,7 +47,7 @@ export function useFileBytes(source: string | FileMaker, afresh: boolean): Downl
       (error) => controller.signal.aborted || setState({ error: asRefusal(error) }),
     );
     return () => controller.abort();
-  }, [files, source, afresh, online, arrived]);
+  }, [files, storageKey, madeBy, afresh, online, arrived]);
 
   return state;
 }
