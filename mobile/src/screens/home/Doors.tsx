@@ -38,6 +38,7 @@ const useStyles = themedStyles((theme) => ({
     minWidth: '18%',
     alignItems: 'center',
     gap: SPACE.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,

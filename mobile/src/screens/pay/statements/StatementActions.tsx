@@ -20,13 +20,14 @@ export function StatementActions({ statement }: { statement: ReviewedStatement }
     ...costlyLacks(statement).map(useLackText()),
   ];
   const short = warnings.length > 0;
+  const claim = shortDays(statement).length > 0 ? 'fromDiary' : 'fromContract';
 
   return (
     <>
       <Button
         grow
         kind={short ? 'filled' : 'outlined'}
-        label={t(short ? 'statements.dispute.fromDiary' : 'statements.dispute.action')}
+        label={t(`statements.dispute.${short ? claim : 'action'}`)}
         onPress={() => setDisputing(true)}
       />
       <ConfirmButton

@@ -43,6 +43,7 @@ export const texts = defineTexts('statements', {
     },
     dispute: {
       action: 'Dispute',
+      fromContract: 'Report the gap',
       fromDiary: 'Report the gap',
       fromDiaryComment: 'The statement differs from the hours that I noted. Please correct it.',
       title: 'Dispute the statement',
@@ -102,6 +103,7 @@ export const texts = defineTexts('statements', {
     },
     dispute: {
       action: 'Contester',
+      fromContract: 'Il manque de l’argent',
       fromDiary: 'Il manque des heures',
       fromDiaryComment: 'Le relevé diffère des heures que j’ai notées. Merci de le corriger.',
       title: 'Contester le relevé',
