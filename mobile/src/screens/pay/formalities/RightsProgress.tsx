@@ -37,7 +37,8 @@ export function RightsProgress({ healthCover, unemployment }: Rights): ReactNode
         title={t('formalities.rights.unemployment')}
         reached={progress === 1}
         progress={progress}
-        done={t('formalities.rights.daysDone', {
+        // Hours that only a salary gives have no days.
+        done={t(`formalities.rights.${unemployment.days > 0 ? 'daysDone' : 'hoursDone'}`, {
           hours: hours(unemployment.minutes),
           count: unemployment.days,
         })}
