@@ -25,7 +25,10 @@ test('an offer written at the desk is applied to, and both kinds of application 
   await addCv(user, 'Camille.pdf');
   await user.call(wishRoutes.put, { body: { location: 'Lyon' } });
   await app.open('offers', user);
-  await app.button(/^Soudeur TIG/).first().click();
+  await app
+    .button(/^Soudeur TIG/)
+    .first()
+    .click();
   await app.button('Apply').click();
   await app.role('checkbox', /^I agree/).click();
   await app.button('Send my application').click();
