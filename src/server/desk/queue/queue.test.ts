@@ -51,7 +51,7 @@ test('urgent items come first, then the oldest, page after page, by branch and b
   const first = await admin.get('/desk?branch=Lille');
   const second = await admin.get(`/desk?branch=Lille&${/cursor=[\w-]+/.exec(first.html)[0]}`);
   expect([...idsOn(first), ...idsOn(second)]).toEqual([advance.id, ...leave, document.id]);
-  expect(first.text()).toContain('Leave · 27');
+  expect(first.text()).toContain('Document · 1 Leave · 20+');
   expect(idsOn(await admin.get('/desk?branch=Lille&kind=documents'))).toEqual([document.id]);
 });
 
