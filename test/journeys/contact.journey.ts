@@ -69,13 +69,13 @@ test('an accident offers 15 and 112, then reaches the desk with its photo', asyn
 }) => {
   const { id } = await putAssignment(server, worker.workerRef, TODAY);
   await app.open(`assignments/${id}/problem`, worker);
-  await app.button('I had an accident').click();
+  await app.button(/I had an accident/).click();
   await expect(app.button('Call 15')).toBeInViewport();
   await expect(app.button('Call 112')).toBeInViewport();
 
   await app.field('Time').fill('1500');
   await app.field('What happened').fill('Glissé sur le verglas.');
-  await app.field('Witness').fill('Sofiane');
+  await app.field('Witness (optional)').fill('Sofiane');
   await importFile(page, 'Photo', 'parking.pdf');
   await expect(app.text('parking.pdf')).toBeVisible();
   await app.button('Tell the agency').click();

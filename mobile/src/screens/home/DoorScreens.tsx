@@ -64,11 +64,11 @@ export function AgencyDoorScreen(): ReactNode {
   return (
     <Screen>
       {branch && <BranchCard {...branch} />}
-      <AgencyCard />
       <Menu>
         <MessagesRow />
         {isWorker && <MenuRows group="agency" />}
       </Menu>
+      <AgencyCard />
     </Screen>
   );
 }

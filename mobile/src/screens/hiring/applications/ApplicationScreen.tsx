@@ -42,7 +42,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
                 text={reason ?? t(`applications.next.${status}`)}
               />
             )}
-            {status === 'interview' && <AgencyCard />}
+            {status === 'interview' && <AgencyCard withoutAddress={interview !== null} />}
             <AskButton kind="application" id={id} name={offerSnapshot.title} />
             <Section title={t('applications.sent')}>
               <MenuRow

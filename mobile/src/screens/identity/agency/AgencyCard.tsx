@@ -4,9 +4,11 @@ import { Button, Card, Row, Summary } from '../../../components';
 import { dial, openDirections } from '../../../lib/handoff';
 import { useAgency } from './useAgency';
 
-export function AgencyCard(): ReactNode {
+/** `withoutAddress` is for beside an appointment, which may be somewhere else. */
+export function AgencyCard({ withoutAddress }: { withoutAddress?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { name, phone, address } = useAgency();
+  const { name, phone, ...agency } = useAgency();
+  const address = withoutAddress ? null : agency.address;
   if (!name && !phone && !address) return null;
   return (
     <Card>
