@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 import { agencyFileRoutes } from '@shared/identity/files/agencyRoutes';
+import { agencyIncidentRoutes } from '@shared/work/incidents/agencyRoutes';
+import { incidentRoutes } from '@shared/work/incidents/routes';
 import { agencyLeaveRoutes } from '@shared/work/leave/agencyRoutes';
 import { leaveRoutes } from '@shared/work/leave/routes';
-import { uploadFile } from '../../../dev/fixtures/files';
+import { makeJpeg, uploadFile } from '../../../dev/fixtures/files';
+import { putAssignment } from '../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../test/support/suite';
 import { readFileContent } from '../identity/files/files';
 import { healthRetentionJob } from './healthRetention';
@@ -40,6 +43,24 @@ test('a sick note is erased five years after the absence, whose dates stay', asy
     to: '2027-03-20',
     attachmentKey: null,
   });
+});
+
+test('so is an accident report, with its photo, and not a lateness', async () => {
+  server.clock.set('2027-01-11T09:00:00Z');
+  const worker = await server.signUpWorker();
+  const { id: assignmentId } = await putAssignment(server, worker.workerRef);
+  const report = (body) => worker.call(incidentRoutes.report, { body: { ...body, assignmentId } });
+  const kinds = async () =>
+    (await server.agency.call(agencyIncidentRoutes.list)).items.map(({ kind }) => kind);
+  await report({ kind: 'late', minutes: 15 });
+  const params = await report({ kind: 'accident', text: 'Coupure à la main' });
+  const { storageKey } = await uploadFile(worker, 'accident', await makeJpeg(), 'main.jpg');
+  await worker.call(incidentRoutes.addPhoto, { params, body: { storageKey } });
+
+  await runOn('2032-01-10');
+  expect([await kinds(), await isServed(storageKey)]).toEqual([['late', 'accident'], true]);
+  await runOn('2032-01-12');
+  expect([await kinds(), await isServed(storageKey)]).toEqual([['late'], false]);
 });
 
 test('that time is a setting', async () => {

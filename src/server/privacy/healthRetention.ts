@@ -6,6 +6,7 @@ import { files } from '../identity/files/tables';
 import { transact, type Context } from '../platform/context';
 import { changeRow } from '../platform/db/rows';
 import type { Job } from '../platform/jobs/job';
+import { incidents } from '../work/incidents/tables';
 import { leaveRequests } from '../work/leave/tables';
 
 /** Health data, unlike the rest of a worker's records, is not kept without limit. */
@@ -15,6 +16,7 @@ export const healthRetentionJob: Job = {
   async run(ctx) {
     const before = subYears(ctx.now, ctx.settings.HEALTH_RETENTION_YEARS).toISOString();
     await eraseSickNotes(ctx, before);
+    await transact(ctx, (tx) => eraseAccidentReports(tx, before));
   },
 };
 
@@ -32,4 +34,13 @@ async function eraseSickNotes(ctx: Context, before: Instant): Promise<void> {
       await discardFiles(tx, eq(files.storageKey, request.attachmentKey!));
     });
   }
+}
+
+async function eraseAccidentReports(ctx: Context, before: Instant): Promise<void> {
+  const erased = await ctx.db
+    .delete(incidents)
+    .where(and(eq(incidents.kind, 'accident'), lt(incidents.createdAt, before)))
+    .returning({ photoKey: incidents.photoKey });
+  for (const { photoKey } of erased)
+    if (photoKey) await discardFiles(ctx, eq(files.storageKey, photoKey));
 }

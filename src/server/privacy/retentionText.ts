@@ -13,8 +13,8 @@ const years = (language: string, count: number): string =>
   count.toLocaleString(language, { style: 'unit', unit: 'year', unitDisplay: 'long' });
 
 export const ERASED_WITH_ACCOUNT: Translated = {
-  fr: 'Votre profil, vos CV, documents, candidatures, souhaits d’emploi, alertes, offres enregistrées et votre carnet d’heures',
-  en: 'Your profile, CVs, documents, applications, job wishes, alerts, saved offers and hours diary',
+  fr: 'Votre profil, vos CV, documents, candidatures, messages, souhaits d’emploi, alertes, offres enregistrées et votre carnet d’heures',
+  en: 'Your profile, CVs, documents, applications, messages, job wishes, alerts, saved offers and hours diary',
 };
 
 export const KEPT_WITH_ACCOUNT: Translated<Section> = {
