@@ -2,8 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { pdf } from 'tinypdf';
-import { useScans } from '../src/screens/identity/uploads/scans';
-import { useDrafts } from '../src/screens/work/leave/draft';
 import {
   emitFrom,
   kill,
@@ -127,7 +125,7 @@ describe('killed', () => {
     takePicture.mockReturnValueOnce(never);
     await tap('Take the photo');
     const left = ['Camera', 'ImageManipulator'].map(leftIn);
-    await kill(useScans);
+    await kill(require('../src/screens/identity/uploads/scans').useScans);
 
     await launch('cvs');
     await tap(/^Go back to the photos/);
@@ -145,7 +143,7 @@ describe('killed', () => {
     await tap(new RegExp(type), 'radio');
     await tap(button);
     const left = leftIn('DocumentPicker');
-    await kill(useDrafts);
+    await kill(require('../src/screens/work/leave/draft').useDrafts);
 
     await launch('leave/new');
     expect(await screen.findByRole('radio', { name: new RegExp(type) })).toBeChecked();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plugins from 'expo/config-plugins.js';
-import plist from 'plist';
+import plist, { type PlistObject } from 'plist';
 import { run } from './run';
 import { storeFaults } from './storeRules';
 
@@ -28,7 +28,7 @@ export async function checkNativeProjects(clone: string): Promise<void> {
     read(app, `ios/Jalon/Supporting/${language}.lproj/InfoPlist.strings`);
 
   const faults = storeFaults({
-    infoPlist: plist.parse(read(app, 'ios/Jalon/Info.plist')),
+    infoPlist: plist.parse(read(app, 'ios/Jalon/Info.plist')) as PlistObject,
     translations: { fr: translated('fr'), en: translated('en') },
     linkedCode: libraries.flatMap(iosSourcesOf).join('\n'),
     androidPermissions: await mergedPermissions([

@@ -113,9 +113,8 @@ export function retryUpload({ id, refusal }: Upload): void {
   else useSending.setState(({ attempt }) => ({ attempt: attempt + 1 }));
 }
 
-/** At start-up: what was picked, shot or kept for an upload that the app did not live to list or to clear. */
+/** At start-up: bytes that were kept for an upload which the app did not live to list or to clear. */
 export async function forgetStrayFiles(files: FileService): Promise<void> {
-  await files.discardAll();
   for (const id of await files.keptIds()) if (!isKeptForUnsent(id)) await files.forget(id);
 }
 

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { changedFields } from './changedFields';
 
 const opened = { name: 'Awa', phone: '06', sectors: ['bois'], city: 'Lyon', lat: null };

@@ -72,7 +72,7 @@ const handedOver = new Set<string>();
 async function handOver<T>(file: FileContent, give: (copy: File) => Promise<T>): Promise<T> {
   const folder = folderIn(copies(), randomUUID());
   // Given apart, a name keeps its brackets in the address, which Android then cannot parse.
-  const copy = new File(folder.uri + encodeURIComponent(file.fileName));
+  const copy = new File(`${folder.uri}/${encodeURIComponent(file.fileName)}`);
   copy.write(file.bytes);
   handedOver.add(folder.name);
   try {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { AppState, NativeModules, Platform, UIManager } from 'react-native';
+import { AppState, Linking, NativeModules, Platform, UIManager } from 'react-native';
 
 // What Swift and Kotlin would answer. Each library's own JavaScript runs above it, and jest-expo
 // stands in for the modules that are not named here.
@@ -87,7 +87,9 @@ for (const [name, module] of Object.entries(native)) {
 }
 
 const core = require('expo-modules-core');
-const standInFor = core.requireOptionalNativeModule;
+const { requireOptionalNativeModule } = core;
+// jest-expo passes for Expo Go, which has no calendar.
+const standInFor = (name) => (name === 'ExpoGo' ? null : requireOptionalNativeModule(name));
 for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
   core[lookup] = (name: string) =>
     name in native ? Object.assign(standInFor(name) ?? {}, native[name]) : standInFor(name);
@@ -113,6 +115,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
 AppState.currentState = 'active';
+jest.mocked(Linking.openURL).mockResolvedValue(true);
 
 const renderer = require('react-native/Libraries/ReactNative/RendererProxy');
 export const viewCommands = jest.spyOn(renderer, 'dispatchCommand');

@@ -35,6 +35,7 @@ export function UploadRunner(): ReactNode {
   const retryMs = useRef(FIRST_RETRY_MS);
 
   useEffect(() => {
+    void files.discardAll();
     void forgetStrayFiles(files);
   }, [files]);
 
