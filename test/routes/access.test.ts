@@ -76,9 +76,12 @@ test('only these routes are public, and only the agency’s take its key', () =>
   const at = (access) => ROUTES.filter((route) => route.access === access);
   expect(at('agency')).toEqual(ROUTES.filter(({ path }) => path.startsWith('/agency/')));
   expect(at('public').map(nameOf).sort()).toEqual([
+    'GET /delete-account',
     'GET /keep-address/:profileId/:signature',
+    'GET /legal',
     'GET /offers/:id',
     'GET /open',
+    'GET /privacy',
     'GET /unsubscribe/:profileId/:topic/:signature',
     'GET /v1/cities',
     'GET /v1/job-titles',
@@ -133,7 +136,7 @@ test('a file of any kind opens for its owner, and for the agency only if it was 
   const owned = (await server.db.select().from(files)).filter(
     ({ profileId, workerRef }) => profileId === owner.profile.id || workerRef === owner.workerRef,
   );
-  expect(owned).toHaveLength(8);
+  expect(owned).toHaveLength(9);
 
   for (const params of owned) {
     const statusFor = async (caller, route = fileRoutes.download) =>
