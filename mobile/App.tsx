@@ -1,4 +1,4 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -9,7 +9,6 @@ import { CrashNotice } from './src/components/CrashNotice';
 import { PAPER_ICONS } from './src/components/Icon';
 import { Toasts } from './src/components/Toasts';
 import { queryClient } from './src/data/cache';
-import { persistOptions } from './src/data/persistence';
 import { useStartup } from './src/hooks/useStartup';
 import { Navigation } from './src/navigation/Navigation';
 import * as features from './src/screens';
@@ -29,7 +28,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <QueryClientProvider client={queryClient}>
             <PaperProvider theme={theme.paper} settings={PAPER_ICONS}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
               <ErrorBoundary FallbackComponent={CrashNotice}>
@@ -39,7 +38,7 @@ export function App({ services }: { services: Services }): ReactNode {
               </ErrorBoundary>
             </PaperProvider>
             <Toasts />
-          </PersistQueryClientProvider>
+          </QueryClientProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -4,7 +4,6 @@ import {
   keepPreviousData,
   noop,
   useInfiniteQuery,
-  useIsRestoring,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -112,7 +111,7 @@ export function usePages<R extends Route>(
   const readTop = useEffectEvent(() => {
     if (data?.pages[1] && isOnline()) queryClient.infiniteQuery({ ...list, pages: 1 }).catch(noop);
   });
-  const opened = !useIsRestoring() && shared.enabled && hashKey(list.queryKey);
+  const opened = shared.enabled && hashKey(list.queryKey);
   useLayoutEffect(() => {
     if (opened) readTop();
   }, [opened]);

@@ -1,11 +1,19 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, noop } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { RefusalTable } from '@shared/api/refusal';
+import { homeRoutes } from '@shared/home/routes';
+import { readAnswer } from '../data/answers';
 import { connectApi, probeServer } from '../data/api';
+import { keyOf, queryClient } from '../data/cache';
 import { watchConnection } from '../data/connection';
+import { persistOptions } from '../data/persistence';
 import { learnRefusals } from '../data/refusals';
-import { restoreSession } from '../data/session';
+import { restoreSession, useSession } from '../data/session';
 import { storesLoaded } from '../data/storage';
 import { startTranslations } from '../i18n';
 import type { NamedTexts } from '../i18n/texts';
@@ -23,18 +31,14 @@ export function useStartup(
   useEffect(() => {
     connectApi(services.apiUrl);
     learnRefusals(features.flatMap(({ refusals = [] }) => refusals));
-    void storesLoaded()
-      .then(() =>
-        Promise.all([
-          restoreSession(services),
-          startTranslations(features.map(({ texts }) => texts)),
-        ]),
-      )
-      .then(() => setReady(true));
+    const texts = features.map((feature) => feature.texts);
+    void prepareFirstScreen(services, texts).then(() => setReady(true));
   }, [services, features]);
 
   useEffect(() => {
-    if (ready) hideSplash();
+    if (!ready) return;
+    hideSplash();
+    return persistQueryClientSubscribe({ ...persistOptions, queryClient });
   }, [ready]);
 
   useEffect(() => {
@@ -43,4 +47,19 @@ export function useStartup(
   }, [foreground]);
 
   return ready;
+}
+
+async function prepareFirstScreen(services: Services, texts: NamedTexts[]): Promise<void> {
+  await storesLoaded();
+  await Promise.all([restoreSession(services), startTranslations(texts)]);
+  // After the session, which may have a wipe to finish. Answers that cannot be read are dropped.
+  await persistQueryClientRestore({ ...persistOptions, queryClient }).catch(noop);
+  if (!useSession.getState().profile?.workerRef) return;
+  // A slow phone takes a second to draw its first screen, and the answer travels meanwhile.
+  queryClient
+    .query({
+      queryKey: keyOf(homeRoutes.read, {}),
+      queryFn: ({ signal }) => readAnswer(homeRoutes.read, {}, signal),
+    })
+    .catch(noop);
 }

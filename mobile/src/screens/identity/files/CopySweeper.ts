@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useProfile } from '../../../data/session';
 import { useOnBackground } from '../../../hooks';
@@ -9,17 +8,15 @@ import { useServices } from '../../../services';
 export function CopySweeper(): null {
   const { files } = useServices();
   const { features } = useDestinations();
-  const restoring = useIsRestoring();
   const workerRef = useProfile()?.workerRef;
 
   function sweep(): void {
-    if (!restoring)
-      void files.clearCopies(features.flatMap((feature) => feature.lastingFiles?.() ?? []));
+    void files.clearCopies(features.flatMap((feature) => feature.lastingFiles?.() ?? []));
   }
 
   useOnBackground(sweep);
   // On unlinking, and at the start, since the app may have been killed while the vault was open.
   const sweepNow = useEffectEvent(sweep);
-  useEffect(() => sweepNow(), [restoring, workerRef]);
+  useEffect(() => sweepNow(), [workerRef]);
   return null;
 }
