@@ -13,4 +13,9 @@ config.resolver.blockList = [
   /node_modules[\\/]moment[\\/]/,
 ].flat();
 
+// A module runs when it is first used, not at the start. stores.ts lists those that cannot wait.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
