@@ -48,8 +48,14 @@ const EXPECTED = {
     fr: 'Ce texte contient un caractère illisible. Tapez-le au lieu de le coller.',
     en: 'This text holds an unreadable character. Type it instead of pasting it.',
   },
+  smallerNumber: { fr: 'Un nombre est trop grand.', en: 'A number is too large.' },
+  shorterText: { fr: 'Un texte est trop long.', en: 'A text is too long.' },
+  wellFormed: {
+    fr: 'Un identifiant, un nombre ou une date est mal écrit.',
+    en: 'An id, a number or a date is not written correctly.',
+  },
 } satisfies Record<string, Translated>;
-type Expected = keyof typeof EXPECTED;
+export type Expected = keyof typeof EXPECTED;
 
 /** Why a value is not valid. It travels in the refusal, so that the app can word it too. */
 export type Cause =

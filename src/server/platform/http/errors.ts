@@ -3,11 +3,10 @@ import { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import { formatFor } from '@shared/format';
 import { rootError } from '../config/log';
+import { expectedByDatabase } from '../db/dataExceptions';
 import { isDatabaseTimeout } from '../db/timeouts';
 import { languageOf } from './language';
 
-/** PostgreSQL's class for a value that a column cannot hold, such as a forged cursor's. */
-const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 /** The constraint that a write breaks when its account has been deleted meanwhile. */
 const OWNER_KEY = /_profile_id_profiles_id_fk$/;
 
@@ -45,7 +44,8 @@ function refusalFor(error: unknown): Refusal {
     constraint?: string;
     statusCode?: number;
   };
-  if (DATA_EXCEPTION.test(code)) return commonRefusals.invalid();
+  const expected = expectedByDatabase(code);
+  if (expected) return commonRefusals.invalid({ expected });
   if (OWNER_KEY.test(constraint)) return commonRefusals.not_found();
   if (statusCode === 413) return commonRefusals.body_too_large();
   return statusCode < 500 ? commonRefusals.bad_request() : commonRefusals.server_error();
