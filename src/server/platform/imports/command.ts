@@ -1,11 +1,12 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { formatFor } from '@shared/format';
-import { LANGUAGES, type Language } from '@shared/language';
+import type { Language } from '@shared/language';
 import type { RunCommand } from '../context';
 import { FileError } from '../sheets/faults';
 import { describeReport } from './describe';
 import type { Importer, ImportRequest } from './importer';
 import { importFile } from './importFile';
+import { languageOption } from './languageOption';
 import type { Answers } from './questions';
 import { acceptedIn, type ImportReport } from './report';
 
@@ -37,9 +38,7 @@ export function addImportCommand(program: Command, run: RunCommand, importer: Im
       'answer a question, or map a header to a column or to "ignore"',
       addAnswer,
     )
-    .addOption(
-      new Option('--language <code>', 'of the report').choices(LANGUAGES).default(systemLanguage()),
-    );
+    .addOption(languageOption());
   for (const { name, value, text } of importer.options ?? []) {
     command.option(value ? `--${name} <${value}>` : `--${name}`, text.en);
   }
@@ -63,10 +62,6 @@ function addAnswer(typed: string, answers: Answers = {}): Answers {
   const [, id, value] = /^(.+)=(.+)$/s.exec(typed) ?? [];
   if (!id || !value) throw new InvalidArgumentError('Write it as id=choice.');
   return { ...answers, [id]: value };
-}
-
-function systemLanguage(): Language {
-  return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('fr') ? 'fr' : 'en';
 }
 
 function progressIn(language: Language): ImportRequest['onProgress'] {

@@ -1,7 +1,15 @@
 import type { Command } from 'commander';
+import type { Language, Translated } from '@shared/language';
 import { transact, type RunCommand } from '../../platform/context';
+import { languageOption } from '../../platform/imports/languageOption';
 import { deleteWorker } from './deletion';
-import { inviteWorkers, type InviteOptions } from './invitations';
+import { inviteWorkers, type InvitationCounts, type InviteOptions } from './invitations';
+
+const DRY_RUN = { fr: 'Essai : aucun e-mail n’est parti.', en: 'Dry run: nobody was mailed.' };
+const NO_STORES = {
+  fr: 'Renseignez APP_STORE_URL et PLAY_STORE_URL, pour que le lien mène aussi aux magasins d’applications.',
+  en: 'Set APP_STORE_URL and PLAY_STORE_URL, so that the link also leads to the stores.',
+};
 
 export function addWorkerCommands(program: Command, run: RunCommand): void {
   const workers = program.command('workers').description('Import, invite or delete workers');
@@ -11,18 +19,17 @@ export function addWorkerCommands(program: Command, run: RunCommand): void {
     .option('--dry-run', 'count them, but mail nobody')
     .option('--again', 'also mail those whose invitation has expired or was used')
     .option('--json', 'print the counts as one line of JSON')
-    .action((flags: InviteOptions & { json?: boolean }) =>
-      run(async (ctx) => {
-        const counts = await inviteWorkers(ctx, flags);
-        if (flags.dryRun) console.error('Dry run: nobody was mailed.');
-        if (!ctx.settings.APP_STORE_URL && !ctx.settings.PLAY_STORE_URL) {
-          console.error(
-            'Set APP_STORE_URL and PLAY_STORE_URL, so that the link also leads to the stores.',
-          );
-        }
-        const sentence = `${counts.invited} invited, ${counts.alreadyInvited} invited before, ${counts.withoutAddress} with no address`;
-        console.log(flags.json ? JSON.stringify(counts) : sentence);
-      }),
+    .addOption(languageOption())
+    .action(
+      ({ json, language, ...options }: InviteOptions & { json?: boolean; language: Language }) =>
+        run(async (ctx) => {
+          const counts = await inviteWorkers(ctx, options);
+          if (options.dryRun) console.error(DRY_RUN[language]);
+          if (!ctx.settings.APP_STORE_URL && !ctx.settings.PLAY_STORE_URL) {
+            console.error(NO_STORES[language]);
+          }
+          console.log(json ? JSON.stringify(counts) : describeCounts(counts)[language]);
+        }),
     );
   workers
     .command('delete <workerRef>')
@@ -33,4 +40,11 @@ export function addWorkerCommands(program: Command, run: RunCommand): void {
         console.log(`Deleted ${workerRef}.`);
       }),
     );
+}
+
+function describeCounts({ invited, alreadyInvited, withoutAddress }: InvitationCounts): Translated {
+  return {
+    fr: `Invités : ${invited}, déjà invités : ${alreadyInvited}, sans adresse : ${withoutAddress}`,
+    en: `${invited} invited, ${alreadyInvited} invited before, ${withoutAddress} with no address`,
+  };
 }

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { Command } from 'commander';
+import { expect, test, vi } from 'vitest';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
@@ -6,6 +7,7 @@ import { createClient } from '../../../../dev/client';
 import { newEmail } from '../../../../dev/fixtures/people';
 import { newRef, putAssignment } from '../../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../../test/support/suite';
+import { addWorkerCommands } from './commands';
 import { inviteWorkers } from './invitations';
 
 const server = await serverForSuite();
@@ -111,4 +113,21 @@ test('a worker made by mistake can be deleted, even once invited, unless they ha
   await expect(call('read', mistake)).rejects.toMatchObject({ status: 404 });
   await expect(call('remove', real)).rejects.toMatchObject({ code: 'worker_has_records' });
   expect(await call('read', real)).toMatchObject({ profileId: real.profile.id });
+});
+
+test.each([
+  ['fr', /^Essai.*déjà invités/s],
+  ['en', /^Dry run.*invited before/s],
+])('the command reports in %s', async (language, report) => {
+  const lines = [];
+  const spies = ['log', 'error'].map((level) =>
+    vi.spyOn(console, level).mockImplementation((line) => lines.push(line)),
+  );
+  const program = new Command();
+  addWorkerCommands(program, (work) => work(server.ctx()));
+  await program.parseAsync(['workers', 'invite', '--dry-run', '--language', language], {
+    from: 'user',
+  });
+  for (const spy of spies) spy.mockRestore();
+  expect(lines.join('\n')).toMatch(report);
 });
