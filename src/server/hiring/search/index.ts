@@ -13,7 +13,7 @@ export const searchDomain: Domain = {
   endpoints: [
     serve(searchRoutes.offers, (ctx, { query }) => searchOffers(ctx, query)),
     serve(searchRoutes.spots, async (ctx, { query }) => ({
-      ...(await countBySpot(ctx, query)),
+      ...(await ctx.lanes.mapCounts.run(ctx.ip, () => countBySpot(ctx, query))),
       nextCursor: null,
     })),
     serve(searchRoutes.similar, async (ctx, { params }) => ({

@@ -16,6 +16,8 @@ export interface Lanes {
   writes: Lane;
   /** Writes that wait for a row which another transaction holds. */
   lockedWrites: Lane;
+  /** The map's counts, which read every match where a search stops at a page. */
+  mapCounts: Lane;
   /** Uploads that are in memory, to be checked and stored. */
   documents: Lane;
   /** The same for photos, each of which takes hundreds of megabytes to decode. */
@@ -40,6 +42,7 @@ export function createLanes(settings: Settings): Lanes {
     reads: partOfPool(0.4, 2.5),
     writes: partOfPool(0.5),
     lockedWrites: partOfPool(0.3),
+    mapCounts: partOfPool(0.2),
     documents: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
     photos: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
     builtCvs: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
