@@ -8,6 +8,7 @@ import { fingerprintOf } from './copies';
 import {
   cellKey,
   companyKey,
+  companyNameKey,
   dayKey,
   factKey,
   mainTradeKey,
@@ -36,14 +37,15 @@ export function entryOf(
   const hourlyCents = hourlyCentsOf(offer);
   const keys = [
     ...wordKeys(offer, lexicon),
+    companyNameKey(offer.company ?? ''),
     ...tradeKeys(trades, named),
     ...factsOf(offer, trades).map(factKey),
-    ...(hourlyCents === null ? [] : [payKey(hourlyCents)]),
+    hourlyCents === null ? null : payKey(hourlyCents),
     placeKey(offer.cityCode),
     placeKey(departmentOf(offer.cityCode)),
     cellKey(cell),
     dayKey(offer.publishedAt),
-  ];
+  ].filter((key) => key !== null);
   return {
     offer_id: offer.id,
     published_at: offer.publishedAt,

@@ -1,4 +1,5 @@
 import type { ContractType, Schedule, Sector, WorkingTime } from '@shared/hiring/offers/offer';
+import { plainWords } from '@shared/plainWords';
 import { DAY_MS, HOUR_MS, type Instant } from '@shared/time';
 import type { Trade } from '../trades/trades';
 
@@ -10,6 +11,17 @@ export function titleKey(stem: string): string {
 
 export function companyKey(stem: string): string {
   return `=${stem}`;
+}
+
+const LEGAL_FORMS = new Set(['sa', 'sas', 'sasu', 'sarl', 'eurl']);
+const MAX_NAME_LENGTH = 100;
+
+/** A company's whole name, small words included. One word has none: "Boulanger" is a trade first. */
+export function companyNameKey(name: string): string | null {
+  const words = plainWords(name)
+    .split(' ')
+    .filter((word) => !LEGAL_FORMS.has(word));
+  return words.length > 1 ? `==${words.join('_').slice(0, MAX_NAME_LENGTH)}` : null;
 }
 
 export function tradeKey({ number }: Trade): string {

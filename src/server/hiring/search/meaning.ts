@@ -56,7 +56,7 @@ export function meaningOfTrades(trades: Trade[], others: Trade[] = []): Meaning 
 }
 
 export function meaningOfWords(reading: Reading, spellings: Spellings): Meaning {
-  const { terms, phrases, facts, keywords } = reading;
+  const { terms, companyName, phrases, facts, keywords } = reading;
   const doubtful = doubtfulWords(reading);
   const formsOf = (term: Term): string[] => {
     const completions = doubtful.includes(term) ? spellings.get(term.word)?.completions : [];
@@ -79,8 +79,10 @@ export function meaningOfWords(reading: Reading, spellings: Spellings): Meaning 
   // "Transports Martin" and "Proman Intérim" are names, whatever else their words may mean.
   const mayBeCompany = keywords.length > 0 && (terms.length > keywords.length || leadsWithRole);
   const asCompany = mayBeCompany ? allOf(terms.map(({ stem }) => companyKey(stem))) : null;
+  const best = allOf([...trades.preferences, anyOf(titled), ...inTitle]);
+  // So is "Intérim Transport", which has no word of its own, if it is typed whole.
   return {
-    test: anyOf([asRead, asCompany]),
-    preferences: [allOf([...trades.preferences, anyOf(titled), ...inTitle]), ...trades.preferences],
+    test: asRead && anyOf([asRead, asCompany ?? companyName]),
+    preferences: [best && anyOf([best, asCompany ? null : companyName]), ...trades.preferences],
   };
 }

@@ -2,7 +2,7 @@ import { MAX_TRADES } from '@shared/hiring/search/routes';
 import { tradeMentions } from '../trades/mentions';
 import type { Phrase } from '../trades/trades';
 import { isList, stemsOf, termsOf, type Term } from '../words/terms';
-import type { Fact } from './keys';
+import { companyNameKey, type Fact } from './keys';
 
 /** Words past these are ignored, which bounds what one search can cost. */
 const MAX_KEYWORDS = 12;
@@ -46,6 +46,8 @@ const FILLER_BESIDE_TRADE = new Set(
 export interface Reading {
   /** Every word, as if none had a special meaning. */
   terms: Term[];
+  /** The key of a company whose name is the whole query. */
+  companyName: string | null;
   phrases: Phrase[];
   facts: Fact[];
   /** What is left once trades, filters and filler are taken out. */
@@ -71,6 +73,7 @@ export function readQuery(q: string): Reading {
     FILLER.has(stem) || (named.size > 0 && FILLER_BESIDE_TRADE.has(stem));
   return {
     terms: termsOf(q).slice(0, MAX_KEYWORDS),
+    companyName: companyNameKey(q),
     phrases: mentions.slice(0, MAX_TRADES).map(({ phrase }) => phrase),
     facts: [...facts],
     keywords: terms

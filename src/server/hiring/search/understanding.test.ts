@@ -11,7 +11,12 @@ const inDays = (days) => shiftDay(server.ctx().now.slice(0, 10), days);
 
 const OFFERS = {
   cleaner: { title: 'Agent de propreté', workingTime: 'part', hours: '6h-9h', contractType: 'CDI' },
-  maid: { title: 'Employée de maison', beginnersWelcome: true, contractType: 'CDD' },
+  maid: {
+    title: 'Employée de maison',
+    beginnersWelcome: true,
+    contractType: 'CDD',
+    company: 'Intérim Transport SARL',
+  },
   mason: { title: 'Maçon', description: 'Permis B exigé.', salaryMinCents: 1400 },
   accountant: {
     title: 'Comptable - Mâcon',
@@ -19,11 +24,16 @@ const OFFERS = {
     company: 'Transports Martin',
     salaryMinCents: 36_400_00,
   },
-  butcher: { title: 'Boucher', contractType: 'APPRENTISSAGE', startDate: inDays(60) },
+  butcher: {
+    title: 'Boucher',
+    contractType: 'APPRENTISSAGE',
+    startDate: inDays(60),
+    company: 'Est Recrutement',
+  },
   driver: { title: 'Chauffeur PL', description: 'Sans découché, permis C.', city: 'Lille' },
   nights: { title: 'Cariste', hours: 'De nuit', startDate: inDays(3), salaryMinCents: 1820_00 },
   days: { title: 'Cariste', contractType: 'CDI', company: 'Atout Intérim', city: 'Grenoble' },
-  actor: { title: 'Acteur', description: 'Dans votre secteur.' },
+  actor: { title: 'Acteur', description: 'Dans votre secteur.', company: 'Boucher SA' },
   boilermaker: { title: 'Chaudronnier (H/F/X)' },
 };
 for (const [id, offer] of Object.entries(OFFERS)) {
@@ -44,6 +54,9 @@ test.each([
   ['cariste nuit', ['nights']],
   ['Transports Martin', ['accountant']],
   ['atout interim', ['days']],
+  ['Est Recrutement', ['butcher']],
+  ['interim transport', ['maid', 'driver']],
+  ['boucher', ['butcher']],
   ['CDI', ['cleaner', 'days']],
   ['cariste en intérim', ['nights']],
   ['ménage cdi cdd', ['cleaner', 'maid']],
