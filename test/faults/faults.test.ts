@@ -24,7 +24,7 @@ afterAll(server.stop);
 afterEach(() => expect(server.secretsInLog('Durand')).toEqual([]));
 
 const ANSWERED = Array(3).fill(expect.any(Object));
-const ACTIVE_MAIL = `from pgboss.job where state = 'active' and name like '%mail%'`;
+const ACTIVE_MAIL = `from pgboss.job where state = 'active' and name in ('send-mail', 'mail-notification')`;
 
 const activeMail = async () => (await server.db.execute(`select ${ACTIVE_MAIL}`)).rowCount;
 const mailsTo = (email: string) => server.mails.filter(({ to }) => to === email).length;
@@ -56,9 +56,9 @@ test('killed in mid-work, it keeps what it acknowledged, and finishes the rest o
 
   await commits.release();
   resumeMail();
-  // Spares the test the minute after which a mail's try is given up.
+  // Spares the test the wait after which a job's try is given up.
   await server.db.execute(sql`
-    update pgboss.job set started_on = started_on - interval '1 minute' where state = 'active'`);
+    update pgboss.job set started_on = started_on - expire_in where state = 'active'`);
   await server.restart();
 
   expect(await done.times()).toEqual([1, 1, 1]);
@@ -70,9 +70,6 @@ test('killed in mid-work, it keeps what it acknowledged, and finishes the rest o
   const body = { email, code: await server.nextCode(email) };
   await server.stranger.call(accountRoutes.signIn, { body });
   expect(mailsTo(email)).toBe(1);
-  // A scheduled job that the kill happened to catch would keep later tests waiting for its timeout.
-  await server.db.execute(sql`
-    delete from pgboss.job where state = 'active' and name in (select name from pgboss.schedule)`);
 }, 180_000);
 
 test('a write whose answer is lost takes effect once, however often it is retried', async () => {

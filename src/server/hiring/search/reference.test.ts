@@ -23,7 +23,7 @@ const NOW = '2031-03-30T21:00:00.000Z';
 const ZONES = ['Europe/Paris', 'Indian/Reunion', 'America/Martinique', 'Asia/Kathmandu'];
 
 const server = await serverForSuite();
-const ctx = { ...server.ctx(), now: NOW };
+const ctx = { ...server.ctx(), db: server.ctx().patientDb, now: NOW };
 
 /** What may be typed, and the words of the offers that it must find. None names a trade. */
 const MEANT: Record<string, string[]> = {
