@@ -32,8 +32,14 @@ export async function startLocalServer(
   standIns: Partial<Adapters>,
 ): Promise<Server & { url: string }> {
   const settings = readSettings(env);
-  // The entries that handle PDFs and photos apart only exist once built.
-  const server = await buildServer({ ...realAdapters(settings), pdf, redrawPhoto, ...standIns });
+  // The entries that handle PDFs, photos and imports apart only exist once built.
+  const server = await buildServer({
+    ...realAdapters(settings),
+    pdf,
+    redrawPhoto,
+    importProgram: null,
+    ...standIns,
+  });
   await server.http.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
   const url = await server.http.listen({ host: settings.HOST, port: settings.PORT });
   return { ...server, url };

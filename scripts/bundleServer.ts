@@ -15,6 +15,7 @@ export async function bundleServer(outdir: string): Promise<void> {
     entryPoints: {
       server: 'src/server/index.ts',
       agency: 'src/server/cli/index.ts',
+      'desk-import': 'src/server/cli/deskImport.ts',
       'pdf-tools': 'src/server/platform/pdf/tools.ts',
       'redraw-photo': 'src/server/platform/files/redrawProgram.ts',
     },

@@ -11,7 +11,8 @@ export function realAdapters(settings: Settings): Adapters {
     mail: smtpSender(settings),
     sms: null,
     files: diskStore(settings.FILES_DIR),
-    // The build puts these two entries beside the server's.
+    // The build puts these three entries beside the server's.
+    importProgram: new URL('./desk-import.js', import.meta.url),
     pdf: pdfThreads(new URL('./pdf-tools.js', import.meta.url)),
     redrawPhoto: (content, format) =>
       redrawApart(new URL('./redraw-photo.js', import.meta.url), content, format),

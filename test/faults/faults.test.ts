@@ -9,6 +9,7 @@ import { accountRoutes } from '@shared/identity/accounts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { createClient } from '../../dev/client';
 import { addAlert } from '../../dev/fixtures/alerts';
+import { dropFiles, newColleague } from '../../dev/fixtures/desk';
 import { blankImage, uploadFile } from '../../dev/fixtures/files';
 import { HEIC } from '../../dev/fixtures/heic';
 import { publishOffer } from '../../dev/fixtures/offers';
@@ -244,3 +245,11 @@ describe('with a second instance', () => {
     expect(await writes.times()).toEqual([1, 1, 1]);
   });
 });
+
+test('the built server reads a file dropped on the desk in a process apart', async () => {
+  const payroll = await newColleague(server, 'payroll');
+  const list = new File(['Matricule;Prénom;Nom\nD1;Léa;Roux'], 'liste.csv');
+  const tried = await dropFiles(server, payroll, [list]);
+  expect(tried.text()).toMatch(/what this file would do New ?1/);
+  expect(server.log()).not.toContain('an import failed');
+}, 120_000);

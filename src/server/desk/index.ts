@@ -1,6 +1,6 @@
 import type { Domain } from '../identity/access/domain';
 import { sweepJob } from '../platform/jobs/sweep';
-import { importJob } from './imports/running';
+import { importJob } from './imports/job';
 import { deskImports } from './imports/tables';
 import { reminderJob } from './signing/reminders';
 import { inviteEveryoneJob } from './workers/linking';

@@ -9,10 +9,11 @@ import type { Services } from '../platform/context';
 import { answerError } from '../platform/http/errors';
 import { answer, answerFailure } from './answer';
 import { deskRefusals } from './kit/refusals';
-import type { DeskRoute, Visit } from './kit/route';
+import type { DeskRoute, Outcome, Visit } from './kit/route';
 import { registerPlugins } from './plugins';
+import { receiveFiles, type Arrival } from './receive';
 import { DESK_ROUTES } from './routes';
-import { receiveFiles, typedIn, visitOf } from './visit';
+import { typedIn, visitOf } from './visit';
 
 /** Adds the desk's pages, which show and decide what `domains` bring. */
 export async function serveDesk(
@@ -34,6 +35,7 @@ function bindRoute(
 ): void {
   const { method, role, takesFiles } = route;
   const visits = new WeakMap<FastifyRequest, Visit>();
+  const arrivals = new WeakMap<FastifyRequest, Arrival>();
 
   /** Runs before the body is read. */
   async function admit(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
@@ -55,11 +57,17 @@ function bindRoute(
 
   async function readForm(request: FastifyRequest): Promise<void> {
     const visit = visits.get(request)!;
-    if (takesFiles) visit.dropped = await receiveFiles(request, takesFiles);
+    if (takesFiles) arrivals.set(request, await receiveFiles(visit, request, takesFiles));
     visit.typed = typedIn(request.body);
     // A body can take minutes to arrive, and its sender may have been removed meanwhile.
     visit.staff &&= await findStaff(visit, visit.token);
     requireRole(visit);
+  }
+
+  function handle(visit: Visit, arrival: Arrival | undefined): Outcome | Promise<Outcome> {
+    if (arrival) return arrival.use((dropped) => route.handle({ ...visit, dropped }));
+    if (method === 'GET' || route.isSlow) return route.handle(visit);
+    return transactRequest(visit, async ({ db, now }) => route.handle({ ...visit, db, now }));
   }
 
   desk.route({
@@ -69,15 +77,11 @@ function bindRoute(
     ...(method === 'POST' && { preValidation: readForm, preHandler: desk.csrfProtection }),
     async handler(request, reply) {
       const visit = visits.get(request)!;
-      const outcome =
-        method === 'GET' || takesFiles || route.isSlow
-          ? await route.handle(visit)
-          : await transactRequest(visit, async ({ db, now }) =>
-              route.handle({ ...visit, db, now }),
-            );
-      return answer(visit, reply, outcome);
+      return answer(visit, reply, await handle(visit, arrivals.get(request)));
     },
-    errorHandler: (error, request, reply) =>
-      answerFailure(visits.get(request) ?? begin(request, reply), reply, route, error),
+    async errorHandler(error, request, reply) {
+      await arrivals.get(request)?.discard();
+      return answerFailure(visits.get(request) ?? begin(request, reply), reply, route, error);
+    },
   });
 }

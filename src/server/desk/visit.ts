@@ -1,15 +1,11 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '@shared/api/refusal';
-import { commonRefusals } from '@shared/api/refusals';
 import { formatFor } from '@shared/format';
 import { LANGUAGES, type Language } from '@shared/language';
-import { MEGABYTE } from '@shared/platform/files/rules';
 import type { Domain } from '../identity/access/domain';
 import { contextOf, type Services } from '../platform/context';
 import { languageOf } from '../platform/http/language';
 import type { Typed } from '../platform/pages/field';
-import { deskRefusals } from './kit/refusals';
-import type { DeskRoute, DroppedFile, Visit } from './kit/route';
+import type { Visit } from './kit/route';
 import { COOKIES, formOwner } from './plugins';
 
 const YEAR_SECONDS = 365 * 24 * 3600;
@@ -66,39 +62,4 @@ export function typedIn(sent: unknown): Typed {
     [value].flat()[0]?.replaceAll('\r\n', '\n').trim(),
   ]);
   return Object.fromEntries(texts.filter(([, text]) => text)) as Typed;
-}
-
-/** Reads a form that has files. Its other fields become the request's body, as any form's do. */
-export async function receiveFiles(
-  request: FastifyRequest,
-  allowed: NonNullable<DeskRoute['takesFiles']>,
-): Promise<DroppedFile[]> {
-  const maxBytes = allowed.megabytes * MEGABYTE;
-  const limits = { fileSize: maxBytes + 1, fields: 20, fieldSize: 1000, parts: allowed.count + 21 };
-  const fields = new Map<string, string>();
-  const dropped: DroppedFile[] = [];
-  let arrived = 0;
-  try {
-    for await (const part of request.parts({ limits })) {
-      if (part.type === 'field') {
-        fields.set(part.fieldname, String(part.value));
-        continue;
-      }
-      const chunks: Buffer[] = [];
-      for await (const chunk of part.file) {
-        arrived += chunk.length;
-        if (arrived > maxBytes || dropped.length >= allowed.count)
-          throw deskRefusals.too_many_files(allowed);
-        chunks.push(chunk);
-      }
-      if (part.filename) dropped.push({ name: part.filename, content: Buffer.concat(chunks) });
-    }
-  } catch (error) {
-    throw error instanceof Refusal ? error : commonRefusals.bad_request().at('file');
-  } finally {
-    // A browser reads no answer until it has sent everything.
-    request.raw.unpipe().resume();
-  }
-  request.body = Object.fromEntries(fields);
-  return dropped;
 }

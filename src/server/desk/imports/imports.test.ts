@@ -1,7 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { utils, write } from '@e965/xlsx';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { commonRefusals } from '@shared/api/refusals';
+import { maxBytesFor } from '@shared/platform/files/rules';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
@@ -110,4 +112,15 @@ test('a list reaches the PDFs that came with it, and no other file', async () =>
   const done = await send(recruiter, await recruiter.get(path), '/confirmation');
   expect(done.text()).toContain('is not a file inside the folder');
   expect((await worker.call(contractRoutes.list)).items).toMatchObject([{ ref: 'C0' }]);
+});
+
+test.each([
+  ['documents', 100],
+  ['largeDrops', maxBytesFor('agency') + 1],
+])('a drop that finds no place among the %s is asked to wait', async (lane, bytes) => {
+  vi.spyOn(server.ctx().lanes[lane], 'run').mockRejectedValueOnce(
+    commonRefusals.too_many_requests({ minutes: 1 }),
+  );
+  const file = new File([Buffer.alloc(bytes)], 'liste.csv');
+  expect((await payroll.post('/desk/imports', { file })).status).toBe(429);
 });

@@ -1,10 +1,6 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { actsAs } from '@shared/identity/staff/role';
 import type { Domain } from '../../identity/access/domain';
-import { streamFileContent } from '../../identity/files/contents';
 import { discardFiles } from '../../identity/files/files';
 import { files } from '../../identity/files/tables';
 import { staff, type StaffRow } from '../../identity/staff/tables';
@@ -12,7 +8,6 @@ import type { Context } from '../../platform/context';
 import { FileError, importFile, type Importer } from '../../platform/imports';
 import type { ImportRequest } from '../../platform/imports/importer';
 import { importersFor } from '../../platform/imports/recognise';
-import type { Job } from '../../platform/jobs/job';
 import { extensionOf } from '../../platform/sheets/open';
 import { deskImports, type ImportRow } from './tables';
 
@@ -35,73 +30,73 @@ export function mayImport(colleague: StaffRow, { job }: Importer): boolean {
   return job === 'recruiting' || actsAs(colleague, 'payroll');
 }
 
-/** Tries or imports a dropped file. Its row holds the progress, so any instance can show it. */
-export function importJob(domains: Domain[]): Job<Pick<ImportRow, 'id' | 'run'>> {
-  return {
-    name: 'import-dropped-file',
-    timeoutSeconds: 2 * 3600,
-    atOnce: () => 2,
-    async run(ctx, { id, run }) {
-      const { db, clock, log } = ctx;
-      const isThisRun = and(
-        eq(deskImports.id, id),
-        eq(deskImports.run, run),
-        inArray(deskImports.stage, ['trying', 'importing']),
-      );
-      const [found] = await db
-        .select({ dropped: deskImports, staff })
-        .from(deskImports)
-        .innerJoin(staff, eq(staff.id, deskImports.staffId))
-        .where(isThisRun);
-      if (!found) return;
+/** One try at a dropped file, or its import. */
+export type Run = Pick<ImportRow, 'id' | 'run'>;
 
-      let progress = { rowsDone: 0, rowCount: 0 };
-      const record = (changes: Partial<ImportRow>): Promise<unknown> =>
-        db
-          .update(deskImports)
-          .set({ ...changes, updatedAt: clock().toISOString() })
-          .where(isThisRun);
-      const ticking = setInterval(
-        () =>
-          void record(progress).catch((err) =>
-            log.warn({ err }, 'an import’s progress went unrecorded'),
-          ),
-        PROGRESS_EVERY_MS,
-      );
-      const outcome = await withFilesOnDisk(ctx, found.dropped, (file) =>
-        read(
-          ctx,
-          file,
-          { ...found, importers: importersIn(domains) },
-          (rowsDone, rowCount) => (progress = { rowsDone, rowCount }),
-        ),
-      ).catch((err: unknown): Partial<ImportRow> => {
-        if (!(err instanceof FileError)) log.error({ err }, 'an import failed');
-        return { fault: err instanceof FileError ? err.text : BROKE_DOWN };
-      });
-      clearInterval(ticking);
-
-      await record({ stage: 'tried', ...outcome });
-      const keys = found.dropped.files.map(({ storageKey }) => storageKey);
-      if (outcome.stage === 'imported') await discardFiles(ctx, inArray(files.storageKey, keys));
-    },
-  };
+/** True of a run's row until the run ends, or another replaces it. */
+export function isUnderWay({ id, run }: Run): SQL | undefined {
+  return and(
+    eq(deskImports.id, id),
+    eq(deskImports.run, run),
+    inArray(deskImports.stage, ['trying', 'importing']),
+  );
 }
 
-/** The folder holds what was dropped and nothing else, so a row can name no other file. */
-async function withFilesOnDisk<T>(
+async function record(
+  { db, clock }: Context,
+  run: Run,
+  changes: Partial<ImportRow>,
+): Promise<void> {
+  await db
+    .update(deskImports)
+    .set({ ...changes, updatedAt: clock().toISOString() })
+    .where(isUnderWay(run));
+}
+
+export async function recordFailure(ctx: Context, run: Run, err: unknown): Promise<void> {
+  if (!(err instanceof FileError)) ctx.log.error({ err }, 'an import failed');
+  await record(ctx, run, {
+    stage: 'tried',
+    fault: err instanceof FileError ? err.text : BROKE_DOWN,
+  });
+}
+
+/** Tries or imports `file`. The run's row holds the progress, so any instance can show it. */
+export async function runImport(
   ctx: Context,
-  dropped: ImportRow,
-  work: (file: string) => Promise<T>,
-): Promise<T> {
-  const folder = await mkdtemp(join(tmpdir(), 'jalon-import-'));
+  importers: Importer[],
+  run: Run,
+  file: string,
+): Promise<void> {
+  const [found] = await ctx.db
+    .select({ dropped: deskImports, staff })
+    .from(deskImports)
+    .innerJoin(staff, eq(staff.id, deskImports.staffId))
+    .where(isUnderWay(run));
+  if (!found) return;
+
+  let progress = { rowsDone: 0, rowCount: 0 };
+  const ticking = setInterval(
+    () =>
+      void record(ctx, run, progress).catch((err) =>
+        ctx.log.warn({ err }, 'an import’s progress went unrecorded'),
+      ),
+    PROGRESS_EVERY_MS,
+  );
   try {
-    for (const { fileName, storageKey } of dropped.files) {
-      await writeFile(join(folder, fileName), streamFileContent(ctx, storageKey));
-    }
-    return await work(join(folder, dropped.fileName));
+    const outcome = await read(
+      ctx,
+      file,
+      { ...found, importers },
+      (rowsDone, rowCount) => (progress = { rowsDone, rowCount }),
+    );
+    await record(ctx, run, { stage: 'tried', ...outcome });
+    const keys = found.dropped.files.map(({ storageKey }) => storageKey);
+    if (outcome.stage === 'imported') await discardFiles(ctx, inArray(files.storageKey, keys));
+  } catch (error) {
+    await recordFailure(ctx, run, error);
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    clearInterval(ticking);
   }
 }
 

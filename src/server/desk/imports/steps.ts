@@ -13,7 +13,8 @@ import { logAct } from '../kit/log';
 import { deskRefusals } from '../kit/refusals';
 import { path, type DeskContext, type DroppedFile, type Redirect } from '../kit/route';
 import { valueIn } from '../kit/typed';
-import { importersIn, importJob, mayImport } from './running';
+import { importJob } from './job';
+import { importersIn, mayImport } from './running';
 import { deskImports, type ImportRow } from './tables';
 
 /** A name that stays inside its folder, and that a disk accepts. */

@@ -14,6 +14,8 @@ export interface Adapters {
   /** Null where no SMS gateway is plugged in. */
   sms: SmsSender | null;
   files: FileStore;
+  /** Reads a file dropped on the desk, in a process of its own. With none, the server reads it. */
+  importProgram: URL | null;
   pdf: PdfTools;
   /** `format` is sharp's name for it. */
   redrawPhoto(content: Buffer, format: string): Promise<Buffer>;

@@ -22,6 +22,8 @@ export interface Lanes {
   documents: Lane;
   /** The same for photos, each of which takes hundreds of megabytes to decode. */
   photos: Lane;
+  /** The same for what is dropped on the desk, when it outweighs a document. */
+  largeDrops: Lane;
   builtCvs: Lane;
   /** Stored files that are being read through, before they are sent. */
   fileChecks: Lane;
@@ -45,6 +47,7 @@ export function createLanes(settings: Settings): Lanes {
     mapCounts: partOfPool(0.2),
     documents: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
     photos: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
+    largeDrops: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
     builtCvs: createLane({ atOnce: 1, maxWaitMs: QUEUED_MS, refusal }),
     fileChecks: createLane({ atOnce: 3, maxWaitMs: QUEUED_MS, refusal }),
     downloads: createLane({ atOnce: 200, maxEach: 50, maxWaitMs: BRIEF_MS, refusal }),
