@@ -3,6 +3,7 @@ import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { allowanceRoutes } from '@shared/pay/allowances/routes';
 import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
 import { savingsRoutes } from '@shared/pay/savings/routes';
+import { newColleague } from '../../../../dev/fixtures/desk';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { importText } from '../../../../test/support/imports';
 import { race } from '../../../../test/support/race';
@@ -96,4 +97,17 @@ test('an allowance whose move to savings is reversed is the worker’s to place 
   await reverse();
   expect((await worker.call(allowanceRoutes.list)).items).toMatchObject([{ choice: 'savings' }]);
   expect((await worker.call(savingsRoutes.list)).balance.amountCents).toBe(5200);
+});
+
+test('a choice that is made again after a reversal comes back to the desk', async () => {
+  const { worker, choose } = await pendingAllowance();
+  const payroll = await newColleague(server, 'payroll');
+  const item = `/desk/queue/allowances/${(await choose({ choice: 'savings' })).id}`;
+  await payroll.submit(await payroll.get(item), '/note');
+  expect((await payroll.get(item)).status).toBe(404);
+
+  const [params] = (await worker.call(savingsRoutes.list)).items;
+  await server.agency.call(agencySavingsRoutes.reverse, { params, body: { reason: 'Erreur' } });
+  await choose({ choice: 'payout' });
+  expect((await payroll.get(item)).text()).toContain('to pay out with the salary');
 });

@@ -60,6 +60,7 @@ export async function reopenAllowance(ctx: Context, id: string): Promise<void> {
   const { workerRef } = await changeRow(ctx, allowances, id, {
     choice: 'pending',
     decidedAt: null,
+    notedAt: null,
   });
   await notify(ctx, { workerRef }, TO_PLACE);
 }
