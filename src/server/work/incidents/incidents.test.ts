@@ -103,9 +103,14 @@ test('an accident’s details are in no mail, and are closed to recruiters', asy
     { status: 'seen', reason: 'Soignez cette cheville.' },
   ]);
   expect(await inboxTitles(worker)).toContain('The agency has seen your report');
-  expect(await branchMails()).toHaveLength(1);
+  expect(await branchMails()).toMatchObject([
+    {
+      subject: expect.stringMatching(/^Urgent/),
+      text: expect.stringContaining('Confidential report'),
+    },
+  ]);
   expect(server.mails.map(({ subject, text }) => subject + text).join()).not.toMatch(
-    /cheville|Sofiane/,
+    /accident|cheville|Sofiane/i,
   );
 });
 

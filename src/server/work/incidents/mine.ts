@@ -25,6 +25,12 @@ import { incidents, type IncidentRow } from './tables';
 /** Each one mails the branch at once. */
 const REPORTS: RateLimit = { name: 'incidents in a day', max: 30, windowMs: DAY_MS };
 
+/** Recruiters read the branch's mailbox too, so its mail does not say that someone was hurt. */
+const CONFIDENTIAL = {
+  fr: 'Signalement confidentiel, à ouvrir aujourd’hui par la paie',
+  en: 'Confidential report, for payroll to open today',
+};
+
 function isMine({ workerRef }: WorkerContext, id: string): SQL | undefined {
   return and(eq(incidents.id, id), eq(incidents.workerRef, workerRef));
 }
@@ -87,8 +93,8 @@ function detailsOf(
 /** Enough for the branch to ring the client straight from its mailbox. */
 function newsOf(incident: Incident, language: Language): string {
   const format = formatFor(language);
-  const name = incidentName(incident, format)[language];
-  return [name, format.weekdayDate(incident.date), incident.assignment.client].join(', ');
+  const name = incident.kind === 'accident' ? CONFIDENTIAL : incidentName(incident, format);
+  return [name[language], format.weekdayDate(incident.date), incident.assignment.client].join(', ');
 }
 
 export async function addPhoto(
