@@ -2,6 +2,7 @@ import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 import { needsReplacing } from '@shared/hiring/documents/rules';
 import type { Chore } from '@shared/home/home';
 import { DAY_MS, shiftInstant } from '@shared/time';
+import { hasDaysLeft } from '@shared/work/assignments/schedule';
 import { listDocuments } from '../hiring/documents/documents';
 import type { WorkerContext } from '../identity/access/callers';
 import { todayOf } from '../identity/access/today';
@@ -19,7 +20,7 @@ const CANCELLATION_SHOWN_MS = 3 * DAY_MS;
 
 const cancellations = prepared(['workerRef', 'today', 'since'], (db, { workerRef, today, since }) =>
   db
-    .select({ id: assignments.id, title: assignments.title })
+    .select()
     .from(assignments)
     .where(
       and(
@@ -88,9 +89,13 @@ export async function listChores(ctx: WorkerContext, pay: PayDigest): Promise<Ch
     listDocuments(ctx),
   ]);
 
+  // Someone who is working their notice must not read that they are no longer expected.
+  const calledOff = cancelled
+    .filter((assignment) => !hasDaysLeft(assignment, ctx.profile.timeZone, now))
+    .map(({ id, title }) => ({ id, title }));
   const withDeadline = [...choreOf('contract', toSign), ...choreOf('proposal', toAnswer)];
   return [
-    ...choreOf('cancellation', cancelled),
+    ...choreOf('cancellation', calledOff),
     ...withDeadline.sort((a, b) => a.dueAt.localeCompare(b.dueAt)),
     ...choreOf('statement', weeks),
     ...choreOf(

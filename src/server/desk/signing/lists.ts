@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, max, ne, notExists, sql } from 'drizzle-orm';
+import { and, eq, max, ne, notExists, sql } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
 import { agencyDay } from '@shared/hiring/documents/rules';
 import { fullName } from '@shared/identity/accounts/profile';
@@ -7,6 +7,7 @@ import type { Instant } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { profiles } from '../../identity/profiles/tables';
 import { readPage } from '../../platform/db/page';
+import { holdsDaysFrom } from '../../work/assignments/find';
 import { assignments } from '../../work/assignments/tables';
 import { contracts } from '../../work/contracts/tables';
 import { workers, type WorkerRow } from '../../work/workers/tables';
@@ -114,8 +115,7 @@ const withoutContract: UnsignedList = {
       .innerJoin(workers, eq(workers.workerRef, workerRef))
       .$dynamic();
     const where = and(
-      isNull(assignments.cancelledAt),
-      gte(assignments.endAt, agencyDay(ctx.now)),
+      holdsDaysFrom(agencyDay(ctx.now)),
       notExists(itsContracts),
       inChosenBranch(ctx),
     );

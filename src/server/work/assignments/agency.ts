@@ -7,7 +7,7 @@ import {
   type AssignmentInput,
   type CancellationInput,
 } from '@shared/work/assignments/assignment';
-import { hasDaysLeft } from '@shared/work/assignments/schedule';
+import { hasDaysLeft, lastDayOf } from '@shared/work/assignments/schedule';
 import { byStart } from '@shared/work/shifts/hours';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { signal } from '../../identity/live/signal';
@@ -50,14 +50,19 @@ export async function putAssignment(
   const { row, previous } = put;
   // Loading years of history tells nobody.
   const today = dayIn(WESTERNMOST_ZONE, ctx.now);
-  const matters =
-    !row.cancelledAt && [row, previous].some((version) => version && version.endAt >= today);
+  const matters = row.cancelledAt
+    ? hasDaysLeft(row, DEFAULT_TIME_ZONE, ctx.now)
+    : [row, previous].some((version) => version && version.endAt >= today);
   const essentialsOf = (version: AssignmentRow): unknown[] => [
     ...ESSENTIALS.map((name) => version[name]),
     version.shifts.filter(({ date }) => date >= today).sort(byStart),
   ];
   if (matters && !isDeepStrictEqual(essentialsOf(row), previous && essentialsOf(previous))) {
-    await notify(ctx, key, assignmentNotice(previous ? 'changed' : 'confirmed', row));
+    await notify(
+      ctx,
+      key,
+      assignmentNotice(previous ? 'changed' : 'confirmed', { ...row, endAt: lastDayOf(row) }),
+    );
   }
   return put;
 }

@@ -1,4 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
+import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
+import { homeRoutes } from '@shared/home/routes';
 import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { inboxTitles, putAssignment } from '../../../../dev/fixtures/workers';
@@ -49,6 +51,46 @@ test('the worker hears of a new assignment, a new address and a cancellation, an
   ]);
   const ahead = await worker.call(assignmentRoutes.list, { query: { when: 'ahead' } });
   expect(ahead.items).toMatchObject([{ ref }]);
+});
+
+test('a worker with days left hears of a new address, and the home does not say “cancelled”', async () => {
+  const worker = await server.signUpWorker();
+  const params = await putAssignment(server, worker.workerRef);
+  const endOn = (lastDay) =>
+    server.agency.call(agencyAssignmentRoutes.cancel, { params, body: { lastDay } });
+  const chores = async () => (await worker.call(homeRoutes.read)).chores;
+
+  await endOn('2027-01-15');
+  await putAssignment(server, worker.workerRef, {
+    ref: params.ref,
+    address: '3 rue du Port, Feyzin',
+  });
+  expect(await inboxTitles(worker)).toEqual([
+    'Assignment confirmed',
+    'Assignment cut short',
+    'Assignment changed',
+  ]);
+  expect(await chores()).toEqual([]);
+
+  await endOn('2027-01-02');
+  expect(await chores()).toMatchObject([{ kind: 'cancellation' }]);
+});
+
+test('a job that ended early goes on the CV up to its last day, and one that never began does not', async () => {
+  const worker = await server.signUpWorker();
+  for (const [title, lastDay] of [
+    ['Cariste', '2026-10-16'],
+    ['Grutier', '2026-06-01'],
+  ]) {
+    const params = await putAssignment(server, worker.workerRef, {
+      title,
+      startAt: '2026-06-01T06:00:00Z',
+    });
+    await server.agency.call(agencyAssignmentRoutes.cancel, { params, body: { lastDay } });
+  }
+  expect((await worker.call(cvBuilderRoutes.draft)).jobs).toMatchObject([
+    { title: 'Cariste', dates: 'Jun 2026 – Oct 2026' },
+  ]);
 });
 
 test('an assignment cannot end before it starts, but one evening in Guadeloupe is a day', async () => {

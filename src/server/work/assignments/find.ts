@@ -1,5 +1,5 @@
 import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type DayRange } from '@shared/time';
+import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type DayRange } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/db/rows';
 import { hasKey } from '../workers/records';
@@ -33,15 +33,27 @@ export async function withAssignments<Row extends { assignmentId: string }>(
   });
 }
 
-/** The assignments that hold any of these days. One that was cancelled with notice holds them until its last. */
-export function holdsDaysIn({ from, to }: DayRange): SQL | undefined {
-  const { startAt, endAt, cancelledAt, cancellation } = assignments;
-  const lastDay = sql`(${cancellation} ->> 'lastDay')::date`;
+/** The last day of a cancelled assignment, and null for any other. */
+export const CANCELLED_AFTER = sql`(${assignments.cancellation} ->> 'lastDay')::date`;
+
+/** The assignments that hold this day or a later one. One that was cancelled with notice holds them until its last. */
+export function holdsDaysFrom(day: Day): SQL | undefined {
+  const { endAt, cancelledAt } = assignments;
   const cancelledOn = sql`(${cancelledAt} at time zone ${DEFAULT_TIME_ZONE})::date`;
   return and(
-    lt(startAt, instantAt(DEFAULT_TIME_ZONE, shiftDay(to, 1))),
-    gte(endAt, from),
-    or(isNull(cancelledAt), sql`${lastDay} >= ${from} and ${lastDay} > ${cancelledOn}`),
+    gte(endAt, day),
+    or(
+      isNull(cancelledAt),
+      sql`${CANCELLED_AFTER} >= ${day} and ${CANCELLED_AFTER} > ${cancelledOn}`,
+    ),
+  );
+}
+
+/** The assignments that hold any of these days. */
+export function holdsDaysIn({ from, to }: DayRange): SQL | undefined {
+  return and(
+    lt(assignments.startAt, instantAt(DEFAULT_TIME_ZONE, shiftDay(to, 1))),
+    holdsDaysFrom(from),
   );
 }
 
