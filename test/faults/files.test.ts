@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { checkFiles, everyFile } from '@server/identity/files/check';
 import { payslipImport } from '@server/work/payslips';
 import { fileRoutes } from '@shared/identity/files/routes';
+import { formalityRoutes } from '@shared/pay/formalities/routes';
 import { privacyRoutes } from '@shared/privacy/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { putContract, putVaultItem, signContract } from '../../dev/fixtures/contracts';
@@ -43,11 +44,15 @@ test.each([
     await putVaultItem(server, workerRef, { period: '2027-02', pdf: february });
     await harm(pathOf(fileKey));
 
-    const refused = await download(worker, fileKey);
-    expect([refused.status, await refused.json()]).toMatchObject([
-      410,
-      { code: 'file_lost', message: expect.stringContaining('agency.pdf') },
-    ]);
+    for (const refused of [
+      await download(worker, fileKey),
+      await worker.fetch(formalityRoutes.landlordFile),
+    ]) {
+      expect([refused.status, await refused.json()]).toMatchObject([
+        410,
+        { code: 'file_lost', message: expect.stringContaining('agency.pdf') },
+      ]);
+    }
     expect(await lostFiles()).toMatchObject([{ storageKey: fileKey, workerRef, fault }]);
 
     for (const answer of [

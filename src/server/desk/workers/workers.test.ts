@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { agencyDocumentRoutes } from '@shared/hiring/documents/agencyRoutes';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { fileRoutes } from '@shared/identity/files/routes';
+import { formalityRoutes } from '@shared/pay/formalities/routes';
 import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { vaultRoutes } from '@shared/work/vault/routes';
@@ -111,6 +112,28 @@ test('retracting a payslip says whether it was opened, alone or in an archive', 
   expect(await retract(read)).toContain('was opened on 11 January 2027');
   expect(await retract(archived)).toContain('was opened on');
   expect((await worker.call(vaultRoutes.list)).items).toEqual([]);
+});
+
+test('a payslip that went into a landlord’s file counts as opened', async () => {
+  const worker = await server.signUpWorker();
+  const { ref } = await putVaultItem(server, worker.workerRef);
+  await (await worker.fetch(formalityRoutes.landlordFile)).arrayBuffer();
+  const page = await payroll.get(`/desk/workers/${worker.workerRef}/vault/${ref}/retraction`);
+  expect(page.text()).toContain('was opened on');
+});
+
+test('an assignment that is cut short still wants its contract, while it has days left', async () => {
+  const { workerRef } = await server.signUpWorker();
+  for (const [title, lastDay] of [
+    ['Grutier', '2027-01-20'],
+    ['Pontier', '2027-01-08'],
+  ]) {
+    const params = await putAssignment(server, workerRef, { title });
+    await agency.call(agencyAssignmentRoutes.cancel, { params, body: { lastDay } });
+  }
+  const list = (await recruiter.get('/desk/signatures?kind=assignments')).text();
+  expect(list).toContain('Grutier');
+  expect(list).not.toContain('Pontier');
 });
 
 test('an account’s address changes after 72 hours, even if it is signed out meanwhile', async () => {

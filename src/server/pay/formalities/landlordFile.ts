@@ -5,9 +5,12 @@ import { MIMES } from '@shared/platform/files/file';
 import { fileRefusals } from '@shared/platform/files/refusals';
 import { HOUR_MS, shiftDay } from '@shared/time';
 import { assignmentAtHand } from '@shared/work/assignments/atHand';
-import type { WorkerContext } from '../../identity/access/callers';
+import { nameOfCaller, type WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
+import { reportIfLost } from '../../identity/files/contents';
 import { readFileContent } from '../../identity/files/files';
+import { noteOpened } from '../../identity/files/openings';
+import { files } from '../../identity/files/tables';
 import { Content } from '../../platform/http/endpoint';
 import { spend, type RateLimit } from '../../platform/limits/spend';
 import { assignmentsSince } from '../../work/availability/calendar';
@@ -67,9 +70,15 @@ export async function landlordFile(ctx: WorkerContext): Promise<Content> {
   const keys = fileKeysOf(await lastPayslips(ctx), await currentContracts(ctx));
   if (keys.length === 0) throw commonRefusals.not_found();
 
+  const isPart = inArray(files.storageKey, keys);
+  for (const { storageKey, fileName } of await ctx.db.select().from(files).where(isPart)) {
+    if (await reportIfLost(ctx, storageKey, nameOfCaller(ctx)))
+      throw fileRefusals.file_lost({ fileName });
+  }
   const joined = await ctx.pdf.join(
     await Promise.all(keys.map((key) => readFileContent(ctx, key))),
   );
   if (typeof joined === 'string') throw fileRefusals[joined]();
+  await noteOpened(ctx, isPart);
   return new Content(MIMES.pdf, Buffer.from(joined), LANDLORD_FILE_NAME[ctx.profile.language]);
 }
