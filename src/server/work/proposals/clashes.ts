@@ -1,10 +1,10 @@
-import { and, eq, gte, notExists, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { clashesWith, type CalendarEntry } from '@shared/work/availability/calendar';
 import type { Proposal } from '@shared/work/proposals/proposal';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
-import { assignments } from '../assignments/tables';
 import { entriesSince } from '../availability/calendar';
+import { awaitsConfirmation } from './calls';
 import { proposals, type ProposalRow } from './tables';
 
 const NO_END = '9999-12-31';
@@ -38,21 +38,12 @@ export async function clashFinder(
 /** Once an assignment names a proposal, the calendar has its days. */
 function awaitingConfirmation(ctx: WorkerContext): Promise<ProposalRow[]> {
   const { db, workerRef } = ctx;
-  const confirmation = db
-    .select({ id: assignments.id })
-    .from(assignments)
-    .where(and(eq(assignments.workerRef, workerRef), eq(assignments.proposalRef, proposals.ref)));
   const heldUntil = sql`coalesce(${proposals.endDate}, ${proposals.startDate} + ${UNCONFIRMED_DAYS}::int)`;
 
   return db
     .select()
     .from(proposals)
     .where(
-      and(
-        eq(proposals.workerRef, workerRef),
-        eq(proposals.status, 'accepted'),
-        gte(heldUntil, todayOf(ctx)),
-        notExists(confirmation),
-      ),
+      and(eq(proposals.workerRef, workerRef), awaitsConfirmation(), gte(heldUntil, todayOf(ctx))),
     );
 }
