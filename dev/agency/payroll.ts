@@ -1,12 +1,19 @@
 import { postingsOf } from '@server/pay/statements/postings';
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { sumOf } from '@shared/lists';
 import { engagementsOf, rulesWithin } from '@shared/pay/account/engagements';
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import type { Allowance } from '@shared/pay/allowances/allowance';
 import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
 import type { Salary, SalaryInput } from '@shared/pay/salaries/salary';
-import { isWithin, monthRange, shiftDay, type Day, type DayRange, type Month } from '@shared/time';
+import {
+  agencyDay,
+  isWithin,
+  monthRange,
+  shiftDay,
+  type Day,
+  type DayRange,
+  type Month,
+} from '@shared/time';
 import type { Assignment } from '@shared/work/assignments/assignment';
 import { lastDayOf } from '@shared/work/assignments/schedule';
 import { centsOf, earningsOf, type Earnings } from '@shared/work/wages/calculation';

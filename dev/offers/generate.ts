@@ -2,8 +2,8 @@ import { allCommunes, cityByCode, type Commune } from '@server/hiring/cities/com
 import { haversineKm } from '@shared/geo';
 import { CONTRACT_TYPES, type ContractType, type Offer } from '@shared/hiring/offers/offer';
 import {
+  agencyDay,
   DAY_MS,
-  dayIn,
   DEFAULT_TIME_ZONE,
   HOUR_MS,
   instantAt,
@@ -59,7 +59,7 @@ export function* generateOffers({ count, now, seed = 1 }: Catalogue): Generator<
     allCommunes().filter((town) => haversineKm(town, centre) < SHOWCASE.radiusKm),
   );
   const showcaseTrade = TRADES.find(({ titles }) => titles.includes(SHOWCASE.title))!;
-  const today = dayIn(DEFAULT_TIME_ZONE, now);
+  const today = agencyDay(now);
   const midnight = instantAt(DEFAULT_TIME_ZONE, today);
 
   for (let index = 0; index < count; index += 1) {

@@ -62,6 +62,11 @@ export function dayIn(timeZone: string, instant: Instant): Day {
   return wallClockIn(timeZone, instant).slice(0, 10);
 }
 
+/** The day on the agency's calendar, for what it and a user abroad must read alike. */
+export function agencyDay(instant: Instant): Day {
+  return dayIn(DEFAULT_TIME_ZONE, instant);
+}
+
 /** The moment at which clocks in `timeZone` show `time` (`HH:mm`) on that day. */
 export function instantAt(timeZone: string, day: Day, time = '00:00'): Instant {
   const [year = 0, month = 1, date = 1, hours = 0, minutes = 0] = `${day}-${time}`

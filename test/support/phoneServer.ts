@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createAgencyKey } from '@server/identity/keys/keys';
-import { dayIn, DEFAULT_TIME_ZONE, shiftDay } from '@shared/time';
+import { agencyDay, shiftDay } from '@shared/time';
 import { putContract, putVaultItem } from '../../dev/fixtures/contracts';
 import { makeJpeg } from '../../dev/fixtures/files';
 import { publishOffer } from '../../dev/fixtures/offers';
@@ -21,7 +21,7 @@ async function linkMailed(email, about) {
 }
 
 function putShiftAhead(workerRef) {
-  const date = shiftDay(dayIn(DEFAULT_TIME_ZONE, server.ctx().now), 3);
+  const date = shiftDay(agencyDay(server.ctx().now), 3);
   const shifts = [{ date, start: '08:00', end: '16:00', breakMinutes: 30 }];
   return putAssignment(server, workerRef, { startAt: `${date}T05:00:00Z`, endAt: date, shifts });
 }

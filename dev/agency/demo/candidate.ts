@@ -4,12 +4,11 @@ import { canMove, type Application } from '@shared/hiring/applications/applicati
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import { cvBuilderRoutes } from '@shared/hiring/cvBuilder/builder';
 import { cvRoutes } from '@shared/hiring/cvs/routes';
-import { agencyDay } from '@shared/hiring/documents/rules';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { openApplicationRoutes } from '@shared/hiring/openApplications/routes';
 import { agencyOfferRoutes } from '@shared/hiring/postings/agencyRoutes';
-import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
+import { agencyDay, DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day } from '@shared/time';
 import { generateOffers, SHOWCASE } from '../../offers/generate';
 import { DECISIONS, type DecisionOn } from '../decisions';
 import { setInterview } from './contacts';

@@ -1,8 +1,8 @@
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import { TOPICS } from '@shared/identity/notifications/topics';
 import {
+  agencyDay,
   DAY_MS,
   DEFAULT_TIME_ZONE,
   instantAt,

@@ -1,9 +1,8 @@
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { fileRoutes } from '@shared/identity/files/routes';
 import type { Advance } from '@shared/pay/advances/advance';
 import { agencyAdvanceRoutes } from '@shared/pay/advances/agencyRoutes';
 import { advanceRoutes } from '@shared/pay/advances/routes';
-import { shiftDay, type Day, type DayRange } from '@shared/time';
+import { agencyDay, shiftDay, type Day, type DayRange } from '@shared/time';
 import { agencyLeaveRoutes } from '@shared/work/leave/agencyRoutes';
 import type { LeaveRequest, LeaveType } from '@shared/work/leave/leave';
 import { leaveRoutes } from '@shared/work/leave/routes';

@@ -1,6 +1,5 @@
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { agencySalaryRoutes } from '@shared/pay/salaries/agencyRoutes';
-import { monthOf, type Month } from '@shared/time';
+import { agencyDay, monthOf, type Month } from '@shared/time';
 import { agencyVaultRoutes } from '@shared/work/vault/agencyRoutes';
 import { everyItem } from '../../client';
 import { readBooks, type Books } from '../books';

@@ -1,5 +1,5 @@
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
+import { agencyDay } from '@shared/time';
 import { everyItem } from '../../client';
 import { readBooks } from '../books';
 import { sendAllowance, wagesOf } from '../payroll';

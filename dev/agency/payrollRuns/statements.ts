@@ -1,7 +1,6 @@
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { agencyStatementRoutes } from '@shared/pay/statements/agencyRoutes';
 import type { Statement } from '@shared/pay/statements/statement';
-import { daysBetween, daysFromTo, mondayOf } from '@shared/time';
+import { agencyDay, daysBetween, daysFromTo, mondayOf } from '@shared/time';
 import type { Assignment } from '@shared/work/assignments/assignment';
 import { minutesOf } from '@shared/work/wages/calculation';
 import type { Client } from '../../client';

@@ -1,6 +1,6 @@
 import { subYears } from 'date-fns/subYears';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
-import { dayIn, DEFAULT_TIME_ZONE, type Instant } from '@shared/time';
+import { agencyDay, type Instant } from '@shared/time';
 import { discardFiles } from '../identity/files/files';
 import { files } from '../identity/files/tables';
 import { transact, type Context } from '../platform/context';
@@ -23,7 +23,7 @@ export const healthRetentionJob: Job = {
 /** Any absence's attachment may be medical. Its dates stay, since pay rests on them. */
 async function eraseSickNotes(ctx: Context, before: Instant): Promise<void> {
   const { attachmentKey, createdAt, to } = leaveRequests;
-  const isOld = and(lt(createdAt, before), lt(to, dayIn(DEFAULT_TIME_ZONE, before)));
+  const isOld = and(lt(createdAt, before), lt(to, agencyDay(before)));
   const old = await ctx.db
     .select()
     .from(leaveRequests)

@@ -1,10 +1,10 @@
 import { dayField } from '@shared/api/fields';
 import { parseOrRefuse } from '@shared/api/refusals';
-import { agencyDay } from '@shared/hiring/documents/rules';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { OFFER_WORDS } from '@shared/hiring/offers/wording';
 import { postingSchema, type Posting } from '@shared/hiring/postings/posting';
 import {
+  agencyDay,
   DEFAULT_TIME_ZONE,
   instantAt,
   shiftDay,

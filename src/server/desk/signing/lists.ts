@@ -1,9 +1,8 @@
 import { and, eq, max, ne, notExists, sql } from 'drizzle-orm';
 import type { Page } from '@shared/api/list';
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { fullName } from '@shared/identity/accounts/profile';
 import type { Translated } from '@shared/language';
-import type { Instant } from '@shared/time';
+import { agencyDay, type Instant } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { profiles } from '../../identity/profiles/tables';
 import { readPage } from '../../platform/db/page';

@@ -1,5 +1,5 @@
 import { parseOrRefuse } from '@shared/api/refusals';
-import { agencyDay } from '@shared/hiring/documents/rules';
+import { agencyDay } from '@shared/time';
 import { cancellationInputSchema } from '@shared/work/assignments/assignment';
 import { workerRecordParams, type WorkerRecordKey } from '@shared/work/workers/record';
 import type { SafeHtml } from '../../platform/pages/page';

@@ -4,9 +4,8 @@ import { z } from 'zod';
 import { dayField, line } from '@shared/api/fields';
 import type { Page } from '@shared/api/list';
 import { parseOrRefuse } from '@shared/api/refusals';
-import { agencyDay } from '@shared/hiring/documents/rules';
 import { plainWords } from '@shared/plainWords';
-import type { Day } from '@shared/time';
+import { agencyDay, type Day } from '@shared/time';
 import { STANDING_LEAVE_STATUSES } from '@shared/work/leave/leave';
 import {
   CERTIFICATE_KEY,

@@ -1,5 +1,6 @@
 import { and, inArray, isNull, lt, lte, ne, type SQL } from 'drizzle-orm';
-import { agencyDay, renewalHorizon } from '@shared/hiring/documents/rules';
+import { renewalHorizon } from '@shared/hiring/documents/rules';
+import { agencyDay } from '@shared/time';
 import { notify } from '../../identity/notifications/notify';
 import { transact, type Context } from '../../platform/context';
 import type { Job } from '../../platform/jobs/job';

@@ -1,7 +1,6 @@
 import { and, eq, gte, isNull, ne, or, type SQL } from 'drizzle-orm';
 import { slotName } from '@shared/hiring/documents/document';
-import { agencyDay } from '@shared/hiring/documents/rules';
-import type { Instant } from '@shared/time';
+import { agencyDay, type Instant } from '@shared/time';
 import { refusing } from '../../identity/queue/choices';
 import { defineQueueKind } from '../../identity/queue/kind';
 import { decideDocument } from './agency';

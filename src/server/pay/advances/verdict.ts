@@ -2,7 +2,7 @@ import { commonRefusals } from '@shared/api/refusals';
 import type { ParsedInput } from '@shared/api/route';
 import type { Advance } from '@shared/pay/advances/advance';
 import type { agencyAdvanceRoutes } from '@shared/pay/advances/agencyRoutes';
-import { dayIn, DEFAULT_TIME_ZONE, type Instant } from '@shared/time';
+import { agencyDay, type Instant } from '@shared/time';
 
 export type PaymentDecision = ParsedInput<typeof agencyAdvanceRoutes.decide>['body'];
 
@@ -22,7 +22,7 @@ export function verdictOn(
   return {
     status,
     reason: status === 'refused' ? (reason ?? null) : null,
-    paidOn: status === 'paid' ? (paidOn ?? dayIn(DEFAULT_TIME_ZONE, now)) : null,
+    paidOn: status === 'paid' ? (paidOn ?? agencyDay(now)) : null,
     decidedAt: now,
   };
 }

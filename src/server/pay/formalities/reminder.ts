@@ -1,7 +1,7 @@
 import { and, between, eq, inArray, isNotNull, lt, sum } from 'drizzle-orm';
 import { linkTo } from '@shared/links';
 import { declarationDays, lastOpenedMonth } from '@shared/pay/check/declaration';
-import { dayIn, DEFAULT_TIME_ZONE, isWithin, monthRange, type Month } from '@shared/time';
+import { agencyDay, isWithin, monthRange, type Month } from '@shared/time';
 import type { AccountContext } from '../../identity/access/callers';
 import { notify, type Notice } from '../../identity/notifications/notify';
 import { profiles } from '../../identity/profiles/tables';
@@ -21,7 +21,7 @@ export async function setReminder(
   { db, profile, now }: AccountContext,
   wanted: boolean,
 ): Promise<{ wanted: boolean }> {
-  const lastMonth = lastOpenedMonth(dayIn(DEFAULT_TIME_ZONE, now));
+  const lastMonth = lastOpenedMonth(agencyDay(now));
   if (wanted)
     await db.insert(reminders).values({ profileId: profile.id, lastMonth }).onConflictDoNothing();
   else await db.delete(reminders).where(eq(reminders.profileId, profile.id));
@@ -32,7 +32,7 @@ export const reminderJob: Job = {
   name: 'declaration-reminder',
   cron: '23 7-17 * * *',
   async run(ctx) {
-    const today = dayIn(DEFAULT_TIME_ZONE, ctx.now);
+    const today = agencyDay(ctx.now);
     const month = lastOpenedMonth(today);
     if (isWithin(declarationDays(month), today)) await remindAll(ctx, month);
   },

@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { movementInputSchema, type MovementInput } from '@shared/pay/savings/movement';
 import { savingsRefusals } from '@shared/pay/savings/refusals';
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { notify } from '../../identity/notifications/notify';
 import type { Context } from '../../platform/context';
@@ -78,7 +78,7 @@ export async function reverseMovement(
   await notify(ctx, key, movementNotice('reversed', original.date));
   if (original.origin === 'allowance' && original.sourceId)
     await reopenAllowance(ctx, original.sourceId);
-  const today = dayIn(DEFAULT_TIME_ZONE, now);
+  const today = agencyDay(now);
   return deriveMovement(ctx, {
     workerRef: key.workerRef,
     origin: 'reversal',

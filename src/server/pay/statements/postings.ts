@@ -1,6 +1,6 @@
 import { groupBy } from '@shared/lists';
 import type { AllowanceChoice, Posting } from '@shared/pay/account/records';
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay } from '@shared/time';
 import type { WorkedWeek } from '@shared/work/wages/lines';
 import { payRulesOf } from '@shared/work/wages/rules';
 import { assignments, type AssignmentRow } from '../../work/assignments/tables';
@@ -44,9 +44,16 @@ export function postingsOf(
     const terms = { rules: payRulesOf(row), rates, premiums, holidays };
     return {
       ...row,
-      startsOn: dayIn(DEFAULT_TIME_ZONE, startAt),
+      startsOn: agencyDay(startAt),
       terms,
-      weeks: weeks.map(({ weekStart, hourlyRateCents, baseRateCents, days, extras }) => ({ terms, weekStart, hourlyRateCents, baseRateCents, days, extras })),
+      weeks: weeks.map(({ weekStart, hourlyRateCents, baseRateCents, days, extras }) => ({
+        terms,
+        weekStart,
+        hourlyRateCents,
+        baseRateCents,
+        days,
+        extras,
+      })),
       allowances: allowances.get(id) ?? [],
     };
   });

@@ -1,6 +1,6 @@
 import { and, eq, inArray, sum } from 'drizzle-orm';
 import { sumMovements, type SavingsBalance } from '@shared/pay/savings/movement';
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/db/rows';
 import { movements } from '../savings/tables';
@@ -14,7 +14,7 @@ export async function lowestBalance(
   { db, now }: Context,
   workerRef: string,
 ): Promise<SavingsBalance> {
-  const today = dayIn(DEFAULT_TIME_ZONE, now);
+  const today = agencyDay(now);
   const days = await db
     .select({
       date: movements.date,

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { commonRefusals } from '@shared/api/refusals';
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay, dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
 import {
   assignmentInputSchema,
   keepTicks,
@@ -76,7 +76,7 @@ export async function cancelAssignment(
   const { db, now } = ctx;
   await lockWorker(ctx, key.workerRef);
   const held = found(await db.select().from(assignments).where(hasKey(assignments, key)));
-  const today = dayIn(DEFAULT_TIME_ZONE, now);
+  const today = agencyDay(now);
   const cancellation = {
     by: sent?.by ?? held.cancellation?.by ?? null,
     lastDay: sent?.lastDay ?? held.cancellation?.lastDay ?? today,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayIn, DEFAULT_TIME_ZONE, instantAt } from '@shared/time';
+import { agencyDay, DEFAULT_TIME_ZONE, instantAt } from '@shared/time';
 import { assignmentInputSchema } from '@shared/work/assignments/assignment';
 import { datedRateSchema, type DatedRate } from '@shared/work/wages/rates';
 import { cells, defineImport, optional, required, type Importer } from '../../platform/imports';
@@ -55,7 +55,7 @@ const assignmentRows = defineImport({
   key: ['workerRef', 'ref'],
   study: ({ ctx }) => readMinimumWages(ctx),
   fromRow(row, wages) {
-    const firstDay = dayIn(DEFAULT_TIME_ZONE, row.startAt);
+    const firstDay = agencyDay(row.startAt);
     const shifts = shiftsFrom(row.shifts, firstDay, row.endAt);
     const hasNoTime = row.startAt === instantAt(DEFAULT_TIME_ZONE, firstDay);
     const time = row.startTime ?? shifts.find(({ date }) => date === firstDay)?.start;

@@ -1,4 +1,4 @@
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay } from '@shared/time';
 import { minimumWageOn, type MinimumWages } from '@shared/work/wages/minimumWage';
 import { rateOn } from '@shared/work/wages/rates';
 import type { Warning } from '../../platform/imports';
@@ -7,7 +7,7 @@ import type { AssignmentRow } from './tables';
 /** Says from which day, if any, an assignment pays less than the minimum wage. */
 export function lowRates(wages: MinimumWages, assignment: AssignmentRow): Warning[] {
   const { workerRef, ref, rates, hourlyRateCents, startAt, endAt } = assignment;
-  const firstDay = dayIn(DEFAULT_TIME_ZONE, startAt);
+  const firstDay = agencyDay(startAt);
   const changes = [...rates, ...Object.values(wages).flat()]
     .map(({ from }) => from)
     .filter((day) => firstDay < day && day <= endAt);

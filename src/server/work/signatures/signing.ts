@@ -1,7 +1,7 @@
 import { enforce } from '@shared/api/refusal';
 import { fullName } from '@shared/identity/accounts/profile';
 import type { SentCode } from '@shared/identity/codes/code';
-import { dayIn, DEFAULT_TIME_ZONE } from '@shared/time';
+import { agencyDay } from '@shared/time';
 import { checkUnsigned, type Contract, type Opening } from '@shared/work/contracts/contract';
 import { contractRefusals } from '@shared/work/contracts/refusals';
 import type { WorkerContext } from '../../identity/access/callers';
@@ -111,7 +111,7 @@ async function fileInVault(
   const item = {
     contractId,
     workerRef,
-    period: dayIn(DEFAULT_TIME_ZONE, evidence.signedAt).slice(0, 7),
+    period: agencyDay(evidence.signedAt).slice(0, 7),
   };
   await depositSigned(ctx, { ...item, kind: 'contract', title: subject, fileKey: contract.pdfKey });
   await depositSigned(ctx, {

@@ -1,16 +1,11 @@
 import type { Refusal } from '../../api/refusal';
 import { commonRefusals } from '../../api/refusals';
-import { dayIn, DEFAULT_TIME_ZONE, shiftDay, type Day, type Instant } from '../../time';
+import { agencyDay, shiftDay, type Day, type Instant } from '../../time';
 import type { Document, DocumentStatus, Slot } from './document';
 import { documentRefusals } from './refusals';
 
 export const MAX_CERTIFICATES = 20;
 const REMINDER_DAYS = 30;
-
-/** Documents expire on the agency's calendar, so that it and the user read the same status. */
-export function agencyDay(now: Instant): Day {
-  return dayIn(DEFAULT_TIME_ZONE, now);
-}
 
 /** A document that expires by this day is due for renewal. */
 export function renewalHorizon(now: Instant): Day {

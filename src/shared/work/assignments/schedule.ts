@@ -1,6 +1,6 @@
 import {
+  agencyDay,
   dayIn,
-  DEFAULT_TIME_ZONE,
   HOUR_MS,
   instantAt,
   isWithin,
@@ -66,7 +66,7 @@ export function hasDaysLeft(schedule: Schedule, timeZone: string, now: Instant):
   const { startAt, cancelledAt, cancellation } = schedule;
   if (!cancellation) return false;
   const { lastDay } = cancellation;
-  const withNotice = lastDay > dayIn(DEFAULT_TIME_ZONE, cancelledAt ?? now);
+  const withNotice = lastDay > agencyDay(cancelledAt ?? now);
   return (
     withNotice && lastDay >= dayIn(timeZone, startAt) && !isPast(lastDay, schedule, timeZone, now)
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { centsField, dayField } from '../../api/fields';
 import { haversineKm } from '../../geo';
-import { dayIn, DEFAULT_TIME_ZONE } from '../../time';
+import { agencyDay } from '../../time';
 import type { ProposalTerms } from '../proposals/proposal';
 import { premiumsField } from '../wages/premiums';
 import { rateOn } from '../wages/rates';
@@ -21,7 +21,7 @@ export type Difference = z.infer<typeof differenceSchema>;
 
 /** Where a contract departs from the proposal that the worker said yes to. */
 export function differencesBetween(proposal: ProposalTerms, contract: KeptTerms): Difference[] {
-  const firstDay = dayIn(DEFAULT_TIME_ZONE, contract.startAt);
+  const firstDay = agencyDay(contract.startAt);
   const firstRate = rateOn(contract.rates, firstDay) ?? contract.hourlyRateCents;
   const figures: Difference[] = [
     { term: 'rate', accepted: proposal.hourlyRateCents, written: firstRate },
