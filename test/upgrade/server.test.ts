@@ -17,7 +17,7 @@ const REPLACED_COLUMNS = ['fingerprint'];
 /** Answers, and parts of answers, that are worked out rather than stored. */
 const COMPUTED_PATHS =
   /^\/v1\/(work|next-pay|declarations|earnings|cities|job-titles|notifications\/unread)\b/;
-const COMPUTED_FIELDS = ['check', 'nextPay'];
+const COMPUTED_FIELDS = ['check', 'nextPay', 'clashes'];
 /** These move once the waiting alert has gone out. */
 const MOVED_FIELDS = ['lastSentAt', 'nextCursor'];
 
