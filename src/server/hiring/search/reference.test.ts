@@ -85,7 +85,7 @@ const anyCriteria: fc.Arbitrary<Criteria> = fc
 
 const BLANK = offerFrom('', {
   title: '',
-  description: '',
+  description: 'Bienvenue.',
   contractType: 'CDI',
   city: 'Lyon',
   publishedAt: NOW,
