@@ -61,6 +61,11 @@ export function plantShortfall({ random, runs, habits, assignments }: Year) {
 
   const short = { ...summary, [line]: summary[line] - cents, minutes: summary.minutes - minutes };
   const all = sent.flatMap((run) => run.summaries).map((one) => (one === summary ? short : one));
+  // A payout chosen after the last period is not due yet. A salary that pays nothing brings it due.
+  const choices = assignments.flatMap(({ allowances }) => allowances);
+  const isLate = ({ choice, decidedAt }: (typeof choices)[number]) =>
+    choice === 'payout' && decidedAt!.slice(0, 10) > runs.at(-1)!.to;
+  if (line === 'ifmCents' && choices.some(isLate)) all.push({ period: '2027-03' });
   return { line, cents, minutes, tolerance, periodTo: summary.periodTo, summaries: all };
 }
 

@@ -1,6 +1,7 @@
 import { postingsOf } from '@server/pay/statements/postings';
 import { accountOf } from '@shared/pay/account/account';
 import type { PaidSalary } from '@shared/pay/account/records';
+import { checksOf } from '@shared/pay/check/check';
 import { monthRange, shiftDay } from '@shared/time';
 import { BUNDLED_MINIMUM_WAGES } from '@shared/work/wages/minimumWage';
 import { weekOf } from '../../dev/fixtures/week';
@@ -49,6 +50,12 @@ export function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
     since: null,
   });
 }
+
+export const checks = (assignments: Assignment[], ...summaries: Summary[]) => [
+  ...checksOf(ledgerOf(assignments, summaries)).values(),
+];
+export const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) =>
+  checks(assignments, ...summaries).map((check) => check.shortfallCents);
 
 export const pay = (
   month: string,

@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { minimumWageOn } from '@shared/work/wages/minimumWage';
 import { serverForSuite } from '../../../../test/support/suite';
+import { agencyProgram } from '../../cli/program';
 import { isPublicHoliday } from './holidays';
 import { readMinimumWages, setMinimumWage } from './minimumWages';
 
@@ -35,4 +36,24 @@ test('the operator adds a minimum wage, and corrects a bundled one', async () =>
   ]);
   expect(on('2026-07-01', { department: '976' })).toBe(956);
   expect(on('2026-07-01', { contractType: 'APPRENTISSAGE' })).toBe(0);
+});
+
+test('the command sets a figure and lists it, and refuses a slipped comma or a bad day', async () => {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => log.mockRestore());
+  const minimumWage = (...args: string[]) =>
+    agencyProgram((work) => work(server.ctx())).parseAsync(['minimum-wage', ...args], {
+      from: 'user',
+    });
+
+  await minimumWage('set', '12.85', '--from', '2027-06-01');
+  await minimumWage('set', '9,90', '--from', '2027-06-01', '--mayotte');
+  await expect(minimumWage('set', '128.5', '--from', '2027-06-01')).rejects.toThrow();
+  await expect(minimumWage('set', '12.90', '--from', '2027-06-31')).rejects.toThrow();
+  await minimumWage('list');
+  const listed: string[] = log.mock.lastCall![0].split('\n');
+  expect(listed.filter((line) => line.includes('2027-06'))).toEqual([
+    'france\t2027-06-01\t12.85',
+    'mayotte\t2027-06-01\t9.90',
+  ]);
 });

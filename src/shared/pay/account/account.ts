@@ -1,6 +1,5 @@
 import { sumOf } from '../../lists';
 import { isWithin, shiftDay } from '../../time';
-import { ALLOWANCE_LINES } from '../salaries/payLines';
 import { allowanceEntriesOf } from './allowanceEntries';
 import { engagementsOf, type Engagement } from './engagements';
 import { payOff, unpaidOf, wageEntriesOf, type Entry } from './entries';
@@ -9,7 +8,7 @@ import type { PayRecords } from './records';
 import { payRunsOf, rankOfRun } from './runs';
 import { allowancesPaid } from './savings';
 import { schedule, type ScheduledRun } from './schedule';
-import { settleAllowance } from './settleAllowances';
+import { recallLeave, settleAllowance } from './settleAllowances';
 import { EXTRA_LINES, recallSums, settleExtras } from './settleExtras';
 import { settleHours } from './settleHours';
 import { emptySettlement, type Settlement } from './settlement';
@@ -77,17 +76,19 @@ function settle(
     const reported =
       savedCents && Math.min(savedCents, savedInApp(engagements, run) - reportedCents);
     reportedCents += reported;
+    const saved = payable.filter(({ heldBy }) => heldBy === 'savings');
+    const unreported = Math.max(0, unpaidOf(saved) - reported);
     const paid = allowancesPaid(settlement, earlier, savedCents - reported);
-    for (const line of ALLOWANCE_LINES) settleAllowance(settlement, earlier, line, paid[line]);
+    settleAllowance(settlement, earlier, 'ifmCents', paid.ifmCents);
+    recallLeave(settlement, settlements.slice(rank + 1));
+    settleAllowance(settlement, earlier, 'iccpCents', paid.iccpCents);
     settlement.setAsideCents = unpaidOf(
       payable.filter(
         ({ heldBy, engagement }) => heldBy && heldBy !== 'sequel' && isWithin(run, engagement.to),
       ),
     );
-    payOff(
-      payable.filter(({ heldBy }) => heldBy === 'savings'),
-      reported,
-    );
+    // What the summary listed as an allowance too has just been counted.
+    payOff(saved, Math.max(0, unpaidOf(saved) - unreported));
     earlier.push(settlement);
   }
   return settlements;

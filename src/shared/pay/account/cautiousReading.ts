@@ -1,8 +1,7 @@
 import { daysBetween } from '../../time';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
-import { goesOnAfter } from './engagements';
 import type { Entry } from './entries';
-import { hoursOf, NO_WAIT, type Wait } from './habits';
+import { hoursOf, NO_WAIT, outlasts, type Wait } from './habits';
 import type { Evidence, Reading } from './reading';
 import { ROUNDING_MINUTES, roundingCents } from './rounding';
 
@@ -17,9 +16,7 @@ export function cautiousReading(evidence: Evidence): Reading {
   const cents = centsOf(parts) + unstatedCents;
   const tolerance = roundingCents(run.paid.minutes);
 
-  const possible = waits.filter(({ entries }) =>
-    entries.every(({ engagement }) => goesOnAfter(engagement, run.to)),
-  );
+  const possible = waits.filter((wait) => outlasts(wait, run));
   // A doubt that was paid narrows the gap, and by more than Jalon reckons if the day was a long one.
   const fitting = possible.filter(
     (wait) =>

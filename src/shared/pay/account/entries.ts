@@ -1,5 +1,6 @@
 import { sumOf } from '../../lists';
 import { monthOf, shiftDay, type Day, type DayRange } from '../../time';
+import { lastDayOf } from '../../work/assignments/schedule';
 import { percentOf, type WageLine } from '../../work/wages/lines';
 import type { PayRules } from '../../work/wages/rules';
 import type { PayLine } from '../salaries/payLines';
@@ -110,11 +111,18 @@ function entriesOfLine(engagement: Engagement, line: WageLine): Entry[] {
   const entry = entryOf(engagement, rules, line);
   // A statement's sum has a week and no day, so either salary of a cut week may pay it.
   if (source && !('per' in source)) {
-    const sunday = shiftDay(week.weekStart, 6);
     entry.payableFrom = week.weekStart;
-    entry.dueOn = sunday < engagement.to ? sunday : engagement.to;
+    entry.dueOn = statementEnd(engagement, line);
   }
   return [entry];
+}
+
+/** A statement stops on Sunday, or with its own assignment: a renewal has another. */
+function statementEnd({ postings }: Engagement, { week, date }: WageLine): Day {
+  const sunday = shiftDay(week.weekStart, 6);
+  const lastDay = lastDayOf(postings.find(({ weeks }) => weeks.includes(week))!);
+  if (lastDay < date) return date;
+  return lastDay < sunday ? lastDay : sunday;
 }
 
 export function onLine(entries: readonly Entry[], line: PayLine): Entry[] {

@@ -53,6 +53,11 @@ export function possibleWaits(
   return [NO_WAIT, ...waits.filter(({ cents }) => cents > 0).sort((a, b) => a.cents - b.cents)];
 }
 
+/** Whether all that waits is from work that goes on, and so has a next salary to wait for. */
+export function outlasts({ entries }: Wait, run: PayRun): boolean {
+  return entries.every(({ engagement }) => goesOnAfter(engagement, run.to));
+}
+
 function waitOf(habit: CutWeekHabit, cut: readonly Entry[]): Wait {
   const entries = cut.filter(CUT_WEEK_HABITS[habit]);
   return { habit, entries, ...hoursOf(entries) };

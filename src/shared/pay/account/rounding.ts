@@ -1,3 +1,5 @@
+import { unpaidOf, type Entry } from './entries';
+
 /** Payroll software rounds hours and rates in its own way. A rate one cent too low still shows. */
 const CENTS_AN_HOUR = 0.6;
 
@@ -11,4 +13,19 @@ export function roundingCents(minutes: number): number {
 /** An allowance inherits a little over a tenth of what rounding did to the hours. */
 export function allowanceRoundingCents(minutes: number): number {
   return roundingCents(minutes / 8);
+}
+
+/**
+ * Takes payroll's figure for entries that it paid within rounding, so that the odd cents stay in
+ * their month and none is left owing. Gives the cents that no entry could take.
+ */
+export function roundTo(entries: readonly Entry[], paidCents: number): number {
+  let odd = paidCents - unpaidOf(entries);
+  for (const entry of entries.filter(({ unpaidCents }) => unpaidCents > 0).reverse()) {
+    const part = Math.max(odd, -entry.unpaidCents);
+    entry.cents += part;
+    entry.unpaidCents += part;
+    odd -= part;
+  }
+  return odd;
 }

@@ -1,8 +1,9 @@
 import { groupBy, sumOf } from '../../lists';
+import { isWithin } from '../../time';
 import { allowancesOn, minutesOf } from '../../work/wages/calculation';
 import type { AllowanceLine } from '../salaries/payLines';
 import { NEVER, onLine, unpaidOf, type Entry } from './entries';
-import { allowanceRoundingCents } from './rounding';
+import { allowanceRoundingCents, roundTo } from './rounding';
 import { arrearsOf, payAhead, payArrears, payDue, type Settlement } from './settlement';
 
 /**
@@ -28,6 +29,7 @@ export function settleAllowance(
   const isBackPay = Math.abs(left - arrears) <= 2 * tolerance;
 
   if (isMonthly && !isBackPay) {
+    if (left <= share + tolerance) roundTo(accrued, left);
     left = payEarly(settlement, accrued, left);
   } else {
     const surplus = left;
@@ -50,14 +52,30 @@ export function accruedOn({ payable, run }: Settlement, line: AllowanceLine): En
   );
 }
 
+/** A share paid earlier has had its rounding, but for the half cent that a last salary may set right. */
 export function toleranceOn({ due, payable, run }: Settlement, line: AllowanceLine): number {
-  const ended = payable.filter(
-    ({ engagement, unpaidCents }) =>
-      engagement.to <= run.to && unpaidCents > 0 && engagement.to >= run.from,
+  const ended = payable.filter(({ engagement }) => isWithin(run, engagement.to));
+  const shares = onLine([...due, ...ended], line);
+  const open = shares.filter(({ unpaidCents }) => unpaidCents > 0);
+  return (
+    allowanceRoundingCents(Math.max(run.paid.minutes, minutesOf(open))) +
+    Math.floor((shares.length - open.length) / 2)
   );
-  return allowanceRoundingCents(
-    Math.max(run.paid.minutes, minutesOf(onLine([...due, ...ended], line))),
-  );
+}
+
+/** An IFM that might have been forfeit, and was paid, earns its ICCP: that is due with the rest. */
+export function recallLeave(settlement: Settlement, later: readonly Settlement[]): void {
+  const { due, payable, run } = settlement;
+  const inDoubt = payable.filter(({ heldBy, dueOn }) => heldBy === 'sequel' && dueOn === NEVER);
+  for (const [engagement, entries] of groupBy(inDoubt, (entry) => entry.engagement)) {
+    const closes = onLine(due, 'iccpCents').some((entry) => entry.engagement === engagement);
+    if (!closes || unpaidOf(onLine(entries, 'ifmCents')) > 0) continue;
+    const leave = onLine(entries, 'iccpCents');
+    for (const entry of leave) entry.dueOn = run.to;
+    due.push(...leave);
+    for (const one of [settlement, ...later])
+      one.payable = one.payable.filter((entry) => !leave.includes(entry));
+  }
 }
 
 /** The most that gross which matches no entry can have added to this run's allowance. */
@@ -94,7 +112,10 @@ function payHeld(
   const meant = wholes.filter((whole) => Math.abs(unpaidOf(whole) - cents) <= tolerance);
   let left = cents;
   for (const whole of [...meant, ...wholes]) {
-    if (left + tolerance >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
+    if (Math.abs(unpaidOf(whole) - left) <= tolerance) roundTo(whole, left);
+    if (left >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
+    // Part of a payout that was asked for is likelier than all of an allowance that was not.
+    else if (whole.some(({ heldBy }) => heldBy === 'payout')) break;
   }
   return left;
 }

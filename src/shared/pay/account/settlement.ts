@@ -1,5 +1,6 @@
 import { figuresBy, type PayFigures, type PayLine } from '../salaries/payLines';
 import { onLine, payOff, unpaidOf, type Entry } from './entries';
+import { roundTo } from './rounding';
 import type { ScheduledRun } from './schedule';
 
 /** What one run was set against. What is missing is whatever of `due` is still unpaid. */
@@ -9,7 +10,7 @@ export interface Settlement {
   /** Not due yet, though the run may pay it. */
   payable: Entry[];
   expected: PayFigures;
-  /** Paid, and matching no entry. Rounding can make it negative. */
+  /** Paid, and matching no entry. */
   spare: PayFigures;
   /** Allowances paid for engagements that were still running. */
   ahead: PayFigures;
@@ -55,8 +56,8 @@ export function payDue(
   const owed = unpaidOf(due);
   settlement.expected[line] += owed;
   if (Math.abs(cents - owed) <= tolerance) {
-    settlement.spare[line] += cents - owed;
-    return payOff(due, owed);
+    settlement.spare[line] += roundTo(due, cents);
+    return payOff(due, unpaidOf(due));
   }
   if (cents < owed) settlement.shortLines.set(line, tolerance);
   return payOff(due, cents);
@@ -100,9 +101,8 @@ export function payArrears(
   for (const { entries, rounding } of [...meant, ...debts]) {
     const owed = unpaidOf(entries);
     if (left === 0 || owed === 0) continue;
-    const settles = Math.abs(left - owed) <= rounding;
-    if (settles) settlement.spare[line] += left - owed;
-    left = payOff(entries, settles ? owed : left);
+    if (Math.abs(left - owed) <= rounding) roundTo(entries, left);
+    left = payOff(entries, left);
   }
   settlement.backPayCents += cents - left;
   return left;

@@ -2,23 +2,16 @@ import { describe, expect, test } from 'vitest';
 import { weekOf } from '../../../../dev/fixtures/week';
 import {
   ALLOWANCES,
+  checks,
   ENDED,
   HOURS_39,
-  ledgerOf,
   pay,
+  shortfalls,
   RUNNING,
   STRADDLING,
   TWO_MONTHS,
-  type Assignment,
   type Summary,
 } from '../../../../test/support/ledger';
-import { checksOf } from './check';
-
-const checks = (assignments: Assignment[], ...summaries: Summary[]) => [
-  ...checksOf(ledgerOf(assignments, summaries)).values(),
-];
-const shortfalls = (assignments: Assignment[], ...summaries: Summary[]) =>
-  checks(assignments, ...summaries).map((check) => check.shortfallCents);
 
 describe('hours', () => {
   test('missing hours are counted and priced, and premiums do not hide them', () => {

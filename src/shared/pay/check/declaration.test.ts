@@ -52,6 +52,20 @@ test('does not take another month’s days from a salary', () => {
   });
 });
 
+test('rounding stays in the month of what was rounded', () => {
+  const late = pay('02', 0, 0, { ifmCents: 5200, iccpCents: 5719 });
+  const gross = (month: string) =>
+    declare([ENDED], [pay('01', 39, 52_000), late], month).grossCents;
+  expect(['2027-01', '2027-02'].map(gross)).toEqual([57_719, 0]);
+});
+
+test('an allowance paid ahead within rounding leaves no cent for a later month', () => {
+  const work = [{ ...ENDED, endAt: '2027-02-01' }];
+  const january = pay('01', 39, 52_000, { ifmCents: 5200, iccpCents: 5719 });
+  const gross = (month: string) => declare(work, [january], month).grossCents;
+  expect(['2027-01', '2027-02'].map(gross)).toEqual([57_719, 0]);
+});
+
 test('is about last month until the 15th', () => {
   expect(['2027-01-15', '2027-01-16'].map(monthToDeclare)).toEqual(['2026-12', '2027-01']);
 });

@@ -1,0 +1,138 @@
+import { describe, expect, test } from 'vitest';
+import { weekOf } from '../../../../dev/fixtures/week';
+import {
+  ALLOWANCES,
+  checks,
+  ENDED,
+  HOURS_39,
+  pay,
+  shortfalls,
+} from '../../../../test/support/ledger';
+import { shiftDay } from '../../time';
+
+const HOURS_35 = [7, 7, 7, 7, 7];
+const weeksOf = (hours: number[], ...mondays: string[]) =>
+  mondays.map((monday) => weekOf(`2027-${monday}`, hours));
+
+describe('a cut week that another sum resembles', () => {
+  // January and February both end on a Saturday.
+  const to =
+    (month: string, periodFrom: string, periodTo: string) => (hours: number, cents: number) =>
+      pay(month, hours, cents, { periodFrom, periodTo });
+  const january = to('01', '2027-01-01', '2027-01-30');
+  const february = to('02', '2027-01-31', '2027-02-27');
+  const march = to('03', '2027-02-28', '2027-03-28');
+  const work = [
+    { endAt: '2027-12-31', weeks: weeksOf(HOURS_35, '01-18', '01-25', '02-22', '03-08') },
+  ];
+
+  test('two months that cut an equal week leave it to the third to show what waited', () => {
+    const both = [january(28, 36_400), february(35, 45_500)];
+    expect(shortfalls(work, ...both)).toEqual([9100, 0]);
+    expect(shortfalls(work, ...both, march(70, 91_000))).toEqual([9100, 0, 0]);
+    expect(shortfalls(work, ...both, march(35, 45_500))).toEqual([54_600, 0, 0]);
+  });
+
+  test('a last day that was paid is not taken for a holiday, and claimed again', () => {
+    const weeks = [
+      ...weeksOf(HOURS_35, '04-19', '04-26'),
+      ...weeksOf([7, 7, 7, 0, 7], '05-03'),
+      ...weeksOf([7], '05-31'),
+    ];
+    const ended = [{ contractType: 'APPRENTISSAGE', endAt: '2027-05-31', weeks }];
+    expect(
+      shortfalls(ended, pay('04', 35, 45_500), pay('05', 70, 91_000), pay('06', 1, 1300)),
+    ).toEqual([0, 0, 0]);
+  });
+
+  test('a statement’s sum is due when its assignment ends, though a renewal finishes the week', () => {
+    const extras = [{ label: 'Qualité', kind: 'premium', cents: 2000 }];
+    const renewed = [
+      { endAt: '2027-06-29', weeks: [{ ...weekOf('2027-06-28', [7, 7]), extras }] },
+      {
+        renews: 'A0',
+        startAt: '2027-06-30T06:00:00.000Z',
+        endAt: '2027-12-31',
+        weeks: weeksOf([0, 0, 7, 7, 7], '06-28'),
+      },
+    ];
+    expect(shortfalls(renewed, pay('06', 21, 27_300))).toEqual([2000]);
+  });
+});
+
+test('hours off a level month are missing, beyond its absences', () => {
+  const weeks = [
+    ...weeksOf(HOURS_35, '02-01', '02-08', '02-15'),
+    ...weeksOf([7, 7, 7, 7], '02-22'),
+  ];
+  const missing = (minutes: number) =>
+    shortfalls(
+      [{ contractType: 'CDI', endAt: '2027-12-31', weeks }],
+      pay('02', 0, Math.round((minutes * 1300) / 60), { minutes }),
+    );
+  expect([9100, 9100 - 420, 9100 - 540].flatMap(missing)).toEqual([0, 0, 2600]);
+});
+
+describe('an allowance that could be taken for another', () => {
+  const offered = (
+    monday: string,
+    hours: number[],
+    amountCents: number,
+    choice: string,
+    decidedAt: string | null = null,
+  ) => ({
+    endAt: shiftDay(`2027-${monday}`, 4),
+    weeks: weeksOf(hours, monday),
+    allowances: [{ amountCents, choice, decidedAt }],
+  });
+
+  test('most of a payout, paid ahead, does not go to an allowance that waits', () => {
+    const work = [
+      offered('01-04', [7], 910, 'pending'),
+      offered('01-18', HOURS_39, 5200, 'payout', '2027-02-03T09:00:00.000Z'),
+    ];
+    const january = pay('01', 46, 61_100, { ifmCents: 5000, iccpCents: 6721 });
+    expect(shortfalls(work, january, pay('02', 0, 0))).toEqual([0, 200]);
+  });
+
+  test('savings that are listed twice do not pay an allowance that waits', () => {
+    const work = [
+      offered('01-04', HOURS_39, 5200, 'savings'),
+      offered('01-11', HOURS_39, 5200, 'savings'),
+      offered('01-18', [7], 910, 'pending'),
+    ];
+    const saved = { ifmCents: 5200, savingsCents: 5200 };
+    expect(
+      checks(work, pay('01', 85, 113_100, { ...saved, iccpCents: 12_441 }), pay('02', 0, 0, saved)),
+    ).toMatchObject([{ notes: [{ code: 'allowance_waiting', cents: 910 }] }, { notes: [] }]);
+  });
+
+  test('an IFM that might have been forfeit earns its ICCP once it is paid', () => {
+    const work = [
+      { client: 'Sud', endAt: '2027-01-29', weeks: weeksOf(HOURS_39, '01-25') },
+      {
+        client: 'Sud',
+        endAt: '2027-02-26',
+        weeks: weeksOf(HOURS_39, '02-01'),
+        cancellation: { by: 'hired', lastDay: '2027-02-05' },
+      },
+    ];
+    const after = (ifmCents: number) =>
+      shortfalls(
+        work,
+        pay('01', 39, 52_000, { ifmCents }),
+        pay('02', 39, 52_000, { iccpCents: 10_400 }),
+      );
+    expect(after(0)).toEqual([0, 0]);
+    expect(after(5200)).toEqual([0, 520]);
+  });
+
+  test('months whose share was paid do not widen the last one’s rounding', () => {
+    const work = [
+      { endAt: '2027-03-12', weeks: [...ENDED.weeks, ...weeksOf(HOURS_39, '02-08', '03-08')] },
+    ];
+    const paid = ['01', '02'].map((month) => pay(month, 39, 52_000, ALLOWANCES));
+    const last = pay('03', 39, 52_000, { ...ALLOWANCES, ifmCents: 5190 });
+    expect(shortfalls(work, ...paid, last)).toEqual([0, 0, 10]);
+  });
+});
