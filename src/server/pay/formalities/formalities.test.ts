@@ -67,6 +67,13 @@ test('each hour counts once towards a right, stated or only paid, within that ri
   });
 });
 
+test('of a week that a right’s months cut, only the later days count', async () => {
+  server.clock.set('2028-01-06T09:00:00Z');
+  const { worker, putStatement } = await workerOnAssignment(server);
+  await putStatement();
+  expect((await worker.call(formalityRoutes.read)).rights.healthCover.minutes).toBe(15 * 60);
+});
+
 test.each([
   [{ endAt: '2027-04-03' }, false],
   [{ endAt: '2027-04-04' }, true],

@@ -1,9 +1,9 @@
 import { sumOf } from '../../lists';
 import { isWithin, monthOf, shiftMonth, type Day } from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
+import type { WageLine } from '../../work/wages/lines';
 import type { Account } from '../account/account';
 import type { Engagement } from '../account/engagements';
-import { onLine, type Entry } from '../account/entries';
 import type { Rights } from './formalities';
 
 /** The branch's cover, as Intérimaires Santé gave it in 2021. It starts past these hours. */
@@ -15,9 +15,6 @@ export const UNEMPLOYMENT = { minutes: 910 * 60, days: 130, months: 24 };
 /** Hours at other agencies count too, so these are minima. */
 export function rightsOf(account: Account, today: Day): Rights {
   const twoYearsAgo = monthsAfter(today, -UNEMPLOYMENT.months);
-  const worked = hoursAfter(account, twoYearsAgo).filter(
-    ({ kind, minutes }) => kind !== 'levelling' && minutes > 0,
-  );
 
   return {
     healthCover: {
@@ -26,7 +23,7 @@ export function rightsOf(account: Account, today: Day): Rights {
     },
     unemployment: {
       minutes: minutesAfter(account, twoYearsAgo),
-      days: new Set(worked.map(({ date }) => date)).size,
+      days: new Set(statedAfter(account, twoYearsAgo).map(({ date }) => date)).size,
     },
   };
 }
@@ -45,14 +42,19 @@ function monthsAfter(day: Day, months: number): string {
   return shiftMonth(monthOf(day), months) + day.slice(7);
 }
 
-function hoursAfter({ entries }: Account, day: string): Entry[] {
-  return onLine(entries, 'grossCents').filter(({ date }) => date > day);
+/** From the statements' own days, since one entry of the account may stand for several. */
+function statedAfter({ engagements }: Account, day: string): WageLine[] {
+  return engagements
+    .flatMap(({ lines }) => lines)
+    .filter(({ date, minutes }) => date > day && minutes > 0);
 }
 
 /** With the hours that a salary paid and no statement shows. */
 function minutesAfter(account: Account, day: string): number {
   const paid = account.settlements.filter(({ run }) => run.from > day);
-  return minutesOf(hoursAfter(account, day)) + sumOf(paid, ({ spare }) => spare.minutes);
+  const levellings = account.entries.filter(({ kind, date }) => kind === 'levelling' && date > day);
+  const unstated = minutesOf(levellings) + sumOf(paid, ({ spare }) => spare.minutes);
+  return minutesOf(statedAfter(account, day)) + unstated;
 }
 
 function coversAtOnce({ from, to, postings }: Engagement): boolean {
