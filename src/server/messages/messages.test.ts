@@ -103,6 +103,28 @@ test('at the desk, what is said of a salary is closed to recruiters', async () =
   expect((await payroll.get('/desk?kind=pay-messages')).text()).toContain('Une saisie du Trésor.');
 });
 
+test('a worker’s file opens for payroll only, and a candidate’s for recruiters too', async () => {
+  async function sendFile(user) {
+    const { storageKey } = await uploadFile(user, 'message', undefined, 'Scan.pdf');
+    return write(user, 'Le voici', { attachmentKey: storageKey });
+  }
+  async function waysIn(colleague, { id }) {
+    const paths = ['messages', 'pay-messages'].flatMap((kind) => [
+      `/desk/queue/${kind}/${id}/file`,
+      `/desk/files/${kind}/${id}`,
+    ]);
+    return Promise.all(paths.map(async (path) => (await colleague.get(path)).status));
+  }
+  const recruiter = await newColleague(server, 'recruiter');
+  const payroll = await newColleague(server, 'payroll');
+  const fromWorker = await sendFile(await server.signUpWorker());
+  const fromCandidate = await sendFile(await server.signUp());
+
+  expect(await waysIn(recruiter, fromWorker)).toEqual([404, 404, 403, 403]);
+  expect(await waysIn(payroll, fromWorker)).toEqual([404, 404, 200, 200]);
+  expect(await waysIn(recruiter, fromCandidate)).toEqual([200, 200, 403, 403]);
+});
+
 test('unlinking hides what was said as a worker, and deleting the account erases the rest', async () => {
   const owner = await newOwner(server);
   const asWorker = await owner.record('messages');

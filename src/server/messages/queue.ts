@@ -1,11 +1,11 @@
-import { and, desc, eq, lt, not, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { Format } from '@shared/format';
 import type { Translated } from '@shared/language';
 import { agencyMessageRoutes } from '@shared/messages/agencyRoutes';
 import { subjectTitle } from '@shared/messages/subject';
 import { answering, noting } from '../identity/queue/choices';
-import { defineQueueKind } from '../identity/queue/kind';
+import { defineQueueKind, type QueueKind } from '../identity/queue/kind';
 import type { Context } from '../platform/context';
 import { answerMessage, closeMessage } from './agency';
 import { messages, type MessageRow } from './tables';
@@ -17,13 +17,20 @@ export const AUTHOR_NAMES: Record<MessageRow['author'], Translated> = {
   agency: { fr: 'Répondu', en: 'Answered' },
 };
 
-/** Like the salary itself, what is said of it is closed to recruiters. */
-export const isAboutPay = sql`(${messages.about} ->> 'kind' is not distinct from 'salary')`;
+/**
+ * Closed to recruiters: what is said of a salary, and what a worker sends with a file, which may be
+ * a sick note or bank details.
+ */
+export const isForPayroll = sql`(
+  ${messages.about} ->> 'kind' is not distinct from 'salary'
+  or (${messages.workerRef} is not null and ${messages.attachmentName} is not null)
+)`;
 
 async function earlierExchange(
   { db }: Context,
   message: MessageRow,
   format: Format,
+  readable: SQL | undefined,
 ): Promise<string> {
   const earlier = await db
     .select()
@@ -32,7 +39,7 @@ async function earlierExchange(
       and(
         eq(messages.profileId, message.profileId),
         lt(messages.createdAt, message.createdAt),
-        message.about?.kind === 'salary' ? undefined : not(isAboutPay),
+        readable,
       ),
     )
     .orderBy(desc(messages.createdAt))
@@ -45,16 +52,9 @@ async function earlierExchange(
     .join('\n');
 }
 
-const general = defineQueueKind({
-  name: 'messages',
-  title: { fr: 'Message', en: 'Message' },
-  role: 'recruiter',
-  rank: 'normal',
-  table: messages,
-  waiting: () => and(eq(messages.status, 'open'), not(isAboutPay)),
-  since: messages.createdAt,
-  sender: { profileId: messages.profileId },
-  async describe(message, format, reader) {
+/** A message's card, with those of the earlier ones that its reader may see. */
+function describing(readable?: SQL): QueueKind<typeof messages>['describe'] {
+  return async (message, format, reader) => {
     const { id, about } = message;
     return {
       summary: about ? subjectTitle(about, format) : 'Message',
@@ -63,7 +63,7 @@ const general = defineQueueKind({
         [{ fr: 'Fichier', en: 'File' }, message.attachmentName],
         [
           { fr: 'Avant ce message', en: 'Before this message' },
-          await earlierExchange(reader, message, format),
+          await earlierExchange(reader, message, format, readable),
         ],
       ],
       fileKey: message.attachmentKey,
@@ -74,7 +74,19 @@ const general = defineQueueKind({
         noting((ctx) => closeMessage(ctx, id)),
       ],
     };
-  },
+  };
+}
+
+const general = defineQueueKind({
+  name: 'messages',
+  title: { fr: 'Message', en: 'Message' },
+  role: 'recruiter',
+  rank: 'normal',
+  table: messages,
+  waiting: () => and(eq(messages.status, 'open'), not(isForPayroll)),
+  since: messages.createdAt,
+  sender: { profileId: messages.profileId },
+  describe: describing(not(isForPayroll)),
 });
 
 export const messageQueue = [
@@ -82,8 +94,10 @@ export const messageQueue = [
   defineQueueKind({
     ...general,
     name: 'pay-messages',
-    title: { fr: 'Message sur une paie', en: 'Message about a salary' },
+    title: { fr: 'Message pour la paie', en: 'Message for payroll' },
     role: 'payroll',
-    waiting: () => and(eq(messages.status, 'open'), isAboutPay),
+    table: messages,
+    waiting: () => and(eq(messages.status, 'open'), isForPayroll),
+    describe: describing(),
   }),
 ];

@@ -1,7 +1,7 @@
 import { eq, ne, not } from 'drizzle-orm';
 import { subjectTitle } from '@shared/messages/subject';
 import { incidentName } from '@shared/work/incidents/wording';
-import { AUTHOR_NAMES, isAboutPay } from '../../messages/queue';
+import { AUTHOR_NAMES, isForPayroll } from '../../messages/queue';
 import { messages } from '../../messages/tables';
 import { incidents } from '../../work/incidents/tables';
 import { dateAndTime } from '../kit/parts';
@@ -17,7 +17,7 @@ const conversation = defineShelf({
   table: messages,
   owner: ['profileId', messages.profileId],
   latestBy: messages.createdAt,
-  only: not(isAboutPay),
+  only: not(isForPayroll),
   columns: (ctx) => [
     ['Date', ({ createdAt }) => dateAndTime(ctx, createdAt)],
     ['Type', ({ author }) => AUTHOR_NAMES[author]],
@@ -36,9 +36,9 @@ export const CONTACT_SHELVES = [
   defineShelf({
     ...conversation,
     name: 'pay-messages',
-    title: { fr: 'Messages sur la paie', en: 'Messages about pay' },
+    title: { fr: 'Messages pour la paie', en: 'Messages for payroll' },
     role: 'payroll',
-    only: isAboutPay,
+    only: isForPayroll,
   }),
   defineShelf({
     name: 'incidents',
