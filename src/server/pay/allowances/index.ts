@@ -1,14 +1,12 @@
 import { agencyAllowanceRoutes } from '@shared/pay/allowances/agencyRoutes';
 import { allowanceSchema } from '@shared/pay/allowances/allowance';
 import { allowanceRoutes } from '@shared/pay/allowances/routes';
-import { agencySavingsRoutes } from '@shared/pay/savings/agencyRoutes';
 import type { Domain } from '../../identity/access/domain';
 import { serve } from '../../identity/access/serve';
 import { only } from '../../platform/db/rows';
 import { workerRowsAs } from '../../work/workers/personalData';
 import { serveWorkerRecordReads } from '../../work/workers/records';
-import { reverseMovement } from '../savings/movements';
-import { placeAllowance, putAllowance, reopenAllowance } from './allowances';
+import { placeAllowance, putAllowance } from './allowances';
 import { allowanceImport } from './import';
 import { allowanceQueue } from './queue';
 import { listAllowances, presentAllowances } from './reads';
@@ -22,10 +20,6 @@ export const allowancesDomain: Domain = {
       const { row } = await putAllowance(ctx, params, body);
       return only(await presentAllowances(ctx, [row]));
     }),
-    // Served from here because reversing a movement may reopen the allowance that it came from.
-    serve(agencySavingsRoutes.reverse, (ctx, { params, body }) =>
-      reverseMovement(ctx, params, body.reason, reopenAllowance),
-    ),
     ...serveWorkerRecordReads(agencyAllowanceRoutes, allowances, presentAllowances),
   ],
   imports: [allowanceImport],

@@ -52,15 +52,18 @@ export async function deriveMovement(
   );
 }
 
-/** Puts an allowance whose move to savings was undone back to the worker's choice. */
-export type ReopenAllowance = (ctx: Context, allowanceId: string) => Promise<void>;
+/** For each origin, how to put what a movement came from back as it was before. */
+type Reopeners = Record<
+  Exclude<MovementRow['origin'], 'agency' | 'reversal'>,
+  (ctx: Context, sourceId: string) => Promise<void>
+>;
 
 /** Both movements stay on the account, so the worker sees what was undone and why. */
 export async function reverseMovement(
   ctx: Context,
   key: WorkerRecordKey,
   reason: string,
-  reopenAllowance: ReopenAllowance,
+  reopen: Reopeners,
 ): Promise<MovementRow> {
   const { db, now } = ctx;
   await lockWorker(ctx, key.workerRef);
@@ -76,8 +79,8 @@ export async function reverseMovement(
 
   await changeRow(ctx, movements, original.id, { reversedAt: now });
   await notify(ctx, key, movementNotice('reversed', original.date));
-  if (original.origin === 'allowance' && original.sourceId)
-    await reopenAllowance(ctx, original.sourceId);
+  if (original.origin !== 'agency' && original.sourceId)
+    await reopen[original.origin](ctx, original.sourceId);
   const today = agencyDay(now);
   return deriveMovement(ctx, {
     workerRef: key.workerRef,

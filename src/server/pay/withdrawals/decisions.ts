@@ -71,3 +71,8 @@ export async function decideWithdrawal(
   );
   return changeRow(ctx, withdrawals, id, verdict);
 }
+
+/** A withdrawal whose payment was undone is again the agency's to pay, or to refuse. */
+export async function reopenWithdrawal(ctx: Context, id: string): Promise<void> {
+  await changeRow(ctx, withdrawals, id, { status: 'approved', paidOn: null, decidedAt: ctx.now });
+}

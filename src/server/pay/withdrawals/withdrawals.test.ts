@@ -13,6 +13,8 @@ beforeEach(() => server.clock.set('2027-01-11T09:00:00Z'));
 
 const decide = (params, status, more = {}) =>
   server.agency.call(agencyWithdrawalRoutes.decide, { params, body: { status, ...more } });
+const reverse = (params) =>
+  server.agency.call(agencySavingsRoutes.reverse, { params, body: { reason: 'Erreur' } });
 
 /** With 300 €, for 25 hours. */
 async function newSaver() {
@@ -86,8 +88,6 @@ test('money that is yet to come in, or is due to leave, cannot be asked for', as
 
 test('it is not paid out of savings that have gone, and a payment that failed can be reversed', async () => {
   const { ask, deposit, savings } = await newSaver();
-  const reverse = (params) =>
-    server.agency.call(agencySavingsRoutes.reverse, { params, body: { reason: 'Erreur' } });
   await decide(await ask(50_00), 'paid');
   await reverse((await savings()).items[0]);
   expect((await savings()).balance).toEqual({ amountCents: 300_00, minutes: 1500 });
@@ -95,6 +95,22 @@ test('it is not paid out of savings that have gone, and a payment that failed ca
   const request = await ask(100_00);
   await reverse(deposit);
   await expect(decide(request, 'paid')).rejects.toMatchObject({ code: 'savings_too_low' });
+});
+
+test('once its payment is reversed, it is owed again, and can be paid again', async () => {
+  const { worker, ask, savings } = await newSaver();
+  const request = await decide(await ask(50_00), 'paid');
+  const [payment] = (await savings()).items;
+  await reverse(payment);
+  expect(await worker.call(withdrawalRoutes.list)).toMatchObject({
+    items: [{ status: 'approved', paidOn: null }],
+    availableCents: 250_00,
+  });
+
+  await decide(request, 'paid');
+  await reverse(payment);
+  expect((await worker.call(withdrawalRoutes.list)).items).toMatchObject([{ status: 'paid' }]);
+  expect((await savings()).balance).toEqual({ amountCents: 250_00, minutes: 1250 });
 });
 
 test('it is exported, and stays with the agency when the account is deleted', async () => {
