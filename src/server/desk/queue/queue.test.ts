@@ -99,6 +99,25 @@ test('hours that were corrected at the desk survive the old timesheet being sent
   expect(statement.days.map(({ minutes }) => minutes / 60)).toEqual([8, 8, 8, 8, 7, 4]);
 });
 
+test('a second dispute is granted even if it goes back to the hours first sent', async () => {
+  const { worker, putStatement } = await workerOnAssignment(server);
+  const params = await putStatement();
+  async function grant(version, minutes) {
+    const body = { version, days: [{ date: '2027-01-04', minutes }], comment: 'Lundi' };
+    await worker.call(statementRoutes.dispute, { params, body });
+    await admin.submit(await admin.get(`/desk/queue/disputes/${params.id}`), '/correct');
+  }
+  await grant(1, 9 * 60);
+  await grant(2, 8 * 60);
+
+  expect(await putStatement()).toMatchObject({
+    version: 3,
+    status: 'toSign',
+    dispute: { status: 'corrected' },
+    days: params.days,
+  });
+});
+
 test('bank details that replace others carry a warning', async () => {
   const worker = await workerIn('Pau');
   await addDocument(worker, { type: 'bank' });

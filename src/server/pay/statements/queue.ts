@@ -11,7 +11,7 @@ import { lockWorker } from '../../work/workers/records';
 import { turnDownDispute } from './answers';
 import { findStatement } from './reads';
 import { statements, type StatementRow } from './tables';
-import { putStatement } from './versions';
+import { correctDays } from './versions';
 
 const NO_HOURS_CLAIMED = {
   fr: 'Ce ne sont pas les heures qui sont contestées. Pour lui donner raison, déposez le relevé corrigé dans « Fichiers ».',
@@ -19,12 +19,10 @@ const NO_HOURS_CLAIMED = {
 };
 
 /** Sends a new version to sign, with the hours that the worker says they did. */
-async function grantDispute(ctx: Context, { id, workerRef, ref }: StatementRow): Promise<void> {
+async function grantDispute(ctx: Context, { id, workerRef }: StatementRow): Promise<void> {
   await lockWorker(ctx, workerRef);
-  const { dispute, assignmentRef, weekStart, days, extras, lastSent } = await findStatement(
-    ctx,
-    id,
-  );
+  const statement = await findStatement(ctx, id);
+  const { dispute, days } = statement;
   if (dispute?.status !== 'open') throw commonRefusals.already_decided();
 
   const byDate = new Map(days.map((day) => [day.date, day]));
@@ -34,13 +32,7 @@ async function grantDispute(ctx: Context, { id, workerRef, ref }: StatementRow):
     byDate.set(date, { ...stated, date, minutes, nightMinutes });
   }
   const corrected = [...byDate.values()].sort((a, b) => a.date.localeCompare(b.date));
-  await putStatement(
-    ctx,
-    { workerRef, ref },
-    { assignmentRef, weekStart, extras, days: corrected },
-  );
-  // The timesheet that was wrong may be imported again, and must not undo this.
-  await ctx.db.update(statements).set({ lastSent }).where(eq(statements.id, id));
+  await correctDays(ctx, statement, corrected);
 }
 
 export const disputeQueue = [

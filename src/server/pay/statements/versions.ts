@@ -11,6 +11,7 @@ import {
 import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import type { Context } from '../../platform/context';
+import { changeRow } from '../../platform/db/rows';
 import { namedAssignment } from '../../work/assignments/find';
 import type { AssignmentRow } from '../../work/assignments/tables';
 import { putWorkerRecord, type Put } from '../../work/workers/records';
@@ -37,18 +38,41 @@ export async function putStatement(
     ctx,
     statements,
     { ...key, sent, schema: statementInputSchema },
-    async (previous) => {
-      const assignment = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
-      const rates = ratesOf(sent, assignment, previous);
-      const content = { ...sent, ...rates, assignmentId: assignment.id };
-      await refuseDaysStatedTwice(ctx, key.ref, content);
-      return { ...content, ...progressAfter(previous, content) };
-    },
+    (previous) => versionAfter(ctx, key, previous, sent),
   );
   if (put.row.version !== put.previous?.version) {
     await announceStatement(ctx, put.row, put.previous ? 'corrected' : 'issued');
   }
   return put;
+}
+
+/**
+ * A correction made by hand, under the worker's lock. It leaves `lastSent` alone: the timesheet that
+ * was wrong may be imported again, and must not undo it.
+ */
+export async function correctDays(
+  ctx: Context,
+  previous: StatementRow,
+  days: StatedDay[],
+): Promise<void> {
+  const { id, assignmentRef, weekStart, extras } = previous;
+  const corrected = { assignmentRef, weekStart, extras, days };
+  enforce(checkWeek(corrected));
+  const values = await versionAfter(ctx, previous, previous, corrected);
+  await announceStatement(ctx, await changeRow(ctx, statements, id, values), 'corrected');
+}
+
+async function versionAfter(
+  ctx: Context,
+  { workerRef, ref }: WorkerRecordKey,
+  previous: StatementRow | null,
+  sent: StatementInput,
+): Promise<Content & Progress & Pick<StatementRow, 'assignmentRef' | 'baseRateCents'>> {
+  const assignment = await namedAssignment(ctx, workerRef, sent.assignmentRef);
+  const rates = ratesOf(sent, assignment, previous);
+  const content = { ...sent, ...rates, assignmentId: assignment.id };
+  await refuseDaysStatedTwice(ctx, ref, content);
+  return { ...content, ...progressAfter(previous, content) };
 }
 
 function progressAfter(previous: StatementRow | null, content: Content): Progress {
