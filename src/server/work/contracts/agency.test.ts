@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
+import { agencyDay, shiftDay } from '@shared/time';
+import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
 import { agencyContractRoutes } from '@shared/work/contracts/agencyRoutes';
+import { noticeEndOf } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
 import { agencyProposalRoutes } from '@shared/work/proposals/agencyRoutes';
 import { proposalRoutes } from '@shared/work/proposals/routes';
@@ -133,4 +136,26 @@ test('no change to the assignment or the proposal hides how a contract differs f
   expect((await worker.call(contractRoutes.read, { params })).differences).toEqual([
     { term: 'rate', accepted: 1300, written: 1250 },
   ]);
+});
+
+test('a contract tells a notice that is still being worked from a cancellation', async () => {
+  const worker = await server.signUpWorker();
+  const { now } = server.ctx();
+  const [lastDay, endAt] = [5, 20].map((days) => shiftDay(agencyDay(now), days));
+  const { workerRef, ref } = await putAssignment(server, worker.workerRef, { startAt: now, endAt });
+  const { id } = await putContract(server, workerRef, { assignmentRef: ref });
+  const noticeEndAt = async (instant) =>
+    noticeEndOf(
+      await worker.call(contractRoutes.read, { params: { id } }),
+      'Europe/Paris',
+      instant,
+    );
+  expect(await noticeEndAt(now)).toBeNull();
+
+  await server.agency.call(agencyAssignmentRoutes.cancel, {
+    params: { workerRef, ref },
+    body: { lastDay },
+  });
+  expect(await noticeEndAt(now)).toBe(lastDay);
+  expect(await noticeEndAt(`${endAt}T09:00:00.000Z`)).toBeNull();
 });

@@ -19,7 +19,11 @@ export type FullContract = ContractRow & Contract & { proposalRef: string | null
 export async function presentContracts(ctx: Context, rows: ContractRow[]): Promise<FullContract[]> {
   return (await withAssignments(ctx, rows)).map(({ assignment, ...row }) => ({
     ...row,
-    assignment: { ...row.terms, cancelledAt: assignment.cancelledAt },
+    assignment: {
+      ...row.terms,
+      cancelledAt: assignment.cancelledAt,
+      cancellation: assignment.cancellation,
+    },
     assignmentNow: changedTerms(row.terms, assignment).length > 0 ? assignment : null,
     // The agency may name the proposal late, but cannot take it back.
     proposalRef: row.terms.proposalRef ?? assignment.proposalRef,

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { idField, instantField, line, refField } from '../../api/fields';
 import type { Refusal } from '../../api/refusal';
 import { storageKeyField } from '../../platform/files/file';
+import type { Day, Instant } from '../../time';
+import { assignmentSchema } from '../assignments/assignment';
+import { hasDaysLeft, lastDayOf } from '../assignments/schedule';
 import { workerRecordSchema } from '../workers/record';
 import { differenceSchema } from './differences';
 import { contractRefusals } from './refusals';
@@ -26,8 +29,10 @@ export const contractSchema = workerRecordSchema.extend({
   assignmentId: idField,
   assignmentRef: refField,
   assignment: termsSchema
-    .extend({ cancelledAt: instantField.nullable() })
-    .describe("The assignment's terms when the contract was sent. Only `cancelledAt` is today's."),
+    .extend(assignmentSchema.pick({ cancelledAt: true, cancellation: true }).shape)
+    .describe(
+      "The assignment's terms when the contract was sent. Only `cancelledAt` and `cancellation` are today's.",
+    ),
   assignmentNow: termsSchema
     .nullable()
     .default(null)
@@ -54,4 +59,14 @@ export type ComparedContract = z.infer<typeof comparedContractSchema>;
 
 export function checkUnsigned({ status }: Pick<Contract, 'status'>): Refusal | null {
   return status === 'toSign' ? null : contractRefusals[`contract_${status}`]();
+}
+
+/** The last day of its assignment, if that was cancelled with a notice that is still being worked. */
+export function noticeEndOf(
+  { assignment, assignmentNow }: Contract,
+  timeZone: string,
+  now: Instant,
+): Day | null {
+  const schedule = { ...assignment, ...assignmentNow, shiftPattern: null };
+  return hasDaysLeft(schedule, timeZone, now) ? lastDayOf(schedule) : null;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ComparedContract, Contract } from '@shared/work/contracts/contract';
+import { noticeEndOf, type ComparedContract, type Contract } from '@shared/work/contracts/contract';
 import type { Term } from '@shared/work/contracts/terms';
 import {
   Button,
@@ -12,7 +12,7 @@ import {
   ReadScreen,
   Text,
 } from '../../../components';
-import { useFormat } from '../../../hooks';
+import { useFormat, useNow } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { AskButton } from '../../identity/agency/AskButton';
 import { AssignmentChanges } from './AssignmentChanges';
@@ -75,13 +75,11 @@ export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>): 
   );
 }
 
-function Standing({
-  contract: { status, signedAt, assignment },
-}: {
-  contract: Contract;
-}): ReactNode {
+function Standing({ contract }: { contract: Contract }): ReactNode {
+  const { status, signedAt, assignment } = contract;
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow();
   if (signedAt) {
     const title = t('contracts.signedOn', {
       date: format.date(signedAt),
@@ -97,6 +95,11 @@ function Standing({
     );
   }
   if (status === 'withdrawn') return <Callout mood="neutral" text={t('contracts.withdrawn')} />;
+  const lastDay = noticeEndOf(contract, format.timeZone, now);
+  if (lastDay)
+    return (
+      <Callout mood="warning" text={t('contracts.endsEarly', { date: format.date(lastDay) })} />
+    );
   return (
     assignment.cancelledAt !== null && <Callout mood="danger" text={t('contracts.cancelled')} />
   );

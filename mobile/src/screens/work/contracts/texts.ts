@@ -54,6 +54,7 @@ export const texts = defineTexts('contracts', {
     signedOn: 'Signed on {{date}} at {{time}}',
     inVault: 'The contract and its signature certificate are in your vault.',
     withdrawn: 'The agency has withdrawn this contract. It can no longer be signed.',
+    endsEarly: 'This assignment ends early, on {{date}}. You are expected at work until then.',
     cancelled: 'This assignment was cancelled. Call your agency before you sign.',
     code: {
       title: 'Confirm your signature',
@@ -116,6 +117,8 @@ export const texts = defineTexts('contracts', {
     signedOn: 'Signé le {{date}} à {{time}}',
     inVault: 'Le contrat et sa preuve de signature sont dans votre coffre.',
     withdrawn: 'L’agence a retiré ce contrat. Il ne peut plus être signé.',
+    endsEarly:
+      'Cette mission se termine plus tôt, le {{date}}. Vous travaillez jusqu’à ce jour inclus.',
     cancelled: 'Cette mission a été annulée. Appelez votre agence avant de signer.',
     code: {
       title: 'Confirmez votre signature',
