@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import semver from 'semver';
 import { expect, test } from 'vitest';
 
-// This is why package.json holds Fastify's light-my-request back: later ones take cookie 2.
+// This is why package.json holds light-my-request and @fastify/cookie back: later ones take cookie 2.
 test('every package that the server runs supports the Node that the README names', () => {
   const [, oldest] = /Node (\d+\.\d+) or later/.exec(readFileSync('README.md', 'utf8'))!;
   const listing = ['ls', '--omit=dev', '--workspaces=false', '--all', '--parseable'];
