@@ -107,7 +107,7 @@ test('nor has a salary that is short', async ({ app, clock, page, server }) => {
   const { worker, putStatement, putSalary } = await workerOnAssignment(server);
   await putStatement([8, 8, 8, 9.5, 7]);
   await app.open(`salaries/${(await putSalary()).id}`, worker);
-  await expect(app.text('€29.50 gross seems to be missing')).toBeVisible();
+  await expect(app.text('€29.50 is missing')).toBeVisible();
   await inspect(page, 'Short salary');
 });
 

@@ -1,7 +1,11 @@
 import { commonRefusals } from '@shared/api/refusals';
+import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { savedOfferRoutes } from '@shared/hiring/offers/routes';
 import { searchRoutes } from '@shared/hiring/search/routes';
+import { homeRoutes } from '@shared/home/routes';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { contractRoutes } from '@shared/work/contracts/routes';
+import { seenRecord } from '../hooks/useRead';
 import { adoptAnswer, readAnswer } from './answers';
 import { call } from './api';
 import { keyOf, queryClient } from './cache';
@@ -41,6 +45,14 @@ test('an offer changes in every list, each of which keeps its own distance', asy
   expect(held(searchRoutes.offers).items).toEqual([
     { id: 'a', title: 'Magasinier', distanceKm: 3 },
   ]);
+});
+
+test('a screen opens on a record that only the home or a notice has brought', () => {
+  hold(homeRoutes.read, { assignment: { id: 'a', address: 'Corbas' } });
+  hold(alertRoutes.notice, pageWith({ id: 'o', title: 'Cariste' }));
+  expect(seenRecord(assignmentRoutes.list, 'a')()).toEqual({ id: 'a', address: 'Corbas' });
+  expect(seenRecord(searchRoutes.offers, 'o')()).toEqual({ id: 'o', title: 'Cariste' });
+  expect(seenRecord(alertRoutes.list, 'o')()).toBeUndefined();
 });
 
 test('a record that the server no longer has leaves the phone', async () => {

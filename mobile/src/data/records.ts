@@ -27,6 +27,7 @@ export interface Answer {
 /** The routes that answer with another collection's records. */
 const BORROWERS: Record<string, { kind: string; field?: string }> = {
   [alertRoutes.offers.path]: { kind: searchRoutes.offers.path },
+  [alertRoutes.notice.path]: { kind: searchRoutes.offers.path },
   [savedOfferRoutes.list.path]: { kind: searchRoutes.offers.path },
   [homeRoutes.read.path]: { kind: assignmentRoutes.list.path, field: 'assignment' },
 };

@@ -12,12 +12,13 @@ import type { Page } from '@shared/api/list';
 import type { Refusal } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
-import { itemsOf, readAnswer } from '../data/answers';
+import { answersOfKind, itemsOf, readAnswer } from '../data/answers';
 import { asRefusal, call } from '../data/api';
 import { FRESH_MS, keyOf, queryClient } from '../data/cache';
 import { isOnline } from '../data/connection';
 import { networkRefusals } from '../data/failures';
 import { completeList, type Listing } from '../data/listing';
+import { latestRecords } from '../data/records';
 import { useSession } from '../data/session';
 import { useInView } from './useInView';
 import { useRecords, type ItemOf } from './useRecords';
@@ -138,16 +139,9 @@ export function usePages<R extends Route>(
   };
 }
 
-/** A `seed` for a detail screen: its record as a list already brought it, so it opens with no wait. */
-export function seenInList<R extends Route>(list: R, id: string): () => ItemOf<R> | undefined {
-  type Seen = Page<ItemOf<R> & { id: string }>;
-  return () =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: keyOf(list) })
-      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-      .flatMap(({ state }) => (state.data ? itemsOf(state.data as Seen) : []))
-      .find((item) => item.id === id);
+/** A `seed` for a detail screen: its record as any screen already brought it, so it opens with no wait. */
+export function seenRecord<R extends Route>(list: R, id: string): () => ItemOf<R> | undefined {
+  return () => latestRecords(answersOfKind(list.path)).get(id)?.record as ItemOf<R> | undefined;
 }
 
 /** One record of a list that comes whole. It is gone once the list no longer holds it. */

@@ -1,8 +1,8 @@
 import type { Application } from '@shared/hiring/applications/application';
 import { applicationRoutes } from '@shared/hiring/applications/routes';
-import { seenInList, useRead, type Read } from '../../../hooks';
+import { seenRecord, useRead, type Read } from '../../../hooks';
 
 export function useApplication(id: string): Read<Application> {
-  const seed = seenInList(applicationRoutes.list, id);
+  const seed = seenRecord(applicationRoutes.list, id);
   return useRead(applicationRoutes.read, { params: { id } }, { seed });
 }

@@ -1,13 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { applicationRoutes } from '@shared/hiring/applications/routes';
 import type { OfferCard } from '@shared/hiring/offers/offer';
-import { offerRoutes, savedOfferRoutes } from '@shared/hiring/offers/routes';
+import { offerRoutes } from '@shared/hiring/offers/routes';
 import { encodeCriteria, NO_CRITERIA } from '@shared/hiring/search/criteria';
 import { searchRoutes } from '@shared/hiring/search/routes';
 import { Button, Chip, MenuRow, ReadScreen, Unavailable } from '../../../components';
-import { seenInList, useRead, useSignedInAction } from '../../../hooks';
+import { seenRecord, useRead, useSignedInAction } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { RADIUS, themedStyles } from '../../../theme';
@@ -18,13 +17,6 @@ import { SaveButton } from '../offers/SaveButton';
 import { ShareButton } from '../offers/ShareButton';
 import { SimilarOffers } from './SimilarOffers';
 
-const LISTS = [
-  searchRoutes.offers,
-  searchRoutes.similar,
-  alertRoutes.offers,
-  alertRoutes.notice,
-  savedOfferRoutes.list,
-];
 const GENDER_MENTION = /[(-]? ?\b[HF]( ?\/ ?([HFXD]|NB))+\b\)?/gi;
 
 export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactNode {
@@ -36,7 +28,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactN
 
   const read = useRead(offerRoutes.read, { params: { id } });
   const application = useRead(applicationRoutes.list, { query: { offerId: id } }).data?.items[0];
-  const listed = useMemo(() => LISTS.map((list) => seenInList(list, id)()).find(Boolean), [id]);
+  const listed = useMemo(() => seenRecord(searchRoutes.offers, id)(), [id]);
   const card = read.error?.status === 404 ? undefined : (read.data ?? listed);
 
   function createAlert({ title, city, lat, lng, contractType }: OfferCard): void {

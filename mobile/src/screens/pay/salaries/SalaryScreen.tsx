@@ -4,7 +4,7 @@ import { capitalised } from '@shared/format';
 import { findingsOf, type Finding } from '@shared/pay/check/findings';
 import { salaryRoutes, type CheckedSalary } from '@shared/pay/check/salaryRoutes';
 import { Button, Callout, Card, Figure, FigureLine, ReadScreen } from '../../../components';
-import { seenInList, useFormat, useRead } from '../../../hooks';
+import { seenRecord, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { AskButton } from '../../identity/agency/AskButton';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
@@ -23,7 +23,7 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
   const read = useRead(
     salaryRoutes.read,
     { params: { id } },
-    { seed: seenInList(salaryRoutes.list, id) },
+    { seed: seenRecord(salaryRoutes.list, id) },
   );
   usePayslips(read.data?.period);
   const [asking, setAsking] = useState(false);

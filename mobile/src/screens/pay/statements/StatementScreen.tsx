@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statementRoutes } from '@shared/pay/statements/routes';
 import { Card, ReadScreen, Text } from '../../../components';
-import { seenInList, useFormat, useRead } from '../../../hooks';
+import { seenRecord, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { AskButton } from '../../identity/agency/AskButton';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
@@ -19,7 +19,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const read = useRead(
     statementRoutes.read,
     { params: { id } },
-    { seed: seenInList(statementRoutes.list, id) },
+    { seed: seenRecord(statementRoutes.list, id) },
   );
 
   return (

@@ -1,6 +1,6 @@
 import type { ComparedContract } from '@shared/work/contracts/contract';
 import { contractRoutes } from '@shared/work/contracts/routes';
-import { seenInList, useRead, type Read } from '../../../hooks';
+import { seenRecord, useRead, type Read } from '../../../hooks';
 
 export function useContract(id: string): Read<ComparedContract> {
   return useRead(contractRoutes.read, { params: { id } }, { seed: () => settledInList(id) });
@@ -8,6 +8,6 @@ export function useContract(id: string): Read<ComparedContract> {
 
 /** A list leaves out how a contract differs from its proposal, which one to sign must show. */
 function settledInList(id: string): ComparedContract | undefined {
-  const listed = seenInList(contractRoutes.list, id)();
+  const listed = seenRecord(contractRoutes.list, id)();
   return listed && listed.status !== 'toSign' ? { ...listed, differences: [] } : undefined;
 }

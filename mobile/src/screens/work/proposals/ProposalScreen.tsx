@@ -6,7 +6,7 @@ import type { MyProposal } from '@shared/work/proposals/proposal';
 import { proposalRoutes } from '@shared/work/proposals/routes';
 import { byStart } from '@shared/work/shifts/hours';
 import { Button, Card, FigureLine, ReadScreen, Section, Text } from '../../../components';
-import { seenInList, useFormat, useNow, useRead } from '../../../hooks';
+import { seenRecord, useFormat, useNow, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { AskButton } from '../../identity/agency/AskButton';
 import { JobHeading } from '../assignments/JobHeading';
@@ -22,7 +22,7 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>): ReactNode {
   const read = useRead(
     proposalRoutes.read,
     { params: { id } },
-    { seed: seenInList(proposalRoutes.list, id) },
+    { seed: seenRecord(proposalRoutes.list, id) },
   );
   return (
     <ReadScreen

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { vaultRoutes } from '@shared/work/vault/routes';
 import { UnavailableScreen } from '../../../components';
-import { seenInList, useRead } from '../../../hooks';
+import { seenRecord, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
 import { VaultFile } from './VaultFile';
 
@@ -10,7 +10,7 @@ export function VaultItemScreen({ route }: ScreenProps<'VaultItem'>): ReactNode 
   const read = useRead(
     vaultRoutes.read,
     { params: { id } },
-    { seed: seenInList(vaultRoutes.list, id), keep: false },
+    { seed: seenRecord(vaultRoutes.list, id), keep: false },
   );
   if (read.data) return <VaultFile item={read.data} />;
   return <UnavailableScreen read={read} />;
