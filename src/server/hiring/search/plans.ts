@@ -3,6 +3,7 @@ import { SEARCH_PAGE_SIZE, type Sort } from '@shared/hiring/search/routes';
 /** All that the text of a search's SQL depends on. The rest is in its `:values`. */
 export interface Shape {
   hasKeys: boolean;
+  hasTrade: boolean;
   hasCircle: boolean;
   hasTraits: boolean;
   hasPay: boolean;
@@ -18,8 +19,9 @@ export interface Shape {
 export interface Plan {
   /** Named subqueries that the others read. */
   shared: string[];
-  /** Every match, in whatever order gives the first ones soonest. */
   all: string;
+  /** An `order by` that makes `all` give its first matches sooner. */
+  quickestOrder?: string;
   today: string;
   /** The best matches after the cursor: a page of them, and one more. */
   page: string;
@@ -77,8 +79,8 @@ function matches(shape: Shape, source: string, rank = '0'): string {
 }
 
 /** `offset 0` leaves the planner no index to choose but that of the keys. */
-function entriesWhere(...otherKeyTests: string[]): string {
-  const tests = [holds(':keys'), ...otherKeyTests];
+function entriesWhere({ hasCircle }: Shape, ...otherKeyTests: string[]): string {
+  const tests = [holds(':keys'), ...(hasCircle ? [holds(':cellKeys')] : []), ...otherKeyTests];
   return `(select * from search_entries where ${tests.join(' and ')} offset 0)`;
 }
 
@@ -98,7 +100,8 @@ function latest(shape: Shape): Plan {
   const all = matches(shape, 'search_entries');
   return {
     shared: [],
-    all: `${all} order by published_at desc`,
+    all,
+    quickestOrder: 'order by published_at desc',
     today: `${all} and ${IS_TODAY}`,
     page: best(shape, all),
   };
@@ -118,9 +121,9 @@ function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan
   };
 }
 
-/** Few offers have both the keys and the place, so each is read once, for all three parts. */
+/** Reads each match once, for all three parts. */
 function byKeysAndCircle(shape: Shape): Plan {
-  const nearby = matches(shape, entriesWhere(holds(':cellKeys')), rankOf(shape));
+  const nearby = matches(shape, entriesWhere(shape), rankOf(shape));
   return {
     shared: [`nearby as materialized (${nearby})`],
     all: 'select * from nearby',
@@ -141,19 +144,22 @@ function byKeys(shape: Shape): Plan {
     const ofThisRank = [...preferred.slice(at, at + 1), ...noBetter];
     for (const age of [holds(':recentKeys'), `not ${holds(':recentKeys')}`]) {
       const rank = String(preferred.length - at);
-      slices.push(best(shape, matches(shape, entriesWhere(...ofThisRank, age), rank)));
+      slices.push(best(shape, matches(shape, entriesWhere(shape, ...ofThisRank, age), rank)));
     }
   }
   return {
     shared: [],
-    all: matches(shape, entriesWhere()),
-    today: `${matches(shape, entriesWhere(holds(':todayKeys')))} and ${IS_TODAY}`,
+    all: matches(shape, entriesWhere(shape)),
+    today: `${matches(shape, entriesWhere(shape, holds(':todayKeys')))} and ${IS_TODAY}`,
     page: `${slices.join(' union all ')} ${ONE_PAGE}`,
   };
 }
 
 export function planFor(shape: Shape): Plan {
-  if (shape.hasKeys) return shape.hasCircle ? byKeysAndCircle(shape) : byKeys(shape);
+  // A trade has few offers in a circle, whereas other keys may be in them all. The nearest offers
+  // can be in any slice.
+  const readsEveryMatch = shape.hasCircle && (shape.hasTrade || shape.sort === 'distance');
+  if (shape.hasKeys) return readsEveryMatch ? byKeysAndCircle(shape) : byKeys(shape);
   if (shape.hasCircle) return byGroups(shape, 'cell', ':cells');
   return shape.hasTraits ? byGroups(shape, 'traits', ':wantedTraits') : latest(shape);
 }

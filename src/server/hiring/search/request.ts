@@ -42,6 +42,7 @@ export async function requestFor(
     understood: words!.understood,
     shape: {
       hasKeys: keys !== null,
+      hasTrade: words!.understood.trades.length > 0 || Boolean(query.trade?.length),
       hasCircle: circle !== null,
       hasTraits: unwantedTraits !== 0,
       hasPay: minHourlyCents !== null,

@@ -27,12 +27,12 @@ const HIT = `
     round(${2 * EARTH_RADIUS_KM} * asin(sqrt(squared_chord) / 2) * 100) / 100 as "distanceKm"
   from offers where id = offer_id`;
 
-function answerFrom({ shared, all, today, page }: Plan): string {
+function answerFrom({ shared, all, quickestOrder = '', today, page }: Plan): string {
   return `
     with ${[...shared, `page as (${page})`].join(', ')}
     select "newToday", items, last,
       case when "newToday" > ${MAX_TOTAL} then ${MAX_TOTAL + 1}
-        else (select count(*) from (${all} limit ${MAX_TOTAL + 1}) found) end as total
+        else (select count(*) from (${all} ${quickestOrder} limit ${MAX_TOTAL + 1}) found) end as total
     from (select count(*) as "newToday" from (${today}) found) counted, (
       select
         json_agg((select hit from (${HIT}) hit)) filter (where place <= ${SEARCH_PAGE_SIZE})::text as items,

@@ -25,7 +25,7 @@ export const searchWords = pgTable(
   (table) => [index().on(table.stem), index('search_words_ending_index').on(sql`reverse(stem)`)],
 );
 
-/** What search needs of each offer that is not withdrawn. `0010_search.sql` adds three indexes. */
+/** What search needs of each offer that is not withdrawn. `0010_search.sql` adds four indexes. */
 export const searchEntries = pgTable(
   'search_entries',
   {

@@ -64,6 +64,9 @@ CREATE INDEX search_entries_traits_index ON search_entries (traits, published_at
 CREATE INDEX search_entries_place_index ON search_entries (cell, published_at, offer_id)
   INCLUDE (shown_from, expires_at, x, y, z, traits, hourly_cents, starts_on, city_code);
 --> statement-breakpoint
+-- The map of all France counts each commune's entries as it walks this one.
+CREATE INDEX search_entries_commune_index ON search_entries (city_code) INCLUDE (shown_from, expires_at);
+--> statement-breakpoint
 DROP FUNCTION search_query, search_stems, search_corrections;
 --> statement-breakpoint
 -- The commonest word that is one letter dropped, added, changed or swapped away from a typed one,
