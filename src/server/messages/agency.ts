@@ -53,14 +53,20 @@ export async function answerMessage(
   const asked = await readMessage(ctx, id);
   const account = await lockProfile(ctx, asked.account.id);
   const { id: profileId, workerRef } = account;
+  // What follows an answer belongs to the first message too, which decides who may read it.
+  const answersId = asked.answersId ?? id;
   const [repeat] = await withAccounts(ctx).where(
-    and(eq(messages.profileId, profileId), eq(messages.answersId, id), eq(messages.text, text)),
+    and(
+      eq(messages.profileId, profileId),
+      eq(messages.answersId, answersId),
+      eq(messages.text, text),
+    ),
   );
   if (repeat) return repeat;
   if (asked.workerRef !== null && asked.workerRef !== workerRef)
     throw messageRefusals.sender_unlinked();
 
-  const written = { profileId, workerRef, text, about: asked.about, answersId: id };
+  const written = { profileId, workerRef, text, about: asked.about, answersId };
   const answer = only(
     await db
       .insert(messages)

@@ -125,6 +125,25 @@ test('a worker’s file opens for payroll only, and a candidate’s for recruite
   expect(await waysIn(recruiter, fromCandidate)).toEqual([200, 200, 403, 403]);
 });
 
+test('the answers to a worker’s file are closed to recruiters too', async () => {
+  const worker = await server.signUpWorker();
+  const { storageKey: attachmentKey } = await uploadFile(worker, 'message', undefined, 'Scan.pdf');
+  const first = await answer(await write(worker, 'Le voici', { attachmentKey }), 'Arrêt bien reçu');
+  await answer(first, 'Soignez cette sciatique');
+  await answer(await write(worker, 'Où est le parking ?'), 'Derrière le quai');
+  const { id } = await write(worker, 'Et le vestiaire ?');
+  const recruiter = await newColleague(server, 'recruiter');
+  const payroll = await newColleague(server, 'payroll');
+
+  const workersPage = `/desk/workers/${worker.workerRef}`;
+  for (const path of [`/desk/queue/messages/${id}`, workersPage]) {
+    const page = (await recruiter.get(path)).text();
+    expect(page).toContain('Derrière le quai');
+    expect(page).not.toMatch(/Arrêt bien reçu|sciatique/);
+  }
+  expect((await payroll.get(workersPage)).text()).toContain('Arrêt bien reçu');
+});
+
 test('unlinking hides what was said as a worker, and deleting the account erases the rest', async () => {
   const owner = await newOwner(server);
   const asWorker = await owner.record('messages');

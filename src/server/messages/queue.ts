@@ -1,4 +1,5 @@
 import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { parseOrRefuse } from '@shared/api/refusals';
 import type { Format } from '@shared/format';
 import type { Translated } from '@shared/language';
@@ -17,13 +18,23 @@ export const AUTHOR_NAMES: Record<MessageRow['author'], Translated> = {
   agency: { fr: 'Répondu', en: 'Answered' },
 };
 
+const asked = alias(messages, 'asked');
+
+function hasWorkersFile({ workerRef, attachmentName }: typeof messages | typeof asked): SQL {
+  return sql`(${workerRef} is not null and ${attachmentName} is not null)`;
+}
+
 /**
- * Closed to recruiters: what is said of a salary, and what a worker sends with a file, which may be
- * a sick note or bank details.
+ * Closed to recruiters: what is said of a salary, what a worker sends with a file, which may be
+ * a sick note or bank details, and the answers to it.
  */
 export const isForPayroll = sql`(
   ${messages.about} ->> 'kind' is not distinct from 'salary'
-  or (${messages.workerRef} is not null and ${messages.attachmentName} is not null)
+  or ${hasWorkersFile(messages)}
+  or exists (
+    select from ${messages} ${asked}
+    where ${asked.id} = ${messages.answersId} and ${hasWorkersFile(asked)}
+  )
 )`;
 
 async function earlierExchange(
