@@ -52,7 +52,7 @@ test('each report mails the branch at once, with what it needs to ring the clien
   );
 
   await report({ kind: 'absent', date: '2027-01-12' });
-  expect((await branchMails())[1].text).toContain('Absence, mardi 12 janvier');
+  expect((await branchMails())[1].text).toContain('Absence ou autre imprévu, mardi 12 janvier');
   expect(await eventsAbout(server, worker.workerRef)).toEqual([
     'worker.linked',
     'incident.reported',
@@ -106,12 +106,20 @@ test('an accident’s details are in no mail, and are closed to recruiters', asy
   expect(await branchMails()).toMatchObject([
     {
       subject: expect.stringMatching(/^Urgent/),
-      text: expect.stringContaining('Confidential report'),
+      text: expect.stringContaining('Absence or other problem'),
     },
   ]);
   expect(server.mails.map(({ subject, text }) => subject + text).join()).not.toMatch(
     /accident|cheville|Sofiane/i,
   );
+});
+
+test('an accident of yesterday is mailed at once, word for word as an absence of today', async () => {
+  const { report, branchMails } = await onAssignment();
+  await report({ kind: 'absent' });
+  const [{ subject, text }] = await branchMails();
+  await report({ ...ACCIDENT, occurredAt: '2027-01-10T15:00:00Z' });
+  expect((await branchMails())[1]).toMatchObject({ subject, text });
 });
 
 test('a photo that arrives late puts the report back before the agency, once', async () => {

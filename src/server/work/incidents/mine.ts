@@ -25,11 +25,8 @@ import { incidents, type IncidentRow } from './tables';
 /** Each one mails the branch at once. */
 const REPORTS: RateLimit = { name: 'incidents in a day', max: 30, windowMs: DAY_MS };
 
-/** Recruiters read the branch's mailbox too, so its mail does not say that someone was hurt. */
-const CONFIDENTIAL = {
-  fr: 'Signalement confidentiel, à ouvrir aujourd’hui par la paie',
-  en: 'Confidential report, for payroll to open today',
-};
+/** Recruiters read the branch's mailbox too, so it has one name for an absence and an accident. */
+const ABSENCE_OR_ACCIDENT = { fr: 'Absence ou autre imprévu', en: 'Absence or other problem' };
 
 function isMine({ workerRef }: WorkerContext, id: string): SQL | undefined {
   return and(eq(incidents.id, id), eq(incidents.workerRef, workerRef));
@@ -68,7 +65,7 @@ export async function reportIncident(ctx: WorkerContext, input: IncidentInput): 
     ctx,
     'incident.reported',
     { workerRef, incidentId: row.id, assignmentRef: assignment.ref },
-    { fr: newsOf(incident, 'fr'), en: newsOf(incident, 'en') },
+    { fr: newsOf(ctx, incident, 'fr'), en: newsOf(ctx, incident, 'en') },
   );
   await signal(ctx, { workerRef });
   return incident;
@@ -91,10 +88,12 @@ function detailsOf(
 }
 
 /** Enough for the branch to ring the client straight from its mailbox. */
-function newsOf(incident: Incident, language: Language): string {
+function newsOf(ctx: WorkerContext, incident: Incident, language: Language): string {
   const format = formatFor(language);
-  const name = incident.kind === 'accident' ? CONFIDENTIAL : incidentName(incident, format);
-  return [name[language], format.weekdayDate(incident.date), incident.assignment.client].join(', ');
+  const name = incident.kind === 'late' ? incidentName(incident, format) : ABSENCE_OR_ACCIDENT;
+  // A day in the past would give an accident away.
+  const day = incident.kind === 'accident' ? todayOf(ctx) : incident.date;
+  return [name[language], format.weekdayDate(day), incident.assignment.client].join(', ');
 }
 
 export async function addPhoto(
