@@ -1,7 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { utils, write } from '@e965/xlsx';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { commonRefusals } from '@shared/api/refusals';
 import { maxBytesFor } from '@shared/platform/files/rules';
 import { contractRoutes } from '@shared/work/contracts/routes';
@@ -11,6 +11,7 @@ import { dropFiles, newColleague } from '../../../../dev/fixtures/desk';
 import { makePdf } from '../../../../dev/fixtures/files';
 import { workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { serverForSuite } from '../../../../test/support/suite';
+import { sweepImportFoldersJob } from './job';
 
 const server = await serverForSuite({ clock: () => new Date('2027-02-11T09:00:00Z') });
 const [recruiter, payroll, admin] = await Promise.all(
@@ -112,6 +113,31 @@ test('a list reaches the PDFs that came with it, and no other file', async () =>
   const done = await send(recruiter, await recruiter.get(path), '/confirmation');
   expect(done.text()).toContain('is not a file inside the folder');
   expect((await worker.call(contractRoutes.list)).items).toMatchObject([{ ref: 'C0' }]);
+});
+
+test('the log says what kind of file was imported, and not its name', async () => {
+  const file = new File(['Matricule;Prénom;Nom\nL1;Léa;Roux'], 'Léa Roux.csv');
+  await send(payroll, await dropFiles(server, payroll, [file]), '/confirmation');
+  const log = (await admin.get('/desk/log')).text();
+  expect(log).toContain('Imported a file: Workers');
+  expect(log).not.toContain(file.name);
+});
+
+test('the folder of a killed import is swept, but not a running one’s nor another program’s', async () => {
+  const temporary = await mkdtemp(join(server.env.FILES_DIR, '..', 'tmp-'));
+  const hoursOld = { 'jalon-import-killed': 3, 'jalon-import-running': 1, other: 3 };
+  for (const [name, hours] of Object.entries(hoursOld)) {
+    const folder = join(temporary, name);
+    await mkdir(folder);
+    await writeFile(join(folder, 'paie.csv'), 'Matricule;Net');
+    const then = new Date(Date.now() - hours * 3_600_000);
+    await utimes(folder, then, then);
+  }
+
+  vi.stubEnv('TMPDIR', temporary);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  await sweepImportFoldersJob.run(server.ctx(), {});
+  expect((await readdir(temporary)).sort()).toEqual(['jalon-import-running', 'other']);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { lstatSync } from 'node:fs';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Domain } from '../../identity/access/domain';
@@ -11,6 +12,7 @@ import { importersIn, isUnderWay, recordFailure, runImport, type Run } from './r
 import { deskImports, type ImportRow } from './tables';
 
 const TIMEOUT_SECONDS = 2 * 3600;
+const FOLDER_PREFIX = 'jalon-import-';
 /** The same as `npm run agency`, whose imports have the same limits. */
 const NODE_FLAGS = ['--enable-source-maps', '--max-old-space-size=512'];
 
@@ -31,6 +33,24 @@ export function importJob(domains: Domain[]): Job<Run> {
   };
 }
 
+/** A server that is killed during an import leaves its folder behind, with the files in the clear. */
+export const sweepImportFoldersJob: Job = {
+  name: 'sweep-import-folders',
+  cron: '*/10 * * * *',
+  async run() {
+    // The disk dates a folder by the machine's clock, not by `ctx.now`.
+    const oldestRunning = Date.now() - TIMEOUT_SECONDS * 1000;
+    const names = (await readdir(tmpdir())).filter((name) => name.startsWith(FOLDER_PREFIX));
+    for (const name of names) {
+      const folder = join(tmpdir(), name);
+      const stats = lstatSync(folder, { throwIfNoEntry: false });
+      const isOwn = stats && stats.uid === (process.getuid?.() ?? stats.uid);
+      if (isOwn && stats.mtimeMs < oldestRunning)
+        await rm(folder, { recursive: true, force: true });
+    }
+  },
+};
+
 /** Parsing a workbook or splitting a PDF takes a thread for seconds, and hundreds of megabytes. */
 async function runApart(program: URL, { id, run }: Run, file: string): Promise<void> {
   const child = fork(program, [id, String(run), file], {
@@ -49,7 +69,7 @@ async function withFilesOnDisk<T>(
   dropped: ImportRow,
   work: (file: string) => Promise<T>,
 ): Promise<T> {
-  const folder = await mkdtemp(join(tmpdir(), 'jalon-import-'));
+  const folder = await mkdtemp(join(tmpdir(), FOLDER_PREFIX));
   try {
     for (const { fileName, storageKey } of dropped.files) {
       await writeFile(join(folder, fileName), streamFileContent(ctx, storageKey));

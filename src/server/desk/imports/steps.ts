@@ -147,10 +147,8 @@ export async function confirm(ctx: DeskContext): Promise<Redirect> {
   if (!importer || !dropped.report || dropped.report.questions)
     throw commonRefusals.already_decided();
   const { fr, en } = importer.title;
-  await logAct(ctx, {
-    fr: `A importé ${dropped.fileName} (${fr})`,
-    en: `Imported ${dropped.fileName} (${en})`,
-  });
+  // The log is kept for good, and a file's name may hold a worker's.
+  await logAct(ctx, { fr: `A importé un fichier : ${fr}`, en: `Imported a file: ${en}` });
   return startRun(ctx, dropped, { stage: 'importing' });
 }
 
