@@ -56,3 +56,7 @@ test('the agency’s own page takes the place of one of Jalon’s', async () => 
   ]);
   expect((await get('/legal')).status).toBe(200);
 });
+
+test('the policy says that an export made by the agency shows it the diary', async () => {
+  expect(await textOf('/privacy', 'en')).toMatch(/hours diary[^.]*unless you ask it in writing/);
+});

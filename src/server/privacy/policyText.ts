@@ -51,7 +51,7 @@ const fr = (publisher: Publisher): Section[] => [
     heading: 'Qui les voit',
     paragraphs: [
       'Le personnel de l’agence et ses logiciels de recrutement et de paie. L’agence peut présenter votre candidature à l’entreprise qui recrute. Son hébergeur et son service d’e-mail ou de SMS les traitent pour son compte.',
-      'Votre carnet d’heures, vos alertes et vos offres enregistrées ne sont pas montrés à l’agence.',
+      'Votre carnet d’heures, vos alertes et vos offres enregistrées ne sont pas montrés à l’agence, sauf si vous lui demandez par écrit d’exporter vos données.',
       'Quand une carte s’affiche, Google Maps reçoit votre adresse IP, la zone affichée et des données techniques sur le téléphone. Google peut les traiter hors de l’Union européenne.',
     ],
   },
@@ -116,7 +116,7 @@ const en = (publisher: Publisher): Section[] => [
     heading: 'Who sees it',
     paragraphs: [
       'The agency’s staff, and its recruitment and payroll software. The agency may show your application to the company that is hiring. Its host and its e-mail or SMS service handle the data on its behalf.',
-      'Your hours diary, alerts and saved offers are not shown to the agency.',
+      'Your hours diary, alerts and saved offers are not shown to the agency, unless you ask it in writing to export your data.',
       'When a map is shown, Google Maps receives your IP address, the area on show and technical data about the phone. Google may handle them outside the European Union.',
     ],
   },

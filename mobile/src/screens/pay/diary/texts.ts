@@ -4,7 +4,7 @@ export const texts = defineTexts('diary', {
   en: {
     title: 'Hours diary',
     note: 'Note my hours',
-    private: 'Only you can see this diary. The agency cannot.',
+    private: 'The agency does not see this diary, unless you ask it to export your data.',
     offline: 'Offline. What you note stays on this phone until the signal is back.',
     empty: {
       title: 'Nothing noted yet',
@@ -49,7 +49,7 @@ export const texts = defineTexts('diary', {
   fr: {
     title: 'Carnet d’heures',
     note: 'Noter mes heures',
-    private: 'Ce carnet est à vous : l’agence ne le voit pas.',
+    private: 'L’agence ne voit pas ce carnet, sauf si vous lui demandez d’exporter vos données.',
     offline: 'Hors ligne. Vos heures restent sur ce téléphone jusqu’au retour du réseau.',
     empty: {
       title: 'Rien de noté pour l’instant',
