@@ -36,7 +36,8 @@ export async function enqueue<Data extends object>(
 ): Promise<void> {
   await queue.send(job.name, data, {
     priority: PRIORITIES.indexOf(priority),
-    db: { executeSql: (text, values) => db.$client.query(text, values) },
+    // Named, so that PostgreSQL plans it once: planning costs more than the insert.
+    db: { executeSql: (text, values) => db.$client.query({ name: 'enqueue', text, values }) },
   });
   await db.execute(sql`select pg_notify(${JOB_CHANNEL}, ${job.name})`);
 }
