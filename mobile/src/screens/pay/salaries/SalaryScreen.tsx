@@ -6,7 +6,6 @@ import { salaryRoutes, type CheckedSalary } from '@shared/pay/check/salaryRoutes
 import { Button, Callout, Card, Figure, FigureLine, ReadScreen } from '../../../components';
 import { seenRecord, useFormat, useRead } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/feature';
-import { AskButton } from '../../identity/agency/AskButton';
 import { HeaderOptions } from '../../../navigation/HeaderOptions';
 import { usePayslips } from '../../work/vault/usePayslips';
 import { QueryCard } from '../check/QueryCard';
@@ -85,7 +84,6 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
             about={about}
             onClose={() => setAsking(false)}
           />
-          <AskButton kind="salary" id={salary.id} name={salary.period} />
         </>
       )}
     </ReadScreen>
