@@ -44,12 +44,11 @@ export async function authorise(
   access: Access,
   request: FastifyRequest,
 ): Promise<ContextFor<Access>> {
-  const ctx = {
-    ...contextOf(services),
+  const ctx = Object.assign(contextOf(services), {
     ip: request.ip,
     language: languageOf(request),
     idempotencyKey: request.headers['idempotency-key']?.toString(),
-  };
+  });
   if (access === 'public') return ctx;
 
   const secret = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
