@@ -7,13 +7,17 @@ const MINUTES_PER: Record<PremiumUnit, (day: PricedDay, week: WorkedWeek) => num
   day: ({ minutes }) => minutes,
   hour: ({ minutes }) => minutes,
   nightHour: ({ nightMinutes }) => nightMinutes ?? 0,
-  sundayHour: ({ date, minutes }, { weekStart }) => (daysBetween(weekStart, date) === 6 ? minutes : 0),
+  sundayHour: ({ date, minutes }, { weekStart }) =>
+    daysBetween(weekStart, date) === 6 ? minutes : 0,
   holidayHour: ({ date, minutes }, { terms }) => (terms.holidays.has(date) ? minutes : 0),
 };
 
 /** One week's premiums, bonuses and expenses: its statements' sums, and the contract's for the rest. */
 export function premiumLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
-  const lines = contractLinesOf(statements, (premium, week) => extrasFor(premium, week, statements).length === 0);
+  const lines = contractLinesOf(
+    statements,
+    (premium, week) => extrasFor(premium, week, statements).length === 0,
+  );
   for (const week of statements) {
     for (const extra of week.extras) lines.push(lineOf(week, lastDayOf(week), extra, extra.cents));
   }
@@ -21,7 +25,10 @@ export function premiumLinesOf(statements: readonly WorkedWeek[]): WageLine[] {
 }
 
 /** What the contract's terms give for one week, whatever sums its statements list. */
-export function contractLinesOf(statements: readonly WorkedWeek[], counts: (premium: Premium, week: WorkedWeek) => boolean = () => true): WageLine[] {
+export function contractLinesOf(
+  statements: readonly WorkedWeek[],
+  counts: (premium: Premium, week: WorkedWeek) => boolean = () => true,
+): WageLine[] {
   const lines: WageLine[] = [];
   for (const week of statements) {
     for (const premium of week.terms.premiums) {
@@ -31,7 +38,8 @@ export function contractLinesOf(statements: readonly WorkedWeek[], counts: (prem
       for (const day of week.days) {
         const before = halfUp(total);
         total += exactCents(premium, day, week);
-        if (halfUp(total) > before) lines.push(lineOf(week, day.date, premium, halfUp(total) - before));
+        if (halfUp(total) > before)
+          lines.push(lineOf(week, day.date, premium, halfUp(total) - before));
       }
     }
   }
@@ -39,9 +47,17 @@ export function contractLinesOf(statements: readonly WorkedWeek[], counts: (prem
 }
 
 /** The sums that stand for a premium, on its assignment's statements of that week. */
-export function extrasFor({ label }: Pick<Premium, 'label'>, { terms }: WorkedWeek, statements: readonly WorkedWeek[]): Extra[] {
+export function extrasFor(
+  { label }: Pick<Premium, 'label'>,
+  { terms }: WorkedWeek,
+  statements: readonly WorkedWeek[],
+): Extra[] {
   return statements.flatMap((week) =>
-    week.terms === terms ? week.extras.filter((extra) => extra.label === label || labelKey(extra.label) === labelKey(label)) : [],
+    week.terms === terms
+      ? week.extras.filter(
+          (extra) => extra.label === label || labelKey(extra.label) === labelKey(label),
+        )
+      : [],
   );
 }
 
@@ -63,7 +79,10 @@ function halfUp(cents: number): number {
 }
 
 function lastDayOf({ days, weekStart }: WorkedWeek): Day {
-  return days.reduce((last, { date, minutes }) => (minutes > 0 && date > last ? date : last), weekStart);
+  return days.reduce(
+    (last, { date, minutes }) => (minutes > 0 && date > last ? date : last),
+    weekStart,
+  );
 }
 
 function lineOf(week: WorkedWeek, date: Day, source: Premium | Extra, cents: number): WageLine {
