@@ -157,6 +157,7 @@ test.each(ROUTES.map((route) => [nameOf(route), route]))(
     const idFields = fieldsOf(route.body).filter(({ format }) => format === 'uuid');
     for (const { path } of idFields) expect(input.body).toHaveProperty(path);
 
+    await server.settle();
     const before = await rowsAbout(owner, furnished.owner);
     const ids = before.join().match(IDS);
     const secrets = [owner.email, ...ids.filter((id) => id !== others.unlinked.profile.id)];

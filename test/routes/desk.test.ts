@@ -95,6 +95,7 @@ test('only these routes are open to anyone, or closed to a recruiter', () => {
 test.each(
   DESK_ROUTES.filter(({ role }) => role !== 'anyone').map((route) => [nameOf(route), route]),
 )('%s shows the wrong people nothing, and lets them change nothing', async (_name, route) => {
+  await server.settle();
   const before = await rows();
   const outsiders = {
     stranger: deskClient(server.url),

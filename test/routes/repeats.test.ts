@@ -23,6 +23,7 @@ test.each(repeatable.map((route) => [nameOf(route), route]))(
   async (_name, route) => {
     const input = await probeFor(route, await newOwner(server));
     const answer = await server.agency.call(route, input);
+    await server.settle();
     const before = await everyRow(server.db);
     server.clock.advance(MINUTE_MS);
     expect(await server.agency.call(route, input)).toEqual(answer);
