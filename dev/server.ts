@@ -48,9 +48,10 @@ export async function startLocalServer(
 /** Waits until no job is due or running. */
 export async function jobsDone({ db }: Services): Promise<void> {
   await until('the jobs to finish', async () => {
+    // `now()` is read before the rows are, and would miss a job that the last one has just queued.
     const { rowCount } = await db.execute(sql`
       select from pgboss.job
-      where state < 'completed' and start_after <= now() and name not like '%pgboss%'`);
+      where state < 'completed' and start_after <= clock_timestamp() and name not like '%pgboss%'`);
     return rowCount === 0;
   });
 }
