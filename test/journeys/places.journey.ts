@@ -13,9 +13,11 @@ test.beforeEach(async ({ clock, server }) => {
   }
 });
 
-test('a place is taken only if the text can mean no other', async ({ app }) => {
+test('a place is taken only if the text can mean no other', async ({ app, page }) => {
   async function enter(text: string) {
     await app.field('Location').fill('');
+    // In a browser, the field selects its text on a timer after the focus, a first letter included.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await app.field('Location').pressSequentially(text);
     await app.field('Location').press('Enter');
   }
