@@ -16,6 +16,7 @@ test.each([
   ['chef equipe', 'Cheffe d’équipe', "chef-fe d'equipe", 'chef d equipe'],
   ['hôte', 'hôtesses'],
   ['commis', 'commise'],
+  ['coordinateur', 'coordonnateur', 'coordonnatrices'],
   ['manoeuvre', 'MANŒUVRES'],
   ['caces 1 3 5', 'CACES 1-3-5', 'Caces 1, 3 et 5', 'CACES 1/3/5'],
 ])('every spelling of “%s” gives the same stems', (first, ...others) => {

@@ -57,7 +57,6 @@ export function wordsOf(text: string): string[] {
 
 /** Applied in order. They undo number and gender only, so soudeur and soudure stay apart. */
 const ENDINGS: Rewrite[] = [
-  [/^travaux$/, 'travail'],
   [/(eau|eu|ou)x$/, '$1'],
   [/(?<=..[^e])aux$/, 'al'],
   [/(?<=...)s$/, ''],
@@ -67,6 +66,7 @@ const ENDINGS: Rewrite[] = [
   [/(hot|maitr)esse$/, '$1e'],
   // Also an ending that is still being typed: conductri.
   [/(?<=..)euse$|(?<=..[td])ri(?:ce?)?$/, 'eur'],
+  [/^coordonn?ateur$/, 'coordinateur'],
   [/(design|dispatch|manag|report)eur$/, '$1er'],
   [/(?<=....)e+$/, ''],
   [/(?<=..)iv$/, 'if'],
