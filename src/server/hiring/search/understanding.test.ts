@@ -52,6 +52,7 @@ test.each([
   ['comptable macon', ['accountant']],
   ['maçon ou boucher', ['mason', 'butcher']],
   ['cariste nuit', ['nights']],
+  ['cariste en entrepôt', ['nights', 'days']],
   ['Transports Martin', ['accountant']],
   ['atout interim', ['days']],
   ['Est Recrutement', ['butcher']],

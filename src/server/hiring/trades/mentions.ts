@@ -1,5 +1,5 @@
 import { stemsOf } from '../words/terms';
-import { PHRASES, type Phrase } from './trades';
+import { familyOf, PHRASES, type Phrase, type Trade } from './trades';
 
 /** How many other words may stand inside a name: "technicien (de maintenance en) ascenseurs". */
 const MAX_WORDS_BETWEEN = 2;
@@ -26,7 +26,11 @@ const MAX_SPAN = Math.max(...PHRASES.map(({ stems }) => stems.length)) + MAX_WOR
 
 const endOf = ({ places }: Mention): number => Math.max(...places);
 const isName = ({ phrase }: Mention): boolean => phrase.nameOf.length > 0;
-const sectorOf = ({ phrase }: Mention): string | undefined => phrase.nameOf[0]?.romeCodes[0]?.[0];
+const tradeOf = ({ phrase }: Mention): Trade => phrase.nameOf[0] ?? phrase.activityOf[0]!;
+const codeOf = (mention: Mention): string => tradeOf(mention).romeCodes[0]!;
+const sectorOf = (mention: Mention): string => codeOf(mention)[0]!;
+const isDoneBy = (activity: Mention, mention: Mention): boolean =>
+  !isName(activity) && activity.phrase.activityOf.includes(tradeOf(mention));
 
 /** The longest phrase that starts at this word; then a precise one, then the most compact. */
 function mentionAt(stems: string[], start: number): Mention | undefined {
@@ -56,20 +60,15 @@ function allMentions(stems: string[]): Mention[] {
   return mentions;
 }
 
-/**
- * The phrases that say which trade a text is about, given its stems without repeats. That is its
- * first name, and the names right after it ("magasinier cariste"), but not a later one ("secrétaire
- * en cabinet d’avocats"). Names of different sectors count together only in a list ("cariste ou
- * soudeur"). With no name, it is the first activity, or the first two of a list.
- */
-export function tradeMentions(stems: string[], { isList }: { isList: boolean }): Mention[] {
-  const mentions = allMentions(stems);
-  const [first, ...later] = mentions.filter(isName);
-  if (!first) {
-    if (stems.some((stem) => SENIOR_ROLES.has(stem))) return [];
-    return mentions.slice(0, isList ? 2 : 1);
-  }
+/** What a trade does anyway adds nothing: "cariste en entrepôt", "électricité du bâtiment". */
+function withOwnActivities(mention: Mention, mentions: Mention[]): Mention {
+  const own = mentions.filter((other) => other === mention || isDoneBy(other, mention));
+  return { ...mention, places: own.flatMap(({ places }) => places) };
+}
 
+/** The first name, and those right after it that belong with it. */
+function leadingNames([first, ...later]: Mention[], isList: boolean): Mention[] {
+  if (!first) return [];
   const names = [first];
   for (const next of later) {
     const follows = next.places[0] === endOf(names.at(-1)!) + 1;
@@ -77,4 +76,26 @@ export function tradeMentions(stems: string[], { isList }: { isList: boolean }):
     if (isList || first.phrase.isVague || sectorOf(next) === sectorOf(first)) names.push(next);
   }
   return first.phrase.isVague && names.length > 1 && !isList ? names.slice(1) : names;
+}
+
+/** The first activity, and the second in a list or if they are akin: "boucherie charcuterie". */
+function leadingActivities([first, second]: Mention[], isList: boolean): Mention[] {
+  if (!first) return [];
+  if (!second) return [first];
+  const isAkin = familyOf(codeOf(first)) === familyOf(codeOf(second)) && !isDoneBy(second, first);
+  return isList || isAkin ? [first, second] : [first];
+}
+
+/**
+ * The phrases that say which trade a text is about, given its stems without repeats. That is its
+ * first name, and the names right after it ("magasinier cariste"), but not a later one ("secrétaire
+ * en cabinet d’avocats"). Names of different sectors count together only in a list ("cariste ou
+ * soudeur"). Activities count where there is no name.
+ */
+export function tradeMentions(stems: string[], { isList }: { isList: boolean }): Mention[] {
+  const mentions = allMentions(stems);
+  const names = leadingNames(mentions.filter(isName), isList);
+  if (names.length === 0 && stems.some((stem) => SENIOR_ROLES.has(stem))) return [];
+  const leading = names.length > 0 ? names : leadingActivities(mentions, isList);
+  return leading.map((mention) => withOwnActivities(mention, mentions));
 }

@@ -1,19 +1,18 @@
 import type { Offer } from '@shared/hiring/offers/offer';
 import { isList, stemsOf } from '../words/terms';
 import { tradeMentions } from './mentions';
-import { TRADES, type Trade } from './trades';
+import { familyOf, TRADES, type Trade } from './trades';
 
 /** An activity that more trades share ("bâtiment") does not tell which of them a title means. */
 const MAX_TRADES_OF_ACTIVITY = 2;
 
-/** A ROME code's first three characters. When the list splits a code, the parts keep them. */
-const familyOf = (code: string): string => code.slice(0, 3);
-
 /** The trades that a title names, the main one first. */
 export function tradesInTitle(title: string): Trade[] {
   const trades = tradeMentions(stemsOf(title), { isList: isList(title) }).flatMap(
-    ({ phrase: { nameOf, activityOf } }) =>
-      nameOf.length === 0 && activityOf.length <= MAX_TRADES_OF_ACTIVITY ? activityOf : nameOf,
+    ({ phrase: { nameOf, activityOf, isVague } }) =>
+      nameOf.length === 0 && !isVague && activityOf.length <= MAX_TRADES_OF_ACTIVITY
+        ? activityOf
+        : nameOf,
   );
   return [...new Set(trades)];
 }

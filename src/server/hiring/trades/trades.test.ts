@@ -28,7 +28,12 @@ test.each([
   ['Formateur cariste', ['Formateur']],
   ['COMPTABLE MACON', ['Comptable']],
   ['Apprenti en boucherie', ['Boucher']],
+  ['Apprenti en boucherie-charcuterie', ['Boucher', 'Charcutier-traiteur']],
+  ['Apprenti en maçonnerie du bâtiment', ['Maçon']],
+  ['Coordonnatrice de chantier', ['Chef de chantier']],
   ['Ingénieur en soudure', []],
+  ['Référent santé', []],
+  ['Chargé des conditions de travail', []],
   ['Recrutement à Mâcon', ['Chargé de recrutement']],
 ])('“%s” is %j', (title, expected) => {
   expect(namesOf(tradesInTitle(title))).toEqual(expected);

@@ -19,7 +19,10 @@ export interface Phrase {
   nameOf: Trade[];
   /** The trades that do this: "soudure". */
   activityOf: Trade[];
-  /** It gives way to a more precise name: "opérateur" in "opérateur cariste". */
+  /**
+   * As a name, it gives way to a more precise one: "opérateur" in "opérateur cariste". As an
+   * activity, it is in the titles of too many trades to tell which one: "santé".
+   */
   isVague: boolean;
 }
 
@@ -42,6 +45,11 @@ export const TRADES: Trade[] = ROWS.map(({ name, romeCodes }, number) => ({
   romeCodes,
   related: [],
 }));
+
+/** A ROME code's first three characters. When France Travail splits a code, the parts keep them. */
+export function familyOf(romeCode: string): string {
+  return romeCode.slice(0, 3);
+}
 
 const phrases = new Map<string, Phrase>();
 
