@@ -55,14 +55,14 @@ export async function authorise(
   if (access === 'agency') {
     const agencyKeyId = secret && (await findAgencyKey(ctx, secret));
     if (!agencyKeyId) throw commonRefusals.agency_key_required();
-    return { ...ctx, agencyKeyId };
+    return Object.assign(ctx, { agencyKeyId });
   }
 
   if (!secret) throw commonRefusals.unauthenticated();
   const bearer = await requireBearer(ctx, secret);
-  if (access === 'account') return { ...ctx, ...bearer };
+  if (access === 'account') return Object.assign(ctx, bearer);
 
   const { workerRef } = bearer.profile;
   if (workerRef === null) throw commonRefusals.not_linked();
-  return { ...ctx, ...bearer, workerRef };
+  return Object.assign(ctx, bearer, { workerRef });
 }

@@ -26,7 +26,8 @@ export interface Context extends Services {
 }
 
 export function contextOf(services: Services): Context {
-  return { ...services, now: services.clock().toISOString() };
+  // A spread that adds a field gives each copy a hidden class of its own, which slows all who read it.
+  return Object.assign({}, services, { now: services.clock().toISOString() });
 }
 
 /** Runs `work` in a transaction, or in the one that `ctx` is already in. */
