@@ -1,5 +1,6 @@
 import type { Offer } from '@shared/hiring/offers/offer';
 import { unaccented } from '@shared/plainWords';
+import { remembered } from '../../platform/remembered';
 import { departmentOf } from '../cities/communes';
 import { tradesInTitle, tradesOf } from '../trades/offerTrades';
 import type { Trade } from '../trades/trades';
@@ -26,12 +27,15 @@ import { traitsOf } from './traits';
 /** People search for trades, so a word in a title counts as this many uses. */
 const TITLE_USES = 10;
 
+/** A feed gives the same titles again and again. */
+const tradesNamedIn = remembered(tradesInTitle);
+
 /** An offer's row of `search_entries`, by the names of its columns. */
 export function entryOf(
   offer: Offer,
   lexicon: Lexicon,
 ): { fingerprint: string } & Record<string, unknown> {
-  const named = tradesInTitle(offer.title);
+  const named = tradesNamedIn(offer.title);
   const trades = tradesOf(offer, named);
   const cell = cellAt(offer);
   const hourlyCents = hourlyCentsOf(offer);

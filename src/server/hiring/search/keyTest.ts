@@ -2,11 +2,12 @@
  * What an entry's keys must hold: one key, all of several tests, or any of them. A search hands it
  * to PostgreSQL and an alert runs it here, so the two cannot disagree.
  */
-export type KeyTest = string | { operator: '&' | '|'; parts: KeyTest[] };
+export type KeyTest = string | { operator: '&' | '|'; parts: KeyTest[]; tsquery: string };
 
 function joined(operator: '&' | '|', tests: (KeyTest | null)[]): KeyTest | null {
   const parts = [...new Set(tests)].filter((test) => test !== null);
-  return parts.length > 1 ? { operator, parts } : (parts[0] ?? null);
+  if (parts.length < 2) return parts[0] ?? null;
+  return { operator, parts, tsquery: `(${parts.map(tsqueryOf).join(operator)})` };
 }
 
 /** Null is no test at all, among the parts as in the result. */
@@ -20,7 +21,7 @@ export function anyOf(tests: (KeyTest | null)[]): KeyTest | null {
 
 /** No key holds a character that a tsquery would need quoted. */
 export function tsqueryOf(test: KeyTest): string {
-  return typeof test === 'string' ? test : `(${test.parts.map(tsqueryOf).join(test.operator)})`;
+  return typeof test === 'string' ? test : test.tsquery;
 }
 
 export function passes(test: KeyTest, keys: Set<string>): boolean {

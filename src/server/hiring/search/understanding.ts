@@ -1,6 +1,7 @@
 import { CONTRACT_TYPES, WORKING_TIMES } from '@shared/hiring/offers/offer';
 import type { Understood } from '@shared/hiring/search/routes';
 import type { Database } from '../../platform/db/client';
+import { remembered } from '../../platform/remembered';
 import { isTradeWord } from '../trades/trades';
 import { stemOf, wordsOf } from '../words/french';
 import { anyOf } from './keyTest';
@@ -15,11 +16,22 @@ export interface Understanding extends Meaning {
   understood: Understood;
 }
 
+/** People type the same queries all day. Only one with a doubtful word depends on the offers. */
+const firstLookAt = remembered((q) => {
+  const reading = readQuery(q);
+  const doubtful = doubtfulWords(reading);
+  const settled = doubtful.length === 0 ? withCorrections(q, reading, new Map()) : null;
+  return { q, reading, doubtful, settled };
+});
+
 /** What each of these queries means, with one look-up of spellings for all of them. */
 export async function understand(db: Database, queries: string[]): Promise<Understanding[]> {
-  const readings = queries.map(readQuery);
-  const spellings = await lookUpSpellings(db, readings.flatMap(doubtfulWords));
-  return queries.map((q, at) => withCorrections(q, readings[at]!, spellings));
+  const looks = queries.map(firstLookAt);
+  const spellings = await lookUpSpellings(
+    db,
+    looks.flatMap(({ doubtful }) => doubtful),
+  );
+  return looks.map(({ q, reading, settled }) => settled ?? withCorrections(q, reading, spellings));
 }
 
 /** The word that was meant: the one misspelt, or the only one begun, if it speaks of a trade. */
