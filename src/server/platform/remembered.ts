@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const MAX_RESULTS = 5000;
+const MAX_RESULTS = 2000;
 
 /** A pure function that keeps its results for the latest texts. Callers share them, and change none. */
 export function remembered<Result extends NonNullable<unknown>>(

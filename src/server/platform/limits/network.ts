@@ -1,11 +1,11 @@
 import ipaddr from 'ipaddr.js';
+import { remembered } from '../remembered';
 
 /** Whom a limit per address counts. An IPv6 subscriber can pick any address of a whole /64. */
-export function networkOf(ip: string): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
-}
+export const networkOf = remembered((ip): string =>
+  ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip,
+);
 
-export function isLoopback(ip: string): boolean {
-  return ipaddr.isValid(ip) && ipaddr.process(ip).range() === 'loopback';
-}
+export const isLoopback = remembered(
+  (ip): boolean => ipaddr.isValid(ip) && ipaddr.process(ip).range() === 'loopback',
+);
