@@ -17,7 +17,7 @@ import {
   placeKey,
   titleKey,
   tradeKey,
-  UNEXPLAINED_TITLE_KEY,
+  unexplainedKey,
   type Fact,
 } from './keys';
 import type { Lexicon } from './lexicon';
@@ -37,12 +37,14 @@ export function entryOf(
 ): { fingerprint: string } & Record<string, unknown> {
   const named = tradesNamedIn(offer.title);
   const trades = tradesOf(offer, named);
+  const isExplained = named.some((trade) => trades.includes(trade));
   const cell = cellAt(offer);
   const hourlyCents = hourlyCentsOf(offer);
   const keys = [
-    ...wordKeys(offer, lexicon),
+    ...wordKeys(offer, lexicon, isExplained),
     companyNameKey(offer.company ?? ''),
-    ...tradeKeys(trades, named),
+    ...trades.map(tradeKey),
+    ...trades.slice(0, 1).map(mainTradeKey),
     ...factsOf(offer, trades).map(factKey),
     hourlyCents === null ? null : payKey(hourlyCents),
     placeKey(offer.cityCode),
@@ -67,21 +69,19 @@ export function entryOf(
   };
 }
 
-function wordKeys({ title, company, city, hours, description }: Offer, lexicon: Lexicon): string[] {
+function wordKeys(offer: Offer, lexicon: Lexicon, isExplained: boolean): string[] {
+  const { title, company, city, hours, description } = offer;
   const inTitle = lexicon.read(title, TITLE_USES);
   const inCompany = lexicon.read(company ?? '', 1);
   // The town is read twice, so that Mâcon is found with its accent and without.
   const elsewhere = lexicon.read([city, unaccented(city), hours, description].join('\n'), 1);
-  return inTitle.concat(inCompany, elsewhere, inTitle.map(titleKey), inCompany.map(companyKey));
-}
-
-function tradeKeys(trades: Trade[], namedInTitle: Trade[]): string[] {
-  const isExplained = namedInTitle.some((trade) => trades.includes(trade));
-  return [
-    ...trades.map(tradeKey),
-    ...trades.slice(0, 1).map(mainTradeKey),
-    ...(isExplained ? [] : [UNEXPLAINED_TITLE_KEY]),
-  ];
+  return inTitle.concat(
+    inCompany,
+    elsewhere,
+    inTitle.map(titleKey),
+    inCompany.map(companyKey),
+    isExplained ? [] : inTitle.map(unexplainedKey),
+  );
 }
 
 function factsOf(offer: Offer, trades: Trade[]): Fact[] {

@@ -1,8 +1,9 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Offer } from '@shared/hiring/offers/offer';
 import { TRADES_TEXT } from '../trades/trades';
 import { MEANINGS } from '../words/abbreviations';
 import { FRENCH_RULES } from '../words/french';
+import { cardFieldsOf } from './cards';
 import { WORDINGS } from './conditions';
 import { entryOf } from './entry';
 import { createLexicon } from './lexicon';
@@ -41,9 +42,6 @@ const SAMPLE: Offer = {
  */
 export function indexKind(): string {
   const rules = [...FRENCH_RULES, ...Object.values(WORDINGS)].map(String);
-  return createHash('sha256')
-    .update(
-      JSON.stringify([TRAITS, TRADES_TEXT, MEANINGS, rules, entryOf(SAMPLE, createLexicon())]),
-    )
-    .digest('hex');
+  const sample = [entryOf(SAMPLE, createLexicon()), cardFieldsOf(SAMPLE)];
+  return hash('sha256', JSON.stringify([TRAITS, TRADES_TEXT, MEANINGS, rules, sample]));
 }

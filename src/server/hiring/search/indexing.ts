@@ -1,5 +1,6 @@
 import type { Offer } from '@shared/hiring/offers/offer';
 import type { Database } from '../../platform/db/client';
+import { addCards } from './cards';
 import { hideCopies } from './copies';
 import { entryOf } from './entry';
 import { createLexicon, type Lexicon } from './lexicon';
@@ -36,6 +37,7 @@ export async function addEntries(
     'insert into search_entries select * from json_populate_recordset(null::search_entries, $1)',
     [JSON.stringify(entries)],
   );
+  await addCards(db, offers);
   // GIN holds new keys in a list that every search reads whole, until it is told to file them.
   await db.$client.query("select gin_clean_pending_list('search_entries_keys_index')");
   return entries.map(({ fingerprint }) => fingerprint);

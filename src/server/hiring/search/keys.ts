@@ -32,8 +32,10 @@ export function mainTradeKey({ number }: Trade): string {
   return `$$${number}`;
 }
 
-/** The title does not name the offer's trade, so its own words must be able to find it. */
-export const UNEXPLAINED_TITLE_KEY = '$none';
+/** A word of a title that does not name the offer's trade, and so must be able to find it. */
+export function unexplainedKey(stem: string): string {
+  return `?${stem}`;
+}
 
 export type Fact = ContractType | WorkingTime | Sector | Schedule | 'beginners' | 'noLicence';
 

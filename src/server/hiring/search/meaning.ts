@@ -9,7 +9,7 @@ import {
   mainTradeKey,
   titleKey,
   tradeKey,
-  UNEXPLAINED_TITLE_KEY,
+  unexplainedKey,
   type Fact,
 } from './keys';
 import { allOf, anyOf, type KeyTest } from './keyTest';
@@ -71,7 +71,7 @@ export function meaningOfWords(reading: Reading, spellings: Spellings): Meaning 
   );
   const titled = phrases.map(({ stems }) => allOf(stems.map(titleKey)));
   const asRead = allOf([
-    anyOf([trades.test, ...titled.map((words) => allOf([UNEXPLAINED_TITLE_KEY, words]))]),
+    anyOf([trades.test, ...phrases.map(({ stems }) => allOf(stems.map(unexplainedKey)))]),
     ...keywords.map((term, at) => (at === 0 && leadsWithRole ? inTitle[0]! : anyOf(formsOf(term)))),
     ...KINDS_OF_FACT.map((kind) => anyOf(facts.filter((fact) => kind.includes(fact)).map(factKey))),
   ]);

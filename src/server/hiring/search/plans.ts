@@ -62,26 +62,36 @@ function rankOf(shape: Shape): string {
   return cases.length > 0 ? `case ${cases.join(' ')} else 0 end` : '0';
 }
 
-/** The rows of `source` that pass every test but that of the keys. */
-function matches(shape: Shape, source: string, rank = '0'): string {
+/** The entries that pass these tests, and those of the search but for its keys and its dates. */
+function entriesWhere(shape: Shape, rank: string, firstTests: string[] = []): string {
   const tests = [
+    ...firstTests,
     shape.hasTraits && 'traits & :unwantedTraits = 0',
     shape.hasPay && `hourly_cents >= ${hidden(':minHourlyCents', 'int')}`,
     shape.hasStart && `starts_on <= ${hidden(':startsBy', 'date')}`,
-    shape.hasDates && publishedSince(':from'),
     shape.hasCircle && `${SQUARED_CHORD} <= :maxSquaredChord`,
     IS_SHOWN,
   ].filter(Boolean);
   return `
     select ${rank} as rank, published_at, offer_id, city_code,
       ${shape.hasCircle ? SQUARED_CHORD : 'null::float8'} as squared_chord
-    from ${source} entry where ${tests.join(' and ')}`;
+    from search_entries where ${tests.join(' and ')}`;
+}
+
+/** The matches of a search that has no keys. */
+function matches(shape: Shape, rank = '0'): string {
+  return entriesWhere(shape, rank, shape.hasDates ? [publishedSince(':from')] : []);
 }
 
 /** `offset 0` leaves the planner no index to choose but that of the keys. */
-function entriesWhere({ hasCircle }: Shape, ...otherKeyTests: string[]): string {
-  const tests = [holds(':keys'), ...(hasCircle ? [holds(':cellKeys')] : []), ...otherKeyTests];
-  return `(select * from search_entries where ${tests.join(' and ')} offset 0)`;
+function keyMatches(shape: Shape, rank = '0', ...otherKeyTests: string[]): string {
+  const tests = [
+    holds(':keys'),
+    ...(shape.hasCircle ? [holds(':cellKeys')] : []),
+    ...otherKeyTests,
+  ];
+  return `select * from (${entriesWhere(shape, rank, tests)} offset 0) entry
+    where ${shape.hasDates ? publishedSince(':from') : 'true'}`;
 }
 
 function best({ hasCursor, sort }: Shape, rows: string): string {
@@ -97,7 +107,7 @@ function best({ hasCursor, sort }: Shape, rows: string): string {
 
 /** Walks the index of dates. */
 function latest(shape: Shape): Plan {
-  const all = matches(shape, 'search_entries');
+  const all = matches(shape);
   return {
     shared: [],
     all,
@@ -109,7 +119,7 @@ function latest(shape: Shape): Plan {
 
 /** Walks the index of places or that of traits, in which each group is in order of date. */
 function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan {
-  const inGroup = `${matches(shape, 'search_entries', rankOf(shape))} and ${column} = wanted`;
+  const inGroup = `${matches(shape, rankOf(shape))} and ${column} = wanted`;
   // `offset 0` keeps this a loop, where the planner might prefer a join that reads every group.
   const eachGroup = (rows: string): string =>
     `select found.* from unnest(${hidden(groups, 'int[]')}) wanted, lateral (${rows} offset 0) found`;
@@ -123,7 +133,7 @@ function byGroups(shape: Shape, column: 'cell' | 'traits', groups: string): Plan
 
 /** Reads each match once, for all three parts. */
 function byKeysAndCircle(shape: Shape): Plan {
-  const nearby = matches(shape, entriesWhere(shape), rankOf(shape));
+  const nearby = keyMatches(shape, rankOf(shape));
   return {
     shared: [`nearby as materialized (${nearby})`],
     all: 'select * from nearby',
@@ -144,13 +154,13 @@ function byKeys(shape: Shape): Plan {
     const ofThisRank = [...preferred.slice(at, at + 1), ...noBetter];
     for (const age of [holds(':recentKeys'), `not ${holds(':recentKeys')}`]) {
       const rank = String(preferred.length - at);
-      slices.push(best(shape, matches(shape, entriesWhere(shape, ...ofThisRank, age), rank)));
+      slices.push(best(shape, keyMatches(shape, rank, ...ofThisRank, age)));
     }
   }
   return {
     shared: [],
-    all: matches(shape, entriesWhere(shape)),
-    today: `${matches(shape, entriesWhere(shape, holds(':todayKeys')))} and ${IS_TODAY}`,
+    all: keyMatches(shape),
+    today: `${keyMatches(shape, '0', holds(':todayKeys'))} and ${IS_TODAY}`,
     page: `${slices.join(' union all ')} ${ONE_PAGE}`,
   };
 }

@@ -12,20 +12,18 @@ import { statementFor } from './statement';
 interface Answer {
   total: string;
   newToday: string;
-  /** A JSON array of hits. Null if there are none. */
+  /** The hits as JSON, with commas between. Null if there are none. */
   items: string | null;
   /** Where the page ends, if another follows. */
   last: unknown[] | null;
 }
 
-const HIT = `
-  select id, title, company, contract_type as "contractType", city, lat, lng,
-    working_time as "workingTime", hours, start_date as "startDate",
-    salary_min_cents as "salaryMinCents", salary_max_cents as "salaryMaxCents",
-    salary_period as "salaryPeriod",
-    to_char(published_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "publishedAt",
-    round(${2 * EARTH_RADIUS_KM} * asin(sqrt(squared_chord) / 2) * 100) / 100 as "distanceKm"
-  from offers where id = offer_id`;
+const DISTANCE_KM = `round(${2 * EARTH_RADIUS_KM} * asin(sqrt(squared_chord) / 2) * 100) / 100`;
+
+const HIT = `concat(
+  '{', (select fields from search_cards card where card.offer_id = numbered.offer_id),
+  ',"distanceKm":', coalesce((${DISTANCE_KM})::text, 'null'), '}'
+)`;
 
 function answerFrom({ shared, all, quickestOrder = '', today, page }: Plan): string {
   return `
@@ -35,7 +33,7 @@ function answerFrom({ shared, all, quickestOrder = '', today, page }: Plan): str
         else (select count(*) from (${all} ${quickestOrder} limit ${MAX_TOTAL + 1}) found) end as total
     from (select count(*) as "newToday" from (${today}) found) counted, (
       select
-        json_agg((select hit from (${HIT}) hit)) filter (where place <= ${SEARCH_PAGE_SIZE})::text as items,
+        string_agg(${HIT}, ',') filter (where place <= ${SEARCH_PAGE_SIZE}) as items,
         case when count(*) > ${SEARCH_PAGE_SIZE} then
           json_agg(json_build_array(rank, published_at, offer_id)) filter (where place = ${SEARCH_PAGE_SIZE}) -> 0
         end as last
@@ -51,7 +49,7 @@ export async function searchOffers(
   return new Content(JSON_TYPE, await searchAsJson(ctx, query));
 }
 
-/** PostgreSQL writes the hits as JSON, and they are passed on without being parsed. */
+/** The hits come as JSON, and are passed on without being parsed. */
 export async function searchAsJson(
   ctx: Pick<Context, 'db' | 'now'>,
   query: SearchQuery,
@@ -62,5 +60,5 @@ export async function searchAsJson(
   );
   const { items, last, total, newToday } = only(rows);
   const nextCursor = JSON.stringify(last && encodeCursor(last));
-  return `{"items":${items ?? '[]'},"nextCursor":${nextCursor},"total":${total},"newToday":${newToday},"understood":${JSON.stringify(understood)}}`;
+  return `{"items":[${items ?? ''}],"nextCursor":${nextCursor},"total":${total},"newToday":${newToday},"understood":${JSON.stringify(understood)}}`;
 }

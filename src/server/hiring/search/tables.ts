@@ -55,5 +55,13 @@ export const searchEntries = pgTable(
   ],
 );
 
-/** One row: the `indexKind` of the release that built the two tables above. */
+/** What a list of results shows of each entry, ready to send. */
+export const searchCards = pgTable('search_cards', {
+  offerId: text()
+    .primaryKey()
+    .references(() => searchEntries.offerId, { onDelete: 'cascade' }),
+  fields: text().notNull(),
+});
+
+/** One row: the `indexKind` of the release that built the tables above. */
 export const searchIndexKind = pgTable('search_index_kind', { kind: text().primaryKey() });
