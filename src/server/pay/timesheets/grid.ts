@@ -42,6 +42,7 @@ function mondayIn({ weekStart, year }: Row): Day | null {
   return parseWeek(weekStart) ?? parseWeek(`${weekStart} ${year}`);
 }
 
+/** Blank days are left out, since they may be in another month's file. A row of blanks empties its week. */
 function daysIn(row: Row): { date: Day; minutes: number }[] {
   const monday =
     mondayIn(row) ??
@@ -61,7 +62,8 @@ function daysIn(row: Row): { date: Day; minutes: number }[] {
       en: `The days add up to ${found}, and the total says ${stated}.`,
     });
   }
-  return days;
+  const stated = days.filter((_, index) => row[WEEKDAYS[index]!] !== null);
+  return stated.length > 0 ? stated : days;
 }
 
 function entriesOf(row: Row, meanings: Meanings): (DayEntry & { payCode: string | null })[] {

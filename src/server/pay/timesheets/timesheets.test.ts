@@ -201,6 +201,31 @@ test.each([
   expect((await load(['04/01/2027;7,30'], { answers })).totals?.minutes).toBe(minutes);
 });
 
+test('7,3 is asked about too, since a spreadsheet saves 7,30 so', async () => {
+  const { load } = await timesheet('Date;Heures');
+  expect((await load(['04/01/2027;7,3'])).questions).toMatchObject([{ id: 'decimals' }]);
+  const { totals } = await load(['04/01/2027;7,3'], { answers: { decimals: 'minutes' } });
+  expect(totals.minutes).toBe(450);
+});
+
+test.each([
+  ['Jour;Date;Heures', 'lundi;04/01/2027;4', { Jour: 'ignore' }, ['Jour', 'Date'], 240],
+  [
+    'Date;Heures (matin);Heures (soir)',
+    '04/01/2027;4;4',
+    { 'Heures (soir)': 'addedMinutes' },
+    ['Heures (matin)', 'Heures (soir)'],
+    480,
+  ],
+])(
+  'two headers for one column are asked about: %s',
+  async (headers, row, answers, ids, minutes) => {
+    const { load } = await timesheet(headers);
+    expect((await load([row])).questions?.map(({ id }) => id)).toEqual(ids);
+    expect(await load([row], { answers })).toMatchObject({ created: 1, totals: { minutes } });
+  },
+);
+
 test('totals and subtotals are skipped, and listed', async () => {
   const { worker, load } = await timesheet('Nom;Date;Heures');
   const rows = [
@@ -277,6 +302,16 @@ describe('a grid', () => {
     await load(['2026-S53;7;0;0;0;0;5;0;12']);
     expect(await load(['2026-S53;7;0;0;0;0;0;0;7'])).toMatchObject({ updated: 1, unchanged: 1 });
     expect(await stored()).toMatchObject([{ days: [{ minutes: 420 }] }, { days: [] }]);
+  });
+
+  test('leaves alone the other month of a week, whose days are blank', async () => {
+    const { load, stored } = await timesheet(`${HEADERS};Expense`);
+    await load(['2027-S13;7;7;7;;;;;21;21,00']);
+    expect(await load(['2027-S13;;;;8;8;;;16;14,00'])).toMatchObject({ created: 1, updated: 0 });
+    expect(await stored()).toMatchObject([
+      { days: Array(3).fill({ minutes: 420 }), extras: [{ cents: 2100 }] },
+      { days: Array(2).fill({ minutes: 480 }), extras: [{ cents: 1400 }] },
+    ]);
   });
 
   test('is held to its own total', async () => {

@@ -193,13 +193,13 @@ function soleValue<Value>(values: Value[]): Value | undefined {
 
 /** Items separated by semicolons, bars or line ends, or else the API's own JSON list. */
 export function list<Item>(
-  readItem: (item: string) => Item,
+  readItem: (item: string) => Item | Item[],
   schema: z.ZodType<Item>,
 ): (cell: string) => Item[] {
   return (cell) => {
     if (!cell.startsWith('[')) {
       const items = cell.split(/[;|\n]/).map((item) => line(item).trim());
-      return items.filter(Boolean).map(readItem);
+      return items.filter(Boolean).flatMap(readItem);
     }
     try {
       return schema.array().parse(JSON.parse(cell));

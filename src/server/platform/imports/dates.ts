@@ -1,6 +1,7 @@
 import { dayField, instantField, monthField } from '@shared/api/fields';
 import { plainWords } from '@shared/plainWords';
 import {
+  agencyDay,
   DEFAULT_TIME_ZONE,
   instantAt,
   mondayOf,
@@ -17,7 +18,7 @@ const MONTH_NAMES = [
 const WEEKDAY = /^((lun|mar|mercre|jeu|vendre|same)di|dimanche|[a-z]+day) /;
 
 const TIME =
-  /(?:T|,? (?:à )?)(?<hours>\d\d?)[:h](?<minutes>[0-5]\d)(?::(?<seconds>[0-5]\d(?:\.\d+)?))? ?(?<half>[ap]m)? ?(?<zone>Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+  /(?:T|,? (?:à )?)(?<hours>\d\d?)(?: ?h|(?::| ?h ?)(?<minutes>[0-5]\d)(?::(?<seconds>[0-5]\d(?:\.\d+)?))?) ?(?<half>[ap]m)? ?(?<zone>Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
 
 function twoDigits(figure: string | number): string {
   return String(figure).padStart(2, '0');
@@ -37,6 +38,7 @@ function monthNumber(word: string): string {
 /** "2027-02-01", "01/02/2027", "1er févr. 27", "Feb 1, 2027". In figures, the day comes before the month. */
 export function parseDay(typed: string): Day | null {
   if (/^\d{4}-\d\d-\d\d$/.test(typed)) return dayField.safeParse(typed).data ?? null;
+  if (isMidnightInUtc(typed)) return agencyDay(typed);
   const parts = plainWords(typed.replace(TIME, ''))
     .replace(WEEKDAY, '')
     .replace(/(\d)(er|st|nd|rd|th)\b/, '$1')
@@ -54,10 +56,20 @@ export function parseDay(typed: string): Day | null {
   );
 }
 
+/** Programs write the start of 1 February in Paris as "2027-01-31T23:00:00Z". */
+function isMidnightInUtc(typed: string): boolean {
+  const instant = inUtc(typed);
+  return instant !== null && instant === instantAt(DEFAULT_TIME_ZONE, agencyDay(instant));
+}
+
+function inUtc(typed: string): Instant | null {
+  return (typed.endsWith('Z') && instantField.safeParse(typed).data) || null;
+}
+
 /** A day and perhaps a time. With no offset, it is read on the clocks of mainland France. */
 export function parseInstant(typed: string): Instant | null {
   // Reading the standard spelling first spares a large feed all the rest.
-  const standard = typed.endsWith('Z') && instantField.safeParse(typed).data;
+  const standard = inUtc(typed);
   if (standard) return standard;
   const day = parseDay(typed);
   const {

@@ -1,7 +1,7 @@
 import { plainWords } from '@shared/plainWords';
 import { FileError } from '../sheets/faults';
 import type { Columns } from './columns';
-import { IGNORE, type Interview } from './questions';
+import { IGNORE, interviewWith, type Interview } from './questions';
 
 const IN_BRACKETS = /[([][^([]*[)\]]\s*$/;
 /** "Paniers (nombre)" is not the amount that "Paniers (€)" is. */
@@ -58,6 +58,19 @@ export function headingsOf(columns: Columns, interview: Interview): Headings {
         .filter((name) => !present.includes(name));
     },
   };
+}
+
+/** A mistyped answer would be remembered, and reported as followed. */
+export function requireKnownChoices(columns: Columns, given: Interview, headers: string[]): void {
+  const { nameOf } = headingsOf(columns, interviewWith({}));
+  for (const header of headers) {
+    const chosen = given.answerTo(header) ?? IGNORE;
+    if (chosen === IGNORE || nameOf(chosen)) continue;
+    throw new FileError({
+      fr: `"${header}" est associée à "${chosen}", qui n’est ni "${IGNORE}" ni une colonne d’un tel fichier.`,
+      en: `"${header}" is mapped to "${chosen}", which is neither "${IGNORE}" nor a column of such a file.`,
+    });
+  }
 }
 
 export function requireColumns(columns: Columns, headings: Headings, headers: string[]): void {

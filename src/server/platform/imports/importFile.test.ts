@@ -76,6 +76,12 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test.each(['utf-8', 'windows-1252'])('in %s, with its first accent far down', async (name) => {
+    const csv = `ref;name;amount\n${';;\n'.repeat(100_000)}A;Zoé;1\n`;
+    await importText(server, tips, iconv.encode(csv, name));
+    expect(await stored()).toMatchObject([{ name: 'Zoé' }]);
+  });
+
   test('any text survives quoting, across the chunks of a long file', async () => {
     const awkward = fc.string({
       unit: fc.constantFrom('"', ';', ',', '\n', 'é', '😀', ' '),
@@ -139,8 +145,12 @@ test.each([
   ['month first (2/15/2027 on row 3)', 'ref,amount,date\nA,1,1/4/2027\nB,1,2/15/2027\n'],
   [
     'mixes several encodings',
-    Buffer.concat([Buffer.from(`é\n${rowsOf(30_000)}`), Buffer.from('é,1\n', 'latin1')]),
+    Buffer.concat([
+      Buffer.from(`ref,amount\n${`${'é'.repeat(500)},1\n`.repeat(5000)}`),
+      Buffer.from('é,1\n', 'latin1'),
+    ]),
   ],
+  ['mixes several encodings', Buffer.from('ref,amount,name\nA,1,Hélène\nB,1,Zoé').subarray(0, -1)],
   ['holds no record', '{"message":"quota exceeded"}'],
   ['cut short or malformed', '[{"ref":"A","amount":1},{"ref":'],
   ['cut short or malformed', `[{"ref":${'['.repeat(100)}${']'.repeat(100)}}]`],
@@ -161,6 +171,15 @@ test('a header is mapped once for files like it, and a dry run remembers nothing
     answers,
   });
   await expect(importText(server, tips, 'ref;name;Pourboire\nC;;1')).rejects.toThrow('lacks');
+});
+
+test('a header that is mapped to no column refuses the file, and is not remembered', async () => {
+  const csv = 'ref;Prénom;amount\nA;Ann;1';
+  await expect(importText(server, tips, csv, { answers: { prenom: 'ignorer' } })).rejects.toThrow(
+    '"Prénom" is mapped to "ignorer"',
+  );
+  expect(await stored()).toEqual([]);
+  expect(await importText(server, tips, csv)).not.toHaveProperty('answers');
 });
 
 test('of a workbook’s sheets, the operator chooses between those that fit, each time', async () => {

@@ -4,7 +4,7 @@ import { columnQuestions, ignoredColumns } from './columnQuestions';
 import type { Values } from './columns';
 import { byOwner } from './gather';
 import { severalRowsEach } from './groups';
-import { requireColumns } from './headers';
+import { requireColumns, requireKnownChoices } from './headers';
 import type { Importer } from './importer';
 import { keyText } from './keys';
 import type { ImportContext, ImportKind } from './kind';
@@ -24,9 +24,9 @@ export async function importSheet(
   tally: Tally,
 ): Promise<void> {
   const { report } = tally;
-  const aboutSheets = interviewWith(given);
-  const { sheet, others } = await chooseSheet(ctx.file, importer.kinds, aboutSheets);
-  if (!sheet) return tally.ask(aboutSheets.open());
+  const justGiven = interviewWith(given);
+  const { sheet, others } = await chooseSheet(ctx.file, importer.kinds, justGiven);
+  if (!sheet) return tally.ask(justGiven.open());
   if (others.length > 0) report.ignoredSheets = others;
 
   const likeFiles = filesLike(importer.name, sheet.headers);
@@ -35,11 +35,12 @@ export async function importSheet(
   if (Object.keys(answers).length > 0) report.answers = answers;
   const interview = interviewWith(answers);
   const { kind, headings } = fitter(importer.kinds, interview)(sheet.headers);
+  requireKnownChoices(kind.columns, justGiven, sheet.headers);
   if (!sheet.headersVary) requireColumns(kind.columns, headings, sheet.headers);
 
   const survey = await surveyOf(sheet);
   report.ignoredColumns = ignoredColumns(survey, headings);
-  columnQuestions(kind.columns, headings, survey).forEach(interview.ask);
+  columnQuestions(kind.columns, headings, sheet, survey).forEach(interview.ask);
   const lines = await linesOf(ctx, { kind, sheet, headings, interview });
   const facts = await kind.study?.({
     ctx,

@@ -28,8 +28,9 @@ export interface Survey {
   columns: Map<string, ColumnSurvey>;
 }
 
+/** A spreadsheet saves a typed "7,30" as "7,3". */
 export function isClockLike(cell: string): boolean {
-  return /[.,](15|30|45)\D*$/.test(cell);
+  return /[.,](15|30?|45)\D*$/.test(cell);
 }
 
 /** Reads a sheet to its end, so that one which must be refused is refused before anything is written. */

@@ -1,13 +1,17 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import { FileError } from './faults';
 
-const SAMPLE_BYTES = 128 * 1024;
+const START_BYTES = 128 * 1024;
 
-/** Unicode, and what French Excel saves. */
-const detectEncodings = ['utf-8', 'utf-16', 'windows-1252'];
+const DETECTION = {
+  // Unicode, and what French Excel saves.
+  includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
+  // A file of figures may have its first accent far down.
+  maxBytes: 4 * 1024 ** 2,
+};
 
 export const EMPTY = { fr: 'Le fichier est vide.', en: 'The file is empty.' };
 const NOT_TEXT = {
@@ -18,16 +22,16 @@ const NOT_TEXT = {
 export interface TextFile {
   /** Enough to find the format and the header. */
   start: string;
-  /** Throws at a byte that does not fit the encoding, so no name is ever stored garbled. */
+  /** Throws at a byte that does not fit the encoding. */
   chunks(): AsyncGenerator<string>;
 }
 
 /** Opens a file as text whose lines end in `\n`. */
 export async function openText(path: string): Promise<TextFile> {
-  const sample = await buffer(createReadStream(path, { end: SAMPLE_BYTES - 1 }));
-  const { encoding } = detect(sample, { detectEncodings });
+  const sample = await buffer(createReadStream(path, { end: DETECTION.maxBytes - 1 }));
+  const { encoding } = chardet.detect(sample, DETECTION);
   if (!encoding) throw new FileError(sample.length === 0 ? EMPTY : NOT_TEXT);
-  const start = withPlainLineEnds(iconv.decode(sample, encoding));
+  const start = withPlainLineEnds(iconv.decode(sample.subarray(0, START_BYTES), encoding));
   if (start.trim() === '') throw new FileError(EMPTY);
 
   return {
@@ -40,11 +44,12 @@ export async function openText(path: string): Promise<TextFile> {
         yield withPlainLineEnds(previous.endsWith('\r') ? text.replace(/^\n/, '') : text);
         previous = text;
       }
+      decodeOrRefuse(() => decoder.end());
     },
   };
 }
 
-function decodeOrRefuse(decode: () => string): string {
+function decodeOrRefuse<Text>(decode: () => Text): Text {
   try {
     return decode();
   } catch {

@@ -54,10 +54,34 @@ test('an assignment is placed by its commune, with its premiums, shifts, raises 
 });
 
 test.each([
+  '04/01/2027 08:00-12:00 14:00-17:00',
+  'lun 8h-12h / 14h-17h',
+  'lundi de 8h à 12h et de 14h à 17h',
+])('a day may have two shifts: %s', async (cell) => {
+  expect((await load('Horaires', [`S;04/01/2027;04/01/2027;13;${cell}`])).rejected).toEqual([]);
+  expect((await read('S')).shifts).toEqual([
+    { date: '2027-01-04', start: '08:00', end: '12:00', breakMinutes: 0 },
+    { date: '2027-01-04', start: '14:00', end: '17:00', breakMinutes: 0 },
+  ]);
+});
+
+test.each([
+  ['pause 45', 45],
+  ['(20 min)', 20],
+  ['30 min', 30],
+  ['pause 1h', 60],
+  ['(pause 1h30)', 90],
+])('a break of "%s" lasts %i minutes', async (pause, breakMinutes) => {
+  await load('Horaires', [`P;04/01/2027;04/01/2027;13;lun 8h-17h ${pause}`]);
+  expect((await read('P')).shifts).toMatchObject([{ end: '17:00', breakMinutes }]);
+});
+
+test.each([
   ['Prime de nuit', '25', '€ or %'],
   ['Primes', 'Outillage : 2 €/jour', 'is not a premium'],
   ['Primes', 'Prime de froid : 2 €', 'is not a premium'],
   ['Horaires', 'en 2x8', 'is not a shift'],
+  ['Horaires', '04/01/2027 06:00-08:00 09:00-12:00 14:00-17:00', 'is not a shift'],
   ['Horaires', '[null]', 'JSON list'],
 ])('%s does not guess at %s', async (header, cell, why) => {
   const { rejected } = await load(header, [`X;04/01/2027;08/01/2027;13;${cell}`]);

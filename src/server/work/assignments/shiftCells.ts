@@ -8,9 +8,11 @@ const WEEKDAYS = [
   'monday tuesday wednesday thursday friday saturday sunday',
 ].flatMap((names) => names.split(' '));
 
-const TIME = String.raw`\d\d? ?[h:](?: ?\d\d)?`;
-const SHIFT = new RegExp(
-  String.raw`^(?<days>.{1,60}?)(?: ?:| de)? (?<start>${TIME}) ?[-–à] ?(?<end>${TIME})(?:[ ,(]+(?:pause |break )?(?<pause>\d+)(?: ?mi?n)?\)?)?$`,
+/** In "12h 14h-17h" and "16h 30 min", the second figure is not the minutes of the first. */
+const TIME = String.raw`\d\d? ?[h:](?: ?\d\d(?! ?[h:m]))?`;
+const HOURS = new RegExp(`(${TIME}) ?[-–à] ?(${TIME})`, 'gi');
+const SHIFTS = new RegExp(
+  String.raw`^(?<days>[^:]{1,60}?)(?: ?:| de)? (?<hours>${HOURS.source}(?:[ ,/]+(?:et )?(?:de )?${HOURS.source})?)(?:[ ,(]+(?:(?:pause|break) (?<longPause>${TIME})|(?:pause |break )?(?<pause>\d+)(?: ?mi?n)?)\)?)?$`,
   'i',
 );
 /** Three years, which is longer than any assignment. */
@@ -30,18 +32,29 @@ function unclear(item: string): never {
   );
 }
 
-function shiftItem(item: string): ShiftItem {
-  const { days, start, end, pause = '0' } = SHIFT.exec(item)?.groups ?? {};
-  if (!days || !start || !end) return unclear(item);
-  const times = { start: cells.time(start), end: cells.time(end), breakMinutes: Number(pause) };
-  if (/\d/.test(days)) return { date: cells.day(days), ...times };
-  const spans = unaccented(days)
-    .replace(/^du /, '')
-    .split(/,| et /);
-  return { weekdays: spans.flatMap((span) => weekdaysIn(span) ?? unclear(item)), ...times };
+/** "lun-ven 8h-16h pause 60", "04/01/2027 8h-12h 14h-17h". */
+function shiftItems(item: string): ShiftItem[] {
+  const { days, hours, longPause, pause = '0' } = SHIFTS.exec(item)?.groups ?? {};
+  if (!days || !hours) return unclear(item);
+  const when = /\d/.test(days)
+    ? { date: cells.day(days) }
+    : { weekdays: spansIn(days).flatMap((span) => weekdaysIn(span) ?? unclear(item)) };
+  const breakMinutes = longPause ? cells.duration(longPause, '') : Number(pause);
+  return Array.from(hours.matchAll(HOURS), ([, start, end], index) => ({
+    ...when,
+    start: cells.time(start!),
+    end: cells.time(end!),
+    breakMinutes: index === 0 ? breakMinutes : 0,
+  }));
 }
 
-export const shiftsCell = cells.list<ShiftItem>(shiftItem, plannedShiftSchema);
+export const shiftsCell = cells.list<ShiftItem>(shiftItems, plannedShiftSchema);
+
+function spansIn(days: string): string[] {
+  return unaccented(days)
+    .replace(/^du /, '')
+    .split(/,| et /);
+}
 
 /** "sam", "lun-ven", "dimanche au jeudi". */
 function weekdaysIn(span: string): number[] | null {
