@@ -43,6 +43,7 @@ test.each([
   ['Rejoignez-nous !', 'N1101', ['Cariste']],
   ['Opérateur polyvalent', 'N1101', ['Cariste']],
   ['Inventoriste', 'N1103', ['Inventoriste']],
+  ['Renfort pour les fêtes', 'N1103', ['Préparateur de commandes']],
   // G1602 stood for the whole kitchen before it was split.
   ['Cuisinier', 'G1602', ['Cuisinier', 'Commis de cuisine']],
   ['Cariste', 'N9999', ['Cariste']],
