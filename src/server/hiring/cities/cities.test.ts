@@ -170,6 +170,10 @@ describe('resolving a place', () => {
     expect(() => resolveCity(label, postcode)).toThrow(message);
   });
 
+  test('a CEDEX code tells one overseas Saint-Pierre from the others', () => {
+    expect(resolveCity('ST PIERRE CEDEX', '97448').department).toBe('974');
+  });
+
   test('any commune resolves by its name and postcode', () => {
     fc.assert(
       fc.property(

@@ -1,4 +1,4 @@
-import { labelOf } from '@shared/hiring/cities/city';
+import { labelOf, type City } from '@shared/hiring/cities/city';
 import { cityRefusals } from '@shared/hiring/cities/refusals';
 import { allCommunes, type Commune } from './communes';
 import { lookup } from './lookup';
@@ -6,6 +6,8 @@ import { nameKey } from './nameKey';
 
 /** Small communes whose name, with no postcode, means the department or the region. */
 const AREA_NAMES = ['bretagne', 'correze', 'doubs', 'la reunion', 'mayenne'];
+
+const NAMED_IN_REFUSAL = 5;
 
 const WITH_DEPARTMENT = [
   /^(?<department>\d[\dAB]\d?) ?- ?(?<name>.+)$/,
@@ -32,8 +34,12 @@ export function resolveCity(label: string, postcode: string | null = null): Comm
 
   const place = postcode ? `${label}, ${postcode}` : label;
   if (best.length === 0) throw cityRefusals.place_unknown({ place });
-  const among = best.slice(0, 5).map(labelOf);
-  throw cityRefusals.place_ambiguous({ place, among: among.join(', ') });
+  throw cityRefusals.place_ambiguous({ place, among: firstLabelsOf(best) });
+}
+
+/** The few that a refusal names. */
+export function firstLabelsOf(cities: City[]): string {
+  return cities.slice(0, NAMED_IN_REFUSAL).map(labelOf).join(', ');
 }
 
 function candidates(key: string, postcode: string | null): Commune[] {
@@ -42,8 +48,10 @@ function candidates(key: string, postcode: string | null): Commune[] {
   const served = withPostcode(postcode);
   const fromSurest = [
     named.filter((commune) => served.includes(commune)),
-    // A CEDEX code, or that of an arrondissement, is not among its commune's own.
-    named.filter(({ postcodes }) => postcodes[0]?.slice(0, 2) === postcode.slice(0, 2)),
+    // A CEDEX code, or that of an arrondissement, only starts like its commune's own. Overseas,
+    // it takes three digits to tell the department.
+    named.filter(({ postcodes }) => postcodes[0]?.startsWith(postcode.slice(0, 3))),
+    named.filter(({ postcodes }) => postcodes[0]?.startsWith(postcode.slice(0, 2))),
     served.filter(({ keys }) => ` ${keys[0]} `.includes(` ${key} `)),
     // A district or a business park, unless the name is that of a commune elsewhere.
     named.length === 0 ? served : [],

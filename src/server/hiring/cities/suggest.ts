@@ -1,8 +1,8 @@
-import { labelOf } from '@shared/hiring/cities/city';
 import { cityRefusals } from '@shared/hiring/cities/refusals';
 import { lookup } from './lookup';
 import { nameKey } from './nameKey';
 import { allPlaces, type Place } from './places';
+import { firstLabelsOf } from './resolve';
 import { misspeltAs } from './typos';
 import { hasWordsStarting, withWordsStarting } from './words';
 
@@ -89,7 +89,6 @@ export function resolvePlace(typed: string): Place {
   const { places, certain } = suggestPlaces(typed);
   if (certain) return places[0]!;
   if (places.length === 0) throw cityRefusals.place_unknown({ place: typed });
-  const among = places.slice(0, 5).map(labelOf).join(', ');
   const refusal = places.length > 1 ? cityRefusals.place_ambiguous : cityRefusals.place_unsure;
-  throw refusal({ place: typed, among });
+  throw refusal({ place: typed, among: firstLabelsOf(places) });
 }
