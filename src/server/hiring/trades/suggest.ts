@@ -1,12 +1,12 @@
+import { groupBy } from '@shared/lists';
 import { stemOf, wordsOf } from '../words/french';
 import { PHRASES, TRADES, type Trade } from './trades';
 
-/** Each trade's own name, then every other phrase. */
 const OWN_NAMES = TRADES.map((trade) => ({ words: wordsOf(trade.name), trades: [trade] }));
-const OTHER_NAMES = PHRASES.map(({ words, nameOf, activityOf }) => ({
-  words,
-  trades: [...nameOf, ...activityOf],
-}));
+const OTHER_NAMES_BY_INITIAL = groupBy(
+  PHRASES.map(({ words, nameOf, activityOf }) => ({ words, trades: [...nameOf, ...activityOf] })),
+  ({ words }) => words[0]![0],
+);
 
 /**
  * The trades that someone who has typed this much may mean, in three groups: those whose name
@@ -24,7 +24,8 @@ export function tradesBegunBy(text: string): Trade[][] {
   const startsSo = (name: { words: string[] }): boolean =>
     begins(first, name.words[0]!) && holdsAll(name);
 
-  return [OWN_NAMES.filter(startsSo), OTHER_NAMES.filter(startsSo), OWN_NAMES.filter(holdsAll)].map(
+  const others = OTHER_NAMES_BY_INITIAL.get(first.word[0]) ?? [];
+  return [OWN_NAMES.filter(startsSo), others.filter(startsSo), OWN_NAMES.filter(holdsAll)].map(
     (names) => names.flatMap(({ trades }) => trades),
   );
 }
