@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Offer } from '@shared/hiring/offers/offer';
-import { TRADES_TEXT } from '../trades/trades';
+import { TRADE_RULES } from '../trades/offerTrades';
 import { MEANINGS } from '../words/abbreviations';
 import { FRENCH_RULES } from '../words/french';
 import { cardFieldsOf } from './cards';
@@ -43,5 +43,5 @@ const SAMPLE: Offer = {
 export function indexKind(): string {
   const rules = [...FRENCH_RULES, ...Object.values(WORDINGS)].map(String);
   const sample = [entryOf(SAMPLE, createLexicon()), cardFieldsOf(SAMPLE)];
-  return hash('sha256', JSON.stringify([TRAITS, TRADES_TEXT, MEANINGS, rules, sample]));
+  return hash('sha256', JSON.stringify([TRAITS, TRADE_RULES, MEANINGS, rules, sample]));
 }

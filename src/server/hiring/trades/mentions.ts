@@ -1,8 +1,9 @@
+import { groupBy } from '@shared/lists';
 import { stemsOf } from '../words/terms';
 import { familyOf, PHRASES, type Phrase, type Trade } from './trades';
 
 /** How many other words may stand inside a name: "technicien (de maintenance en) ascenseurs". */
-const MAX_WORDS_BETWEEN = 2;
+export const MAX_WORDS_BETWEEN = 2;
 
 /** "Ingénieur en soudure" is no welder: beside these, an activity does not stand for its trade. */
 export const SENIOR_ROLES = new Set(
@@ -17,11 +18,12 @@ export interface Mention {
 }
 
 /** Hundreds of phrases start with "agent", so they are kept by their first and their last stem. */
-const BY_ENDS = new Map<string, Phrase[]>();
-for (const phrase of PHRASES) {
-  const ends = `${phrase.stems[0]} ${phrase.stems.at(-1)}`;
-  BY_ENDS.set(ends, [...(BY_ENDS.get(ends) ?? []), phrase]);
-}
+const BY_ENDS = new Map(
+  [...groupBy(PHRASES, ({ stems }) => stems[0])].map(([first, phrases]) => [
+    first,
+    groupBy(phrases, ({ stems }) => stems.at(-1)),
+  ]),
+);
 const MAX_SPAN = Math.max(...PHRASES.map(({ stems }) => stems.length)) + MAX_WORDS_BETWEEN;
 
 const endOf = ({ places }: Mention): number => Math.max(...places);
@@ -34,9 +36,11 @@ const isDoneBy = (activity: Mention, mention: Mention): boolean =>
 
 /** The longest phrase that starts at this word; then a precise one, then the most compact. */
 function mentionAt(stems: string[], start: number): Mention | undefined {
+  const byLast = BY_ENDS.get(stems[start]);
+  if (!byLast) return undefined;
   const mentions: Mention[] = [];
   const ahead = stems.slice(start, start + MAX_SPAN);
-  for (const phrase of ahead.flatMap((last) => BY_ENDS.get(`${ahead[0]} ${last}`) ?? [])) {
+  for (const phrase of ahead.flatMap((last) => byLast.get(last) ?? [])) {
     if (!phrase.stems.every((stem) => ahead.includes(stem))) continue;
     const mention = { phrase, places: phrase.stems.map((stem) => stems.indexOf(stem, start)) };
     if (endOf(mention) - start < phrase.stems.length + MAX_WORDS_BETWEEN) mentions.push(mention);

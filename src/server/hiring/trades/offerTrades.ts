@@ -1,10 +1,18 @@
 import type { Offer } from '@shared/hiring/offers/offer';
 import { isList, stemsOf } from '../words/terms';
-import { tradeMentions } from './mentions';
-import { familyOf, TRADES, type Trade } from './trades';
+import { MAX_WORDS_BETWEEN, SENIOR_ROLES, tradeMentions } from './mentions';
+import { familyOf, TRADES, TRADES_TEXT, type Trade } from './trades';
 
 /** An activity that more trades share ("bâtiment") does not tell which of them a title means. */
 const MAX_TRADES_OF_ACTIVITY = 2;
+
+/** What an offer's trades depend on, for the search index to notice a change. */
+export const TRADE_RULES = [
+  TRADES_TEXT,
+  ...SENIOR_ROLES,
+  MAX_WORDS_BETWEEN,
+  MAX_TRADES_OF_ACTIVITY,
+];
 
 /** The trades that a title names, the main one first. */
 export function tradesInTitle(title: string): Trade[] {
