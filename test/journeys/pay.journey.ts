@@ -83,6 +83,40 @@ test('a day is disputed with no diary, and the agency’s reason for turning it 
   await expect(app.button('Sign')).toBeEnabled();
 });
 
+test('a holiday that a statement omits is flagged, then is to check on the salary, beside what is not checked', async ({
+  app,
+  server,
+}) => {
+  const { worker, putStatement, putSalary } = await workerOnAssignment(server, {
+    startAt: '2026-12-21T05:00:00.000Z',
+  });
+  const statement = await putStatement([7, 7, 7, 7], { weekStart: '2026-12-21' });
+  await putStatement([7, 7, 7, 7], { weekStart: '2026-12-28' });
+  await app.open(`statements/${statement.id}`, worker);
+  await expect(app.text(/25\sDecember is a public holiday.*€91.00/)).toBeVisible();
+
+  await putSalary({
+    periodFrom: '2026-12-01',
+    periodTo: '2026-12-31',
+    minutes: 56 * 60,
+    grossCents: 728_00,
+    premiumsCents: 50_00,
+    ifmCents: 0,
+    iccpCents: 0,
+    netCents: 615_86,
+    paidOn: '2027-01-12',
+  });
+  await app.button('Back').click();
+  await app.button(/€615.86/).click();
+  await expect(app.text('€110.11 to check')).toBeVisible();
+  await expect(app.text('€50.00 not checked')).toBeVisible();
+  await app.button('Ask the agency to check').click();
+  await app.button('Send to the agency').click();
+  await expect(app.text('Awaiting an answer')).toBeVisible();
+  const { items } = await server.agency.call(agencyPayQueryRoutes.list);
+  expect(items.find(({ workerRef }) => workerRef === worker.workerRef)?.message).toMatch(/€110.11/);
+});
+
 test('the advance form shows what the next pay would be', async ({ app, server }) => {
   const { worker, putStatement } = await workerOnAssignment(server);
   await putStatement();
