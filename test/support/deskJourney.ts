@@ -13,7 +13,7 @@ export const test = base.extend<{ desk: Page }>({
     await desk.goto('/desk');
     await fill(desk, { 'E-mail address': email }, 'Send me a code');
     await fill(desk, { '6-digit code': await server.nextCode(email) }, 'Sign in');
-    await expect(desk.getByText('Nothing is waiting.')).toBeVisible();
+    await expect(desk.getByText('Nothing is waiting in this list.')).toBeVisible();
     await use(desk);
     await desk.context().close();
   },
@@ -40,7 +40,7 @@ export async function decide(desk: Page, shows: RegExp, choice: string, typed?: 
     await desk.keyboard.type(typed);
   }
   await press(desk, choice);
-  await expect(desk.getByText('Nothing is waiting.')).toBeVisible();
+  await expect(desk.getByText('Nothing is waiting in this list.')).toBeVisible();
 }
 
 export async function fileOfItem(desk: Page) {

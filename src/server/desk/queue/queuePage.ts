@@ -13,8 +13,8 @@ import { itemCard } from './itemCard';
 import { countWaiting, kindsOpenTo, maxCounted, readQueue, type Item } from './items';
 
 const NOTHING_WAITS = {
-  fr: 'Rien n’est en attente. Ce que les candidats et les intérimaires envoient depuis l’application arrive ici.',
-  en: 'Nothing is waiting. What candidates and workers send from the app arrives here.',
+  fr: 'Rien n’attend dans cette liste. Ce que les candidats et les intérimaires envoient depuis l’application arrive ici.',
+  en: 'Nothing is waiting in this list. What candidates and workers send from the app arrives here.',
 };
 
 export async function queuePage(ctx: DeskContext): Promise<Content> {

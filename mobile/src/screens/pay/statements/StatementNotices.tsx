@@ -57,7 +57,7 @@ export function StatementNotices({ statement }: { statement: ReviewedStatement }
           />
         ))}
       {status !== 'disputed' && lacks.length > 0 && (
-        <Callout mood="warning" title={t('statements.lacking')} text={lacks.join('\n')} />
+        <Callout mood="warning" title={t('statements.lacking')} text={lacks.join('\n\n')} />
       )}
       {toSign && unlisted.length > 0 && <Callout mood="neutral" text={unlisted.join('\n')} />}
       {toSign && hourlyRateCents < assignmentRateCents && (

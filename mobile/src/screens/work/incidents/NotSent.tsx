@@ -27,7 +27,11 @@ export function NotSent({ assignmentId, refusal }: Props): ReactNode {
       text={t('incidents.unsent.body')}
     >
       {phone && (
-        <Button icon="call" label={`${t('agency.call')} · ${phone}`} onPress={() => dial(phone)} />
+        <Button
+          icon="call"
+          label={`${t('agency.call')} · ${phone.replaceAll(' ', '\u00a0')}`}
+          onPress={() => dial(phone)}
+        />
       )}
       {sitePhone && (
         <Button
