@@ -1,5 +1,5 @@
 import { SCHEDULES, type Offer, type Schedule } from '@shared/hiring/offers/offer';
-import { DEFAULT_TIME_ZONE, dayIn, type Day } from '@shared/time';
+import { agencyDay, type Day } from '@shared/time';
 import type { Trade } from '../trades/trades';
 
 // What the filters need to know of an offer. Its own fields decide, and its text where they are silent.
@@ -73,7 +73,7 @@ export function needsLicence(offer: Offer, trades: Trade[]): boolean {
 export function startOf({ startDate, title, description, publishedAt }: Offer): Day | null {
   if (startDate) return startDate;
   const isAtOnce = WORDINGS.atOnce.test(`${title}\n${description}`);
-  return isAtOnce ? dayIn(DEFAULT_TIME_ZONE, publishedAt) : null;
+  return isAtOnce ? agencyDay(publishedAt) : null;
 }
 
 /** The most that the offer pays for an hour. Null if it gives no pay. */

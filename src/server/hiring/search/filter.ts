@@ -1,7 +1,7 @@
 import { commonRefusals } from '@shared/api/refusals';
 import type { Position } from '@shared/geo';
 import { DEFAULT_RADIUS_KM, SOON_DAYS, type SearchQuery } from '@shared/hiring/search/routes';
-import { DEFAULT_TIME_ZONE, shiftDay, dayIn, type Day, type Instant } from '@shared/time';
+import { agencyDay, shiftDay, type Day, type Instant } from '@shared/time';
 import { placeByCode } from '../cities/places';
 import { tradeNamed } from '../trades/trades';
 import { factKey, placeKey } from './keys';
@@ -44,7 +44,7 @@ export function filterOf(query: SearchQuery, words: Meaning, now: Instant): Filt
     circle: centre && { centre, radiusKm: query.radiusKm ?? DEFAULT_RADIUS_KM },
     unwantedTraits: unwantedTraits(query),
     minHourlyCents: query.minHourlyCents ?? null,
-    startsBy: query.startsSoon ? shiftDay(dayIn(DEFAULT_TIME_ZONE, now), SOON_DAYS) : null,
+    startsBy: query.startsSoon ? shiftDay(agencyDay(now), SOON_DAYS) : null,
   };
 }
 
