@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../platform/context';
 import type { SafeHtml } from '../platform/pages/page';
 import { STYLE } from '../platform/pages/style';
-import { DESK_STYLE } from './kit/style';
+import { DESK_STYLES } from './kit/styles';
 
 export const COOKIES = { token: 'jalon_desk', language: 'jalon_language', notice: 'jalon_notice' };
 
@@ -47,7 +47,7 @@ export async function registerPlugins(
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        styleSrc: [STYLE, DESK_STYLE].map(hashSource),
+        styleSrc: [STYLE, ...DESK_STYLES].map(hashSource),
         imgSrc: ["'self'"],
         formAction: ["'self'"],
         baseUri: ["'none'"],

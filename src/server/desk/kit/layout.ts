@@ -8,7 +8,7 @@ import { action } from './forms';
 import { icon } from './icons';
 import { note, type Markup } from './parts';
 import { here, withQuery, type Visit } from './route';
-import { DESK_STYLE } from './style';
+import { DESK_STYLES } from './styles';
 import { ROLE_NAMES } from './words';
 
 export const MENU = {
@@ -55,7 +55,7 @@ export function deskPage(
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>${say(title)} · Jalon</title>
-        ${STYLE} ${DESK_STYLE}
+        ${STYLE} ${DESK_STYLES}
       </head>
       <body class="${staff ? '' : 'alone'}">
         <header>
