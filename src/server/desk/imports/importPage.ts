@@ -15,6 +15,14 @@ const NOTHING_YET = {
   fr: 'Rien n’est importé tant que vous n’avez pas confirmé.',
   en: 'Nothing is imported until you confirm.',
 };
+const ASK_AGAIN: Field = {
+  name: 'askAgain',
+  type: 'checkbox',
+  label: {
+    fr: 'Oublier les réponses suivies, et reposer les questions',
+    en: 'Forget the answers followed, and ask the questions again',
+  },
+};
 const INPUT_TYPES = { month: 'month', name: undefined, path: undefined } as const;
 
 export function importerField({ domains, staff }: DeskContext, value: string | null = null): Field {
@@ -141,6 +149,7 @@ function settingsCard(
     options: [['', '…'], ...choices.map((choice): [string, Words] => [choice.value, choice.text])],
     required: true,
   }));
+  const followsAnswers = dropped.report?.answers && questions.length === 0;
   const why = obstacle(dropped);
   return card(
     heading(ctx, { fr: 'Comment lire ce fichier', en: 'How to read this file' }),
@@ -148,7 +157,11 @@ function settingsCard(
     form(ctx, {
       to: importPath(dropped),
       hidden: { run: String(dropped.run) },
-      fields: [importerField(ctx, dropped.importer), ...options, ...questions],
+      fields: [
+        importerField(ctx, dropped.importer),
+        ...options,
+        ...(followsAnswers ? [ASK_AGAIN] : questions),
+      ],
       inOneColumn: true,
       label: { fr: 'Relire le fichier', en: 'Read the file again' },
       look: why ? 'primary' : 'plain',

@@ -57,6 +57,28 @@ test('a workbook is recognised, asks its question, shows what it would do, and i
   expect((await admin.get(tried.path)).status).toBe(404);
 });
 
+test('a wrong answer that was remembered can be replaced', async () => {
+  const { worker } = await workerOnAssignment(server);
+  const hours = [csv('Matricule;Mission;Date;Heures', `${worker.workerRef};A;04/01/2027;7,30`)];
+  const read = (page, values) =>
+    send(payroll, page, page.path, { importer: 'statements', ...values });
+  const wrong = await read(await dropFiles(server, payroll, hours), { answer0: 'hundredths' });
+  await send(payroll, wrong, '/confirmation');
+
+  const remembered = await dropFiles(server, payroll, hours);
+  expect(remembered.text()).toMatch(/7\sh\s18.*ask the questions again/);
+  await payroll.post(remembered.path, { run: '1', importer: 'statements', askAgain: 'on' });
+  await server.settle();
+  const asking = await payroll.get(remembered.path);
+  await send(payroll, await read(asking, { answer0: 'minutes' }), '/confirmation');
+  expect((await dropFiles(server, payroll, hours)).text()).toMatch(/7\sh\s30/);
+});
+
+test('a file whose name no disk accepts is refused for that', async () => {
+  const file = new File(['Matricule'], `${'é'.repeat(130)}.csv`);
+  expect((await payroll.post('/desk/imports', { file })).text()).toContain('is too long');
+});
+
 test('the payslips’ PDF asks for its month, and a recruiter can import neither it nor workers', async () => {
   const worker = await server.signUpWorker();
   const pdf = new File(

@@ -1,7 +1,7 @@
 import type { Page } from '@shared/api/list';
 import type { Content } from '../../platform/http/endpoint';
 import type { Importer } from '../../platform/imports';
-import { totalsOf } from '../../platform/imports/describe';
+import { REPORT_LABELS, totalsOf } from '../../platform/imports/describe';
 import type { ImportReport } from '../../platform/imports/report';
 import type { Words } from '../../platform/pages/field';
 import { exportButton, exportList, type Slice } from '../kit/excel';
@@ -65,13 +65,10 @@ export function reportFigures(ctx: DeskContext, importer: Importer, report: Impo
       ...totals,
     ]),
     factRow(ctx, [
-      [{ fr: 'Colonnes ignorées', en: 'Ignored columns' }, report.ignoredColumns.join(', ')],
-      [{ fr: 'Feuilles ignorées', en: 'Ignored sheets' }, report.ignoredSheets?.join(', ')],
-      [
-        { fr: 'Lignes de total, non importées', en: 'Total rows, not imported' },
-        report.totalRows && number(report.totalRows.length),
-      ],
-      [{ fr: 'Réponses suivies', en: 'Answers followed' }, answers.join('\n')],
+      [REPORT_LABELS.ignoredColumns, report.ignoredColumns.join(', ')],
+      [REPORT_LABELS.ignoredSheets, report.ignoredSheets?.join(', ')],
+      [REPORT_LABELS.totalRows, report.totalRows && number(report.totalRows.length)],
+      [REPORT_LABELS.answers, answers.join('\n')],
     ]),
     report.notWithdrawn ? note(report.notWithdrawn, 'wait') : null,
   ];

@@ -25,7 +25,7 @@ export function importPath({ id }: { id: string }): string {
   return path`/desk/imports/${id}`;
 }
 
-export function importerNamed(
+function importerNamed(
   { domains, staff }: DeskContext,
   wanted: string | null | undefined,
 ): Importer | undefined {
@@ -102,12 +102,9 @@ export async function drop(ctx: DeskContext): Promise<Redirect> {
 
 function mainFileOf(dropped: DroppedFile[]): DroppedFile {
   if (dropped.length === 0) throw commonRefusals.required().at('file');
-  if (
-    dropped.some(
-      ({ name }) => !PLAIN_FILE_NAME.test(name) || Buffer.byteLength(name) > MAX_NAME_BYTES,
-    )
-  ) {
-    throw commonRefusals.invalid().at('file');
+  for (const { name } of dropped) {
+    if (!PLAIN_FILE_NAME.test(name) || Buffer.byteLength(name) > MAX_NAME_BYTES)
+      throw deskRefusals.bad_file_name({ name });
   }
   const [main, another] =
     dropped.length === 1 ? dropped : dropped.filter(({ name }) => !/\.pdf$/i.test(name));
@@ -136,10 +133,20 @@ export async function tryAgain(ctx: DeskContext): Promise<Redirect> {
       ? valueIn(typed, name, (value === 'month' ? monthField : line(100)).optional())
       : Boolean(typed[name]),
   ]);
-  const answers = { ...dropped.answers };
-  for (const [index, { id }] of (dropped.report?.questions ?? []).entries())
-    answers[id] = valueIn(typed, `answer${index}`, line(1000));
-  return startRun(ctx, dropped, { stage: 'trying', options: Object.fromEntries(options), answers });
+  const forgetAnswers = Boolean(typed.askAgain ?? dropped.options.forgetAnswers);
+  return startRun(ctx, dropped, {
+    stage: 'trying',
+    options: { ...Object.fromEntries(options), forgetAnswers },
+    answers: typed.askAgain ? {} : answersIn(ctx, dropped),
+  });
+}
+
+function answersIn({ typed }: DeskContext, { answers, report }: ImportRow): ImportRow['answers'] {
+  const given = (report?.questions ?? []).map(({ id }, index) => [
+    id,
+    valueIn(typed, `answer${index}`, line(1000)),
+  ]);
+  return { ...answers, ...Object.fromEntries(given) };
 }
 
 export async function confirm(ctx: DeskContext): Promise<Redirect> {

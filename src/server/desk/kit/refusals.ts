@@ -30,6 +30,14 @@ export const deskRefusals = defineRefusals({
       en: `That is too much at once: ${megabytes} MB and ${number(count)} file(s) at most.`,
     }),
   },
+  bad_file_name: {
+    status: 400,
+    field: 'file',
+    text: ({ name }: { name: string }) => ({
+      fr: `Le nom « ${name} » est trop long, ou contient un caractère interdit. Renommez ce fichier.`,
+      en: `The name “${name}” is too long, or holds a forbidden character. Rename this file.`,
+    }),
+  },
   one_list_at_a_time: {
     status: 422,
     field: 'file',

@@ -4,15 +4,19 @@ import type { Importer } from './importer';
 import type { Question } from './questions';
 import type { ImportReport } from './report';
 
+/** The labels that the command and the desk share. */
+export const REPORT_LABELS = {
+  ignoredColumns: { fr: 'Colonnes ignorées', en: 'Ignored columns' },
+  ignoredSheets: { fr: 'Feuilles ignorées', en: 'Ignored sheets' },
+  totalRows: { fr: 'Lignes de total, non importées', en: 'Total rows, not imported' },
+  answers: { fr: 'Réponses suivies', en: 'Answers followed' },
+};
+
 const WORDS = {
   fr: {
     colon: ' : ',
     row: 'Ligne',
     toCheck: 'À vérifier, ligne',
-    ignoredColumns: 'Colonnes ignorées',
-    ignoredSheets: 'Feuilles ignorées',
-    totalRows: 'Lignes de total, non importées',
-    answers: 'Réponses suivies',
     created: 'créé(s)',
     updated: 'modifié(s)',
     unchanged: 'inchangé(s)',
@@ -25,10 +29,6 @@ const WORDS = {
     colon: ': ',
     row: 'Row',
     toCheck: 'To check, row',
-    ignoredColumns: 'Ignored columns',
-    ignoredSheets: 'Ignored sheets',
-    totalRows: 'Total rows, not imported',
-    answers: 'Answers followed',
     created: 'created',
     updated: 'updated',
     unchanged: 'unchanged',
@@ -59,11 +59,11 @@ export function describeReport(
     ...(report.warnings ?? []).flatMap(({ row, message }) =>
       line(`${words.toCheck} ${row}`, [message]),
     ),
-    ...line(words.ignoredColumns, report.ignoredColumns),
-    ...line(words.ignoredSheets, report.ignoredSheets),
-    ...line(words.totalRows, report.totalRows),
+    ...line(REPORT_LABELS.ignoredColumns[language], report.ignoredColumns),
+    ...line(REPORT_LABELS.ignoredSheets[language], report.ignoredSheets),
+    ...line(REPORT_LABELS.totalRows[language], report.totalRows),
     ...line(
-      words.answers,
+      REPORT_LABELS.answers[language],
       Object.entries(report.answers ?? {}).map((answer) => answer.join('=')),
     ),
     (['created', 'updated', 'unchanged', 'withdrawn', 'rejected'] as const)

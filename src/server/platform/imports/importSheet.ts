@@ -30,7 +30,8 @@ export async function importSheet(
   if (others.length > 0) report.ignoredSheets = others;
 
   const likeFiles = filesLike(importer.name, sheet.headers);
-  const answers = await answersFor(ctx, likeFiles, given);
+  const { forgetAnswers } = ctx.options;
+  const answers = forgetAnswers ? { ...given } : await answersFor(ctx, likeFiles, given);
   delete answers[SHEET];
   if (Object.keys(answers).length > 0) report.answers = answers;
   const interview = interviewWith(answers);
@@ -49,7 +50,7 @@ export async function importSheet(
     headerOf: (name) =>
       [...survey.columns.keys()].find((header) => headings.nameOf(header) === name),
   });
-  if (report.answers && !ctx.dryRun) await saveAnswers(ctx, likeFiles, answers);
+  if ((report.answers || forgetAnswers) && !ctx.dryRun) await saveAnswers(ctx, likeFiles, answers);
   if (interview.open().length > 0) return tally.ask(interview.open());
 
   tally.expect(survey.rowCount);

@@ -10,7 +10,7 @@ export interface ImportContext extends Context {
   dryRun: boolean;
   /** The path of the file being imported. */
   file: string;
-  /** The values of the importer's own options. */
+  /** The values of the importer's own options, and the desk's `keepAddresses` and `forgetAnswers`. */
   options: Record<string, string | boolean | undefined>;
 }
 
