@@ -38,6 +38,10 @@ const EXPECTED = {
     fr: 'Un élément ne peut pas se désigner lui-même.',
     en: 'A record cannot name itself.',
   },
+  interviewStatus: {
+    fr: 'Un entretien ne va qu’avec le statut interview.',
+    en: 'An interview only goes with the status interview.',
+  },
   nothing: { fr: 'Ce champ doit rester vide ici.', en: 'This field must be left empty here.' },
   cursor: {
     fr: 'Il faut le nextCursor de la page précédente.',

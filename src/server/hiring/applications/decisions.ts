@@ -48,7 +48,8 @@ export async function decide(
   decision: DecisionOnApplication,
 ): Promise<ReceivedApplication> {
   const { status, interview } = decision;
-  if (interview && status !== 'interview') throw commonRefusals.invalid().at('interview');
+  if (interview && status !== 'interview')
+    throw commonRefusals.invalid({ expected: 'interviewStatus' }).at('interview');
   const { userId } = await readReceived(ctx, id);
   const current = await lockApplication(ctx, { id, userId });
   const reason = decision.reason || null;

@@ -104,7 +104,7 @@ test('an invitation may get its time later, but a closed application gets none',
   const body = { status: 'rejected', interview: INTERVIEW };
   await expect(
     agency.call(agencyApplicationRoutes.decide, { params: { id }, body }),
-  ).rejects.toMatchObject({ field: 'interview' });
+  ).rejects.toMatchObject({ field: 'interview', message: expect.stringContaining('statut') });
   await decideApplication(agency, id, 'rejected');
   await expect(inviteToInterview(agency, id, { at: THURSDAY })).rejects.toMatchObject({
     status: 409,
