@@ -2,11 +2,10 @@ import { InvalidArgumentError, type Command } from 'commander';
 import { formatFor } from '@shared/format';
 import type { Language } from '@shared/language';
 import type { RunCommand } from '../context';
-import { FileError } from '../sheets/faults';
 import { describeReport } from './describe';
 import type { Importer, ImportRequest } from './importer';
 import { importFile } from './importFile';
-import { languageOption } from './languageOption';
+import { failIn, languageOption } from './languageOption';
 import type { Answers } from './questions';
 import { acceptedIn, type ImportReport } from './report';
 
@@ -46,9 +45,7 @@ export function addImportCommand(program: Command, run: RunCommand, importer: Im
     run(async (ctx) => {
       const { dryRun, json, language, answer: answers, ...options } = flags;
       const request = { dryRun, language, answers, options, onProgress: progressIn(language) };
-      const report = await importFile(ctx, importer, file, request).catch((error: unknown) => {
-        throw error instanceof FileError ? new Error(error.text[language]) : error;
-      });
+      const report = await importFile(ctx, importer, file, request).catch(failIn(language));
       if (dryRun) console.error(DRY_RUN[language]);
       if (report.notWithdrawn) console.error(report.notWithdrawn);
       if (json && report.questions) console.error(describeReport(importer, report, language));

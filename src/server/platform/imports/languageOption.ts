@@ -1,5 +1,8 @@
 import { Option } from 'commander';
-import { LANGUAGES } from '@shared/language';
+import { Refusal } from '@shared/api/refusal';
+import { formatFor } from '@shared/format';
+import { LANGUAGES, type Language } from '@shared/language';
+import { FileError } from '../sheets/faults';
 
 /** `--language`, for a command that prints a report. The default is the system's. */
 export function languageOption(): Option {
@@ -7,4 +10,12 @@ export function languageOption(): Option {
   return new Option('--language <code>', 'of the report')
     .choices(LANGUAGES)
     .default(locale.startsWith('fr') ? 'fr' : 'en');
+}
+
+/** For `catch`: words in that language what the operator can mend. */
+export function failIn(language: Language): (error: unknown) => never {
+  return (error) => {
+    if (error instanceof FileError) throw new Error(error.text[language]);
+    throw error instanceof Refusal ? new Error(error.worded(formatFor(language))) : error;
+  };
 }

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { Language, Translated } from '@shared/language';
 import { transact, type RunCommand } from '../../platform/context';
-import { languageOption } from '../../platform/imports/languageOption';
+import { failIn, languageOption } from '../../platform/imports/languageOption';
 import { deleteWorker } from './deletion';
 import { inviteWorkers, type InvitationCounts, type InviteOptions } from './invitations';
 
@@ -34,10 +34,11 @@ export function addWorkerCommands(program: Command, run: RunCommand): void {
   workers
     .command('delete <workerRef>')
     .description('Delete a worker made by mistake, who has no records')
-    .action((workerRef: string) =>
+    .addOption(languageOption())
+    .action((workerRef: string, { language }: { language: Language }) =>
       run(async (ctx) => {
-        await transact(ctx, (tx) => deleteWorker(tx, workerRef));
-        console.log(`Deleted ${workerRef}.`);
+        await transact(ctx, (tx) => deleteWorker(tx, workerRef)).catch(failIn(language));
+        console.log({ fr: `${workerRef} est supprimé.`, en: `Deleted ${workerRef}.` }[language]);
       }),
     );
 }

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { accountRoutes } from '@shared/identity/accounts/routes';
 import { DAY_MS, shiftInstant } from '@shared/time';
 import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
@@ -115,19 +115,24 @@ test('a worker made by mistake can be deleted, even once invited, unless they ha
   expect(await call('read', real)).toMatchObject({ profileId: real.profile.id });
 });
 
-test.each([
-  ['fr', /^Essai.*déjà invités/s],
-  ['en', /^Dry run.*invited before/s],
-])('the command reports in %s', async (language, report) => {
+async function printedBy(...args) {
   const lines = [];
-  const spies = ['log', 'error'].map((level) =>
-    vi.spyOn(console, level).mockImplementation((line) => lines.push(line)),
-  );
+  for (const level of ['log', 'error']) {
+    const spy = vi.spyOn(console, level).mockImplementation((line) => lines.push(line));
+    onTestFinished(() => spy.mockRestore());
+  }
   const program = new Command();
   addWorkerCommands(program, (work) => work(server.ctx()));
-  await program.parseAsync(['workers', 'invite', '--dry-run', '--language', language], {
-    from: 'user',
-  });
-  for (const spy of spies) spy.mockRestore();
-  expect(lines.join('\n')).toMatch(report);
+  await program.parseAsync(['workers', ...args], { from: 'user' });
+  return lines.join('\n');
+}
+
+test.each([
+  ['fr', /^Essai.*déjà invités/s, 'est supprimé', 'introuvable'],
+  ['en', /^Dry run.*invited before/s, 'Deleted', 'not be found'],
+])('the commands report in %s', async (language, invited, deleted, unknown) => {
+  expect(await printedBy('invite', '--dry-run', '--language', language)).toMatch(invited);
+  const deletion = ['delete', (await addWorker()).workerRef, '--language', language];
+  expect(await printedBy(...deletion)).toContain(deleted);
+  await expect(printedBy(...deletion)).rejects.toThrow(unknown);
 });
