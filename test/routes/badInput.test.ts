@@ -11,12 +11,12 @@ import { noteShift, SALARY } from '../../dev/fixtures/pay';
 import {
   callRightly,
   nameOf,
-  POSITION,
   probeFor,
   READS,
   rightfulCaller,
   ROUTES,
 } from '../../dev/fixtures/probes';
+import { POSITION } from '../../dev/fixtures/validInputs';
 import { answerOf } from '../../dev/fixtures/replies';
 import { weekOf } from '../../dev/fixtures/week';
 import { newRef, putProposal } from '../../dev/fixtures/workers';
