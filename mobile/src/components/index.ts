@@ -12,12 +12,12 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { Fact } from './Fact';
-export { Field, type FieldProps } from './Field';
+export { Field } from './Field';
 export { Figure, FigureLine, FigureTile, FigureTiles } from './Figures';
 export { FigureToCopy } from './FigureToCopy';
-export { Frame, type FrameProps } from './Frame';
+export { Frame } from './Frame';
 export { GuardedMap } from './GuardedMap';
-export { Icon, IconTile, PAPER_ICONS, type IconName } from './Icon';
+export { Icon, IconTile, type IconName } from './Icon';
 export { Column, Divider, Row } from './Layout';
 export { ListScreen } from './ListScreen';
 export { Menu, MenuRow, Summary } from './MenuRow';
@@ -32,16 +32,9 @@ export { ReadScreen, Screen, UnavailableScreen } from './Screen';
 export { SearchBox, type Suggestion } from './SearchBox';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
-export { Text, inkOf, type Ink } from './Text';
-export {
-  FormCode,
-  FormText,
-  InputContext,
-  TextField,
-  type TextFieldProps,
-  type Bound,
-} from './TextField';
+export { Text } from './Text';
+export { FormCode, FormText, TextField, type Bound } from './TextField';
 export { Toggle } from './Toggle';
-export { Touchable, type TouchableProps } from './Touchable';
+export { Touchable } from './Touchable';
 export { UnsavedGuard } from './UnsavedGuard';
 export { UnsentLosses } from './UnsentLosses';

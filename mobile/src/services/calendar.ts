@@ -19,7 +19,7 @@ export interface Appointment {
 }
 
 /** The phone's own calendar. Jalon only adds to it, and never reads what is there. */
-export interface PhoneCalendar {
+interface PhoneCalendar {
   add(appointment: Appointment, timeZone: string): Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Position } from '@shared/geo';
 
-export interface Pin extends Position {
+interface Pin extends Position {
   id: string;
   label: string;
 }
