@@ -12,7 +12,7 @@ export interface DeskAnswer {
   text(): string;
 }
 
-export type FormValues = Record<string, string | string[] | File | File[]>;
+type FormValues = Record<string, string | string[] | File | File[]>;
 
 /** The desk over plain HTTP, with a browser's cookies. */
 export interface DeskClient {

@@ -18,7 +18,7 @@ import type { Domain } from './identity/access/domain';
 import { accountsDomain, emailChangeDomain } from './identity/accounts';
 import { branchMailDomain } from './identity/branchMail';
 import { codesDomain } from './identity/codes';
-import { agencyDomain } from './identity/events';
+import { eventsDomain } from './identity/events';
 import { filesDomain } from './identity/files';
 import { keysDomain } from './identity/keys';
 import { notificationsDomain } from './identity/notifications';
@@ -60,7 +60,7 @@ const OF_THE_AREAS: Domain[] = [
   accountsDomain(findHome, linkIfInvited),
   codesDomain,
   emailChangeDomain,
-  agencyDomain,
+  eventsDomain,
   filesDomain,
   keysDomain,
   notificationsDomain,

@@ -46,7 +46,7 @@ export interface Redirect {
 }
 
 /** A page that the browser asks for again and again, while a job runs. */
-export interface Watched {
+interface Watched {
   watched: Content;
 }
 

@@ -21,7 +21,7 @@ export interface AccountContext extends PublicContext {
 export interface WorkerContext extends AccountContext {
   workerRef: string;
 }
-export interface AgencyContext extends PublicContext {
+interface AgencyContext extends PublicContext {
   agencyKeyId: string;
 }
 

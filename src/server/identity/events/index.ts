@@ -4,7 +4,7 @@ import { serve } from '../access/serve';
 import { addEventCommands } from './eventExport';
 import { readEvents } from './events';
 
-export const agencyDomain: Domain = {
+export const eventsDomain: Domain = {
   endpoints: [serve(agencyEventRoutes.list, (ctx, { query }) => readEvents(ctx, query.cursor))],
   commands: addEventCommands,
 };

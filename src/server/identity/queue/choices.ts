@@ -14,7 +14,7 @@ export const MESSAGE_FIELD: Field = {
   hint: { fr: 'La personne le lira dans l’application.', en: 'They will read it in the app.' },
 };
 
-export const REASON_FIELD: Field = {
+const REASON_FIELD: Field = {
   ...MESSAGE_FIELD,
   label: { fr: 'Motif', en: 'Reason' },
   required: true,

@@ -1,7 +1,7 @@
 import type { Translated } from '@shared/language';
 
 /** Something that the operator can mend, said in both languages. */
-export class Fault extends Error {
+class Fault extends Error {
   constructor(readonly text: Translated) {
     super(text.en);
   }

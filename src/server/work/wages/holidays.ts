@@ -19,7 +19,7 @@ const STATES: Record<string, string> = {
 const calendars = new Map<string, ReadonlySet<Day>>();
 
 /** A year's public holidays in a department, or with null, those of all France. */
-export function publicHolidays(department: string | null, year: number): ReadonlySet<Day> {
+function publicHolidays(department: string | null, year: number): ReadonlySet<Day> {
   const state = STATES[department ?? ''];
   const key = `${state} ${year}`;
   let days = calendars.get(key);
