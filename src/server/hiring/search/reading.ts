@@ -39,7 +39,7 @@ const FILLER = new Set(
 /** Beside a trade, these say nothing more: "ouvrier qualifié en maçonnerie". */
 const FILLER_BESIDE_TRADE = new Set(
   stemsOf(`agent employé ouvrier opérateur aide polyvalent qualifié confirmé expérimenté diplômé
-    état secteur domaine`),
+    état secteur domaine heures faire occuper`),
 );
 
 /** What the words of a query ask for. */

@@ -24,7 +24,7 @@ export function doubtfulWords({ keywords }: Reading): Term[] {
   return keywords
     .filter(({ word, stem }, at) => {
       const shortest = at === keywords.length - 1 ? 2 : 4;
-      return word.length >= shortest && !isTradeWord(stem) && !longFormOf(word) && !/\d/.test(word);
+      return word.length >= shortest && !isTradeWord(stem) && !longFormOf(stem) && !/\d/.test(word);
     })
     .slice(-MAX_LOOK_UPS);
 }

@@ -46,6 +46,7 @@ const search = (query) => server.stranger.call(searchRoutes.offers, { query });
 test.each([
   ['ménage', ['cleaner', 'maid']],
   ['je cherche un emploi de femme de ménage', ['cleaner', 'maid']],
+  ['faire des heures de ménage', ['cleaner', 'maid']],
   ['maçon', ['mason']],
   ['macon', ['mason']],
   ['Mâcon', ['accountant']],

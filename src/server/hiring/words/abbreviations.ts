@@ -27,6 +27,7 @@ export const MEANINGS: [short: string, long: string][] = [
   ['cc', 'centre commercial'],
   ['weekend', 'week-end'],
   ['eje', 'éducateur de jeunes enfants'],
+  ['math', 'mathématiques'],
 ];
 
 interface Abbreviation {
