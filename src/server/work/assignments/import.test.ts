@@ -82,6 +82,7 @@ test.each([
   ['Primes', 'Prime de froid : 2 €', 'is not a premium'],
   ['Horaires', 'en 2x8', 'is not a shift'],
   ['Horaires', '04/01/2027 06:00-08:00 09:00-12:00 14:00-17:00', 'is not a shift'],
+  ['Horaires', '04/01/2027 8h-12 14h-17h', 'is not a shift'],
   ['Horaires', '[null]', 'JSON list'],
 ])('%s does not guess at %s', async (header, cell, why) => {
   const { rejected } = await load(header, [`X;04/01/2027;08/01/2027;13;${cell}`]);

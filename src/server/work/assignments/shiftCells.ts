@@ -2,6 +2,7 @@ import { unaccented } from '@shared/plainWords';
 import { daysBetween, daysFromTo, mondayOf, type Day } from '@shared/time';
 import { plannedShiftSchema, type PlannedShift } from '@shared/work/wages/shifts';
 import { cells, RowError } from '../../platform/imports';
+import { hasTime } from '../../platform/imports/dates';
 
 const WEEKDAYS = [
   'lundi mardi mercredi jeudi vendredi samedi dimanche',
@@ -12,7 +13,7 @@ const WEEKDAYS = [
 const TIME = String.raw`\d\d? ?[h:](?: ?\d\d(?! ?[h:m]))?`;
 const HOURS = new RegExp(`(${TIME}) ?[-–à] ?(${TIME})`, 'gi');
 const SHIFTS = new RegExp(
-  String.raw`^(?<days>[^:]{1,60}?)(?: ?:| de)? (?<hours>${HOURS.source}(?:[ ,/]+(?:et )?(?:de )?${HOURS.source})?)(?:[ ,(]+(?:(?:pause|break) (?<longPause>${TIME})|(?:pause |break )?(?<pause>\d+)(?: ?mi?n)?)\)?)?$`,
+  String.raw`^(?<days>.{1,60}?)(?: ?:| de)? (?<hours>${HOURS.source}(?:[ ,/]+(?:et )?(?:de )?${HOURS.source})?)(?:[ ,(]+(?:(?:pause|break) (?<longPause>${TIME})|(?:pause |break )?(?<pause>\d+)(?: ?mi?n)?)\)?)?$`,
   'i',
 );
 /** Three years, which is longer than any assignment. */
@@ -35,7 +36,7 @@ function unclear(item: string): never {
 /** "lun-ven 8h-16h pause 60", "04/01/2027 8h-12h 14h-17h". */
 function shiftItems(item: string): ShiftItem[] {
   const { days, hours, longPause, pause = '0' } = SHIFTS.exec(item)?.groups ?? {};
-  if (!days || !hours) return unclear(item);
+  if (!days || !hours || hasTime(days)) return unclear(item);
   const when = /\d/.test(days)
     ? { date: cells.day(days) }
     : { weekdays: spansIn(days).flatMap((span) => weekdaysIn(span) ?? unclear(item)) };
