@@ -144,6 +144,16 @@ test('the answers to a worker’s file are closed to recruiters too', async () =
   expect((await payroll.get(workersPage)).text()).toContain('Arrêt bien reçu');
 });
 
+test('a worker made by mistake can be deleted once their account has written', async () => {
+  const worker = await server.signUpWorker();
+  const { id } = await write(worker, 'Ce dossier n’est pas le mien');
+  await agency.call(agencyWorkerRoutes.remove, { params: worker });
+  expect(await textsOf(worker)).toEqual([]);
+  expect(await agency.call(agencyMessageRoutes.read, { params: { id } })).toMatchObject({
+    status: 'open',
+  });
+});
+
 test('unlinking hides what was said as a worker, and deleting the account erases the rest', async () => {
   const owner = await newOwner(server);
   const asWorker = await owner.record('messages');

@@ -5,7 +5,6 @@ import type { Subject } from '@shared/messages/subject';
 import { files } from '../identity/files/tables';
 import { ownerProfile } from '../identity/profiles/tables';
 import { randomId, timestamps } from '../platform/db/columns';
-import { workers } from '../work/workers/tables';
 
 /** A conversation belongs to an account, and goes with it. */
 export const messages = pgTable(
@@ -13,8 +12,11 @@ export const messages = pgTable(
   {
     id: randomId(),
     profileId: ownerProfile(),
-    /** The worker that the account was linked to. The message shows only while that link stands. */
-    workerRef: text().references(() => workers.workerRef),
+    /**
+     * The worker that the account was linked to. The message shows only while that link stands.
+     * It is no foreign key, since a message must not keep a worker made by mistake from being deleted.
+     */
+    workerRef: text(),
     author: text({ enum: AUTHORS }).notNull(),
     answersId: uuid(),
     text: text().notNull(),
