@@ -9,8 +9,8 @@ const START_BYTES = 128 * 1024;
 const DETECTION = {
   // Unicode, and what French Excel saves.
   includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
-  // A file of figures may have its first accent far down.
-  maxBytes: 4 * 1024 ** 2,
+  // A file of figures may have its first accent far down. No payroll file is larger than this.
+  maxBytes: 20 * 1024 ** 2,
 };
 
 export const EMPTY = { fr: 'Le fichier est vide.', en: 'The file is empty.' };
