@@ -34,19 +34,23 @@ export type Criteria = z.infer<typeof criteriaSchema>;
 
 export const ANYWHERE = { location: '', area: null, lat: null, lng: null };
 
-export const NO_CRITERIA: Criteria = {
-  keywords: '',
-  trades: [],
-  ...ANYWHERE,
-  radiusKm: DEFAULT_RADIUS_KM,
+export const ANY_TERMS = {
   contractTypes: [],
-  sectors: [],
   workingTime: null,
   minHourlyCents: null,
   schedules: [],
   startsSoon: false,
   beginners: false,
   noLicence: false,
+} satisfies Partial<Criteria>;
+
+export const NO_CRITERIA: Criteria = {
+  keywords: '',
+  trades: [],
+  ...ANYWHERE,
+  radiusKm: DEFAULT_RADIUS_KM,
+  sectors: [],
+  ...ANY_TERMS,
 };
 
 export function hasPlace({ area, lat }: Pick<Criteria, 'area' | 'lat'>): boolean {

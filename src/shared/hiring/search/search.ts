@@ -1,5 +1,5 @@
 import type { Instant } from '../../time';
-import { ANYWHERE, hasPlace, NO_CRITERIA, queryOf, type Criteria } from './criteria';
+import { ANY_TERMS, ANYWHERE, hasPlace, NO_CRITERIA, queryOf, type Criteria } from './criteria';
 import { RADII_KM, type PUBLISHED_WINDOWS, type SearchQuery, type Sort } from './routes';
 
 /** Criteria, and what makes sense for a list but not for an alert. */
@@ -22,13 +22,7 @@ export const EVERY_OFFER: Search = {
 
 /** What the filters sheet sets. Sectors have a sheet of their own. */
 export const NO_FILTERS: Partial<Search> = {
-  contractTypes: [],
-  workingTime: null,
-  minHourlyCents: null,
-  schedules: [],
-  startsSoon: false,
-  beginners: false,
-  noLicence: false,
+  ...ANY_TERMS,
   published: null,
   since: null,
 };

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Assignment } from '@shared/work/assignments/assignment';
 import { lastDayOf } from '@shared/work/assignments/schedule';
-import { Button, Card, PlaceMap, Section, Summary } from '../../../components';
+import { Card, PlaceMap, Section, Summary } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { dial } from '../../../lib/handoff';
+import { CallSiteButton } from '../../work/assignments/CallSiteButton';
 import { AssignmentShifts } from '../../work/shifts/AssignmentShifts';
 import { Preparation } from './Preparation';
 
@@ -32,14 +32,7 @@ export function Briefing({ assignment }: { assignment: Assignment }): ReactNode 
           title={t('assignments.askFor', { contactRole })}
           subtitle={sitePhone}
         />
-        {sitePhone && (
-          <Button
-            kind="outlined"
-            icon="call-outline"
-            label={t('assignments.callSite')}
-            onPress={() => dial(sitePhone)}
-          />
-        )}
+        {sitePhone && <CallSiteButton phone={sitePhone} />}
       </Card>
       <Preparation assignment={assignment} />
       <Section title={t('shifts.title')}>

@@ -4,6 +4,7 @@ import type { Refusal } from '@shared/api/refusal';
 import { Button, Callout } from '../../../components';
 import { useOnline } from '../../../data/connection';
 import { dial } from '../../../lib/handoff';
+import { CallSiteButton } from '../assignments/CallSiteButton';
 import { useAssignment } from '../assignments/useAssignment';
 import { useBranchPhone } from '../workers/useBranchPhone';
 
@@ -33,14 +34,7 @@ export function NotSent({ assignmentId, refusal }: Props): ReactNode {
           onPress={() => dial(phone)}
         />
       )}
-      {sitePhone && (
-        <Button
-          kind="outlined"
-          icon="call-outline"
-          label={t('assignments.callSite')}
-          onPress={() => dial(sitePhone)}
-        />
-      )}
+      {sitePhone && <CallSiteButton phone={sitePhone} />}
     </Callout>
   );
 }
