@@ -21,7 +21,7 @@ const FEATURES = Object.values(features);
 
 export function App({ services }: { services: Services }): ReactNode {
   const theme = useTheme();
-  const ready = useStartup(services, FEATURES);
+  const ready = useStartup(services, features);
   if (!ready) return null;
 
   return (

@@ -6,13 +6,14 @@ import {
 } from '@shared/api/refusal';
 import { commonRefusals } from '@shared/api/refusals';
 
-let known: RefusalTable[] = [commonRefusals];
+let ofFeatures = (): RefusalTable[] => [];
 
-export function learnRefusals(ofFeatures: RefusalTable[]): void {
-  known = [commonRefusals, ...ofFeatures];
+/** They are loaded when the server first refuses something. */
+export function learnRefusals(load: () => RefusalTable[]): void {
+  ofFeatures = load;
 }
 
 /** The server's refusal, which the app can then word in its own language. */
 export function readRefusal(status: number, body: RefusalBody): Refusal {
-  return refusalFromBody(known, status, body);
+  return refusalFromBody([commonRefusals, ...ofFeatures()], status, body);
 }

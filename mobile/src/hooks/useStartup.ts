@@ -15,24 +15,27 @@ import { persistOptions } from '../data/persistence';
 import { learnRefusals } from '../data/refusals';
 import { restoreSession, useSession } from '../data/session';
 import { storesLoaded } from '../data/storage';
-import { startTranslations } from '../i18n';
-import type { NamedTexts } from '../i18n/texts';
+import { startTranslations, type FeatureTexts } from '../i18n';
 import type { Services } from '../services';
 import { useForeground } from './useForeground';
+
+interface FeatureData {
+  refusals?(): RefusalTable[];
+}
 
 /** Reads what the phone has stored. It never waits for the network. */
 export function useStartup(
   services: Services,
-  features: { texts: NamedTexts; refusals?: RefusalTable[] }[],
+  features: FeatureTexts & Record<string, FeatureData>,
 ): boolean {
   const [ready, setReady] = useState(false);
   const foreground = useForeground();
 
   useEffect(() => {
     connectApi(services.apiUrl);
-    learnRefusals(features.flatMap(({ refusals = [] }) => refusals));
-    const texts = features.map((feature) => feature.texts);
-    void prepareFirstScreen(services, texts).then(() => setReady(true));
+    const all = Object.values<FeatureData>(features);
+    learnRefusals(() => all.flatMap(({ refusals }) => refusals?.() ?? []));
+    void prepareFirstScreen(services, features).then(() => setReady(true));
   }, [services, features]);
 
   useEffect(() => {
@@ -49,7 +52,7 @@ export function useStartup(
   return ready;
 }
 
-async function prepareFirstScreen(services: Services, texts: NamedTexts[]): Promise<void> {
+async function prepareFirstScreen(services: Services, texts: FeatureTexts): Promise<void> {
   await storesLoaded();
   await Promise.all([restoreSession(services), startTranslations(texts)]);
   // After the session, which may have a wipe to finish. Answers that cannot be read are dropped.

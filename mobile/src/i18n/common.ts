@@ -1,6 +1,6 @@
 import { defineTexts } from './texts';
 
-export const texts = defineTexts('common', {
+export const texts = defineTexts({
   en: {
     back: 'Back',
     cancel: 'Cancel',

@@ -8,7 +8,7 @@ import type { Language } from '@shared/language';
 import { usePreferences } from '../data/preferences';
 import { deviceLanguage } from '../lib/locale';
 import { texts as common } from './common';
-import { gatherTexts, type NamedTexts, type Texts } from './texts';
+import { gatherTexts, type Texts, type TextSources } from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,12 +16,14 @@ declare module 'i18next' {
   }
 }
 
+export type FeatureTexts = Omit<TextSources, 'common'>;
+
 function wantedLanguage(): Language {
   return usePreferences.getState().language ?? deviceLanguage();
 }
 
-export async function startTranslations(ofFeatures: NamedTexts[]): Promise<void> {
-  const all = [common, ...ofFeatures];
+export async function startTranslations(features: FeatureTexts): Promise<void> {
+  const all = { ...features, common: { texts: () => common } };
   await i18next.use(initReactI18next).init({
     lng: wantedLanguage(),
     resources: {

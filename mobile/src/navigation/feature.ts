@@ -4,9 +4,9 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { RefusalTable } from '@shared/api/refusal';
 import type { Access } from '@shared/api/route';
+import type { Translated } from '@shared/language';
 import type { PathParams, ScreenName } from '@shared/links';
 import type { IconName } from '../components/Icon';
-import type { NamedTexts } from '../i18n/texts';
 
 export const TAB_NAMES = ['Search', 'Applications', 'Alerts', 'Work', 'Account'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -76,11 +76,11 @@ export interface TabDestination extends Destination<object> {
 /** What stands in a screen's place for someone who lacks its access level. */
 export type Gates = Record<'account' | 'worker', ComponentType>;
 
-/** Everything that one folder of screens plugs into the app. */
+/** Everything that one folder of screens plugs into the app. What a function gives is loaded when it is called. */
 export interface Feature {
-  texts: NamedTexts;
+  texts(): Translated<unknown>;
   /** Those that its routes answer with, so that the phone words them in its own language. */
-  refusals?: RefusalTable[];
+  refusals?(): RefusalTable[];
   tabs?: Partial<Record<TabName, TabDestination>>;
   screens?: { [Name in StackName]?: Destination<ScreenProps<Name>> };
   gates?: Partial<Gates>;

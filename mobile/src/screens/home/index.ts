@@ -14,7 +14,7 @@ import { useChores } from './useChores';
 import { WorkScreen } from './WorkScreen';
 
 export const home: Feature = {
-  texts,
+  texts: () => texts,
   tabs: {
     Work: {
       getComponent: () => WorkScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n/texts';
 
-export const texts = defineTexts('home', {
+export const texts = defineTexts({
   en: {
     tab: 'Temp work',
     assignment: {

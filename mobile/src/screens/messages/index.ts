@@ -14,7 +14,7 @@ declare module '../../navigation/feature' {
 }
 
 export const messages: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Messages: { getComponent: () => MessagesScreen, title: 'messages.title', access: 'account' },
     MessageFile: {

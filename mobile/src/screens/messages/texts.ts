@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n/texts';
 
-export const texts = defineTexts('messages', {
+export const texts = defineTexts({
   en: {
     title: 'Messages',
     menuHint: 'Write to the agency, read its answers',

@@ -4,7 +4,7 @@ import { ExportScreen } from './ExportScreen';
 import { texts } from './texts';
 
 export const privacy: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Export: {
       getComponent: () => ExportScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n/texts';
 
-export const texts = defineTexts('privacy', {
+export const texts = defineTexts({
   en: {
     exportMenu: { title: 'Export my data', hint: 'Everything in one ZIP file' },
     deletionMenu: { title: 'Delete account', hint: 'Erase your data for good' },

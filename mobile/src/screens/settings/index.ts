@@ -7,7 +7,7 @@ import { ProfileScreen } from './ProfileScreen';
 import { texts } from './texts';
 
 export const settings: Feature = {
-  texts,
+  texts: () => texts,
   tabs: {
     Account: {
       getComponent: () => AccountScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n/texts';
 
-export const texts = defineTexts('settings', {
+export const texts = defineTexts({
   en: {
     displayMenu: { title: 'Language and appearance', hint: 'Français, English, light or dark' },
     tab: 'Account',

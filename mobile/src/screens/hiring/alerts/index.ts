@@ -15,8 +15,8 @@ declare module '../../../navigation/feature' {
 }
 
 export const alerts: Feature = {
-  texts,
-  refusals: [alertRefusals],
+  texts: () => texts,
+  refusals: () => [alertRefusals],
   tabs: {
     Alerts: {
       getComponent: () => AlertsScreen,

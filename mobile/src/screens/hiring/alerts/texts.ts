@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('alerts', {
+export const texts = defineTexts({
   en: {
     tab: 'Alerts',
     create: 'Create alert',

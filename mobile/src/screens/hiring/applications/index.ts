@@ -9,8 +9,8 @@ import { SentCvScreen } from './SentCvScreen';
 import { texts } from './texts';
 
 export const applications: Feature = {
-  texts,
-  refusals: [applicationRefusals],
+  texts: () => texts,
+  refusals: () => [applicationRefusals],
   tabs: {
     Applications: {
       getComponent: () => ApplicationsScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('applications', {
+export const texts = defineTexts({
   en: {
     tab: 'Applications',
     mine: 'My applications',

@@ -3,6 +3,6 @@ import type { Feature } from '../../../navigation/feature';
 import { texts } from './texts';
 
 export const cities: Feature = {
-  texts,
-  refusals: [cityRefusals],
+  texts: () => texts,
+  refusals: () => [cityRefusals],
 };

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('cities', {
+export const texts = defineTexts({
   en: {
     placeholder: 'City or postcode',
     placeholderWithAreas: 'City, postcode or department',

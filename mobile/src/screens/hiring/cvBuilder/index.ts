@@ -10,7 +10,7 @@ declare module '../../../navigation/feature' {
 }
 
 export const cvBuilder: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     CvBuilder: {
       getComponent: () => CvBuilderScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('cvBuilder', {
+export const texts = defineTexts({
   en: {
     title: 'Create a CV',
     intro: 'Check what is filled in and add what you like. Jalon makes the PDF for you.',

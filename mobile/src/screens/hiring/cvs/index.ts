@@ -7,8 +7,8 @@ import { CvsScreen } from './CvsScreen';
 import { texts } from './texts';
 
 export const cvs: Feature = {
-  texts,
-  refusals: [cvRefusals],
+  texts: () => texts,
+  refusals: () => [cvRefusals],
   screens: {
     Cvs: {
       getComponent: () => CvsScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('cvs', {
+export const texts = defineTexts({
   en: {
     title: 'My CVs',
     empty: {

@@ -10,8 +10,8 @@ import { texts } from './texts';
 const section = { title: 'documents.title', access: 'account' } as const;
 
 export const documents: Feature = {
-  texts,
-  refusals: [documentRefusals],
+  texts: () => texts,
+  refusals: () => [documentRefusals],
   screens: {
     Documents: {
       ...section,

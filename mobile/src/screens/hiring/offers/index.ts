@@ -3,6 +3,6 @@ import type { Feature } from '../../../navigation/feature';
 import { texts } from './texts';
 
 export const offers: Feature = {
-  texts,
-  refusals: [offerRefusals],
+  texts: () => texts,
+  refusals: () => [offerRefusals],
 };

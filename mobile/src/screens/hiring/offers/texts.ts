@@ -1,7 +1,7 @@
 import { OFFER_WORDS } from '@shared/hiring/offers/wording';
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('offers', {
+export const texts = defineTexts({
   en: {
     ...OFFER_WORDS.en,
     title: 'Offer',

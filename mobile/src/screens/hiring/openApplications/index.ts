@@ -4,8 +4,8 @@ import { OpenApplicationScreen } from './OpenApplicationScreen';
 import { texts } from './texts';
 
 export const openApplications: Feature = {
-  texts,
-  refusals: [openApplicationRefusals],
+  texts: () => texts,
+  refusals: () => [openApplicationRefusals],
   screens: {
     OpenApplication: {
       getComponent: () => OpenApplicationScreen,

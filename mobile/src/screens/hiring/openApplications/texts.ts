@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('openApplications', {
+export const texts = defineTexts({
   en: {
     title: 'Open application',
     hint: 'To the agency, with or without a CV',

@@ -4,7 +4,7 @@ import { SearchScreen } from './SearchScreen';
 import { texts } from './texts';
 
 export const search: Feature = {
-  texts,
+  texts: () => texts,
   tabs: {
     Search: {
       getComponent: () => SearchScreen,

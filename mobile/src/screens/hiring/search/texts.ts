@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('search', {
+export const texts = defineTexts({
   en: {
     tab: 'Offers',
     keywords: 'Job title or keyword',

@@ -4,8 +4,8 @@ import { texts } from './texts';
 import { WishesScreen } from './WishesScreen';
 
 export const wishes: Feature = {
-  texts,
-  refusals: [wishRefusals],
+  texts: () => texts,
+  refusals: () => [wishRefusals],
   screens: {
     Wishes: {
       getComponent: () => WishesScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('wishes', {
+export const texts = defineTexts({
   en: {
     title: 'I’m looking for work',
     hint: 'See what suits you first',

@@ -9,8 +9,8 @@ import { texts } from './texts';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const accounts: Feature = {
-  texts,
-  refusals: [accountRefusals, codeRefusals],
+  texts: () => texts,
+  refusals: () => [accountRefusals, codeRefusals],
   gates: { account: SignInPrompt },
   screens: {
     Welcome: {

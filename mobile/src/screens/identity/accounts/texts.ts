@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('accounts', {
+export const texts = defineTexts({
   en: {
     legal: { privacy: 'Privacy policy', notice: 'Legal notice', deletion: 'Deleting an account' },
     welcome: {

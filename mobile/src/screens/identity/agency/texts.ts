@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('agency', {
+export const texts = defineTexts({
   en: {
     unnamed: 'The agency',
     contact: 'Contact the agency',

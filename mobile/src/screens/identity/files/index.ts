@@ -4,7 +4,7 @@ import { CopySweeper } from './CopySweeper';
 import { texts } from './texts';
 
 export const files: Feature = {
-  texts,
-  refusals: [fileRefusals],
+  texts: () => texts,
+  refusals: () => [fileRefusals],
   Background: CopySweeper,
 };

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('files', {
+export const texts = defineTexts({
   en: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

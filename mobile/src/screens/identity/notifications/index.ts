@@ -6,8 +6,8 @@ import { PushListener } from './PushListener';
 import { texts } from './texts';
 
 export const notifications: Feature = {
-  texts,
-  refusals: [notificationRefusals],
+  texts: () => texts,
+  refusals: () => [notificationRefusals],
   screens: {
     Inbox: {
       getComponent: () => InboxScreen,

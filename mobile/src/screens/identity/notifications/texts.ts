@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('notifications', {
+export const texts = defineTexts({
   en: {
     title: 'Notifications',
     unread_one: 'Notifications, {{count}} unread',

@@ -4,7 +4,7 @@ import { texts } from './texts';
 import { UploadRunner } from './UploadRunner';
 
 export const uploads: Feature = {
-  texts,
-  refusals: [uploadRefusals],
+  texts: () => texts,
+  refusals: () => [uploadRefusals],
   Background: UploadRunner,
 };

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('uploads', {
+export const texts = defineTexts({
   en: {
     removeChosen: 'Remove the attachment',
     willBeLost_one: '{{count}} file has not been sent yet, and will be lost.',

@@ -4,8 +4,8 @@ import { AdvancesScreen } from './AdvancesScreen';
 import { texts } from './texts';
 
 export const advances: Feature = {
-  texts,
-  refusals: [advanceRefusals],
+  texts: () => texts,
+  refusals: () => [advanceRefusals],
   screens: {
     Advances: {
       getComponent: () => AdvancesScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('advances', {
+export const texts = defineTexts({
   en: {
     title: 'Advances',
     available: 'Available now',

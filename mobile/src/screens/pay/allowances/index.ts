@@ -4,8 +4,8 @@ import { AllowancesScreen } from './AllowancesScreen';
 import { texts } from './texts';
 
 export const allowances: Feature = {
-  texts,
-  refusals: [allowanceRefusals],
+  texts: () => texts,
+  refusals: () => [allowanceRefusals],
   screens: {
     Allowances: {
       getComponent: () => AllowancesScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('allowances', {
+export const texts = defineTexts({
   en: {
     title: 'End-of-assignment allowances',
     gross: 'gross',

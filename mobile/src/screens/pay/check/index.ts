@@ -4,8 +4,8 @@ import { DeclarationScreen } from './DeclarationScreen';
 import { texts } from './texts';
 
 export const check: Feature = {
-  texts,
-  refusals: [payRefusals],
+  texts: () => texts,
+  refusals: () => [payRefusals],
   screens: {
     Declaration: {
       getComponent: () => DeclarationScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('check', {
+export const texts = defineTexts({
   en: {
     title: 'Pay check',
     send: 'Send to the agency',

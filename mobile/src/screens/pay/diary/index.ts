@@ -4,7 +4,7 @@ import { DraftSender } from './DraftSender';
 import { texts } from './texts';
 
 export const diary: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Diary: {
       getComponent: () => DiaryScreen,

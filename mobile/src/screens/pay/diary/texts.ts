@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('diary', {
+export const texts = defineTexts({
   en: {
     title: 'Hours diary',
     note: 'Note my hours',

@@ -5,7 +5,7 @@ import { LandlordFileScreen } from './LandlordFileScreen';
 import { texts } from './texts';
 
 export const formalities: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Formalities: {
       getComponent: () => FormalitiesScreen,

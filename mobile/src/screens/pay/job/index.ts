@@ -3,7 +3,7 @@ import { AssignmentScreen } from './AssignmentScreen';
 import { texts } from './texts';
 
 export const job: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Assignment: {
       getComponent: () => AssignmentScreen,

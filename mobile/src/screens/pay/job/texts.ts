@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('job', {
+export const texts = defineTexts({
   en: {
     papers: 'Its papers',
     acceptedOn: 'Accepted on {{date}}',

@@ -4,8 +4,8 @@ import { SalaryScreen } from './SalaryScreen';
 import { texts } from './texts';
 
 export const salaries: Feature = {
-  texts,
-  refusals: [salaryRefusals],
+  texts: () => texts,
+  refusals: () => [salaryRefusals],
   screens: {
     Salary: {
       getComponent: () => SalaryScreen,

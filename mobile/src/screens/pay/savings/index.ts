@@ -4,8 +4,8 @@ import { SavingsScreen } from './SavingsScreen';
 import { texts } from './texts';
 
 export const savings: Feature = {
-  texts,
-  refusals: [savingsRefusals],
+  texts: () => texts,
+  refusals: () => [savingsRefusals],
   screens: {
     Savings: {
       getComponent: () => SavingsScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('savings', {
+export const texts = defineTexts({
   en: {
     title: 'Time-savings account',
     hours: 'Balance in hours',

@@ -11,8 +11,8 @@ declare module '../../../navigation/feature' {
 }
 
 export const statements: Feature = {
-  texts,
-  refusals: [statementRefusals],
+  texts: () => texts,
+  refusals: () => [statementRefusals],
   screens: {
     Activity: {
       getComponent: () => ActivityScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('statements', {
+export const texts = defineTexts({
   en: {
     activity: 'Activity',
     title: 'Statement',

@@ -4,8 +4,8 @@ import { texts } from './texts';
 import { WithdrawalsScreen } from './WithdrawalsScreen';
 
 export const withdrawals: Feature = {
-  texts,
-  refusals: [withdrawalRefusals],
+  texts: () => texts,
+  refusals: () => [withdrawalRefusals],
   screens: {
     Withdrawals: {
       getComponent: () => WithdrawalsScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('withdrawals', {
+export const texts = defineTexts({
   en: {
     title: 'Withdrawals from savings',
     open: 'Withdraw money',

@@ -3,7 +3,7 @@ import { AssignmentsScreen } from './AssignmentsScreen';
 import { texts } from './texts';
 
 export const assignments: Feature = {
-  texts,
+  texts: () => texts,
   screens: {
     Assignments: {
       getComponent: () => AssignmentsScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('assignments', {
+export const texts = defineTexts({
   en: {
     title: 'Assignments',
     going: 'Going on assignment',

@@ -4,8 +4,8 @@ import { AvailabilityScreen } from './AvailabilityScreen';
 import { texts } from './texts';
 
 export const availability: Feature = {
-  texts,
-  refusals: [availabilityRefusals],
+  texts: () => texts,
+  refusals: () => [availabilityRefusals],
   screens: {
     Availability: {
       getComponent: () => AvailabilityScreen,

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('availability', {
+export const texts = defineTexts({
   en: {
     title: 'Availability',
     kind: 'I am',

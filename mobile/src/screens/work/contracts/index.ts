@@ -10,8 +10,8 @@ import { ContractsScreen } from './ContractsScreen';
 import { texts } from './texts';
 
 export const contracts: Feature = {
-  texts,
-  refusals: [contractRefusals],
+  texts: () => texts,
+  refusals: () => [contractRefusals],
   screens: {
     Contracts: {
       getComponent: () => ContractsScreen,

@@ -9,8 +9,8 @@ import { ProblemScreen } from './ProblemScreen';
 import { texts } from './texts';
 
 export const incidents: Feature = {
-  texts,
-  refusals: [incidentRefusals],
+  texts: () => texts,
+  refusals: () => [incidentRefusals],
   screens: {
     Problem: { getComponent: () => ProblemScreen, title: 'incidents.problem', access: 'worker' },
     Accident: {

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('incidents', {
+export const texts = defineTexts({
   en: {
     problem: 'A problem?',
     title: 'My reports',

@@ -8,8 +8,8 @@ import { LeaveRequestsScreen } from './LeaveRequestsScreen';
 import { texts } from './texts';
 
 export const leave: Feature = {
-  texts,
-  refusals: [leaveRefusals],
+  texts: () => texts,
+  refusals: () => [leaveRefusals],
   screens: {
     LeaveRequests: {
       getComponent: () => LeaveRequestsScreen,

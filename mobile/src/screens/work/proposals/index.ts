@@ -5,8 +5,8 @@ import { ProposalsScreen } from './ProposalsScreen';
 import { texts } from './texts';
 
 export const proposals: Feature = {
-  texts,
-  refusals: [proposalRefusals],
+  texts: () => texts,
+  refusals: () => [proposalRefusals],
   screens: {
     Proposals: {
       getComponent: () => ProposalsScreen,

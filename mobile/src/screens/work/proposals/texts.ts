@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('proposals', {
+export const texts = defineTexts({
   en: {
     title: 'Proposals',
     single: 'Proposal',

@@ -4,8 +4,8 @@ import { PatternScreen } from './PatternScreen';
 import { texts } from './texts';
 
 export const shifts: Feature = {
-  texts,
-  refusals: [shiftRefusals],
+  texts: () => texts,
+  refusals: () => [shiftRefusals],
   screens: {
     ShiftPattern: {
       getComponent: () => PatternScreen,

@@ -9,8 +9,8 @@ import { VaultItemScreen } from './VaultItemScreen';
 import { VaultScreen } from './VaultScreen';
 
 export const vault: Feature = {
-  texts,
-  refusals: [vaultRefusals],
+  texts: () => texts,
+  refusals: () => [vaultRefusals],
   screens: {
     Vault: {
       getComponent: () => behindUnlock(VaultScreen),

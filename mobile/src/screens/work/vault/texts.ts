@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('vault', {
+export const texts = defineTexts({
   en: {
     title: 'Vault',
     lock: {

@@ -2,5 +2,5 @@ import type { Feature } from '../../../navigation/feature';
 import { texts } from './texts';
 
 export const wages: Feature = {
-  texts,
+  texts: () => texts,
 };

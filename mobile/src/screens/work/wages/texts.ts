@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('wages', {
+export const texts = defineTexts({
   en: {
     peak: 'Peak: {{amount}}',
     aboutNet: 'About {{amount}} net',

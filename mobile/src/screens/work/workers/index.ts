@@ -4,7 +4,7 @@ import { LinkPrompt } from './LinkPrompt';
 import { texts } from './texts';
 
 export const workers: Feature = {
-  texts,
-  refusals: [workerRefusals],
+  texts: () => texts,
+  refusals: () => [workerRefusals],
   gates: { worker: LinkPrompt },
 };

@@ -1,6 +1,6 @@
 import { defineTexts } from '../../../i18n/texts';
 
-export const texts = defineTexts('workers', {
+export const texts = defineTexts({
   en: {
     link: {
       body: 'This part of Jalon is for the agency’s temporary workers. If your agency has given you a code, enter it here.',
