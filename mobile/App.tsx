@@ -15,7 +15,6 @@ import * as features from './src/screens';
 import { UpdateGate } from './src/screens/identity/accounts/UpdateGate';
 import { ServicesContext, type Services } from './src/services';
 import { useTheme } from './src/theme';
-import './stores';
 
 const FEATURES = Object.values(features);
 

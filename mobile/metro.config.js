@@ -13,7 +13,7 @@ config.resolver.blockList = [
   /node_modules[\\/]moment[\\/]/,
 ].flat();
 
-// A module runs when it is first used, not at the start. stores.ts lists those that cannot wait.
+// A module runs when it is first used, not at the start.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

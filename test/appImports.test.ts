@@ -36,13 +36,13 @@ test('mobile/package.json declares all that the app imports', () => {
 
 // Jest runs every module at once, so no test of the app would notice one that is missing here.
 describe('though a module runs only when it is first used', () => {
-  test('every store is read at the start, and erased with the session', () => {
-    const declaring = sourcesIn('mobile/src')
-      .filter((file) => /\b((persisted|personal|unsent)Store|onWipe)[(<]/.test(textOf(file)))
-      .filter((file) => !/data\/(storage|unsent|wipes)\.ts$/.test(file))
-      .map((file) => file.replace(/^mobile(.*)\.tsx?$/, '.$1'));
-    expect(importsOf('mobile/stores.ts').sort()).toEqual(declaring.sort());
-    expect(importsOf('mobile/App.tsx')).toContain('./stores');
+  test('every store of unsent work is listed by a feature, so that a wipe names it', () => {
+    const matches = (pattern) =>
+      sourcesIn('mobile/src').flatMap((file) => textOf(file).match(pattern) ?? []);
+    const declared = matches(/\w+(?= = unsentStore[(<])/g);
+    const listed = matches(/(?<=unsent: \(\) => \[)[^\]]+/g).flatMap((list) => list.match(/\w+/g));
+    expect(declared).toContain('useQueue');
+    expect(listed.sort()).toEqual(declared.sort());
   });
 
   test('every route that the app calls is declared before its stored answers are checked', () => {

@@ -6,6 +6,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { firstPages, isPersonal } from './cache';
+import { ANSWERS_KEY } from './storage';
 import { readStoredAnswers } from './storedAnswers';
 
 /** Android cannot read back a value over 2 MB. */
@@ -25,7 +26,7 @@ const serialized = new WeakMap<object, Record<string, Serialized>>();
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: 'jalon.cache',
+    key: ANSWERS_KEY,
     throttleTime: 500,
     serialize: serializeWithinBudget,
     // Inside a function, so that a start with nothing stored builds no schema to check it with.

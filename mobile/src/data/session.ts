@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { isPersonal, keyOf, queryClient } from './cache';
 import { persistOptions } from './persistence';
 import { persistedStore, withFallbacks } from './storage';
-import { useUnsentCounts, type UnsentCounts } from './unsent';
+import { countUnsent, type UnsentCounts } from './unsent';
 import { runWipes } from './wipes';
 
 const TOKEN_NAME = 'jalon.token';
@@ -124,13 +124,13 @@ export async function closeSession(services: Services): Promise<void> {
   await Promise.all([
     services.tokenStore.remove(TOKEN_NAME),
     persistOptions.persister.removeClient(),
-    runWipes(services),
+    runWipes(services.files),
   ]);
   useOwner.setState({ wiping: false });
 }
 
 /** No confirmation has named what is lost, so the user is told afterwards. */
 function wipeUnasked(services: Services): Promise<void> {
-  useOwner.setState({ losses: useUnsentCounts.getState() });
+  useOwner.setState({ losses: countUnsent() });
   return closeSession(services);
 }

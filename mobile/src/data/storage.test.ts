@@ -16,9 +16,9 @@ async function startWith(stored: Record<string, unknown>, ...modules: string[]) 
   }
   const app = Object.assign(
     {},
-    ...[...modules, './storage', './unsent'].map((path) => jest.requireActual(path)),
+    ...[...modules, './storage', './wipes'].map((path) => jest.requireActual(path)),
   );
-  await app.storesLoaded();
+  await app.readStores();
   return { ...app, storage };
 }
 
@@ -68,7 +68,7 @@ test('a draft that cannot be read stays stored and counted, and spares its neigh
   const diaryDrafts = { '2027-01-04': monday, '2027-01-05': { start: 6 }, '2027-01-06': null };
   const app = await startWith({ diaryDrafts }, './diaryDrafts');
   expect(app.useDrafts.getState()).toEqual({ '2027-01-04': monday, '2027-01-06': null });
-  expect(app.useUnsentCounts.getState()).toEqual({ diaryDrafts: 3 });
+  expect(app.useDrafts.count()).toBe(3);
 
   await app.useDrafts.remove('2027-01-04');
   const { state } = JSON.parse(await app.storage.getItem('jalon.diaryDrafts'));
@@ -90,11 +90,48 @@ test('only bytes that no upload names are swept, whether or not the upload can b
   const ids = ['kept-odd', 'kept-good'];
 
   const app = await startWith({ uploads }, './uploads');
-  expect(app.useUnsentCounts.getState().uploads).toBe(2);
+  expect(app.useQueue.count()).toBe(2);
   expect(await survivorsOfSweep(app, [...ids, 'stray'])).toEqual(ids);
 
   const cutShort = await startWith({ uploads: JSON.stringify(uploads).slice(0, -9) }, './uploads');
   expect(await survivorsOfSweep(cutShort, [...ids, 'stray'])).toEqual(ids);
+});
+
+test('a store that first runs after the start is whole at once', async () => {
+  await startWith({ diaryDrafts: { '2027-01-04': monday } });
+  expect(require('./diaryDrafts').useDrafts.getState()).toEqual({ '2027-01-04': monday });
+});
+
+test('bytes are not swept while a store that has not run names them', async () => {
+  const app = await startWith({ scans: { cv: [{ id: 'page', aspectRatio: 1 }] } }, './uploads');
+  expect(await survivorsOfSweep(app, ['page', 'stray'])).toEqual(['page']);
+});
+
+test('a value that the phone cannot read back costs no other, and no bytes', async () => {
+  const app = await startWith({ scans: {} }, './uploads', './preferences');
+  await app.storage.setItem('jalon.preferences', JSON.stringify({ state: { welcomed: true } }));
+  app.storage.getItem.mockRejectedValueOnce(new Error('Row too big'));
+  await app.readStores();
+  expect(app.usePreferences.getState().welcomed).toBe(true);
+  expect(await survivorsOfSweep(app, ['page'])).toEqual(['page']);
+});
+
+test('a wipe erases every store but the phone’s own, whether or not it has run', async () => {
+  const app = await startWith(
+    {
+      preferences: { language: 'en' },
+      searches: { answered: { keywords: 'cariste' } },
+      diaryDrafts: { '2027-01-04': monday },
+    },
+    './searches',
+  );
+  await app.runWipes({ clearCopies: jest.fn(), discardAll: jest.fn(), keptIds: () => [] });
+
+  const left = (await app.storage.multiGet(await app.storage.getAllKeys())).join();
+  expect(left).toContain('"language":"en"');
+  expect(left).not.toMatch(/cariste|2027-01-04/);
+  expect(app.usePastSearches.getState().answered.keywords).toBe('');
+  expect(require('./diaryDrafts').useDrafts.getState()).toEqual({});
 });
 
 test('a stored answer that no longer fits its route is dropped, alone', () => {

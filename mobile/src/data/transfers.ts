@@ -7,19 +7,12 @@ import type { FileLabel, FileService } from '../services/files';
 import { call, TIMEOUT_MS, type CallOptions } from './api';
 import { reportReach } from './connection';
 import { networkRefusals } from './failures';
-import { onWipe } from './wipes';
 
 interface TransferOptions extends CallOptions {
   signal?: AbortSignal;
   /** From 0 to 1. It is not called for an answer whose length is unknown. */
   onProgress?(fraction: number): void;
 }
-
-onWipe(async ({ files }) => {
-  await files.clearCopies([]);
-  await files.discardAll();
-  for (const id of await files.keptIds()) await files.forget(id);
-});
 
 /** Calls any route that answers with a file. */
 export async function download<R extends Route>(

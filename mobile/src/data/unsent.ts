@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
+import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
-import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { loadStore, type Store } from './storage';
 import { onWipe } from './wipes';
 
@@ -15,17 +16,24 @@ interface UnsentOptions extends LossTexts {
   earlierLayout?: z.ZodType<Record<string, unknown>>;
 }
 
-export type UnsentStore<Entry> = Store<Record<string, Entry>> & {
-  /** Both resolve once the phone has written the change. */
-  put(key: string, entry: Entry): Promise<void>;
-  remove(key: string): Promise<void>;
-};
+/** What the app must know of an unsent store to say what a wipe loses. */
+export interface UnsentWork extends LossTexts {
+  kind: string;
+  count(): number;
+  subscribe(onChange: () => void): () => void;
+}
+
+export type UnsentStore<Entry> = Store<Record<string, Entry>> &
+  UnsentWork & {
+    /** Both resolve once the phone has written the change. */
+    put(key: string, entry: Entry): Promise<void>;
+    remove(key: string): Promise<void>;
+  };
 
 /** How many entries each store holds, by its name. */
 export type UnsentCounts = Record<string, number>;
-export const useUnsentCounts = create<UnsentCounts>(() => ({}));
 
-const kinds = new Map<string, LossTexts & { mayNeed(keptId: string): boolean }>();
+let allWork = (): UnsentWork[] => [];
 
 const entriesSchema = z.record(z.string(), z.unknown()).catch({});
 
@@ -39,7 +47,6 @@ export function unsentStore<Entry>(
   { earlierLayout, ...texts }: UnsentOptions,
 ): UnsentStore<Entry> {
   let unreadable: Record<string, unknown> = {};
-  let loaded = false;
 
   function sortEntries(stored: unknown): Record<string, Entry> {
     const entries = earlierLayout?.safeParse(stored).data ?? entriesSchema.parse(stored);
@@ -49,26 +56,21 @@ export function unsentStore<Entry>(
       if (checked.success) readable[key] = checked.data;
       else unreadable[key] = entry;
     }
-    loaded = true;
     return readable;
   }
 
   const whole = (readable: Record<string, Entry>): object => ({ ...unreadable, ...readable });
   const store = loadStore(name, {}, { merge: sortEntries, partialize: whole });
 
-  store.subscribe((state) =>
-    useUnsentCounts.setState({ [name]: Object.keys(whole(state)).length }),
-  );
-  kinds.set(name, {
-    ...texts,
-    mayNeed: (keptId) => !loaded || JSON.stringify(whole(store.getState())).includes(keptId),
-  });
   onWipe(() => {
     unreadable = {};
     return store.setState({}, true);
   });
 
   return Object.assign(store, {
+    ...texts,
+    kind: name,
+    count: () => Object.keys(whole(store.getState())).length,
     put: async (key: string, entry: Entry) => store.setState({ [key]: entry }),
     async remove(key: string) {
       const { [key]: _removed, ...others } = store.getState();
@@ -77,13 +79,31 @@ export function unsentStore<Entry>(
   });
 }
 
-export function useHasUnsent(): boolean {
-  return useUnsentCounts((counts) => Object.values(counts).some((count) => count > 0));
+/** The stores are loaded when their work is first counted. */
+export function learnUnsent(load: () => UnsentWork[]): void {
+  allWork = load;
 }
 
-/** Whether any unsent entry, readable or not, names these kept bytes. */
-export function isKeptForUnsent(keptId: string): boolean {
-  return [...kinds.values()].some((kind) => kind.mayNeed(keptId));
+export function countUnsent(): UnsentCounts {
+  return Object.fromEntries(allWork().map(({ kind, count }) => [kind, count()]));
+}
+
+function subscribe(onChange: () => void): () => void {
+  const stops = allWork().map((work) => work.subscribe(onChange));
+  return () => stops.forEach((stop) => stop());
+}
+
+export function useUnsentCounts(): UnsentCounts {
+  const steady = useShallow((counts: UnsentCounts) => counts);
+  return useSyncExternalStore(subscribe, () => steady(countUnsent()));
+}
+
+function hasAny(counts: UnsentCounts): boolean {
+  return Object.values(counts).some((count) => count > 0);
+}
+
+export function useHasUnsent(): boolean {
+  return hasAny(useUnsentCounts());
 }
 
 /** One sentence for each kind of work that is counted. */
@@ -91,8 +111,9 @@ export function lossTexts(
   counts: UnsentCounts,
   tense: keyof LossTexts,
 ): { text: ParseKeys; count: number }[] {
-  return [...kinds].flatMap(([name, kind]) => {
-    const count = counts[name];
-    return count ? [{ text: kind[tense], count }] : [];
+  if (!hasAny(counts)) return [];
+  return allWork().flatMap((work) => {
+    const count = counts[work.kind];
+    return count ? [{ text: work[tense], count }] : [];
   });
 }

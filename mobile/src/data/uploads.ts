@@ -10,7 +10,8 @@ import { messageInputSchema } from '@shared/messages/message';
 import { leaveInputSchema } from '@shared/work/leave/leave';
 import type { FileContent, FileService } from '../services/files';
 import { useProfile, useSession } from './session';
-import { isKeptForUnsent, unsentStore } from './unsent';
+import { mayBeStored } from './storage';
+import { unsentStore } from './unsent';
 
 const targetSchema = z.discriminatedUnion('purpose', [
   z.object({ purpose: z.literal('cv') }),
@@ -44,7 +45,7 @@ const uploadSchema = targetSchema.and(
 export type Upload = z.infer<typeof uploadSchema>;
 
 /** By id, in the order in which they were queued. */
-const useQueue = unsentStore('uploads', uploadSchema, {
+export const useQueue = unsentStore('uploads', uploadSchema, {
   willBeLost: 'uploads.willBeLost',
   wasLost: 'uploads.wasLost',
   earlierLayout: z
@@ -115,7 +116,7 @@ export function retryUpload({ id, refusal }: Upload): void {
 
 /** At start-up: bytes that were kept for an upload which the app did not live to list or to clear. */
 export async function forgetStrayFiles(files: FileService): Promise<void> {
-  for (const id of await files.keptIds()) if (!isKeptForUnsent(id)) await files.forget(id);
+  for (const id of await files.keptIds()) if (!mayBeStored(id)) await files.forget(id);
 }
 
 export function findUpload(id: string): Upload | undefined {

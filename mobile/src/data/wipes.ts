@@ -1,13 +1,19 @@
-import type { Services } from '../services';
+import type { FileService } from '../services/files';
 
-type Wipe = (services: Services) => void | Promise<void>;
+type Wipe = () => void | Promise<void>;
 const wipes: Wipe[] = [];
 
-/** Whatever keeps personal data on the phone says here, at its top level, how to erase it. */
+/** A module that holds personal data says here, at its top level, how to erase it. */
 export function onWipe(wipe: Wipe): void {
   wipes.push(wipe);
 }
 
-export async function runWipes(services: Services): Promise<void> {
-  await Promise.all(wipes.map((wipe) => wipe(services)));
+export async function runWipes(files: FileService): Promise<void> {
+  await Promise.all([...wipes.map((wipe) => wipe()), eraseFiles(files)]);
+}
+
+async function eraseFiles(files: FileService): Promise<void> {
+  await files.clearCopies([]);
+  await files.discardAll();
+  for (const id of await files.keptIds()) await files.forget(id);
 }

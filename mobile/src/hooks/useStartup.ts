@@ -14,13 +14,15 @@ import { watchConnection } from '../data/connection';
 import { persistOptions } from '../data/persistence';
 import { learnRefusals } from '../data/refusals';
 import { restoreSession, useSession } from '../data/session';
-import { storesLoaded } from '../data/storage';
+import { readStores } from '../data/storage';
+import { learnUnsent, type UnsentWork } from '../data/unsent';
 import { startTranslations, type FeatureTexts } from '../i18n';
 import type { Services } from '../services';
 import { useForeground } from './useForeground';
 
 interface FeatureData {
   refusals?(): RefusalTable[];
+  unsent?(): UnsentWork[];
 }
 
 /** Reads what the phone has stored. It never waits for the network. */
@@ -35,6 +37,7 @@ export function useStartup(
     connectApi(services.apiUrl);
     const all = Object.values<FeatureData>(features);
     learnRefusals(() => all.flatMap(({ refusals }) => refusals?.() ?? []));
+    learnUnsent(() => all.flatMap(({ unsent }) => unsent?.() ?? []));
     void prepareFirstScreen(services, features).then(() => setReady(true));
   }, [services, features]);
 
@@ -53,7 +56,7 @@ export function useStartup(
 }
 
 async function prepareFirstScreen(services: Services, texts: FeatureTexts): Promise<void> {
-  await storesLoaded();
+  await readStores();
   await Promise.all([restoreSession(services), startTranslations(texts)]);
   // After the session, which may have a wipe to finish. Answers that cannot be read are dropped.
   await persistQueryClientRestore({ ...persistOptions, queryClient }).catch(noop);

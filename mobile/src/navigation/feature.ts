@@ -7,6 +7,7 @@ import type { Access } from '@shared/api/route';
 import type { Translated } from '@shared/language';
 import type { PathParams, ScreenName } from '@shared/links';
 import type { IconName } from '../components/Icon';
+import type { UnsentWork } from '../data/unsent';
 
 export const TAB_NAMES = ['Search', 'Applications', 'Alerts', 'Work', 'Account'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -81,6 +82,8 @@ export interface Feature {
   texts(): Translated<unknown>;
   /** Those that its routes answer with, so that the phone words them in its own language. */
   refusals?(): RefusalTable[];
+  /** Its stores of unsent work, so that a wipe names what it loses. */
+  unsent?(): UnsentWork[];
   tabs?: Partial<Record<TabName, TabDestination>>;
   screens?: { [Name in StackName]?: Destination<ScreenProps<Name>> };
   gates?: Partial<Gates>;

@@ -67,7 +67,6 @@ export async function kill(...stores) {
   screen.unmount();
   for (const store of stores) await store.setState({}, true);
   await AsyncStorage.multiSet(written);
-  for (const store of stores) await store.persist.rehydrate();
 }
 
 export const nativeViews = (name: string | RegExp) =>

@@ -4,11 +4,13 @@ import { answersOf } from '../../../data/cache';
 import type { Feature } from '../../../navigation/feature';
 import { CvFileScreen } from './CvFileScreen';
 import { CvsScreen } from './CvsScreen';
+import { useCvDrafts } from './drafts';
 import { texts } from './texts';
 
 export const cvs: Feature = {
   texts: () => texts,
   refusals: () => [cvRefusals],
+  unsent: () => [useCvDrafts],
   screens: {
     Cvs: {
       getComponent: () => CvsScreen,

@@ -1,3 +1,4 @@
+import { useDrafts } from '../../../data/diaryDrafts';
 import type { Feature } from '../../../navigation/feature';
 import { DiaryScreen } from './DiaryScreen';
 import { DraftSender } from './DraftSender';
@@ -5,6 +6,7 @@ import { texts } from './texts';
 
 export const diary: Feature = {
   texts: () => texts,
+  unsent: () => [useDrafts],
   screens: {
     Diary: {
       getComponent: () => DiaryScreen,

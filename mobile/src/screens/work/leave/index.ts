@@ -2,6 +2,7 @@ import { leaveRefusals } from '@shared/work/leave/refusals';
 import { leaveRoutes } from '@shared/work/leave/routes';
 import { answersOf } from '../../../data/cache';
 import type { Feature } from '../../../navigation/feature';
+import { useDrafts } from './draft';
 import { LeaveAttachmentScreen } from './LeaveAttachmentScreen';
 import { LeaveFormScreen } from './LeaveFormScreen';
 import { LeaveRequestsScreen } from './LeaveRequestsScreen';
@@ -10,6 +11,7 @@ import { texts } from './texts';
 export const leave: Feature = {
   texts: () => texts,
   refusals: () => [leaveRefusals],
+  unsent: () => [useDrafts],
   screens: {
     LeaveRequests: {
       getComponent: () => LeaveRequestsScreen,
