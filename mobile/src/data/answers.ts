@@ -4,14 +4,15 @@ import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import { asRefusal, call } from './api';
 import { keyOf, queryClient } from './cache';
 import {
+  amend,
   collectionOf,
-  kindAt,
   latestRecords,
   mapRecords,
   pathOfAnswer,
   withRecords,
   type Identified,
 } from './records';
+import { checkedAnswers } from './storedAnswers';
 
 type List = Page<Identified> | InfiniteData<Page<Identified>>;
 
@@ -61,9 +62,7 @@ export function addToList<R extends Route>(list: R, input: RouteInput<R>, added:
 
 /** The answers that may hold the same records as this path's. */
 export function answersOfKind(path: string): Query[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ predicate: (query) => kindAt(pathOfAnswer(query)) === kindAt(path) });
+  return checkedAnswers(queryClient.getQueryCache(), path);
 }
 
 function adoptRecords(route: Route, data: unknown): void {
@@ -81,15 +80,6 @@ function forgetRecord({ path }: Route, input: object): void {
       mapRecords(query, (seen) => (seen.id === id ? undefined : seen)),
     );
   }
-}
-
-/** The rest of the answer is no fresher for it, so its age stays as it is. */
-function amend(query: Query, data: unknown): void {
-  if (data === query.state.data) return;
-  const { dataUpdatedAt: updatedAt, isInvalidated, status, error } = query.state;
-  // Only a manual change outlives the cancelling of a refresh that is under way.
-  query.setData(data, { manual: true, updatedAt });
-  query.setState({ isInvalidated, status, error });
 }
 
 /** What is read at a write's path need not be a list: the CV builder's is its draft. */

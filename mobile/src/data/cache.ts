@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { Route, RouteInput, RouteOutput } from '@shared/api/route';
 import { MINUTE_MS } from '@shared/time';
+import { checkAnswersAt } from './storedAnswers';
 
 export const FRESH_MS = MINUTE_MS;
 /** A write's answer and its live signal come together, and one reading serves both. */
@@ -23,6 +24,8 @@ export const queryClient = new QueryClient({
 
 /** Without `input`, it matches every call of the route. */
 export function keyOf<R extends Route>(route: R, input?: RouteInput<R>): QueryKey {
+  // Every use of an answer starts here, so none is read from the disk without being checked.
+  checkAnswersAt(queryClient.getQueryCache(), route.path);
   return input ? [route.access, route.path, input] : [route.access, route.path];
 }
 

@@ -4,8 +4,8 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { alertRoutes } from '@shared/hiring/alerts/routes';
 import { firstPages, isPersonal } from './cache';
+import { ALERT_OFFERS } from './records';
 import { ANSWERS_KEY } from './storage';
 import { readStoredAnswers } from './storedAnswers';
 
@@ -29,8 +29,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: ANSWERS_KEY,
     throttleTime: 500,
     serialize: serializeWithinBudget,
-    // Inside a function, so that a start with nothing stored builds no schema to check it with.
-    deserialize: (text) => readStoredAnswers(text),
+    deserialize: readStoredAnswers,
   }),
   maxAge: Infinity,
   // Changing it drops every answer: for a field that keeps its shape but changes its meaning.
@@ -44,7 +43,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 /** An alert's results need a sign-in, but are offers like any others. */
 function isOwn(query: StoredQuery): boolean {
-  return isPersonal(query) && query.queryKey[1] !== alertRoutes.offers.path;
+  return isPersonal(query) && query.queryKey[1] !== ALERT_OFFERS;
 }
 
 /** Keeps the user's own records before offers, and the most recently read of each first. */

@@ -1,11 +1,11 @@
-import { replaceEqualDeep, type QueryKey } from '@tanstack/react-query';
+import { replaceEqualDeep, type Query, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { answerSchemaAt } from '@shared/api/route';
-import { alertRoutes } from '@shared/hiring/alerts/routes';
-import { savedOfferRoutes } from '@shared/hiring/offers/routes';
-import { searchRoutes } from '@shared/hiring/search/routes';
-import { homeRoutes } from '@shared/home/routes';
-import { assignmentRoutes } from '@shared/work/assignments/routes';
+import type { alertRoutes } from '@shared/hiring/alerts/routes';
+import { offerRoutes, type savedOfferRoutes } from '@shared/hiring/offers/routes';
+import type { searchRoutes } from '@shared/hiring/search/routes';
+import type { homeRoutes } from '@shared/home/routes';
+import type { assignmentRoutes } from '@shared/work/assignments/routes';
 
 export interface Identified {
   id: string;
@@ -24,12 +24,20 @@ export interface Answer {
   state: { data: unknown; dataUpdatedAt: number };
 }
 
+// The paths are spelt out, and checked by their types, so that no route is loaded for its path alone.
+const OFFERS: typeof searchRoutes.offers.path = '/v1/offers';
+const ASSIGNMENTS: typeof assignmentRoutes.list.path = '/v1/assignments';
+export const ALERT_OFFERS: typeof alertRoutes.offers.path = '/v1/alerts/:id/offers';
+const ALERT_NOTICE: typeof alertRoutes.notice.path = '/v1/alerts/:id/notices/:noticeId';
+const SAVED_OFFERS: typeof savedOfferRoutes.list.path = '/v1/saved-offers';
+const HOME: typeof homeRoutes.read.path = '/v1/work';
+
 /** The routes that answer with another collection's records. */
 const BORROWERS: Record<string, { kind: string; field?: string }> = {
-  [alertRoutes.offers.path]: { kind: searchRoutes.offers.path },
-  [alertRoutes.notice.path]: { kind: searchRoutes.offers.path },
-  [savedOfferRoutes.list.path]: { kind: searchRoutes.offers.path },
-  [homeRoutes.read.path]: { kind: assignmentRoutes.list.path, field: 'assignment' },
+  [ALERT_OFFERS]: { kind: OFFERS },
+  [ALERT_NOTICE]: { kind: OFFERS },
+  [SAVED_OFFERS]: { kind: OFFERS },
+  [HOME]: { kind: ASSIGNMENTS, field: 'assignment' },
 };
 
 export function pathOfAnswer({ queryKey }: Pick<Answer, 'queryKey'>): string {
@@ -76,9 +84,14 @@ export function latestRecords(answers: Answer[]): Map<string, Held> {
   return held;
 }
 
+function recordSchemaOf(kind: string): z.ZodType | undefined {
+  // An offer's own route is not declared with the search's, so it may not have been loaded.
+  return kind === OFFERS ? offerRoutes.read.output : answerSchemaAt(`${kind}/:id`);
+}
+
 /** An answer's data, with these versions of its records. What only a list adds, such as a distance, stays. */
 export function withRecords(answer: Answer, held: Map<string, Held>): unknown {
-  const schema = answerSchemaAt(`${kindAt(pathOfAnswer(answer))}/:id`);
+  const schema = recordSchemaOf(kindAt(pathOfAnswer(answer)));
   const isOwn = (field: string): boolean =>
     !(schema instanceof z.ZodObject) || field in schema.shape;
   return mapRecords(answer, (seen) => {
@@ -87,4 +100,13 @@ export function withRecords(answer: Answer, held: Map<string, Held>): unknown {
     const fields = Object.entries(latest).filter(([field]) => field in seen && isOwn(field));
     return { ...seen, ...Object.fromEntries(fields) };
   });
+}
+
+/** The rest of the answer is no fresher for it, so its age stays as it is. */
+export function amend(query: Query, data: unknown): void {
+  if (data === query.state.data) return;
+  const { dataUpdatedAt: updatedAt, isInvalidated, status, error } = query.state;
+  // Only a manual change outlives the cancelling of a refresh that is under way.
+  query.setData(data, { manual: true, updatedAt });
+  query.setState({ isInvalidated, status, error });
 }

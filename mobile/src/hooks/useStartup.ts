@@ -15,6 +15,7 @@ import { persistOptions } from '../data/persistence';
 import { learnRefusals } from '../data/refusals';
 import { restoreSession, useSession } from '../data/session';
 import { readStores } from '../data/storage';
+import { checkOnFirstUse } from '../data/storedAnswers';
 import { learnUnsent, type UnsentWork } from '../data/unsent';
 import { startTranslations, type FeatureTexts } from '../i18n';
 import type { Services } from '../services';
@@ -60,6 +61,7 @@ async function prepareFirstScreen(services: Services, texts: FeatureTexts): Prom
   await Promise.all([restoreSession(services), startTranslations(texts)]);
   // After the session, which may have a wipe to finish. Answers that cannot be read are dropped.
   await persistQueryClientRestore({ ...persistOptions, queryClient }).catch(noop);
+  checkOnFirstUse(queryClient.getQueryCache());
   if (!useSession.getState().profile?.workerRef) return;
   // A slow phone takes a second to draw its first screen, and the answer travels meanwhile.
   queryClient
