@@ -1,0 +1,1 @@
+module.exports = { extends: '@jalon/mobile/babel.config.js' };
