@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashNotice } from './src/components/CrashNotice';
+import { Deferred } from './src/components/Deferred';
 import { PAPER_ICONS } from './src/components/Icon';
 import { Toasts } from './src/components/Toasts';
 import { queryClient } from './src/data/cache';
@@ -26,7 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <QueryClientProvider client={queryClient}>
             <PaperProvider theme={theme.paper} settings={PAPER_ICONS}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
@@ -36,7 +37,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 </UpdateGate>
               </ErrorBoundary>
             </PaperProvider>
-            <Toasts />
+            <Deferred>{() => <Toasts />}</Deferred>
           </QueryClientProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

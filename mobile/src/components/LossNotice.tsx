@@ -9,9 +9,10 @@ import { ConfirmDialog } from './ConfirmDialog';
 export function LossNotice(): ReactNode {
   const { t } = useTranslation();
   const losses = lossTexts(useLosses(), 'wasLost');
+  if (losses.length === 0) return null;
   return (
     <ConfirmDialog
-      visible={losses.length > 0}
+      visible
       title={t('common.lost.title')}
       body={t('common.lost.body')}
       confirm={t('common.close')}

@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { SCREEN_PATHS, type ScreenName } from '@shared/links';
+import { Deferred } from '../components/Deferred';
 import { LossNotice } from '../components/LossNotice';
 import { usePreferences } from '../data/preferences';
 import { useLiveSession } from '../hooks/useLiveSession';
@@ -76,11 +77,15 @@ export function Navigation({ features }: { features: Feature[] }): ReactNode {
                 key={name}
                 name={name}
                 component={component}
-                options={{ title: t(title), headerShown }}
+                options={() => ({ title: t(title), headerShown })}
               />
             ))}
           </Navigator>
-          {features.map(({ Background }, index) => Background && <Background key={index} />)}
+          <Deferred>
+            {() =>
+              features.map(({ Background }, index) => Background && <Background key={index} />)
+            }
+          </Deferred>
           <LossNotice />
         </Portal.Host>
       </NavigationContainer>
