@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../data/session';
+import { useInView } from '../hooks/useInView';
 import { useDestinations } from './destinations';
 import type { TabParams } from './feature';
 import { Header } from './Header';
@@ -13,6 +14,9 @@ export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const { tabs } = useDestinations();
   const [linked] = useState(() => Boolean(useSession.getState().profile?.workerRef));
+  // When a link starts the app, its screen covers the tabs, and is drawn and read before them.
+  const due = useDeferredValue(true, useInView());
+  if (!due) return null;
   return (
     <Navigator
       initialRouteName={tabs.find(({ name }) => linked && name === 'Work')?.name}
