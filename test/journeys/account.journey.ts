@@ -95,6 +95,22 @@ test('signing out offline warns of an upload, wipes the phone, and revokes the t
   await expect.poll(() => onThePhone(page)).not.toContain(user.token);
 });
 
+test('signing out names and erases a draft whose screen has not opened since the start', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open('leave/new', await server.signUpWorker());
+  await app.field('First day').fill('2027-03-17');
+  await app.stored('2027-03-17');
+
+  await app.open('account');
+  await app.button('Sign out').click();
+  await expect(app.text('The leave request that you have not sent will be lost.')).toBeVisible();
+  await confirmSignOut(page);
+  await expect.poll(() => onThePhone(page)).not.toContain('2027-03-17');
+});
+
 test('signing out everywhere signs the other phone out too', async ({ app, page, server }) => {
   const user = await server.signUp();
   const lostPhone = await server.signUp({ email: user.email });
