@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashNotice } from './src/components/CrashNotice';
-import { Deferred } from './src/components/Deferred';
 import { PAPER_ICONS } from './src/components/Icon';
 import { Toasts } from './src/components/Toasts';
 import { queryClient } from './src/data/cache';
@@ -37,7 +36,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 </UpdateGate>
               </ErrorBoundary>
             </PaperProvider>
-            <Deferred>{() => <Toasts />}</Deferred>
+            <Toasts />
           </QueryClientProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -130,7 +130,7 @@ describe('killed', () => {
     await launch('cvs');
     await tap(/^Go back to the photos/);
     expect(await screen.findByRole('radio', { name: 'Page 1' })).toBeOnTheScreen();
-    expect(left.map(({ exists }) => exists)).toEqual([false, false]);
+    await waitFor(() => expect(left.map(({ exists }) => exists)).toEqual([false, false]));
   });
 
   test.each([
@@ -148,7 +148,7 @@ describe('killed', () => {
     await launch('leave/new');
     expect(await screen.findByRole('radio', { name: new RegExp(type) })).toBeChecked();
     expect(screen.getByRole('button', { name: button })).toBeEnabled();
-    expect(left.exists).toBe(false);
+    await waitFor(() => expect(left.exists).toBe(false));
   });
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { Linking, Platform, Share, StyleSheet } from 'react-native';
 import { accountRoutes } from '@shared/identity/accounts/routes';
@@ -80,8 +80,10 @@ test('signing in asks the server for a code', async () => {
 });
 
 test('an app below the minimum version leads to its own store', async () => {
-  queryClient.setQueryData(keyOf(accountRoutes.serverSettings, {}), { minimumAppVersion: '1.0.1' });
+  const key = keyOf(accountRoutes.serverSettings, {});
   await launch('offers');
+  await waitFor(() => expect(queryClient.getQueryData(key)).toBeDefined());
+  queryClient.setQueryData(key, (settings) => ({ ...settings, minimumAppVersion: '1.0.1' }));
   await tap('Update');
   expect(screen.queryByRole('tab')).toBeNull();
   expect(Linking.openURL).toHaveBeenCalledWith(

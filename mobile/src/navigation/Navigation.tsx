@@ -8,9 +8,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { SCREEN_PATHS, type ScreenName } from '@shared/links';
-import { Deferred } from '../components/Deferred';
 import { LossNotice } from '../components/LossNotice';
 import { usePreferences } from '../data/preferences';
+import { useDrawn } from '../hooks/useDrawn';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useTheme } from '../theme';
 import { DestinationsContext, destinationsOf, type Destinations } from './destinations';
@@ -43,6 +43,11 @@ function stackHeader({ options, navigation, back }: NativeStackHeaderProps): Rea
       {options.headerRight?.({ canGoBack: Boolean(back) })}
     </Header>
   );
+}
+
+function Backgrounds({ features }: { features: Feature[] }): ReactNode {
+  const drawn = useDrawn();
+  return drawn && features.map(({ Background }, index) => Background && <Background key={index} />);
 }
 
 export function Navigation({ features }: { features: Feature[] }): ReactNode {
@@ -81,11 +86,7 @@ export function Navigation({ features }: { features: Feature[] }): ReactNode {
               />
             ))}
           </Navigator>
-          <Deferred>
-            {() =>
-              features.map(({ Background }, index) => Background && <Background key={index} />)
-            }
-          </Deferred>
+          <Backgrounds features={features} />
           <LossNotice />
         </Portal.Host>
       </NavigationContainer>

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../data/session';
+import { useDrawn } from '../hooks/useDrawn';
 import { useInView } from '../hooks/useInView';
 import { useDestinations } from './destinations';
 import type { TabParams } from './feature';
@@ -15,7 +16,7 @@ export function Tabs(): ReactNode {
   const { tabs } = useDestinations();
   const [linked] = useState(() => Boolean(useSession.getState().profile?.workerRef));
   // When a link starts the app, its screen covers the tabs, and is drawn and read before them.
-  const due = useDeferredValue(true, useInView());
+  const due = useDrawn(useInView());
   if (!due) return null;
   return (
     <Navigator

@@ -89,6 +89,6 @@ export interface Feature {
   gates?: Partial<Gates>;
   /** The keys of its files whose copies stay on the phone, to be read with no signal. Never the vault's. */
   lastingFiles?(): string[];
-  /** Mounted for as long as the app runs, for work that belongs to no screen. */
+  /** Mounted after the first screen and for as long as the app runs, for work that belongs to no screen. */
   Background?: ComponentType;
 }
