@@ -87,6 +87,20 @@ describe('the running account', () => {
     expect(await clerk.missing()).toEqual([0, 0]);
   });
 
+  test('a payout that no salary follows is missing once the next month is over', async () => {
+    const params = await offer(await clerk.work('2026-11-02', '2026-11-06'), 4550);
+    await clerk.pay('2026-11', 35, 45_500, { iccpCents: 5005 });
+    await clerk.worker.call(allowanceRoutes.choose, { params, body: { choice: 'payout' } });
+    const toCome = async () => (await clerk.worker.call(payRoutes.nextPay)).nextPay?.grossCents;
+
+    server.clock.set('2027-02-28T22:00:00Z');
+    expect([await clerk.missing(), await toCome()]).toEqual([[0], 4550]);
+    server.clock.set('2027-02-28T23:00:00Z');
+    expect([await clerk.missing(), await toCome()]).toEqual([[4550], undefined]);
+    await clerk.pay('2027-03', 0, 0, { ifmCents: 4550 });
+    expect(await clerk.missing()).toEqual([0, 0]);
+  });
+
   test('6. an allowance that waits does not stand for the paid leave', async () => {
     await offer(
       await clerk.work('2026-10-05', '2026-10-09', { hours: { '2026-10-05': HOURS_39 } }),

@@ -13,8 +13,8 @@ export type Assignment = {
 } & Record<string, unknown>;
 export type Summary = Partial<PaidSalary> & { period: string };
 
-/** The account that the server would work out from these records, with no database. */
-export function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
+/** The account that the server would work out from these records, by default on the last pay day. */
+export function ledgerOf(assignments: Assignment[], summaries: Summary[], today?: string) {
   const rows = assignments.map((one, index) => ({
     ...{ id: `A${index}`, ref: `A${index}`, title: 'Cariste', client: `Client ${index}` },
     ...{ contractType: 'INTERIM', hourlyRateCents: 1300, department: '69', payRules: {} },
@@ -48,6 +48,7 @@ export function ledgerOf(assignments: Assignment[], summaries: Summary[]) {
     salaries,
     minimumWages: BUNDLED_MINIMUM_WAGES,
     since: null,
+    today: today ?? salaries.at(-1)?.paidOn ?? '2027-01-01',
   });
 }
 

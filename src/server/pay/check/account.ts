@@ -14,7 +14,7 @@ import { accountOf, type Account } from '@shared/pay/account/account';
 import type { Posting } from '@shared/pay/account/records';
 import { checksOf } from '@shared/pay/check/check';
 import type { SalaryCheck } from '@shared/pay/check/figures';
-import { shiftDay, type Day } from '@shared/time';
+import { agencyDay, shiftDay, type Day } from '@shared/time';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/db/prepared';
 import { assignments } from '../../work/assignments/tables';
@@ -100,7 +100,7 @@ export async function readPostings(
 
 /** The worker's account from three years before their latest salary, or the latest by `asOf`. */
 export async function readAccount(
-  ctx: Pick<Context, 'db'>,
+  ctx: Pick<Context, 'db' | 'now'>,
   workerRef: string,
   asOf: Day = '9999-12-31',
 ): Promise<Account> {
@@ -112,12 +112,13 @@ export async function readAccount(
     .at(-1);
   const since = latest ? shiftDay(latest, -CLAIM_DAYS) : null;
   const postings = await readPostings(ctx, workerRef, since ?? '-infinity');
-  return accountOf({ postings, salaries: paid, minimumWages: await readMinimumWages(ctx), since });
+  const minimumWages = await readMinimumWages(ctx);
+  return accountOf({ postings, salaries: paid, minimumWages, since, today: agencyDay(ctx.now) });
 }
 
 /** The check of each salary that can still be claimed on, by its id. `findingsOf` words one. */
 export async function salaryChecks(
-  ctx: Pick<Context, 'db'>,
+  ctx: Pick<Context, 'db' | 'now'>,
   workerRef: string,
 ): Promise<Map<string, SalaryCheck>> {
   return checksOf(await readAccount(ctx, workerRef));

@@ -1,6 +1,6 @@
 import { sumOf } from '../../lists';
 import { isWithin, shiftDay } from '../../time';
-import { allowanceEntriesOf } from './allowanceEntries';
+import { allowanceEntriesOf, recallPayouts } from './allowanceEntries';
 import { engagementsOf, type Engagement } from './engagements';
 import { payOff, unpaidOf, wageEntriesOf, type Entry } from './entries';
 import { doubtsOf } from './legalDoubts';
@@ -23,7 +23,8 @@ export interface Account {
   settlements: Settlement[];
 }
 
-export function accountOf({ postings, salaries, minimumWages, since }: PayRecords): Account {
+export function accountOf(records: PayRecords): Account {
+  const { postings, salaries, minimumWages, since, today } = records;
   const allRuns = payRunsOf(salaries);
   // A run that began before the records do cannot be judged, and takes its days with it.
   const runs = allRuns.filter(({ from }) => !since || from >= since);
@@ -43,6 +44,7 @@ export function accountOf({ postings, salaries, minimumWages, since }: PayRecord
   // A levelling can be negative, so it comes first: it frees money for the entries after it.
   const wages = [...scheduled.flatMap(({ levelling }) => levelling ?? []), ...earned];
   const entries = [...wages, ...allowanceEntriesOf(engagements, wages, runs)];
+  recallPayouts(entries, runs, today);
   return { engagements, entries, settlements: settle(scheduled, entries, engagements) };
 }
 

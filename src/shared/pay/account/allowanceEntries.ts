@@ -1,5 +1,5 @@
 import { groupBy, sumOf } from '../../lists';
-import { dayIn, DEFAULT_TIME_ZONE, shiftDay, type Day } from '../../time';
+import { agencyDay, monthOf, shiftDay, shiftMonth, type Day } from '../../time';
 import { allowancesOn, centsOf, minutesOf } from '../../work/wages/calculation';
 import { percentOf } from '../../work/wages/lines';
 import { rulesWithin, type Engagement } from './engagements';
@@ -123,9 +123,27 @@ function carve(entries: readonly Entry[], sum: number): Entry[] {
 /** A payout is due with the first salary that reaches the day of the choice and is paid after it. */
 function payoutDay({ choice, decidedAt }: AllowanceChoice, runs: readonly PayRun[]): Day {
   if (choice !== 'payout' || !decidedAt) return NEVER;
-  const day = dayIn(DEFAULT_TIME_ZONE, decidedAt);
+  const day = agencyDay(decidedAt);
   const run = runs[rankOfRun(runs, day)];
   return run && run.latest.paidOn <= day ? shiftDay(run.to, 1) : day;
+}
+
+/**
+ * A payout chosen after the worker's last salary needs a salary of its own, which payroll pays by
+ * the end of the next month. If none has come by then, it is the last salary that lacks it.
+ */
+export function recallPayouts(
+  entries: readonly Entry[],
+  runs: readonly PayRun[],
+  today: Day,
+): void {
+  const paidTo = runs.at(-1)?.to;
+  if (!paidTo || entries.some(({ date }) => date > paidTo)) return;
+  const lastMonth = shiftMonth(monthOf(today), -1);
+  for (const entry of entries) {
+    if (entry.heldBy === 'payout' && entry.dueOn > paidTo && monthOf(entry.dueOn) < lastMonth)
+      entry.dueOn = paidTo;
+  }
 }
 
 function latest(days: readonly Day[]): Day {

@@ -47,4 +47,5 @@ export interface PayRecords {
   minimumWages: MinimumWages;
   /** The records are complete from this day on. Null if they all are. */
   since: Day | null;
+  today: Day;
 }

@@ -5,13 +5,16 @@ import {
   checks,
   ENDED,
   HOURS_39,
+  ledgerOf,
   pay,
   shortfalls,
   RUNNING,
   STRADDLING,
   TWO_MONTHS,
+  type Assignment,
   type Summary,
 } from '../../../../test/support/ledger';
+import { checksOf } from './check';
 
 describe('hours', () => {
   test('missing hours are counted and priced, and premiums do not hide them', () => {
@@ -169,5 +172,15 @@ describe('IFM and ICCP', () => {
       shortfalls(work, january({ iccpCents: 5720 }), pay('02', 0, 0, { ifmCents: 5200 })),
     ).toEqual([0, 0]);
     expect(shortfalls(work, january(ALLOWANCES), pay('02', 0, 0))).toEqual([0, 0]);
+  });
+
+  test('a payout waits for as long as later work waits for its salary', () => {
+    const chosen = placed('payout', '2027-02-20T09:00:00.000Z');
+    const inJune = (work: Assignment[], summary: Summary) =>
+      checksOf(ledgerOf(work, [summary], '2027-06-01')).get('0')!.shortfallCents;
+    const later = { endAt: '2027-02-12', weeks: [weekOf('2027-02-08', HOURS_39)] };
+    expect(inJune([chosen], january({ iccpCents: 5720 }))).toBe(5200);
+    expect(inJune([chosen], january(ALLOWANCES))).toBe(0);
+    expect(inJune([chosen, later], january({ iccpCents: 5720 }))).toBe(0);
   });
 });
