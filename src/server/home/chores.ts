@@ -76,7 +76,8 @@ const allowancesToPlace = prepared(['workerRef'], (db, { workerRef }) =>
     .orderBy(allowances.createdAt),
 );
 
-export async function listChores(ctx: WorkerContext, pay: PayDigest): Promise<Chore[]> {
+/** The others are read while the pay is worked out. */
+export async function listChores(ctx: WorkerContext, pay: Promise<PayDigest>): Promise<Chore[]> {
   const { db, workerRef, now } = ctx;
   const since = shiftInstant(now, -CANCELLATION_SHOWN_MS);
   const [cancelled, toSign, toAnswer, weeks, toPlace, shortfalls, documents] = await Promise.all([
@@ -85,7 +86,7 @@ export async function listChores(ctx: WorkerContext, pay: PayDigest): Promise<Ch
     proposalsToAnswer(db, { workerRef, now }),
     weeksToSign(db, { workerRef }),
     allowancesToPlace(db, { workerRef }),
-    openShortfalls(ctx, pay),
+    pay.then((digest) => openShortfalls(ctx, digest)),
     listDocuments(ctx),
   ]);
 

@@ -14,18 +14,20 @@ import { listChores } from './chores';
 export async function readHome(ctx: WorkerContext): Promise<Home> {
   const { workerRef } = ctx;
   const today = todayOf(ctx);
-  const [standing, balance, pay, calendar, branch] = await Promise.all([
+  const digest = readPayDigest(ctx);
+  const [standing, balance, pay, chores, calendar, branch] = await Promise.all([
     // Last night's shift may not be over.
     assignmentsSince(ctx, shiftDay(today, -1)),
     advanceBalance(ctx, workerRef),
-    readPayDigest(ctx),
+    digest,
+    listChores(ctx, digest),
     entriesSince(ctx, today),
     readWorker(ctx, workerRef),
   ]);
   return {
     assignment: assignmentAtHand(standing, ctx.profile.timeZone, ctx.now),
     branch,
-    chores: await listChores(ctx, pay),
+    chores,
     availableAdvanceCents: balance.availableCents,
     nextPay: outlookOf(pay, balance).nextPay,
     freeFrom: firstFreeDay(calendar, today),

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { RouteOutput } from '@shared/api/route';
 import type { AdvanceBalance } from '@shared/pay/advances/advance';
 import type { Declaration } from '@shared/pay/check/declaration';
@@ -9,6 +9,7 @@ import type { payRoutes } from '@shared/pay/check/routes';
 import { monthRange, type Month } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
+import { prepared } from '../../platform/db/prepared';
 import { notedShifts } from '../diary/entries';
 import { readAccount } from './account';
 import type { PayDigest } from './digest';
@@ -22,18 +23,20 @@ export function outlookOf(
   return { nextPay: digest.sent ?? estimate, estimate };
 }
 
+const queriedSalaries = prepared(['workerRef'], (db, { workerRef }) =>
+  db
+    .select({ id: payQueries.salaryId })
+    .from(payQueries)
+    .where(eq(payQueries.workerRef, workerRef)),
+);
+
 /** The shortfalls that the worker has not queried yet, latest first. */
 export async function openShortfalls(
-  { db }: WorkerContext,
+  { db, workerRef }: WorkerContext,
   { shortfalls }: PayDigest,
 ): Promise<Shortfall[]> {
   if (shortfalls.length === 0) return [];
-  const ids = shortfalls.flatMap(({ judgedWith }) => judgedWith);
-  const queries = await db
-    .select({ salaryId: payQueries.salaryId })
-    .from(payQueries)
-    .where(inArray(payQueries.salaryId, ids));
-  const queried = new Set(queries.map(({ salaryId }) => salaryId));
+  const queried = new Set((await queriedSalaries(db, { workerRef })).map(({ id }) => id));
   return shortfalls.filter(({ judgedWith }) => !judgedWith.some((id) => queried.has(id)));
 }
 

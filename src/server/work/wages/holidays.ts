@@ -45,5 +45,6 @@ export function holidaysOfWeeks(
     const year = Number(monday.slice(0, 4));
     years.add(year).add(monday.slice(5) > '12-25' ? year + 1 : year);
   }
-  return new Set([...years].flatMap((year) => [...publicHolidays(department, year)]));
+  const ofYears = [...years].map((year) => publicHolidays(department, year));
+  return ofYears.length === 1 ? ofYears[0]! : new Set(ofYears.flatMap((days) => [...days]));
 }

@@ -6,6 +6,7 @@ import { signal } from '../../identity/live/signal';
 import { profiles } from '../../identity/profiles/tables';
 import type { Context } from '../../platform/context';
 import { readChanges } from '../../platform/db/page';
+import { prepared } from '../../platform/db/prepared';
 import { found, type PutOutcome } from '../../platform/db/rows';
 import { lockWorker } from './records';
 import { workers } from './tables';
@@ -17,15 +18,16 @@ const COLUMNS = {
 };
 const IS_LINKED = eq(profiles.workerRef, workers.workerRef);
 
+const workerByRef = prepared(['workerRef'], (db, { workerRef }) =>
+  db
+    .select(COLUMNS)
+    .from(workers)
+    .leftJoin(profiles, IS_LINKED)
+    .where(eq(workers.workerRef, workerRef)),
+);
+
 export async function readWorker({ db }: Context, workerRef: string): Promise<Worker> {
-  return found(
-    await db
-      .select(COLUMNS)
-      .from(workers)
-      .leftJoin(profiles, IS_LINKED)
-      .where(eq(workers.workerRef, workerRef)),
-    'workerRef',
-  );
+  return found(await workerByRef(db, { workerRef }), 'workerRef');
 }
 
 export function listWorkers({ db }: Context, query: ChangesQuery): Promise<Page<Worker>> {
