@@ -2,7 +2,7 @@ import { and, eq, lte, sql, sum } from 'drizzle-orm';
 import type { RouteOutput } from '@shared/api/route';
 import { sumMovements } from '@shared/pay/savings/movement';
 import type { savingsRoutes } from '@shared/pay/savings/routes';
-import { shiftMonth } from '@shared/time';
+import { monthOf, shiftMonth } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
 import { readPage } from '../../platform/db/page';
@@ -18,7 +18,7 @@ export async function readSavings(
   const { db, workerRef } = ctx;
   const today = todayOf(ctx);
   const own = eq(movements.workerRef, workerRef);
-  const monthOf = sql<string>`to_char(${movements.date}, 'YYYY-MM')`;
+  const itsMonth = sql<string>`to_char(${movements.date}, 'YYYY-MM')`;
   const [page, monthly] = await Promise.all([
     readPage(db.select().from(movements).$dynamic(), {
       where: own,
@@ -27,16 +27,16 @@ export async function readSavings(
     }),
     db
       .select({
-        month: monthOf,
+        month: itsMonth,
         minutes: sum(movements.minutes).mapWith(Number),
         amountCents: sum(movements.amountCents).mapWith(Number),
       })
       .from(movements)
       .where(and(own, lte(movements.date, today)))
-      .groupBy(monthOf),
+      .groupBy(itsMonth),
   ]);
 
-  const thisMonth = today.slice(0, 7);
+  const thisMonth = monthOf(today);
   const history = Array.from({ length: MONTHS_CHARTED }, (_, index) => {
     const month = shiftMonth(thisMonth, index + 1 - MONTHS_CHARTED);
     return { month, ...sumMovements(monthly.filter((total) => total.month <= month)) };

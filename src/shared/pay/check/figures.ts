@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { idField, monthField } from '../../api/fields';
+import { idField } from '../../api/fields';
+import type { Month } from '../../time';
 import { DOUBT_CODES } from '../account/doubt';
 import { payFiguresSchema } from '../salaries/payLines';
 
-export const NOTE_CODES = [...DOUBT_CODES, 'allowance_waiting', 'premiums_unchecked'] as const;
+const NOTE_CODES = [...DOUBT_CODES, 'allowance_waiting', 'premiums_unchecked'] as const;
 
 /** Something to check, or with `premiums_unchecked`, something paid that Jalon has no terms for. */
 const noteSchema = z.object({
@@ -43,9 +44,8 @@ export const salaryCheckSchema = z.object({
 });
 export type SalaryCheck = z.infer<typeof salaryCheckSchema>;
 
-export const shortfallSchema = z.object({
-  salaryId: idField,
-  period: monthField,
-  shortfallCents: z.int(),
-});
-export type Shortfall = z.infer<typeof shortfallSchema>;
+export interface Shortfall {
+  salaryId: string;
+  period: Month;
+  shortfallCents: number;
+}

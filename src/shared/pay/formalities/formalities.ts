@@ -10,7 +10,7 @@ export const LANDLORD_FILE_NAME: Translated = {
   en: 'Rental file.pdf',
 };
 
-export const rightsSchema = z.object({
+const rightsSchema = z.object({
   /** Worked in the last 12 months. `byContract` is a contract that gives the cover at once. */
   healthCover: z.object({ minutes: z.int(), byContract: z.boolean() }),
   /** Worked in the last 24 months. */

@@ -6,7 +6,7 @@ import { centsField, line } from '../../api/fields';
 export const PREMIUM_KINDS = ['premium', 'bonus', 'expense'] as const;
 export type PremiumKind = (typeof PREMIUM_KINDS)[number];
 
-export const PREMIUM_UNITS = ['day', 'hour', 'nightHour', 'sundayHour', 'holidayHour'] as const;
+const PREMIUM_UNITS = ['day', 'hour', 'nightHour', 'sundayHour', 'holidayHour'] as const;
 export type PremiumUnit = (typeof PREMIUM_UNITS)[number];
 
 const MAX_PREMIUMS = 30;
