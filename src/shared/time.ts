@@ -21,6 +21,10 @@ export function shiftDay(day: Day, days: number): Day {
   return shiftInstant(day, days * DAY_MS).slice(0, 10);
 }
 
+export function latestOf(days: readonly Day[]): Day {
+  return days.reduce((last, day) => (day > last ? day : last));
+}
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
@@ -29,6 +33,11 @@ export function shiftMonth(month: Month, months: number): Month {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);
   return monthOf(first.toISOString());
+}
+
+/** Only to compare days with: it may be a 31 February. */
+export function monthsAfter(day: Day, months: number): string {
+  return shiftMonth(monthOf(day), months) + day.slice(7);
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -1,54 +1,56 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { checksOf } from '@shared/pay/check/check';
 import { declarationOf } from '@shared/pay/check/declaredFigures';
-import { ledgerOf } from '../support/ledger';
-import { span, sum } from './calendar';
-import { notesDue, plantShortfall } from './faults';
-import { simulateYear, type Year } from './year';
+import { ledgerFor } from '../support/ledger';
+import { minutesOf, span, sum } from './calendar';
+import { plantShortfall } from './faults';
+import { notesDue } from './notes';
+import { simulateYear, type Run, type Year } from './year';
 
 const YEARS = Number(process.env.PAYROLL_YEARS ?? 40);
+const FIRST_SEED = Number(process.env.PAYROLL_SEED ?? 0);
 const SHORTFALLS_A_YEAR = 8;
 const MONTHS = [...new Set(span('2025-12-01', '2027-03-01').map((day) => day.slice(0, 7)))];
+const LONG_AFTER = '2027-06-01';
 
-const checks = ({ assignments }: Year, summaries: object[]) => [
-  ...checksOf(ledgerOf(assignments, summaries)).values(),
-];
-const missing = (year: Year, summaries: object[]) =>
-  sum(checks(year, summaries), ({ shortfallCents }) => shortfallCents);
-const summariesOf = (runs: Year['runs']) => runs.flatMap(({ summaries }) => summaries);
+let year: Year;
+let ledgerOf: ReturnType<typeof ledgerFor>;
 
-describe.each(Array.from({ length: YEARS }, (_, seed) => seed))('year %i', (seed) => {
+const summariesOf = (runs: Run[]) => runs.flatMap(({ summaries }) => summaries);
+const accountOf = (runs: Run[]) =>
+  ledgerOf(summariesOf(runs), runs.length === year.runs.length ? LONG_AFTER : undefined);
+const checks = (runs: Run[]) => [...checksOf(accountOf(runs)).values()];
+const missing = (runs: Run[]) => sum(checks(runs), ({ shortfallCents }) => shortfallCents);
+
+describe.each(Array.from({ length: YEARS }, (_, rank) => FIRST_SEED + rank))('year %i', (seed) => {
+  beforeAll(() => {
+    year = simulateYear(seed);
+    ledgerOf = ledgerFor(year.assignments);
+  });
+
   test('nothing is missing from correct pay, at any point of the year', () => {
-    const year = simulateYear(seed);
     for (const [rank, { to }] of year.runs.entries()) {
-      expect(missing(year, summariesOf(year.runs.slice(0, rank + 1))), to).toBe(0);
+      expect(missing(year.runs.slice(0, rank + 1)), to).toBe(0);
     }
   });
 
-  test('a shortfall is found by the salary after it falls due', () => {
-    const year = simulateYear(seed);
-    for (let planted = 0; planted < SHORTFALLS_A_YEAR;) {
-      const fault = plantShortfall(year);
-      if (!fault) continue;
-      planted += 1;
-      const { summaries, ...what } = fault;
-      const found = missing(year, summaries);
-      expect(Math.abs(found - fault.cents), JSON.stringify({ ...what, found })).toBeLessThanOrEqual(
-        fault.tolerance,
-      );
+  test('a shortfall is found by the salary after it falls due, and is never overstated', () => {
+    for (let planted = 0; planted < SHORTFALLS_A_YEAR; planted += 1) {
+      const { sent, ...fault } = plantShortfall(year);
+      const [atOnce, found] = [missing(sent.slice(0, fault.rank + 1)), missing(sent)];
+      const what = JSON.stringify({ ...fault, atOnce, found });
+      expect(found, what).toBeGreaterThanOrEqual(fault.proven - fault.tolerance);
+      expect(Math.max(atOnce, found), what).toBeLessThanOrEqual(fault.cents + fault.tolerance);
     }
   });
 
   test('what cannot be proven gets its note, and each hour and euro is declared once', () => {
-    const year = simulateYear(seed);
-    const summaries = summariesOf(year.runs);
-    const codes = checks(year, summaries).flatMap(({ notes }) => notes.map(({ code }) => code));
+    const codes = checks(year.runs).flatMap(({ notes }) => notes.map(({ code }) => code));
     expect(notesDue(year).filter((code) => !codes.includes(code))).toEqual([]);
 
-    const account = ledgerOf(year.assignments, summaries);
-    const declared = MONTHS.map((month) => declarationOf(account, month, [], '2027-06-01'));
-    const hours = (parts: { minutes: number }[]) => sum(parts, ({ minutes }) => minutes) / 60;
-    expect(hours(declared)).toBeCloseTo(hours(summaries), 1);
+    const [account, summaries] = [accountOf(year.runs), summariesOf(year.runs)];
+    const declared = MONTHS.map((month) => declarationOf(account, month, [], LONG_AFTER));
+    expect(minutesOf(declared) / 60).toBeCloseTo(minutesOf(summaries) / 60, 1);
     expect(sum(declared, ({ grossCents }) => grossCents)).toBe(
       sum(summaries, (one) => one.grossCents + one.premiumsCents + one.iccpCents),
     );

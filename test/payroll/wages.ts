@@ -1,4 +1,4 @@
-import { earlier, HOLIDAYS, span, sum, sunday } from './calendar';
+import { earlier, fullTime, HOLIDAYS, plus, span, sum, sunday } from './calendar';
 import { papersOf, type Job } from './career';
 
 export interface Habits {
@@ -8,6 +8,7 @@ export interface Habits {
   /** Rounds each hourly price to the cent before it multiplies. */
   roundsRates: boolean;
   level: boolean;
+  deductsAbsences: boolean;
   /** Pays what Jalon can only doubt: 1 May twice, and overtime that a holiday or a renewal makes. */
   thorough: boolean;
   listsSavings: boolean;
@@ -22,6 +23,8 @@ export interface Item {
   on: string;
   minutes: number;
   cents: number;
+  /** For an allowance or a statement's sum, the day by which it must be paid. */
+  dueOn?: string;
   /** Jalon has no proof of it. */
   unproven?: boolean;
 }
@@ -90,7 +93,10 @@ export function wagesOf(job: Job, habits: Habits): Item[] {
         if (minutes > 0) add('premium', date, 0, job.unsentCents, true);
       }
       const lastWorked = days.findLast(({ minutes }) => minutes > 0);
-      for (const { kind, cents } of extras) add(kind, lastWorked!.date, 0, cents);
+      for (const { kind, cents } of extras) {
+        add(kind, lastWorked!.date, 0, cents);
+        items.at(-1)!.dueOn = earlier(sunday(weekStart), job.to);
+      }
     }
   }
   for (const { date, offMinutes } of job.holidays === 'paidUnstated' ? job.days : []) {
@@ -98,27 +104,31 @@ export function wagesOf(job: Job, habits: Habits): Item[] {
   }
   return [
     ...items,
-    ...(habits.level && ['CDD', 'CDI'].includes(job.contractType) ? levelled(job, items) : []),
+    ...(habits.level && ['CDD', 'CDI'].includes(job.contractType)
+      ? levelled(job, items, habits)
+      : []),
   ];
 }
 
 /** Brings each whole month at one rate to 151.67 h. */
-function levelled(job: Job, items: Item[]): Item[] {
+function levelled(job: Job, items: Item[], { deductsAbsences }: Habits): Item[] {
   const firsts = span(job.from, job.to).filter((day) => day.endsWith('-01'));
   return firsts.slice(0, -1).flatMap((date, index) => {
     const rate = rateOn(job, date);
-    if (rate !== rateOn(job, firsts[index + 1]!)) return [];
+    const last = plus(firsts[index + 1]!, -1);
+    if (rate !== rateOn(job, last)) return [];
     const plain = items.filter(
       (item) => item.kind === 'plain' && item.date.startsWith(date.slice(0, 7)),
     );
     const worked = sum(plain, ({ minutes }) => minutes);
+    const counted = deductsAbsences ? Math.max(worked, fullTime(date, last)) : worked;
     return {
       job,
       kind: 'level',
       date,
       on: date,
-      minutes: 9100 - worked,
-      cents: (151.67 - worked / 60) * rate,
+      minutes: 9100 - counted,
+      cents: (151.67 - counted / 60) * rate,
     };
   });
 }

@@ -15,6 +15,8 @@ export const LINE_OF: Record<string, string> = {
   saved: 'savingsCents',
 };
 
+export const isAllowance = (line: string) => ['ifmCents', 'iccpCents'].includes(line);
+
 /**
  * A year of correct pay, written from the rules of docs/pay.md and sharing no code with the product.
  * It works in fractions of a cent, and rounds each line of a salary once.
@@ -51,6 +53,7 @@ export function simulateYear(seed: number) {
   return { random, habits, jobs, items, assignments, runs };
 }
 export type Year = ReturnType<typeof simulateYear>;
+export type Run = Year['runs'][number];
 
 function drawHabits({ pick, chance }: Random): Habits {
   const periods = pick(['months', 'months', 'months', 'months', 'wholeWeeks', 'weeks'] as const);
@@ -61,6 +64,7 @@ function drawHabits({ pick, chance }: Random): Habits {
     allowances: pick(['atTheEnd', 'atTheEnd', 'eachContract', 'monthly'] as const),
     roundsRates: chance(0.5),
     level: periods === 'months' && cutWeek !== 'weekWaits' && chance(0.5),
+    deductsAbsences: chance(0.5),
     thorough: chance(0.4),
     listsSavings: chance(0.5),
     summaryPerJob: chance(0.15),
@@ -75,17 +79,16 @@ function allowancesOf(job: Job, wages: Item[], { allowances }: Habits): Item[] {
       const piece = job.pieces.find(({ to }) => wage.date <= to)!;
       const standsAlone = !job.namesRenewals && allowances !== 'atTheEnd';
       const end = standsAlone ? earlier(piece.to, job.to) : job.to;
-      const forfeited = ['worker', 'hired'].includes(job.endedBy!) && end === job.to;
-      const ifm = forfeited ? 0 : wage.cents / 10;
-      const iccp = (ifm + (wage.kind === 'bonus' ? 0 : wage.cents)) / 10;
+      const mayForfeit = ['worker', 'hired'].includes(job.endedBy!);
+      const ifm = mayForfeit && end === job.to ? 0 : wage.cents / 10;
       const on = allowances === 'monthly' ? wage.on : later(end, wage.on);
-      return Object.entries({ ifm, iccp }).map(([kind, cents]) => ({
-        ...wage,
-        kind,
-        on,
-        minutes: 0,
-        cents,
-      }));
+      const item = { ...wage, on, dueOn: job.to, minutes: 0 };
+      // If the next contract was a renewal, this one's IFM went with it.
+      const onIfm = { ...item, unproven: wage.unproven || mayForfeit };
+      return [
+        { ...onIfm, kind: 'ifm', cents: ifm },
+        { ...item, kind: 'iccp', cents: (ifm + (wage.kind === 'bonus' ? 0 : wage.cents)) / 10 },
+      ];
     });
 }
 
@@ -100,6 +103,9 @@ function offerIfm(random: Random, job: Job, items: Item[], { listsSavings }: Hab
   for (const item of ifm) {
     if (choice === 'savings') items.push({ ...item, kind: 'saved', on });
     item.on = choice === 'payout' || (choice === 'savings' && listsSavings) ? on : 'never';
+    // What was saved in the app is already the worker's, whether or not the IFM line lists it.
+    if (choice === 'savings') item.unproven = true;
+    else item.dueOn = decidedOn;
   }
   return [
     { amountCents, choice, decidedAt: choice === 'pending' ? null : `${decidedOn}T10:00:00.000Z` },

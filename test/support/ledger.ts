@@ -15,6 +15,11 @@ export type Summary = Partial<PaidSalary> & { period: string };
 
 /** The account that the server would work out from these records, by default on the last pay day. */
 export function ledgerOf(assignments: Assignment[], summaries: Summary[], today?: string) {
+  return ledgerFor(assignments)(summaries, today);
+}
+
+/** The same, for any summaries of one career. */
+export function ledgerFor(assignments: Assignment[]) {
   const rows = assignments.map((one, index) => ({
     ...{ id: `A${index}`, ref: `A${index}`, title: 'Cariste', client: `Client ${index}` },
     ...{ contractType: 'INTERIM', hourlyRateCents: 1300, department: '69', payRules: {} },
@@ -34,22 +39,27 @@ export function ledgerOf(assignments: Assignment[], summaries: Summary[], today?
   const offered = rows.flatMap(({ id, allowances }) =>
     allowances.map((one) => ({ ...one, assignmentId: id })),
   );
-  const salaries = summaries.map((summary, index) => {
-    const { from, to } = monthRange(summary.period);
-    return {
-      ...{ id: String(index), periodFrom: from, periodTo: to, paidOn: shiftDay(to, 12) },
-      ...{ minutes: 0, grossCents: 0, premiumsCents: 0, expensesCents: 0, netCents: 0 },
-      ...{ ifmCents: 0, iccpCents: 0, savingsCents: 0, advancesCents: 0 },
-      ...summary,
-    };
-  });
-  return accountOf({
-    postings: postingsOf(rows, weeks, offered),
-    salaries,
-    minimumWages: BUNDLED_MINIMUM_WAGES,
-    since: null,
-    today: today ?? salaries.at(-1)?.paidOn ?? '2027-01-01',
-  });
+  const postings = postingsOf(rows, weeks, offered);
+  return (summaries: Summary[], today?: string) => {
+    const salaries = summaries.map(salaryOf);
+    return accountOf({
+      postings,
+      salaries,
+      minimumWages: BUNDLED_MINIMUM_WAGES,
+      since: null,
+      today: today ?? salaries.at(-1)?.paidOn ?? '2027-01-01',
+    });
+  };
+}
+
+function salaryOf(summary: Summary, index: number) {
+  const { from, to } = monthRange(summary.period);
+  return Object.assign(
+    { id: String(index), periodFrom: from, periodTo: to, paidOn: shiftDay(to, 12) },
+    { minutes: 0, grossCents: 0, premiumsCents: 0, expensesCents: 0, netCents: 0 },
+    { ifmCents: 0, iccpCents: 0, savingsCents: 0, advancesCents: 0 },
+    summary,
+  );
 }
 
 export const checks = (assignments: Assignment[], ...summaries: Summary[]) => [

@@ -5,7 +5,7 @@ import { estimateNextPay, sentPay } from '@shared/pay/check/estimate';
 import type { Shortfall } from '@shared/pay/check/figures';
 import type { NextPay } from '@shared/pay/check/nextPay';
 import { totalCentsOf } from '@shared/pay/salaries/payLines';
-import type { Day } from '@shared/time';
+import { agencyDay, type Day } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
 import { todayOf } from '../../identity/access/today';
 import { prepared } from '../../platform/db/prepared';
@@ -46,7 +46,7 @@ export async function readPayDigest(ctx: WorkerContext): Promise<PayDigest> {
   const { db, workerRef } = ctx;
   const today = todayOf(ctx);
   const { version } = only(await recordsVersion(db, { workerRef }));
-  const key = `${today} ${version} ${workerRef}`;
+  const key = `${today} ${agencyDay(ctx.now)} ${version} ${workerRef}`;
   const digest = digests.get(key) ?? (await workOutDigest(ctx, today));
   digests.set(key, digest);
   return digest;

@@ -1,6 +1,6 @@
 import { sumOf } from '../../lists';
-import { isWithin, shiftDay } from '../../time';
-import { allowanceEntriesOf, recallPayouts } from './allowanceEntries';
+import { isWithin, monthOf, monthRange, shiftDay, shiftMonth } from '../../time';
+import { allowanceEntriesOf } from './allowanceEntries';
 import { engagementsOf, type Engagement } from './engagements';
 import { payOff, unpaidOf, wageEntriesOf, type Entry } from './entries';
 import { doubtsOf } from './legalDoubts';
@@ -32,19 +32,23 @@ export function accountOf(records: PayRecords): Account {
   const opensOn = cut ? shiftDay(cut.to, 1) : (since ?? '');
 
   const engagements = engagementsOf(postings);
-  const earned = engagements.flatMap((engagement) => {
-    const lines = engagement.lines.filter(({ date }) => date >= opensOn);
-    return wageEntriesOf(engagement, lines, runs);
-  });
-  const doubts = doubtsOf(engagements, minimumWages, runs.at(-1)?.to ?? '').filter(
-    ({ date }) => date >= opensOn,
-  );
-  const scheduled = schedule(runs, earned, doubts);
+  const earned = wageEntriesOf(engagements, runs, opensOn);
+  const paidTo = runs.at(-1)?.to ?? '';
+  const doubts = doubtsOf(engagements, minimumWages, paidTo).filter(({ date }) => date >= opensOn);
+  // Payroll pays a month by the end of the next. Later work, though, has a salary still to come.
+  const lapsedBefore = earned.some(({ date }) => date > paidTo)
+    ? paidTo
+    : monthRange(shiftMonth(monthOf(today), -1)).from;
+  const scheduled = schedule(runs, { engagements, entries: earned, doubts, lapsedBefore });
 
   // A levelling can be negative, so it comes first: it frees money for the entries after it.
   const wages = [...scheduled.flatMap(({ levelling }) => levelling ?? []), ...earned];
   const entries = [...wages, ...allowanceEntriesOf(engagements, wages, runs)];
-  recallPayouts(entries, runs, today);
+  // A payout that no salary came to pay is what the last one lacks.
+  for (const entry of entries) {
+    if (entry.heldBy === 'payout' && entry.dueOn > paidTo && entry.dueOn < lapsedBefore)
+      entry.dueOn = paidTo;
+  }
   return { engagements, entries, settlements: settle(scheduled, entries, engagements) };
 }
 
@@ -66,7 +70,7 @@ function settle(
   let reportedCents = 0;
   for (const [rank, settlement] of settlements.entries()) {
     const { run, payable } = settlement;
-    settleHours(settlement, earlier, engagements);
+    settleHours(settlement, earlier);
     const next = settlements[rank + 1];
     for (const line of EXTRA_LINES) {
       if (next) recallSums(settlement, next, line);

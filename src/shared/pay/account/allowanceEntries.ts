@@ -1,5 +1,5 @@
 import { groupBy, sumOf } from '../../lists';
-import { agencyDay, monthOf, shiftDay, shiftMonth, type Day } from '../../time';
+import { agencyDay, latestOf, shiftDay, type Day } from '../../time';
 import { allowancesOn, centsOf, minutesOf } from '../../work/wages/calculation';
 import { percentOf } from '../../work/wages/lines';
 import { rulesWithin, type Engagement } from './engagements';
@@ -30,7 +30,7 @@ export function allowanceEntriesOf(
   for (const engagement of [...engagements].reverse()) {
     const own = gross.get(engagement) ?? [];
     const closing = closings.get(engagement.sequel) ?? {
-      day: latest([engagement.to, ...own.map(({ dueOn }) => dueOn)]),
+      day: latestOf([engagement.to, ...own.map(({ dueOn }) => dueOn)]),
       last: engagement,
     };
     closings.set(engagement, closing);
@@ -83,7 +83,7 @@ function accrued(
       total.gross += centsOf(part);
       total.bonus += centsOf(part.filter(({ kind }) => kind === 'bonus'));
       const after = allowancesOn(total.gross, rules, total.bonus);
-      const date = latest(part.map(({ dueOn }) => dueOn));
+      const date = latestOf(part.map(({ dueOn }) => dueOn));
       for (const kind of ['ifm', 'iccp'] as const) {
         const cents = after[`${kind}Cents`] - before[`${kind}Cents`];
         entries.push(entryOf(engagement, rules, { kind, date, minutes: minutesOf(part), cents }));
@@ -103,7 +103,7 @@ function setApart(
     allowance.amountCents + allowanceRoundingCents(minutesOf(entries)) >= centsOf(entries);
   const dueOn = payoutDay(allowance, runs);
   return carve(coversBoth ? entries : onLine(entries, 'ifmCents'), allowance.amountCents).map(
-    (entry) => ({ ...entry, heldBy: allowance.choice, dueOn: latest([entry.dueOn, dueOn]) }),
+    (entry) => ({ ...entry, heldBy: allowance.choice, dueOn: latestOf([entry.dueOn, dueOn]) }),
   );
 }
 
@@ -126,26 +126,4 @@ function payoutDay({ choice, decidedAt }: AllowanceChoice, runs: readonly PayRun
   const day = agencyDay(decidedAt);
   const run = runs[rankOfRun(runs, day)];
   return run && run.latest.paidOn <= day ? shiftDay(run.to, 1) : day;
-}
-
-/**
- * A payout chosen after the worker's last salary needs a salary of its own, which payroll pays by
- * the end of the next month. If none has come by then, it is the last salary that lacks it.
- */
-export function recallPayouts(
-  entries: readonly Entry[],
-  runs: readonly PayRun[],
-  today: Day,
-): void {
-  const paidTo = runs.at(-1)?.to;
-  if (!paidTo || entries.some(({ date }) => date > paidTo)) return;
-  const lastMonth = shiftMonth(monthOf(today), -1);
-  for (const entry of entries) {
-    if (entry.heldBy === 'payout' && entry.dueOn > paidTo && monthOf(entry.dueOn) < lastMonth)
-      entry.dueOn = paidTo;
-  }
-}
-
-function latest(days: readonly Day[]): Day {
-  return days.reduce((last, day) => (day > last ? day : last));
 }

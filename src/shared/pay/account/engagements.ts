@@ -1,6 +1,6 @@
 import { groupBy } from '../../lists';
 import { plainWords } from '../../plainWords';
-import { isWeekday, shiftDay, type Day, type DayRange } from '../../time';
+import { isWeekday, latestOf, shiftDay, type Day, type DayRange } from '../../time';
 import { lastDayOf } from '../../work/assignments/schedule';
 import { wageLinesOf } from '../../work/wages/calculation';
 import type { WageLine } from '../../work/wages/lines';
@@ -51,7 +51,7 @@ function engagementOf(postings: Engagement['postings']): Engagement {
     lines,
     sequel: null,
     from: lines.reduce((first, { date }) => (date < first ? date : first), postings[0].startsOn),
-    to: days.reduce((last, day) => (day > last ? day : last)),
+    to: latestOf(days),
     forfeitsIfm: postings.some(
       ({ cancellation }) => cancellation?.by === 'worker' || cancellation?.by === 'hired',
     ),

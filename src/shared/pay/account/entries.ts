@@ -1,7 +1,8 @@
 import { sumOf } from '../../lists';
-import { monthOf, shiftDay, type Day, type DayRange } from '../../time';
+import { isWithin, monthOf, shiftDay, type Day, type DayRange } from '../../time';
 import { lastDayOf } from '../../work/assignments/schedule';
-import { percentOf, type WageLine } from '../../work/wages/lines';
+import { centsOf, minutesOf } from '../../work/wages/calculation';
+import { priceOf, type WageLine } from '../../work/wages/lines';
 import type { PayRules } from '../../work/wages/rules';
 import type { PayLine } from '../salaries/payLines';
 import type { Engagement } from './engagements';
@@ -69,32 +70,43 @@ export function entryOf(
   };
 }
 
-/** An engagement's wages. Days of one kind that share a statement, a month and a salary are one entry. */
+/** The wages earned from a day on. */
 export function wageEntriesOf(
-  engagement: Engagement,
-  lines: readonly WageLine[],
+  engagements: readonly Engagement[],
   runs: readonly DayRange[],
+  from: Day,
 ): Entry[] {
+  const entries: Entry[] = [];
+  for (const engagement of engagements) {
+    const lines = engagement.lines.filter(({ date }) => date >= from);
+    for (const line of merge(lines, runs)) entries.push(...entriesOfLine(engagement, line));
+  }
+  return entries;
+}
+
+/** Days of one kind that share a statement, a month and a salary become one line. */
+function merge(lines: readonly WageLine[], runs: readonly DayRange[]): WageLine[] {
   const merged: WageLine[] = [];
+  let run: DayRange | undefined;
   for (const line of lines) {
     const last = merged.at(-1);
-    if (last && goTogether(last, line, runs)) {
+    if (last && goTogether(last, line, run)) {
       last.date = line.date;
       last.minutes += line.minutes;
       last.cents += line.cents;
     } else {
       merged.push({ ...line });
+      if (!run || !isWithin(run, line.date)) run = runs[rankOfRun(runs, line.date)];
     }
   }
-  return merged.flatMap((line) => entriesOfLine(engagement, line));
+  return merged;
 }
 
-function goTogether(a: WageLine, b: WageLine, runs: readonly DayRange[]): boolean {
+function goTogether(a: WageLine, b: WageLine, run: DayRange | undefined): boolean {
   if (a.week !== b.week || a.kind !== b.kind || a.source !== b.source) return false;
   if (a.hourlyRateCents !== b.hourlyRateCents || a.overtimePercent !== b.overtimePercent)
     return false;
   if (a.date >= b.date || monthOf(a.date) !== monthOf(b.date)) return false;
-  const run = runs[rankOfRun(runs, a.date)];
   return !run || (run.from <= a.date && b.date <= run.to);
 }
 
@@ -102,7 +114,7 @@ function entriesOfLine(engagement: Engagement, line: WageLine): Entry[] {
   const { date, minutes, week, source } = line;
   const { rules } = week.terms;
   if (line.overtimePercent > 0) {
-    const cents = percentOf(minutes * line.hourlyRateCents, 100, 60);
+    const cents = priceOf(minutes, line.hourlyRateCents);
     return [
       entryOf(engagement, rules, { kind: 'overtime', date, minutes, cents }),
       entryOf(engagement, rules, { kind: 'uplift', date, minutes: 0, cents: line.cents - cents }),
@@ -127,6 +139,16 @@ function statementEnd({ postings }: Engagement, { week, date }: WageLine): Day {
 
 export function onLine(entries: readonly Entry[], line: PayLine): Entry[] {
   return entries.filter((entry) => entry.line === line);
+}
+
+export interface Hours {
+  minutes: number;
+  cents: number;
+}
+
+export function hoursOf(entries: readonly Entry[]): Hours {
+  const time = onLine(entries, 'grossCents');
+  return { minutes: minutesOf(time), cents: centsOf(time) };
 }
 
 export function unpaidOf(items: readonly { unpaidCents: number }[]): number {

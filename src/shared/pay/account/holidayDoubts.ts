@@ -1,10 +1,10 @@
 import { groupBy } from '../../lists';
 import { isWeekday, isWithin, mondayOf, shiftDay, type Day } from '../../time';
 import { centsOf } from '../../work/wages/calculation';
-import { percentOf, rateOf, type WageLine } from '../../work/wages/lines';
+import { priceOf, rateOf, type WageLine } from '../../work/wages/lines';
 import { timeLinesOf } from '../../work/wages/timeLines';
 import { doubtOf, usualMinutesOf, type Doubt } from './doubt';
-import { type Engagement } from './engagements';
+import type { Engagement } from './engagements';
 
 type Weeks = Map<Day, [WageLine, ...WageLine[]]>;
 
@@ -12,24 +12,24 @@ const WEEKS_AROUND = [-14, -7, 7, 14];
 
 /** Public holidays that the statements omit, and those that they show as worked. */
 export function holidayDoubtsOf(engagement: Engagement): Doubt[] {
-  const holidays = new Set(
-    engagement.postings
-      .flatMap(({ terms }) => [...terms.holidays])
-      .filter((day) => isWithin(engagement, day)),
-  );
+  const holidays = new Set<Day>();
+  for (const { terms } of engagement.postings) {
+    for (const day of terms.holidays) if (isWithin(engagement, day)) holidays.add(day);
+  }
   if (holidays.size === 0) return [];
   const weeks = groupBy(engagement.lines, ({ week }) => week.weekStart);
 
   return [...groupBy([...holidays], mondayOf)].flatMap(([monday, days]) => {
     const lines = weeks.get(monday);
     if (!lines) return [];
+    const isWorked = lines.some(({ kind, date }) => kind === 'hours' && days.includes(date));
     return [
       ...days.flatMap((day) =>
         hasTime(lines, day)
           ? labourDay(engagement, lines, day)
           : omitted(engagement, weeks, lines, day),
       ),
-      ...(days.some((day) => hasTime(lines, day)) ? overtimeFromHolidays(engagement, lines) : []),
+      ...(isWorked ? overtimeFromHolidays(engagement, lines) : []),
     ];
   });
 }
@@ -45,7 +45,7 @@ function omitted(
   const [{ week }] = lines;
   const around = WEEKS_AROUND.flatMap((days) => weeks.get(shiftDay(week.weekStart, days)) ?? []);
   const minutes = usualMinutesOf([...lines, ...around], week.terms.rules);
-  const cents = percentOf(minutes * rateOf(week, { date, minutes }), 100, 60);
+  const cents = priceOf(minutes, rateOf(week, { date, minutes }));
   return doubtOf(engagement, 'holiday_unpaid', date, { cents, minutes });
 }
 

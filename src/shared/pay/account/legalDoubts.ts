@@ -1,16 +1,18 @@
-import { groupBy } from '../../lists';
+import { groupBy, sumOf } from '../../lists';
 import {
   daysBetween,
   daysFromTo,
   isWeekday,
+  latestOf,
   monthOf,
   monthRange,
+  monthsAfter,
   shiftDay,
   shiftMonth,
   type Day,
 } from '../../time';
 import { centsOf } from '../../work/wages/calculation';
-import { percentOf } from '../../work/wages/lines';
+import { priceOf, type WorkedWeek } from '../../work/wages/lines';
 import { minimumWageOn, type MinimumWages } from '../../work/wages/minimumWage';
 import { timeLinesOf } from '../../work/wages/timeLines';
 import { doubtOf, usualMinutesOf, type Doubt } from './doubt';
@@ -52,17 +54,25 @@ function overtimeAcross(engagements: readonly Engagement[]): Doubt[] {
   }
   return [...groupBy(stated, ({ week }) => week.weekStart).values()]
     .filter((same) => same.some(({ engagement }) => engagement !== same[0].engagement))
-    .flatMap((same) => {
-      const together = timeLinesOf(same.map(({ week }) => week));
-      const apart = [...groupBy(same, ({ engagement }) => engagement).values()].flatMap((own) =>
-        timeLinesOf(own.map(({ week }) => week)),
-      );
-      const cents = centsOf(together) - centsOf(apart);
-      const last = together.at(-1);
-      const owner = same.find(({ week }) => week === last?.week);
-      if (!last || !owner || cents <= roundingCents(0)) return [];
-      return doubtOf(owner.engagement, 'overtime_across', last.date, { cents });
-    });
+    .flatMap(sharedWeek);
+}
+
+function sharedWeek(same: readonly { engagement: Engagement; week: WorkedWeek }[]): Doubt[] {
+  const all = same.map(({ week }) => week);
+  const apart = [...groupBy(same, ({ engagement }) => engagement).values()].map((own) =>
+    own.map(({ week }) => week),
+  );
+  const gain = (holidaysCount: boolean): number =>
+    centsOf(timeLinesOf(all, holidaysCount)) -
+    sumOf(apart, (weeks) => centsOf(timeLinesOf(weeks, holidaysCount)));
+
+  const last = timeLinesOf(all).at(-1);
+  const owner = same.find(({ week }) => week === last?.week);
+  if (!last || !owner) return [];
+  const doubt = (code: Doubt['code'], cents: number): Doubt[] =>
+    cents > roundingCents(0) ? doubtOf(owner.engagement, code, last.date, { cents }) : [];
+  const cents = gain(false);
+  return [...doubt('overtime_across', cents), ...doubt('holiday_worked', gain(true) - cents)];
 }
 
 function belowMinimumWage(engagement: Engagement, wages: MinimumWages): Doubt[] {
@@ -72,7 +82,7 @@ function belowMinimumWage(engagement: Engagement, wages: MinimumWages): Doubt[] 
     .filter(({ minutes, hourlyRateCents }) => minutes > 0 && hourlyRateCents < atTheEnd)
     .flatMap(({ date, minutes, hourlyRateCents, overtimePercent }) => {
       const gap = minimumWageOn(wages, date, postings[0]) - hourlyRateCents;
-      const cents = percentOf(minutes * gap, 100 + overtimePercent, 60);
+      const cents = priceOf(minutes, gap, overtimePercent);
       return doubtOf(engagement, 'below_minimum_wage', date, { cents });
     });
 }
@@ -88,10 +98,7 @@ function belowGuarantee(
   );
   const [first] = guaranteed;
   if (!first) return [];
-  const lastDay = guaranteed
-    .map(({ to }) => to)
-    .sort()
-    .at(-1)!;
+  const lastDay = latestOf(guaranteed.map(({ to }) => to));
   const lastMonth = monthOf(lastDay < paidTo ? lastDay : paidTo);
   const earned = groupBy(
     engagements.flatMap(({ lines }) => lines.filter(({ kind }) => kind !== 'expense')),
@@ -128,13 +135,12 @@ function endedEarly(engagement: Engagement, all: readonly Engagement[]): Doubt[]
   const term = shiftDay(to, Math.min(MAX_DAYS, daysBetween(to, cut.endAt)));
   const daysLeft = daysFromTo(shiftDay(to, 1), term).filter(isWeekday).length;
   const minutes = daysLeft * usualMinutesOf(lines, cut.terms.rules);
-  const cents = percentOf(minutes * hours.at(-1)!.hourlyRateCents, 100, 60);
+  const cents = priceOf(minutes, hours.at(-1)!.hourlyRateCents);
   return doubtOf(engagement, 'ended_early', to, { cents, minutes });
 }
 
 /** L1251-14: two days for a contract of up to a month, three up to two months, then five. */
 function trialDaysOf({ startsOn, endAt }: Posting): number {
-  const days = daysBetween(startsOn, endAt) + 1;
-  if (days <= 31) return 2;
-  return days <= 61 ? 3 : 5;
+  if (endAt < monthsAfter(startsOn, 1)) return 2;
+  return endAt < monthsAfter(startsOn, 2) ? 3 : 5;
 }

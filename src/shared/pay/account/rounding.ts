@@ -15,6 +15,10 @@ export function allowanceRoundingCents(minutes: number): number {
   return roundingCents(minutes / 8);
 }
 
+export function isNear(a: number, b: number, tolerance: number): boolean {
+  return Math.abs(a - b) <= tolerance;
+}
+
 /**
  * Takes payroll's figure for entries that it paid within rounding, so that the odd cents stay in
  * their month and none is left owing. Gives the cents that no entry could take.

@@ -1,7 +1,8 @@
 import { sumOf } from '../../lists';
 import { ALLOWANCE_LINES, type AllowanceLine } from '../salaries/payLines';
+import { accruedOn, marginOn, toleranceOn } from './allowanceClaims';
 import { onLine, unpaidOf } from './entries';
-import { accruedOn, marginOn, toleranceOn } from './settleAllowances';
+import { isNear } from './rounding';
 import { arrearsOf, type Settlement } from './settlement';
 
 /**
@@ -41,7 +42,7 @@ function isListedToo(
   const tolerance = sumOf(ALLOWANCE_LINES, (line) => toleranceOn(settlement, line));
   const unpaid = sumOf(ALLOWANCE_LINES, gap);
   const accrued = sumOf(ALLOWANCE_LINES, (line) => unpaidOf(accruedOn(settlement, line)));
-  if ([unpaid, unpaid + accrued].some((cents) => Math.abs(cents - savedCents) <= tolerance))
+  if ([unpaid, unpaid + accrued].some((cents) => isNear(cents, savedCents, tolerance)))
     return false;
   if (savedCents > paid.ifmCents)
     return [paid.iccpCents, paid.ifmCents + paid.iccpCents].includes(savedCents);

@@ -1,15 +1,22 @@
-import { groupBy, sumOf } from '../../lists';
-import { isWithin } from '../../time';
-import { allowancesOn, minutesOf } from '../../work/wages/calculation';
+import { groupBy } from '../../lists';
 import type { AllowanceLine } from '../salaries/payLines';
+import { accruedOn, marginOn, onSumsPaidAhead, toleranceOn } from './allowanceClaims';
 import { NEVER, onLine, unpaidOf, type Entry } from './entries';
-import { allowanceRoundingCents, roundTo } from './rounding';
+import { isNear, roundTo } from './rounding';
 import { arrearsOf, payAhead, payArrears, payDue, type Settlement } from './settlement';
 
-/**
- * An allowance goes to what is due. What is left is, in this order of likelihood: the month's share
- * for engagements that still run, an allowance that was held, back pay, or a payment on account.
- */
+/** What an allowance that is paid beyond its due may be for. */
+interface Claims {
+  line: AllowanceLine;
+  /** The share so far of engagements that still run. */
+  share: number;
+  /** At most, the allowance on pay that was not checked. */
+  margin: number;
+  arrears: number;
+  tolerance: number;
+}
+
+/** An allowance goes to what is due, then to what the rest looks meant for, then on account. */
 export function settleAllowance(
   settlement: Settlement,
   earlier: readonly Settlement[],
@@ -17,50 +24,72 @@ export function settleAllowance(
   cents: number,
 ): void {
   const tolerance = toleranceOn(settlement, line);
-  let left = payDue(settlement, line, cents, tolerance);
-  if (left === 0) return;
+  const surplus = payDue(settlement, line, cents, tolerance);
+  if (surplus === 0) return;
 
-  const payable = onLine(settlement.payable, line);
-  const margin = marginOn(settlement, earlier, line);
-  const accrued = accruedOn(settlement, line);
-  const share = unpaidOf(accrued);
-  const isMonthly = share > 0 && left >= share - tolerance && left <= share + margin + tolerance;
-  const arrears = arrearsOf(earlier, line);
-  const isBackPay = Math.abs(left - arrears) <= 2 * tolerance;
-
-  if (isMonthly && !isBackPay) {
-    if (left <= share + tolerance) roundTo(accrued, left);
-    left = payEarly(settlement, accrued, left);
-  } else {
-    const surplus = left;
-    if (!isBackPay) left = payHeld(settlement, payable, left, tolerance);
-    const closes = left < surplus || onLine(settlement.due, line).length > 0;
-    const unchecked =
-      closes && !isBackPay && left <= margin + arrears + tolerance ? Math.min(left, margin) : 0;
-    settlement.spare[line] += unchecked;
-    left = payArrears(settlement, earlier, line, left - unchecked, tolerance);
-  }
+  const claims = {
+    line,
+    tolerance,
+    share: unpaidOf(accruedOn(settlement, line)),
+    margin: marginOn(settlement, earlier, line),
+    arrears: arrearsOf(earlier, line),
+  };
+  const pay = isMonthlyShare(settlement, claims, surplus) ? payShare : payLate;
+  const payable = soonestFirst(onLine(settlement.payable, line));
   const onAccount = payable.filter(({ heldBy }) => heldBy !== 'pending' && heldBy !== 'savings');
-  left = payEarly(settlement, onAccount, left);
+  const left = payEarly(settlement, onAccount, pay(settlement, earlier, claims, surplus));
   settlement.spare[line] += payEarly(settlement, payable, left);
 }
 
-/** Earned by the run's end, not due yet, and not put to the worker's choice. */
-export function accruedOn({ payable, run }: Settlement, line: AllowanceLine): Entry[] {
-  return onLine(payable, line).filter(
-    ({ date, heldBy }) => date <= run.to && (heldBy === null || heldBy === 'sequel'),
-  );
+function isMonthlyShare(settlement: Settlement, claims: Claims, cents: number): boolean {
+  const { line, share, margin, tolerance } = claims;
+  if (share === 0 || isBackPay(claims, cents)) return false;
+  if (isNear(cents, share, tolerance)) return true;
+  const most = share + margin + onSumsPaidAhead(settlement, line) + tolerance;
+  return cents > share && cents <= most && !isNear(cents, margin, tolerance);
 }
 
-/** A share paid earlier has had its rounding, but for the half cent that a last salary may set right. */
-export function toleranceOn({ due, payable, run }: Settlement, line: AllowanceLine): number {
-  const ended = payable.filter(({ engagement }) => isWithin(run, engagement.to));
-  const shares = onLine([...due, ...ended], line);
-  const open = shares.filter(({ unpaidCents }) => unpaidCents > 0);
-  return (
-    allowanceRoundingCents(Math.max(run.paid.minutes, minutesOf(open))) +
-    Math.floor((shares.length - open.length) / 2)
-  );
+function isBackPay({ arrears, margin, tolerance }: Claims, cents: number): boolean {
+  return arrears > 0 && isNear(cents, arrears, Math.min(2 * tolerance, Math.abs(cents - margin)));
+}
+
+/** Pays the month's share, and whatever is exactly on top of it. Gives what is left. */
+function payShare(
+  settlement: Settlement,
+  earlier: readonly Settlement[],
+  claims: Claims,
+  cents: number,
+): number {
+  const { line, share, margin, tolerance } = claims;
+  const accrued = accruedOn(settlement, line);
+  if (isNear(cents, share, tolerance)) roundTo(accrued, cents);
+  const left = payEarly(settlement, accrued, cents);
+  if (isBackPay(claims, left)) return payArrears(settlement, earlier, line, left, tolerance);
+  const unchecked = isNear(left, margin, tolerance) ? left : 0;
+  settlement.spare[line] += unchecked;
+  return left - unchecked;
+}
+
+/** Pays allowances that were held, the one on pay that was not checked, then arrears. Gives what is left. */
+function payLate(
+  settlement: Settlement,
+  earlier: readonly Settlement[],
+  claims: Claims,
+  cents: number,
+): number {
+  const { line, share, margin, arrears, tolerance } = claims;
+  const left = isBackPay(claims, cents) ? cents : payHeld(settlement, claims, cents);
+  const closes = left < cents || onLine(settlement.due, line).length > 0;
+  // From a payroll that pays month by month, it may as well be a share that falls short.
+  const mayBeShare =
+    left < share &&
+    !isNear(left, margin, tolerance) &&
+    earlier.some(({ ahead }) => ahead[line] > 0);
+  const isUnchecked =
+    closes && !mayBeShare && !isBackPay(claims, left) && left <= margin + arrears + tolerance;
+  const unchecked = isUnchecked ? Math.min(left, margin) : 0;
+  settlement.spare[line] += unchecked;
+  return payArrears(settlement, earlier, line, left - unchecked, tolerance);
 }
 
 /** An IFM that might have been forfeit, and was paid, earns its ICCP: that is due with the rest. */
@@ -78,46 +107,25 @@ export function recallLeave(settlement: Settlement, later: readonly Settlement[]
   }
 }
 
-/** The most that gross which matches no entry can have added to this run's allowance. */
-export function marginOn(
-  settlement: Settlement,
-  earlier: readonly Settlement[],
-  line: AllowanceLine,
-): number {
-  const { run, due, payable } = settlement;
-  const open = payable.filter(
-    ({ engagement, dueOn }) => engagement.to >= run.from || dueOn !== NEVER,
-  );
-  const entries = onLine([...due, ...open], line);
-  const [since] = entries.map(({ engagement }) => engagement.from).sort();
-  if (!since || !entries[0]) return 0;
-  const unmatched = sumOf(
-    [...earlier, settlement].filter((one) => one.run.to >= since),
-    ({ spare }) => spare.grossCents + spare.premiumsCents,
-  );
-  return allowancesOn(Math.max(0, unmatched), entries[0].rules)[line];
-}
-
 /** What an engagement that is over still holds is paid whole: the one of that size, or the soonest due. */
-function payHeld(
-  settlement: Settlement,
-  payable: readonly Entry[],
-  cents: number,
-  tolerance: number,
-): number {
-  const held = payable
-    .filter(({ engagement }) => engagement.to <= settlement.run.to)
-    .sort((a, b) => a.dueOn.localeCompare(b.dueOn));
+function payHeld(settlement: Settlement, { line, tolerance }: Claims, cents: number): number {
+  const held = soonestFirst(onLine(settlement.payable, line)).filter(
+    ({ engagement }) => engagement.to <= settlement.run.to,
+  );
   const wholes = [...groupBy(held, ({ engagement }) => engagement).values()];
-  const meant = wholes.filter((whole) => Math.abs(unpaidOf(whole) - cents) <= tolerance);
+  const meant = wholes.filter((whole) => isNear(unpaidOf(whole), cents, tolerance));
   let left = cents;
   for (const whole of [...meant, ...wholes]) {
-    if (Math.abs(unpaidOf(whole) - left) <= tolerance) roundTo(whole, left);
+    if (isNear(unpaidOf(whole), left, tolerance)) roundTo(whole, left);
     if (left >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
     // Part of a payout that was asked for is likelier than all of an allowance that was not.
     else if (whole.some(({ heldBy }) => heldBy === 'payout')) break;
   }
   return left;
+}
+
+function soonestFirst(entries: Entry[]): Entry[] {
+  return entries.sort((a, b) => a.dueOn.localeCompare(b.dueOn));
 }
 
 function payEarly(settlement: Settlement, entries: readonly Entry[], cents: number): number {

@@ -1,14 +1,11 @@
 import { sumOf } from '../../lists';
-import { isWithin, rangesOverlap } from '../../time';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
-import { rateOn } from '../../work/wages/rates';
 import type { Doubt } from './doubt';
-import type { Engagement } from './engagements';
-import { onLine, payOff, unpaidOf } from './entries';
-import { hoursOf, levelMinutesOf } from './habits';
+import { hoursOf, onLine, payOff, unpaidOf, type Hours } from './entries';
+import { levelMinutesOf } from './levelling';
 import { ROUNDING_MINUTES, roundingCents } from './rounding';
-import type { PayRun } from './runs';
-import { payArrears, payDue, type Settlement } from './settlement';
+import { arrearsOf, payArrears, payDue, type Settlement } from './settlement';
+import { isAtPlainRate, worthOfUnstated, type RatedRun } from './unstatedHours';
 
 /** Doubts about time off, which a salary may pay as hours that no statement shows. */
 const ABOUT_TIME: readonly Doubt['code'][] = [
@@ -19,11 +16,7 @@ const ABOUT_TIME: readonly Doubt['code'][] = [
 ];
 
 /** Pay for hours goes to what is due, then to arrears, then to doubts. Unstated hours stay apart. */
-export function settleHours(
-  settlement: Settlement,
-  earlier: readonly Settlement[],
-  engagements: readonly Engagement[],
-): void {
+export function settleHours(settlement: Settlement, earlier: readonly Settlement[]): void {
   const { run, spare } = settlement;
   const { paid, paidDoubts, doubts, levelling } = run;
   const due = hoursOf(settlement.due);
@@ -43,7 +36,11 @@ export function settleHours(
   const isExplained = paidDoubts.length > 0 || unstated <= ROUNDING_MINUTES;
   const asideCents = isExplained
     ? 0
-    : Math.round((unstated * rateOfUnstated(run, engagements)) / 60);
+    : setAside(
+        run,
+        { minutes: unstated, cents: paid.grossCents - due.cents },
+        unstated < excess ? arrearsOf(earlier, 'grossCents') : 0,
+      );
 
   const cents = paid.grossCents - doubtsCents - asideCents;
   const prepaid = takeCredit(earlier.at(-1), due.cents - cents > tolerance ? due.cents - cents : 0);
@@ -95,21 +92,10 @@ function repayMinutes(earlier: readonly Settlement[], minutes: number): number {
   return left;
 }
 
-/**
- * The salary's average rate. Overtime lifts that above the plain rate, at which a correct salary
- * pays its unstated hours, so it is capped at the lowest plain rate of the period.
- */
-function rateOfUnstated(run: PayRun, engagements: readonly Engagement[]): number {
-  const rates = engagements
-    .filter((engagement) => rangesOverlap(engagement, run))
-    .flatMap(({ lines, postings }) => {
-      const stated = lines.filter(({ date, minutes }) => minutes > 0 && isWithin(run, date));
-      const agreed = postings
-        .filter(({ endAt }) => endAt >= run.from)
-        .map(({ terms, hourlyRateCents }) => rateOn(terms.rates, run.from) ?? hourlyRateCents);
-      return [...agreed, ...stated.map(({ hourlyRateCents }) => hourlyRateCents)];
-    });
-  return Math.min((60 * run.paid.grossCents) / run.paid.minutes, ...rates);
+/** Beside hours that make up for earlier runs, they get what is left, if that is a plain rate. */
+function setAside(run: RatedRun, { minutes, cents }: Hours, arrearsCents: number): number {
+  const rest = { minutes, cents: cents - arrearsCents };
+  return worthOfUnstated(run, isAtPlainRate(run, rest) ? rest : { minutes, cents });
 }
 
 function takeCredit(previous: Settlement | undefined, wantedCents: number): number {

@@ -1,6 +1,6 @@
 import { figuresBy, type PayFigures, type PayLine } from '../salaries/payLines';
 import { onLine, payOff, unpaidOf, type Entry } from './entries';
-import { roundTo } from './rounding';
+import { isNear, roundTo } from './rounding';
 import type { ScheduledRun } from './schedule';
 
 /** What one run was set against. What is missing is whatever of `due` is still unpaid. */
@@ -55,7 +55,7 @@ export function payDue(
   const due = onLine(settlement.due, line);
   const owed = unpaidOf(due);
   settlement.expected[line] += owed;
-  if (Math.abs(cents - owed) <= tolerance) {
+  if (isNear(cents, owed, tolerance)) {
     settlement.spare[line] += roundTo(due, cents);
     return payOff(due, unpaidOf(due));
   }
@@ -93,15 +93,13 @@ export function payArrears(
       rounding: tolerance + shortLines.get(line)!,
     }));
   // A sum that is just what one salary lacked is meant for that one.
-  const meant = debts.filter(
-    ({ entries, rounding }) => Math.abs(unpaidOf(entries) - cents) <= rounding,
-  );
+  const meant = debts.filter(({ entries, rounding }) => isNear(unpaidOf(entries), cents, rounding));
 
   let left = cents;
   for (const { entries, rounding } of [...meant, ...debts]) {
     const owed = unpaidOf(entries);
     if (left === 0 || owed === 0) continue;
-    if (Math.abs(left - owed) <= rounding) roundTo(entries, left);
+    if (isNear(left, owed, rounding)) roundTo(entries, left);
     left = payOff(entries, left);
   }
   settlement.backPayCents += cents - left;

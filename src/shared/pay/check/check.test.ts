@@ -16,6 +16,9 @@ import {
 } from '../../../../test/support/ledger';
 import { checksOf } from './check';
 
+const missingOn = (today: string, work: Assignment[], summary: Summary) =>
+  checksOf(ledgerOf(work, [summary], today)).get('0')!.shortfallCents;
+
 describe('hours', () => {
   test('missing hours are counted and priced, and premiums do not hide them', () => {
     expect(checks([RUNNING], pay('01', 37, 48_750, { premiumsCents: 20_000 }))).toMatchObject([
@@ -78,6 +81,73 @@ describe('hours', () => {
     expect(shortfalls([RUNNING], pay('01', 41, 55_250), pay('02', 37, 48_750))).toEqual([0, 3250]);
     expect(shortfalls([RUNNING], pay('01', 46, 52_000 + 9100))).toEqual([0]);
     expect(shortfalls([RUNNING], pay('01', 46, 46 * 1300))).toEqual([1300]);
+  });
+
+  test('a holiday off the statements has its own rate, whatever another assignment pays', () => {
+    const work = [
+      { endAt: '2027-07-09', contractType: 'CDI_INT', weeks: [weekOf('2027-07-05', [7])] },
+      {
+        endAt: '2027-12-31',
+        hourlyRateCents: 1800,
+        weeks: [weekOf('2027-07-12', [7, 7, 0, 7, 7], 1800)],
+      },
+    ];
+    expect(shortfalls(work, pay('07', 42, 72_100))).toEqual([0]);
+    // 7 € less brings the average to 17 €, so the 35 h on the statements have had their 595 €.
+    expect(shortfalls(work, pay('07', 42, 71_400))).toEqual([0]);
+    expect(shortfalls(work, pay('07', 42, 69_300))).toEqual([59_500 - 35 * 1650]);
+  });
+
+  test('beside that holiday, a day of a week with no statement keeps its lower rate', () => {
+    const work = [
+      { startAt: '2027-07-05T06:00:00.000Z', endAt: '2027-07-05', weeks: [] },
+      {
+        endAt: '2027-12-31',
+        hourlyRateCents: 1800,
+        weeks: [weekOf('2027-07-12', [7, 7, 0, 7, 7], 1800)],
+      },
+    ];
+    expect(shortfalls(work, pay('07', 38, 35 * 1800 + 3 * 1300))).toEqual([0]);
+  });
+
+  test('a holiday that is paid late, after a raise, keeps its rate', () => {
+    const weeks = [weekOf('2027-07-12', [7, 7, 0, 7, 7]), weekOf('2027-08-09', HOURS_39, 1400)];
+    const work = [
+      { endAt: '2027-07-16', contractType: 'CDI_INT', weeks: weeks.slice(0, 1) },
+      { endAt: '2027-12-31', hourlyRateCents: 1400, weeks: weeks.slice(1) },
+    ];
+    expect(shortfalls(work, pay('07', 28, 36_400), pay('08', 46, 56_000 + 9100))).toEqual([0, 0]);
+  });
+
+  test.each([
+    ['its overtime', 35, 45_500, 11, 15_600],
+    ['its uplift', 39, 50_700, 7, 10_400],
+  ])(
+    'a short month does not also lack %s, which may wait',
+    (_, hours, cents, nextHours, nextCents) => {
+      const weeks = [
+        weekOf('2027-04-19', [7, 7]),
+        weekOf('2027-04-26', HOURS_39),
+        weekOf('2027-05-03', [7]),
+      ];
+      const work = [{ endAt: '2027-12-31', weeks }];
+      const april = pay('04', hours + 7, cents + 9100);
+      expect(shortfalls(work, april)[0]).toBeLessThanOrEqual(9100);
+      expect(shortfalls(work, { ...april, minutes: april.minutes + 420 })).toEqual([9100]);
+      expect(shortfalls(work, april, pay('05', nextHours, nextCents))).toEqual([9100, 0]);
+    },
+  );
+
+  test('the last week of an assignment that has ended does not wait for ever', () => {
+    const work = [
+      {
+        contractType: 'CDI',
+        endAt: '2027-06-29',
+        weeks: [weekOf('2027-06-21', [7]), weekOf('2027-06-28', [7, 7])],
+      },
+    ];
+    expect(missingOn('2027-08-31', work, pay('06', 7, 9100))).toBe(0);
+    expect(missingOn('2027-09-01', work, pay('06', 7, 9100))).toBe(18_200);
   });
 
   test('a week that waits does not hide a shortfall from an earlier one', () => {
@@ -176,11 +246,26 @@ describe('IFM and ICCP', () => {
 
   test('a payout waits for as long as later work waits for its salary', () => {
     const chosen = placed('payout', '2027-02-20T09:00:00.000Z');
-    const inJune = (work: Assignment[], summary: Summary) =>
-      checksOf(ledgerOf(work, [summary], '2027-06-01')).get('0')!.shortfallCents;
     const later = { endAt: '2027-02-12', weeks: [weekOf('2027-02-08', HOURS_39)] };
-    expect(inJune([chosen], january({ iccpCents: 5720 }))).toBe(5200);
-    expect(inJune([chosen], january(ALLOWANCES))).toBe(0);
-    expect(inJune([chosen, later], january({ iccpCents: 5720 }))).toBe(0);
+    expect(missingOn('2027-06-01', [chosen], january({ iccpCents: 5720 }))).toBe(5200);
+    expect(missingOn('2027-06-01', [chosen], january(ALLOWANCES))).toBe(0);
+    expect(missingOn('2027-06-01', [chosen, later], january({ iccpCents: 5720 }))).toBe(0);
   });
+});
+
+test('the trial period goes by calendar months: July and August are two', () => {
+  const codes = (endAt: string) => {
+    const weeks = [weekOf('2027-06-28', [0, 0, 0, 7, 7]), weekOf('2027-07-05', [7, 7])];
+    const cut = {
+      startAt: '2027-07-01T06:00:00.000Z',
+      endAt,
+      weeks,
+      cancellation: { by: 'client', lastDay: '2027-07-06' },
+    };
+    return checks([cut], pay('07', 28, 36_400)).flatMap(({ notes }) =>
+      notes.map(({ code }) => code),
+    );
+  };
+  expect(codes('2027-08-31')).toEqual(['ended_early']);
+  expect(codes('2027-09-01')).toEqual([]);
 });

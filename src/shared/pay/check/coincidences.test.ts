@@ -33,6 +33,18 @@ describe('a cut week that another sum resembles', () => {
     expect(shortfalls(work, ...both, march(35, 45_500))).toEqual([54_600, 0, 0]);
   });
 
+  test('a week that usually waits still does, beside a longer one whose statement was not sent', () => {
+    const weeks = [...weeksOf(HOURS_35, '03-22', '03-29'), ...weeksOf(HOURS_39, '07-26')];
+    const paid = [pay('03', 35, 45_500), pay('04', 35, 45_500), pay('07', 37, 48_750)];
+    expect(shortfalls([{ endAt: '2027-12-31', weeks }], ...paid)).toEqual([0, 0, 0]);
+  });
+
+  test('days that seemed to wait are missing, though the next salary cuts a longer week', () => {
+    const weeks = weeksOf(HOURS_35, '08-23', '08-30', '09-27');
+    const paid = [pay('08', 35, 45_500), pay('09', 49, 63_700)];
+    expect(shortfalls([{ endAt: '2027-12-31', weeks }], ...paid)).toEqual([18_200, 0]);
+  });
+
   test('a last day that was paid is not taken for a holiday, and claimed again', () => {
     const weeks = [
       ...weeksOf(HOURS_35, '04-19', '04-26'),
@@ -70,7 +82,20 @@ test('hours off a level month are missing, beyond its absences', () => {
       [{ contractType: 'CDI', endAt: '2027-12-31', weeks }],
       pay('02', 0, Math.round((minutes * 1300) / 60), { minutes }),
     );
-  expect([9100, 9100 - 420, 9100 - 540].flatMap(missing)).toEqual([0, 0, 2600]);
+  expect([9100, 9100 - 210, 9100 - 420, 9100 - 540].flatMap(missing)).toEqual([0, 0, 0, 2600]);
+});
+
+test('the next salary shows whether a short first month was level', () => {
+  const weeks = Array.from({ length: 9 }, (_, rank) =>
+    weekOf(shiftDay('2027-02-01', 7 * rank), HOURS_35),
+  );
+  const work = [{ contractType: 'CDI', endAt: '2027-12-31', weeks }];
+  const paid = (month: string, minutes: number) =>
+    pay(month, 0, Math.round((minutes * 1300) / 60), { minutes });
+  const february = paid('02', 140 * 60 - 66);
+  expect(shortfalls(work, february)).toEqual([1430]);
+  expect(shortfalls(work, february, paid('03', 161 * 60))).toEqual([1430, 0]);
+  expect(shortfalls(work, february, paid('03', 9100))).toEqual([1430 + 15_167, 0]);
 });
 
 describe('an allowance that could be taken for another', () => {
@@ -93,6 +118,26 @@ describe('an allowance that could be taken for another', () => {
     ];
     const january = pay('01', 46, 61_100, { ifmCents: 5000, iccpCents: 6721 });
     expect(shortfalls(work, january, pay('02', 0, 0))).toEqual([0, 200]);
+  });
+
+  test('nor does it go on account of an assignment that still runs', () => {
+    const work = [
+      { endAt: '2027-12-31', weeks: weeksOf([7], '01-04') },
+      offered('01-18', [7], 910, 'payout', '2027-02-03T09:00:00.000Z'),
+    ];
+    const january = pay('01', 14, 18_200, { ifmCents: 700, iccpCents: 1001 });
+    expect(shortfalls(work, january, pay('02', 0, 0))).toEqual([0, 210]);
+  });
+
+  test('what an unchecked premium earns is not the next assignment’s, paid ahead', () => {
+    const work = [ENDED, { endAt: '2027-02-05', weeks: weeksOf([7], '01-25', '02-01') }];
+    const january = pay('01', 46, 61_100, {
+      premiumsCents: 20_000,
+      ifmCents: 7200,
+      iccpCents: 7920,
+    });
+    const february = pay('02', 7, 9100, { ifmCents: 1000, iccpCents: 2002 });
+    expect(shortfalls(work, january, february)).toEqual([0, 820]);
   });
 
   test('savings that are listed twice do not pay an allowance that waits', () => {
@@ -125,6 +170,9 @@ describe('an allowance that could be taken for another', () => {
       );
     expect(after(0)).toEqual([0, 0]);
     expect(after(5200)).toEqual([0, 520]);
+    expect(
+      checks(work, pay('01', 39, 52_000), pay('02', 39, 52_000, { iccpCents: 10_400 })),
+    ).toMatchObject([{ notes: [{ code: 'allowance_waiting', cents: 5200 + 520 }] }, { notes: [] }]);
   });
 
   test('months whose share was paid do not widen the last one’s rounding', () => {

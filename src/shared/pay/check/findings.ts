@@ -63,8 +63,8 @@ const NOTES: Record<Note['code'], (amount: string, days: string) => Translated> 
     en: `The assignment was ended early (${days}): unless another was offered within 3 working days, about ${amount} is still due.`,
   }),
   allowance_waiting: (amount) => ({
-    fr: `${amount} de fin de mission ne sont pas encore versés\u00a0: ils attendent un choix (versement ou épargne) ou la dernière paie de ce poste.`,
-    en: `${amount} of allowances is not paid yet: it waits for a choice (payout or savings) or for this job’s last salary.`,
+    fr: `${amount} de fin de mission ne sont pas encore versés\u00a0: ils attendent un choix (versement ou épargne) ou dépendent de la fin de ce poste.`,
+    en: `${amount} of allowances is not paid yet: it waits for a choice (payout or savings) or depends on how this job ends.`,
   }),
   premiums_unchecked: (amount) => ({
     fr: `${amount} de primes ou de frais ne sont pas vérifiés\u00a0: ils ne figurent ni sur la mission ni sur les relevés.`,

@@ -1,7 +1,7 @@
 import { groupBy, sumOf } from '../../lists';
 import { allowancesOn } from '../../work/wages/calculation';
 import type { Doubt } from '../account/doubt';
-import { NEVER, unpaidOf, type Entry } from '../account/entries';
+import { unpaidOf, type Entry } from '../account/entries';
 import { roundingCents } from '../account/rounding';
 import type { Settlement } from '../account/settlement';
 import type { Note } from './figures';
@@ -54,6 +54,6 @@ function waitingCents(held: readonly Entry[]): number {
     .filter(({ choice }) => choice === 'pending');
   return (
     sumOf(offers, ({ amountCents }) => amountCents) +
-    unpaidOf(held.filter(({ heldBy, dueOn }) => heldBy !== 'payout' && dueOn !== NEVER))
+    unpaidOf(held.filter(({ heldBy }) => heldBy === null || heldBy === 'sequel'))
   );
 }

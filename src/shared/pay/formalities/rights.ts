@@ -1,5 +1,5 @@
 import { sumOf } from '../../lists';
-import { isWithin, monthOf, shiftMonth, type Day } from '../../time';
+import { isWithin, monthsAfter, type Day } from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
 import type { WageLine } from '../../work/wages/lines';
 import type { Account } from '../account/account';
@@ -35,11 +35,6 @@ export function hasHealthCover({ minutes, byContract }: Rights['healthCover']): 
 /** From 0 to 1, by hours or by days, whichever is further on. */
 export function unemploymentProgress({ minutes, days }: Rights['unemployment']): number {
   return Math.min(1, Math.max(minutes / UNEMPLOYMENT.minutes, days / UNEMPLOYMENT.days));
-}
-
-/** Only to compare days with: it may be a 31 February. */
-function monthsAfter(day: Day, months: number): string {
-  return shiftMonth(monthOf(day), months) + day.slice(7);
 }
 
 /** From the statements' own days, since one entry of the account may stand for several. */

@@ -64,3 +64,7 @@ export function daysInOrder(weeks: readonly WorkedWeek[]): { day: PricedDay; wee
 export function percentOf(amount: number, percent: number, divisor = 1): number {
   return Math.round((amount * Math.round(percent * 100)) / (10_000 * divisor));
 }
+
+export function priceOf(minutes: number, hourlyRateCents: number, overtimePercent = 0): number {
+  return percentOf(minutes * hourlyRateCents, 100 + overtimePercent, 60);
+}

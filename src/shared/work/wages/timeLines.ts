@@ -1,6 +1,6 @@
 import {
   daysInOrder,
-  percentOf,
+  priceOf,
   rateOf,
   type PricedDay,
   type WageLine,
@@ -33,8 +33,8 @@ export function timeLinesOf(statements: readonly WorkedWeek[], holidaysCount = f
       if (samePrice && line.kind === kind) before += line.minutes;
     }
     const cents =
-      percentOf((before + minutes) * hourlyRateCents, 100 + overtimePercent, 60) -
-      percentOf(before * hourlyRateCents, 100 + overtimePercent, 60);
+      priceOf(before + minutes, hourlyRateCents, overtimePercent) -
+      priceOf(before, hourlyRateCents, overtimePercent);
     lines.push({
       week,
       date: day.date,
