@@ -86,7 +86,8 @@ function readAs(way: Way, evidence: Evidence, before: Reading | null): Reading |
   const fit = fitOf(run, mixes, {
     unpaid,
     owedCents,
-    lacksCutWeek: unpaid.minutes === waits.find((one) => one.habit === 'weekWaits')?.minutes,
+    lacksCutWeek:
+      unpaid.minutes + wait.minutes === waits.find((one) => one.habit === 'weekWaits')?.minutes,
     hoursNewlyWait: wait.minutes > 0 && !before?.weeksWait,
   });
   const counted = countedBy(way, evidence);

@@ -49,8 +49,10 @@ function isMonthlyShare(settlement: Settlement, claims: Claims, cents: number): 
   return cents > share && cents <= most && !isNear(cents, margin, tolerance);
 }
 
-function isBackPay({ arrears, margin, tolerance }: Claims, cents: number): boolean {
-  return arrears > 0 && isNear(cents, arrears, Math.min(2 * tolerance, Math.abs(cents - margin)));
+/** A sum is taken for back pay if it is about the arrears, and nothing else is nearer. */
+function isBackPay({ arrears, share, margin, tolerance }: Claims, cents: number): boolean {
+  const others = [share, margin].map((sum) => Math.abs(cents - sum));
+  return arrears > 0 && isNear(cents, arrears, Math.min(2 * tolerance, ...others));
 }
 
 /** Pays the month's share, and whatever is exactly on top of it. Gives what is left. */

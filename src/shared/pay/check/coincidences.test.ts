@@ -140,6 +140,14 @@ describe('an allowance that could be taken for another', () => {
     expect(shortfalls(work, january, february)).toEqual([0, 820]);
   });
 
+  test('a month’s share is not back pay for a sum that is only close to it', () => {
+    const work = [ENDED, { endAt: '2027-12-31', weeks: weeksOf([7], '02-08') }];
+    const january = pay('01', 39, 52_000, { ...ALLOWANCES, ifmCents: 5200 - 913 });
+    const after = (ifmCents: number) => shortfalls(work, january, pay('02', 7, 9100, { ifmCents }));
+    expect(after(910)).toEqual([913, 0]);
+    expect(after(913)).toEqual([0, 0]);
+  });
+
   test('savings that are listed twice do not pay an allowance that waits', () => {
     const work = [
       offered('01-04', HOURS_39, 5200, 'savings'),
