@@ -20,7 +20,9 @@ const summariesOf = (runs: Run[]) => runs.flatMap(({ summaries }) => summaries);
 const accountOf = (runs: Run[]) =>
   ledgerOf(summariesOf(runs), runs.length === year.runs.length ? LONG_AFTER : undefined);
 const checks = (runs: Run[]) => [...checksOf(accountOf(runs)).values()];
-const missing = (runs: Run[]) => sum(checks(runs), ({ shortfallCents }) => shortfallCents);
+const missingFrom = (account) =>
+  sum([...checksOf(account).values()], ({ shortfallCents }) => shortfallCents);
+const missing = (runs: Run[]) => missingFrom(accountOf(runs));
 
 describe.each(Array.from({ length: YEARS }, (_, rank) => FIRST_SEED + rank))('year %i', (seed) => {
   beforeAll(() => {
@@ -41,6 +43,17 @@ describe.each(Array.from({ length: YEARS }, (_, rank) => FIRST_SEED + rank))('ye
       const what = JSON.stringify({ ...fault, atOnce, found });
       expect(found, what).toBeGreaterThanOrEqual(fault.proven - fault.tolerance);
       expect(Math.max(atOnce, found), what).toBeLessThanOrEqual(fault.cents + fault.tolerance);
+    }
+  });
+
+  test('a statement that was never sent makes no correct salary look short', () => {
+    const lost = year.random.pick(year.assignments.flatMap(({ weeks }) => weeks));
+    const ledger = ledgerFor(
+      year.assignments.map((one) => ({ ...one, weeks: one.weeks.filter((week) => week !== lost) })),
+    );
+    for (const [rank, { to }] of year.runs.entries()) {
+      if (to < lost.weekStart) continue;
+      expect(missingFrom(ledger(summariesOf(year.runs.slice(0, rank + 1)))), to).toBe(0);
     }
   });
 

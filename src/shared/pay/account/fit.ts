@@ -2,7 +2,13 @@ import { centsOf, minutesOf } from '../../work/wages/calculation';
 import type { Doubt } from './doubt';
 import type { Hours } from './entries';
 import { ROUNDING_MINUTES, roundingCents } from './rounding';
-import { DAY_OFF_MINUTES, mayBeHolidays, worthOfUnstated, type RatedRun } from './unstatedHours';
+import {
+  DAY_OFF_MINUTES,
+  mayBeHolidays,
+  mayBeWeeksNotSent,
+  worthOfUnstated,
+  type RatedRun,
+} from './unstatedHours';
 
 /**
  * How hard each thing is to believe of a payroll. They add up. Each thing that a correct one may do
@@ -21,6 +27,8 @@ export const STRAIN = {
   /** Some of what is in doubt, or in arrears. */
   partPayment: 5,
   hoursMadeUp: 6,
+  /** Hours or money beyond the statements, while a week of an assignment has none. */
+  weekNotSent: 7,
   changeOfLevel: 8,
   unstatedHours: 9,
   /** On top of `unstatedHours`: a cut week waits whole, so they are more likely part of it. */
@@ -94,15 +102,18 @@ function roughFit(run: RatedRun, doubts: readonly Doubt[], balance: Balance): Fi
   if (lack > 0) return fit(onTime + STRAIN.shortfall, lack);
   // Hours with no statement may be overtime, of whose pay a third at most is uplift.
   const upliftCents = hasUnstated ? excess.cents / 3 : 0;
-  return owedCents > 0 || -lack <= centsOf(doubts) + upliftCents + tolerance
-    ? fit(onTime + STRAIN.partPayment, -Math.min(owedCents, -lack))
-    : fit(onTime + STRAIN.overpayment, lack);
+  if (owedCents > 0 || -lack <= centsOf(doubts) + upliftCents + tolerance)
+    return fit(onTime + STRAIN.partPayment, -Math.min(owedCents, -lack));
+  const onMoney = run.rates.ofWeeks.length > 0 ? STRAIN.weekNotSent : STRAIN.overpayment;
+  return fit(onTime + onMoney, lack);
 }
 
 function strainOfUnstated({ rates }: RatedRun, minutes: number, balance: Balance): number {
   if (mayBeHolidays(rates, minutes))
     return minutes % DAY_OFF_MINUTES === 0 ? STRAIN.wholeHolidays : STRAIN.roughHolidays;
-  const isPartOfHoliday = rates.ofHolidays.length > 0 && minutes < DAY_OFF_MINUTES;
-  const isDoubtful = balance.hoursNewlyWait && !isPartOfHoliday;
+  if (mayBeWeeksNotSent(rates, minutes)) return STRAIN.weekNotSent;
+  // Part of a holiday, or the overtime of a week that has no statement.
+  const isPart = rates.ofHolidays.length + rates.ofWeeks.length > 0 && minutes < DAY_OFF_MINUTES;
+  const isDoubtful = balance.hoursNewlyWait && !isPart;
   return STRAIN.unstatedHours + (isDoubtful ? STRAIN.besideWaitingHours : 0);
 }

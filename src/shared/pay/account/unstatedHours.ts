@@ -1,5 +1,5 @@
 import {
-  daysBetween,
+  daysFromTo,
   isWeekday,
   isWithin,
   latestOf,
@@ -10,7 +10,7 @@ import {
   type DayRange,
 } from '../../time';
 import { lastDayOf } from '../../work/assignments/schedule';
-import { priceOf, rateOf, type WorkedWeek } from '../../work/wages/lines';
+import { priceOf, rateOf } from '../../work/wages/lines';
 import { rateOn } from '../../work/wages/rates';
 import { LEGAL_PAY_RULES } from '../../work/wages/rules';
 import type { Engagement } from './engagements';
@@ -23,7 +23,7 @@ import type { PayRun } from './runs';
 interface PlainRates {
   /** One for each public holiday that the statements leave out. */
   ofHolidays: number[];
-  /** Those of the assignments that have a week with no statement. */
+  /** One for each day of an assignment's weeks that have no statement. */
   ofWeeks: number[];
   /** Those of all its assignments. */
   all: number[];
@@ -62,9 +62,8 @@ function addRates(
   };
   const weeks = posting.weeks.filter(({ weekStart }) => isWithin(days, weekStart));
   if (term.from <= term.to) {
-    const agreed = [agreedRate(posting, term.from), agreedRate(posting, term.to)];
-    all.push(...agreed);
-    if (lacksWeek(term, weeks)) ofWeeks.push(...agreed);
+    all.push(agreedRate(posting, term.from), agreedRate(posting, term.to));
+    ofWeeks.push(...daysWithNoStatement(posting, term).map((day) => agreedRate(posting, day)));
   }
 
   const stated: Day[] = [];
@@ -81,11 +80,14 @@ function addRates(
   }
 }
 
-/** A weekend on which an assignment starts needs no statement. */
-function lacksWeek({ from, to }: DayRange, weeks: readonly WorkedWeek[]): boolean {
-  const first = mondayOf(shiftDay(from, 2));
-  const stated = new Set(weeks.map(({ weekStart }) => weekStart).filter((day) => day >= first));
-  return 7 * stated.size <= daysBetween(first, to);
+/** A weekend needs none, unless the assignment has no statement at all. */
+function daysWithNoStatement({ weeks }: Posting, term: DayRange): Day[] {
+  const days: Day[] = [];
+  for (let monday = mondayOf(term.from); monday <= term.to; monday = shiftDay(monday, 7)) {
+    if (weeks.some(({ weekStart }) => weekStart === monday)) continue;
+    days.push(...daysFromTo(monday, shiftDay(monday, weeks.length > 0 ? 4 : 6)));
+  }
+  return days.filter((day) => isWithin(term, day));
 }
 
 function agreedRate({ terms, hourlyRateCents }: Posting, day: Day): number {
@@ -94,6 +96,10 @@ function agreedRate({ terms, hourlyRateCents }: Posting, day: Day): number {
 
 export function mayBeHolidays({ ofHolidays }: PlainRates, minutes: number): boolean {
   return minutes >= DAY_OFF_MINUTES / 2 && minutes <= ofHolidays.length * maxDayMinutes;
+}
+
+export function mayBeWeeksNotSent({ ofWeeks }: PlainRates, minutes: number): boolean {
+  return ofWeeks.length > 0 && minutes >= (ofWeeks.length * DAY_OFF_MINUTES) / 2;
 }
 
 export function isAtPlainRate({ paid, rates }: RatedRun, { minutes, cents }: Hours): boolean {
