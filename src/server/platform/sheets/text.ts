@@ -6,12 +6,8 @@ import { FileError } from './faults';
 
 const START_BYTES = 128 * 1024;
 
-const DETECTION = {
-  // Unicode, and what French Excel saves.
-  includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
-  // A file of figures may have its first accent far down. No payroll file is larger than this.
-  maxBytes: 20 * 1024 ** 2,
-};
+/** Unicode, and what French Excel saves. */
+const DETECTION = { includeEncodings: ['ascii', 'utf-8', 'utf-16', 'windows-1252'] };
 
 export const EMPTY = { fr: 'Le fichier est vide.', en: 'The file is empty.' };
 const NOT_TEXT = {
@@ -28,10 +24,10 @@ export interface TextFile {
 
 /** Opens a file as text whose lines end in `\n`. */
 export async function openText(path: string): Promise<TextFile> {
-  const sample = await buffer(createReadStream(path, { end: DETECTION.maxBytes - 1 }));
-  const { encoding } = chardet.detect(sample, DETECTION);
-  if (!encoding) throw new FileError(sample.length === 0 ? EMPTY : NOT_TEXT);
-  const start = withPlainLineEnds(iconv.decode(sample.subarray(0, START_BYTES), encoding));
+  const encoding = await encodingOf(path);
+  if (!encoding) throw new FileError(NOT_TEXT);
+  const first = await buffer(createReadStream(path, { end: START_BYTES - 1 }));
+  const start = withPlainLineEnds(iconv.decode(first, encoding));
   if (start.trim() === '') throw new FileError(EMPTY);
 
   return {
@@ -47,6 +43,15 @@ export async function openText(path: string): Promise<TextFile> {
       decodeOrRefuse(() => decoder.end());
     },
   };
+}
+
+/** A file of figures may have its first accent far down. */
+async function encodingOf(path: string): Promise<string | null> {
+  for await (const bytes of createReadStream(path, { highWaterMark: START_BYTES })) {
+    const { encoding } = chardet.detect(bytes, DETECTION);
+    if (encoding !== 'ascii') return encoding;
+  }
+  return 'ascii';
 }
 
 function decodeOrRefuse<Text>(decode: () => Text): Text {
