@@ -26,8 +26,8 @@ const TO_PLACE: Notice = {
   link: linkTo('Allowances'),
   wording: () => ({
     fr: {
-      title: 'Une indemnité de fin de mission vous attend',
-      body: 'Faites-la verser, ou placez-la sur votre CET.',
+      title: 'Une prime de fin de mission vous attend',
+      body: 'Faites-la verser, ou placez-la en épargne (CET).',
     },
     en: {
       title: 'An end-of-assignment allowance is waiting',

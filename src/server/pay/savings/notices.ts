@@ -14,7 +14,7 @@ export function movementNotice(what: keyof typeof VERBS, date: Day): Notice {
     link: linkTo('Savings'),
     wording: (format) => ({
       fr: {
-        title: 'Votre CET a changé',
+        title: 'Votre épargne (CET) a changé',
         body: `L’agence a ${VERBS[what].fr} un mouvement du ${format.date(date)}.`,
       },
       en: {

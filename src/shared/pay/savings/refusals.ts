@@ -4,7 +4,7 @@ export const savingsRefusals = defineRefusals({
   movement_final: {
     status: 409,
     text: {
-      fr: 'Ce mouvement ne peut plus changer : il vient d’une IFM ou d’un retrait, ou fait partie d’une annulation.',
+      fr: 'Ce mouvement ne peut plus changer : il vient d’une prime de fin de mission ou d’un retrait, ou fait partie d’une annulation.',
       en: 'This movement can no longer change: it comes from an allowance or a withdrawal, or is part of a reversal.',
     },
   },

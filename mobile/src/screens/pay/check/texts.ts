@@ -98,7 +98,7 @@ export const texts = defineTexts({
         title: 'Estimé',
         body: 'Estimation brute d’après vos relevés. France Travail régularise avec votre bulletin.',
       },
-      ifm: 'L’indemnité de fin de mission ({{amount}}) n’est pas comptée dans ce brut.',
+      ifm: 'La prime de fin de mission ({{amount}}) n’est pas comptée dans ce brut.',
       nothing: 'L’agence n’a transmis aucune heure pour ce mois.',
       unstated:
         'Votre carnet compte {{hours}} de plus, sur des jours encore sans relevé. Pensez à les ajouter.',

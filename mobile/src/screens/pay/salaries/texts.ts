@@ -134,7 +134,7 @@ export const texts = defineTexts({
       paidAhead: 'La paie précédente avait déjà versé {{amount}}.',
       deferred: '{{amount}} de la semaine à cheval sont attendus sur la prochaine paie.',
       setAside:
-        '{{amount}} d’indemnités ne sont pas attendus ici : placés sur le CET, en attente de votre choix ou versés plus tard.',
+        '{{amount}} d’indemnités ne sont pas attendus ici : placés en épargne (CET), en attente de votre choix ou versés plus tard.',
     },
     query: {
       claim: 'Il manque de l’argent',

@@ -30,18 +30,18 @@ export const texts = defineTexts({
     coming: 'À venir',
     movements: 'Mouvements',
     origin: {
-      allowance: 'IFM · {{label}}',
+      allowance: 'Fin de mission · {{label}}',
       withdrawal: 'Retrait',
       reversal: 'Annulation · {{label}}',
       agency: '{{label}}',
     },
     reversed: 'Annulé',
     empty: {
-      title: 'Votre CET est vide',
-      body: 'En fin de mission, vous pouvez y placer votre IFM au lieu de la faire verser.',
-      action: 'Voir mes IFM',
+      title: 'Votre épargne (CET) est vide',
+      body: 'En fin de mission, vous pouvez y placer votre prime (IFM) au lieu de la faire verser.',
+      action: 'Voir mes primes',
     },
-    menuHint: 'Solde et mouvements du CET',
+    menuHint: 'Solde et mouvements',
   },
 });
 
