@@ -1,5 +1,4 @@
-import { and, eq, notExists, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { plainWords } from '@shared/plainWords';
 import type { Context } from '../../platform/context';
@@ -23,28 +22,33 @@ export function holdsNames(text: string, names: Names): boolean {
     .every((word) => words.has(word));
 }
 
+/** "1 001", "1001,00" and "1.001E+03" are how a spreadsheet may show 1001. */
+function plainFigure(ref: string): string {
+  if (/^\d[.,]\d+E\+\d+$/.test(ref)) return String(Number(ref.replace(',', '.')));
+  return ref.replace(/[.,]00?$/, '').replace(/[\s.,](?=\d{3}\b)/g, '');
+}
+
 /**
  * A spreadsheet turns 001001 into 1001. In a file, the two are one worker if there is no 1001, only
- * one worker matches, and the row's names, if it has any, are that worker's.
+ * one worker matches, and the row's names, if it has any, are that worker's. A formatted figure may
+ * have been rounded, so it needs the names.
  */
 export async function workerFinder({
   db,
 }: Context): Promise<(row: Names & { workerRef?: unknown }) => string> {
   const { workerRef, firstName, lastName } = workers;
-  const twins = alias(workers, 'twins');
-  const twin = db
-    .select()
-    .from(twins)
-    .where(eq(twins.workerRef, sql`ltrim(${workerRef}, '0')`));
-  const padded = await db
+  const numbered = await db
     .select({ workerRef, firstName, lastName })
     .from(workers)
-    .where(and(sql`${workerRef} ~ '^0[0-9]+$'`, notExists(twin)));
-  const byShortRef = groupBy(padded, (worker) => withoutZeros(worker.workerRef));
+    .where(sql`${workerRef} ~ '^[0-9]'`);
+  const known = new Set(numbered.map((worker) => worker.workerRef));
+  const byShortRef = groupBy(numbered, (worker) => withoutZeros(worker.workerRef));
 
   return (row) => {
     const given = String(row.workerRef);
-    const [worker, another] = byShortRef.get(given) ?? [];
+    const figure = row.lastName ? plainFigure(given) : given;
+    if (known.has(given) || /\D/.test(figure)) return given;
+    const [worker, another] = byShortRef.get(figure) ?? [];
     return worker && !another && holdsNames(fullName(worker), row) ? worker.workerRef : given;
   };
 }

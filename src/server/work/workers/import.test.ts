@@ -44,6 +44,15 @@ test('a worker needs no ceiling, and keeps an address and a mobile number', asyn
   });
 });
 
+test('a reference that a spreadsheet formatted as a figure makes no second worker', async () => {
+  const load = (row) => importText(server, workerImport, `Matricule;Nom;Prénom\n${row}`);
+  await load('002001;ROUX;Inès\n2002;ROUX;Inès');
+  for (const ref of ['2001.0', '2 001', '2,001', '2.001E+03', '2002,00', '2\u202f002']) {
+    expect(await load(`${ref};ROUX;Inès`), ref).toMatchObject({ created: 0, unchanged: 1 });
+  }
+  expect(await load('2.001;BENALI;Karim')).toMatchObject({ created: 1 });
+});
+
 test('a reference that lost its zeros is the known worker’s only if nothing says otherwise', async () => {
   const load = (rows) =>
     importText(server, workerImport, ['Matricule;Nom;Prénom;Plafond', ...rows].join('\n'));
