@@ -39,7 +39,8 @@ function poolWith(settings: Settings, log: Logger, config: pg.PoolConfig): pg.Po
     // Frees the rows held by a process that is paused or cut off.
     idle_in_transaction_session_timeout: timeoutMs * 2,
     application_name: 'jalon',
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // Compiling a statement, or starting processes to share it, takes longer than ours run.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c max_parallel_workers_per_gather=0',
     ...config,
   });
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
