@@ -1,6 +1,7 @@
 import { slotName } from '@shared/hiring/documents/document';
 import { asOf } from '@shared/hiring/documents/rules';
 import { applications } from '../../hiring/applications/tables';
+import { DOCUMENT_ROLES } from '../../hiring/documents/roles';
 import { documents } from '../../hiring/documents/tables';
 import { APPLICATION_STANDINGS, DOCUMENT_STANDINGS } from '../kit/standings';
 import { WORDS } from '../kit/words';
@@ -26,7 +27,7 @@ export const ACCOUNT_SHELVES = [
         fr: slotName({ type, label: null }, 'fr'),
         en: slotName({ type, label: null }, 'en'),
       },
-      role: type === 'bank' ? 'payroll' : undefined,
+      role: DOCUMENT_ROLES[type],
     }),
   }),
   defineShelf({

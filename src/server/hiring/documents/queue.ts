@@ -1,9 +1,11 @@
-import { and, eq, gte, isNull, ne, or, type SQL } from 'drizzle-orm';
-import { slotName } from '@shared/hiring/documents/document';
+import { and, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { DOCUMENT_TYPES, slotName } from '@shared/hiring/documents/document';
+import type { StaffRole } from '@shared/identity/staff/role';
 import { agencyDay, type Instant } from '@shared/time';
 import { refusing } from '../../identity/queue/choices';
 import { defineQueueKind } from '../../identity/queue/kind';
 import { decideDocument } from './agency';
+import { DOCUMENT_ROLES } from './roles';
 import { documents } from './tables';
 
 const CHANGED_BANK_DETAILS = {
@@ -16,13 +18,19 @@ function isUnchecked(now: Instant): SQL | undefined {
   return and(eq(status, 'uploaded'), or(isNull(expiresOn), gte(expiresOn, agencyDay(now))));
 }
 
+/** Bank details are a kind of their own. */
+function isPaperFor(role: StaffRole): SQL {
+  const types = DOCUMENT_TYPES.filter((type) => type !== 'bank' && DOCUMENT_ROLES[type] === role);
+  return inArray(documents.type, types);
+}
+
 const papers = defineQueueKind({
   name: 'documents',
   title: { fr: 'Document', en: 'Document' },
   role: 'recruiter',
   rank: 'normal',
   table: documents,
-  waiting: (now) => and(isUnchecked(now), ne(documents.type, 'bank')),
+  waiting: (now) => and(isUnchecked(now), isPaperFor('recruiter')),
   since: documents.updatedAt,
   sender: { profileId: documents.userId },
   describe: (document, { language, date }) => ({
@@ -52,9 +60,16 @@ export const documentQueue = [
   papers,
   defineQueueKind({
     ...papers,
+    name: 'pay-documents',
+    title: { fr: 'Document pour la paie', en: 'Document for payroll' },
+    role: 'payroll',
+    waiting: (now) => and(isUnchecked(now), isPaperFor('payroll')),
+  }),
+  defineQueueKind({
+    ...papers,
     name: 'bank-details',
     title: { fr: 'Coordonnées bancaires', en: 'Bank account' },
-    role: 'payroll',
+    role: DOCUMENT_ROLES.bank,
     waiting: (now) => and(isUnchecked(now), eq(documents.type, 'bank')),
   }),
 ];
