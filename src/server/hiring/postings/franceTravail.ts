@@ -82,6 +82,18 @@ export const FRANCE_TRAVAIL_COLUMNS = {
 };
 type Row = RowOf<typeof FRANCE_TRAVAIL_COLUMNS>;
 
+export const FRANCE_TRAVAIL_MADE_FROM = {
+  title: ['intitule'],
+  company: ['entreprise.nom'],
+  hours: ['dureeTravailLibelle'],
+  city: ['lieuTravail.libelle'],
+  cityCode: ['lieuTravail.commune'],
+  postcode: ['lieuTravail.codePostal'],
+  lat: ['lieuTravail.latitude'],
+  lng: ['lieuTravail.longitude'],
+  publishedAt: ['dateCreation'],
+};
+
 export function fromFranceTravail(row: Row): Offer {
   return checkedOffer(
     {

@@ -147,7 +147,7 @@ describe('France Travail’s feed', () => {
       created: 1,
       rejected: [
         { row: 1, reason: 'typeContrat: "FRA" is not an employment contract.' },
-        { row: 2, reason: 'city: "91 - Essonne" does not name a commune.' },
+        { row: 2, reason: 'lieuTravail.libelle: "91 - Essonne" does not name a commune.' },
         { row: 3, reason: 'description is empty.' },
       ],
     });

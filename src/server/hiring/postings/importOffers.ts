@@ -5,18 +5,24 @@ import { defineImport, type Importer, type ImportKind, type RowOf } from '../../
 import type { Columns } from '../../platform/imports/columns';
 import { offers } from '../offers/tables';
 import { tidyIndex } from '../search/indexing';
-import { FRANCE_TRAVAIL_COLUMNS, fromFranceTravail } from './franceTravail';
-import { fromOwnColumns, OWN_COLUMNS, UNDATED } from './ownColumns';
+import {
+  FRANCE_TRAVAIL_COLUMNS,
+  FRANCE_TRAVAIL_MADE_FROM,
+  fromFranceTravail,
+} from './franceTravail';
+import { fromOwnColumns, OWN_COLUMNS, OWN_MADE_FROM, UNDATED } from './ownColumns';
 import { MAX_WITHDRAWN_PERCENT, withdrawAbsent } from './replace';
 import { writeOffers } from './writes';
 
 function offerKind<Of extends Columns>(
   usualSource: string,
   columns: Of,
+  madeFrom: ImportKind['madeFrom'],
   fromRow: (row: RowOf<Of>) => Offer,
 ): ImportKind {
   return defineImport({
     columns,
+    madeFrom,
     key: ['id'],
     fromRow,
     writeBatch: async (ctx, batch) =>
@@ -73,7 +79,12 @@ export const offerImport: Importer = {
     },
   ],
   kinds: [
-    offerKind('agency', OWN_COLUMNS, fromOwnColumns),
-    offerKind('france-travail', FRANCE_TRAVAIL_COLUMNS, fromFranceTravail),
+    offerKind('agency', OWN_COLUMNS, OWN_MADE_FROM, fromOwnColumns),
+    offerKind(
+      'france-travail',
+      FRANCE_TRAVAIL_COLUMNS,
+      FRANCE_TRAVAIL_MADE_FROM,
+      fromFranceTravail,
+    ),
   ],
 };

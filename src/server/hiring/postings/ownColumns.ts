@@ -122,6 +122,13 @@ export const OWN_COLUMNS = {
   expiresAt: optional(cells.deadline, 'date d’expiration', 'expire le'),
 };
 
+export const OWN_MADE_FROM = {
+  company: ['client'],
+  salaryMinCents: ['hourlyRateCents'],
+  salaryMaxCents: ['hourlyRateCents'],
+  salaryPeriod: ['hourlyRateCents', 'salaryMinCents', 'salaryMaxCents'],
+};
+
 const rowSchema = z.compile(postingSchema.extend(offerParams.shape));
 
 /** Holds a row to the same rules as the API. */

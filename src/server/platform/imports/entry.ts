@@ -1,10 +1,12 @@
 import { Refusal } from '@shared/api/refusal';
 import { formatFor } from '@shared/format';
-import type { Translated } from '@shared/language';
+import type { Language, Translated } from '@shared/language';
 import { RowError } from '../sheets/faults';
 
 export interface Rejected {
   reason: Translated;
+  /** The API's name for what is at fault. A report gives the file's. */
+  field?: string;
 }
 
 export interface Accepted<Item = unknown> {
@@ -22,12 +24,18 @@ export type Entry<Item = unknown> = { rows: number[] } & (Accepted<Item> | Rejec
 export function rejectionFor(error: unknown): Rejected {
   if (error instanceof RowError) return { reason: error.text };
   if (!(error instanceof Refusal)) throw error;
-  const [fr, en] = [error.worded(formatFor('fr')), error.message];
-  return {
-    reason: error.field
-      ? { fr: `${error.field} : ${fr}`, en: `${error.field}: ${en}` }
-      : { fr, en },
-  };
+  return { reason: { fr: worded(error, 'fr'), en: worded(error, 'en') }, field: error.field };
+}
+
+/** The API's limits are in cents and minutes, and a file's figures in euros and hours. */
+function worded(refusal: Refusal, language: Language): string {
+  const { code, field = '' } = refusal;
+  const format = formatFor(language);
+  if (code !== 'invalid' || !/(cents|minutes)$/i.test(field)) return refusal.worded(format);
+  return refusal.worded({
+    ...format,
+    number: /cents$/i.test(field) ? format.money : format.duration,
+  });
 }
 
 export function attempt<Result>(work: () => Result): Result | Rejected {

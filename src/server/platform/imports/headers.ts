@@ -76,20 +76,20 @@ export function requireKnownChoices(columns: Columns, given: Interview, headers:
 export function requireColumns(columns: Columns, headings: Headings, headers: string[]): void {
   const missing = headings.missing(headers);
   if (missing.length === 0) return;
-  const listed = (or: string): string =>
-    missing
-      .map((name) => [name, columns[name]!.aliases[0]])
-      .map(([name, alias]) => (alias ? `${name} (${or} "${alias}")` : name))
-      .join(', ');
+  const usual = (name: string): string | undefined => columns[name]!.aliases[0];
+  const fr = missing.map((name) => `"${usual(name) ?? name}"`).join(', ');
+  const en = missing
+    .map((name) => (usual(name) ? `${name} (or "${usual(name)}")` : name))
+    .join(', ');
   throw new FileError(
     headings.countKnown(headers) === 0
       ? {
-          fr: `Le fichier n’est ni du JSON, ni un CSV ou un classeur à ligne d’en-tête. Il lui faut ces colonnes : ${listed('ou')}.`,
-          en: `The file is neither JSON nor CSV, nor a workbook, with a header row. It needs these columns: ${listed('or')}.`,
+          fr: `Le fichier n’est ni du JSON, ni un CSV ou un classeur à ligne d’en-tête. Il lui faut ces colonnes : ${fr}.`,
+          en: `The file is neither JSON nor CSV, nor a workbook, with a header row. It needs these columns: ${en}.`,
         }
       : {
-          fr: `Il manque ces colonnes au fichier : ${listed('ou')}.`,
-          en: `The file lacks these columns: ${listed('or')}.`,
+          fr: `Il manque ces colonnes au fichier : ${fr}.`,
+          en: `The file lacks these columns: ${en}.`,
         },
   );
 }

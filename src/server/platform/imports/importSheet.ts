@@ -1,5 +1,6 @@
 import { FileError } from '../sheets/faults';
 import { surveyOf } from '../sheets/survey';
+import { blameIn } from './blame';
 import { columnQuestions, ignoredColumns } from './columnQuestions';
 import type { Values } from './columns';
 import { byOwner } from './gather';
@@ -53,7 +54,7 @@ export async function importSheet(
   if ((report.answers || forgetAnswers) && !ctx.dryRun) await saveAnswers(ctx, likeFiles, answers);
   if (interview.open().length > 0) return tally.ask(interview.open());
 
-  tally.expect(survey.rowCount);
+  tally.expect(survey.rowCount, blameIn({ kind, headings }, sheet, survey));
   await importRows(ctx, kind, lines, facts, tally);
   if (lines.totalRows.size > 0) report.totalRows = [...lines.totalRows];
 }

@@ -70,6 +70,11 @@ export interface Outcome {
 type Definition<Of extends Columns, Facts, Item> = {
   /** A column's own name is also a header, with or without its `Cents`. */
   columns: Of;
+  /**
+   * The columns to blame when the API refuses a field and the file has none of that name. A list
+   * that holds the name itself shares the blame with it.
+   */
+  madeFrom?: Record<string, string[]>;
   /** What identifies a record, widest first: columns, or values worked out from the row. */
   key: ((keyof NoInfer<Of> & string) | ((row: RowOf<Of>) => unknown))[];
   /** Looks at every row, the bad ones too, before any is written. It may ask the operator. */

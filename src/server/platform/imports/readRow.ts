@@ -1,6 +1,7 @@
 import type { Translated } from '@shared/language';
 import { RowError } from '../sheets/faults';
 import type { SourceRow } from '../sheets/rows';
+import { blaming } from './blame';
 import { reject } from './cells';
 import type { Column, Columns, Values } from './columns';
 import type { Headings } from './headers';
@@ -27,6 +28,7 @@ export function rowReader(
 
   return ({ headers, cells, damage }) => {
     const values: Values = {};
+    const headerOf = (name: string): string => headers.find((one) => nameOf(one) === name) ?? name;
     let problem = damage;
     for (const [index, header] of headers.entries()) {
       const name = nameOf(header);
@@ -39,16 +41,17 @@ export function rowReader(
         }
         const value = column.read(cell, header, interview);
         const addsUp = Boolean(column.offeredAs) && headers.indexOf(header) === index;
-        values[name] = name in values ? combined(name, values[name], value, addsUp) : value;
+        values[name] =
+          name in values ? combined(headerOf(name), values[name], value, addsUp) : value;
       } catch (error) {
         if (!(error instanceof RowError)) throw error;
         values[name] = undefined;
-        problem ??= { fr: `${header} : ${error.text.fr}`, en: `${header}: ${error.text.en}` };
+        problem ??= blaming(header, error.text);
       }
     }
     for (const [name, column] of entries) {
       if (name in values) continue;
-      if (column.required) problem ??= isEmpty(headers.find((one) => nameOf(one) === name) ?? name);
+      if (column.required) problem ??= isEmpty(headerOf(name));
       else values[name] = null;
     }
     return { values, problem };
@@ -64,11 +67,11 @@ export function isEmpty(column: string): Translated {
 }
 
 /** Two of a file's columns stand for one of ours. */
-function combined(name: string, held: unknown, value: unknown, addsUp: boolean): unknown {
+function combined(first: string, held: unknown, value: unknown, addsUp: boolean): unknown {
   if (addsUp) return typeof value === 'number' ? Number(held) + value : [held, value].flat();
   if (JSON.stringify(held) === JSON.stringify(value)) return value;
   throw new RowError({
-    fr: `une autre colonne donne une autre valeur à ${name}.`,
-    en: `another column gives a different ${name}.`,
+    fr: `la colonne "${first}" donne une autre valeur.`,
+    en: `the column "${first}" gives a different value.`,
   });
 }

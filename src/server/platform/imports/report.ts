@@ -1,6 +1,8 @@
 import { formatFor } from '@shared/format';
-import type { Language, Translated } from '@shared/language';
+import type { Language } from '@shared/language';
 import type { PutOutcome } from '../db/rows';
+import { blaming, type Blame } from './blame';
+import type { Rejected } from './entry';
 import type { ImportRequest } from './importer';
 import type { Warning, Writing, Written } from './kind';
 import type { Answers, Question } from './questions';
@@ -38,9 +40,9 @@ export function acceptedIn({ created, updated, unchanged }: ImportReport): numbe
 export interface Tally {
   report: ImportReport;
   language: Language;
-  /** Says how many rows there are to go through. */
-  expect(rowCount: number): void;
-  reject(rows: number[], reason: Translated): void;
+  /** Says how many rows there are to go through and, for a table, how it names a field. */
+  expect(rowCount: number, blame?: Blame): void;
+  reject(rows: number[], rejected: Rejected): void;
   accept<Item>(rows: number[], written: Written[], record: Item, writing: Writing<Item>): void;
   ask(questions: Question[]): void;
 }
@@ -55,6 +57,7 @@ export function tallyIn(language: Language, onProgress: ImportRequest['onProgres
     ignoredColumns: [],
   };
   let [rowsDone, rowCount] = [0, 0];
+  let columnOf: Blame | undefined;
 
   function advance(rows: number[]): void {
     rowsDone += rows.length;
@@ -64,11 +67,13 @@ export function tallyIn(language: Language, onProgress: ImportRequest['onProgres
   return {
     report,
     language,
-    expect(count) {
+    expect(count, blame) {
       rowCount = count;
+      columnOf = blame;
     },
-    reject(rows, text) {
+    reject(rows, { reason: why, field }) {
       advance(rows);
+      const text = field ? blaming(columnOf?.(field), why) : why;
       // A copy, since a piece of a cell would keep a whole chunk of the file in memory.
       const reason = structuredClone(text[language]);
       for (const row of rows) {

@@ -35,7 +35,7 @@ export async function writeEntries<Item>(
   let batches = 0;
 
   function count({ rows, record }: Waiting<Item>, result: Result): void {
-    if ('reason' in result) tally.reject(rows, result.reason);
+    if ('reason' in result) tally.reject(rows, result);
     else tally.accept(rows, result, record, writing);
   }
 
@@ -62,7 +62,7 @@ export async function writeEntries<Item>(
   try {
     for await (const entry of entries) {
       if ('reason' in entry) {
-        tally.reject(entry.rows, entry.reason);
+        tally.reject(entry.rows, entry);
         continue;
       }
       // An owner always has the same lane, so no two lanes wait for one another's locks.

@@ -9,7 +9,7 @@ import { putAssignment } from './agency';
 import { lowRates } from './lowRates';
 import { premiumsIn } from './premiumCells';
 import { shiftsFrom } from './shiftCells';
-import { payRulesIn, TERM_COLUMNS } from './termColumns';
+import { payRulesIn, TERM_COLUMNS, TERMS_MADE_FROM } from './termColumns';
 
 const linesCell = cells.list((item) => item, z.string());
 
@@ -52,6 +52,7 @@ const assignmentRows = defineImport({
       'à faire',
     ),
   },
+  madeFrom: { ...TERMS_MADE_FROM, address: ['city'], lat: ['city'] },
   key: ['workerRef', 'ref'],
   study: ({ ctx }) => readMinimumWages(ctx),
   fromRow(row, wages) {

@@ -20,6 +20,8 @@ export const TERM_COLUMNS = {
   ...Object.fromEntries(PAY_RULES.map((rule) => [`payRules.${rule}`, optional(cells.decimal)])),
 };
 
+export const TERMS_MADE_FROM = { premiums: Object.keys(PREMIUM_COLUMNS) };
+
 export function payRulesIn(row: Record<string, unknown>): Record<string, unknown> {
   return filledIn(Object.fromEntries(PAY_RULES.map((rule) => [rule, row[`payRules.${rule}`]])));
 }

@@ -36,6 +36,7 @@ const contractRows = defineImport({
     file: FILE_COLUMN,
     title: optional(cells.line, 'titre', 'libellé', 'intitulé'),
   },
+  madeFrom: { ref: ['assignmentRef'], assignmentRef: ['ref'], pdfKey: ['file'] },
   // Many agencies give a contract and its assignment one number.
   key: ['workerRef', (row) => row.ref ?? row.assignmentRef],
   async study({ ctx, rows }) {

@@ -77,7 +77,7 @@ test('an unknown worker and a file that is no PDF are rejected alone', async () 
   ).toMatchObject({
     created: 1,
     rejected: [
-      { row: 2, reason: expect.stringContaining('workerRef') },
+      { row: 2, reason: expect.stringContaining('Matricule') },
       { row: 3, reason: expect.stringContaining('must be a PDF') },
     ],
   });

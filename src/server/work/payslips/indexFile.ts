@@ -35,6 +35,7 @@ export const payslipIndex = defineImport({
     ref: optional(cells.text, 'référence'),
     title: optional(cells.text, 'titre', 'libellé'),
   },
+  madeFrom: { fileKey: ['file'] },
   key: ['workerRef', 'file', 'pages'],
   study: ({ ctx, rows }) => studyIndex(ctx, rows),
   fromRow(row, { sources, claims }) {

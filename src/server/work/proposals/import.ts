@@ -3,7 +3,7 @@ import { cells, defineImport, optional, required, type Importer } from '../../pl
 import { premiumsIn } from '../assignments/premiumCells';
 import { shiftsFrom } from '../assignments/shiftCells';
 import { siteOf } from '../assignments/site';
-import { payRulesIn, TERM_COLUMNS } from '../assignments/termColumns';
+import { payRulesIn, TERM_COLUMNS, TERMS_MADE_FROM } from '../assignments/termColumns';
 import { recordFrom, WORKER_COLUMNS } from '../workers/importColumns';
 import { putProposal } from './agency';
 
@@ -33,6 +33,7 @@ const proposalRows = defineImport({
     description: optional(cells.text, 'descriptif'),
     offerId: optional(cells.text, 'offre', 'offer'),
   },
+  madeFrom: TERMS_MADE_FROM,
   key: ['workerRef', 'ref'],
   fromRow: (row) =>
     recordFrom(proposalInputSchema, {

@@ -37,6 +37,7 @@ const workerRows = defineImport({
     branchPhone: optional(cells.phone, 'téléphone agence', 'téléphone de l’agence', 'tél agence'),
     branchEmail: optional(cells.text, 'e-mail agence', 'e-mail de l’agence', 'courriel agence'),
   },
+  madeFrom: { phone: ['phone', 'mobile'] },
   key: ['workerRef'],
   // A file of new ceilings alone must not erase everyone's branch.
   fromRow: (row) => parseOrRefuse(rowSchema, filledIn({ ...row, phone: row.mobile ?? row.phone })),
