@@ -29,7 +29,10 @@ async function grantDispute(ctx: Context, { id, workerRef }: StatementRow): Prom
   for (const { date, minutes } of dispute.days) {
     const stated = byDate.get(date);
     const nightMinutes = stated?.nightMinutes && Math.min(stated.nightMinutes, minutes);
-    byDate.set(date, { ...stated, date, minutes, nightMinutes });
+    // Hours that were worked are no longer a holiday off.
+    const added = Math.max(0, minutes - minutesOn(days, date));
+    const holidayMinutes = stated?.holidayMinutes && Math.max(0, stated.holidayMinutes - added);
+    byDate.set(date, { ...stated, date, minutes, nightMinutes, holidayMinutes });
   }
   const corrected = [...byDate.values()].sort((a, b) => a.date.localeCompare(b.date));
   await correctDays(ctx, statement, corrected);

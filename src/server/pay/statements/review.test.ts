@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { statementRoutes } from '@shared/pay/statements/routes';
+import { DAY_MS, shiftDay } from '@shared/time';
 import { noteShift, workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { serverForSuite } from '../../../../test/support/suite';
@@ -21,6 +22,40 @@ test.each(['2027-01-29', '2027-01-07'])(
     ]);
   },
 );
+
+test.each([
+  ['2027-01-04', [7, 7, 7, 7, 7], '2027-01-09', 1],
+  ['2027-03-29', [7, 7, 7], '2027-04-01', 0],
+])(
+  'a day worked after the sending is flagged, unless the month ended first: week of %s',
+  async (weekStart, hours, date, count) => {
+    server.clock.set(`${shiftDay(date, -1)}T16:00:00Z`);
+    const { worker, putStatement } = await workerOnAssignment(server, { endAt: '2027-04-30' });
+    const params = await putStatement(hours, { weekStart });
+    server.clock.advance(DAY_MS);
+    await noteShift(worker, date);
+    expect((await worker.call(statementRoutes.read, { params })).differences).toHaveLength(count);
+  },
+);
+
+test('in a week cut in two, each statement flags only what is missing from its own days', async () => {
+  const { worker, putStatement } = await workerOnAssignment(server, {
+    startAt: '2026-12-28T05:00:00Z',
+    premiums: [MEAL],
+  });
+  const week = { weekStart: '2026-12-28', extras: [MEAL] };
+  const december = await putStatement([7, 7], week);
+  const january = await putStatement([0, 0, 0, 0, 0, 7], { ...week, ref: 'rest' });
+  await noteShift(worker, '2026-12-31');
+  expect(await worker.call(statementRoutes.read, { params: december })).toMatchObject({
+    differences: [{ date: '2026-12-31' }],
+    lacks: [{ kind: 'premium', cents: 700 }],
+  });
+  expect(await worker.call(statementRoutes.read, { params: january })).toMatchObject({
+    differences: [],
+    lacks: [{ kind: 'holiday', date: '2027-01-01' }],
+  });
+});
 
 test('what the contract gives and a statement lacks is flagged, disputed and corrected', async () => {
   const { worker, putStatement } = await workerOnAssignment(server, { premiums: [MEAL, NIGHT] });

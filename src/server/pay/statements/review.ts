@@ -18,6 +18,7 @@ import { lastDayOf } from '@shared/work/assignments/schedule';
 import { dailyTotals, earningsOf } from '@shared/work/wages/calculation';
 import { rateOn } from '@shared/work/wages/rates';
 import type { WorkerContext } from '../../identity/access/callers';
+import { todayOf } from '../../identity/access/today';
 import { only } from '../../platform/db/rows';
 import { assignments, type AssignmentRow } from '../../work/assignments/tables';
 import { notedForAgency } from '../diary/entries';
@@ -31,6 +32,7 @@ interface Week {
   others: StatementRow[];
   noted: DiaryEntry[];
   timeZone: string;
+  today: Day;
 }
 
 /** Adds what each statement earns, and where the contract or the worker's diary disagrees with it. */
@@ -75,6 +77,7 @@ export async function reviewStatements(
       others: all.filter((other) => other.weekStart === row.weekStart && other !== row),
       noted: noted.filter(({ date }) => isWithin(week, date)),
       timeZone,
+      today: todayOf(ctx),
     });
   });
 }
@@ -122,7 +125,9 @@ function review(row: StatementRow, around: Week): ReviewedStatement {
     earnings: earningsOf(lines, rulesWithin(engagement, terms.rules)),
     differences: differencesWith(dailyTotals(noted), row, {
       statedElsewhere: others.flatMap((other) => other.days),
-      answersFor: (date) => hadCome(date) && answersFor(row, around, date),
+      answersFor: (date) =>
+        (hadCome(date) || (inItsMonth(date) && date <= around.today)) &&
+        answersFor(row, around, date),
     }),
     lacks: [...holidays, ...premiumsLacking(own, wholeWeek, [...noted, ...unnoted])],
   };
@@ -134,9 +139,23 @@ function answersFor(row: StatementRow, { posts, others }: Week, date: Day): bool
   const hasStatement = ({ id }: AssignmentRow): boolean =>
     [row, ...others].some(({ assignmentId }) => assignmentId === id);
   if (posts.some((post) => isWithin(post, date) && !hasStatement(post))) return false;
+  const parts = [row, ...others].filter(({ assignmentId }) => assignmentId === row.assignmentId);
+  if (nearestTo(date, parts) !== row) return false;
   // Work goes on past a planned end, so a day outside every assignment goes to the nearest.
   const distance = ({ from, to }: DayRange): number =>
     Math.max(0, daysBetween(date, from), daysBetween(to, date));
   const least = Math.min(...posts.filter(hasStatement).map(distance));
   return posts.some((post) => post.id === row.assignmentId && distance(post) === least);
+}
+
+/** Of the statements that a week was cut into, the one with the nearest day, in that month first. */
+function nearestTo(date: Day, parts: StatementRow[]): StatementRow | undefined {
+  const distance = ({ days }: StatementRow): number =>
+    Math.min(
+      ...days.map(
+        (day) =>
+          Math.abs(daysBetween(day.date, date)) + (monthOf(day.date) === monthOf(date) ? 0 : 7),
+      ),
+    );
+  return parts.toSorted((a, b) => distance(a) - distance(b) || a.ref.localeCompare(b.ref))[0];
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { formatFor } from '@shared/format';
 import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import { agencyDisputeRoutes } from '@shared/pay/statements/agencyRoutes';
@@ -8,6 +9,7 @@ import { workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { race } from '../../../../test/support/race';
 import { serverForSuite } from '../../../../test/support/suite';
+import { disputeQueue } from './queue';
 
 const server = await serverForSuite();
 
@@ -82,6 +84,17 @@ test('a statement keeps the rate of its own week, through a correction too', asy
   await putAssignment(server, worker.workerRef, { ref: 'A', hourlyRateCents: 1400 });
   expect((await putStatement(CORRECTED)).hourlyRateCents).toBe(1300);
   expect((await putStatement([7], { weekStart: '2027-01-11' })).hourlyRateCents).toBe(1400);
+});
+
+test('a holiday that is granted as worked is no longer paid as a day off too', async () => {
+  const { worker, putStatement } = await workerOnAssignment(server);
+  const params = await putStatement([], {
+    days: [{ ...THURSDAY, minutes: 0, holidayMinutes: 420 }],
+  });
+  const disputed = await dispute(worker, params);
+  const { choices } = await disputeQueue[0].describe(disputed, formatFor('en'), server.ctx());
+  await choices[0].decide(server.ctx(), {});
+  expect((await worker.call(statementRoutes.read, { params })).earnings.minutes).toBe(570);
 });
 
 test('the agency turns a dispute down with a reason, and the worker is told once', async () => {

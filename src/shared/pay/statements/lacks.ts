@@ -28,13 +28,16 @@ export function premiumsLacking(
     const listed = extrasFor(premium, statement, wholeWeek);
     const counted =
       listed.length > 0 ? listed : byContract.filter(({ source }) => source === premium);
-    const cents = centsOf(lines) - centsOf(counted);
+    const ownCents = centsOf(lines.filter(isOwn));
+    // What the rest of the week lacks is for its own statement to flag.
+    const cents = Math.min(
+      centsOf(lines) - centsOf(counted),
+      ownCents - centsOf(extrasFor(premium, statement, [statement])),
+    );
     const about = { label: premium.label, date: null };
     if (cents > rounding)
       return [{ ...about, kind: listed.length > 0 ? 'premium' : 'nightHours', cents }];
-    return listed.length > 0
-      ? []
-      : [{ ...about, kind: 'unlisted', cents: centsOf(lines.filter(isOwn)) }];
+    return listed.length > 0 ? [] : [{ ...about, kind: 'unlisted', cents: ownCents }];
   });
 }
 
