@@ -35,7 +35,7 @@ export const payQueryQueue = [
           [{ fr: 'Heures payées', en: 'Hours paid' }, format.duration(salary.minutes)],
           [{ fr: 'Net versé', en: 'Net paid' }, format.exactMoney(salary.netCents)],
           [
-            { fr: 'Brut manquant, selon Jalon', en: 'Gross missing, by Jalon’s check' },
+            { fr: 'Somme manquante, selon Jalon', en: 'Sum missing, by Jalon’s check' },
             check && format.exactMoney(check.shortfallCents),
           ],
           [

@@ -16,24 +16,24 @@ type Figures = Record<'amount' | 'due' | 'paid', string>;
 
 const MISSING: Record<PayLine, (figures: Figures) => Translated> = {
   grossCents: ({ amount, due, paid }) => ({
-    fr: `Il manque ${amount} sur les heures\u00a0: le taux et les majorations donnent ${due}, la paie ${paid}.`,
-    en: `${amount} is missing on the hours: the rate and overtime give ${due}, the salary ${paid}.`,
+    fr: `Il manque ${amount} sur les heures\u00a0: le taux et les majorations donnent ${due}, la paie ${paid}`,
+    en: `${amount} is missing on the hours: the rate and overtime give ${due}, the salary ${paid}`,
   }),
   premiumsCents: ({ amount, due, paid }) => ({
-    fr: `Il manque ${amount} de primes\u00a0: le contrat et les relevés donnent ${due}, la paie ${paid}.`,
-    en: `${amount} of premiums is missing: the contract and statements give ${due}, the salary ${paid}.`,
+    fr: `Il manque ${amount} de primes\u00a0: le contrat et les relevés donnent ${due}, la paie ${paid}`,
+    en: `${amount} of premiums is missing: the contract and statements give ${due}, the salary ${paid}`,
   }),
   ifmCents: ({ amount, due }) => ({
-    fr: `Il manque ${amount} de prime de fin de mission (IFM)\u00a0: le brut de la mission donne droit à ${due}.`,
-    en: `${amount} of end-of-assignment allowance (IFM) is missing: the assignment’s gross earns ${due}.`,
+    fr: `Il manque ${amount} de prime de fin de mission (IFM)\u00a0: le brut de la mission donne droit à ${due}`,
+    en: `${amount} of end-of-assignment allowance (IFM) is missing: the assignment’s gross earns ${due}`,
   }),
   iccpCents: ({ amount, due }) => ({
-    fr: `Il manque ${amount} de congés payés (ICCP)\u00a0: le brut de la mission donne droit à ${due}.`,
-    en: `${amount} of paid-leave allowance (ICCP) is missing: the assignment’s gross earns ${due}.`,
+    fr: `Il manque ${amount} de congés payés (ICCP)\u00a0: le brut de la mission donne droit à ${due}`,
+    en: `${amount} of paid-leave allowance (ICCP) is missing: the assignment’s gross earns ${due}`,
   }),
   expensesCents: ({ amount, due, paid }) => ({
-    fr: `Il manque ${amount} de repas et trajets\u00a0: le contrat et les relevés donnent ${due}, la paie ${paid}.`,
-    en: `${amount} of meals and travel is missing: the contract and statements give ${due}, the salary ${paid}.`,
+    fr: `Il manque ${amount} de repas et trajets\u00a0: le contrat et les relevés donnent ${due}, la paie ${paid}`,
+    en: `${amount} of meals and travel is missing: the contract and statements give ${due}, the salary ${paid}`,
   }),
 };
 
@@ -78,7 +78,7 @@ export function findingsOf(check: SalaryCheck, format: Format): Finding[] {
   const findings: Finding[] = PAY_LINES.filter((line) => missing[line] > 0).map((line) => ({
     answer: 'missing',
     cents: missing[line],
-    text: missingText(check, line, format)[language],
+    text: missingText(check, line, format),
   }));
   for (const { code, cents, dates } of notes) {
     const text = NOTES[code](exactMoney(cents), dates.map(format.dayAndMonth).join(', '))[language];
@@ -95,22 +95,37 @@ export function findingsOf(check: SalaryCheck, format: Format): Finding[] {
   return findings;
 }
 
-function missingText(
-  { expected, paid, missing, uncheckedCents }: SalaryCheck,
-  line: PayLine,
-  { exactMoney, duration }: Format,
-): Translated {
-  const amount = exactMoney(missing[line]);
+/** What later salaries made up is named, or the figures would not add up. */
+function missingText(check: SalaryCheck, line: PayLine, format: Format): string {
+  const { language, exactMoney } = format;
+  const { expected, paid, missing, uncheckedCents } = check;
   const isHours = line === 'grossCents';
-  if (isHours && missing.minutes > 0) {
-    const [hours, stated, counted] = [missing, expected, paid].map(({ minutes }) =>
-      duration(minutes),
-    );
-    return {
-      fr: `Les relevés comptent ${stated}, la paie ${counted}\u00a0: il manque ${hours} et ${amount}.`,
-      en: `The statements show ${stated} and ${counted} were paid: ${hours} and ${amount} are missing.`,
-    };
-  }
   const paidCents = paid[line] - (isHours ? uncheckedCents : 0);
-  return MISSING[line]({ amount, due: exactMoney(expected[line]), paid: exactMoney(paidCents) });
+  const amount = exactMoney(missing[line]);
+  const cause =
+    isHours && missing.minutes > 0
+      ? missingHours(check, amount, format)
+      : MISSING[line]({ amount, due: exactMoney(expected[line]), paid: exactMoney(paidCents) });
+
+  const madeUpCents = expected[line] - paidCents - missing[line];
+  if (madeUpCents <= 0) return `${cause[language]}.`;
+  const madeUp = exactMoney(madeUpCents);
+  return {
+    fr: `${cause.fr} (${madeUp} ont été rattrapés depuis).`,
+    en: `${cause.en} (${madeUp} has been made up since).`,
+  }[language];
+}
+
+function missingHours(
+  { expected, paid, missing }: SalaryCheck,
+  amount: string,
+  { duration }: Format,
+): Translated {
+  const [hours, stated, counted] = [missing, expected, paid].map(({ minutes }) =>
+    duration(minutes),
+  );
+  return {
+    fr: `Les relevés comptent ${stated}, la paie ${counted}\u00a0: il manque ${hours} et ${amount}`,
+    en: `The statements show ${stated} and ${counted} were paid: ${hours} and ${amount} are missing`,
+  };
 }
