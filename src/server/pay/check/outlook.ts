@@ -5,6 +5,7 @@ import type { Declaration } from '@shared/pay/check/declaration';
 import { declarationOf } from '@shared/pay/check/declaredFigures';
 import type { Shortfall } from '@shared/pay/check/figures';
 import { lessAdvances } from '@shared/pay/check/nextPay';
+import { tellsOf } from '@shared/pay/check/query';
 import type { payRoutes } from '@shared/pay/check/routes';
 import { monthRange, type Month } from '@shared/time';
 import type { WorkerContext } from '../../identity/access/callers';
@@ -23,9 +24,9 @@ export function outlookOf(
   return { nextPay: digest.sent ?? estimate, estimate };
 }
 
-const queriedSalaries = prepared(['workerRef'], (db, { workerRef }) =>
+const queriesSent = prepared(['workerRef'], (db, { workerRef }) =>
   db
-    .select({ id: payQueries.salaryId })
+    .select({ salaryId: payQueries.salaryId, check: payQueries.check })
     .from(payQueries)
     .where(eq(payQueries.workerRef, workerRef)),
 );
@@ -36,8 +37,13 @@ export async function openShortfalls(
   { shortfalls }: PayDigest,
 ): Promise<Shortfall[]> {
   if (shortfalls.length === 0) return [];
-  const queried = new Set((await queriedSalaries(db, { workerRef })).map(({ id }) => id));
-  return shortfalls.filter(({ judgedWith }) => !judgedWith.some((id) => queried.has(id)));
+  const queries = await queriesSent(db, { workerRef });
+  return shortfalls.filter(
+    ({ judgedWith, shortfallCents }) =>
+      !queries.some(
+        (query) => judgedWith.includes(query.salaryId) && tellsOf(query, shortfallCents),
+      ),
+  );
 }
 
 export async function readDeclaration(ctx: WorkerContext, period: Month): Promise<Declaration> {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { homeRoutes } from '@shared/home/routes';
 import { agencyEventRoutes } from '@shared/identity/events/agencyRoutes';
 import { notificationRoutes } from '@shared/identity/notifications/routes';
 import { advanceRoutes } from '@shared/pay/advances/routes';
@@ -101,4 +102,18 @@ test('a query reaches the agency once, with its figures, and its answer comes ba
   expect((await worker.call(payRoutes.listQueries)).items).toMatchObject([
     { status: 'answered', answer: 'Corrigé.' },
   ]);
+});
+
+test('a shortfall stays on the home until a query has told the agency of it', async () => {
+  const { worker, putStatement, putSalary } = await workerOnAssignment(server);
+  const isOnHome = async () =>
+    (await worker.call(homeRoutes.read)).chores.some(({ kind }) => kind === 'shortfall');
+  await putStatement();
+  const body = { salaryId: (await putSalary()).id, message: 'Et mon samedi ?' };
+  const params = await worker.call(payRoutes.sendQuery, { body });
+  await server.agency.call(agencyPayQueryRoutes.answer, { params, body: { answer: 'Ajouté.' } });
+  await putStatement([8, 8, 8, 8, 7, 4]);
+  expect(await isOnHome()).toBe(true);
+  await worker.call(payRoutes.sendQuery, { body });
+  expect(await isOnHome()).toBe(false);
 });

@@ -24,3 +24,8 @@ export const payQuerySchema = payQueryInputSchema.extend({
   updatedAt: instantField,
 });
 export type PayQuery = z.infer<typeof payQuerySchema>;
+
+/** Whether a query told the agency of that shortfall. One sent before it showed, or grew, did not. */
+export function tellsOf({ check }: Pick<PayQuery, 'check'>, shortfallCents: number): boolean {
+  return check !== null && check.shortfallCents >= shortfallCents;
+}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { capitalised } from '@shared/format';
 import { findingsOf, type Finding } from '@shared/pay/check/findings';
+import { tellsOf } from '@shared/pay/check/query';
 import { salaryRoutes, type CheckedSalary } from '@shared/pay/check/salaryRoutes';
 import { Button, Callout, Card, Figure, FigureLine, ReadScreen } from '../../../components';
 import { seenRecord, useFormat, useRead } from '../../../hooks';
@@ -38,7 +39,8 @@ export function SalaryScreen({ route, navigation }: ScreenProps<'Salary'>): Reac
     const missing = check
       ? findingsOf(check, format).filter(({ answer }) => answer === 'missing')
       : [];
-    const toClaim = check?.verdict === 'short' && queries.length === 0;
+    const toClaim =
+      check?.verdict === 'short' && !queries.some((query) => tellsOf(query, check.shortfallCents));
     return (
       <>
         {canAsk && (
