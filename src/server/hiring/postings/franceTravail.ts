@@ -10,6 +10,7 @@ import { parseEuros } from '@shared/money';
 import { cells, optional, required, type RowOf } from '../../platform/imports';
 import { cleanText, cleanTitle } from './feedText';
 import { checkedOffer } from './ownColumns';
+import { offerIdIn } from './sources';
 
 /** The feed's coordinates are those of the commune, or wrong. */
 const REACH_KM = 20;
@@ -61,7 +62,7 @@ function feedText(cell: string): string {
 
 /** The names of France Travail's API, which its flattened CSV joins with a dot. */
 export const FRANCE_TRAVAIL_COLUMNS = {
-  id: required(cells.text),
+  id: required(offerIdIn('france-travail')),
   intitule: required((cell) => cleanTitle(cells.text(cell))),
   description: required(feedText),
   dateCreation: required(cells.instant),

@@ -12,10 +12,11 @@ import {
 } from './franceTravail';
 import { fromOwnColumns, OWN_COLUMNS, OWN_MADE_FROM, UNDATED } from './ownColumns';
 import { MAX_WITHDRAWN_PERCENT, withdrawAbsent } from './replace';
+import { sourceOf, type UsualSource } from './sources';
 import { writeOffers } from './writes';
 
 function offerKind<Of extends Columns>(
-  usualSource: string,
+  usualSource: UsualSource,
   columns: Of,
   madeFrom: ImportKind['madeFrom'],
   fromRow: (row: RowOf<Of>) => Offer,
@@ -26,10 +27,12 @@ function offerKind<Of extends Columns>(
     key: ['id'],
     fromRow,
     writeBatch: async (ctx, batch) =>
-      writeOffers(ctx, await dated(ctx, batch), String(ctx.options.source ?? usualSource)),
+      writeOffers(ctx, await dated(ctx, batch), sourceOf(ctx, usualSource)),
     async finish(ctx, outcome) {
-      const { source = usualSource, replace } = ctx.options;
-      const withdrawn = replace ? await withdrawAbsent(ctx, String(source), outcome) : undefined;
+      const source = sourceOf(ctx, usualSource);
+      const withdrawn = ctx.options.replace
+        ? await withdrawAbsent(ctx, source, outcome)
+        : undefined;
       await tidyIndex(ctx.db);
       return withdrawn;
     },

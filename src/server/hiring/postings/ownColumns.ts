@@ -11,6 +11,7 @@ import { offerParams } from '@shared/hiring/offers/routes';
 import { postingSchema, type PostedPay, type Posting } from '@shared/hiring/postings/posting';
 import { cells, optional, required, type RowOf } from '../../platform/imports';
 import { offerFrom } from './posting';
+import { offerIdIn } from './sources';
 
 export const contractTypeCell = cells.choice<ContractType>({
   CDI: ['contrat à durée indéterminée', 'permanent'],
@@ -96,7 +97,7 @@ function hourlyRange(cell: string, header: string): PostedPay {
 
 /** The fields of `PUT /agency/v1/offers/:id`. */
 export const OWN_COLUMNS = {
-  id: required(cells.text, 'référence', 'réf', 'identifiant'),
+  id: required(offerIdIn('agency'), 'référence', 'réf', 'identifiant'),
   title: required(cells.line, 'intitulé', 'titre', 'poste'),
   description: required(cells.text, 'descriptif'),
   contractType: required(contractTypeCell, 'contrat', 'type de contrat', 'contract'),

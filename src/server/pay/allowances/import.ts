@@ -1,17 +1,21 @@
 import { allowanceInputSchema } from '@shared/pay/allowances/allowance';
 import { cells, defineImport, required, type Importer } from '../../platform/imports';
+import { assignments } from '../../work/assignments/tables';
 import {
   ASSIGNMENT_HEADERS,
-  RECORD_COLUMNS,
   recordFrom,
+  refIn,
   TOTAL_LABELS,
+  WORKER_COLUMNS,
 } from '../../work/workers/importColumns';
 import { putAllowance } from './allowances';
+import { allowances } from './tables';
 
 const allowanceRows = defineImport({
   columns: {
-    ...RECORD_COLUMNS,
-    assignmentRef: required(cells.text, ...ASSIGNMENT_HEADERS),
+    ...WORKER_COLUMNS,
+    ref: required(refIn(allowances), 'référence', 'réf'),
+    assignmentRef: required(refIn(assignments), ...ASSIGNMENT_HEADERS),
     amountCents: required(cells.money, 'montant', 'ifm'),
   },
   key: ['workerRef', 'ref'],

@@ -9,7 +9,8 @@ import {
 } from '../../platform/imports';
 import type { Column } from '../../platform/imports/columns';
 import type { ColumnSurvey } from '../../platform/sheets/survey';
-import { WORKER_COLUMNS } from '../../work/workers/importColumns';
+import { refIn, WORKER_COLUMNS } from '../../work/workers/importColumns';
+import { salaries } from '../salaries/tables';
 
 const MEALS_A_MONTH = 31;
 
@@ -38,7 +39,7 @@ expenseCell.doubt = (header: string, { figure, largestCount }: ColumnSurvey): Qu
 
 export const SALARY_COLUMNS = {
   ...WORKER_COLUMNS,
-  ref: optional(cells.text, 'référence', 'réf', 'n° bulletin'),
+  ref: optional(refIn(salaries), 'référence', 'réf', 'n° bulletin'),
   period: optional(cells.month, 'mois', 'période', 'mois de paie', 'période de paie', 'month'),
   periodFrom: { ...optional(cells.day, 'du', 'début', 'début de période', 'from'), or: ['period'] },
   periodTo: optional(cells.day, 'au', 'fin', 'fin de période', 'to'),

@@ -1,11 +1,13 @@
 import { movementInputSchema } from '@shared/pay/savings/movement';
 import { cells, defineImport, required, type Importer } from '../../platform/imports';
-import { RECORD_COLUMNS, recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
+import { recordFrom, refIn, TOTAL_LABELS, WORKER_COLUMNS } from '../../work/workers/importColumns';
 import { putMovement } from './movements';
+import { movements } from './tables';
 
 const movementRows = defineImport({
   columns: {
-    ...RECORD_COLUMNS,
+    ...WORKER_COLUMNS,
+    ref: required(refIn(movements), 'référence', 'réf'),
     date: required(cells.day, 'jour'),
     minutes: required(cells.duration, 'heures', 'hours'),
     amountCents: required(cells.money, 'montant'),

@@ -39,6 +39,9 @@ test.each([
   ['time', '8h', '08:00'],
   ['placeCode', '6560.0', '06560'],
   ['placeCode', '2a004', '2A004'],
+  ['phone', '639980000.0', '0639980000'],
+  ['phone', '639\u202f980\u202f000', '0639980000'],
+  ['phone', '33639980000', '+33639980000'],
 ])('%s reads %s', (reader, cell, value) => {
   expect(cells[reader](cell, 'header')).toBe(value);
 });
@@ -91,4 +94,13 @@ test('an ISO week gives its Monday, however it is spelt', () => {
     ),
   );
   expect(['2027-S53', '2027-S00', '52'].map(parseWeek)).toEqual([null, null, null]);
+});
+
+test.each([
+  ['day', '46419'],
+  ['instant', '46391,3541666667'],
+  ['deadline', '4.63913541666667e+4'],
+  ['month', '46357'],
+])('%s says that %s is a date shown as a number', (reader, cell) => {
+  expect(() => cells[reader](cell)).toThrow('format the column as dates');
 });

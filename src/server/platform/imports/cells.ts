@@ -6,6 +6,7 @@ import { DEFAULT_TIME_ZONE, instantAt, shiftDay, type Day, type Instant } from '
 import { RowError } from '../sheets/faults';
 import { isClockLike, type ColumnSurvey } from '../sheets/survey';
 import { hasTime, parseDay, parseInstant, parseMonth, parseTime } from './dates';
+import type { ImportContext } from './kind';
 import { questionOf, type Interview, type Question } from './questions';
 
 /** Reads a trimmed cell that is not empty, or throws a `RowError`. The header may give the unit. */
@@ -13,6 +14,8 @@ export interface CellReader<Value> {
   (cell: string, header: string, interview?: Interview): Value;
   /** What the operator must say before this column can be read. */
   doubt?(header: string, found: ColumnSurvey): Question | null;
+  /** For a reference: gives the one that the owner's record is stored under. */
+  findHeld?(ctx: ImportContext): (given: string, owner: string) => Promise<string>;
 }
 
 const QUOTED_CHARACTERS = 60;
@@ -31,6 +34,15 @@ export function isNot(what: Translated, ...examples: string[]): Translated {
 }
 
 const A_DATE = { fr: 'une date', en: 'a date' };
+const A_COUNT_OF_DAYS = {
+  fr: 'semble être une date affichée en nombre : mettez la colonne au format Date',
+  en: 'seems to be a date shown as a number: format the column as dates',
+};
+
+/** A spreadsheet's count of days is not read: "40127" may also be 04/01/27, without its first zero. */
+export function rejectDate(cell: string, why: Translated): never {
+  return reject(cell, /^[45]\d{4}([.,]\d+)?$|^[45]\.\d+e\+4$/.test(cell) ? A_COUNT_OF_DAYS : why);
+}
 
 export function text(cell: string): string {
   return cell.normalize();
@@ -42,12 +54,13 @@ export function line(cell: string): string {
 }
 
 export function day(cell: string): Day {
-  return parseDay(cell) ?? reject(cell, isNot(A_DATE, '31/01/2027', '2027-01-31'));
+  return parseDay(cell) ?? rejectDate(cell, isNot(A_DATE, '31/01/2027', '2027-01-31'));
 }
 
 export function instant(cell: string): Instant {
   return (
-    parseInstant(cell) ?? reject(cell, isNot(A_DATE, '31/01/2027 08:30', '2027-01-31T07:30:00Z'))
+    parseInstant(cell) ??
+    rejectDate(cell, isNot(A_DATE, '31/01/2027 08:30', '2027-01-31T07:30:00Z'))
   );
 }
 
@@ -59,7 +72,8 @@ export function deadline(cell: string): Instant {
 /** Gives `YYYY-MM`. */
 export function month(cell: string): string {
   return (
-    parseMonth(cell) ?? reject(cell, isNot({ fr: 'un mois', en: 'a month' }, '01/2027', '2027-01'))
+    parseMonth(cell) ??
+    rejectDate(cell, isNot({ fr: 'un mois', en: 'a month' }, '01/2027', '2027-01'))
   );
 }
 
@@ -163,9 +177,13 @@ export function placeCode(cell: string): string {
     : reject(cell, { fr: 'n’est pas un code à cinq chiffres', en: 'is not a five-digit code' });
 }
 
-/** Puts back the leading zero that a spreadsheet drops. */
+/** Puts back the leading zero, or the plus of +33, that a spreadsheet drops. */
 export function phone(cell: string): string {
-  return cell.replace(/\s/g, ' ').replace(/^[1-9]\d{8}$/, '0$&');
+  return cell
+    .replace(/\s/g, ' ')
+    .replace(/^(\d{9,})[.,]00?$/, '$1')
+    .replace(/^[1-9]( ?\d){8}$/, (figure) => `0${figure.replaceAll(' ', '')}`)
+    .replace(/^33[1-9]\d{8}$/, '+$&');
 }
 
 /** One of a list of values, each known by its own name and by the other words given for it. */

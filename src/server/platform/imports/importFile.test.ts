@@ -47,6 +47,7 @@ describe('a file as people save it', () => {
     ['with a byte-order mark', `\ufeff${excel}`],
     ['as Unicode text', iconv.encode(excel.replaceAll(';', '\t'), 'utf-16')],
     ['with a title and empty rows', `Primes, janvier, Lyon\n;;\n${excel};;\n\n`],
+    ['with its cells marked as text', `ref;name;amount\n="A";Hélène;'1200,50\n"=""B""";="";3\n`],
     ['joined to another', 'ref,name,amount\nA,Hélène,1200.50\nref,name,amount\nB,,3\n'],
     [
       'as a workbook',

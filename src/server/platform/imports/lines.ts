@@ -1,7 +1,6 @@
-import type { Context } from '../context';
 import type { Sheet, SourceRow } from '../sheets/rows';
 import type { Headings } from './headers';
-import type { ImportKind } from './kind';
+import type { ImportContext, ImportKind } from './kind';
 import type { Interview } from './questions';
 import { rowReader, type ReadRow } from './readRow';
 import { isTotalRow } from './totalRows';
@@ -20,7 +19,7 @@ export interface Lines {
 }
 
 export async function linesOf(
-  ctx: Context,
+  ctx: ImportContext,
   {
     kind,
     sheet,
@@ -32,6 +31,9 @@ export async function linesOf(
   const [ownerName = '', ownerColumn] =
     Object.entries(kind.columns).find(([, column]) => column.findOwners) ?? [];
   const ownerOf = await ownerColumn?.findOwners?.(ctx);
+  const references = Object.entries(kind.columns).flatMap(([name, { read }]) =>
+    read.findHeld ? { name, heldAs: read.findHeld(ctx) } : [],
+  );
   const totalRows = new Set<number>();
 
   return {
@@ -41,8 +43,12 @@ export async function linesOf(
         if (!wanted(row.number)) continue;
         const { values, problem } = readRow(row);
         if (ownerOf && values[ownerName]) values[ownerName] = ownerOf(values);
+        const owner = String(values[ownerName] ?? '');
+        for (const { name, heldAs } of references) {
+          if (values[name]) values[name] = await heldAs(String(values[name]), owner);
+        }
         if (isTotalRow({ kind, headings }, row, { values, problem })) totalRows.add(row.number);
-        else yield { row, values, problem, owner: String(values[ownerName] ?? '') };
+        else yield { row, values, problem, owner };
       }
     },
   };

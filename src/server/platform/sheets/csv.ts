@@ -63,7 +63,8 @@ async function* readCsv(text: TextFile, header: CsvHeader): AsyncGenerator<Sourc
   }
 
   for await (const { data, errors, unended } of parseChunks(text, header.delimiter)) {
-    for (const [index, cells] of data.entries()) {
+    for (const [index, written] of data.entries()) {
+      const cells = written.map(withoutTextMark);
       number += 1;
       if (number <= header.number || !holdsData(cells, header.cells)) continue;
       const quoted = !errors.some(({ row }) => row === index);
@@ -71,6 +72,11 @@ async function* readCsv(text: TextFile, header: CsvHeader): AsyncGenerator<Sourc
       ragged ||= cells.length < width;
     }
   }
+}
+
+/** Exports write `="0042"` or `'0042`, so that a spreadsheet keeps the zeros. */
+function withoutTextMark(cell: string): string {
+  return cell.replace(/^(?:="([^"]*)"|'([-+]?\d[\d\s.,]*))$/, '$1$2');
 }
 
 type Chunk = Papa.ParseResult<string[]> & { unended: boolean };

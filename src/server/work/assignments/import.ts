@@ -3,12 +3,14 @@ import { agencyDay, DEFAULT_TIME_ZONE, instantAt } from '@shared/time';
 import { assignmentInputSchema } from '@shared/work/assignments/assignment';
 import { datedRateSchema, type DatedRate } from '@shared/work/wages/rates';
 import { cells, defineImport, optional, required, type Importer } from '../../platform/imports';
+import { reference } from '../../platform/imports/references';
 import { readMinimumWages } from '../wages/minimumWages';
-import { ASSIGNMENT_HEADERS, recordFrom, WORKER_COLUMNS } from '../workers/importColumns';
+import { ASSIGNMENT_HEADERS, recordFrom, refIn, WORKER_COLUMNS } from '../workers/importColumns';
 import { putAssignment } from './agency';
 import { lowRates } from './lowRates';
 import { premiumsIn } from './premiumCells';
 import { shiftsFrom } from './shiftCells';
+import { assignments } from './tables';
 import { payRulesIn, TERM_COLUMNS, TERMS_MADE_FROM } from './termColumns';
 
 const linesCell = cells.list((item) => item, z.string());
@@ -26,7 +28,7 @@ function datedRate(item: string): DatedRate {
 const assignmentRows = defineImport({
   columns: {
     ...WORKER_COLUMNS,
-    ref: required(cells.text, 'référence', 'réf', ...ASSIGNMENT_HEADERS),
+    ref: required(refIn(assignments), 'référence', 'réf', ...ASSIGNMENT_HEADERS),
     startAt: required(cells.instant, 'début', 'date de début', 'date début', 'du', 'start'),
     startTime: optional(cells.time, 'heure de début', 'heure début', 'heure'),
     endAt: required(cells.day, 'fin', 'date de fin', 'date fin', 'au', 'end'),
@@ -35,14 +37,14 @@ const assignmentRows = defineImport({
     ...TERM_COLUMNS,
     rates: optional(cells.list(datedRate, datedRateSchema), 'augmentations'),
     renews: optional(
-      cells.text,
+      refIn(assignments),
       'renouvelle',
       'renouvellement de',
       'renouvellement',
       'prolonge',
       'mission précédente',
     ),
-    proposalRef: optional(cells.text, 'proposition', 'proposal'),
+    proposalRef: optional(reference, 'proposition', 'proposal'),
     contactRole: optional(cells.line, 'contact', 'interlocuteur', 'responsable'),
     sitePhone: optional(cells.phone, 'téléphone du site', 'téléphone site', 'tél site'),
     equipment: optional(linesCell, 'équipement', 'équipements', 'EPI'),

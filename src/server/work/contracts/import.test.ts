@@ -31,3 +31,14 @@ ${other.workerRef};M1;C3;both.pdf`;
   ]);
   expect((await other.call(contractRoutes.list)).items).toEqual([]);
 });
+
+test('a PDF is found under a name that a word processor has retyped', async () => {
+  const { workerRef } = await server.signUpWorker();
+  await putAssignment(server, workerRef, { ref: 'M1' });
+  const csv = `Matricule;Mission;Fichier\n${workerRef};M1;contrat\u00a0d’été.pdf`;
+
+  await withFile(csv, async (file) => {
+    await writeFile(join(file, '..', "contrat d'été.pdf".normalize('NFD')), await makePdf('Été'));
+    expect(await importFile(server.ctx(), contractImport, file)).toMatchObject({ created: 1 });
+  });
+});

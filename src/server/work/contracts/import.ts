@@ -3,6 +3,7 @@ import { MIMES } from '@shared/platform/files/file';
 import { fileNameFor } from '@shared/platform/files/names';
 import { contractInputSchema } from '@shared/work/contracts/contract';
 import { cells, defineImport, optional, type Importer } from '../../platform/imports';
+import { assignments } from '../assignments/tables';
 import { importedPdf } from '../pdfs/agencyPdf';
 import { noClaims } from '../pdfs/claims';
 import {
@@ -13,18 +14,19 @@ import {
   rejectMissing,
   type FoundFile,
 } from '../pdfs/folder';
-import { recordFrom, WORKER_COLUMNS } from '../workers/importColumns';
+import { recordFrom, refIn, WORKER_COLUMNS } from '../workers/importColumns';
 import { putContract } from './agency';
+import { contracts } from './tables';
 
 const rowSchema = contractInputSchema.omit({ pdfKey: true });
 
 const contractRows = defineImport({
   columns: {
     ...WORKER_COLUMNS,
-    ref: optional(cells.text, 'référence', 'réf', 'contrat', 'n° contrat', 'contract'),
+    ref: optional(refIn(contracts), 'référence', 'réf', 'contrat', 'n° contrat', 'contract'),
     assignmentRef: {
       ...optional(
-        cells.text,
+        refIn(assignments),
         'mission',
         'n° mission',
         'référence mission',

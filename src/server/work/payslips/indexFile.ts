@@ -10,7 +10,8 @@ import {
   type Written,
 } from '../../platform/imports';
 import { FILE_COLUMN, readWholePdf, rejectMissing } from '../pdfs/folder';
-import { WORKER_COLUMNS } from '../workers/importColumns';
+import { vaultItems } from '../vault/tables';
+import { refIn, WORKER_COLUMNS } from '../workers/importColumns';
 import { refuseTwoPeople, type Bundle } from './bundle';
 import { depositPayslip, payslipSchema, type Payslip } from './deposit';
 import { pagesCell, pagesOf } from './pageNumbers';
@@ -32,7 +33,7 @@ export const payslipIndex = defineImport({
       'first page',
     ),
     lastPage: optional(cells.integer, 'dernière page', 'page fin', 'page de fin'),
-    ref: optional(cells.text, 'référence'),
+    ref: optional(refIn(vaultItems), 'référence'),
     title: optional(cells.text, 'titre', 'libellé'),
   },
   madeFrom: { fileKey: ['file'] },

@@ -43,8 +43,11 @@ export async function findInFolder(ctx: ImportContext, name: string): Promise<Fo
       en: `There is no folder at ${folder}.`,
     });
   });
-  // macOS and Windows spell an accent differently.
-  const spellings = new Set(['NFC', 'NFD'].map((form) => resolve(root, name.normalize(form))));
+  // macOS and Windows spell an accent differently, and a word processor a space or an apostrophe.
+  const names = [name, name.replace(/\p{Zs}/gu, ' ').replaceAll('’', "'")];
+  const spellings = new Set(
+    ['NFC', 'NFD'].flatMap((form) => names.map((one) => resolve(root, one.normalize(form)))),
+  );
   const path = await Promise.any([...spellings].map((one) => realpath(one))).catch(() => null);
   const stats = path && isInside(root, path) && (await stat(path));
   return stats && stats.isFile() ? { path, size: stats.size } : null;

@@ -1,16 +1,25 @@
 import { proposalInputSchema } from '@shared/work/proposals/proposal';
+import { offerIdIn } from '../../hiring/postings/sources';
 import { cells, defineImport, optional, required, type Importer } from '../../platform/imports';
 import { premiumsIn } from '../assignments/premiumCells';
 import { shiftsFrom } from '../assignments/shiftCells';
 import { siteOf } from '../assignments/site';
 import { payRulesIn, TERM_COLUMNS, TERMS_MADE_FROM } from '../assignments/termColumns';
-import { recordFrom, WORKER_COLUMNS } from '../workers/importColumns';
+import { recordFrom, refIn, WORKER_COLUMNS } from '../workers/importColumns';
 import { putProposal } from './agency';
+import { proposals } from './tables';
 
 const proposalRows = defineImport({
   columns: {
     ...WORKER_COLUMNS,
-    ref: required(cells.text, 'référence', 'réf', 'proposition', 'n° proposition', 'proposal'),
+    ref: required(
+      refIn(proposals),
+      'référence',
+      'réf',
+      'proposition',
+      'n° proposition',
+      'proposal',
+    ),
     startDate: required(cells.day, 'début', 'date de début', 'date début', 'du', 'start'),
     endDate: optional(cells.day, 'fin', 'date de fin', 'date fin', 'au', 'end'),
     respondBy: required(
@@ -31,7 +40,7 @@ const proposalRows = defineImport({
       'durée hebdomadaire',
     ),
     description: optional(cells.text, 'descriptif'),
-    offerId: optional(cells.text, 'offre', 'offer'),
+    offerId: optional(offerIdIn('agency'), 'offre', 'offer'),
   },
   madeFrom: TERMS_MADE_FROM,
   key: ['workerRef', 'ref'],

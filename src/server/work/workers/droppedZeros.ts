@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { groupBy } from '@shared/lists';
 import { plainWords } from '@shared/plainWords';
 import type { Context } from '../../platform/context';
+import { plainFigure } from '../../platform/imports/references';
 import { workers } from './tables';
 
 type Names = Partial<Record<'firstName' | 'lastName', unknown>>;
@@ -20,12 +21,6 @@ export function holdsNames(text: string, names: Names): boolean {
   return plainWords(fullName(names))
     .split(' ')
     .every((word) => words.has(word));
-}
-
-/** "1 001", "1001,00" and "1.001E+03" are how a spreadsheet may show 1001. */
-function plainFigure(ref: string): string {
-  if (/^\d[.,]\d+E\+\d+$/.test(ref)) return String(Number(ref.replace(',', '.')));
-  return ref.replace(/[.,]00?$/, '').replace(/[\s.,](?=\d{3}\b)/g, '');
 }
 
 /**

@@ -1,14 +1,17 @@
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import { parseOrRefuse } from '@shared/api/refusals';
 import { workerRecordParams, type WorkerRecordKey } from '@shared/work/workers/record';
 import { cells, filledIn, optional, required } from '../../platform/imports';
+import type { CellReader } from '../../platform/imports/cells';
+import { reference, referenceIn } from '../../platform/imports/references';
 import { workerFinder } from './droppedZeros';
 
 /** The columns by which a file names a worker. The names only confirm a reference that lost its zeros. */
 export const WORKER_COLUMNS = {
   workerRef: {
     ...required(
-      cells.text,
+      reference,
       'matricule',
       'mat.',
       'n° matricule',
@@ -32,7 +35,10 @@ export const WORKER_COLUMNS = {
   ),
 };
 
-export const RECORD_COLUMNS = { ...WORKER_COLUMNS, ref: required(cells.text, 'référence', 'réf') };
+/** Reads the reference of one of the worker's records in that table. */
+export function refIn(table: Record<'workerRef' | 'ref', PgColumn>): CellReader<string> {
+  return referenceIn(table.ref, [table.workerRef, (workerRef) => workerRef]);
+}
 
 export const ASSIGNMENT_HEADERS = [
   'mission',
