@@ -11,7 +11,7 @@ import {
   type Study,
 } from '../../platform/imports';
 import { isPublicHoliday } from '../../work/wages/holidays';
-import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS } from './columns';
+import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS, WEEK_MADE_FROM } from './columns';
 import { refOf, statementsFrom, statementWriting, type DayEntry } from './week';
 
 export const HOURS_HEADERS = [
@@ -144,6 +144,7 @@ function isDayOff(date: Day): boolean {
 /** One row for each day. */
 export const byDay = defineImport({
   columns: COLUMNS,
+  madeFrom: { ...WEEK_MADE_FROM, minutes: ['minutes', 'addedMinutes', 'nightMinutes'] },
   key: ['workerRef', refOf],
   study: habitsOf,
   fromRows(rows, habits) {

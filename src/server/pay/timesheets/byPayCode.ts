@@ -1,6 +1,6 @@
 import { cells, defineImport, optional, required } from '../../platform/imports';
 import { HOURS_HEADERS } from './byDay';
-import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS } from './columns';
+import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS, WEEK_MADE_FROM } from './columns';
 import { PAY_CODE_COLUMNS, payCodeOf, shareOf, studyPayCodes } from './payCodes';
 import { refOf, statementsFrom, statementWriting } from './week';
 
@@ -15,22 +15,16 @@ export const byPayCode = defineImport({
     quantity: optional(hoursCell, 'quantité', 'qté', 'nombre'),
     amountCents: optional(cells.money, 'montant'),
   },
+  madeFrom: { ...WEEK_MADE_FROM, minutes: ['minutes', 'quantity'] },
   key: ['workerRef', refOf],
   study: studyPayCodes,
   fromRows(rows, meanings) {
     refuseRepeats(rows.map((row) => ({ date: row.date, payCode: payCodeOf(row) })));
     return statementsFrom(
       rows.map((row) => {
-        const {
-          workerRef,
-          ref,
-          assignmentRef,
-          date,
-          amountCents,
-          hourlyRateCents: rateCents,
-        } = row;
+        const { workerRef, ref, assignmentRef, date, amountCents, hourlyRateCents: readRate } = row;
         const minutes = row.minutes ?? row.quantity;
-        const share = shareOf({ code: payCodeOf(row), minutes, rateCents, amountCents }, meanings);
+        const share = shareOf({ code: payCodeOf(row), minutes, readRate, amountCents }, meanings);
         return {
           workerRef,
           ref,

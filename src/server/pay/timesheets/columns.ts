@@ -3,7 +3,7 @@ import { statementRefusals } from '@shared/pay/statements/refusals';
 import { plainWords } from '@shared/plainWords';
 import type { Day } from '@shared/time';
 import type { Extra, PremiumKind } from '@shared/work/wages/premiums';
-import { cells, optional, required, type Interview, type RowOf } from '../../platform/imports';
+import { cells, optional, required, type Interview } from '../../platform/imports';
 import type { Column } from '../../platform/imports/columns';
 import { ASSIGNMENT_HEADERS, WORKER_COLUMNS } from '../../work/workers/importColumns';
 
@@ -50,7 +50,16 @@ export const WEEK_COLUMNS = {
   expense: extraColumn('expense'),
 };
 
-export function extrasIn({ premium, bonus, expense }: RowOf<typeof WEEK_COLUMNS>): Extra[] {
+export const WEEK_MADE_FROM = {
+  rateCents: ['hourlyRateCents'],
+  extras: [...Object.keys(EXTRA_KINDS), 'amountCents'],
+};
+
+export function extrasIn({
+  premium,
+  bonus,
+  expense,
+}: Record<PremiumKind, Extra[] | null>): Extra[] {
   return [premium, bonus, expense].flatMap((extras) => extras ?? []);
 }
 

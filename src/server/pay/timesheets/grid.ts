@@ -10,7 +10,7 @@ import {
   type RowOf,
 } from '../../platform/imports';
 import { parseWeek } from '../../platform/imports/dates';
-import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS } from './columns';
+import { extrasIn, hoursCell, refuseRepeats, WEEK_COLUMNS, WEEK_MADE_FROM } from './columns';
 import { PAY_CODE_COLUMNS, payCodeOf, shareOf, studyPayCodes, type Meanings } from './payCodes';
 import { statementsFrom, statementWriting, type DayEntry } from './week';
 
@@ -67,11 +67,11 @@ function daysIn(row: Row): { date: Day; minutes: number }[] {
 }
 
 function entriesOf(row: Row, meanings: Meanings): (DayEntry & { payCode: string | null })[] {
-  const { workerRef, ref, assignmentRef, hourlyRateCents: rateCents } = row;
+  const { workerRef, ref, assignmentRef, hourlyRateCents: readRate } = row;
   const payCode = payCodeOf(row);
   return daysIn(row).map(({ date, minutes }, index) => {
     const share =
-      minutes === 0 ? { extras: [] } : shareOf({ code: payCode, minutes, rateCents }, meanings);
+      minutes === 0 ? { extras: [] } : shareOf({ code: payCode, minutes, readRate }, meanings);
     const extras = index === 0 ? [...share.extras, ...extrasIn(row)] : share.extras;
     return { workerRef, ref, assignmentRef, date, payCode, ...share, extras };
   });
@@ -80,6 +80,7 @@ function entriesOf(row: Row, meanings: Meanings): (DayEntry & { payCode: string 
 /** One row for each week, with a column for each day. */
 export const grid = defineImport({
   columns: COLUMNS,
+  madeFrom: { ...WEEK_MADE_FROM, minutes: WEEKDAYS },
   key: ['workerRef', (row) => row.ref ?? `${row.assignmentRef} ${mondayIn(row)}`],
   study: studyPayCodes,
   fromRows(rows, meanings) {

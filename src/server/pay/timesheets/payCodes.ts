@@ -1,3 +1,4 @@
+import { commonRefusals } from '@shared/api/refusals';
 import type { StatedDay } from '@shared/pay/statements/statement';
 import { plainWords } from '@shared/plainWords';
 import { PREMIUM_KINDS, type Extra } from '@shared/work/wages/premiums';
@@ -5,19 +6,23 @@ import {
   cells,
   FileError,
   IGNORE,
-  isEmpty,
   optional,
   questionOf,
-  RowError,
   type Question,
   type RowOf,
   type Study,
 } from '../../platform/imports';
-import { EXTRA_KINDS } from './columns';
+import { EXTRA_KINDS, WEEK_COLUMNS } from './columns';
 
 const MAX_PAY_CODES = 200;
 
+/** It is read only where it is used: beside overtime or a sum, it often has fractions of a cent. */
+function rateCell(cell: string, header: string): () => number {
+  return () => cells.hourlyRate(cell, header);
+}
+
 export const PAY_CODE_COLUMNS = {
+  hourlyRateCents: optional(rateCell, ...WEEK_COLUMNS.hourlyRateCents.aliases),
   payCode: optional(cells.line, 'rubrique', 'libellé rubrique', 'type d’heures'),
   payCodeNumber: optional(cells.line, 'code rubrique', 'code paie'),
 };
@@ -98,32 +103,32 @@ interface Figures {
   code: string | null;
   /** For a sum, the quantity, read as if it were hours. */
   minutes: number | null;
-  rateCents: number | null;
+  readRate: (() => number) | null;
   amountCents?: number | null;
 }
 
 /** What a row's figures bring to their day. A row with no code holds plain hours. */
 export function shareOf(
-  { code, minutes, rateCents, amountCents }: Figures,
+  { code, minutes, readRate, amountCents }: Figures,
   meanings: Meanings,
 ): Partial<Omit<StatedDay, 'date'>> & { extras: Extra[] } {
   const meaning = code === null ? 'hours' : meanings.get(code);
   const kind = PREMIUM_KINDS.find((one) => one === meaning);
   if (kind) {
-    const priced =
-      minutes !== null && rateCents !== null ? Math.round((minutes * rateCents) / 60) : null;
-    const cents = amountCents ?? priced;
-    if (cents === null) throw new RowError(isEmpty('amountCents'));
+    const cents =
+      amountCents ??
+      (minutes !== null && readRate ? Math.round((minutes * readRate()) / 60) : null);
+    if (cents === null) throw commonRefusals.required().at('amountCents');
     return { extras: [{ label: code!, kind, cents }] };
   }
   if (meaning === IGNORE || (meaning === 'holiday' && minutes === null)) return { extras: [] };
-  if (minutes === null) throw new RowError(isEmpty('minutes'));
+  if (minutes === null) throw commonRefusals.required().at('minutes');
   return {
     minutes: meaning === 'holiday' || meaning === 'night-among' ? 0 : minutes,
     nightMinutes: meaning === 'night' || meaning === 'night-among' ? minutes : 0,
     holidayMinutes: meaning === 'holiday' ? minutes : 0,
     // Jalon works out raised rates itself, from the base one.
-    rateCents: meaning === 'hours' ? rateCents : null,
+    rateCents: meaning === 'hours' ? readRate?.() : null,
     extras: [],
   };
 }

@@ -14,8 +14,8 @@ const server = await serverForSuite();
 beforeEach(() => server.db.delete(importAnswers));
 
 /** A new worker, for whom `load` fills in the first two columns. */
-async function timesheet(headers) {
-  const { worker } = await workerOnAssignment(server);
+async function timesheet(headers, terms) {
+  const { worker } = await workerOnAssignment(server, terms);
   const params = { workerRef: worker.workerRef };
   return {
     worker,
@@ -321,4 +321,40 @@ describe('a grid', () => {
       rejected: [{ row: 2 }],
     });
   });
+});
+
+test.each([
+  ['Panier', 'Prime de panier', 1],
+  ['Panier', 'PANIERS REPAS', 1],
+  ['Prime de nuit', 'Maj. heures de nuit 25%', 1],
+  ['13e mois', '13ème mois', 1],
+  ['Salissure', 'Indemnité de salissure', 1],
+  ['Prime de nuit', 'Panier de nuit', 2],
+  ['Indemnité de transport', 'Indemnité de trajet', 2],
+  ['Prime', 'Indemnité', 2],
+])('a contract’s "%s" and a file’s "%s" make %i sums', async (label, header, count) => {
+  const premiums = [{ label, kind: 'expense', per: 'day', cents: 700 }];
+  const { worker, load } = await timesheet(`Date;Heures;${header}`, { premiums });
+  const file = [['04/01/2027;7;7,00'], { answers: { [header]: 'expense' } }];
+  await load(...file);
+  expect((await worker.call(statementRoutes.list)).items).toMatchObject([
+    { earnings: { expensesCents: count * 700 } },
+  ]);
+  expect(await load(...file)).toMatchObject({ unchanged: 1 });
+});
+
+test('a rate with fractions of a cent rejects its week only where it is used', async () => {
+  const { load, stored } = await timesheet('Date;Rubrique;Quantité;Taux;Montant');
+  const rows = [
+    '04/01/2027;Heures normales;7;12,51;87,57',
+    '04/01/2027;HS 25;2;15,6375;31,28',
+    '04/01/2027;13e mois;7;1,042;7,29',
+    '11/01/2027;Heures normales;7;12,515;87,61',
+  ];
+  expect((await load(rows, { answers: { 'code:13e mois': 'bonus' } })).rejected).toMatchObject([
+    { row: 5, reason: expect.stringContaining('"12,515"') },
+  ]);
+  expect(await stored()).toMatchObject([
+    { hourlyRateCents: 1251, days: [{ minutes: 540 }], extras: [{ cents: 729 }] },
+  ]);
 });

@@ -10,10 +10,12 @@ import { mondayOf, monthOf, type Day } from '@shared/time';
 import type { Extra } from '@shared/work/wages/premiums';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import { RowError, type ImportContext, type Written } from '../../platform/imports';
+import { namedAssignment } from '../../work/assignments/find';
 import { recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
 import { hasKey } from '../../work/workers/records';
 import { statements, type StatementRow } from '../statements/tables';
 import { putStatement } from '../statements/versions';
+import { labelledAs } from './contractLabels';
 
 interface Heading {
   workerRef: string;
@@ -100,7 +102,8 @@ export const statementWriting = {
       // An empty week is only worth writing if it corrects one.
       const isEmpty = sent.days.length + sent.extras.length === 0;
       if (isEmpty && (await ctx.db.$count(statements, hasKey(statements, key))) === 0) continue;
-      const { outcome, previous } = await putStatement(ctx, key, sent);
+      const extras = await extrasOf(ctx, { key, sent });
+      const { outcome, previous } = await putStatement(ctx, key, { ...sent, extras });
       if (previous && !ctx.options.force) refuseDroppedDays(previous, sent);
       written.push({ outcome });
     }
@@ -117,6 +120,12 @@ export const statementWriting = {
     },
   },
 };
+
+async function extrasOf(ctx: ImportContext, { key, sent }: SentStatement): Promise<Extra[]> {
+  if (sent.extras.length === 0) return [];
+  const { premiums } = await namedAssignment(ctx, key.workerRef, sent.assignmentRef);
+  return labelledAs(premiums, sent.extras);
+}
 
 /** A file replaces a whole week, and whoever sends one corrected day rarely means that. */
 function refuseDroppedDays(held: StatementRow, sent: StatementInput): void {
