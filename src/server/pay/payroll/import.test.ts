@@ -3,6 +3,7 @@ import { salaryRoutes } from '@shared/pay/check/salaryRoutes';
 import { workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { importText } from '../../../../test/support/imports';
 import { serverForSuite } from '../../../../test/support/suite';
+import { importAnswers } from '../../platform/imports/tables';
 import { statementImport } from '../timesheets';
 import { salaryImport } from './import';
 
@@ -81,4 +82,16 @@ test('a dry run lists a shortfall with its cause, but none that the worker’s l
       message: expect.stringMatching(/statements show 6\sh/),
     },
   ]);
+});
+
+test.each([
+  ['deducted', '505,05'],
+  ['not-deducted', '550,55'],
+])('savings beside a total gross are asked about: %s', async (answer, total) => {
+  const worker = await server.signUpWorker();
+  const file = ['IFM;ICCP;CET', [`35;${total};45,50;50,05;45,50`]];
+  await server.db.delete(importAnswers);
+  expect((await load(worker, ...file)).questions).toMatchObject([{ id: 'savings-in-gross' }]);
+  await load(worker, ...file, { answers: { 'savings-in-gross': answer } });
+  expect(await stored(worker)).toMatchObject([{ grossCents: 455_00, savingsCents: 45_50 }]);
 });

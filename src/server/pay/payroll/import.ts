@@ -5,7 +5,14 @@ import { monthRange } from '@shared/time';
 import type { WorkerRecordKey } from '@shared/work/workers/record';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/db/prepared';
-import { defineImport, RowError, type Importer, type RowOf } from '../../platform/imports';
+import {
+  defineImport,
+  questionOf,
+  RowError,
+  type Importer,
+  type RowOf,
+  type Study,
+} from '../../platform/imports';
 import { recordFrom, TOTAL_LABELS } from '../../work/workers/importColumns';
 import { salaries } from '../salaries/tables';
 import { SALARY_COLUMNS } from './importColumns';
@@ -24,12 +31,39 @@ function refOf(row: Row): string {
   return row.ref ?? `salary-${row.periodFrom ?? row.period}`;
 }
 
+const SAVINGS = questionOf(
+  'savings-in-gross',
+  {
+    fr: 'La somme mise en épargne (CET) est-elle retirée du brut total ?',
+    en: 'Is the sum moved to savings taken off the total gross?',
+  },
+  {
+    deducted: {
+      fr: 'Oui : il vaut les heures, les primes et les indemnités du fichier, moins l’épargne',
+      en: 'Yes: it is the file’s hours, premiums and allowances, less the savings',
+    },
+    'not-deducted': {
+      fr: 'Non : il vaut les heures, les primes et les indemnités du fichier',
+      en: 'No: it is the file’s hours, premiums and allowances',
+    },
+  },
+);
+
+async function deductsSavings({ rows, interview, headerOf }: Study<Row>): Promise<boolean> {
+  if (!headerOf('totalGrossCents') || !headerOf('savingsCents')) return false;
+  for await (const { savingsCents, grossCents } of rows) {
+    if (savingsCents && grossCents === null) return interview.ask(SAVINGS) === 'deducted';
+  }
+  return false;
+}
+
 /** A payslip's gross holds the premiums and both allowances, which would hide missing hours. */
-function grossForHours(row: Row): number | null {
+function grossForHours(row: Row, savingsDeducted: boolean): number | null {
   if (row.grossCents !== null) return row.grossCents + (row.addedGrossCents ?? 0);
   if (row.totalGrossCents === null) return null;
   const others = sumOf([row.premiumsCents, row.ifmCents, row.iccpCents], (cents) => cents ?? 0);
-  if (others <= row.totalGrossCents) return row.totalGrossCents - others;
+  const total = row.totalGrossCents + (savingsDeducted ? (row.savingsCents ?? 0) : 0);
+  if (others <= total) return total - others;
   throw new RowError({
     fr: 'Le brut total est inférieur aux primes et aux indemnités qu’il comprend.',
     en: 'The total gross is less than the premiums and allowances that it includes.',
@@ -65,15 +99,17 @@ async function keyOf({ db }: Context, { key, sent, hasRef }: SentSalary): Promis
 
 const salaryRows = defineImport({
   columns: SALARY_COLUMNS,
+  madeFrom: { grossCents: ['totalGrossCents'], periodFrom: ['period'] },
   key: ['workerRef', refOf],
-  fromRow(row) {
+  study: deductsSavings,
+  fromRow(row, savingsDeducted) {
     const month = row.period && !row.periodFrom && !row.periodTo ? monthRange(row.period) : null;
     const salary = recordFrom(salaryInputSchema, {
       ...row,
       ...(month && { periodFrom: month.from, periodTo: month.to }),
       ref: refOf(row),
       minutes: row.minutes + (row.addedMinutes ?? 0),
-      grossCents: grossForHours(row),
+      grossCents: grossForHours(row, savingsDeducted),
       // A payslip shows a deduction with or without its sign.
       advancesCents: Math.abs(row.advancesCents ?? 0),
     });
