@@ -13,6 +13,7 @@ const FILES = {
   workers: 'Matricule;Prénom;Nom\n#;Awa;Diallo',
   assignments: `${JOB}\n@;#;Cariste;Quai;01/12/2026;31/12/2026;Lyon;13`,
   proposals: `${JOB};Date limite\n@;#;Cariste;Quai;01/02/2027;;Lyon;13;20/01/2027`,
+  statements: 'Matricule;Relevé;Mission;Jour;Heures\n@;#;#;01/12/2026;7',
   salaries: 'Matricule;Réf;Mois;Heures;Brut;Net payé;Payé le\n@;#;12/2026;7;91;70;11/01/2027',
   allowances: 'Matricule;Réf;Mission;IFM\n@;#;#;9,10',
   savings: 'Matricule;Réf;Jour;Heures;Montant;Libellé\n@;#;01/12/2026;4;52;Prime',

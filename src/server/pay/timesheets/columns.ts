@@ -5,7 +5,9 @@ import type { Day } from '@shared/time';
 import type { Extra, PremiumKind } from '@shared/work/wages/premiums';
 import { cells, optional, required, type Interview } from '../../platform/imports';
 import type { Column } from '../../platform/imports/columns';
-import { ASSIGNMENT_HEADERS, WORKER_COLUMNS } from '../../work/workers/importColumns';
+import { assignments } from '../../work/assignments/tables';
+import { ASSIGNMENT_HEADERS, refIn, WORKER_COLUMNS } from '../../work/workers/importColumns';
+import { statements } from '../statements/tables';
 
 const HOLIDAY_MARKS = ['jf', 'j f', 'f', 'ferie', 'jour ferie'];
 
@@ -42,8 +44,8 @@ function extraColumn(kind: PremiumKind): Column<Extra[] | null> {
 /** What every layout of hours has. */
 export const WEEK_COLUMNS = {
   ...WORKER_COLUMNS,
-  ref: optional(cells.text, 'référence', 'relevé', 'statement'),
-  assignmentRef: required(cells.text, ...ASSIGNMENT_HEADERS),
+  ref: optional(refIn(statements), 'référence', 'relevé', 'statement'),
+  assignmentRef: required(refIn(assignments), ...ASSIGNMENT_HEADERS),
   hourlyRateCents: optional(cells.hourlyRate, 'taux horaire', 'taux', 'rate'),
   premium: extraColumn('premium'),
   bonus: extraColumn('bonus'),

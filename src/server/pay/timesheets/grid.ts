@@ -46,7 +46,7 @@ function mondayIn({ weekStart, year }: Row): Day | null {
 function daysIn(row: Row): { date: Day; minutes: number }[] {
   const monday =
     mondayIn(row) ??
-    cells.reject(
+    cells.rejectDate(
       row.weekStart,
       cells.isNot({ fr: 'une semaine', en: 'a week' }, '2026-S52', '21/12/2026'),
     );

@@ -12,4 +12,3 @@ export {
   type Written,
 } from './kind';
 export { IGNORE, questionOf, type Interview, type Question } from './questions';
-export { isEmpty } from './readRow';

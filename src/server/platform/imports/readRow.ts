@@ -62,7 +62,7 @@ function standsForEmpty(cell: string, { required, or }: Column<unknown>): boolea
   return !required && (NO_VALUE.test(cell) || (!or && UNKNOWN_VALUE.test(cell)));
 }
 
-export function isEmpty(column: string): Translated {
+function isEmpty(column: string): Translated {
   return { fr: `${column} est vide.`, en: `${column} is empty.` };
 }
 
