@@ -15,26 +15,27 @@ interface Props {
   onClose(): void;
 }
 
-/** What it is about words the message, until the worker types something else. */
+/** What it is about words the message, until the worker types their own on that subject. */
 export function QuerySheet({ visible, salary: { id, period }, about, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const reasons = about.map(({ text }) => text).join('\n');
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useState<Record<string, string>>({});
   const message =
-    typed ?? (reasons && t('salaries.query.filled', { month: format.month(period), reasons }));
+    typed[reasons] ??
+    (reasons && t('salaries.query.filled', { month: format.month(period), reasons }));
   const query = useWrite(payRoutes.sendQuery, {
     about: id,
     done: t('salaries.query.done'),
     onSuccess() {
-      setTyped(null);
+      setTyped({});
       onClose();
     },
   });
 
   return (
     <Sheet
-      dirty={Boolean(typed) && !query.pending}
+      dirty={Object.values(typed).some(Boolean) && !query.pending}
       visible={visible}
       title={t('salaries.query.title')}
       onClose={onClose}
@@ -45,7 +46,7 @@ export function QuerySheet({ visible, salary: { id, period }, about, onClose }: 
         label={t('salaries.query.message')}
         hint={t('salaries.query.hint')}
         value={message}
-        onChangeText={setTyped}
+        onChangeText={(text) => setTyped({ ...typed, [reasons]: text })}
         style={styles.message}
       />
       <Button
