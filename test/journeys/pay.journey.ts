@@ -110,6 +110,9 @@ test('a holiday that a statement omits is flagged, then is to check on the salar
   await app.button(/€615.86/).click();
   await expect(app.text('€110.11 to check')).toBeVisible();
   await expect(app.text('€50.00 not checked')).toBeVisible();
+  await app.button('Ask the agency for the detail').click();
+  await app.field('Your message').fill('Which premium is this?');
+  await app.button('Close').last().click();
   await app.button('Ask the agency to check').click();
   await app.button('Send to the agency').click();
   await expect(app.text('Awaiting an answer')).toBeVisible();
@@ -117,8 +120,11 @@ test('a holiday that a statement omits is flagged, then is to check on the salar
   expect(items.find(({ workerRef }) => workerRef === worker.workerRef)?.message).toMatch(/€110.11/);
 });
 
-test('the advance form shows what the next pay would be', async ({ app, server }) => {
-  const { worker, putStatement } = await workerOnAssignment(server);
+test('the advance form shows what the next pay would be, and a salary that is on its way', async ({
+  app,
+  server,
+}) => {
+  const { worker, putStatement, putSalary } = await workerOnAssignment(server);
   await putStatement();
   await app.open('advances', worker);
   await app.button(/an advance/).click();
@@ -127,6 +133,9 @@ test('the advance form shows what the next pay would be', async ({ app, server }
   await expect(app.text('About €355 net')).toBeVisible();
   await app.button('See the gross in detail').click();
   await expect(app.text('€629.20')).toBeVisible();
+
+  await putSalary();
+  await expect(app.text(/€490.78 net is due on 12\sFebruary/)).toBeVisible();
 });
 
 test('the month’s declaration is estimated, then final, and its figures are copied', async ({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { checkAdvance } from '@shared/pay/advances/advance';
 import { advanceRoutes } from '@shared/pay/advances/routes';
 import { payRoutes } from '@shared/pay/check/routes';
-import { Button, EmptyState, ListScreen, Section } from '../../../components';
+import { Button, Callout, EmptyState, ListScreen, Section } from '../../../components';
 import { useFormat, usePages, useRead } from '../../../hooks';
 import { NextPayCard } from '../check/NextPayCard';
 import { AmountSheet } from './AmountSheet';
@@ -14,7 +14,7 @@ export function AdvancesScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const read = usePages(advanceRoutes.list, {});
-  const estimate = useRead(payRoutes.nextPay, {}).data?.estimate ?? null;
+  const { nextPay, estimate } = useRead(payRoutes.nextPay, {}).data ?? {};
   const [asking, setAsking] = useState(false);
   const balance = read.firstPage?.balance;
   const blocked = !balance || balance.requestedCents > 0 || balance.availableCents === 0;
@@ -55,9 +55,20 @@ export function AdvancesScreen(): ReactNode {
           hint={t('advances.upTo', { amount: format.money(balance.availableCents) })}
           route={advanceRoutes.request}
           check={(amountCents) => checkAdvance(amountCents, balance)}
-          preview={(amountCents) =>
-            estimate && <NextPayCard estimate={estimate} advanceCents={amountCents} />
-          }
+          preview={(amountCents) => (
+            <>
+              {nextPay?.salaryId && nextPay.expectedOn && (
+                <Callout
+                  mood="info"
+                  text={t('advances.salarySent', {
+                    amount: format.exactMoney(nextPay.netCents),
+                    date: format.dayAndMonth(nextPay.expectedOn),
+                  })}
+                />
+              )}
+              {estimate && <NextPayCard estimate={estimate} advanceCents={amountCents} />}
+            </>
+          )}
           onClose={() => setAsking(false)}
         />
       )}

@@ -15,6 +15,7 @@ export const texts = defineTexts({
     ask: 'Request an advance',
     amount: 'Amount in euros',
     upTo: 'Up to {{amount}}. It will be deducted from your pay.',
+    salarySent: '{{amount}} net is due on {{date}}. This advance will come off a later salary.',
     unreadable: 'Enter an amount such as 150 or 150.50.',
     sendAmount: 'Request {{amount}}',
     history: 'Your requests',
@@ -56,6 +57,8 @@ export const texts = defineTexts({
     ask: 'Demander un acompte',
     amount: 'Montant en euros',
     upTo: 'Jusqu’à {{amount}}. Il sera retenu sur votre paie.',
+    salarySent:
+      '{{amount}} net arrivent le {{date}}. Cet acompte sera retenu sur une paie suivante.',
     unreadable: 'Saisissez un montant comme 150 ou 150,50.',
     sendAmount: 'Demander {{amount}}',
     history: 'Vos demandes',
