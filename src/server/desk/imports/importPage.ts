@@ -1,14 +1,14 @@
 import type { Importer } from '../../platform/imports';
 import { acceptedIn } from '../../platform/imports/report';
 import type { Field, Words } from '../../platform/pages/field';
-import { html } from '../../platform/pages/page';
 import { form } from '../kit/forms';
 import { deskPage } from '../kit/layout';
 import { card, heading, hint, linkButton, note, type Markup } from '../kit/parts';
 import type { DeskContext, Outcome } from '../kit/route';
+import { progressCard } from './progressCard';
 import { remarksSection, reportFigures } from './reportView';
 import { importersIn, mayImport } from './running';
-import { hasStalled, importPath, ownImport, settableOptions } from './steps';
+import { hasStalled, importPath, isPdf, ownImport, settableOptions } from './steps';
 import type { ImportRow } from './tables';
 
 const NOTHING_YET = {
@@ -50,7 +50,7 @@ export async function importPage(ctx: DeskContext): Promise<Outcome> {
       en: 'Drop another file',
     }),
     body: isRunning
-      ? progressCard(ctx, dropped)
+      ? progressCard(ctx, dropped, importer)
       : [
           importer && reportCard(ctx, dropped, importer),
           remarksSection(ctx, dropped),
@@ -58,26 +58,6 @@ export async function importPage(ctx: DeskContext): Promise<Outcome> {
         ],
   });
   return isRunning && !ctx.refusal ? { watched: content } : content;
-}
-
-function progressCard(ctx: DeskContext, { stage, rowsDone, rowCount }: ImportRow): Markup {
-  const { say, format } = ctx;
-  const title =
-    stage === 'trying'
-      ? { fr: 'Lecture du fichier…', en: 'Reading the file…' }
-      : { fr: 'Import en cours…', en: 'Importing…' };
-  return card(
-    heading(ctx, title),
-    html`<progress
-      aria-label="${say(title)}"
-      ${rowCount ? html`max="${rowCount}" value="${rowsDone}"` : null}
-    ></progress>`,
-    rowCount ? html`<p>${format.number(rowsDone)} / ${format.number(rowCount)}</p>` : null,
-    hint(ctx, {
-      fr: 'Cette page se met à jour toute seule. Vous pouvez la quitter : le travail continue.',
-      en: 'This page updates by itself. You can leave it: the work goes on.',
-    }),
-  );
 }
 
 function reportCard(ctx: DeskContext, dropped: ImportRow, importer: Importer): Markup {
@@ -141,7 +121,7 @@ function settingsCard(
     label: text,
     type: value ? INPUT_TYPES[value] : 'checkbox',
     value: String(dropped.options[name] || ''),
-    required: value === 'month' && /\.pdf$/i.test(dropped.fileName),
+    required: value === 'month' && isPdf(dropped.fileName),
   }));
   const questions = (dropped.report?.questions ?? []).map(({ text, choices }, index): Field => ({
     name: `answer${index}`,

@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, readdir, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { utils, write } from '@e965/xlsx';
+import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { commonRefusals } from '@shared/api/refusals';
 import { maxBytesFor } from '@shared/platform/files/rules';
@@ -12,6 +13,7 @@ import { makePdf } from '../../../../dev/fixtures/files';
 import { workerOnAssignment } from '../../../../dev/fixtures/pay';
 import { serverForSuite } from '../../../../test/support/suite';
 import { sweepImportFoldersJob } from './job';
+import { deskImports } from './tables';
 
 const server = await serverForSuite({ clock: () => new Date('2027-02-11T09:00:00Z') });
 const [recruiter, payroll, admin] = await Promise.all(
@@ -171,4 +173,24 @@ test.each([
   );
   const file = new File([Buffer.alloc(bytes)], 'liste.csv');
   expect((await payroll.post('/desk/imports', { file })).status).toBe(429);
+});
+
+test('a run’s page says which step it is at, how far, and whether a confirmation is to come', async () => {
+  const { path } = await dropFiles(server, payroll, [workerList('P1', 'p1@exemple.test')]);
+  async function shownAt(progress) {
+    await server.db
+      .update(deskImports)
+      .set(progress)
+      .where(eq(deskImports.id, path.split('/').at(-1)));
+    const page = await payroll.get(path);
+    expect(page.headers.get('refresh')).toBe('2');
+    return page.text();
+  }
+
+  expect(await shownAt({ stage: 'trying', rowCount: 0 })).toMatch(
+    /Step 1 of 2.*Opening the file… Workers Nothing is imported yet/,
+  );
+  const importing = await shownAt({ stage: 'importing', rowsDone: 4602, rowCount: 12_000 });
+  expect(importing).toMatch(/Step 2 of 2.*Row 4,602 of 12,000/);
+  expect(importing).not.toContain('confirm');
 });

@@ -25,6 +25,10 @@ export function importPath({ id }: { id: string }): string {
   return path`/desk/imports/${id}`;
 }
 
+export function isPdf(fileName: string): boolean {
+  return /\.pdf$/i.test(fileName);
+}
+
 function importerNamed(
   { domains, staff }: DeskContext,
   wanted: string | null | undefined,
@@ -107,7 +111,7 @@ function mainFileOf(dropped: DroppedFile[]): DroppedFile {
       throw deskRefusals.bad_file_name({ name });
   }
   const [main, another] =
-    dropped.length === 1 ? dropped : dropped.filter(({ name }) => !/\.pdf$/i.test(name));
+    dropped.length === 1 ? dropped : dropped.filter(({ name }) => !isPdf(name));
   const hasNamesakes = new Set(dropped.map(({ name }) => name)).size < dropped.length;
   if (!main || another || hasNamesakes) throw deskRefusals.one_list_at_a_time();
   return main;

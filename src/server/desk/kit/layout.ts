@@ -69,7 +69,7 @@ export function deskPage(
         </header>
         <main>
           <div class="row spread">
-            <h1>${say(title)}</h1>
+            <h1>${breakable(say(title))}</h1>
             <div class="row">${tools}</div>
           </div>
           ${notice ? note(notice, 'good', 'status') : null}
@@ -81,6 +81,11 @@ export function deskPage(
   const content = new Content('text/html; charset=utf-8', String(whole));
   content.status = refusal?.status ?? 200;
   return content;
+}
+
+/** A file's name may have underscores for spaces. */
+function breakable(text: string): Markup {
+  return text.split('_').map((word, index) => (index > 0 ? html`_<wbr />${word}` : html`${word}`));
 }
 
 function menu({ staff, say }: Visit, under: DeskPage['under']): Markup {

@@ -27,6 +27,11 @@ export const FRAME = html`<style>
   body {
     overflow-wrap: break-word;
   }
+  body:not(.alone) {
+    display: grid;
+    grid-template: auto 1fr auto / minmax(0, 1fr);
+    min-height: 100dvh;
+  }
   body > header {
     display: flex;
     flex-direction: column;
