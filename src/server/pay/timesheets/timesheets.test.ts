@@ -261,6 +261,14 @@ test('rows of pay codes add up, and an unknown code is asked about', async () =>
   expect((await load([rows[0], rows[0]])).rejected).toHaveLength(2);
 });
 
+test('a rate given only from mid-week does not reach the days before it', async () => {
+  const { worker, load } = await timesheet('Date;Heures;Taux');
+  await load(['04/01/2027;7;', '05/01/2027;7;14', '06/01/2027;7;']);
+  expect((await worker.call(statementRoutes.list)).items).toMatchObject([
+    { earnings: { grossCents: 7 * 1300 + 14 * 1400 } },
+  ]);
+});
+
 test('a raise in mid-week gives the later days their own rate', async () => {
   const { load, stored } = await timesheet('Date;Heures;Taux');
   await load(['05/01/2027;7;13,80', '04/01/2027;7;13,00', '06/01/2027;7;']);

@@ -51,7 +51,7 @@ export function statementsFrom(entries: DayEntry[]): SentStatement[] {
       });
     }
     const timed = week.filter(({ minutes }) => minutes !== undefined);
-    const hourlyRateCents = timed.find(({ rateCents }) => rateCents != null)?.rateCents;
+    const hourlyRateCents = openingRate(timed);
     return recordFrom(statementInputSchema, {
       workerRef,
       ref,
@@ -62,6 +62,13 @@ export function statementsFrom(entries: DayEntry[]): SentStatement[] {
       extras: summedByLabel(week.flatMap(({ extras }) => extras)),
     });
   });
+}
+
+/** A rate first given later in the week is a raise: the days before it keep the assignment's. */
+function openingRate(entries: DayEntry[]): number | null | undefined {
+  const firstWorked = entries.find(({ minutes }) => minutes)?.date;
+  const opening = entries.filter(({ date }) => !firstWorked || date <= firstWorked);
+  return opening.find(({ rateCents }) => rateCents != null)?.rateCents;
 }
 
 function daysFrom(entries: DayEntry[], weekRate: number | null | undefined): StatedDay[] {
