@@ -2,7 +2,7 @@ import type { Translated } from '@shared/language';
 import { statementRefusals } from '@shared/pay/statements/refusals';
 import { plainWords } from '@shared/plainWords';
 import type { Day } from '@shared/time';
-import type { Extra, PremiumKind } from '@shared/work/wages/premiums';
+import { extraSchema, type Extra, type PremiumKind } from '@shared/work/wages/premiums';
 import { cells, optional, required, type Interview } from '../../platform/imports';
 import type { Column } from '../../platform/imports/columns';
 import { assignments } from '../../work/assignments/tables';
@@ -41,15 +41,28 @@ function extraColumn(kind: PremiumKind): Column<Extra[] | null> {
   return { ...optional(read), offeredAs: EXTRA_KINDS[kind] };
 }
 
+const extrasCell = cells.list<Extra>(
+  (item) =>
+    cells.reject(
+      item,
+      cells.isNot(
+        { fr: 'une liste JSON', en: 'a JSON list' },
+        '[{"label": "Panier", "kind": "expense", "cents": 700}]',
+      ),
+    ),
+  extraSchema,
+);
+
 /** What every layout of hours has. */
 export const WEEK_COLUMNS = {
   ...WORKER_COLUMNS,
   ref: optional(refIn(statements), 'référence', 'relevé', 'statement'),
   assignmentRef: required(refIn(assignments), ...ASSIGNMENT_HEADERS),
-  hourlyRateCents: optional(cells.hourlyRate, 'taux horaire', 'taux', 'rate'),
+  hourlyRateCents: optional(cells.hourlyRate, 'taux horaire', 'taux', 'rate', 'rateCents'),
   premium: extraColumn('premium'),
   bonus: extraColumn('bonus'),
   expense: extraColumn('expense'),
+  extras: optional(extrasCell),
 };
 
 export const WEEK_MADE_FROM = {
@@ -61,8 +74,9 @@ export function extrasIn({
   premium,
   bonus,
   expense,
-}: Record<PremiumKind, Extra[] | null>): Extra[] {
-  return [premium, bonus, expense].flatMap((extras) => extras ?? []);
+  extras,
+}: Record<PremiumKind | 'extras', Extra[] | null>): Extra[] {
+  return [premium, bonus, expense, extras].flatMap((sums) => sums ?? []);
 }
 
 /** Rows of different pay codes add up, but the same row twice is more likely a slip. */

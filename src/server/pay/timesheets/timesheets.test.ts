@@ -366,3 +366,13 @@ test('a rate with fractions of a cent rejects its week only where it is used', a
     { hourlyRateCents: 1251, days: [{ minutes: 540 }], extras: [{ cents: 729 }] },
   ]);
 });
+
+test('a day’s rate and a week’s sums are read under the API’s names', async () => {
+  const { load, stored } = await timesheet('date;minutes;rateCents;extras');
+  const extras = [{ label: 'Panier', kind: 'expense', cents: 700 }];
+  await load([
+    `2027-01-04;420;1300;"${JSON.stringify(extras).replaceAll('"', '""')}"`,
+    '2027-01-05;420;1380;',
+  ]);
+  expect(await stored()).toMatchObject([{ extras, days: [{}, { rateCents: 1380 }] }]);
+});

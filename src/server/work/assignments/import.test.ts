@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { agencyAssignmentRoutes } from '@shared/work/assignments/agencyRoutes';
+import { assignmentRoutes } from '@shared/work/assignments/routes';
 import { assignmentInputSchema } from '@shared/work/assignments/assignment';
 import { putAssignment } from '../../../../dev/fixtures/workers';
 import { importText } from '../../../../test/support/imports';
@@ -113,5 +114,23 @@ test('a dry run lists the rates that are, or come to be, under the minimum wage'
   expect((await load('Contrat', rows, { dryRun: true })).warnings).toMatchObject([
     { row: 2, workerRef, code: 'below_minimum_wage', message: expect.stringContaining('€12.31') },
     { row: 3, message: expect.stringContaining('1 December 2026') },
+  ]);
+});
+
+test('a file says who ended an assignment and when, and empty cells leave that as it is', async () => {
+  const worker = await server.signUpWorker();
+  const ending = (cells) =>
+    importText(
+      server,
+      assignmentImport,
+      `Matricule;Mission;Poste;Client;Taux;Début;Fin;Ville;Rupture par;Date de rupture
+${worker.workerRef};M1;Cariste;Sud;13;05/10/2026;30/10/2026;Corbas;${cells}\n`,
+    );
+  await ending(';');
+  expect(await ending('Intérimaire;09/10/2026')).toMatchObject({ updated: 1 });
+  expect(await ending('Intérimaire;09/10/2026')).toMatchObject({ unchanged: 1 });
+  expect(await ending(';')).toMatchObject({ unchanged: 1 });
+  expect((await worker.call(assignmentRoutes.list)).items).toMatchObject([
+    { cancellation: { by: 'worker', lastDay: '2026-10-09' } },
   ]);
 });

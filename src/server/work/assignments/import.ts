@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { agencyDay, DEFAULT_TIME_ZONE, instantAt } from '@shared/time';
 import { assignmentInputSchema } from '@shared/work/assignments/assignment';
@@ -6,7 +7,7 @@ import { cells, defineImport, optional, required, type Importer } from '../../pl
 import { reference } from '../../platform/imports/references';
 import { readMinimumWages } from '../wages/minimumWages';
 import { ASSIGNMENT_HEADERS, recordFrom, refIn, WORKER_COLUMNS } from '../workers/importColumns';
-import { putAssignment } from './agency';
+import { cancelAssignment, putAssignment } from './agency';
 import { lowRates } from './lowRates';
 import { premiumsIn } from './premiumCells';
 import { shiftsFrom } from './shiftCells';
@@ -14,6 +15,13 @@ import { assignments } from './tables';
 import { payRulesIn, TERM_COLUMNS, TERMS_MADE_FROM } from './termColumns';
 
 const linesCell = cells.list((item) => item, z.string());
+
+const endedByCell = cells.choice({
+  agency: ['agence'],
+  client: ['entreprise', 'entreprise utilisatrice'],
+  worker: ['intérimaire', 'salarié'],
+  hired: ['embauche', 'embauché'],
+});
 
 /** "01/02/2027 : 13,80". */
 function datedRate(item: string): DatedRate {
@@ -44,6 +52,8 @@ const assignmentRows = defineImport({
       'prolonge',
       'mission précédente',
     ),
+    'cancellation.by': optional(endedByCell, 'rupture par', 'rompue par'),
+    'cancellation.lastDay': optional(cells.day, 'date de rupture', 'rompue le'),
     proposalRef: optional(reference, 'proposition', 'proposal'),
     contactRole: optional(cells.line, 'contact', 'interlocuteur', 'responsable'),
     sitePhone: optional(cells.phone, 'téléphone du site', 'téléphone site', 'tél site'),
@@ -72,11 +82,15 @@ const assignmentRows = defineImport({
       payRules: payRulesIn(row),
       shifts,
     });
-    return { ...assignment, wages };
+    const { 'cancellation.by': by, 'cancellation.lastDay': lastDay } = row;
+    return { ...assignment, cancellation: by || lastDay ? { by, lastDay } : null, wages };
   },
-  async write(ctx, { key, sent, wages }) {
+  async write(ctx, { key, sent, cancellation, wages }) {
     const { outcome, row } = await putAssignment(ctx, key, sent);
-    return { outcome, warnings: lowRates(wages, row) };
+    const ended = cancellation ? await cancelAssignment(ctx, key, cancellation) : row;
+    const onlyEnded =
+      outcome === 'unchanged' && !isDeepStrictEqual(ended.cancellation, row.cancellation);
+    return { outcome: onlyEnded ? 'updated' : outcome, warnings: lowRates(wages, row) };
   },
 });
 
