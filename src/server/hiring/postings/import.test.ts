@@ -11,6 +11,7 @@ import { publishOffer } from '../../../../dev/fixtures/offers';
 import { generateOffers } from '../../../../dev/offers/generate';
 import { importText, withFile } from '../../../../test/support/imports';
 import { serverForSuite } from '../../../../test/support/suite';
+import { inTransaction } from '../../platform/db/client';
 import { readOffer } from '../offers/offers';
 import { offers } from '../offers/tables';
 import { cleanText, cleanTitle } from './feedText';
@@ -301,3 +302,13 @@ test('the demo offers all import, with some from today and welders around Lyon',
   expect((await search({})).newToday).toBeGreaterThan(50);
   expect((await search({ ...welders, radiusKm: 10 })).total).toBeGreaterThan(20);
 }, 60_000);
+
+test('a dry run counts what would change, and leaves the search index alone', async () => {
+  await load(HEADER + rowsOf('tried', 2));
+  const file = HEADER + rowsOf('tried', 3).replace('Brest', 'Lille');
+  const report = await inTransaction(server.db, async ({ $client }) => {
+    await $client.query('lock table search_entries in share mode');
+    return importText(server, offerImport, file, { dryRun: true });
+  });
+  expect(report).toMatchObject({ created: 1, updated: 1, unchanged: 1 });
+});

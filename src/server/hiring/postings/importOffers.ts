@@ -13,7 +13,7 @@ import {
 import { fromOwnColumns, OWN_COLUMNS, OWN_MADE_FROM, UNDATED } from './ownColumns';
 import { MAX_WITHDRAWN_PERCENT, withdrawAbsent } from './replace';
 import { sourceOf, type UsualSource } from './sources';
-import { writeOffers } from './writes';
+import { writeOfferRows, writeOffers } from './writes';
 
 function offerKind<Of extends Columns>(
   usualSource: UsualSource,
@@ -26,14 +26,17 @@ function offerKind<Of extends Columns>(
     madeFrom,
     key: ['id'],
     fromRow,
-    writeBatch: async (ctx, batch) =>
-      writeOffers(ctx, await dated(ctx, batch), sourceOf(ctx, usualSource)),
+    async writeBatch(ctx, batch) {
+      // Entries that are rolled back tell nothing, and weigh on search until they are vacuumed.
+      const write = ctx.dryRun ? writeOfferRows : writeOffers;
+      return write(ctx, await dated(ctx, batch), sourceOf(ctx, usualSource));
+    },
     async finish(ctx, outcome) {
       const source = sourceOf(ctx, usualSource);
       const withdrawn = ctx.options.replace
         ? await withdrawAbsent(ctx, source, outcome)
         : undefined;
-      await tidyIndex(ctx.db);
+      if (!ctx.dryRun) await tidyIndex(ctx.db);
       return withdrawn;
     },
   });

@@ -3,6 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { offerSchema, type Offer } from '@shared/hiring/offers/offer';
 import { transact, type Context } from '../../platform/context';
 import type { PutOutcome } from '../../platform/db/rows';
+import { recountIfOutgrown } from '../../platform/db/statistics';
 import { submitToAlerts } from '../alerts/matching';
 import { offers } from '../offers/tables';
 import { indexOffers, unindexOffers } from '../search/indexing';
@@ -32,36 +33,47 @@ export function writeOffers(
   batch: Offer[],
   source: string | null,
 ): Promise<PutOutcome[]> {
-  const { now } = ctx;
+  return transact(ctx, async (tx) => {
+    const outcomes = await writeOfferRows(tx, batch, source);
+    const changed = batch.filter((_, index) => outcomes[index] !== 'unchanged');
+    await indexOffers(tx.db, changed);
+    await submitToAlerts(
+      tx,
+      changed.map(({ id }) => id),
+    );
+    return outcomes;
+  });
+}
+
+/** `writeOffers` without search and alerts. Alone, it is only for a transaction that is rolled back. */
+export async function writeOfferRows(
+  { db, now }: Context,
+  batch: Offer[],
+  source: string | null,
+): Promise<PutOutcome[]> {
   const stamp = { source, createdAt: now, updatedAt: now };
   const rows = batch.map((offer) => Object.assign({}, offer, stamp));
-  return transact(ctx, async (tx) => {
-    const written = await tx.db
-      .insert(offers)
-      // In the order of their ids, so that two batches cannot lock each other.
-      .select(
-        sql`select * from json_to_recordset(${JSON.stringify(rows)}) as sent(${ROW_TYPE}) order by id`,
-      )
-      .onConflictDoUpdate({
-        target: offers.id,
-        set: {
-          ...Object.fromEntries(REPLACED.map((name) => [name, incoming(name)])),
-          updatedAt: now,
-        },
-        setWhere: sql`${REPLACED.map((name) => offers[name])} is distinct from ${REPLACED.map(incoming)}`,
-      })
-      .returning({
-        id: offers.id,
-        outcome: sql<PutOutcome>`case when xmax = 0 then 'created' else 'updated' end`,
-      });
-    const outcomes = new Map(written.map(({ id, outcome }) => [id, outcome]));
-    await indexOffers(
-      tx.db,
-      batch.filter(({ id }) => outcomes.has(id)),
-    );
-    await submitToAlerts(tx, [...outcomes.keys()]);
-    return batch.map(({ id }) => outcomes.get(id) ?? 'unchanged');
-  });
+  const written = await db
+    .insert(offers)
+    // In the order of their ids, so that two batches cannot lock each other.
+    .select(
+      sql`select * from json_to_recordset(${JSON.stringify(rows)}) as sent(${ROW_TYPE}) order by id`,
+    )
+    .onConflictDoUpdate({
+      target: offers.id,
+      set: {
+        ...Object.fromEntries(REPLACED.map((name) => [name, incoming(name)])),
+        updatedAt: now,
+      },
+      setWhere: sql`${REPLACED.map((name) => offers[name])} is distinct from ${REPLACED.map(incoming)}`,
+    })
+    .returning({
+      id: offers.id,
+      outcome: sql<PutOutcome>`case when xmax = 0 then 'created' else 'updated' end`,
+    });
+  await recountIfOutgrown(db, { table: 'offers', key: 'id' }, written.length);
+  const outcomes = new Map(written.map(({ id, outcome }) => [id, outcome]));
+  return batch.map(({ id }) => outcomes.get(id) ?? 'unchanged');
 }
 
 export function withdrawOffers(ctx: Context, ids: string[]): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Offer } from '@shared/hiring/offers/offer';
 import type { Database } from '../../platform/db/client';
+import { recountIfOutgrown } from '../../platform/db/statistics';
 import { addCards } from './cards';
 import { hideCopies } from './copies';
 import { entryOf } from './entry';
@@ -9,18 +10,18 @@ import { createLexicon, type Lexicon } from './lexicon';
 export async function indexOffers(db: Database, offers: Offer[]): Promise<void> {
   if (offers.length === 0) return;
   const lexicon = createLexicon();
-  const replaced = await deleteEntries(
+  const removed = await deleteEntries(
     db,
     offers.map(({ id }) => id),
   );
   const added = await addEntries(db, offers, lexicon);
   // These two come last, since they make other writers wait.
-  await hideCopies(db, [...replaced, ...added]);
+  await hideCopies(db, { added, removed });
   await lexicon.save(db);
 }
 
 export async function unindexOffers(db: Database, ids: string[]): Promise<void> {
-  await hideCopies(db, await deleteEntries(db, ids));
+  await hideCopies(db, { removed: await deleteEntries(db, ids) });
 }
 
 /** Gives the fingerprints of the new entries. */
@@ -37,6 +38,7 @@ export async function addEntries(
     'insert into search_entries select * from json_populate_recordset(null::search_entries, $1)',
     [JSON.stringify(entries)],
   );
+  await recountIfOutgrown(db, { table: 'search_entries', key: 'offer_id' }, entries.length);
   await addCards(db, offers);
   // GIN holds new keys in a list that every search reads whole, until it is told to file them.
   await db.$client.query("select gin_clean_pending_list('search_entries_keys_index')");

@@ -38,7 +38,7 @@ export async function reindex(ctx: Pick<Context, 'db' | 'now'>): Promise<number>
         cursor,
         size: OFFERS_AT_ONCE,
       });
-      await hideCopies(db, await addEntries(db, page.items, lexicon));
+      await hideCopies(db, { added: await addEntries(db, page.items, lexicon) });
       count += page.items.length;
       cursor = page.nextCursor ?? undefined;
     } while (cursor);

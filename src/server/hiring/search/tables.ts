@@ -51,7 +51,7 @@ export const searchEntries = pgTable(
   // GIN keeps new keys in a list that every search reads through, so the list is kept to 256 kB.
   (table) => [
     index().using('gin', table.keys).with({ gin_pending_list_limit: 256 }),
-    index().on(table.fingerprint),
+    index('search_entries_copies_index').on(table.fingerprint, sql`(shown_from < expires_at)`),
   ],
 );
 
