@@ -11,7 +11,9 @@ import { agencyWorkerRoutes } from '@shared/work/workers/agencyRoutes';
 import { dropFiles, newColleague } from '../../../../dev/fixtures/desk';
 import { makePdf } from '../../../../dev/fixtures/files';
 import { workerOnAssignment } from '../../../../dev/fixtures/pay';
+import { importText } from '../../../../test/support/imports';
 import { serverForSuite } from '../../../../test/support/suite';
+import { statementImport } from '../../pay/timesheets';
 import { sweepImportFoldersJob } from './job';
 import { deskImports } from './tables';
 
@@ -74,6 +76,61 @@ test('a wrong answer that was remembered can be replaced', async () => {
   const asking = await payroll.get(remembered.path);
   await send(payroll, await read(asking, { answer0: 'minutes' }), '/confirmation');
   expect((await dropFiles(server, payroll, hours)).text()).toMatch(/7\sh\s30/);
+});
+
+test.each([
+  [
+    'Date;Heures;HS 25',
+    '04/01/2027;7;1,5',
+    { 'hs 25': 'addedMinutes' },
+    'Column "HS 25" → Hours worked, to add to the others',
+    'Colonne "HS 25" → Des heures travaillées, à ajouter aux autres',
+  ],
+  [
+    'Jour;Date;Heures',
+    'lundi;04/01/2027;7',
+    { Jour: 'ignore', Date: 'date' },
+    'Column "Jour" → Ignored Column "Date" → Read',
+    'Colonne "Jour" → Ignorée Colonne "Date" → Lue',
+  ],
+  [
+    'Date;Heures;Tarif',
+    '04/01/2027;7;13',
+    { Tarif: 'hourlyRateCents' },
+    'Column "Tarif" → Read as the column "taux horaire"',
+    'Colonne "Tarif" → Lue comme la colonne "taux horaire"',
+  ],
+  [
+    'Date;Heures;Heures de nuit',
+    '04/01/2027;7;5',
+    { 'night-hours': 'on-top' },
+    'Are the night hours among the hours, or on top of them? → On top: 7 h and 5 h at night is 12 h',
+    'Les heures de nuit sont-elles comprises dans les heures, ou en plus ? → En plus : 7 h et 5 h de nuit font 12 h',
+  ],
+  [
+    'Date;Nb heures',
+    '04/01/2027;7,20',
+    { decimals: 'minutes' },
+    'In hours, after the comma → Minutes: 7,30 is 7 h 30',
+    'Dans les heures, après la virgule → Des minutes : 7,30 fait 7 h 30',
+  ],
+  [
+    'Date;Rubrique;Quantité',
+    '04/01/2027;Inventaire;7',
+    { 'code:Inventaire': 'raised-hours', 'code:Absence': 'ignore' },
+    'What does the pay code "Inventaire" count? → More hours worked, at a raised rate',
+    'Que compte la rubrique "Inventaire" ? → Des heures travaillées en plus, à un taux majoré',
+  ],
+])('the answers followed for "%s" are in plain words', async (headers, row, answers, en, fr) => {
+  const { worker } = await workerOnAssignment(server);
+  const lines = [`Matricule;Mission;${headers}`, `${worker.workerRef};A;${row}`];
+  await importText(server, statementImport, lines.join('\n'), { answers });
+  const clerk = await newColleague(server, 'payroll');
+  const page = await dropFiles(server, clerk, [csv(...lines)], 'statements');
+  expect(page.text()).toContain(`Answers followed ${en} Confirm`);
+  expect((await clerk.get(`${page.path}?lang=fr`)).text()).toContain(
+    `Réponses suivies ${fr} Confirmer`,
+  );
 });
 
 test('a file whose name no disk accepts is refused for that', async () => {

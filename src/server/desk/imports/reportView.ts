@@ -51,7 +51,9 @@ export function reportFigures(ctx: DeskContext, importer: Importer, report: Impo
   const totals = totalsOf(importer, report, ctx.language).map(
     ({ label, figure }): [Words, Words] => [`Total ${label}`, figure],
   );
-  const answers = Object.entries(report.answers ?? {}).map((answer) => answer.join(' → '));
+  const answers = (report.followed ?? []).map(
+    ({ about, answer }) => `${ctx.say(about)} → ${ctx.say(answer)}`,
+  );
   return [
     factRow(ctx, [
       [{ fr: 'Nouveaux', en: 'New' }, number(report.created)],

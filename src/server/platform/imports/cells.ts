@@ -123,7 +123,14 @@ export function money(cell: string, header: string): number {
 
 const IN_MINUTES = /minutes|\bmi?n\b/i;
 const IN_HUNDREDTHS = /cent(i[eè]|[eé]si)|100\s?[eè]|d[eé]cimal|hundredth/i;
-const DECIMALS = 'decimals';
+const DECIMALS = questionOf(
+  'decimals',
+  { fr: 'Dans les heures, après la virgule', en: 'In hours, after the comma' },
+  {
+    hundredths: { fr: 'Des centièmes : 7,30 fait 7 h 18', en: 'Hundredths: 7,30 is 7 h 18' },
+    minutes: { fr: 'Des minutes : 7,30 fait 7 h 30', en: 'Minutes: 7,30 is 7 h 30' },
+  },
+);
 
 /**
  * Gives minutes. The cell is in hours ("7,5", "7h30", "7:30"), unless its header says minutes.
@@ -135,7 +142,7 @@ export function duration(cell: string, header: string, interview?: Interview): n
   if (IN_MINUTES.test(header)) return integer(cell);
 
   const hours = decimal(signFirst(cell).replace(/\s?(h|heures?|hours?)$/i, ''));
-  const decimals = saysHundredths(header) ? 'hundredths' : interview?.answerTo(DECIMALS);
+  const decimals = saysHundredths(header) ? 'hundredths' : interview?.recall(DECIMALS);
   if (decimals === 'minutes') {
     const minutes = Math.round((hours % 1) * 100);
     if (Math.abs(minutes) < 60) return Math.trunc(hours) * 60 + minutes;
@@ -156,17 +163,13 @@ function saysHundredths(header: string): boolean {
 
 duration.doubt = (header: string, { clockLike }: ColumnSurvey): Question | null =>
   clockLike && !saysHundredths(header) && !IN_MINUTES.test(header)
-    ? questionOf(
-        DECIMALS,
-        {
+    ? {
+        ...DECIMALS,
+        text: {
           fr: `Dans "${header}", ${clockLike} finit-il par des centièmes d’heure ou par des minutes ?`,
           en: `In "${header}", does ${clockLike} end in hundredths of an hour or in minutes?`,
         },
-        {
-          hundredths: { fr: 'Des centièmes : 7,30 fait 7 h 18', en: 'Hundredths: 7,30 is 7 h 18' },
-          minutes: { fr: 'Des minutes : 7,30 fait 7 h 30', en: 'Minutes: 7,30 is 7 h 30' },
-        },
-      )
+      }
     : null;
 
 /** A postcode or INSEE's code, with the leading zero that a spreadsheet drops put back. */

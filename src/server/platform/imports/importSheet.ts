@@ -3,6 +3,7 @@ import { surveyOf } from '../sheets/survey';
 import { blameIn } from './blame';
 import { columnQuestions, ignoredColumns } from './columnQuestions';
 import type { Values } from './columns';
+import { answersFollowed } from './followed';
 import { byOwner } from './gather';
 import { severalRowsEach } from './groups';
 import { requireColumns, requireKnownChoices } from './headers';
@@ -56,6 +57,8 @@ export async function importSheet(
 
   tally.expect(survey.rowCount, blameIn({ kind, headings }, sheet, survey));
   await importRows(ctx, kind, lines, facts, tally);
+  const followed = answersFollowed(kind.columns, headings, [...survey.columns.keys()], interview);
+  if (followed.length > 0) report.followed = followed;
   if (lines.totalRows.size > 0) report.totalRows = [...lines.totalRows];
 }
 

@@ -5,7 +5,7 @@ import { blaming, type Blame } from './blame';
 import type { Rejected } from './entry';
 import type { ImportRequest } from './importer';
 import type { Warning, Writing, Written } from './kind';
-import type { Answers, Question } from './questions';
+import type { Answers, Followed, Question } from './questions';
 
 /** Past this, rows are only counted: a million reasons would fill the memory. */
 const MAX_LISTED = 100_000;
@@ -25,6 +25,8 @@ export interface ImportReport extends Record<PutOutcome, number> {
   questions?: Question<string>[];
   /** Those by which the file was read, whether given now or remembered. */
   answers?: Answers;
+  /** Those of them that bore on this file, in the words of each language. */
+  followed?: Followed[];
   warnings?: (Omit<Warning, 'text'> & { row: number; message: string })[];
   totals?: Record<string, number>;
   withdrawn?: number;
