@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { documentRoutes } from '@shared/hiring/documents/routes';
 import { agencyFileRoutes } from '@shared/identity/files/agencyRoutes';
 import { agencyMessageRoutes } from '@shared/messages/agencyRoutes';
 import { messageRoutes } from '@shared/messages/routes';
@@ -123,6 +124,19 @@ test('a worker’s file opens for payroll only, and a candidate’s for recruite
   expect(await waysIn(recruiter, fromWorker)).toEqual([404, 404, 403, 403]);
   expect(await waysIn(payroll, fromWorker)).toEqual([404, 404, 200, 200]);
   expect(await waysIn(recruiter, fromCandidate)).toEqual([200, 200, 403, 403]);
+});
+
+test('a message cannot carry a stored document, even its sender’s own', async () => {
+  const user = await server.signUp();
+  const { storageKey } = await uploadFile(user, 'document');
+  await user.call(documentRoutes.create, { body: { type: 'healthCard', storageKey } });
+  for (const sender of [user, await server.signUp()]) {
+    await expect(write(sender, 'La voici', { attachmentKey: storageKey })).rejects.toMatchObject({
+      code: 'not_found',
+      field: 'attachmentKey',
+    });
+    expect(await textsOf(sender)).toEqual([]);
+  }
 });
 
 test('the answers to a worker’s file are closed to recruiters too', async () => {
