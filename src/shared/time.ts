@@ -18,7 +18,13 @@ export function shiftInstant(instant: Instant, ms: number): Instant {
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return shiftInstant(day, days * DAY_MS).slice(0, 10);
+  return dayOf(new Date(Date.parse(day) + days * DAY_MS));
+}
+
+/** Several times quicker than `toISOString`, and a worker's pay account needs thousands. */
+function dayOf(date: Date): Day {
+  const pad = (part: number, width = 2): string => String(part).padStart(width, '0');
+  return `${pad(date.getUTCFullYear(), 4)}-${pad(date.getUTCMonth() + 1)}-${pad(date.getUTCDate())}`;
 }
 
 export function latestOf(days: readonly Day[]): Day {
@@ -32,7 +38,7 @@ export function monthOf(day: Day): Month {
 export function shiftMonth(month: Month, months: number): Month {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);
-  return monthOf(first.toISOString());
+  return monthOf(dayOf(first));
 }
 
 /** Only to compare days with: it may be a 31 February. */
