@@ -98,7 +98,7 @@ async function habitsOf({ rows, interview, headerOf }: Study<Row>): Promise<Habi
     if (row.nightMinutes && row.nightMinutes <= hours) habits.night ??= interview.ask(NIGHT_HOURS);
     if (row.holidayMinutes && hours > 0) habits.holiday ??= interview.ask(HOLIDAY_HOURS);
   }
-  return { ...habits, night: habits.night ?? interview.answerTo(NIGHT_HOURS.id) };
+  return { ...habits, night: habits.night ?? interview.recall(NIGHT_HOURS) };
 }
 
 function hoursIn({ minutes, addedMinutes }: Partial<Row>): number {
