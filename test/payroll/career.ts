@@ -38,11 +38,12 @@ function drawJob(random: Random, name: string, from: string, length: number) {
   const contractType: string = length > 0 ? random.pick(TYPES) : 'INTERIM';
   const pieces = [];
   let start = from;
+  const renewalOdds = length === 4 ? random.pick([0.3, 0.85]) : 0.3;
   do {
     const end = earlier(plus(start, random.between(length / 2, length)), '2026-12-31');
     pieces.push({ ref: `${name}-${pieces.length}`, from: start, to: end });
     start = plus(end, 1);
-  } while (length > 0 && start < '2026-12-20' && random.chance(0.3));
+  } while (length > 0 && start < '2026-12-20' && random.chance(renewalOdds));
 
   const last = pieces.at(-1)!;
   const endedBy =
@@ -71,25 +72,27 @@ function drawJob(random: Random, name: string, from: string, length: number) {
       : null,
     /** Paid each day, and never sent to Jalon. */
     unsentCents: random.chance(0.06) ? 450 : 0,
-    days: drawDays(random, span(from, to), holidays, length === 0),
+    days: drawDays(random, span(from, to), holidays),
   };
 }
 
-function drawDays(random: Random, dates: string[], holidays: string, anyDay: boolean) {
+function drawDays(random: Random, dates: string[], holidays: string) {
   const length = random.pick([
     () => 420,
     () => 468,
+    (date: string) => (weekday(date) < 4 ? 480 : 420),
     () => 15 * random.between(24, 40),
     () => random.between(300, 600),
   ]);
+  const weekdays = random.pick([1, 0.98]);
   const weekends = random.chance(0.25) ? 0.3 : 0;
   const nights = random.pick([0, 0, 0.3, 1]);
   return dates.flatMap((date) => {
     const isHoliday = HOLIDAYS.includes(date) && holidays !== 'worked';
     if (isHoliday)
       return weekday(date) < 5 ? { date, minutes: 0, nightMinutes: 0, offMinutes: 420 } : [];
-    if (!anyDay && !random.chance(weekday(date) < 5 ? 0.98 : weekends)) return [];
-    const minutes = length();
+    if (date !== dates[0] && !random.chance(weekday(date) < 5 ? weekdays : weekends)) return [];
+    const minutes = length(date);
     return { date, minutes, nightMinutes: Math.round(minutes * nights), offMinutes: 0 };
   });
 }

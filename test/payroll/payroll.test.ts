@@ -3,7 +3,7 @@ import { checksOf } from '@shared/pay/check/check';
 import { declarationOf } from '@shared/pay/check/declaredFigures';
 import { ledgerFor } from '../support/ledger';
 import { minutesOf, span, sum } from './calendar';
-import { plantShortfall } from './faults';
+import { lowerRate, plantShortfall, repayShortfall } from './faults';
 import { notesDue } from './notes';
 import { simulateYear, type Run, type Year } from './year';
 
@@ -55,6 +55,18 @@ describe.each(Array.from({ length: YEARS }, (_, rank) => FIRST_SEED + rank))('ye
       if (to < lost.weekStart) continue;
       expect(missingFrom(ledger(summariesOf(year.runs.slice(0, rank + 1)))), to).toBe(0);
     }
+  });
+
+  test('nothing is missing once a shortfall is repaid, at once or in two instalments', () => {
+    const repaid = [1, 2, 3].flatMap(() => repayShortfall(year) ?? []);
+    const stillShort = repaid.filter(({ sent }) => missing(sent) > 0);
+    expect(stillShort.map(({ sent, ...fault }) => fault)).toEqual([]);
+  });
+
+  test('a rate that is too low all year is found on every salary', () => {
+    const { sent, cents, proven, tolerance } = lowerRate(year);
+    expect(missing(sent)).toBeGreaterThanOrEqual(proven - tolerance);
+    expect(missing(sent)).toBeLessThanOrEqual(cents + tolerance);
   });
 
   test('what cannot be proven gets its note, and each hour and euro is declared once', () => {

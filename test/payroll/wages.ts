@@ -2,7 +2,7 @@ import { earlier, fullTime, HOLIDAYS, plus, span, sum, sunday } from './calendar
 import { papersOf, type Job } from './career';
 
 export interface Habits {
-  periods: 'months' | 'wholeWeeks' | 'weeks';
+  periods: 'months' | 'toThe20th' | 'wholeWeeks' | 'weeks';
   cutWeek: 'byDay' | 'upliftWaits' | 'overtimeWaits' | 'weekWaits';
   allowances: 'atTheEnd' | 'eachContract' | 'monthly';
   /** Rounds each hourly price to the cent before it multiplies. */
@@ -25,6 +25,8 @@ export interface Item {
   cents: number;
   /** For an allowance or a statement's sum, the day by which it must be paid. */
   dueOn?: string;
+  /** Earned on a public holiday, which a statement may list as worked though it was a day off. */
+  onHoliday?: boolean;
   /** Jalon has no proof of it. */
   unproven?: boolean;
 }
@@ -89,6 +91,8 @@ export function wagesOf(job: Job, habits: Habits): Item[] {
         for (const { label, kind, per, cents, percent } of job.premiums) {
           if (extras.some((extra) => extra.label === label)) continue;
           add(kind, date, 0, (units[per] / 60) * (cents ?? (rate * percent) / 100));
+          if (isHoliday && units[per] > 0 && per !== 'nightHour')
+            items.at(-1)!.onHoliday = job.premiums.every((one) => one.per !== 'holidayHour');
         }
         if (minutes > 0) add('premium', date, 0, job.unsentCents, true);
       }

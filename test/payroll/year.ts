@@ -56,7 +56,15 @@ export type Year = ReturnType<typeof simulateYear>;
 export type Run = Year['runs'][number];
 
 function drawHabits({ pick, chance }: Random): Habits {
-  const periods = pick(['months', 'months', 'months', 'months', 'wholeWeeks', 'weeks'] as const);
+  const periods = pick([
+    'months',
+    'months',
+    'months',
+    'months',
+    'toThe20th',
+    'wholeWeeks',
+    'weeks',
+  ] as const);
   const cutWeek = pick(['byDay', 'byDay', 'upliftWaits', 'overtimeWaits', 'weekWaits'] as const);
   return {
     periods,
@@ -87,7 +95,8 @@ function allowancesOf(job: Job, wages: Item[], { allowances }: Habits): Item[] {
       const onIfm = { ...item, unproven: wage.unproven || mayForfeit };
       return [
         { ...onIfm, kind: 'ifm', cents: ifm },
-        { ...item, kind: 'iccp', cents: (ifm + (wage.kind === 'bonus' ? 0 : wage.cents)) / 10 },
+        { ...onIfm, kind: 'iccp', cents: ifm / 10 },
+        { ...item, kind: 'iccp', cents: wage.kind === 'bonus' ? 0 : wage.cents / 10 },
       ];
     });
 }
@@ -112,12 +121,13 @@ function offerIfm(random: Random, job: Job, items: Item[], { listsSavings }: Hab
   ];
 }
 
-const DAYS = span('2025-12-29', '2027-03-01');
+const DAYS = span('2025-12-21', '2027-03-01');
 
 function periodsOf({ periods }: Habits) {
   const firsts = DAYS.filter((day) => day.endsWith('-01'));
   const starts = {
     months: firsts,
+    toThe20th: DAYS.filter((day) => day.endsWith('-21')),
     wholeWeeks: firsts.map(monday),
     weeks: DAYS.filter((day) => weekday(day) === 0),
   }[periods];

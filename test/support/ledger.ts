@@ -80,7 +80,16 @@ export const pay = (
   ...rest,
 });
 
+export const HOURS_35 = [7, 7, 7, 7, 7];
 export const HOURS_39 = [8, 8, 8, 8, 7];
+export const weeksFrom = (monday: string, count: number, hours = HOURS_35) =>
+  Array.from({ length: count }, (_, rank) => weekOf(shiftDay(monday, 7 * rank), hours));
+/** An assignment of one 35 h week. */
+export const weekLong = (monday: string, rest = {}) => ({
+  endAt: shiftDay(monday, 4),
+  weeks: weeksFrom(monday, 1),
+  ...rest,
+});
 export const ALLOWANCES = { ifmCents: 5200, iccpCents: 5720 };
 export const ENDED = { endAt: '2027-01-08', weeks: [weekOf('2027-01-04', HOURS_39)] };
 export const RUNNING = {

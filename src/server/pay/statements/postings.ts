@@ -37,14 +37,15 @@ export function postingsOf(
   return rows.map((row) => {
     const { id, department, rates, premiums, startAt } = row;
     const weeks = statements.get(id) ?? [];
-    const holidays = holidaysOfWeeks(
-      department,
-      weeks.map(({ weekStart }) => weekStart),
-    );
+    const startsOn = agencyDay(startAt);
+    const holidays = holidaysOfWeeks(department, [
+      startsOn,
+      ...weeks.map(({ weekStart }) => weekStart),
+    ]);
     const terms = { rules: payRulesOf(row), rates, premiums, holidays };
     return {
       ...row,
-      startsOn: agencyDay(startAt),
+      startsOn,
       terms,
       weeks: weeks.map(({ weekStart, hourlyRateCents, baseRateCents, days, extras }) => ({
         terms,

@@ -1,17 +1,18 @@
 import { sumOf } from '../../lists';
 import { isWithin, monthOf, monthRange, shiftDay, shiftMonth } from '../../time';
+import { ALLOWANCE_LINES, EXTRA_LINES } from '../salaries/payLines';
 import { allowanceEntriesOf } from './allowanceEntries';
-import { engagementsOf, type Engagement } from './engagements';
+import { engagementsOf, workingDayAfter, type Engagement } from './engagements';
 import { payOff, unpaidOf, wageEntriesOf, type Entry } from './entries';
 import { doubtsOf } from './legalDoubts';
 import type { PayRecords } from './records';
-import { payRunsOf, rankOfRun } from './runs';
+import { payRunsOf } from './runs';
 import { allowancesPaid } from './savings';
 import { schedule, type ScheduledRun } from './schedule';
-import { recallLeave, settleAllowance } from './settleAllowances';
-import { EXTRA_LINES, recallSums, settleExtras } from './settleExtras';
+import { settleAllowance } from './settleAllowances';
+import { doubtHolidayExtras, recallSums, settleExtras } from './settleExtras';
 import { settleHours } from './settleHours';
-import { emptySettlement, type Settlement } from './settlement';
+import { emptySettlement, post, type Settlement } from './settlement';
 
 /**
  * One worker's running account: what they earned, and each salary set against it. The check, the
@@ -39,44 +40,57 @@ export function accountOf(records: PayRecords): Account {
   const lapsedBefore = earned.some(({ date }) => date > paidTo)
     ? paidTo
     : monthRange(shiftMonth(monthOf(today), -1)).from;
-  const scheduled = schedule(runs, { engagements, entries: earned, doubts, lapsedBefore });
+  const scheduled = schedule(runs, {
+    engagements,
+    entries: earned,
+    doubts,
+    minimumWages,
+    lapsedBefore,
+  });
 
   // A levelling can be negative, so it comes first: it frees money for the entries after it.
   const wages = [...scheduled.flatMap(({ levelling }) => levelling ?? []), ...earned];
-  const entries = [...wages, ...allowanceEntriesOf(engagements, wages, runs)];
-  // A payout that no salary came to pay is what the last one lacks.
-  for (const entry of entries) {
-    if (entry.heldBy === 'payout' && entry.dueOn > paidTo && entry.dueOn < lapsedBefore)
+  const settlements = scheduled.map(emptySettlement);
+  // Wages come first: a sum's allowances accrue with the salary that paid it.
+  settleWages(settlements, wages);
+
+  const allowances = allowanceEntriesOf(engagements, wages, runs);
+  // What no salary came to pay is what the last one lacks: a payout, or the allowances of an
+  // engagement that had only days off left.
+  for (const entry of allowances.filter(({ dueOn }) => paidTo < dueOn && dueOn < lapsedBefore)) {
+    const { holidays } = entry.engagement.postings[0].terms;
+    if (entry.heldBy === 'payout' || (paidTo && entry.dueOn < workingDayAfter(paidTo, 1, holidays)))
       entry.dueOn = paidTo;
   }
-  return { engagements, entries, settlements: settle(scheduled, entries, engagements) };
+  settleAllowances(settlements, allowances, engagements);
+  return { engagements, entries: [...wages, ...allowances], settlements };
 }
 
-function settle(
-  runs: readonly ScheduledRun[],
-  entries: readonly Entry[],
-  engagements: readonly Engagement[],
-): Settlement[] {
-  const settlements = runs.map(emptySettlement);
-  for (const entry of entries) {
-    const rank = rankOfRun(runs, entry.dueOn);
-    settlements[rank]?.due.push(entry);
-    if (entry.payableFrom === entry.dueOn) continue;
-    for (const { payable } of settlements.slice(rankOfRun(runs, entry.payableFrom), rank))
-      payable.push(entry);
-  }
-
+function settleWages(settlements: readonly Settlement[], wages: readonly Entry[]): void {
+  post(settlements, wages);
   const earlier: Settlement[] = [];
-  let reportedCents = 0;
   for (const [rank, settlement] of settlements.entries()) {
-    const { run, payable } = settlement;
     settleHours(settlement, earlier);
     const next = settlements[rank + 1];
     for (const line of EXTRA_LINES) {
       if (next) recallSums(settlement, next, line);
+      doubtHolidayExtras(settlement, line);
       settleExtras(settlement, earlier, line);
     }
+    earlier.push(settlement);
+  }
+}
 
+function settleAllowances(
+  settlements: readonly Settlement[],
+  allowances: readonly Entry[],
+  engagements: readonly Engagement[],
+): void {
+  post(settlements, allowances);
+  const earlier: Settlement[] = [];
+  let reportedCents = 0;
+  for (const [rank, settlement] of settlements.entries()) {
+    const { run, payable } = settlement;
     // What the worker saved in the app is already theirs: a summary only reports it, sooner or later.
     const savedCents = sumOf(run.salaries, (salary) => salary.savingsCents);
     const reported =
@@ -85,9 +99,9 @@ function settle(
     const saved = payable.filter(({ heldBy }) => heldBy === 'savings');
     const unreported = Math.max(0, unpaidOf(saved) - reported);
     const paid = allowancesPaid(settlement, earlier, savedCents - reported);
-    settleAllowance(settlement, earlier, 'ifmCents', paid.ifmCents);
-    recallLeave(settlement, settlements.slice(rank + 1));
-    settleAllowance(settlement, earlier, 'iccpCents', paid.iccpCents);
+    const later = settlements.slice(rank + 1);
+    for (const line of ALLOWANCE_LINES)
+      settleAllowance(settlement, { earlier, later }, line, paid[line]);
     settlement.setAsideCents = unpaidOf(
       payable.filter(
         ({ heldBy, engagement }) => heldBy && heldBy !== 'sequel' && isWithin(run, engagement.to),
@@ -97,7 +111,6 @@ function settle(
     payOff(saved, Math.max(0, unpaidOf(saved) - unreported));
     earlier.push(settlement);
   }
-  return settlements;
 }
 
 function savedInApp(engagements: readonly Engagement[], { to }: ScheduledRun): number {

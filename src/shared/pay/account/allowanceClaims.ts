@@ -1,4 +1,4 @@
-import { sumOf } from '../../lists';
+import { groupBy } from '../../lists';
 import { isWithin } from '../../time';
 import { allowancesOn, minutesOf } from '../../work/wages/calculation';
 import type { AllowanceLine } from '../salaries/payLines';
@@ -6,26 +6,39 @@ import { NEVER, onLine, type Entry } from './entries';
 import { allowanceRoundingCents } from './rounding';
 import type { Settlement } from './settlement';
 
-/** Earned by the run's end, not due yet, and not put to the worker's choice. */
+/** It depends on whether a job that the worker ended, or that led to a hire, was one assignment. */
+export function mayBeForfeit({ heldBy, dueOn }: Entry): boolean {
+  return heldBy === 'sequel' && dueOn === NEVER;
+}
+
+/** Earned by the run's end and sure to fall due, though not yet, and not put to the worker's choice. */
 export function accruedOn({ payable, run }: Settlement, line: AllowanceLine): Entry[] {
   return onLine(payable, line).filter(
-    ({ date, heldBy }) => date <= run.to && (heldBy === null || heldBy === 'sequel'),
+    ({ date, dueOn, heldBy }) => date <= run.to && dueOn !== NEVER && heldBy !== 'payout',
   );
 }
 
-/** What the sums of a cut week earn, where the run paid them before they fell due. */
-export function onSumsPaidAhead({ payable }: Settlement, line: AllowanceLine): number {
-  return sumOf(
-    onLine(payable, 'premiumsCents'),
-    ({ cents, unpaidCents, rules }) => allowancesOn(cents - unpaidCents, rules)[line],
+/** What each engagement that is over still holds. */
+export function heldWholes({ payable, run }: Settlement, line: AllowanceLine): Entry[][] {
+  const held = onLine(payable, line).filter(
+    (entry) => entry.engagement.to <= run.to && !mayBeForfeit(entry),
   );
+  return [...groupBy(soonestFirst(held), ({ engagement }) => engagement).values()];
 }
 
-/** A share paid earlier has had its rounding, but for the half cent that a last salary may set right. */
+export function isPayout(whole: readonly Entry[]): boolean {
+  return whole.some(({ heldBy }) => heldBy === 'payout');
+}
+
+export function soonestFirst(entries: Entry[]): Entry[] {
+  return entries.sort((a, b) => a.dueOn.localeCompare(b.dueOn));
+}
+
+/** A share that was paid whole has had its rounding, but for the half cent that a last salary may set right. */
 export function toleranceOn({ due, payable, run }: Settlement, line: AllowanceLine): number {
   const ended = payable.filter(({ engagement }) => isWithin(run, engagement.to));
   const shares = onLine([...due, ...ended], line);
-  const open = shares.filter(({ unpaidCents }) => unpaidCents > 0);
+  const open = shares.filter(({ oddCents }) => oddCents === null);
   return (
     allowanceRoundingCents(Math.max(run.paid.minutes, minutesOf(open))) +
     Math.floor((shares.length - open.length) / 2)
@@ -44,13 +57,16 @@ export function marginOn(
   );
   const entries = onLine([...due, ...open], line);
   const [since] = entries.map(({ engagement }) => engagement.from).sort();
-  if (!since || !entries[0]) return 0;
-  const spares = [...earlier, settlement]
-    .filter((one) => one.run.to >= since)
-    .map(({ spare }) => spare);
-  const { rules } = entries[0];
-  return spares.reduce((margin, spare) => {
-    const earned = allowancesOn(spare.grossCents + spare.premiumsCents, rules)[line];
+  if (!since) return 0;
+  // A run that paid its share has paid all that its own gross added.
+  const settled = earlier.findLastIndex(({ paidShares }) => paidShares.has(line));
+  const unsettled = [...earlier.slice(settled + 1), settlement].filter(
+    (one) => one.run.to >= since,
+  );
+  const allRules = [...new Set(entries.map(({ rules }) => rules))];
+  return unsettled.reduce((margin, { spare, partSumsCents }) => {
+    const gross = spare.grossCents + spare.premiumsCents + partSumsCents;
+    const earned = Math.max(...allRules.map((rules) => allowancesOn(gross, rules)[line]));
     return Math.max(0, margin + earned - spare[line]);
   }, 0);
 }

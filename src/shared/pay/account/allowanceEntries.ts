@@ -51,12 +51,13 @@ function fallingDue(
     if (last !== engagement) entry.heldBy = 'sequel';
   }
   // Where the IFM may be forfeit, so may the paid leave that it earns.
-  const forfeit = entries.filter(({ dueOn }) => dueOn === NEVER);
-  const onIfm = sumOf(forfeit, ({ cents, rules }) => percentOf(cents, rules.iccpPercent));
-  const undue = carve(onLine(entries, 'iccpCents'), onIfm).map((entry) => ({
-    ...entry,
-    dueOn: NEVER,
-  }));
+  const leave = groupBy(onLine(entries, 'iccpCents'), ({ date }) => date);
+  const undue = entries
+    .filter(({ dueOn }) => dueOn === NEVER)
+    .flatMap(({ date, cents, rules }) =>
+      carve(leave.get(date)!, percentOf(cents, rules.iccpPercent)),
+    )
+    .map((entry) => ({ ...entry, dueOn: NEVER }));
   const offered = engagement.postings.flatMap(({ allowances }) => allowances);
   return [
     ...entries,
@@ -80,8 +81,8 @@ function accrued(
     totals.set(percents, total);
     for (const part of groupBy(underRules, ({ dueOn }) => rankOfRun(runs, dueOn)).values()) {
       const before = allowancesOn(total.gross, rules, total.bonus);
-      total.gross += centsOf(part);
-      total.bonus += centsOf(part.filter(({ kind }) => kind === 'bonus'));
+      total.gross += earnedBy(part);
+      total.bonus += earnedBy(part.filter(({ kind }) => kind === 'bonus'));
       const after = allowancesOn(total.gross, rules, total.bonus);
       const date = latestOf(part.map(({ dueOn }) => dueOn));
       for (const kind of ['ifm', 'iccp'] as const) {
@@ -91,6 +92,11 @@ function accrued(
     }
   }
   return entries;
+}
+
+/** A salary's odd cents all go to its last entry, whichever engagement they came from. */
+function earnedBy(wages: readonly Entry[]): number {
+  return sumOf(wages, ({ cents, oddCents }) => cents - (oddCents ?? 0));
 }
 
 /** Takes out of the entries what was offered to the worker: the IFM, and the ICCP if it covers both. */

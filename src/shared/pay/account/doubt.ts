@@ -31,11 +31,13 @@ export function doubtOf(
   engagement: Engagement,
   code: Doubt['code'],
   date: Day,
-  { cents, minutes = 0 }: { cents: number; minutes?: number },
+  stake: { cents: number; minutes?: number; rules?: PayRules },
 ): Doubt[] {
+  const { cents, minutes = 0, rules = engagement.postings[0].terms.rules } = stake;
   if (cents <= 0) return [];
-  const rules = rulesWithin(engagement, engagement.postings[0].terms.rules);
-  return [{ code, date, minutes, cents, unpaidCents: cents, rules }];
+  return [
+    { code, date, minutes, cents, unpaidCents: cents, rules: rulesWithin(engagement, rules) },
+  ];
 }
 
 /** What a day off would have earned: an average day of these lines, overtime aside. */
@@ -45,11 +47,13 @@ export function usualMinutesOf(lines: readonly WageLine[], rules: PayRules): num
   return days && Math.round(Math.min(minutesOf(time) / days, rules.normalMinutes / 5));
 }
 
-/** What a salary may have paid of its doubts: all those of a code, or none of them. */
+/** What a salary may have paid of its doubts: none, one alone, or all those of some codes. The last is all. */
 export function mixesOf(doubts: readonly Doubt[]): Doubt[][] {
   let mixes: Doubt[][] = [[]];
   for (const same of groupBy(doubts, ({ code }) => code).values()) {
     mixes = [...mixes, ...mixes.map((mix) => [...mix, ...same])];
   }
-  return mixes;
+  // A low rate is one doubt a day, and no payroll would mend one day alone.
+  const alone = doubts.filter(({ code }) => code !== 'below_minimum_wage').map((doubt) => [doubt]);
+  return [[], ...alone, ...mixes.slice(1)];
 }

@@ -15,6 +15,8 @@ export interface Engagement extends DayRange {
   forfeitsIfm: boolean;
   /** The same job, taken up again by the next working day: it may be a renewal that is not named so. */
   sequel: Engagement | null;
+  /** Shared by all the engagements that follow each other so. */
+  job: DayRange;
 }
 
 /** Earliest first. */
@@ -38,20 +40,28 @@ export function engagementsOf(postings: readonly Posting[]): Engagement[] {
     engagements.filter(({ from, to }) => from <= to),
     ({ postings }) => jobOf(postings[0]),
   );
-  for (const one of engagements)
+  for (const one of [...engagements].reverse()) {
     one.sequel = sequelOf(one, byJob.get(jobOf(one.postings.at(-1)!)) ?? []);
+    one.job = one.sequel?.job ?? one.job;
+    one.job.from = one.from;
+  }
   return engagements;
 }
 
 function engagementOf(postings: Engagement['postings']): Engagement {
   const lines = wageLinesOf(postings.flatMap(({ weeks }) => weeks));
-  const days = [...postings.map(lastDayOf), ...lines.map(({ date }) => date)];
+  const from = lines.reduce(
+    (first, { date }) => (date < first ? date : first),
+    postings[0].startsOn,
+  );
+  const to = latestOf([...postings.map(lastDayOf), ...lines.map(({ date }) => date)]);
   return {
     postings,
     lines,
+    from,
+    to,
     sequel: null,
-    from: lines.reduce((first, { date }) => (date < first ? date : first), postings[0].startsOn),
-    to: latestOf(days),
+    job: { from, to },
     forfeitsIfm: postings.some(
       ({ cancellation }) => cancellation?.by === 'worker' || cancellation?.by === 'hired',
     ),
@@ -60,10 +70,6 @@ function engagementOf(postings: Engagement['postings']): Engagement {
 
 export function rulesWithin({ forfeitsIfm }: Engagement, rules: PayRules): PayRules {
   return forfeitsIfm ? { ...rules, ifmPercent: 0 } : rules;
-}
-
-export function goesOnAfter({ to, sequel }: Engagement, day: Day): boolean {
-  return to > day || (sequel !== null && goesOnAfter(sequel, day));
 }
 
 function jobOf({ client, title }: Posting): string {

@@ -1,5 +1,5 @@
 import { sumOf } from '../../lists';
-import { isWithin, monthOf, shiftDay, type Day, type DayRange } from '../../time';
+import { isWithin, latestOf, monthOf, shiftDay, type Day, type DayRange } from '../../time';
 import { lastDayOf } from '../../work/assignments/schedule';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
 import { priceOf, type WageLine } from '../../work/wages/lines';
@@ -14,6 +14,7 @@ export const NEVER: Day = '9999-12-31';
 /** The line of a salary that pays each kind. Overtime is two entries: its time, and its uplift. */
 const LINE_OF = {
   hours: 'grossCents',
+  possibleOvertime: 'grossCents',
   overtime: 'grossCents',
   uplift: 'grossCents',
   holiday: 'grossCents',
@@ -42,6 +43,10 @@ export interface Entry {
   unpaidCents: number;
   /** Of an allowance, what was paid while its engagement still ran. */
   aheadCents: number;
+  /** What payroll's rounding added to `cents`, once it has taken payroll's own figure. */
+  oddCents: number | null;
+  /** A contract's premium or expense for hours on a public holiday, which may be a day off in the same column. */
+  restsOnHoliday: boolean;
   /** Why an allowance does not fall due at its engagement's end. */
   heldBy: 'pending' | 'payout' | 'savings' | 'sequel' | null;
 }
@@ -66,6 +71,8 @@ export function entryOf(
     cents,
     unpaidCents: cents,
     aheadCents: 0,
+    oddCents: null,
+    restsOnHoliday: false,
     heldBy: null,
   };
 }
@@ -106,6 +113,7 @@ function goTogether(a: WageLine, b: WageLine, run: DayRange | undefined): boolea
   if (a.week !== b.week || a.kind !== b.kind || a.source !== b.source) return false;
   if (a.hourlyRateCents !== b.hourlyRateCents || a.overtimePercent !== b.overtimePercent)
     return false;
+  if (a.mayBeOvertime !== b.mayBeOvertime || restsOnHoliday(a) || restsOnHoliday(b)) return false;
   if (a.date >= b.date || monthOf(a.date) !== monthOf(b.date)) return false;
   return !run || (run.from <= a.date && b.date <= run.to);
 }
@@ -121,12 +129,21 @@ function entriesOfLine(engagement: Engagement, line: WageLine): Entry[] {
     ];
   }
   const entry = entryOf(engagement, rules, line);
+  if (line.mayBeOvertime) entry.kind = 'possibleOvertime';
+  entry.restsOnHoliday = restsOnHoliday(line);
   // A statement's sum has a week and no day, so either salary of a cut week may pay it.
   if (source && !('per' in source)) {
-    entry.payableFrom = week.weekStart;
+    entry.payableFrom = latestOf([week.weekStart, engagement.from]);
     entry.dueOn = statementEnd(engagement, line);
   }
   return [entry];
+}
+
+/** A contract with a holiday premium expects work on those days, so its statements are believed. */
+function restsOnHoliday({ source, date, week }: WageLine): boolean {
+  const { holidays, premiums } = week.terms;
+  if (!source || !('per' in source) || !holidays.has(date)) return false;
+  return premiums.every(({ per }) => per !== 'holidayHour') && source.per !== 'nightHour';
 }
 
 /** A statement stops on Sunday, or with its own assignment: a renewal has another. */

@@ -4,6 +4,7 @@ import {
   daysFromTo,
   isWeekday,
   latestOf,
+  mondayOf,
   monthOf,
   monthRange,
   monthsAfter,
@@ -19,7 +20,8 @@ import { doubtOf, usualMinutesOf, type Doubt } from './doubt';
 import { workingDayAfter, type Engagement } from './engagements';
 import { holidayDoubtsOf } from './holidayDoubts';
 import type { Posting } from './records';
-import { roundingCents } from './rounding';
+import { isNear, roundingCents } from './rounding';
+import type { PayRun } from './runs';
 
 /** What a CDI intérimaire is paid each month at least, at the minimum wage (L1251-58-3). */
 const GUARANTEED_HOURS = 151.67;
@@ -66,7 +68,7 @@ function sharedWeek(same: readonly { engagement: Engagement; week: WorkedWeek }[
     centsOf(timeLinesOf(all, holidaysCount)) -
     sumOf(apart, (weeks) => centsOf(timeLinesOf(weeks, holidaysCount)));
 
-  const last = timeLinesOf(all).at(-1);
+  const last = timeLinesOf(all).findLast(({ kind }) => kind === 'hours');
   const owner = same.find(({ week }) => week === last?.week);
   if (!last || !owner) return [];
   const doubt = (code: Doubt['code'], cents: number): Doubt[] =>
@@ -108,12 +110,29 @@ function belowGuarantee(
   const doubts: Doubt[] = [];
   for (let month = monthOf(first.from); month <= lastMonth; month = shiftMonth(month, 1)) {
     const { from, to } = monthRange(month);
-    const guarantee = Math.round(GUARANTEED_HOURS * minimumWageOn(wages, from, first.postings[0]));
-    const cents = guarantee - centsOf(earned.get(month) ?? []);
+    const cents = guaranteeOn(from, first, wages) - centsOf(earned.get(month) ?? []);
     // A day that the month's salary covers even if its period stops on the last Sunday.
     doubts.push(...doubtOf(first, 'below_guarantee', shiftDay(to, -6), { cents }));
   }
   return doubts;
+}
+
+function guaranteeOn(day: Day, { postings }: Engagement, wages: MinimumWages): number {
+  return Math.round(GUARANTEED_HOURS * minimumWageOn(wages, day, postings[0]));
+}
+
+/** A salary of just the guarantee was topped up to it, whichever days it pays. */
+export function isToppedUp(
+  { paid, from, to }: PayRun,
+  engagements: readonly Engagement[],
+  wages: MinimumWages,
+): boolean {
+  const contract = engagements.find(
+    (one) => one.postings[0].contractType === 'CDI_INT' && one.to >= mondayOf(from),
+  );
+  if (!contract || to < contract.from) return false;
+  const tolerance = roundingCents(60 * GUARANTEED_HOURS);
+  return isNear(paid.grossCents + paid.premiumsCents, guaranteeOn(to, contract, wages), tolerance);
 }
 
 function endedEarly(engagement: Engagement, all: readonly Engagement[]): Doubt[] {

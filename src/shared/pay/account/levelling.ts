@@ -1,20 +1,30 @@
 import type { ContractType } from '../../hiring/offers/offer';
-import { groupBy } from '../../lists';
-import { daysBetween, daysFromTo, isWeekday, isWithin } from '../../time';
+import { groupBy, sumOf } from '../../lists';
+import {
+  daysBetween,
+  daysFromTo,
+  isWeekday,
+  isWithin,
+  mondayOf,
+  type Day,
+  type DayRange,
+} from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
-import { priceOf } from '../../work/wages/lines';
+import { priceOf, type WageLine } from '../../work/wages/lines';
+import { rateOn } from '../../work/wages/rates';
 import type { PayRules } from '../../work/wages/rules';
-import type { Engagement } from './engagements';
 import { entryOf, type Entry } from './entries';
 import type { PayRun } from './runs';
 
 /** Those that may be paid the same each month, whatever its number of days (L3242-1). */
 const MONTHLY_PAID: readonly ContractType[] = ['CDD', 'CDI', 'ALTERNANCE', 'APPRENTISSAGE'];
 
-/** The entries that would bring one engagement's month to a level 151.67 h. */
+const PLAIN: readonly Entry['kind'][] = ['hours', 'possibleOvertime', 'holiday'];
+
+/** The entries that would bring one job's month to a level 151.67 h. */
 export interface LevelMonth {
-  engagement: Engagement;
-  /** Whatever was worked, or with the days not worked taken off. The one that owes less is first. */
+  job: DayRange;
+  /** The first also serves for a month whose hours are wrong. */
   ways: Entry[];
   /** The run is one month, and the contract covers it all. */
   isWhole: boolean;
@@ -31,19 +41,19 @@ export function levelMinutesOf({ normalMinutes }: PayRules): number {
 export function levelMonthsOf(run: PayRun, own: readonly Entry[]): LevelMonth[] {
   const plain = own.filter(
     ({ kind, date, engagement }) =>
-      (kind === 'hours' || kind === 'holiday') &&
+      PLAIN.includes(kind) &&
       date >= run.from &&
       MONTHLY_PAID.includes(engagement.postings[0].contractType),
   );
   if (plain.length === 0 || daysBetween(run.from, run.to) < 27) return [];
 
-  const weekdays = daysFromTo(run.from, run.to).filter(isWeekday).length;
-  return [...groupBy(plain, ({ engagement }) => engagement)].map(([engagement, entries]) => {
-    const { rules, date } = entries[Math.floor(entries.length / 2)]!;
-    const days = engagement.lines.filter((line) => line.minutes > 0 && isWithin(run, line.date));
+  return [...groupBy(plain, ({ engagement }) => engagement.job)].map(([job, entries]) => {
+    const { engagement, rules, date } = entries[Math.floor(entries.length / 2)]!;
+    const days = [...new Set(entries.map((entry) => entry.engagement))].flatMap(({ lines }) =>
+      lines.filter((line) => line.minutes > 0 && isWithin(run, line.date)),
+    );
     const rates = days.map((line) => line.hourlyRateCents);
-    const ways = [minutesOf(entries), Math.round((weekdays * rules.normalMinutes) / 5)]
-      .sort((a, b) => b - a)
+    const ways = countsOf(run, rules, entries, days)
       .map((countedMinutes) => {
         const minutes = levelMinutesOf(rules) - countedMinutes;
         // In the month of a raise, either rate may have been used: take the one that claims less.
@@ -52,10 +62,36 @@ export function levelMonthsOf(run: PayRun, own: readonly Entry[]): LevelMonth[] 
       })
       // No payroll takes off so many absences that most of what was worked goes unpaid.
       .filter(({ minutes }) => -minutes < minutesOf(entries) / 2);
-    const isWhole =
-      daysBetween(run.from, run.to) < 31 && engagement.from <= run.from && run.to <= engagement.to;
-    const isOrdinary = isWhole && run.to < engagement.to && new Set(rates).size === 1;
+    const isWhole = daysBetween(run.from, run.to) < 31 && job.from <= run.from && run.to <= job.to;
+    const hasRaise =
+      new Set(rates).size > 1 ||
+      engagement.postings.some(
+        ({ terms }) => rateOn(terms.rates, run.from) !== rateOn(terms.rates, run.to),
+      );
+    const isOrdinary = isWhole && run.to < job.to && !hasRaise;
     const inQuarters = [...days, ...own].every(({ minutes }) => minutes % 15 === 0);
-    return { engagement, ways, isWhole, isOrdinary, inQuarters };
+    return { job, ways, isWhole, isOrdinary, inQuarters };
   });
+}
+
+/**
+ * The time that 151.67 h may stand for: whatever was worked, or a full month, so that absences come
+ * off, the greater first. Then with each week's absences, whatever other weeks add, and with a
+ * holiday's overtime on top.
+ */
+function countsOf(
+  run: PayRun,
+  { normalMinutes }: PayRules,
+  plain: readonly Entry[],
+  days: readonly WageLine[],
+): number[] {
+  const weekdays = daysFromTo(run.from, run.to).filter(isWeekday);
+  const fullTime = (some: Day[]): number => Math.round((some.length * normalMinutes) / 5);
+  const worked = groupBy(days, ({ date }) => mondayOf(date));
+  const absent = sumOf([...groupBy(weekdays, mondayOf)], ([monday, week]) =>
+    Math.max(0, fullTime(week) - minutesOf(worked.get(monday) ?? [])),
+  );
+  const proven = plain.filter(({ kind }) => kind !== 'possibleOvertime');
+  const byMonth = [minutesOf(plain), fullTime(weekdays)].sort((a, b) => b - a);
+  return [...new Set([...byMonth, minutesOf(plain) + absent, minutesOf(proven) + absent])];
 }

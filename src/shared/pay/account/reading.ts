@@ -1,30 +1,11 @@
+import { groupBy } from '../../lists';
+import type { DayRange } from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
 import type { Doubt } from './doubt';
-import type { Engagement } from './engagements';
-import type { Entry, Hours } from './entries';
+import { strainOfExtras } from './extrasFit';
 import { fitOf, STRAIN } from './fit';
 import { HABITS, isWholeWeek, type Wait } from './habits';
-import type { LevelMonth } from './levelling';
-import { ROUNDING_MINUTES } from './rounding';
-import type { RatedRun } from './unstatedHours';
-
-/** What is known of a run before its habits are. */
-export interface Evidence {
-  run: RatedRun;
-  /** The hours that its own days earned, less those paid. */
-  gap: Hours;
-  /** The sets of doubts that it may have paid. */
-  mixes: Doubt[][];
-  waits: Wait[];
-  months: LevelMonth[];
-  isLast: boolean;
-}
-
-/** The habits that one run may have followed. */
-export interface Way {
-  wait: Wait;
-  levelling: Entry | null;
-}
+import { mayCount, mayWait, waysOf, type Evidence, type Way } from './ways';
 
 /** A summary does not say which habits payroll followed. This is one way to read it and all before it. */
 export interface Reading extends Way {
@@ -33,34 +14,29 @@ export interface Reading extends Way {
   strain: number;
   /** What is left unpaid, or negative if this run paid too much. */
   owedCents: number;
+  owedMinutes: number;
   /** A salary has been seen to pay a whole week that waited for it. */
   weeksWait: boolean;
   /** How the last month that could tell was counted. */
-  counted: { engagement: Engagement; isLevel: boolean } | null;
+  counted: { job: DayRange; isLevel: boolean } | null;
 }
 
 /**
  * The likeliest reading of each run, in the light of all the others. For each way to read a run, only
- * the likeliest past that leads to it is kept (Viterbi's algorithm).
+ * the likeliest past with arrears is kept, and the likeliest without (Viterbi's algorithm).
  */
 export function likeliestReadings(runs: readonly Evidence[]): Reading[] {
   let open: (Reading | null)[] = [null];
   for (const evidence of runs) {
     const pasts = open;
-    open = waysOf(evidence)
-      .map((way) => likeliest(pasts.map((before) => readAs(way, evidence, before))))
-      .filter((reading) => reading !== null);
+    open = waysOf(evidence).flatMap((way) => {
+      const readings = pasts.flatMap((before) => readAs(way, evidence, before) ?? []);
+      return [...groupBy(readings, ({ owedCents }) => owedCents > 0).values()].map(likeliest);
+    });
   }
   const readings = [];
   for (let reading = likeliest(open); reading; reading = reading.before) readings.push(reading);
   return readings.reverse();
-}
-
-function waysOf({ waits, months }: Evidence): Way[] {
-  const ways: Way[] = waits.map((wait) => ({ wait, levelling: null }));
-  for (const levelling of months.flatMap((month) => month.ways))
-    ways.push(...waits.filter((wait) => !isWholeWeek(wait)).map((wait) => ({ wait, levelling })));
-  return ways;
 }
 
 function likeliest(readings: readonly (Reading | null)[]): Reading | null {
@@ -80,22 +56,25 @@ function readAs(way: Way, evidence: Evidence, before: Reading | null): Reading |
     minutes: gap.minutes + (before?.wait.minutes ?? 0) + (levelling?.minutes ?? 0) - wait.minutes,
     cents: gap.cents + (before?.wait.cents ?? 0) + (levelling?.cents ?? 0) - wait.cents,
   };
-  if (!isPossible(way, evidence, before, unpaid)) return null;
+  const { owedCents = 0, owedMinutes = 0 } = before ?? {};
+  if (!mayWait(wait, evidence, unpaid, { owedMinutes, hasWaited: hasWaited(before) })) return null;
+  if (!mayCount(levelling, evidence, unpaid)) return null;
 
-  const owedCents = before?.owedCents ?? 0;
   const fit = fitOf(run, mixes, {
     unpaid,
     owedCents,
+    owedMinutes,
     lacksCutWeek:
+      !levelling &&
       unpaid.minutes + wait.minutes === waits.find((one) => one.habit === 'weekWaits')?.minutes,
     hoursNewlyWait: wait.minutes > 0 && !before?.weeksWait,
   });
   const counted = countedBy(way, evidence);
   const known = before?.counted ?? null;
-  const changesLevel =
-    known?.engagement === counted?.engagement && known?.isLevel !== counted?.isLevel;
+  const changesLevel = known?.job === counted?.job && known?.isLevel !== counted?.isLevel;
   // Level pay shows in its odd 40 minutes, which stay when quarters of an hour go missing.
   const isOdd = evidence.months.some(({ inQuarters }) => inQuarters) && unpaid.minutes % 15 !== 0;
+  const owed = owedAfter(owedCents, fit.lackCents);
   return {
     wait,
     levelling,
@@ -105,9 +84,11 @@ function readAs(way: Way, evidence: Evidence, before: Reading | null): Reading |
       (before?.strain ?? 0) +
       fit.strain +
       strainOfWait(wait, before, evidence.isLast && fit.lackCents > 0) +
+      strainOfExtras(evidence.extras, [before?.wait, wait], fit.lackCents > 0) +
       (changesLevel ? STRAIN.changeOfLevel : 0) +
       (isOdd ? STRAIN.oddMinutes : 0),
-    owedCents: owedAfter(owedCents, fit.lackCents),
+    owedCents: owed,
+    owedMinutes: owed > 0 ? Math.max(0, owedMinutes + (fit.lackCents && unpaid.minutes)) : 0,
     weeksWait:
       unpaid.minutes + minutesOf(fit.paidDoubts) === 0
         ? hasWaited(before)
@@ -125,37 +106,15 @@ function owedAfter(owedCents: number, lackCents: number): number {
   return lackCents > 0 ? Math.max(0, owedCents + lackCents) : Math.max(0, owedCents) + lackCents;
 }
 
-/** The rarer habits are only believed of a summary that lists their very hours. */
-function isPossible(
-  { wait, levelling }: Way,
-  { run, months }: Evidence,
-  before: Reading | null,
-  unpaid: Hours,
-): boolean {
-  // A salary that pays an assignment's leave has closed it, so its last week is not likely to wait.
-  if (wait.scope === 'ended' && run.paid.iccpCents > 0 && !hasWaited(before)) return false;
-  if (wait.scope !== 'running' && Math.abs(unpaid.minutes) > ROUNDING_MINUTES) return false;
-  if (months.length === 0 || unpaid.minutes === 0) return true;
-
-  // Hours that are right one way are not counted another.
-  const byTheHour = unpaid.minutes - (levelling?.minutes ?? 0);
-  if (months.some(({ ways }) => ways.some(({ minutes }) => byTheHour + minutes === 0)))
-    return false;
-  if (!levelling) return true;
-  return (
-    Math.abs(byTheHour) > ROUNDING_MINUTES &&
-    months.some(({ ways, isWhole }) => isWhole && ways[0] === levelling)
-  );
-}
-
 function countedBy({ levelling }: Way, { months }: Evidence): Reading['counted'] {
-  const { engagement } = levelling ?? months.find(({ isOrdinary }) => isOrdinary) ?? {};
-  return engagement ? { engagement, isLevel: levelling !== null } : null;
+  const job = levelling?.engagement.job ?? months.find(({ isOrdinary }) => isOrdinary)?.job;
+  return job ? { job, isLevel: levelling !== null } : null;
 }
 
 /** A short salary that none has followed yet has the benefit of the doubt, for all that may be waiting. */
 function strainOfWait({ habit, scope }: Wait, before: Reading | null, isInDoubt: boolean): number {
   const change = HABITS.indexOf(habit) - HABITS.indexOf(before?.wait.habit ?? habit);
   const isFree = change === 0 || (isInDoubt && change > 0);
-  return (isFree ? 0 : STRAIN.changeOfHabit) + (scope === 'running' ? 0 : STRAIN.unevenWait);
+  const isUneven = scope !== 'running' && !isInDoubt;
+  return (isFree ? 0 : STRAIN.changeOfHabit) + (isUneven ? STRAIN.unevenWait : 0);
 }

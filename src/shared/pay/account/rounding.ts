@@ -29,6 +29,7 @@ export function roundTo(entries: readonly Entry[], paidCents: number): number {
     const part = Math.max(odd, -entry.unpaidCents);
     entry.cents += part;
     entry.unpaidCents += part;
+    entry.oddCents = (entry.oddCents ?? 0) + part;
     odd -= part;
   }
   return odd;

@@ -1,133 +1,107 @@
-import { groupBy } from '../../lists';
 import type { AllowanceLine } from '../salaries/payLines';
-import { accruedOn, marginOn, onSumsPaidAhead, toleranceOn } from './allowanceClaims';
-import { NEVER, onLine, unpaidOf, type Entry } from './entries';
+import {
+  accruedOn,
+  heldWholes,
+  isPayout,
+  marginOn,
+  mayBeForfeit,
+  soonestFirst,
+  toleranceOn,
+} from './allowanceClaims';
+import {
+  forfeitIn,
+  isBackPay,
+  isForHeld,
+  isJust,
+  isMonthlyShare,
+  ownShareIn,
+  type Claims,
+} from './allowanceMeaning';
+import { onLine, unpaidOf, type Entry } from './entries';
 import { isNear, roundTo } from './rounding';
-import { arrearsOf, payAhead, payArrears, payDue, type Settlement } from './settlement';
-
-/** What an allowance that is paid beyond its due may be for. */
-interface Claims {
-  line: AllowanceLine;
-  /** The share so far of engagements that still run. */
-  share: number;
-  /** At most, the allowance on pay that was not checked. */
-  margin: number;
-  arrears: number;
-  tolerance: number;
-}
+import { arrearsOf, payAhead, payArrears, payDue, post, type Settlement } from './settlement';
 
 /** An allowance goes to what is due, then to what the rest looks meant for, then on account. */
 export function settleAllowance(
   settlement: Settlement,
-  earlier: readonly Settlement[],
+  { earlier, later }: Record<'earlier' | 'later', readonly Settlement[]>,
   line: AllowanceLine,
   cents: number,
 ): void {
-  const tolerance = toleranceOn(settlement, line);
-  const surplus = payDue(settlement, line, cents, tolerance);
-  if (surplus === 0) return;
-
   const claims = {
+    settlement,
+    earlier,
     line,
-    tolerance,
-    share: unpaidOf(accruedOn(settlement, line)),
+    accrued: accruedOn(settlement, line),
     margin: marginOn(settlement, earlier, line),
     arrears: arrearsOf(earlier, line),
+    tolerance: toleranceOn(settlement, line),
+    paysMonthly: [...earlier.slice(-3), settlement].some(({ paidShares }) =>
+      paidShares.has('ifmCents'),
+    ),
   };
-  const pay = isMonthlyShare(settlement, claims, surplus) ? payShare : payLate;
+  let left = payEarly(settlement, ownShareIn(claims, cents), cents);
+  left = payDue(settlement, line, left, claims.tolerance);
+  if (left === 0) return;
+
+  const forfeit = forfeitIn(claims, left);
+  recallLeave(forfeit, [settlement, ...later]);
+  left = payEarly(settlement, forfeit, left);
+  left = isMonthlyShare(claims, left) ? payShare(claims, left) : payLate(claims, left);
   const payable = soonestFirst(onLine(settlement.payable, line));
   const onAccount = payable.filter(({ heldBy }) => heldBy !== 'pending' && heldBy !== 'savings');
-  const left = payEarly(settlement, onAccount, pay(settlement, earlier, claims, surplus));
+  left = payEarly(settlement, onAccount, left);
   settlement.spare[line] += payEarly(settlement, payable, left);
 }
 
-function isMonthlyShare(settlement: Settlement, claims: Claims, cents: number): boolean {
-  const { line, share, margin, tolerance } = claims;
-  if (share === 0 || isBackPay(claims, cents)) return false;
-  if (isNear(cents, share, tolerance)) return true;
-  const most = share + margin + onSumsPaidAhead(settlement, line) + tolerance;
-  return cents > share && cents <= most && !isNear(cents, margin, tolerance);
-}
-
-/** A sum is taken for back pay if it is about the arrears, and nothing else is nearer. */
-function isBackPay({ arrears, share, margin, tolerance }: Claims, cents: number): boolean {
-  const others = [share, margin].map((sum) => Math.abs(cents - sum));
-  return arrears > 0 && isNear(cents, arrears, Math.min(2 * tolerance, ...others));
-}
-
 /** Pays the month's share, and whatever is exactly on top of it. Gives what is left. */
-function payShare(
-  settlement: Settlement,
-  earlier: readonly Settlement[],
-  claims: Claims,
-  cents: number,
-): number {
-  const { line, share, margin, tolerance } = claims;
-  const accrued = accruedOn(settlement, line);
-  if (isNear(cents, share, tolerance)) roundTo(accrued, cents);
+function payShare(claims: Claims, cents: number): number {
+  const { settlement, line, accrued, margin, tolerance } = claims;
+  if (isJust(claims, cents, unpaidOf(accrued))) settlement.paidShares.add(line);
+  if (isNear(cents, unpaidOf(accrued), tolerance)) roundTo(accrued, cents);
   const left = payEarly(settlement, accrued, cents);
-  if (isBackPay(claims, left)) return payArrears(settlement, earlier, line, left, tolerance);
+  if (isBackPay(claims, left)) return payBack(claims, left);
   const unchecked = isNear(left, margin, tolerance) ? left : 0;
   settlement.spare[line] += unchecked;
   return left - unchecked;
 }
 
-/** Pays allowances that were held, the one on pay that was not checked, then arrears. Gives what is left. */
-function payLate(
-  settlement: Settlement,
-  earlier: readonly Settlement[],
-  claims: Claims,
-  cents: number,
-): number {
-  const { line, share, margin, arrears, tolerance } = claims;
-  const left = isBackPay(claims, cents) ? cents : payHeld(settlement, claims, cents);
+/** Pays allowances that were held, arrears, then the one on pay that was not checked. Gives what is left. */
+function payLate(claims: Claims, cents: number): number {
+  const { settlement, line, accrued, margin, tolerance, paysMonthly } = claims;
+  const left = isBackPay(claims, cents) ? cents : payHeld(claims, cents);
+  if (isBackPay(claims, left)) return payBack(claims, left);
+  // From a payroll that pays month by month, it is a share that falls short.
+  if (paysMonthly && left < unpaidOf(accrued) && !isNear(left, margin, tolerance))
+    return payEarly(settlement, accrued, left);
+
   const closes = left < cents || onLine(settlement.due, line).length > 0;
-  // From a payroll that pays month by month, it may as well be a share that falls short.
-  const mayBeShare =
-    left < share &&
-    !isNear(left, margin, tolerance) &&
-    earlier.some(({ ahead }) => ahead[line] > 0);
-  const isUnchecked =
-    closes && !mayBeShare && !isBackPay(claims, left) && left <= margin + arrears + tolerance;
-  const unchecked = isUnchecked ? Math.min(left, margin) : 0;
-  settlement.spare[line] += unchecked;
-  return payArrears(settlement, earlier, line, left - unchecked, tolerance);
+  const isUnchecked = closes && isNear(left, margin, tolerance);
+  const rest = isUnchecked ? left : payBack(claims, left);
+  if (!closes || rest > margin + tolerance) return rest;
+  // Less than all of it may as well be a share, which would be claimed again.
+  settlement.spare[line] += isUnchecked ? rest : payEarly(settlement, accrued, rest);
+  return 0;
 }
 
-/** An IFM that might have been forfeit, and was paid, earns its ICCP: that is due with the rest. */
-export function recallLeave(settlement: Settlement, later: readonly Settlement[]): void {
-  const { due, payable, run } = settlement;
-  const inDoubt = payable.filter(({ heldBy, dueOn }) => heldBy === 'sequel' && dueOn === NEVER);
-  for (const [engagement, entries] of groupBy(inDoubt, (entry) => entry.engagement)) {
-    const closes = onLine(due, 'iccpCents').some((entry) => entry.engagement === engagement);
-    if (!closes || unpaidOf(onLine(entries, 'ifmCents')) > 0) continue;
-    const leave = onLine(entries, 'iccpCents');
-    for (const entry of leave) entry.dueOn = run.to;
-    due.push(...leave);
-    for (const one of [settlement, ...later])
-      one.payable = one.payable.filter((entry) => !leave.includes(entry));
-  }
-}
-
-/** What an engagement that is over still holds is paid whole: the one of that size, or the soonest due. */
-function payHeld(settlement: Settlement, { line, tolerance }: Claims, cents: number): number {
-  const held = soonestFirst(onLine(settlement.payable, line)).filter(
-    ({ engagement }) => engagement.to <= settlement.run.to,
-  );
-  const wholes = [...groupBy(held, ({ engagement }) => engagement).values()];
+/** A held allowance is paid whole: the one of that size, or the soonest due. */
+function payHeld(claims: Claims, cents: number): number {
+  const { settlement, line, tolerance } = claims;
+  const all = heldWholes(settlement, line);
+  const wholes = isForHeld(claims, cents) ? all : all.filter(isPayout);
   const meant = wholes.filter((whole) => isNear(unpaidOf(whole), cents, tolerance));
   let left = cents;
   for (const whole of [...meant, ...wholes]) {
     if (isNear(unpaidOf(whole), left, tolerance)) roundTo(whole, left);
     if (left >= unpaidOf(whole)) left = payEarly(settlement, whole, left);
     // Part of a payout that was asked for is likelier than all of an allowance that was not.
-    else if (whole.some(({ heldBy }) => heldBy === 'payout')) break;
+    else if (isPayout(whole)) break;
   }
   return left;
 }
 
-function soonestFirst(entries: Entry[]): Entry[] {
-  return entries.sort((a, b) => a.dueOn.localeCompare(b.dueOn));
+function payBack({ settlement, earlier, line, tolerance }: Claims, cents: number): number {
+  return payArrears(settlement, earlier, line, cents, tolerance);
 }
 
 function payEarly(settlement: Settlement, entries: readonly Entry[], cents: number): number {
@@ -140,4 +114,17 @@ function payEarly(settlement: Settlement, entries: readonly Entry[], cents: numb
     settlement.ahead[entry.line] += part;
   }
   return left;
+}
+
+/** An IFM that might have been forfeit, and was paid, earns its ICCP: that falls due with the rest. */
+function recallLeave(paid: readonly Entry[], open: readonly [Settlement, ...Settlement[]]): void {
+  for (const { engagement, date } of onLine(paid, 'ifmCents')) {
+    const leave = onLine([...open[0].due, ...open[0].payable], 'iccpCents').filter(
+      (entry) => entry.engagement === engagement && entry.date === date,
+    );
+    const recalled = leave.filter(mayBeForfeit);
+    for (const one of open) one.payable = one.payable.filter((entry) => !recalled.includes(entry));
+    for (const entry of recalled) entry.dueOn = soonestFirst(leave)[0]!.dueOn;
+    post(open, recalled);
+  }
 }

@@ -1,11 +1,11 @@
-import { sumOf } from '../../lists';
 import { centsOf, minutesOf } from '../../work/wages/calculation';
 import type { Doubt } from './doubt';
 import { hoursOf, onLine, payOff, unpaidOf, type Hours } from './entries';
 import { levelMinutesOf } from './levelling';
 import { ROUNDING_MINUTES, roundingCents } from './rounding';
+import type { ScheduledRun } from './schedule';
 import { arrearsOf, payArrears, payDue, type Settlement } from './settlement';
-import { isAtPlainRate, worthOfUnstated, type RatedRun } from './unstatedHours';
+import { worthOfUnstated, type RatedRun } from './unstatedHours';
 
 /** Doubts about time off, which a salary may pay as hours that no statement shows. */
 const ABOUT_TIME: readonly Doubt['code'][] = [
@@ -18,15 +18,16 @@ const ABOUT_TIME: readonly Doubt['code'][] = [
 /** Pay for hours goes to what is due, then to arrears, then to doubts. Unstated hours stay apart. */
 export function settleHours(settlement: Settlement, earlier: readonly Settlement[]): void {
   const { run, spare } = settlement;
-  const { paid, paidDoubts, doubts, levelling } = run;
+  if (mayBeBackPay(run, earlier)) run.paidDoubts = [];
+  const { paid, paidDoubts, doubts, levelling, wait } = run;
   const due = hoursOf(settlement.due);
   const tolerance = roundingCents(Math.max(due.minutes, paid.minutes));
 
   const excess = Math.max(0, paid.minutes - due.minutes);
   const forDoubts = Math.min(excess, minutesOf(paidDoubts));
-  const forHolidays = paidDoubts.length > 0 ? 0 : holidayMinutesIn(excess, doubts, earlier);
-  const unstated = forHolidays + repayMinutes(earlier, excess - forDoubts - forHolidays);
-  const doubtsCents = Math.min(paid.grossCents, centsOf(paidDoubts));
+  const shorts = earlier.filter(lacksHours);
+  const unstated = repayMinutes(shorts, excess - forDoubts);
+  const doubtsCents = Math.min(Math.max(0, paid.grossCents - due.cents), centsOf(paidDoubts));
   payOff(paidDoubts, Infinity);
   // A level month pays its public holidays with the rest.
   if (levelling && paid.minutes >= levelMinutesOf(levelling.rules)) {
@@ -39,7 +40,7 @@ export function settleHours(settlement: Settlement, earlier: readonly Settlement
     : setAside(
         run,
         { minutes: unstated, cents: paid.grossCents - due.cents },
-        unstated < excess ? arrearsOf(earlier, 'grossCents') : 0,
+        arrearsOf(shorts, 'grossCents'),
       );
 
   const cents = paid.grossCents - doubtsCents - asideCents;
@@ -58,33 +59,33 @@ export function settleHours(settlement: Settlement, earlier: readonly Settlement
   settlement.expected.grossCents -= prepaid;
   settlement.prepaidCents = prepaid;
   settlement.missingMinutes = Math.max(0, due.minutes - paid.minutes);
-  // Hours set aside beside a week that seems to wait may be that very week.
-  settlement.creditCents =
-    asideCents > 0 ? Math.min(asideCents + left, run.wait.cents) : unexplained;
-  spare.minutes = forDoubts + (unstated > ROUNDING_MINUTES ? unstated : 0);
+  // What nothing proves, beside a week that seems to wait, may be for that very week.
+  const unproven = (wait.minutes && asideCents) + doubtsCents + left;
+  settlement.creditCents = Math.max(Math.min(unproven, wait.cents), asideCents ? 0 : unexplained);
+  spare.minutes = forDoubts + unstated > ROUNDING_MINUTES ? forDoubts + unstated : 0;
   spare.grossCents += doubtsCents + asideCents + left;
 }
 
-/** Time paid beyond what is due is a holiday off the statements, if it looks more like that than back pay. */
-function holidayMinutesIn(
-  excess: number,
-  doubts: readonly Doubt[],
-  earlier: readonly Settlement[],
-): number {
-  const holidays = minutesOf(doubts.filter(({ code }) => code === 'holiday_unpaid'));
-  if (holidays === 0 || excess < holidays / 2) return 0;
-  const owed = sumOf(earlier.filter(lacksHours), (short) => short.missingMinutes);
-  return excess === owed ? 0 : Math.min(excess, holidays);
+/** What is proven comes before what is in doubt, unless this payroll has been seen to pay such things. */
+function mayBeBackPay({ paidDoubts, paid }: ScheduledRun, earlier: readonly Settlement[]): boolean {
+  if (paidDoubts.length === 0) return false;
+  const arrears = arrearsOf(earlier, 'grossCents');
+  if (arrears === 0 || centsOf(paidDoubts) > arrears + 2 * roundingCents(paid.minutes))
+    return false;
+  const seen = earlier.flatMap(({ run }) => run.paidDoubts.map(({ code }) => code));
+  return !paidDoubts.every(({ code }) => seen.includes(code));
 }
 
-function lacksHours({ shortLines, due }: Settlement): boolean {
-  return shortLines.has('grossCents') && unpaidOf(onLine(due, 'grossCents')) > 0;
+/** Hours whose money has come without them are settled. */
+function lacksHours({ missingMinutes, shortLines, due }: Settlement): boolean {
+  if (missingMinutes <= ROUNDING_MINUTES) return false;
+  return !shortLines.has('grossCents') || unpaidOf(onLine(due, 'grossCents')) > 0;
 }
 
 /** Time paid beyond what is due first makes up for earlier runs. Gives what is left of it. */
-function repayMinutes(earlier: readonly Settlement[], minutes: number): number {
+function repayMinutes(shorts: readonly Settlement[], minutes: number): number {
   let left = minutes;
-  for (const short of earlier.filter(lacksHours)) {
+  for (const short of shorts) {
     const part = Math.min(left, short.missingMinutes);
     short.missingMinutes -= part;
     left -= part;
@@ -92,10 +93,11 @@ function repayMinutes(earlier: readonly Settlement[], minutes: number): number {
   return left;
 }
 
-/** Beside hours that make up for earlier runs, they get what is left, if that is a plain rate. */
-function setAside(run: RatedRun, { minutes, cents }: Hours, arrearsCents: number): number {
-  const rest = { minutes, cents: cents - arrearsCents };
-  return worthOfUnstated(run, isAtPlainRate(run, rest) ? rest : { minutes, cents });
+/** Beside hours that make up for earlier runs, those with no statement get what is left. */
+function setAside(run: RatedRun, unstated: Hours, arrearsCents: number): number {
+  return arrearsCents > 0
+    ? Math.max(0, unstated.cents - arrearsCents)
+    : worthOfUnstated(run, unstated);
 }
 
 function takeCredit(previous: Settlement | undefined, wantedCents: number): number {

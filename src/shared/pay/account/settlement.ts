@@ -1,6 +1,7 @@
 import { figuresBy, type PayFigures, type PayLine } from '../salaries/payLines';
 import { onLine, payOff, unpaidOf, type Entry } from './entries';
 import { isNear, roundTo } from './rounding';
+import { rankOfRun } from './runs';
 import type { ScheduledRun } from './schedule';
 
 /** What one run was set against. What is missing is whatever of `due` is still unpaid. */
@@ -14,6 +15,10 @@ export interface Settlement {
   spare: PayFigures;
   /** Allowances paid for engagements that were still running. */
   ahead: PayFigures;
+  /** The lines on which that was just the share earned so far: payroll pays them month by month. */
+  paidShares: Set<PayLine>;
+  /** Premiums set against a cut week's sums without matching them, which may as well have no terms. */
+  partSumsCents: number;
   /** On each line that the run left short, what rounding may account for. */
   shortLines: Map<PayLine, number>;
   missingMinutes: number;
@@ -36,6 +41,8 @@ export function emptySettlement(run: ScheduledRun): Settlement {
     expected: none(),
     spare: none(),
     ahead: none(),
+    paidShares: new Set(),
+    partSumsCents: 0,
     shortLines: new Map(),
     missingMinutes: 0,
     backPayCents: 0,
@@ -43,6 +50,18 @@ export function emptySettlement(run: ScheduledRun): Settlement {
     creditCents: 0,
     setAsideCents: 0,
   };
+}
+
+/** Gives each entry to the run that must pay it, and to those before it that may. */
+export function post(settlements: readonly Settlement[], entries: readonly Entry[]): void {
+  const runs = settlements.map(({ run }) => run);
+  for (const entry of entries) {
+    const rank = rankOfRun(runs, entry.dueOn);
+    settlements[rank]?.due.push(entry);
+    if (entry.payableFrom === entry.dueOn) continue;
+    for (const { payable } of settlements.slice(rankOfRun(runs, entry.payableFrom), rank))
+      payable.push(entry);
+  }
 }
 
 /** Pays what falls due on one line, and gives what is left over beyond rounding. */
@@ -91,15 +110,20 @@ export function payArrears(
     .map(({ due, shortLines }) => ({
       entries: onLine(due, line),
       rounding: tolerance + shortLines.get(line)!,
-    }));
-  // A sum that is just what one salary lacked is meant for that one.
-  const meant = debts.filter(({ entries, rounding }) => isNear(unpaidOf(entries), cents, rounding));
+    }))
+    .filter(({ entries }) => unpaidOf(entries) > 0);
+  // A sum that is just what one salary lacked, and not what all did, is meant for that one.
+  const fromAll = Math.abs(cents - arrearsOf(earlier, line));
+  const meant = debts.find(({ entries, rounding }) =>
+    isNear(unpaidOf(entries), cents, Math.min(rounding, fromAll)),
+  );
 
+  const inOrder = meant ? [meant] : debts;
   let left = cents;
-  for (const { entries, rounding } of [...meant, ...debts]) {
+  for (const [rank, { entries, rounding }] of inOrder.entries()) {
     const owed = unpaidOf(entries);
-    if (left === 0 || owed === 0) continue;
-    if (isNear(left, owed, rounding)) roundTo(entries, left);
+    const isLast = left <= owed || rank === inOrder.length - 1;
+    if (left > 0 && isLast && isNear(left, owed, rounding)) roundTo(entries, left);
     left = payOff(entries, left);
   }
   settlement.backPayCents += cents - left;

@@ -11,10 +11,12 @@ import {
 } from '../../time';
 import { lastDayOf } from '../../work/assignments/schedule';
 import { priceOf, rateOf } from '../../work/wages/lines';
+import type { MinimumWages } from '../../work/wages/minimumWage';
 import { rateOn } from '../../work/wages/rates';
 import { LEGAL_PAY_RULES } from '../../work/wages/rules';
 import type { Engagement } from './engagements';
 import type { Hours } from './entries';
+import { isToppedUp } from './legalDoubts';
 import type { Posting } from './records';
 import { isNear, roundingCents } from './rounding';
 import type { PayRun } from './runs';
@@ -23,7 +25,7 @@ import type { PayRun } from './runs';
 interface PlainRates {
   /** One for each public holiday that the statements leave out. */
   ofHolidays: number[];
-  /** One for each day of an assignment's weeks that have no statement. */
+  /** One for each working day of an assignment's weeks that have no statement. */
   ofWeeks: number[];
   /** Those of all its assignments. */
   all: number[];
@@ -31,22 +33,26 @@ interface PlainRates {
   late: number[];
 }
 
-export type RatedRun = PayRun & { rates: PlainRates };
+export type RatedRun = PayRun & { rates: PlainRates; isToppedUp: boolean };
 
 const { normalMinutes, maxDayMinutes } = LEGAL_PAY_RULES;
 export const DAY_OFF_MINUTES = normalMinutes / 5;
 
-export function withRates(runs: readonly PayRun[], engagements: readonly Engagement[]): RatedRun[] {
+export function withRates(
+  runs: readonly PayRun[],
+  engagements: readonly Engagement[],
+  wages: MinimumWages,
+): RatedRun[] {
   let late: number[] = [];
   return runs.map((run) => {
     // From the Monday of its first week, which may have waited for it.
     const days = { from: mondayOf(run.from), to: run.to };
     const rates = { ofHolidays: [], ofWeeks: [], all: [], late };
-    for (const { postings } of engagements.filter((one) => rangesOverlap(one, days))) {
-      for (const posting of postings) addRates(rates, posting, days);
+    for (const { postings, job } of engagements.filter((one) => rangesOverlap(one, days))) {
+      for (const posting of postings) addRates(rates, posting, days, job.from);
     }
     late = rates.ofHolidays;
-    return { rates, ...run };
+    return { rates, isToppedUp: isToppedUp(run, engagements, wages), ...run };
   });
 }
 
@@ -54,6 +60,7 @@ function addRates(
   { ofHolidays, ofWeeks, all }: PlainRates,
   posting: Posting,
   days: DayRange,
+  firstDay: Day,
 ): void {
   const lastDay = lastDayOf(posting);
   const term = {
@@ -63,7 +70,11 @@ function addRates(
   const weeks = posting.weeks.filter(({ weekStart }) => isWithin(days, weekStart));
   if (term.from <= term.to) {
     all.push(agreedRate(posting, term.from), agreedRate(posting, term.to));
-    ofWeeks.push(...daysWithNoStatement(posting, term).map((day) => agreedRate(posting, day)));
+    // A job's first day is worked, even at a weekend.
+    const unsent = daysWithNoStatement(posting, term).filter(
+      (day) => isWeekday(day) || day === firstDay,
+    );
+    ofWeeks.push(...unsent.map((day) => agreedRate(posting, day)));
   }
 
   const stated: Day[] = [];
@@ -80,12 +91,11 @@ function addRates(
   }
 }
 
-/** A weekend needs none, unless the assignment has no statement at all. */
 function daysWithNoStatement({ weeks }: Posting, term: DayRange): Day[] {
   const days: Day[] = [];
   for (let monday = mondayOf(term.from); monday <= term.to; monday = shiftDay(monday, 7)) {
     if (weeks.some(({ weekStart }) => weekStart === monday)) continue;
-    days.push(...daysFromTo(monday, shiftDay(monday, weeks.length > 0 ? 4 : 6)));
+    days.push(...daysFromTo(monday, shiftDay(monday, 6)));
   }
   return days.filter((day) => isWithin(term, day));
 }
@@ -98,11 +108,17 @@ export function mayBeHolidays({ ofHolidays }: PlainRates, minutes: number): bool
   return minutes >= DAY_OFF_MINUTES / 2 && minutes <= ofHolidays.length * maxDayMinutes;
 }
 
-export function mayBeWeeksNotSent({ ofWeeks }: PlainRates, minutes: number): boolean {
-  return ofWeeks.length > 0 && minutes >= (ofWeeks.length * DAY_OFF_MINUTES) / 2;
+/** Whether the days that no statement shows, and a weekend, can hold that much time. */
+export function hasRoomFor({ ofWeeks, ofHolidays }: PlainRates, minutes: number): boolean {
+  return minutes <= (ofHolidays.length + (ofWeeks.length && ofWeeks.length + 2)) * maxDayMinutes;
 }
 
-export function isAtPlainRate({ paid, rates }: RatedRun, { minutes, cents }: Hours): boolean {
+export function mayBeWeeksNotSent(rates: PlainRates, minutes: number): boolean {
+  const days = rates.ofWeeks.length;
+  return days > 0 && minutes >= (days * DAY_OFF_MINUTES) / 2 && hasRoomFor(rates, minutes);
+}
+
+function isAtPlainRate({ paid, rates }: RatedRun, { minutes, cents }: Hours): boolean {
   const fits = (rate: number): boolean =>
     isNear(priceOf(minutes, rate), cents, roundingCents(paid.minutes));
   return rates.all.some(fits) || rates.late.some(fits);
@@ -115,6 +131,7 @@ export function isAtPlainRate({ paid, rates }: RatedRun, { minutes, cents }: Hou
  */
 export function worthOfUnstated(run: RatedRun, { minutes, cents }: Hours): number {
   const { paid, rates } = run;
+  if (run.isToppedUp && cents > 0) return cents;
   const at = (rate: number): number => priceOf(minutes, rate);
   const tolerance = roundingCents(paid.minutes);
   const likely = mayBeHolidays(rates, minutes)

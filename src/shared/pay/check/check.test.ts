@@ -244,6 +244,13 @@ describe('IFM and ICCP', () => {
     expect(shortfalls(work, january(ALLOWANCES), pay('02', 0, 0))).toEqual([0, 0]);
   });
 
+  test('those of an assignment that ends on the Sunday after its last salary do not wait for ever', () => {
+    const work = [{ endAt: '2027-08-01', weeks: [weekOf('2027-07-26', HOURS_39)] }];
+    expect(missingOn('2027-09-30', work, pay('07', 39, 52_000))).toBe(0);
+    expect(missingOn('2027-10-01', work, pay('07', 39, 52_000))).toBe(10_920);
+    expect(missingOn('2027-10-01', work, pay('07', 39, 52_000, ALLOWANCES))).toBe(0);
+  });
+
   test('a payout waits for as long as later work waits for its salary', () => {
     const chosen = placed('payout', '2027-02-20T09:00:00.000Z');
     const later = { endAt: '2027-02-12', weeks: [weekOf('2027-02-08', HOURS_39)] };

@@ -4,13 +4,14 @@ import {
   ALLOWANCES,
   checks,
   ENDED,
+  HOURS_35,
   HOURS_39,
   pay,
   shortfalls,
+  weeksFrom,
 } from '../../../../test/support/ledger';
 import { shiftDay } from '../../time';
 
-const HOURS_35 = [7, 7, 7, 7, 7];
 const weeksOf = (hours: number[], ...mondays: string[]) =>
   mondays.map((monday) => weekOf(`2027-${monday}`, hours));
 
@@ -86,9 +87,7 @@ test('hours off a level month are missing, beyond its absences', () => {
 });
 
 test('the next salary shows whether a short first month was level', () => {
-  const weeks = Array.from({ length: 9 }, (_, rank) =>
-    weekOf(shiftDay('2027-02-01', 7 * rank), HOURS_35),
-  );
+  const weeks = weeksFrom('2027-02-01', 9);
   const work = [{ contractType: 'CDI', endAt: '2027-12-31', weeks }];
   const paid = (month: string, minutes: number) =>
     pay(month, 0, Math.round((minutes * 1300) / 60), { minutes });
@@ -181,6 +180,19 @@ describe('an allowance that could be taken for another', () => {
     expect(
       checks(work, pay('01', 39, 52_000), pay('02', 39, 52_000, { iccpCents: 10_400 })),
     ).toMatchObject([{ notes: [{ code: 'allowance_waiting', cents: 5200 + 520 }] }, { notes: [] }]);
+  });
+
+  test('a month’s rounding does not add to the allowances of the assignment that starts last', () => {
+    const work = [
+      { contractType: 'CDI', endAt: '2027-01-29', weeks: weeksFrom('2027-01-04', 4) },
+      {
+        startAt: '2027-01-31T06:00:00.000Z',
+        endAt: '2027-02-01',
+        weeks: [weekOf('2027-01-25', [0, 0, 0, 0, 0, 0, 7]), weekOf('2027-02-01', [7])],
+      },
+    ];
+    const february = pay('02', 7, 9100, { ifmCents: 1820, iccpCents: 2002 });
+    expect(shortfalls(work, pay('01', 147, 191_100 + 80), february)).toEqual([0, 0]);
   });
 
   test('months whose share was paid do not widen the last one’s rounding', () => {

@@ -69,3 +69,11 @@ test('an allowance paid ahead within rounding leaves no cent for a later month',
 test('is about last month until the 15th', () => {
   expect(['2027-01-15', '2027-01-16'].map(monthToDeclare)).toEqual(['2026-12', '2027-01']);
 });
+
+test('a month whose only week was paid by the next one’s salary is final', () => {
+  const work = [{ ...STRADDLING, endAt: '2027-07-02' }];
+  expect(declare(work, [pay('07', 39, 52_000, ALLOWANCES)], '2027-06')).toMatchObject({
+    status: 'final',
+    minutes: 24 * 60,
+  });
+});

@@ -10,6 +10,7 @@ import {
 } from '../../time';
 import { minutesOf } from '../../work/wages/calculation';
 import type { Account } from '../account/account';
+import { mayBeForfeit } from '../account/allowanceClaims';
 import { NEVER, onLine, type Entry } from '../account/entries';
 import type { Settlement } from '../account/settlement';
 import { figuresBy, isAllowance } from '../salaries/payLines';
@@ -39,6 +40,7 @@ export function declarationOf(
   });
 
   const isFinal =
+    (entries.length > 0 || account.settlements.some(({ run }) => rangesOverlap(run, month))) &&
     isClosed(account, month, today) &&
     entries.every(isSettled) &&
     settlements.every(
@@ -75,8 +77,8 @@ export function unstatedDays<Noted extends { date: Day }>(
 }
 
 /** What was paid ahead went with its salary, and what may be forfeit counts only once it is paid. */
-function declaredCents({ cents, aheadCents, unpaidCents, dueOn, heldBy }: Entry): number {
-  return cents - aheadCents - (dueOn === NEVER && heldBy === 'sequel' ? unpaidCents : 0);
+function declaredCents(entry: Entry): number {
+  return entry.cents - entry.aheadCents - (mayBeForfeit(entry) ? entry.unpaidCents : 0);
 }
 
 /** Its payslip's month, unless all of its hours were worked in another. */
@@ -86,10 +88,10 @@ function monthOfRun({ run, due, spare }: Settlement): Month {
   return spare.minutes > 0 || months.includes(period) ? period : (months.sort().at(-1) ?? period);
 }
 
-/** Whether the month has had a salary, and no more hours can come for it. */
+/** Whether the salaries have reached the month, and no more hours can come for it. */
 function isClosed({ settlements, engagements }: Account, month: DayRange, today: Day): boolean {
   const paidTo = settlements.at(-1)?.run.to;
-  if (!paidTo || !settlements.some(({ run }) => rangesOverlap(run, month))) return false;
+  if (!paidTo || paidTo < month.from) return false;
   if (paidTo >= month.to) return true;
   return today > month.to && engagements.every(({ from, to }) => to <= paidTo || from > month.to);
 }

@@ -43,8 +43,8 @@ const NOTES: Record<Note['code'], (amount: string, days: string) => Translated> 
     en: `Public holiday left off the statements (${days}): ${amount} is due if the client pays its own staff for it.`,
   }),
   holiday_worked: (amount) => ({
-    fr: `Si le jour férié a bien été travaillé, ${amount} de plus sont dus\u00a0: il compte dans les heures supplémentaires, et le 1er mai est payé double.`,
-    en: `If the public holiday was really worked, ${amount} more is due: it counts towards overtime, and 1 May is paid twice.`,
+    fr: `Si le jour férié a bien été travaillé, ${amount} de plus sont dus\u00a0: il compte pour les heures supplémentaires, les primes et les repas, et le 1er mai est payé double.`,
+    en: `If the public holiday was really worked, ${amount} more is due: it counts towards overtime, premiums and meals, and 1 May is paid twice.`,
   }),
   overtime_across: (amount) => ({
     fr: `Deux missions de la même semaine font ensemble des heures supplémentaires\u00a0: ${amount} de plus sont sans doute dus.`,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { sumOf } from '../../lists';
 
+export const EXTRA_LINES = ['premiumsCents', 'expensesCents'] as const;
+export type ExtraLine = (typeof EXTRA_LINES)[number];
+
 export const ALLOWANCE_LINES = ['ifmCents', 'iccpCents'] as const;
 export type AllowanceLine = (typeof ALLOWANCE_LINES)[number];
 

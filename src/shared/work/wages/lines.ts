@@ -41,6 +41,8 @@ export interface WageLine {
   minutes: number;
   hourlyRateCents: number;
   overtimePercent: number;
+  /** Plain hours that are overtime if the week's public holiday was really worked. */
+  mayBeOvertime: boolean;
   cents: number;
 }
 

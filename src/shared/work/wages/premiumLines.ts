@@ -94,6 +94,7 @@ function lineOf(week: WorkedWeek, date: Day, source: Premium | Extra, cents: num
     minutes: 0,
     hourlyRateCents: 0,
     overtimePercent: 0,
+    mayBeOvertime: false,
     cents,
   };
 }

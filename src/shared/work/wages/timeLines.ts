@@ -22,6 +22,7 @@ export function timeLinesOf(statements: readonly WorkedWeek[], holidaysCount = f
     kind: 'hours' | 'holiday',
     minutes: number,
     overtimePercent = 0,
+    mayBeOvertime = false,
   ): void {
     if (minutes <= 0) return;
     const hourlyRateCents = rateOf(week, day);
@@ -43,24 +44,30 @@ export function timeLinesOf(statements: readonly WorkedWeek[], holidaysCount = f
       minutes,
       hourlyRateCents,
       overtimePercent,
+      mayBeOvertime,
       cents,
     });
   }
 
-  let worked = 0;
+  let [listed, worked] = [0, 0];
   for (const { day, week } of daysInOrder(statements)) {
     const { rules, holidays } = week.terms;
     const counted = holidaysCount || !holidays.has(day.date) ? day.minutes : 0;
+    listed += day.minutes;
     worked += counted;
-    const overtime = Math.min(counted, Math.max(0, worked - rules.normalMinutes));
-    const secondBand = Math.min(
-      counted,
-      Math.max(0, worked - rules.normalMinutes - rules.firstBandMinutes),
-    );
-    add(week, day, 'hours', day.minutes - overtime);
+    const overtime = partOf(counted, worked - rules.normalMinutes);
+    const secondBand = partOf(counted, worked - rules.normalMinutes - rules.firstBandMinutes);
+    const pastNormal = partOf(day.minutes, listed - rules.normalMinutes);
+    add(week, day, 'hours', day.minutes - pastNormal);
+    add(week, day, 'hours', pastNormal - overtime, 0, true);
     add(week, day, 'hours', overtime - secondBand, rules.firstBandPercent);
     add(week, day, 'hours', secondBand, rules.secondBandPercent);
     add(week, day, 'holiday', day.holidayMinutes ?? 0);
   }
   return lines;
+}
+
+/** What a day has of the time by which its week has passed a threshold. */
+function partOf(dayMinutes: number, pastMinutes: number): number {
+  return Math.min(dayMinutes, Math.max(0, pastMinutes));
 }
